@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+export interface RateLimit {
+  maxCount: number;
+  windowSeconds: number;
+}
+
+export const DEFAULT_RATE_LIMITS = {
+  codesPerEmail: { maxCount: 5, windowSeconds: 3_600 },
+  codesPerIpAddress: { maxCount: 60, windowSeconds: 3_600 },
+  jobPostsPerUser: { maxCount: 30, windowSeconds: 3_600 },
+  declinedCardsPerUser: { maxCount: 10, windowSeconds: 3_600 },
+  messagesPerUser: { maxCount: 120, windowSeconds: 60 },
+  photosPerUser: { maxCount: 200, windowSeconds: 86_400 },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
+
+export interface ServerConfig {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  smtpUrl: string;
+  mailFrom: string;
+  photoDirectory: string;
+  trustProxyHops: number;
+  logLevel: string;
+  rateLimits: Record<RateLimitName, RateLimit>;
+  /** Production runs "all_tasks". Tests leave out periodic tasks, and benchmarks can pause the worker. */
+  workerMode: "all_tasks" | "queued_tasks_only" | "paused";
+}
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: "must be a postgres:// URL",
+  }),
+  HOST: z.string().min(1).default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: "must be an smtp:// or smtps:// URL",
+  }),
+  MAIL_FROM: z
+    .string("must be a sender address")
+    .includes("@", "must be a sender address"),
+  PHOTO_DIRECTORY: z
+    .string("must be a directory path")
+    .min(1, "must be a directory path"),
+  TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z
+    .enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"])
+    .default("info"),
+});
+
+export class ConfigError extends Error {}
+
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      (issue) => `  ${issue.path.join(".")}: ${issue.message}`,
+    );
+    throw new ConfigError(["Invalid settings:", ...lines].join("\n"));
+  }
+
+  return result.data;
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(
+    environmentSchema.pick({ DATABASE_URL: true }),
+    environment,
+  ).DATABASE_URL;
+}
+
+export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  const settings = parseEnvironment(environmentSchema, environment);
+
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    photoDirectory: settings.PHOTO_DIRECTORY,
+    trustProxyHops: settings.TRUST_PROXY_HOPS,
+    logLevel: settings.LOG_LEVEL,
+    rateLimits: DEFAULT_RATE_LIMITS,
+    workerMode: "all_tasks",
+  };
+}

@@ -1,0 +1,63 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import type { Logger } from "pino";
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+/** A query builder bound to the pool or, inside a transaction, to one connection. */
+export type Database = NodePgDatabase;
+
+export function createPool(
+  databaseUrl: string,
+  maxConnections: number,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+
+  // An unhandled "error" event ends the process. The pool emits it for idle clients only.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error }, "database connection failed");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+
+  return pool;
+}
+
+export function createDatabase(
+  client: pg.Pool | pg.PoolClient | pg.Client,
+): Database {
+  return drizzle({ client, casing: "snake_case" });
+}
+
+/** Opens one connection for the duration of `callback`. For commands that run without a server. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  callback: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+
+  try {
+    return await callback(createDatabase(client));
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns the row of a statement that always yields one. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) {
+    throw new Error("expected at least 1 row, received 0");
+  }
+
+  return row;
+}

@@ -1,0 +1,50 @@
+import type pg from "pg";
+import type { ServerContext } from "../context.ts";
+import type { Emitter } from "../realtime/emitter.ts";
+import { createDatabase, type Database } from "./database.ts";
+
+export interface Transaction {
+  db: Database;
+  /** The clock's time when the transaction began. */
+  now: Date;
+  /** Queues a socket event. It is discarded if the transaction rolls back. */
+  emitAfterCommit: Emitter["emitToUsers"];
+}
+
+// Reusing a connection's instance lets transactions reuse prepared queries.
+const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+/**
+ * Runs `callback` in one transaction. To avoid deadlocks, lock rows in this order: user, mechanic
+ * profile, job, any other row. Do not use `context.db` or the rate limiter inside `callback`: both
+ * wait for a second connection.
+ */
+export async function runInTransaction<Result>(
+  context: ServerContext,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await context.pool.connect();
+  const db = databasesByClient.get(client) ?? createDatabase(client);
+  databasesByClient.set(client, db);
+
+  const events: Parameters<Emitter["emitToUsers"]>[] = [];
+  try {
+    await client.query("begin");
+    const result = await callback({
+      db,
+      now: context.clock.now(),
+      emitAfterCommit: (...event) => events.push(event),
+    });
+    await client.query("commit");
+
+    for (const event of events) {
+      context.emitter.emitToUsers(...event);
+    }
+    return result;
+  } catch (error) {
+    await client.query("rollback");
+    throw error;
+  } finally {
+    client.release();
+  }
+}

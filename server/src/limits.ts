@@ -1,0 +1,36 @@
+/** Input limits. The OpenAPI document publishes them, and the app's forms use the generated copy. */
+export const LIMITS = {
+  tailNumberLength: { min: 2, max: 10 },
+  aircraftTypeLength: { min: 1, max: 60 },
+  problemLength: { min: 10, max: 1_000 },
+  nameLength: { min: 1, max: 80 },
+  messageLength: { min: 1, max: 4_000 },
+  workSummaryLength: { min: 1, max: 4_000 },
+  noteLength: { min: 1, max: 1_000 },
+  partDescriptionLength: { min: 1, max: 120 },
+  certNumberLength: { min: 4, max: 12 },
+  phoneDigitCount: { min: 10, max: 15 },
+  radiusNm: { min: 10, max: 300 },
+  budgetCents: { min: 100_00, max: 50_000_00 },
+  quoteHours: { min: 0.1, max: 200 },
+  addedHours: { min: 0, max: 200 },
+  rateCents: { min: 1_00, max: 1_000_00 },
+  calloutCents: { min: 0, max: 10_000_00 },
+  partsCents: { min: 0, max: 250_000_00 },
+  maxPartsLineCount: 20,
+  maxArrivalDays: 30,
+  maxChangeRequestsPerJob: 20,
+  maxPhotosPerJob: 6,
+  maxPhotoBytes: 10 * 1024 * 1024,
+  maxPhotoPixels: 50_000_000,
+  maxPhotoEdgePixels: 1_600,
+  maxRequestBytes: 100_000,
+  defaultPageSize: 20,
+  maxPageSize: 100,
+  signInCodeLength: 6,
+} as const;
+
+export interface Range {
+  min: number;
+  max: number;
+}

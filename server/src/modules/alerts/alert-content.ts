@@ -1,0 +1,31 @@
+import { createExcerpt, formatCentsCompact } from "../../utils/format.ts";
+import type { JobRow, Urgency } from "../jobs/tables.ts";
+import type { NotificationEvent } from "../notifications/schemas.ts";
+
+const URGENCY_LABELS: Record<Urgency, string> = {
+  aog_now: "AOG now",
+  today: "Today",
+  scheduled: "Scheduled",
+};
+
+/** Leads with the aircraft, the airport and the problem. */
+export function createAlertContent(job: JobRow): NotificationEvent {
+  const aircraft =
+    job.aircraftType === null
+      ? job.tailNumber
+      : `${job.aircraftType} ${job.tailNumber}`;
+  const offer =
+    job.budgetCents === null
+      ? "Open for quotes"
+      : `${formatCentsCompact(job.budgetCents)} budget`;
+
+  return {
+    type: "job_alert",
+    jobId: job.id,
+    alertRound: job.alertRound,
+    title: `${aircraft} at ${job.airportCode}`,
+    body: [createExcerpt(job.problem), URGENCY_LABELS[job.urgency], offer].join(
+      " · ",
+    ),
+  };
+}

@@ -1,0 +1,52 @@
+import { and, eq, lte } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { markOfferedQuotesLost } from "../quotes/mark-offered-quotes-lost.ts";
+import { formatJobLabel } from "./job-label.ts";
+import { isTransitionAllowed } from "./lifecycle.ts";
+import { lockJob } from "./queries.ts";
+import { jobs } from "./tables.ts";
+import { updateJob } from "./writes/update-job.ts";
+
+const MAX_JOBS_PER_RUN = 500;
+
+async function markJobExpired(
+  transaction: Transaction,
+  jobId: string,
+): Promise<void> {
+  const job = await lockJob(transaction.db, jobId);
+  if (!isTransitionAllowed(job.status, "expired", "system")) {
+    return;
+  }
+
+  await updateJob(transaction, job, { status: "expired" });
+  await markOfferedQuotesLost(
+    transaction,
+    job,
+    "The job expired with no hire.",
+  );
+  await notifyUsers(transaction, [job.operatorId], {
+    type: "job_expired",
+    jobId,
+    title: `Expired: ${formatJobLabel(job)}`,
+    body: "Nobody was hired within 24 hours. You can repost it.",
+  });
+}
+
+export async function expireJobs(context: ServerContext): Promise<void> {
+  const expiredJobs = await context.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(
+      and(eq(jobs.status, "posted"), lte(jobs.expiresAt, context.clock.now())),
+    )
+    .orderBy(jobs.expiresAt)
+    .limit(MAX_JOBS_PER_RUN);
+
+  for (const job of expiredJobs) {
+    await runInTransaction(context, (transaction) =>
+      markJobExpired(transaction, job.id),
+    );
+  }
+}

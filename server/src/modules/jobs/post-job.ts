@@ -1,0 +1,101 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { createFieldError } from "../../errors.ts";
+import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
+import { addMilliseconds } from "../../utils/time.ts";
+import { resolveAirportField } from "../airports/queries.ts";
+import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { attachPhotos } from "../photos/attach-photos.ts";
+import { POSTED_JOB_LIFETIME_MS } from "./lifecycle.ts";
+import type { PostJobInput } from "./schemas.ts";
+import { jobs, type JobRow } from "./tables.ts";
+import { getJob } from "./view/get-job.ts";
+import type { Job } from "./view/job-schema.ts";
+
+type StoredRequest = Pick<JobRow, "id" | "requestHash">;
+
+const storedRequestQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: jobs.id, requestHash: jobs.requestHash })
+    .from(jobs)
+    .where(
+      and(
+        eq(jobs.operatorId, sql.placeholder("operatorId")),
+        eq(jobs.clientId, sql.placeholder("clientId")),
+      ),
+    )
+    .prepare("find_job_by_client_id"),
+);
+
+async function createJob(
+  context: ServerContext,
+  operatorId: string,
+  input: PostJobInput,
+): Promise<StoredRequest> {
+  const airport = await resolveAirportField(
+    context.db,
+    "airportIcao",
+    input.airportIcao,
+  );
+  if (input.dueAt !== null && input.dueAt <= context.clock.now()) {
+    throw createFieldError("dueAt", "Pick a time in the future");
+  }
+
+  await context.rateLimiter.consumeQuota("jobPostsPerUser", operatorId);
+
+  return runInTransaction(context, async ({ db, now }) => {
+    const [job] = await db
+      .insert(jobs)
+      .values({
+        ...input,
+        operatorId,
+        requestHash: hashRequest(input),
+        airportIcao: airport.icao,
+        airportCode: airport.displayCode,
+        airportLat: airport.lat,
+        airportLng: airport.lng,
+        createdAt: now,
+        expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
+      })
+      .onConflictDoNothing()
+      .returning();
+
+    // No row means that a concurrent request with the same clientId committed first.
+    if (!job) {
+      return getFirstRow(
+        await storedRequestQuery(db).execute({
+          operatorId,
+          clientId: input.clientId,
+        }),
+      );
+    }
+
+    await attachPhotos(db, {
+      uploaderId: operatorId,
+      photoKeys: input.photoKeys,
+      purpose: "job",
+      field: "photoKeys",
+    });
+    await enqueueAlertRound(db, job);
+    return job;
+  });
+}
+
+export async function postJob(
+  context: ServerContext,
+  operator: Actor,
+  input: PostJobInput,
+): Promise<Job> {
+  const [existingJob] = await storedRequestQuery(context.db).execute({
+    operatorId: operator.id,
+    clientId: input.clientId,
+  });
+  const job = existingJob ?? (await createJob(context, operator.id, input));
+  assertSameRequest(job, hashRequest(input));
+
+  return getJob(context, operator, job.id);
+}

@@ -1,0 +1,91 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createNotFoundError } from "../../errors.ts";
+import type { SqlPosition } from "../airports/distance.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { isMechanicEligible } from "../mechanics/eligibility.ts";
+import { mechanicProfiles } from "../mechanics/tables.ts";
+import { isJobParty } from "./job-access.ts";
+import { jobs, type JobRow } from "./tables.ts";
+
+export const jobPosition: SqlPosition = {
+  lat: jobs.airportLat,
+  lng: jobs.airportLng,
+};
+
+/** A condition on a query that joins `jobs` and `mechanicProfiles`. */
+export const isEligibleForJob = isMechanicEligible(
+  jobPosition,
+  jobs.requiredQualifications,
+);
+
+const hasJobId = eq(jobs.id, sql.placeholder("jobId"));
+
+const jobQuery = definePreparedQuery((db) =>
+  db.select().from(jobs).where(hasJobId).prepare("get_job_row"),
+);
+
+const lockJobQuery = definePreparedQuery((db) =>
+  db
+    .select({ job: jobs, mechanicStatus: mechanicProfiles.status })
+    .from(jobs)
+    .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, jobs.mechanicId))
+    .where(hasJobId)
+    .for("no key update", { of: jobs })
+    .prepare("lock_job"),
+);
+
+const eligibilityQuery = definePreparedQuery((db) =>
+  db
+    .select({ jobId: jobs.id })
+    .from(jobs)
+    .innerJoin(
+      mechanicProfiles,
+      eq(mechanicProfiles.userId, sql.placeholder("mechanicId")),
+    )
+    .where(and(hasJobId, isEligibleForJob))
+    .prepare("check_job_eligibility"),
+);
+
+export async function getJobRow(db: Database, jobId: string): Promise<JobRow> {
+  const [job] = await jobQuery(db).execute({ jobId });
+  if (!job) {
+    throw createNotFoundError("Job");
+  }
+
+  return job;
+}
+
+/** Locks the job with no access check. For dispatchers, tasks and candidate mechanics. */
+export async function lockJob(db: Database, jobId: string): Promise<JobRow> {
+  const [row] = await lockJobQuery(db).execute({ jobId });
+  if (!row) {
+    throw createNotFoundError("Job");
+  }
+
+  return row.job;
+}
+
+/** Locks the job, or throws 404 unless `actor` is its operator or its approved mechanic. */
+export async function lockJobAsParty(
+  db: Database,
+  jobId: string,
+  actor: Actor,
+): Promise<JobRow> {
+  const [row] = await lockJobQuery(db).execute({ jobId });
+  if (!row || !isJobParty(row.job, row.mechanicStatus, actor)) {
+    throw createNotFoundError("Job");
+  }
+
+  return row.job;
+}
+
+export async function checkEligibility(
+  db: Database,
+  jobId: string,
+  mechanicId: string,
+): Promise<boolean> {
+  const rows = await eligibilityQuery(db).execute({ jobId, mechanicId });
+  return rows.length > 0;
+}

@@ -1,0 +1,100 @@
+import { pageQuerySchema } from "../../db/pagination.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
+import { acceptJob } from "./accept-job.ts";
+import { cancelJob } from "./cancel-job.ts";
+import { changeJobStatus } from "./change-job-status.ts";
+import { postJob } from "./post-job.ts";
+import {
+  cancelJobSchema,
+  changeJobStatusSchema,
+  jobListQuerySchema,
+  postJobSchema,
+} from "./schemas.ts";
+import { getJob } from "./view/get-job.ts";
+import { jobPageSchema, jobSchema } from "./view/job-schema.ts";
+import { listNearbyJobs, listOwnJobs } from "./view/list-jobs.ts";
+
+export const jobRoutes = [
+  defineRoute({
+    operationId: "postJob",
+    summary: "Post a job and alert eligible mechanics",
+    method: "post",
+    path: "/jobs",
+    roles: ["operator"],
+    request: { body: postJobSchema },
+    status: 201,
+    response: jobSchema,
+    handle: ({ context, user, body }) => postJob(context, user, body),
+  }),
+
+  defineRoute({
+    operationId: "listJobs",
+    summary: "List the caller's jobs, newest first",
+    method: "get",
+    path: "/jobs",
+    roles: ["operator", "mechanic"],
+    request: { query: jobListQuerySchema },
+    response: jobPageSchema,
+    handle: ({ context, user, query }) => listOwnJobs(context, user, query),
+  }),
+
+  defineRoute({
+    operationId: "listNearbyJobs",
+    summary:
+      "List the posted jobs for which the mechanic is eligible, newest first",
+    method: "get",
+    path: "/mechanic/nearby-jobs",
+    roles: ["mechanic"],
+    request: { query: pageQuerySchema },
+    response: jobPageSchema,
+    handle: ({ context, user, query }) => listNearbyJobs(context, user, query),
+  }),
+
+  defineRoute({
+    operationId: "getJob",
+    summary:
+      "Get a job. An eligible mechanic gets 409 once it is taken, cancelled or expired",
+    method: "get",
+    path: "/jobs/{id}",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: idParamsSchema },
+    response: jobSchema,
+    handle: ({ context, user, params }) => getJob(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "acceptJob",
+    summary: "Accept a budget job. The first mechanic wins",
+    method: "post",
+    path: "/jobs/{id}/accept",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema },
+    response: jobSchema,
+    handle: ({ context, user, params }) => acceptJob(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "changeJobStatus",
+    summary: "Advance the job to en_route, working or done",
+    method: "post",
+    path: "/jobs/{id}/status",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema, body: changeJobStatusSchema },
+    response: jobSchema,
+    handle: ({ context, user, params, body }) =>
+      changeJobStatus(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "cancelJob",
+    summary: "Cancel a posted or matched job",
+    method: "post",
+    path: "/jobs/{id}/cancel",
+    roles: ["operator", "mechanic"],
+    request: { params: idParamsSchema, body: cancelJobSchema },
+    response: jobSchema,
+    handle: ({ context, user, params, body }) =>
+      cancelJob(context, user, params.id, body.reason),
+  }),
+];

@@ -1,0 +1,6 @@
+import { definePeriodicTask, EVERY_MINUTE } from "../../queue/define-task.ts";
+import { expireJobs } from "./expire-jobs.ts";
+
+export const jobTasks = [
+  definePeriodicTask("expire_jobs", EVERY_MINUTE, expireJobs),
+];

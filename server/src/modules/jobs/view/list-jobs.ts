@@ -1,0 +1,113 @@
+import { and, eq, not, sql, type SQL } from "drizzle-orm";
+import type { ServerContext } from "../../../context.ts";
+import {
+  createPage,
+  getCreationCursor,
+  getPageParameters,
+  isBeforeCursor,
+  type Page,
+  type PageQuery,
+} from "../../../db/pagination.ts";
+import { isWithinLatitudeBand } from "../../airports/distance.ts";
+import type { Actor } from "../../auth/authenticate-user.ts";
+import { basePosition } from "../../mechanics/eligibility.ts";
+import { mechanicProfiles } from "../../mechanics/tables.ts";
+import { isEligibleForJob, jobPosition } from "../queries.ts";
+import type { JobListQuery } from "../schemas.ts";
+import { jobs } from "../tables.ts";
+import { createJobView } from "./create-job-view.ts";
+import type { Job } from "./job-schema.ts";
+import {
+  defineJobViewQuery,
+  viewerIdPlaceholder,
+  type JobViewQuery,
+} from "./select-job-views.ts";
+
+const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
+
+// The status enum is declared in lifecycle order, and the partial indexes use this comparison.
+const isActive = sql`(${jobs.status} <= 'done' and (${jobs.status} <> 'posted' or ${isUnexpired}))`;
+
+const isOwnedByViewer = eq(jobs.operatorId, viewerIdPlaceholder);
+const isAssignedToViewer = and(
+  eq(jobs.mechanicId, viewerIdPlaceholder),
+  sql`${mechanicProfiles.status} = 'approved'`,
+);
+
+/** `conditions` must select only jobs that the viewer may see. */
+export function defineJobListQuery(
+  statementName: string,
+  conditions: (SQL | undefined)[],
+): JobViewQuery {
+  return defineJobViewQuery(
+    statementName,
+    and(...conditions, isBeforeCursor(jobs.createdAt, jobs.id)),
+  );
+}
+
+const operatorQueries = {
+  active: defineJobListQuery("list_active_operator_jobs", [
+    isOwnedByViewer,
+    isActive,
+  ]),
+  past: defineJobListQuery("list_past_operator_jobs", [
+    isOwnedByViewer,
+    not(isActive),
+  ]),
+};
+
+const mechanicQueries = {
+  active: defineJobListQuery("list_active_mechanic_jobs", [
+    isAssignedToViewer,
+    isActive,
+  ]),
+  past: defineJobListQuery("list_past_mechanic_jobs", [
+    isAssignedToViewer,
+    not(isActive),
+  ]),
+};
+
+const nearbyJobsQuery = defineJobListQuery("list_nearby_jobs", [
+  sql`${jobs.status} = 'posted'`,
+  isUnexpired,
+  eq(mechanicProfiles.userId, viewerIdPlaceholder),
+  isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
+  isEligibleForJob,
+]);
+
+/** Every property of `parameters` is also available to `query` as a placeholder. */
+export async function fetchJobPage(
+  { db, clock }: ServerContext,
+  viewer: Actor,
+  query: JobViewQuery,
+  parameters: PageQuery & Record<string, unknown>,
+): Promise<Page<Job>> {
+  const now = clock.now();
+  const rows = await query(db).execute({
+    ...parameters,
+    ...getPageParameters(parameters),
+    viewerId: viewer.id,
+    now,
+  });
+
+  const jobViews = rows.map((row) => createJobView(row, viewer, now));
+  return createPage(jobViews, parameters.limit, getCreationCursor);
+}
+
+export function listOwnJobs(
+  context: ServerContext,
+  viewer: Actor,
+  listQuery: JobListQuery,
+): Promise<Page<Job>> {
+  const queries =
+    viewer.role === "operator" ? operatorQueries : mechanicQueries;
+  return fetchJobPage(context, viewer, queries[listQuery.group], listQuery);
+}
+
+export function listNearbyJobs(
+  context: ServerContext,
+  mechanic: Actor,
+  pageQuery: PageQuery,
+): Promise<Page<Job>> {
+  return fetchJobPage(context, mechanic, nearbyJobsQuery, pageQuery);
+}

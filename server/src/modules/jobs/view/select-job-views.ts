@@ -1,0 +1,104 @@
+import { eq, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Database } from "../../../db/database.ts";
+import { rowLimitPlaceholder } from "../../../db/pagination.ts";
+import { definePreparedQuery } from "../../../db/prepared-query.ts";
+import { calculateDistanceNm } from "../../airports/distance.ts";
+import { airportSelection } from "../../airports/queries.ts";
+import { airports } from "../../airports/tables.ts";
+import { jobViewers } from "../../alerts/tables.ts";
+import { changeRequests } from "../../change-requests/tables.ts";
+import { jobLocations } from "../../locations/tables.ts";
+import { basePosition } from "../../mechanics/eligibility.ts";
+import { profileSummarySelection } from "../../mechanics/mechanic-summary.ts";
+import { mechanicProfiles } from "../../mechanics/tables.ts";
+import { payments, type PaymentStatus } from "../../payments/tables.ts";
+import { quotes } from "../../quotes/tables.ts";
+import { reviews } from "../../reviews/tables.ts";
+import { users } from "../../users/tables.ts";
+import { jobPosition } from "../queries.ts";
+import { jobs } from "../tables.ts";
+
+export const viewerIdPlaceholder = sql.placeholder("viewerId");
+
+const operators = alias(users, "operators");
+const mechanics = alias(users, "mechanics");
+
+const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quotes.status} = 'offered'`;
+const jobChangeRequests = sql`${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`;
+
+const jobViewSelection = {
+  job: jobs,
+  airport: airportSelection,
+  operator: {
+    displayName: operators.displayName,
+    phone: operators.phone,
+    firstJobPaid: operators.firstJobPaid,
+  },
+  mechanic: {
+    id: mechanics.id,
+    displayName: mechanics.displayName,
+    phone: mechanics.phone,
+  },
+  profile: profileSummarySelection,
+  baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
+  location: jobLocations,
+  locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
+  viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
+  quoteCount: sql<number>`(select count(*)::integer from ${offeredQuotes})`,
+  ownQuoteId: sql<
+    string | null
+  >`(select ${quotes.id} from ${offeredQuotes} and ${quotes.mechanicId} = ${viewerIdPlaceholder})`,
+  changeRequestCount: sql<number>`(select count(*)::integer from ${jobChangeRequests})`,
+  pendingChangeRequestId: sql<
+    string | null
+  >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
+  paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed')`,
+  reviewStars: sql<
+    number | null
+  >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,
+};
+
+/** `profile` is the assigned mechanic's or, before the match, the viewer's own. */
+function prepareJobViewQuery(
+  db: Database,
+  statementName: string,
+  condition: SQL | undefined,
+) {
+  return db
+    .select(jobViewSelection)
+    .from(jobs)
+    .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
+    .innerJoin(operators, eq(operators.id, jobs.operatorId))
+    .leftJoin(mechanics, eq(mechanics.id, jobs.mechanicId))
+    .leftJoin(
+      mechanicProfiles,
+      eq(
+        mechanicProfiles.userId,
+        sql`coalesce(${jobs.mechanicId}, ${viewerIdPlaceholder})`,
+      ),
+    )
+    .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id))
+    .where(condition)
+    .orderBy(sql`${jobs.createdAt} desc, ${jobs.id} desc`)
+    .limit(rowLimitPlaceholder)
+    .prepare(statementName);
+}
+
+export type JobViewQuery = (
+  db: Database,
+) => ReturnType<typeof prepareJobViewQuery>;
+
+export type JobViewRow = Awaited<
+  ReturnType<ReturnType<JobViewQuery>["execute"]>
+>[number];
+
+/** Selects what `createJobView` needs, newest job first. Execute it with `viewerId` and `rowLimit`. */
+export function defineJobViewQuery(
+  statementName: string,
+  condition: SQL | undefined,
+): JobViewQuery {
+  return definePreparedQuery((db) =>
+    prepareJobViewQuery(db, statementName, condition),
+  );
+}

@@ -1,0 +1,65 @@
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { LIMITS } from "../../limits.ts";
+import {
+  calculateDistanceNm,
+  isWithinLatitudeBand,
+  type SqlPosition,
+} from "../airports/distance.ts";
+import { airports } from "../airports/tables.ts";
+import { mechanicProfiles, type Qualification } from "./tables.ts";
+
+export const basePosition: SqlPosition = {
+  lat: mechanicProfiles.baseLat,
+  lng: mechanicProfiles.baseLng,
+};
+
+/** The one definition of "eligible", as a condition on `mechanicProfiles`. */
+export function isMechanicEligible(
+  airportPosition: SqlPosition,
+  requiredQualifications: SQLWrapper,
+): SQL<boolean> {
+  return sql<boolean>`(
+    ${mechanicProfiles.status} = 'approved'
+    and ${mechanicProfiles.approvedQualifications} @> ${requiredQualifications}
+    and ${calculateDistanceNm(basePosition, airportPosition)} <= ${mechanicProfiles.radiusNm}
+  )`;
+}
+
+const onDutyMechanicsQuery = definePreparedQuery((db) => {
+  const position = {
+    lat: sql`${sql.placeholder("lat")}::float`,
+    lng: sql`${sql.placeholder("lng")}::float`,
+  };
+
+  return db
+    .select({ userId: mechanicProfiles.userId })
+    .from(mechanicProfiles)
+    .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
+    .where(
+      and(
+        isWithinLatitudeBand(
+          airports,
+          position,
+          sql.raw(String(LIMITS.radiusNm.max)),
+        ),
+        mechanicProfiles.onDuty,
+        isMechanicEligible(position, sql.placeholder("requiredQualifications")),
+      ),
+    )
+    .prepare("find_on_duty_mechanics");
+});
+
+/** The eligible, on-duty mechanics: those who receive an alert and count as coverage. */
+export async function findOnDutyMechanicIds(
+  db: Database,
+  criteria: {
+    lat: number;
+    lng: number;
+    requiredQualifications: Qualification[];
+  },
+): Promise<string[]> {
+  const rows = await onDutyMechanicsQuery(db).execute(criteria);
+  return rows.map((row) => row.userId);
+}

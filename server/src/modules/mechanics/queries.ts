@@ -1,0 +1,22 @@
+import { eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { mechanicProfiles, type MechanicProfileRow } from "./tables.ts";
+
+const lockProfileQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(mechanicProfiles)
+    .where(eq(mechanicProfiles.userId, sql.placeholder("userId")))
+    .for("no key update")
+    .prepare("lock_mechanic_profile"),
+);
+
+/** Serializes a command with suspension and deletion. Undefined before the mechanic has applied. */
+export async function lockMechanicProfile(
+  db: Database,
+  userId: string,
+): Promise<MechanicProfileRow | undefined> {
+  const [profile] = await lockProfileQuery(db).execute({ userId });
+  return profile;
+}

@@ -1,0 +1,3 @@
+import type { Task } from "../../queue/define-task.ts";
+
+export const paymentTasks: Task[] = [];

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import type { UserRole } from "../users/tables.ts";
+import {
+  calculatePrice,
+  type PriceRates,
+  type PriceTerms,
+} from "./calculate-price.ts";
+
+const HIDDEN_FROM_OPERATORS = "Absent for operators";
+
+export const priceSchema = z
+  .object({
+    hours: z
+      .number()
+      .nullable()
+      .describe("Null on a budget job, as is rateCents"),
+    rateCents: z.int().nullable(),
+    labourCents: z.int(),
+    calloutCents: z.int(),
+    partsCents: z.int(),
+    discountPercent: z.int(),
+    discountCents: z.int(),
+    totalCents: z.int(),
+    feePercent: z.int().optional().describe(HIDDEN_FROM_OPERATORS),
+    platformFeeCents: z.int().optional().describe(HIDDEN_FROM_OPERATORS),
+    mechanicNetCents: z.int().optional().describe(HIDDEN_FROM_OPERATORS),
+  })
+  .meta({ id: "Price" });
+
+export type Price = z.output<typeof priceSchema>;
+
+/** The price as `viewerRole` may see it. Operators never see the fee or the net. */
+export function createPriceView(
+  terms: PriceTerms,
+  rates: PriceRates,
+  viewerRole: UserRole | null,
+): Price {
+  const { platformFeeCents, mechanicNetCents, ...operatorAmounts } =
+    calculatePrice(terms, rates);
+  const hourlyLabour = "rateCents" in terms.labour ? terms.labour : null;
+
+  const operatorView = {
+    ...operatorAmounts,
+    hours: hourlyLabour && hourlyLabour.hoursTenths / 10,
+    rateCents: hourlyLabour && hourlyLabour.rateCents,
+    discountPercent: rates.discountPercent,
+  };
+
+  return viewerRole === "mechanic" || viewerRole === "dispatcher"
+    ? {
+        ...operatorView,
+        feePercent: rates.feePercent,
+        platformFeeCents,
+        mechanicNetCents,
+      }
+    : operatorView;
+}

@@ -1,0 +1,48 @@
+import type { ServerContext } from "../context.ts";
+import {
+  TASK_PAYLOAD_SCHEMAS,
+  type TaskName,
+  type TaskPayloads,
+} from "./task-payloads.ts";
+
+export interface TaskAttempt {
+  isLastAttempt: boolean;
+}
+
+/** A task can run more than once, so it must be idempotent, and it must finish within 30 seconds. */
+export interface Task {
+  name: string;
+  cronSchedule?: string;
+  run(
+    context: ServerContext,
+    payload: unknown,
+    attempt: TaskAttempt,
+  ): Promise<void>;
+}
+
+export const EVERY_MINUTE = "* * * * *";
+export const EVERY_HOUR = "0 * * * *";
+
+export function defineTask<Name extends TaskName>(
+  name: Name,
+  runTask: (
+    context: ServerContext,
+    payload: TaskPayloads[Name],
+    attempt: TaskAttempt,
+  ) => Promise<void>,
+): Task {
+  return {
+    name,
+    run: (context, payload, attempt) =>
+      runTask(context, TASK_PAYLOAD_SCHEMAS[name].parse(payload), attempt),
+  };
+}
+
+/** One process runs the task at each time that matches `cronSchedule`, in UTC. */
+export function definePeriodicTask(
+  name: string,
+  cronSchedule: string,
+  runTask: (context: ServerContext) => Promise<void>,
+): Task {
+  return { name, cronSchedule, run: (context) => runTask(context) };
+}

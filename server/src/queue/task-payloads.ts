@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+/** Payloads hold identifiers only, so the queue keeps no copy of personal data. */
+const payloadSchemas = {
+  send_job_alerts: z.object({ jobId: z.string(), alertRound: z.int() }),
+  send_missed_alerts: z.object({ mechanicId: z.string() }),
+  deliver_notifications: z.object({ notificationIds: z.array(z.string()) }),
+  retry_push: z.object({ notificationId: z.string(), sessionId: z.string() }),
+  send_notification_email: z.object({ notificationId: z.string() }),
+  send_receipt: z.object({ paymentId: z.string() }),
+  delete_photo_files: z.object({ photoKeys: z.array(z.string()) }),
+};
+
+export type TaskName = keyof typeof payloadSchemas;
+
+export type TaskPayloads = {
+  [Name in TaskName]: z.output<(typeof payloadSchemas)[Name]>;
+};
+
+export const TASK_PAYLOAD_SCHEMAS: {
+  [Name in TaskName]: z.ZodType<TaskPayloads[Name]>;
+} = payloadSchemas;

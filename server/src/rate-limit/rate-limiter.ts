@@ -1,0 +1,71 @@
+import { getTableName } from "drizzle-orm";
+import { Duration } from "luxon";
+import type pg from "pg";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
+import type { RateLimit, RateLimitName } from "../config.ts";
+import { ApiError } from "../errors.ts";
+import { hashText } from "../utils/hash.ts";
+import { MINUTE_MS, SECOND_MS } from "../utils/time.ts";
+import { rateLimits } from "./tables.ts";
+
+/** Counters are stored in PostgreSQL, so a limit holds across processes. */
+export interface RateLimiter {
+  /** Counts one use, and throws a 429 `ApiError` when the count exceeds the limit. */
+  consumeQuota(name: RateLimitName, subject: string): Promise<void>;
+  /** Reverses one `consumeQuota` call. */
+  restoreQuota(name: RateLimitName, subject: string): Promise<void>;
+}
+
+/** `subject` is hashed so that the table holds no email address or IP address. */
+export function createRateLimitKey(name: string, subject: string): string {
+  return `${name}:${hashText(subject)}`;
+}
+
+function createRateLimitError(retryAfterMs: number): ApiError {
+  const minutes = Math.max(1, Math.ceil(retryAfterMs / MINUTE_MS));
+  const delay = Duration.fromObject({ minutes }, { locale: "en-US" })
+    .rescale()
+    .toHuman();
+
+  return new ApiError({
+    status: 429,
+    code: "rate_limited",
+    title: `Too many attempts. Try again in ${delay}.`,
+    retryAfterSeconds: Math.max(1, Math.ceil(retryAfterMs / SECOND_MS)),
+  });
+}
+
+export function createRateLimiter(
+  pool: pg.Pool,
+  limits: Record<RateLimitName, RateLimit>,
+): RateLimiter {
+  // Each call supplies its own window and compares the count itself, so one store serves all limits.
+  const store = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: "pool",
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix: "",
+    points: Number.MAX_SAFE_INTEGER,
+    duration: 1,
+  });
+
+  return {
+    async consumeQuota(name, subject) {
+      const { maxCount, windowSeconds } = limits[name];
+      const usage = await store.consume(createRateLimitKey(name, subject), 1, {
+        customDuration: windowSeconds,
+      });
+
+      if (usage.consumedPoints > maxCount) {
+        throw createRateLimitError(usage.msBeforeNext);
+      }
+    },
+
+    async restoreQuota(name, subject) {
+      await store.reward(createRateLimitKey(name, subject), 1, {
+        customDuration: limits[name].windowSeconds,
+      });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { ServerContext } from "../context.ts";
+import { reportError } from "../http/problem.ts";
+import { authenticateUser } from "../modules/auth/authenticate-user.ts";
+import type { SocketEvent } from "./define-socket-event.ts";
+import type { IoServer } from "./socket-server.ts";
+
+export function acceptConnections(
+  context: ServerContext,
+  io: IoServer,
+  events: SocketEvent[],
+): void {
+  io.use(async (socket, next) => {
+    const { token } = socket.handshake.auth;
+
+    try {
+      const user = await authenticateUser(context, token, "any");
+      socket.data = { token, userId: user.id, sessionId: user.sessionId };
+      next();
+    } catch (error) {
+      // The client receives the problem as `data` on its "connect_error" event.
+      const problem = reportError(error, context.logger);
+      next(Object.assign(new Error(problem.title), { data: problem }));
+    }
+  });
+
+  io.on("connection", async (socket) => {
+    for (const event of events) {
+      socket.on(event.name, async (...eventArguments: unknown[]) => {
+        const acknowledgement = await event.handlePacket(
+          context,
+          socket.data.token,
+          eventArguments[0],
+        );
+
+        const sendAcknowledgement = eventArguments.at(-1);
+        if (typeof sendAcknowledgement === "function") {
+          sendAcknowledgement(acknowledgement);
+        }
+      });
+    }
+
+    await socket.join(socket.data.userId);
+  });
+}

@@ -1,0 +1,61 @@
+import type { z } from "zod";
+import type { ServerContext } from "../context.ts";
+import { parseInput, reportError, type Problem } from "../http/problem.ts";
+import {
+  authenticateUser,
+  type AllowedRoles,
+  type SessionUser,
+} from "../modules/auth/authenticate-user.ts";
+
+export type Acknowledgement =
+  { ok: true; data?: unknown } | { ok: false; error: Problem };
+
+export interface SocketEvent {
+  name: string;
+  handlePacket(
+    context: ServerContext,
+    token: string,
+    packet: unknown,
+  ): Promise<Acknowledgement>;
+}
+
+interface SocketEventDefinition<Payload, Result> {
+  name: string;
+  roles: AllowedRoles;
+  payload: z.ZodType<Payload>;
+  /** Filters the handler's result, which is acknowledged as `data`. */
+  response?: z.ZodType<unknown, Result>;
+  handle(input: {
+    context: ServerContext;
+    user: SessionUser;
+    payload: Payload;
+  }): Promise<NoInfer<Result>>;
+}
+
+/** The socket counterpart of `defineRoute`. Every packet is authenticated, as every request is. */
+export function defineSocketEvent<Payload, Result = void>(
+  definition: SocketEventDefinition<Payload, Result>,
+): SocketEvent {
+  return {
+    name: definition.name,
+    async handlePacket(context, token, packet) {
+      try {
+        const user = await authenticateUser(context, token, definition.roles);
+        const result = await definition.handle({
+          context,
+          user,
+          payload: parseInput(definition.payload, packet),
+        });
+        return { ok: true, data: definition.response?.parse(result) };
+      } catch (error) {
+        return {
+          ok: false,
+          error: reportError(
+            error,
+            context.logger.child({ event: definition.name }),
+          ),
+        };
+      }
+    },
+  };
+}
