@@ -1,0 +1,12 @@
+import type { RateLimit, RateLimitName } from "../src/config.ts";
+
+const RELAXED_LIMIT: RateLimit = { maxCount: 10_000_000, windowSeconds: 60 };
+
+export const RELAXED_RATE_LIMITS: Record<RateLimitName, RateLimit> = {
+  codesPerEmail: RELAXED_LIMIT,
+  codesPerIpAddress: RELAXED_LIMIT,
+  jobPostsPerUser: RELAXED_LIMIT,
+  declinedCardsPerUser: RELAXED_LIMIT,
+  messagesPerUser: RELAXED_LIMIT,
+  photosPerUser: RELAXED_LIMIT,
+};

@@ -1,0 +1,46 @@
+import { once } from "node:events";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import type { Email } from "../src/mail/mailer.ts";
+import { getListeningPort } from "../src/utils/network.ts";
+
+export interface SmtpInbox {
+  url: string;
+  /** Newest first. */
+  listEmails(to: string): Email[];
+  close(): Promise<void>;
+}
+
+/** Starts an SMTP server on a free loopback port that keeps every message in memory. */
+export async function startSmtpInbox(
+  onEmail?: (email: Email) => void,
+): Promise<SmtpInbox> {
+  const emails: Email[] = [];
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject = "", text = "" }) => {
+        for (const recipient of session.envelope.rcptTo) {
+          const email = { to: recipient.address, subject, text };
+          emails.push(email);
+          onEmail?.(email);
+        }
+        callback();
+      }, callback);
+    },
+  });
+  smtpServer.on("error", (error) =>
+    console.error(`SMTP inbox connection failed: ${error.message}`),
+  );
+
+  const tcpServer = smtpServer.listen(0, "127.0.0.1");
+  await once(tcpServer, "listening");
+
+  return {
+    url: `smtp://127.0.0.1:${getListeningPort(tcpServer)}`,
+    listEmails: (to) => emails.filter((email) => email.to === to).reverse(),
+    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}

@@ -1,0 +1,93 @@
+/** Each job factory returns `{ job, operator }`, and `mechanic` from matched on. */
+import { randomUUID } from "node:crypto";
+import { getSuccessBody } from "../support/clients.ts";
+import { waitForIdleQueue } from "../support/test-server.ts";
+import { createApprovedMechanic, createOperator } from "./users.ts";
+
+export const WORK_SUMMARY =
+  "Replaced left starter-generator brushes. Ground run satisfactory.";
+
+export function createJobRequest(values = {}) {
+  return {
+    clientId: randomUUID(),
+    tailNumber: "N123AB",
+    airportIcao: "KDEN",
+    problem: "Left starter-generator offline on start.",
+    urgency: "aog_now",
+    mode: "budget",
+    budgetCents: 80_000,
+    ...values,
+  };
+}
+
+export function fetchJob(user, job) {
+  return getSuccessBody(user.client.get(`/jobs/${job.id}`));
+}
+
+/** An $800 budget job at KDEN whose alerts have been sent. */
+export async function createPostedBudgetJob({
+  operator: existingOperator,
+  ...values
+} = {}) {
+  const operator = existingOperator ?? (await createOperator());
+  const job = await getSuccessBody(
+    operator.client.post("/jobs").send(createJobRequest(values)),
+  );
+  await waitForIdleQueue();
+
+  return { job, operator };
+}
+
+export function createPostedOpenJob(values = {}) {
+  return createPostedBudgetJob({
+    mode: "open",
+    budgetCents: undefined,
+    ...values,
+  });
+}
+
+export async function createMatchedBudgetJob({
+  mechanic: existingMechanic,
+  ...values
+} = {}) {
+  const { job: postedJob, operator } = await createPostedBudgetJob(values);
+  const mechanic = existingMechanic ?? (await createApprovedMechanic());
+  const job = await getSuccessBody(
+    mechanic.client.post(`/jobs/${postedJob.id}/accept`),
+  );
+
+  return { job, operator, mechanic };
+}
+
+/** Advances a matched job through each status up to `targetStatus`. */
+export async function advanceJob(
+  { job: matchedJob, operator, mechanic },
+  targetStatus,
+) {
+  const statuses = ["en_route", "working", "done"];
+
+  let job = matchedJob;
+  for (const status of statuses.slice(0, statuses.indexOf(targetStatus) + 1)) {
+    const body =
+      status === "done"
+        ? { status, workSummary: WORK_SUMMARY, repairOutcome: "repaired" }
+        : { status };
+    job = await getSuccessBody(
+      mechanic.client.post(`/jobs/${job.id}/status`).send(body),
+    );
+  }
+
+  return { job, operator, mechanic };
+}
+
+export async function createEnRouteJob(values) {
+  return advanceJob(await createMatchedBudgetJob(values), "en_route");
+}
+
+export async function createWorkingJob(values) {
+  return advanceJob(await createMatchedBudgetJob(values), "working");
+}
+
+export async function createDoneJob(values) {
+  return advanceJob(await createMatchedBudgetJob(values), "done");
+}

@@ -1,0 +1,96 @@
+import { randomInt, randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
+import { findAirport } from "../../src/modules/airports/queries.ts";
+import { insertSession } from "../../src/modules/auth/queries.ts";
+import { mechanicProfiles } from "../../src/modules/mechanics/tables.ts";
+import { notifications } from "../../src/modules/notifications/tables.ts";
+import { users } from "../../src/modules/users/tables.ts";
+import { createHttpClient } from "../support/clients.ts";
+import { clock, context } from "../support/test-server.ts";
+
+export function createEmailAddress() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Signs `user` in on another device. */
+export async function createSession(user) {
+  const token = await insertSession(context.db, user, clock.now());
+  return { ...user, token, client: createHttpClient(token) };
+}
+
+export async function createUser(values = {}) {
+  const [user] = await context.db
+    .insert(users)
+    .values({ email: createEmailAddress(), createdAt: clock.now(), ...values })
+    .returning();
+  return createSession(user);
+}
+
+export function createOperator(values = {}) {
+  return createUser({
+    role: "operator",
+    displayName: "Front Range Charter",
+    ...values,
+  });
+}
+
+export function createDispatcher(values = {}) {
+  return createUser({
+    role: "dispatcher",
+    displayName: "Morgan Hale",
+    ...values,
+  });
+}
+
+/** An on-duty mechanic based at KAPA with a 50 nm radius, unless the values say otherwise. */
+export async function createApprovedMechanic({
+  displayName = "Dana Ortiz",
+  phone,
+  baseAirport = "KAPA",
+  ...profileValues
+} = {}) {
+  const user = await createUser({ role: "mechanic", displayName, phone });
+  const airport = await findAirport(context.db, baseAirport);
+
+  const [profile] = await context.db
+    .insert(mechanicProfiles)
+    .values({
+      userId: user.id,
+      status: "approved",
+      onDuty: true,
+      legalName: displayName,
+      certNumber: String(randomInt(1_000_000, 10_000_000)),
+      idDocKey: randomUUID(),
+      selfieKey: randomUUID(),
+      baseAirport,
+      baseLat: airport.lat,
+      baseLng: airport.lng,
+      radiusNm: 50,
+      appliedAt: clock.now(),
+      ...profileValues,
+    })
+    .returning();
+
+  return { ...user, profile };
+}
+
+export function createMechanicWithStatus(status, values = {}) {
+  return createApprovedMechanic({ status, onDuty: false, ...values });
+}
+
+export async function updateMechanicProfile(mechanic, values) {
+  await context.db
+    .update(mechanicProfiles)
+    .set(values)
+    .where(eq(mechanicProfiles.userId, mechanic.id));
+}
+
+/** The user's stored notifications of one type, oldest first. */
+export async function listNotifications(user, type) {
+  const rows = await context.db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.userId, user.id))
+    .orderBy(notifications.createdAt);
+  return rows.filter((row) => row.type === type);
+}

@@ -1,0 +1,164 @@
+import { describe, expect, it } from "vitest";
+import { DAY_MS } from "../../src/utils/time.ts";
+import {
+  createDoneJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs.ts";
+import {
+  createApprovedMechanic,
+  createMechanicWithStatus,
+  createOperator,
+  updateMechanicProfile,
+} from "../factories/users.ts";
+import { getSuccessBody } from "../support/clients.ts";
+import { clock } from "../support/test-server.ts";
+
+async function listJobIds(user, path) {
+  const page = await getSuccessBody(user.client.get(path));
+  return page.items.map((job) => job.id);
+}
+
+describe("GET /jobs", () => {
+  it("lists only the operator's own jobs", async () => {
+    const { job, operator } = await createPostedBudgetJob();
+    await createPostedBudgetJob();
+
+    expect(await listJobIds(operator, "/jobs?group=active")).toEqual([job.id]);
+  });
+
+  it("keeps a done job active for both parties until it is paid", async () => {
+    const { job, operator, mechanic } = await createDoneJob();
+
+    expect(await listJobIds(operator, "/jobs?group=active")).toEqual([job.id]);
+    expect(await listJobIds(mechanic, "/jobs?group=active")).toEqual([job.id]);
+  });
+
+  it("moves a job to past 24 hours after posting, before the expiry task has run", async () => {
+    const { job, operator } = await createPostedBudgetJob();
+
+    clock.advanceTime(DAY_MS);
+
+    expect(await listJobIds(operator, "/jobs?group=active")).toEqual([]);
+    expect(await listJobIds(operator, "/jobs?group=past")).toEqual([job.id]);
+  });
+
+  it("lists nothing for a suspended mechanic", async () => {
+    const { mechanic } = await createDoneJob();
+
+    await updateMechanicProfile(mechanic, {
+      status: "suspended",
+      onDuty: false,
+    });
+
+    expect(await listJobIds(mechanic, "/jobs?group=active")).toEqual([]);
+  });
+
+  it("pages through jobs newest first", async () => {
+    const operator = await createOperator();
+    for (const tailNumber of ["N1", "N2", "N3"]) {
+      await createPostedBudgetJob({ operator, tailNumber });
+    }
+
+    const firstPage = await getSuccessBody(
+      operator.client.get("/jobs?limit=2"),
+    );
+    const secondPage = await getSuccessBody(
+      operator.client.get(`/jobs?limit=2&cursor=${firstPage.nextCursor}`),
+    );
+
+    expect(firstPage.items).toMatchObject([
+      { tailNumber: "N3" },
+      { tailNumber: "N2" },
+    ]);
+    expect(secondPage).toMatchObject({
+      items: [{ tailNumber: "N1" }],
+      nextCursor: null,
+    });
+  });
+
+  it.each([
+    ["cursor", "garbage"],
+    ["limit", "101"],
+    ["group", "all"],
+  ])("rejects %s=%s", async (field, value) => {
+    const operator = await createOperator();
+
+    const response = await operator.client.get(`/jobs?${field}=${value}`);
+
+    expect(response.body).toMatchObject({ status: 400, errors: [{ field }] });
+  });
+});
+
+describe("GET /mechanic/nearby-jobs", () => {
+  it("gives the distance and drive time from the mechanic's base", async () => {
+    await createPostedBudgetJob({ airportIcao: "KDEN" });
+    const mechanic = await createApprovedMechanic({ baseAirport: "KAPA" });
+
+    const page = await getSuccessBody(
+      mechanic.client.get("/mechanic/nearby-jobs"),
+    );
+
+    expect(page.items).toMatchObject([
+      {
+        travelFromBase: {
+          distanceNm: expect.closeTo(19.3, 1),
+          driveMinutes: 33,
+        },
+      },
+    ]);
+  });
+
+  it("gives the net at the mechanic's own level", async () => {
+    await createPostedBudgetJob({ budgetCents: 80_000 });
+    const mechanic = await createApprovedMechanic({ level: "top_rated" });
+
+    const page = await getSuccessBody(
+      mechanic.client.get("/mechanic/nearby-jobs"),
+    );
+
+    expect(page.items).toMatchObject([
+      { price: { feePercent: 12, mechanicNetCents: 70_400 } },
+    ]);
+  });
+
+  it.each([
+    [63, 0],
+    [64, 1],
+  ])(
+    "with a %i nm radius at KCOS lists %i jobs at KDEN",
+    async (radiusNm, expectedCount) => {
+      await createPostedBudgetJob({ airportIcao: "KDEN" });
+      const mechanic = await createApprovedMechanic({
+        baseAirport: "KCOS",
+        radiusNm,
+      });
+
+      expect(await listJobIds(mechanic, "/mechanic/nearby-jobs")).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it("omits a job that is taken", async () => {
+    await createMatchedBudgetJob();
+
+    expect(
+      await listJobIds(await createApprovedMechanic(), "/mechanic/nearby-jobs"),
+    ).toEqual([]);
+  });
+
+  it.each(["pending", "rejected", "suspended"])(
+    "is empty for a %s mechanic",
+    async (status) => {
+      await createPostedBudgetJob();
+
+      expect(
+        await listJobIds(
+          await createMechanicWithStatus(status),
+          "/mechanic/nearby-jobs",
+        ),
+      ).toEqual([]);
+    },
+  );
+});
