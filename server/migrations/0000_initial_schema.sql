@@ -1,3 +1,4 @@
+CREATE TYPE "public"."audit_action" AS ENUM('approve_mechanic', 'reject_mechanic', 'suspend_mechanic', 'reinstate_mechanic', 'approve_qualifications', 'reject_qualifications', 'view_id_image', 'alert_again', 'complete_job', 'close_job', 'refund', 'resolve_incident_report');--> statement-breakpoint
 CREATE TYPE "public"."change_request_status" AS ENUM('pending', 'approved', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."hiring_mode" AS ENUM('budget', 'open');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('posted', 'matched', 'en_route', 'working', 'done', 'paid', 'cancelled', 'expired');--> statement-breakpoint
@@ -28,6 +29,16 @@ CREATE TABLE "job_viewers" (
 	"job_id" uuid NOT NULL,
 	"mechanic_id" uuid NOT NULL,
 	CONSTRAINT "job_viewers_job_id_mechanic_id_pk" PRIMARY KEY("job_id","mechanic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"dispatcher_id" uuid NOT NULL,
+	"action" "audit_action" NOT NULL,
+	"job_id" uuid,
+	"mechanic_id" uuid,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -247,6 +258,9 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "job_viewers" ADD CONSTRAINT "job_viewers_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_viewers" ADD CONSTRAINT "job_viewers_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_dispatcher_id_users_id_fk" FOREIGN KEY ("dispatcher_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +283,9 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_operator_id_users_id_fk" FOREIGN K
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "airports_position_index" ON "airports" USING btree ("lat","lng","icao");--> statement-breakpoint
 CREATE INDEX "job_viewers_mechanic_index" ON "job_viewers" USING btree ("mechanic_id");--> statement-breakpoint
+CREATE INDEX "audit_events_created_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_job_index" ON "audit_events" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "audit_events_mechanic_index" ON "audit_events" USING btree ("mechanic_id","action");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "change_requests_client_id_key" ON "change_requests" USING btree ("job_id","client_id");--> statement-breakpoint
