@@ -12,6 +12,14 @@ CREATE TYPE "public"."payment_status" AS ENUM('pending', 'captured', 'failed', '
 CREATE TYPE "public"."photo_purpose" AS ENUM('job', 'message', 'identity', 'profile');--> statement-breakpoint
 CREATE TYPE "public"."quote_status" AS ENUM('offered', 'hired', 'withdrawn', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('operator', 'mechanic', 'dispatcher');--> statement-breakpoint
+CREATE TABLE "aircraft" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"tail_number" text NOT NULL,
+	"aircraft_type" text,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "airports" (
 	"icao" text PRIMARY KEY NOT NULL,
 	"former_icao" text,
@@ -256,6 +264,7 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+ALTER TABLE "aircraft" ADD CONSTRAINT "aircraft_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_viewers" ADD CONSTRAINT "job_viewers_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_viewers" ADD CONSTRAINT "job_viewers_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_dispatcher_id_users_id_fk" FOREIGN KEY ("dispatcher_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -281,6 +290,8 @@ ALTER TABLE "quotes" ADD CONSTRAINT "quotes_mechanic_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "aircraft_tail_number_key" ON "aircraft" USING btree ("operator_id","tail_number");--> statement-breakpoint
+CREATE INDEX "aircraft_last_used_index" ON "aircraft" USING btree ("operator_id","last_used_at","id");--> statement-breakpoint
 CREATE INDEX "airports_position_index" ON "airports" USING btree ("lat","lng","icao");--> statement-breakpoint
 CREATE INDEX "job_viewers_mechanic_index" ON "job_viewers" USING btree ("mechanic_id");--> statement-breakpoint
 CREATE INDEX "audit_events_created_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
