@@ -1,32 +1,108 @@
-import type { MechanicLevel } from "./tables.ts";
+import { z } from "zod";
+import { mechanicLevelSchema } from "./mechanic-summary.ts";
+import {
+  mechanicLevel,
+  type MechanicLevel,
+  type MechanicProfileRow,
+} from "./tables.ts";
 
-export type PayoutSchedule = "weekly" | "twice_weekly" | "daily";
+export const payoutScheduleSchema = z
+  .enum(["weekly", "twice_weekly", "daily"])
+  .meta({ id: "PayoutSchedule" });
 
-export interface LevelTerms {
-  minCompletedJobs: number;
-  minRating: number;
-  /** Charged on labour and call-out, never on parts. */
-  feePercent: number;
-  payoutSchedule: PayoutSchedule;
-}
+export const levelTermsSchema = z
+  .object({
+    level: mechanicLevelSchema,
+    minCompletedJobs: z.int(),
+    minRating: z.number(),
+    feePercent: z
+      .int()
+      .describe("Charged on labour and call-out, never on parts"),
+    payoutSchedule: payoutScheduleSchema,
+  })
+  .meta({ id: "LevelTerms" });
+
+export const levelProgressSchema = z
+  .object({
+    nextLevel: levelTermsSchema,
+    remainingJobCount: z.int(),
+    jobProgress: z.number().describe("From 0 to 1"),
+    ratingProgress: z.number().describe("From 0 to 1"),
+    isRatingMet: z.boolean(),
+  })
+  .meta({ id: "LevelProgress" });
+
+export type PayoutSchedule = z.output<typeof payoutScheduleSchema>;
+export type LevelTerms = z.output<typeof levelTermsSchema>;
+export type LevelProgress = z.output<typeof levelProgressSchema>;
+
+type MechanicStatistics = Pick<
+  MechanicProfileRow,
+  "completedJobs" | "ratingAvg"
+>;
+
+/** In ascending order. */
+export const LEVELS = mechanicLevel.enumValues;
 
 export const LEVEL_TERMS: Record<MechanicLevel, LevelTerms> = {
   certified: {
+    level: "certified",
     minCompletedJobs: 0,
     minRating: 0,
     feePercent: 15,
     payoutSchedule: "weekly",
   },
   top_rated: {
+    level: "top_rated",
     minCompletedJobs: 10,
     minRating: 4.7,
     feePercent: 12,
     payoutSchedule: "twice_weekly",
   },
   elite: {
+    level: "elite",
     minCompletedJobs: 40,
     minRating: 4.85,
     feePercent: 10,
     payoutSchedule: "daily",
   },
 };
+
+function isRatingMet(ratingAvg: number | null, terms: LevelTerms): boolean {
+  return ratingAvg !== null && ratingAvg >= terms.minRating;
+}
+
+export function calculateLevel({
+  completedJobs,
+  ratingAvg,
+}: MechanicStatistics): MechanicLevel {
+  const highestLevel = LEVELS.findLast(
+    (level) =>
+      completedJobs >= LEVEL_TERMS[level].minCompletedJobs &&
+      isRatingMet(ratingAvg, LEVEL_TERMS[level]),
+  );
+
+  return highestLevel ?? "certified";
+}
+
+/** Returns null at the highest level. */
+export function getLevelProgress({
+  level,
+  completedJobs,
+  ratingAvg,
+}: MechanicStatistics & { level: MechanicLevel }): LevelProgress | null {
+  const nextLevel = LEVELS[LEVELS.indexOf(level) + 1];
+  if (nextLevel === undefined) {
+    return null;
+  }
+
+  const terms = LEVEL_TERMS[nextLevel];
+  return {
+    nextLevel: terms,
+    remainingJobCount: Math.max(terms.minCompletedJobs - completedJobs, 0),
+    jobProgress: Math.min(completedJobs / terms.minCompletedJobs, 1),
+    ratingProgress:
+      ratingAvg === null ? 0 : Math.min(ratingAvg / terms.minRating, 1),
+    isRatingMet: isRatingMet(ratingAvg, terms),
+  };
+}
