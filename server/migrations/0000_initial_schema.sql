@@ -167,6 +167,28 @@ CREATE TABLE "mechanic_profiles" (
 	CONSTRAINT "mechanic_profiles_duty_check" CHECK (not "mechanic_profiles"."on_duty" or "mechanic_profiles"."status" = 'approved')
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"job_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_sequence" integer NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_job_id_user_id_pk" PRIMARY KEY("job_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"text" text,
+	"photo_key" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_content_check" CHECK ("messages"."text" is not null or "messages"."photo_key" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -278,6 +300,10 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_mechanic_id_users_id_fk" FOREIGN KEY ("m
 ALTER TABLE "job_locations" ADD CONSTRAINT "job_locations_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mechanic_profiles" ADD CONSTRAINT "mechanic_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mechanic_profiles" ADD CONSTRAINT "mechanic_profiles_base_airport_airports_icao_fk" FOREIGN KEY ("base_airport") REFERENCES "public"."airports"("icao") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_source_user_id_users_id_fk" FOREIGN KEY ("source_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +338,11 @@ CREATE INDEX "jobs_posted_expiry_index" ON "jobs" USING btree ("expires_at") WHE
 CREATE INDEX "jobs_unpaid_index" ON "jobs" USING btree ("done_at") WHERE "jobs"."status" = 'done';--> statement-breakpoint
 CREATE INDEX "jobs_photo_keys_index" ON "jobs" USING gin ("photo_keys") WHERE "jobs"."photo_keys" <> '{}';--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_on_duty_index" ON "mechanic_profiles" USING btree ("base_airport","radius_nm") WHERE "mechanic_profiles"."on_duty";--> statement-breakpoint
+CREATE INDEX "conversations_inbox_index" ON "conversations" USING btree ("user_id","last_message_at","job_id");--> statement-breakpoint
+CREATE INDEX "conversations_unread_index" ON "conversations" USING btree ("user_id") WHERE "conversations"."last_read_sequence" < "conversations"."last_sequence";--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_key" ON "messages" USING btree ("job_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_id_key" ON "messages" USING btree ("sender_id","job_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_key") WHERE "messages"."photo_key" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_source_user_index" ON "notifications" USING btree ("source_user_id") WHERE "notifications"."source_user_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_alert_key" ON "notifications" USING btree ("job_id","user_id","alert_round") WHERE "notifications"."type" = 'job_alert';--> statement-breakpoint

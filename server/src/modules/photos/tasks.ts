@@ -1,3 +1,18 @@
-import type { Task } from "../../queue/define-task.ts";
+import {
+  definePeriodicTask,
+  defineTask,
+  EVERY_MINUTE,
+} from "../../queue/define-task.ts";
+import { deletePhotoFiles } from "./photo-files.ts";
+import { purgeUnattachedPhotos } from "./purge-unattached-photos.ts";
 
-export const photoTasks: Task[] = [];
+export const photoTasks = [
+  defineTask("delete_photo_files", ({ config }, { photoKeys }) =>
+    deletePhotoFiles(config.photoDirectory, photoKeys),
+  ),
+  definePeriodicTask(
+    "purge_unattached_photos",
+    EVERY_MINUTE,
+    purgeUnattachedPhotos,
+  ),
+];

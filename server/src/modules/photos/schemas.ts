@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { idSchema } from "../../http/field-schemas.ts";
+
+export const uploadedPhotoSchema = z
+  .object({ key: z.string() })
+  .meta({ id: "UploadedPhoto" });
+
+export type UploadedPhoto = z.output<typeof uploadedPhotoSchema>;
+
+export const photoSizeSchema = z.enum(["full", "thumbnail"]);
+
+export type PhotoSize = z.output<typeof photoSizeSchema>;
+
+export const photoParamsSchema = z.object({ key: idSchema });
+
+export const photoQuerySchema = z.object({
+  size: photoSizeSchema.default("full"),
+});
