@@ -274,6 +274,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "weather_observations" (
+	"airport_icao" text PRIMARY KEY NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	"summary" text NOT NULL,
+	"metar" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -316,6 +323,7 @@ ALTER TABLE "quotes" ADD CONSTRAINT "quotes_mechanic_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weather_observations" ADD CONSTRAINT "weather_observations_airport_icao_airports_icao_fk" FOREIGN KEY ("airport_icao") REFERENCES "public"."airports"("icao") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "aircraft_tail_number_key" ON "aircraft" USING btree ("operator_id","tail_number");--> statement-breakpoint
 CREATE INDEX "aircraft_last_used_index" ON "aircraft" USING btree ("operator_id","last_used_at","id");--> statement-breakpoint
 CREATE INDEX "airports_position_index" ON "airports" USING btree ("lat","lng","icao");--> statement-breakpoint

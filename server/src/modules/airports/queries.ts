@@ -1,7 +1,7 @@
 import { eq, or, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createFieldError } from "../../errors.ts";
+import { createFieldError, createNotFoundError } from "../../errors.ts";
 import { UNKNOWN_AIRPORT_MESSAGE } from "./schemas.ts";
 import { airports, type AirportRow } from "./tables.ts";
 
@@ -33,6 +33,18 @@ export async function findAirport(
   icao: string,
 ): Promise<AirportRow | undefined> {
   const [airport] = await airportQuery(db).execute({ icao });
+  return airport;
+}
+
+export async function getAirport(
+  db: Database,
+  icao: string,
+): Promise<AirportRow> {
+  const airport = await findAirport(db, icao);
+  if (!airport) {
+    throw createNotFoundError("Airport");
+  }
+
   return airport;
 }
 

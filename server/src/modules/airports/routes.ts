@@ -1,3 +1,47 @@
-import type { Route } from "../../http/define-route.ts";
+import { z } from "zod";
+import { defineRoute } from "../../http/define-route.ts";
+import {
+  qualificationListSchema,
+  qualificationSchema,
+} from "../mechanics/mechanic-summary.ts";
+import { getCoverage } from "./get-coverage.ts";
+import { listRecentAirports } from "./list-recent-airports.ts";
+import {
+  coverageSchema,
+  icaoParamsSchema,
+  recentAirportsSchema,
+} from "./schemas.ts";
 
-export const airportRoutes: Route[] = [];
+// Express parses a parameter that occurs once as a string, and a repeated one as an array.
+const coverageQuerySchema = z.object({
+  requiredQualifications: qualificationListSchema
+    .or(qualificationSchema)
+    .default([])
+    .transform((value) => [value].flat())
+    .describe("Repeat the parameter for each qualification"),
+});
+
+export const airportRoutes = [
+  defineRoute({
+    operationId: "listRecentAirports",
+    summary: "List the airports of the operator's latest jobs, newest first",
+    method: "get",
+    path: "/airports/recent",
+    roles: ["operator"],
+    request: {},
+    response: recentAirportsSchema,
+    handle: ({ context, user }) => listRecentAirports(context, user),
+  }),
+
+  defineRoute({
+    operationId: "getAirportCoverage",
+    summary: "Count the mechanics who would be alerted to a job at the airport",
+    method: "get",
+    path: "/airports/{icao}/coverage",
+    roles: ["operator", "dispatcher"],
+    request: { params: icaoParamsSchema, query: coverageQuerySchema },
+    response: coverageSchema,
+    handle: ({ context, params, query }) =>
+      getCoverage(context, params.icao, query.requiredQualifications),
+  }),
+];

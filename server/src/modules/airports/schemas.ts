@@ -19,4 +19,16 @@ export const airportSchema = z
   })
   .meta({ id: "Airport" });
 
+export const icaoParamsSchema = z.object({ icao: icaoSchema });
+
+export const recentAirportsSchema = z
+  .object({ items: z.array(airportSchema) })
+  .meta({ id: "RecentAirports" });
+
+export const coverageSchema = z
+  .object({ mechanicCount: z.int() })
+  .meta({ id: "Coverage" });
+
 export type Airport = z.output<typeof airportSchema>;
+export type RecentAirports = z.output<typeof recentAirportsSchema>;
+export type Coverage = z.output<typeof coverageSchema>;

@@ -41,6 +41,11 @@ export function assertOpenToCandidate(
     throw createNotFoundError("Job");
   }
 
+  assertJobPosted(job, now);
+}
+
+/** Throws a 409 that says whether the job was taken, was cancelled or has expired. */
+export function assertJobPosted(job: JobRow, now: Date): void {
   if (job.mechanicId !== null && job.status !== "cancelled") {
     throw createConflictError(
       "job_already_taken",

@@ -6,6 +6,7 @@ import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
 import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
 import { addMilliseconds } from "../../utils/time.ts";
+import { upsertAircraft } from "../aircraft/queries.ts";
 import { resolveAirportField } from "../airports/queries.ts";
 import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
@@ -80,6 +81,7 @@ async function createJob(
       purpose: "job",
       field: "photoKeys",
     });
+    await upsertAircraft(db, operatorId, input, now);
     await enqueueAlertRound(db, job);
     return job;
   });

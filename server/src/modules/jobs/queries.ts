@@ -2,9 +2,12 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { SqlPosition } from "../airports/distance.ts";
+import {
+  isWithinLatitudeBand,
+  type SqlPosition,
+} from "../airports/distance.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
-import { isMechanicEligible } from "../mechanics/eligibility.ts";
+import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
 import { isJobParty } from "./job-access.ts";
 import { jobs, type JobRow } from "./tables.ts";
@@ -18,6 +21,17 @@ export const jobPosition: SqlPosition = {
 export const isEligibleForJob = isMechanicEligible(
   jobPosition,
   jobs.requiredQualifications,
+);
+
+/** Execute its query with `now`. */
+export const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
+
+/** The posted jobs for which the joined `mechanicProfiles` row is eligible. Execute its query with `now`. */
+export const isAvailableToMechanic = and(
+  sql`${jobs.status} = 'posted'`,
+  isUnexpired,
+  isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
+  isEligibleForJob,
 );
 
 const hasJobId = eq(jobs.id, sql.placeholder("jobId"));

@@ -5,11 +5,13 @@ import { acceptJob } from "./accept-job.ts";
 import { cancelJob } from "./cancel-job.ts";
 import { changeJobStatus } from "./change-job-status.ts";
 import { postJob } from "./post-job.ts";
+import { raiseBudget } from "./raise-budget.ts";
 import {
   cancelJobSchema,
   changeJobStatusSchema,
   jobListQuerySchema,
   postJobSchema,
+  raiseBudgetSchema,
 } from "./schemas.ts";
 import { getJob } from "./view/get-job.ts";
 import { jobPageSchema, jobSchema } from "./view/job-schema.ts";
@@ -61,6 +63,19 @@ export const jobRoutes = [
     request: { params: idParamsSchema },
     response: jobSchema,
     handle: ({ context, user, params }) => getJob(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "raiseBudget",
+    summary:
+      "Raise the budget of a posted job and alert eligible mechanics again",
+    method: "patch",
+    path: "/jobs/{id}",
+    roles: ["operator"],
+    request: { params: idParamsSchema, body: raiseBudgetSchema },
+    response: jobSchema,
+    handle: ({ context, user, params, body }) =>
+      raiseBudget(context, user, params.id, body.budgetCents),
   }),
 
   defineRoute({

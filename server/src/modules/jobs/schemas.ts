@@ -95,6 +95,10 @@ export const postJobSchema = z
   })
   .meta({ id: "PostJobRequest" });
 
+export const raiseBudgetSchema = z
+  .object({ budgetCents: budgetCentsSchema })
+  .meta({ id: "RaiseBudgetRequest" });
+
 export const changeJobStatusSchema = z
   .discriminatedUnion("status", [
     z.object({

@@ -8,11 +8,9 @@ import {
   type Page,
   type PageQuery,
 } from "../../../db/pagination.ts";
-import { isWithinLatitudeBand } from "../../airports/distance.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
-import { basePosition } from "../../mechanics/eligibility.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
-import { isEligibleForJob, jobPosition } from "../queries.ts";
+import { isAvailableToMechanic, isUnexpired } from "../queries.ts";
 import type { JobListQuery } from "../schemas.ts";
 import { jobs } from "../tables.ts";
 import { createJobView } from "./create-job-view.ts";
@@ -23,12 +21,10 @@ import {
   type JobViewQuery,
 } from "./select-job-views.ts";
 
-const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
-
 // The status enum is declared in lifecycle order, and the partial indexes use this comparison.
 const isActive = sql`(${jobs.status} <= 'done' and (${jobs.status} <> 'posted' or ${isUnexpired}))`;
 
-const isOwnedByViewer = eq(jobs.operatorId, viewerIdPlaceholder);
+export const isOwnedByViewer = eq(jobs.operatorId, viewerIdPlaceholder);
 const isAssignedToViewer = and(
   eq(jobs.mechanicId, viewerIdPlaceholder),
   sql`${mechanicProfiles.status} = 'approved'`,
@@ -68,11 +64,8 @@ const mechanicQueries = {
 };
 
 const nearbyJobsQuery = defineJobListQuery("list_nearby_jobs", [
-  sql`${jobs.status} = 'posted'`,
-  isUnexpired,
   eq(mechanicProfiles.userId, viewerIdPlaceholder),
-  isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
-  isEligibleForJob,
+  isAvailableToMechanic,
 ]);
 
 /** Every property of `parameters` is also available to `query` as a placeholder. */

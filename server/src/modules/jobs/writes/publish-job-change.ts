@@ -30,7 +30,7 @@ const recipientMechanicsQuery = definePreparedQuery((db) => {
 
 /**
  * Emits `job:status` to the job's parties. `includeCandidates` adds the mechanics who were alerted
- * to the job or opened it, whose screens must show that it is no longer available.
+ * to the job or opened it, whose screens must show its new budget or that it is no longer available.
  */
 export async function publishJobChange(
   transaction: Transaction,

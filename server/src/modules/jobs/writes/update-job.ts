@@ -27,8 +27,10 @@ export async function updateJob(
       .where(eq(jobLocations.jobId, job.id));
   }
 
+  const hasBudgetChanged = updatedJob.budgetCents !== job.budgetCents;
   await publishJobChange(transaction, updatedJob, {
-    includeCandidates: hasStatusChanged && job.status === "posted",
+    includeCandidates:
+      job.status === "posted" && (hasStatusChanged || hasBudgetChanged),
   });
   return updatedJob;
 }

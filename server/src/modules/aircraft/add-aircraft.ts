@@ -1,0 +1,17 @@
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { getAircraft, upsertAircraft } from "./queries.ts";
+import type { AddAircraftInput, Aircraft } from "./schemas.ts";
+
+/** The tail number is the idempotency key, so the request needs no `clientId`. */
+export function addAircraft(
+  context: ServerContext,
+  operator: Actor,
+  input: AddAircraftInput,
+): Promise<Aircraft> {
+  return runInTransaction(context, async ({ db, now }) => {
+    const aircraftId = await upsertAircraft(db, operator.id, input, now);
+    return getAircraft(db, operator.id, aircraftId);
+  });
+}

@@ -1,0 +1,31 @@
+import { eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import type { Page, PageQuery } from "../../db/pagination.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { jobs } from "../jobs/tables.ts";
+import type { Job } from "../jobs/view/job-schema.ts";
+import {
+  defineJobListQuery,
+  fetchJobPage,
+  isOwnedByViewer,
+} from "../jobs/view/list-jobs.ts";
+import { getAircraft } from "./queries.ts";
+
+const aircraftJobsQuery = defineJobListQuery("list_aircraft_jobs", [
+  isOwnedByViewer,
+  eq(jobs.tailNumber, sql.placeholder("tailNumber")),
+]);
+
+export async function listAircraftJobs(
+  context: ServerContext,
+  operator: Actor,
+  aircraftId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Job>> {
+  const { tailNumber } = await getAircraft(context.db, operator.id, aircraftId);
+
+  return fetchJobPage(context, operator, aircraftJobsQuery, {
+    ...pageQuery,
+    tailNumber,
+  });
+}

@@ -1,0 +1,17 @@
+import { and, eq } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { aircraft } from "./tables.ts";
+
+/** Succeeds when no row matches, so a repeated request is harmless. The aircraft's jobs stay. */
+export async function removeAircraft(
+  { db }: ServerContext,
+  operator: Actor,
+  aircraftId: string,
+): Promise<void> {
+  await db
+    .delete(aircraft)
+    .where(
+      and(eq(aircraft.id, aircraftId), eq(aircraft.operatorId, operator.id)),
+    );
+}

@@ -1,0 +1,41 @@
+import { desc, eq, max, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { jobs } from "../jobs/tables.ts";
+import { airportSelection } from "./queries.ts";
+import type { RecentAirports } from "./schemas.ts";
+import { airports } from "./tables.ts";
+
+const MAX_AIRPORT_COUNT = 5;
+
+// Keeps the query's cost independent of the operator's total job count.
+const SCANNED_JOB_COUNT = 50;
+
+const recentAirportsQuery = definePreparedQuery((db) => {
+  const recentJobs = db
+    .select({ airportIcao: jobs.airportIcao, createdAt: jobs.createdAt })
+    .from(jobs)
+    .where(eq(jobs.operatorId, sql.placeholder("operatorId")))
+    .orderBy(desc(jobs.createdAt))
+    .limit(SCANNED_JOB_COUNT)
+    .as("recent_jobs");
+
+  return db
+    .select(airportSelection)
+    .from(recentJobs)
+    .innerJoin(airports, eq(airports.icao, recentJobs.airportIcao))
+    .groupBy(airports.icao)
+    .orderBy(desc(max(recentJobs.createdAt)))
+    .limit(MAX_AIRPORT_COUNT)
+    .prepare("list_recent_airports");
+});
+
+export async function listRecentAirports(
+  { db }: ServerContext,
+  operator: Actor,
+): Promise<RecentAirports> {
+  return {
+    items: await recentAirportsQuery(db).execute({ operatorId: operator.id }),
+  };
+}

@@ -1,0 +1,48 @@
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { createConflictError, createFieldError } from "../../errors.ts";
+import { formatCentsCompact } from "../../utils/format.ts";
+import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { assertJobPosted } from "./job-access.ts";
+import { lockJobAsParty } from "./queries.ts";
+import { getJob } from "./view/get-job.ts";
+import type { Job } from "./view/job-schema.ts";
+import { updateJob } from "./writes/update-job.ts";
+
+export async function raiseBudget(
+  context: ServerContext,
+  operator: Actor,
+  jobId: string,
+  budgetCents: number,
+): Promise<Job> {
+  await runInTransaction(context, async (transaction) => {
+    const job = await lockJobAsParty(transaction.db, jobId, operator);
+    const isRepeatedRequest = job.budgetCents === budgetCents;
+    if (isRepeatedRequest) {
+      return;
+    }
+
+    assertJobPosted(job, transaction.now);
+    if (job.budgetCents === null) {
+      throw createConflictError(
+        "wrong_hiring_mode",
+        "A job that is open for quotes has no budget",
+      );
+    }
+    if (budgetCents < job.budgetCents) {
+      throw createFieldError(
+        "budgetCents",
+        `Enter more than the current ${formatCentsCompact(job.budgetCents)}`,
+      );
+    }
+
+    const updatedJob = await updateJob(transaction, job, {
+      budgetCents,
+      alertRound: job.alertRound + 1,
+    });
+    await enqueueAlertRound(transaction.db, updatedJob);
+  });
+
+  return getJob(context, operator, jobId);
+}

@@ -1,0 +1,35 @@
+import { and, eq, gt, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { addMilliseconds, HOUR_MS } from "../../utils/time.ts";
+import { getAirport } from "../airports/queries.ts";
+import type { AirportWeather } from "./schemas.ts";
+import { weatherObservations } from "./tables.ts";
+
+const OBSERVATION_STALE_AFTER_MS = 2 * HOUR_MS;
+
+const observationQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(weatherObservations)
+    .where(
+      and(
+        eq(weatherObservations.airportIcao, sql.placeholder("icao")),
+        gt(weatherObservations.observedAt, sql.placeholder("cutoffTime")),
+      ),
+    )
+    .prepare("find_weather_observation"),
+);
+
+export async function getWeather(
+  { db, clock }: ServerContext,
+  icao: string,
+): Promise<AirportWeather> {
+  const airport = await getAirport(db, icao);
+  const [observation = null] = await observationQuery(db).execute({
+    icao: airport.icao,
+    cutoffTime: addMilliseconds(clock.now(), -OBSERVATION_STALE_AFTER_MS),
+  });
+
+  return { observation };
+}
