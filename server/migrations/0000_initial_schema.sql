@@ -8,7 +8,10 @@ CREATE TYPE "public"."mechanic_level" AS ENUM('certified', 'top_rated', 'elite')
 CREATE TYPE "public"."mechanic_status" AS ENUM('pending', 'approved', 'rejected', 'suspended');--> statement-breakpoint
 CREATE TYPE "public"."qualification" AS ENUM('drug_testing_program', 'inspection_authorization');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('job_alert', 'first_quote', 'new_quote', 'quote_lost', 'job_matched', 'job_status', 'job_cancelled', 'job_expired', 'change_request', 'change_decision', 'review', 'message', 'payment_reminder', 'payment_failed', 'job_paid', 'refund', 'payout', 'level_change', 'verification_result', 'new_application', 'incident_report', 'incident_resolved');--> statement-breakpoint
+CREATE TYPE "public"."payment_failure_reason" AS ENUM('declined', 'voided');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'captured', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."refund_status" AS ENUM('pending', 'refunded', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."payout_status" AS ENUM('scheduled', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('job', 'message', 'identity', 'profile');--> statement-breakpoint
 CREATE TYPE "public"."quote_status" AS ENUM('offered', 'hired', 'withdrawn', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('operator', 'mechanic', 'dispatcher');--> statement-breakpoint
@@ -220,8 +223,33 @@ CREATE TABLE "payments" (
 	"card_brand" text NOT NULL,
 	"card_last4" text NOT NULL,
 	"processor_order_id" text,
+	"failure_reason" "payment_failure_reason",
+	"payout_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"captured_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_payout_check" CHECK ("payments"."payout_id" is null or "payments"."status" in ('captured', 'refunded')),
 	CONSTRAINT "payments_total_check" CHECK ("payments"."total_cents" = "payments"."mechanic_net_cents" + "payments"."platform_fee_cents" - "payments"."discount_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"dispatcher_id" uuid NOT NULL,
+	"status" "refund_status" NOT NULL,
+	"processor_order_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"mechanic_id" uuid NOT NULL,
+	"status" "payout_status" NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"scheduled_for" timestamp (3) with time zone NOT NULL,
+	"sending_started_at" timestamp (3) with time zone,
+	"processor_order_id" text,
+	CONSTRAINT "payouts_amount_check" CHECK ("payouts"."amount_cents" > 0),
+	CONSTRAINT "payouts_sending_check" CHECK ("payouts"."status" = 'scheduled' or "payouts"."sending_started_at" is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -317,6 +345,10 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_source_user_id_users_i
 ALTER TABLE "payments" ADD CONSTRAINT "payments_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_dispatcher_id_users_id_fk" FOREIGN KEY ("dispatcher_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +389,15 @@ CREATE UNIQUE INDEX "notifications_alert_key" ON "notifications" USING btree ("j
 CREATE UNIQUE INDEX "payments_client_id_key" ON "payments" USING btree ("job_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_job_key" ON "payments" USING btree ("job_id") WHERE "payments"."status" <> 'failed';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_pending_key" ON "payments" USING btree ("operator_id") WHERE "payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_mechanic_index" ON "payments" USING btree ("mechanic_id","captured_at");--> statement-breakpoint
+CREATE INDEX "payments_held_index" ON "payments" USING btree ("mechanic_id","captured_at") WHERE "payments"."status" = 'captured' and "payments"."payout_id" is null;--> statement-breakpoint
+CREATE INDEX "payments_payout_index" ON "payments" USING btree ("payout_id") WHERE "payments"."payout_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_payment_key" ON "refunds" USING btree ("payment_id") WHERE "refunds"."status" <> 'failed';--> statement-breakpoint
+CREATE INDEX "refunds_pending_index" ON "refunds" USING btree ("created_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_open_key" ON "payouts" USING btree ("scheduled_for","mechanic_id") WHERE "payouts"."sending_started_at" is null;--> statement-breakpoint
+CREATE INDEX "payouts_mechanic_index" ON "payouts" USING btree ("mechanic_id","scheduled_for","id");--> statement-breakpoint
+CREATE INDEX "payouts_unsent_index" ON "payouts" USING btree ("mechanic_id","scheduled_for") WHERE "payouts"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "payouts_sending_index" ON "payouts" USING btree ("sending_started_at") WHERE "payouts"."status" = 'scheduled' and "payouts"."sending_started_at" is not null;--> statement-breakpoint
 CREATE INDEX "photos_uploader_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("created_at") WHERE "photos"."purpose" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_client_id_key" ON "quotes" USING btree ("job_id","mechanic_id","client_id");--> statement-breakpoint

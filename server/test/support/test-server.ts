@@ -14,10 +14,12 @@ import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import { DEFAULT_RATE_LIMITS } from "../../src/config.ts";
 import { createLogger } from "../../src/logger.ts";
 import { startServer } from "../../src/start-server.ts";
+import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "./wait-until.ts";
 
 export const clock = createAdjustableClock();
 export const pushSender = createFakePushSender();
+export const paymentProcessor = createFakePaymentProcessor();
 export const inbox = await startSmtpInbox();
 
 /** The server's log output during the current test. */
@@ -40,7 +42,12 @@ export const config = {
 const logger = createLogger(config.logLevel, {
   write: (line) => logLines.push(line),
 });
-const server = await startServer(config, { clock, logger, pushSender });
+const server = await startServer(config, {
+  clock,
+  logger,
+  pushSender,
+  paymentProcessor,
+});
 
 export const { context } = server;
 export const baseUrl = `http://127.0.0.1:${server.port}`;
@@ -75,6 +82,7 @@ afterEach(async ({ task }) => {
     truncate users, sign_in_codes, rate_limits cascade`);
 
   clock.resetTime();
+  paymentProcessor.ledger.clear();
   logLines.length = 0;
   Object.assign(config.rateLimits, RELAXED_RATE_LIMITS);
 });

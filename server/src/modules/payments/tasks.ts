@@ -1,3 +1,18 @@
-import type { Task } from "../../queue/define-task.ts";
+import {
+  definePeriodicTask,
+  defineTask,
+  EVERY_MINUTE,
+} from "../../queue/define-task.ts";
+import { reconcilePayments } from "./reconcile-payments.ts";
+import { sendPaymentReminders } from "./send-payment-reminders.ts";
+import { sendReceipt } from "./send-receipt.ts";
 
-export const paymentTasks: Task[] = [];
+export const paymentTasks = [
+  defineTask("send_receipt", sendReceipt),
+  definePeriodicTask("reconcile_payments", EVERY_MINUTE, reconcilePayments),
+  definePeriodicTask(
+    "send_payment_reminders",
+    EVERY_MINUTE,
+    sendPaymentReminders,
+  ),
+];

@@ -1,0 +1,27 @@
+import { and, eq, sql } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import { payments, type PaymentRow } from "./tables.ts";
+
+/** A literal, so that the partial indexes also serve prepared queries. */
+export const isPaymentPending = sql`${payments.status} = 'pending'`;
+
+export async function getPayment(
+  db: Database,
+  paymentId: string,
+): Promise<PaymentRow> {
+  return getFirstRow(
+    await db.select().from(payments).where(eq(payments.id, paymentId)),
+  );
+}
+
+/** The job's pending, captured or refunded payment. */
+export async function findJobPayment(
+  db: Database,
+  jobId: string,
+): Promise<PaymentRow | undefined> {
+  const [payment] = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.jobId, jobId), sql`${payments.status} <> 'failed'`));
+  return payment;
+}

@@ -1,0 +1,56 @@
+import { and, isNull, lte, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
+import { formatJobLabel } from "../jobs/job-label.ts";
+import { lockJob } from "../jobs/queries.ts";
+import { jobs } from "../jobs/tables.ts";
+import { updateJob } from "../jobs/writes/update-job.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { MAX_BATCH_SIZE } from "./process-batch.ts";
+import { findJobPayment } from "./queries.ts";
+
+const REMIND_AFTER_DONE_MS = DAY_MS;
+
+async function remindOperator(
+  transaction: Transaction,
+  jobId: string,
+): Promise<void> {
+  const job = await lockJob(transaction.db, jobId);
+  const payment = await findJobPayment(transaction.db, jobId);
+  if (job.status !== "done" || job.paymentRemindedAt !== null || payment) {
+    return;
+  }
+
+  await updateJob(transaction, job, { paymentRemindedAt: transaction.now });
+  await notifyUsers(transaction, [job.operatorId], {
+    type: "payment_reminder",
+    jobId,
+    title: `Payment due: ${formatJobLabel(job)}`,
+    body: "The work is done and your mechanic is waiting to be paid.",
+  });
+}
+
+export async function sendPaymentReminders(
+  context: ServerContext,
+): Promise<void> {
+  const cutoff = addMilliseconds(context.clock.now(), -REMIND_AFTER_DONE_MS);
+  const unpaidJobs = await context.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(
+      and(
+        sql`${jobs.status} = 'done'`,
+        lte(jobs.doneAt, cutoff),
+        isNull(jobs.paymentRemindedAt),
+      ),
+    )
+    .orderBy(jobs.doneAt)
+    .limit(MAX_BATCH_SIZE);
+
+  for (const job of unpaidJobs) {
+    await runInTransaction(context, (transaction) =>
+      remindOperator(transaction, job.id),
+    );
+  }
+}

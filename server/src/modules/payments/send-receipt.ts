@@ -1,0 +1,69 @@
+import { eq } from "drizzle-orm";
+import { DateTime } from "luxon";
+import type { ServerContext } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
+import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { formatCents } from "../../utils/format.ts";
+import { airports } from "../airports/tables.ts";
+import { formatJobLabel } from "../jobs/job-label.ts";
+import { jobs, type JobRow } from "../jobs/tables.ts";
+import { users } from "../users/tables.ts";
+import { payments, type PaymentRow } from "./tables.ts";
+
+function formatReceipt(
+  payment: PaymentRow,
+  job: JobRow,
+  timeZone: string,
+): string {
+  const paymentTime = DateTime.fromJSDate(payment.createdAt, {
+    zone: timeZone,
+  }).toFormat("MMM d, yyyy, h:mm a ZZZZ", { locale: "en-US" });
+  const discountLines =
+    payment.discountCents > 0
+      ? [`Repeat discount: −${formatCents(payment.discountCents)}`]
+      : [];
+
+  return [
+    `Thank you for your payment for ${formatJobLabel(job)}.`,
+    "",
+    `Labour: ${formatCents(payment.labourCents)}`,
+    `Call-out: ${formatCents(payment.calloutCents)}`,
+    `Parts: ${formatCents(payment.partsCents)}`,
+    ...discountLines,
+    `Total: ${formatCents(payment.totalCents)}`,
+    "",
+    `Paid ${paymentTime} with ${payment.cardBrand} ending ${payment.cardLast4}`,
+    `Receipt number: ${payment.id}`,
+    "",
+    "This receipt is not the aircraft maintenance record.",
+  ].join("\n");
+}
+
+/** A receipt is a record of the charge, so the notification settings do not turn it off. */
+export async function sendReceipt(
+  { db, mailer }: ServerContext,
+  { paymentId }: TaskPayloads["send_receipt"],
+): Promise<void> {
+  const { payment, job, email, timeZone } = getFirstRow(
+    await db
+      .select({
+        payment: payments,
+        job: jobs,
+        email: users.email,
+        timeZone: airports.timeZone,
+      })
+      .from(payments)
+      .innerJoin(jobs, eq(jobs.id, payments.jobId))
+      .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
+      .innerJoin(users, eq(users.id, payments.operatorId))
+      .where(eq(payments.id, paymentId)),
+  );
+
+  if (email !== null) {
+    await mailer.sendEmail({
+      to: email,
+      subject: `Your Rampside receipt: ${formatJobLabel(job)}`,
+      text: formatReceipt(payment, job, timeZone),
+    });
+  }
+}

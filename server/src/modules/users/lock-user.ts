@@ -1,0 +1,13 @@
+import { eq } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import { users, type UserRow } from "./tables.ts";
+
+export async function lockUser(db: Database, userId: string): Promise<UserRow> {
+  return getFirstRow(
+    await db
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for("no key update"),
+  );
+}
