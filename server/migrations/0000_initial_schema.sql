@@ -77,6 +77,8 @@ CREATE TABLE "change_requests" (
 	"status" "change_request_status" NOT NULL,
 	"add_hours_tenths" integer NOT NULL,
 	"add_parts_cents" integer NOT NULL,
+	"old_hours_tenths" integer DEFAULT 0 NOT NULL,
+	"old_parts_cents" integer DEFAULT 0 NOT NULL,
 	"reason" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"decided_at" timestamp (3) with time zone,
@@ -403,6 +405,8 @@ CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("created_at") WH
 CREATE UNIQUE INDEX "quotes_client_id_key" ON "quotes" USING btree ("job_id","mechanic_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_offered_key" ON "quotes" USING btree ("job_id","mechanic_id") WHERE "quotes"."status" = 'offered';--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_hired_key" ON "quotes" USING btree ("job_id") WHERE "quotes"."status" = 'hired';--> statement-breakpoint
+CREATE INDEX "quotes_arrival_index" ON "quotes" USING btree ("job_id","eta_at","id") WHERE "quotes"."status" <> 'withdrawn';--> statement-breakpoint
+CREATE INDEX "quotes_mechanic_offered_index" ON "quotes" USING btree ("mechanic_id","created_at","id") WHERE "quotes"."status" = 'offered';--> statement-breakpoint
 CREATE INDEX "quotes_mechanic_index" ON "quotes" USING btree ("mechanic_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_mechanic_index" ON "reviews" USING btree ("mechanic_id","created_at","job_id");--> statement-breakpoint
 CREATE INDEX "reviews_operator_index" ON "reviews" USING btree ("operator_id");--> statement-breakpoint

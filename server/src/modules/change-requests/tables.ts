@@ -29,6 +29,9 @@ export const changeRequests = pgTable(
     status: changeRequestStatus().notNull(),
     addHoursTenths: integer().notNull(),
     addPartsCents: integer().notNull(),
+    // The job's terms when the request was made, from which its old and new totals are calculated.
+    oldHoursTenths: integer().notNull().default(0),
+    oldPartsCents: integer().notNull().default(0),
     reason: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
     decidedAt: createTimestampColumn(),

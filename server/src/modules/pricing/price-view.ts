@@ -5,8 +5,9 @@ import {
   type PriceRates,
   type PriceTerms,
 } from "./calculate-price.ts";
+import { convertTenthsToHours } from "./hours.ts";
 
-const HIDDEN_FROM_OPERATORS = "Absent for operators";
+export const HIDDEN_FROM_OPERATORS = "Absent for operators";
 
 export const priceSchema = z
   .object({
@@ -29,7 +30,11 @@ export const priceSchema = z
 
 export type Price = z.output<typeof priceSchema>;
 
-/** The price as `viewerRole` may see it. Operators never see the fee or the net. */
+export function canViewFeeAndNet(viewerRole: UserRole | null): boolean {
+  return viewerRole === "mechanic" || viewerRole === "dispatcher";
+}
+
+/** The price as `viewerRole` may see it. */
 export function createPriceView(
   terms: PriceTerms,
   rates: PriceRates,
@@ -41,12 +46,12 @@ export function createPriceView(
 
   const operatorView = {
     ...operatorAmounts,
-    hours: hourlyLabour && hourlyLabour.hoursTenths / 10,
+    hours: hourlyLabour && convertTenthsToHours(hourlyLabour.hoursTenths),
     rateCents: hourlyLabour && hourlyLabour.rateCents,
     discountPercent: rates.discountPercent,
   };
 
-  return viewerRole === "mechanic" || viewerRole === "dispatcher"
+  return canViewFeeAndNet(viewerRole)
     ? {
         ...operatorView,
         feePercent: rates.feePercent,

@@ -1,3 +1,105 @@
-import type { Route } from "../../http/define-route.ts";
+import { pageQuerySchema } from "../../db/pagination.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
+import { jobSchema } from "../jobs/view/job-schema.ts";
+import { priceSchema } from "../pricing/price-view.ts";
+import { hireQuote } from "./hire-quote.ts";
+import { offerQuote } from "./offer-quote.ts";
+import { previewQuote } from "./preview-quote.ts";
+import { getQuoteDefaults } from "./queries.ts";
+import {
+  jobQuotePageSchema,
+  offerQuoteSchema,
+  openQuotePageSchema,
+  previewQuoteSchema,
+  quoteDefaultsSchema,
+  quoteSchema,
+} from "./schemas.ts";
+import { listJobQuotes } from "./view/list-job-quotes.ts";
+import { listOpenQuotes } from "./view/list-open-quotes.ts";
+import { withdrawQuote } from "./withdraw-quote.ts";
 
-export const quoteRoutes: Route[] = [];
+export const quoteRoutes = [
+  defineRoute({
+    operationId: "offerQuote",
+    summary: "Offer a quote, withdrawing the mechanic's earlier one",
+    method: "post",
+    path: "/jobs/{id}/quotes",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema, body: offerQuoteSchema },
+    status: 201,
+    response: quoteSchema,
+    handle: ({ context, user, params, body }) =>
+      offerQuote(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "previewQuote",
+    summary: "Calculate a quote's total and net without offering it",
+    method: "post",
+    path: "/jobs/{id}/quotes/preview",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema, body: previewQuoteSchema },
+    response: priceSchema,
+    handle: ({ context, user, params, body }) =>
+      previewQuote(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "listJobQuotes",
+    summary:
+      "List a job's offered, hired and lost quotes, soonest first. A mechanic gets only their own",
+    method: "get",
+    path: "/jobs/{id}/quotes",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: idParamsSchema, query: pageQuerySchema },
+    response: jobQuotePageSchema,
+    handle: ({ context, user, params, query }) =>
+      listJobQuotes(context, user, params.id, query),
+  }),
+
+  defineRoute({
+    operationId: "hireQuote",
+    summary: "Hire a quote's mechanic and mark the other quotes lost",
+    method: "post",
+    path: "/quotes/{id}/hire",
+    roles: ["operator"],
+    request: { params: idParamsSchema },
+    response: jobSchema,
+    handle: ({ context, user, params }) => hireQuote(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "withdrawQuote",
+    summary: "Withdraw an offered quote",
+    method: "post",
+    path: "/quotes/{id}/withdraw",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema },
+    response: quoteSchema,
+    handle: ({ context, user, params }) =>
+      withdrawQuote(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "listOpenQuotes",
+    summary: "List the mechanic's offered quotes with their jobs, newest first",
+    method: "get",
+    path: "/mechanic/quotes",
+    roles: ["mechanic"],
+    request: { query: pageQuerySchema },
+    response: openQuotePageSchema,
+    handle: ({ context, user, query }) => listOpenQuotes(context, user, query),
+  }),
+
+  defineRoute({
+    operationId: "getQuoteDefaults",
+    summary: "Get the rate and call-out of the mechanic's latest quote",
+    method: "get",
+    path: "/mechanic/quote-defaults",
+    roles: ["mechanic"],
+    request: {},
+    response: quoteDefaultsSchema,
+    handle: ({ context, user }) => getQuoteDefaults(context.db, user.id),
+  }),
+];

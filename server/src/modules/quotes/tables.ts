@@ -20,6 +20,8 @@ export const quoteStatus = pgEnum("quote_status", [
   "lost",
 ]);
 
+export type QuoteStatus = (typeof quoteStatus.enumValues)[number];
+
 export interface PartsLine {
   description: string;
   amountCents: number;
@@ -58,6 +60,12 @@ export const quotes = pgTable(
     uniqueIndex("quotes_hired_key")
       .on(table.jobId)
       .where(sql`${table.status} = 'hired'`),
+    index("quotes_arrival_index")
+      .on(table.jobId, table.etaAt, table.id)
+      .where(sql`${table.status} <> 'withdrawn'`),
+    index("quotes_mechanic_offered_index")
+      .on(table.mechanicId, table.createdAt, table.id)
+      .where(sql`${table.status} = 'offered'`),
     index("quotes_mechanic_index").on(
       table.mechanicId,
       table.createdAt,

@@ -1,3 +1,67 @@
-import type { Route } from "../../http/define-route.ts";
+import { pageQuerySchema } from "../../db/pagination.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
+import { LEVEL_TERMS, LEVELS } from "../mechanics/levels.ts";
+import { getPublicProfile, listMechanicReviews } from "./public-profile.ts";
+import { reviewJob } from "./review-job.ts";
+import {
+  levelPageSchema,
+  publicProfileSchema,
+  reviewJobSchema,
+  reviewPageSchema,
+  reviewSchema,
+  userIdParamsSchema,
+} from "./schemas.ts";
 
-export const reviewRoutes: Route[] = [];
+export const reviewRoutes = [
+  defineRoute({
+    operationId: "reviewJob",
+    summary: "Review the mechanic of a paid job, once",
+    method: "post",
+    path: "/jobs/{id}/review",
+    roles: ["operator"],
+    request: { params: idParamsSchema, body: reviewJobSchema },
+    status: 201,
+    response: reviewSchema,
+    handle: ({ context, user, params, body }) =>
+      reviewJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "getMechanicPublicProfile",
+    summary: "Get a mechanic's profile as operators see it",
+    method: "get",
+    path: "/mechanics/{userId}",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: userIdParamsSchema },
+    response: publicProfileSchema,
+    handle: ({ context, user, params }) =>
+      getPublicProfile(context, user, params.userId),
+  }),
+
+  defineRoute({
+    operationId: "listMechanicReviews",
+    summary: "List a mechanic's reviews, newest first",
+    method: "get",
+    path: "/mechanics/{userId}/reviews",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: userIdParamsSchema, query: pageQuerySchema },
+    response: reviewPageSchema,
+    handle: ({ context, user, params, query }) =>
+      listMechanicReviews(context, user, params.userId, query),
+  }),
+
+  defineRoute({
+    operationId: "listLevels",
+    summary: "List every level with its terms, lowest first",
+    method: "get",
+    path: "/mechanic/levels",
+    roles: ["mechanic"],
+    request: {},
+    response: levelPageSchema,
+    handle: async () => ({
+      items: LEVELS.map((level) => LEVEL_TERMS[level]),
+      nextCursor: null,
+    }),
+  }),
+];

@@ -1,0 +1,19 @@
+import type { ServerContext } from "../../context.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { getPriceRates } from "../jobs/job-price.ts";
+import { getUser } from "../users/queries.ts";
+import { createPriceView, type Price } from "./price-view.ts";
+
+export async function previewBudget(
+  { db }: ServerContext,
+  operator: Actor,
+  budgetCents: number,
+): Promise<Price> {
+  const terms = { labour: { budgetCents }, calloutCents: 0, partsCents: 0 };
+  const rates = getPriceRates(
+    { feePercent: null, discountPercent: null },
+    await getUser(db, operator.id),
+  );
+
+  return createPriceView(terms, rates, operator.role);
+}

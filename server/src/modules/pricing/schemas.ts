@@ -1,0 +1,6 @@
+import { z } from "zod";
+import { budgetCentsSchema } from "../jobs/schemas.ts";
+
+export const previewBudgetSchema = z
+  .object({ budgetCents: budgetCentsSchema })
+  .meta({ id: "PreviewBudgetRequest" });

@@ -1,0 +1,88 @@
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { createConflictError, createNotFoundError } from "../../errors.ts";
+import { createExcerpt } from "../../utils/format.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { formatJobLabel } from "../jobs/job-label.ts";
+import { getJobRow, lockJob } from "../jobs/queries.ts";
+import type { JobRow } from "../jobs/tables.ts";
+import { updateJob } from "../jobs/writes/update-job.ts";
+import { lockMechanicProfile } from "../mechanics/queries.ts";
+import { recalculateLevel } from "../mechanics/recalculate-level.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { getUser } from "../users/queries.ts";
+import { findReview } from "./queries.ts";
+import type { Review, ReviewJobInput } from "./schemas.ts";
+import { reviews } from "./tables.ts";
+
+/** Needs no lock, since neither the status nor the mechanic of a paid job can change. */
+function getReviewableMechanicId(job: JobRow, operator: Actor): string {
+  if (job.operatorId !== operator.id) {
+    throw createNotFoundError("Job");
+  }
+
+  if (job.status !== "paid" || job.mechanicId === null) {
+    throw createConflictError(
+      "job_not_paid",
+      "You can review a job once it is paid",
+      `job ${job.id} has status ${job.status}, expected paid`,
+    );
+  }
+
+  return job.mechanicId;
+}
+
+function assertSameReview(review: Review, input: ReviewJobInput): void {
+  if (review.stars !== input.stars || review.text !== input.text) {
+    throw createConflictError(
+      "already_reviewed",
+      "You have already reviewed this job",
+      `job ${review.jobId} has a different review`,
+    );
+  }
+}
+
+export async function reviewJob(
+  context: ServerContext,
+  operator: Actor,
+  jobId: string,
+  input: ReviewJobInput,
+): Promise<Review> {
+  const mechanicId = getReviewableMechanicId(
+    await getJobRow(context.db, jobId),
+    operator,
+  );
+
+  return runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    const { displayName: operatorName } = await getUser(db, operator.id);
+    await lockMechanicProfile(db, mechanicId);
+    const job = await lockJob(db, jobId);
+
+    const existingReview = await findReview(db, jobId);
+    if (existingReview) {
+      assertSameReview(existingReview, input);
+      return existingReview;
+    }
+
+    const review = { ...input, jobId, createdAt: now };
+    await db
+      .insert(reviews)
+      .values({ ...review, operatorId: operator.id, mechanicId });
+    await updateJob(transaction, job);
+
+    await notifyUsers(transaction, [mechanicId], {
+      type: "review",
+      jobId,
+      sourceUserId: operator.id,
+      title: `${input.stars}-star review: ${formatJobLabel(job)}`,
+      body:
+        input.text === null
+          ? `${operatorName} rated your work.`
+          : `${operatorName}: ${createExcerpt(input.text)}`,
+    });
+    await recalculateLevel(transaction, mechanicId);
+
+    return { ...review, operatorName };
+  });
+}

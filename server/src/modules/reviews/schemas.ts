@@ -1,0 +1,55 @@
+import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
+import { createTextSchema, idSchema } from "../../http/field-schemas.ts";
+import { LIMITS } from "../../limits.ts";
+import { airportSchema } from "../airports/schemas.ts";
+import { levelTermsSchema } from "../mechanics/levels.ts";
+import {
+  mechanicSummarySchema,
+  qualificationSchema,
+} from "../mechanics/mechanic-summary.ts";
+
+export const MAX_STARS = 5;
+
+const STARS_MESSAGE = `Pick 1 to ${MAX_STARS} stars`;
+
+export const userIdParamsSchema = z.object({ userId: idSchema });
+
+export const reviewJobSchema = z
+  .object({
+    stars: z
+      .int(STARS_MESSAGE)
+      .min(1, STARS_MESSAGE)
+      .max(MAX_STARS, STARS_MESSAGE),
+    text: createTextSchema(LIMITS.noteLength, "Write a review or leave it out")
+      .nullable()
+      .default(null),
+  })
+  .meta({ id: "ReviewJobRequest" });
+
+export const reviewSchema = z
+  .object({
+    jobId: z.string(),
+    operatorName: z.string(),
+    stars: z.int(),
+    text: z.string().nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: "Review" });
+
+export const reviewPageSchema = createPageSchema("ReviewPage", reviewSchema);
+
+export const levelPageSchema = createPageSchema("LevelPage", levelTermsSchema);
+
+export const publicProfileSchema = z
+  .object({
+    ...mechanicSummarySchema.shape,
+    approvedQualifications: z.array(qualificationSchema),
+    baseAirport: airportSchema.or(z.null()),
+    joinedAt: z.date(),
+  })
+  .meta({ id: "MechanicPublicProfile" });
+
+export type ReviewJobInput = z.output<typeof reviewJobSchema>;
+export type Review = z.output<typeof reviewSchema>;
+export type PublicProfile = z.output<typeof publicProfileSchema>;
