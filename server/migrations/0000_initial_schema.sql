@@ -204,7 +204,8 @@ CREATE TABLE "notifications" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	"is_email_deferred" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -386,6 +387,8 @@ CREATE UNIQUE INDEX "messages_sequence_key" ON "messages" USING btree ("job_id",
 CREATE UNIQUE INDEX "messages_client_id_key" ON "messages" USING btree ("sender_id","job_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_key") WHERE "messages"."photo_key" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_message_key" ON "notifications" USING btree ("job_id","user_id") WHERE "notifications"."type" = 'message';--> statement-breakpoint
 CREATE INDEX "notifications_source_user_index" ON "notifications" USING btree ("source_user_id") WHERE "notifications"."source_user_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_alert_key" ON "notifications" USING btree ("job_id","user_id","alert_round") WHERE "notifications"."type" = 'job_alert';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_client_id_key" ON "payments" USING btree ("job_id","client_id");--> statement-breakpoint

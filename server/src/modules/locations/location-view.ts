@@ -19,6 +19,17 @@ export const jobLocationSchema = z
 
 export type JobLocation = z.output<typeof jobLocationSchema>;
 
+export function addTravelEstimate(
+  position: Pick<JobLocation, "lat" | "lng" | "recordedAt">,
+  distanceNm: number,
+): JobLocation {
+  return {
+    ...position,
+    distanceMiles: convertToStatuteMiles(distanceNm),
+    etaMinutes: estimateDriveMinutes(distanceNm),
+  };
+}
+
 /** Returns null until the first position has arrived. */
 export function createLocationView(
   { lat, lng, recordedAt }: JobLocationRow,
@@ -28,11 +39,5 @@ export function createLocationView(
     return null;
   }
 
-  return {
-    lat,
-    lng,
-    recordedAt,
-    distanceMiles: convertToStatuteMiles(distanceNm),
-    etaMinutes: estimateDriveMinutes(distanceNm),
-  };
+  return addTravelEstimate({ lat, lng, recordedAt }, distanceNm);
 }

@@ -1,6 +1,15 @@
-import type { z } from "zod";
-import type { SocketEvent } from "../../realtime/define-socket-event.ts";
+import { defineSocketEvent } from "../../realtime/define-socket-event.ts";
+import { locationEventSchema, locationPacketSchema } from "./schemas.ts";
+import { updateLocation } from "./update-location.ts";
 
-export const locationSocketEvents: SocketEvent[] = [];
+export const locationSocketEvents = [
+  defineSocketEvent({
+    name: "location:update",
+    roles: ["mechanic"],
+    payload: locationPacketSchema,
+    handle: ({ context, user, payload }) =>
+      updateLocation(context, user, payload),
+  }),
+];
 
-export const locationEventSchemas: z.ZodType[] = [];
+export const locationEventSchemas = [locationPacketSchema, locationEventSchema];

@@ -1,3 +1,49 @@
-import type { Route } from "../../http/define-route.ts";
+import { pageQuerySchema } from "../../db/pagination.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
+import { listMessages } from "./list-messages.ts";
+import { markChatRead } from "./mark-chat-read.ts";
+import { listConversations } from "./queries.ts";
+import {
+  conversationPageSchema,
+  markChatReadSchema,
+  messageListQuerySchema,
+  messagePageSchema,
+} from "./schemas.ts";
 
-export const messageRoutes: Route[] = [];
+export const messageRoutes = [
+  defineRoute({
+    operationId: "listMessages",
+    summary: "List a job's messages, newest first unless afterSequence is set",
+    method: "get",
+    path: "/jobs/{id}/messages",
+    roles: ["operator", "mechanic"],
+    request: { params: idParamsSchema, query: messageListQuerySchema },
+    response: messagePageSchema,
+    handle: ({ context, user, params, query }) =>
+      listMessages(context.db, user, params.id, query),
+  }),
+
+  defineRoute({
+    operationId: "markChatRead",
+    summary: "Mark a job's messages and their notification read",
+    method: "post",
+    path: "/jobs/{id}/messages/read",
+    roles: ["operator", "mechanic"],
+    request: { params: idParamsSchema, body: markChatReadSchema },
+    handle: ({ context, user, params, body }) =>
+      markChatRead(context, user, params.id, body.sequence),
+  }),
+
+  defineRoute({
+    operationId: "listConversations",
+    summary: "List the caller's chats that have a message, latest first",
+    method: "get",
+    path: "/conversations",
+    roles: ["operator", "mechanic"],
+    request: { query: pageQuerySchema },
+    response: conversationPageSchema,
+    handle: ({ context, user, query }) =>
+      listConversations(context.db, user.id, query),
+  }),
+];

@@ -1,6 +1,15 @@
-import type { z } from "zod";
-import type { SocketEvent } from "../../realtime/define-socket-event.ts";
+import { defineSocketEvent } from "../../realtime/define-socket-event.ts";
+import { messageSchema, sendMessageSchema } from "./schemas.ts";
+import { sendMessage } from "./send-message.ts";
 
-export const messageSocketEvents: SocketEvent[] = [];
+export const messageSocketEvents = [
+  defineSocketEvent({
+    name: "message:send",
+    roles: ["operator", "mechanic"],
+    payload: sendMessageSchema,
+    response: messageSchema,
+    handle: ({ context, user, payload }) => sendMessage(context, user, payload),
+  }),
+];
 
-export const messageEventSchemas: z.ZodType[] = [];
+export const messageEventSchemas = [sendMessageSchema, messageSchema];

@@ -1,34 +1,100 @@
-import { and, eq, inArray, isNotNull } from "drizzle-orm";
+import { inArray } from "drizzle-orm";
+import type { Logger } from "pino";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { sessions } from "../auth/tables.ts";
+import {
+  enqueueNotificationEmails,
+  enqueuePushRetries,
+  type FailedPush,
+} from "./enqueue-fallbacks.ts";
+import { findDeliveries, type Delivery } from "./find-deliveries.ts";
+import type { PushSender } from "./push-sender.ts";
+import { sendPush } from "./send-push.ts";
 import { notifications } from "./tables.ts";
 
-export async function deliverNotifications(
-  { db, pushSender }: ServerContext,
-  { notificationIds }: TaskPayloads["deliver_notifications"],
-): Promise<void> {
-  const targets = await db
-    .select({ notification: notifications, pushToken: sessions.pushToken })
-    .from(notifications)
-    .innerJoin(sessions, eq(sessions.userId, notifications.userId))
-    .where(
-      and(
-        inArray(notifications.id, notificationIds),
-        isNotNull(sessions.pushToken),
-      ),
-    );
+interface PushResult extends Delivery {
+  failedPushes: FailedPush[];
+}
+
+async function pushToDevices(
+  pushSender: PushSender,
+  logger: Logger,
+  delivery: Delivery,
+): Promise<PushResult> {
+  const { notification, pushTargets } = delivery;
+  const failedPushes: FailedPush[] = [];
 
   await Promise.all(
-    targets.map(
-      ({ notification: { id, type, jobId, title, body }, pushToken }) =>
-        pushToken === null
-          ? undefined
-          : pushSender?.send(pushToken, title, body, {
-              notificationId: id,
-              type,
-              jobId,
-            }),
+    pushTargets.map(async ({ sessionId, pushToken }) => {
+      try {
+        await sendPush(pushSender, pushToken, notification);
+      } catch (error) {
+        const failedPush = { notificationId: notification.id, sessionId };
+        logger.warn({ error, ...failedPush }, "push failed");
+        failedPushes.push(failedPush);
+      }
+    }),
+  );
+
+  return { ...delivery, failedPushes };
+}
+
+function getEmailableNotificationIds(deliveries: Delivery[]): string[] {
+  return deliveries
+    .filter((delivery) => delivery.emailAddress !== null)
+    .map((delivery) => delivery.notification.id);
+}
+
+async function scheduleRetries(
+  db: Database,
+  results: PushResult[],
+): Promise<void> {
+  const deferredEmailIds = getEmailableNotificationIds(
+    results.filter(
+      (result) => result.failedPushes.length === result.pushTargets.length,
     ),
   );
+  if (deferredEmailIds.length > 0) {
+    await db
+      .update(notifications)
+      .set({ isEmailDeferred: true })
+      .where(inArray(notifications.id, deferredEmailIds));
+  }
+
+  await enqueuePushRetries(
+    db,
+    results.flatMap((result) => result.failedPushes),
+  );
+}
+
+export async function deliverNotifications(
+  context: ServerContext,
+  { notificationIds }: TaskPayloads["deliver_notifications"],
+): Promise<void> {
+  const { db, logger, pushSender } = context;
+
+  const deliveries = await findDeliveries(context, notificationIds);
+  if (!pushSender) {
+    return enqueueNotificationEmails(
+      db,
+      getEmailableNotificationIds(deliveries),
+    );
+  }
+
+  // Emails are enqueued first, so that a slow push does not delay them.
+  const emailDeliveries = deliveries.filter(
+    (delivery) => delivery.pushTargets.length === 0,
+  );
+  await enqueueNotificationEmails(
+    db,
+    getEmailableNotificationIds(emailDeliveries),
+  );
+
+  const results = await Promise.all(
+    deliveries
+      .filter((delivery) => delivery.pushTargets.length > 0)
+      .map((delivery) => pushToDevices(pushSender, logger, delivery)),
+  );
+  await scheduleRetries(db, results);
 }

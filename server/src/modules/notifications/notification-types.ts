@@ -35,3 +35,12 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   incident_report: { setting: "notifyJobUpdates", isUrgent: false },
   incident_resolved: { setting: "notifyJobUpdates", isUrgent: false },
 };
+
+/** These can name a job, but they concern a mechanic's own earnings or reports. */
+export const TYPES_VISIBLE_WITHOUT_JOB_ACCESS: NotificationType[] = [
+  "job_paid",
+  "refund",
+  "payout",
+  "level_change",
+  "incident_resolved",
+];

@@ -12,9 +12,14 @@ export async function notifyUsers(
     return;
   }
 
-  await storeNotifications(transaction.db, userIds, content, transaction.now);
-  transaction.emitAfterCommit(
+  const recipientIds = await storeNotifications(
+    transaction.db,
     userIds,
+    content,
+    transaction.now,
+  );
+  transaction.emitAfterCommit(
+    recipientIds,
     "notification:new",
     notificationEventSchema.parse(content),
   );

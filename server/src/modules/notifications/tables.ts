@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -56,6 +57,8 @@ export const notifications = pgTable(
     body: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),
+    /** True while no device has accepted the push and an email waits for the outcome of the retries. */
+    isEmailDeferred: boolean().notNull().default(false),
   },
   (table) => [
     index("notifications_inbox_index").on(
@@ -63,6 +66,12 @@ export const notifications = pgTable(
       table.createdAt,
       table.id,
     ),
+    index("notifications_unread_index")
+      .on(table.userId)
+      .where(sql`${table.readAt} is null`),
+    uniqueIndex("notifications_message_key")
+      .on(table.jobId, table.userId)
+      .where(sql`${table.type} = 'message'`),
     index("notifications_source_user_index")
       .on(table.sourceUserId)
       .where(sql`${table.sourceUserId} is not null`),

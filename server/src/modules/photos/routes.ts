@@ -1,6 +1,11 @@
 import { defineRoute } from "../../http/define-route.ts";
+import { getPhoto } from "./get-photo.ts";
 import { readUpload, UPLOAD_FIELD } from "./read-upload.ts";
-import { uploadedPhotoSchema } from "./schemas.ts";
+import {
+  photoParamsSchema,
+  photoQuerySchema,
+  uploadedPhotoSchema,
+} from "./schemas.ts";
 import { uploadPhoto } from "./upload-photo.ts";
 
 export const photoRoutes = [
@@ -16,5 +21,30 @@ export const photoRoutes = [
     response: uploadedPhotoSchema,
     handle: async ({ context, user, request, response }) =>
       uploadPhoto(context, user, await readUpload(request, response)),
+  }),
+
+  defineRoute({
+    operationId: "getPhoto",
+    summary: "Download a photo or its thumbnail",
+    method: "get",
+    path: "/photos/{key}",
+    roles: "any",
+    request: { params: photoParamsSchema, query: photoQuerySchema },
+    downloadType: "image/jpeg",
+    async handle({ context, user, params, query, response }) {
+      const { jpeg, isCacheable } = await getPhoto(
+        context,
+        user,
+        params.key,
+        query.size,
+      );
+
+      if (isCacheable) {
+        response
+          .set("Cache-Control", "private, max-age=86400, immutable")
+          .vary("Authorization");
+      }
+      response.type("image/jpeg").send(jpeg);
+    },
   }),
 ];

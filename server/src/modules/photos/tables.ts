@@ -31,3 +31,5 @@ export const photos = pgTable(
       .where(sql`${table.purpose} is null`),
   ],
 );
+
+export type PhotoRow = typeof photos.$inferSelect;

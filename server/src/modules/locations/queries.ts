@@ -1,0 +1,11 @@
+import { eq } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { jobLocations } from "./tables.ts";
+
+export async function isLocationShared(
+  db: Database,
+  jobId: string,
+): Promise<boolean> {
+  const rowCount = await db.$count(jobLocations, eq(jobLocations.jobId, jobId));
+  return rowCount > 0;
+}

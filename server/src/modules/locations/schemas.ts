@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { idSchema, timestampInputSchema } from "../../http/field-schemas.ts";
+import { jobLocationSchema } from "./location-view.ts";
+
+export const locationSharingSchema = z
+  .object({ enabled: z.boolean() })
+  .meta({ id: "LocationSharingRequest" });
+
+export const updateLocationSchema = z
+  .object({
+    lat: z.number().min(-90).max(90),
+    lng: z.number().min(-180).max(180),
+    recordedAt: timestampInputSchema.optional(),
+  })
+  .meta({ id: "UpdateLocationRequest" });
+
+export const locationPacketSchema = z
+  .object({ jobId: idSchema, ...updateLocationSchema.shape })
+  .meta({
+    id: "LocationPacket",
+    description: "Payload of location:update from the app",
+  });
+
+export type LocationPacket = z.output<typeof locationPacketSchema>;
+
+export const locationEventSchema = z
+  .object({ jobId: z.string(), ...jobLocationSchema.shape })
+  .meta({
+    id: "LocationEvent",
+    description: "Payload of location:update from the server",
+  });
+
+export type LocationEvent = z.output<typeof locationEventSchema>;

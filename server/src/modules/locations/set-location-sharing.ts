@@ -1,0 +1,43 @@
+import { eq } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { createStatusConflictError } from "../jobs/lifecycle.ts";
+import { lockJobAsParty } from "../jobs/queries.ts";
+import { getJob } from "../jobs/view/get-job.ts";
+import type { Job } from "../jobs/view/job-schema.ts";
+import { updateJob } from "../jobs/writes/update-job.ts";
+import { isLocationShared } from "./queries.ts";
+import { jobLocations } from "./tables.ts";
+
+export async function setLocationSharing(
+  context: ServerContext,
+  mechanic: Actor,
+  jobId: string,
+  isEnabled: boolean,
+): Promise<Job> {
+  await runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+
+    const job = await lockJobAsParty(db, jobId, mechanic);
+    if (isEnabled && job.status !== "en_route") {
+      throw createStatusConflictError(
+        job.status,
+        `job ${jobId} has status ${job.status}, expected en_route`,
+      );
+    }
+
+    if (isEnabled === (await isLocationShared(db, jobId))) {
+      return;
+    }
+
+    if (isEnabled) {
+      await db.insert(jobLocations).values({ jobId });
+    } else {
+      await db.delete(jobLocations).where(eq(jobLocations.jobId, jobId));
+    }
+    await updateJob(transaction, job);
+  });
+
+  return getJob(context, mechanic, jobId);
+}

@@ -1,0 +1,40 @@
+import type { Transaction } from "../../db/transaction.ts";
+import { createExcerpt } from "../../utils/format.ts";
+import { isJobParty } from "../jobs/job-access.ts";
+import { formatJobLabel } from "../jobs/job-label.ts";
+import { deleteMessageNotification } from "../notifications/message-notification.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import type { Chat } from "./chat-access.ts";
+import { messageSchema } from "./schemas.ts";
+import type { MessageRow } from "./tables.ts";
+
+/** Emits `message:new` to the parties and notifies the recipient. `chat` is the sender's view. */
+export async function publishMessage(
+  transaction: Transaction,
+  chat: Chat,
+  message: MessageRow,
+): Promise<void> {
+  const { job, mechanicStatus, actorName, otherParty } = chat;
+  const event = messageSchema.parse(message);
+
+  if (!isJobParty(job, mechanicStatus, otherParty)) {
+    transaction.emitAfterCommit([message.senderId], "message:new", event);
+    return;
+  }
+
+  transaction.emitAfterCommit(
+    [message.senderId, otherParty.id],
+    "message:new",
+    event,
+  );
+
+  // Each notification replaces the chat's previous one, so a burst takes one row of the inbox.
+  await deleteMessageNotification(transaction.db, otherParty.id, job.id);
+  await notifyUsers(transaction, [otherParty.id], {
+    type: "message",
+    jobId: job.id,
+    sourceUserId: message.senderId,
+    title: `${actorName}: ${formatJobLabel(job)}`,
+    body: message.text === null ? "Sent a photo" : createExcerpt(message.text),
+  });
+}

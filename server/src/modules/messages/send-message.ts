@@ -1,0 +1,92 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { createConflictError } from "../../errors.ts";
+import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { isChatWritable } from "../jobs/allowed-actions.ts";
+import { attachPhotos } from "../photos/attach-photos.ts";
+import { lockChat } from "./chat-access.ts";
+import { publishMessage } from "./publish-message.ts";
+import type { Message, SendMessageInput } from "./schemas.ts";
+import { storeMessage } from "./store-message.ts";
+import { messages, type MessageRow } from "./tables.ts";
+
+const storedMessageQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.senderId, sql.placeholder("senderId")),
+        eq(messages.jobId, sql.placeholder("jobId")),
+        eq(messages.clientId, sql.placeholder("clientId")),
+      ),
+    )
+    .prepare("find_message_by_client_id"),
+);
+
+async function createMessage(
+  context: ServerContext,
+  sender: Actor,
+  input: SendMessageInput,
+): Promise<MessageRow> {
+  await context.rateLimiter.consumeQuota("messagesPerUser", sender.id);
+
+  return runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+
+    const chat = await lockChat(db, input.jobId, sender);
+    if (!isChatWritable(chat.job, now)) {
+      throw createConflictError(
+        "chat_read_only",
+        "This chat is closed to new messages",
+        `chat of job ${input.jobId} is read-only in status ${chat.job.status}`,
+      );
+    }
+
+    const values = {
+      ...input,
+      senderId: sender.id,
+      requestHash: hashRequest(input),
+      sentAt: now,
+    };
+    const message = await storeMessage(db, values, chat.otherParty.id);
+
+    // No row means that a concurrent copy with the same clientId committed first.
+    if (!message) {
+      return getFirstRow(await storedMessageQuery(db).execute(values));
+    }
+
+    if (message.photoKey !== null) {
+      await attachPhotos(db, {
+        uploaderId: sender.id,
+        photoKeys: [message.photoKey],
+        purpose: "message",
+        field: "photoKey",
+      });
+    }
+
+    await publishMessage(transaction, chat, message);
+    return message;
+  });
+}
+
+/** A repeat returns the stored message, even over the rate limit or after the chat has closed. */
+export async function sendMessage(
+  context: ServerContext,
+  sender: Actor,
+  input: SendMessageInput,
+): Promise<Message> {
+  const [storedMessage] = await storedMessageQuery(context.db).execute({
+    ...input,
+    senderId: sender.id,
+  });
+  const message =
+    storedMessage ?? (await createMessage(context, sender, input));
+  assertSameRequest(message, hashRequest(input));
+
+  return message;
+}

@@ -1,0 +1,66 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { sessions } from "../auth/tables.ts";
+import { users } from "../users/tables.ts";
+import { DELIVERY_POLICIES } from "./notification-types.ts";
+import { isVisibleToRecipient } from "./queries.ts";
+import { notifications, type NotificationRow } from "./tables.ts";
+
+interface PushTarget {
+  sessionId: string;
+  pushToken: string;
+}
+
+/** A notification and the channels through which it may be sent now. */
+export interface Delivery {
+  notification: NotificationRow;
+  pushTargets: PushTarget[];
+  /** Null unless the notification is urgent and the user allows email. */
+  emailAddress: string | null;
+}
+
+const deliveriesQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      notification: notifications,
+      user: users,
+      pushTargets: sql<PushTarget[]>`to_json(array(
+        select json_build_object('sessionId', ${sessions.id}, 'pushToken', ${sessions.pushToken})
+        from ${sessions}
+        where ${sessions.userId} = ${users.id}
+          and ${sessions.pushToken} is not null
+          and ${sessions.expiresAt} > ${sql.placeholder("now")}
+      ))`,
+    })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(
+      and(
+        sql`${notifications.id} = any(${sql.placeholder("notificationIds")})`,
+        isVisibleToRecipient,
+      ),
+    )
+    .prepare("find_deliveries"),
+);
+
+/** Omits a notification that was deleted, that its user cannot see, or whose setting is off. */
+export async function findDeliveries(
+  { db, clock }: ServerContext,
+  notificationIds: string[],
+): Promise<Delivery[]> {
+  const rows = await deliveriesQuery(db).execute({
+    notificationIds,
+    now: clock.now(),
+  });
+
+  return rows.flatMap(({ notification, user, pushTargets }) => {
+    const { setting, isUrgent } = DELIVERY_POLICIES[notification.type];
+    if (setting !== null && !user[setting]) {
+      return [];
+    }
+
+    const emailAddress = isUrgent && user.notifyByEmail ? user.email : null;
+    return [{ notification, pushTargets, emailAddress }];
+  });
+}

@@ -1,0 +1,69 @@
+import { and, eq } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import type { TaskAttempt } from "../../queue/define-task.ts";
+import {
+  enqueueNotificationEmails,
+  type FailedPush,
+} from "./enqueue-fallbacks.ts";
+import { findDeliveries } from "./find-deliveries.ts";
+import { sendPush } from "./send-push.ts";
+import { notifications } from "./tables.ts";
+
+/** Returns true to the first caller only, so a user with several devices gets at most one email. */
+async function clearDeferredEmail(
+  db: Database,
+  notificationId: string,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(notifications)
+    .set({ isEmailDeferred: false })
+    .where(
+      and(eq(notifications.id, notificationId), notifications.isEmailDeferred),
+    );
+
+  return rowCount === 1;
+}
+
+function enqueueDeferredEmail(
+  context: ServerContext,
+  notificationId: string,
+): Promise<void> {
+  return runInTransaction(context, async ({ db }) => {
+    if (await clearDeferredEmail(db, notificationId)) {
+      await enqueueNotificationEmails(db, [notificationId]);
+    }
+  });
+}
+
+export async function retryPush(
+  context: ServerContext,
+  { notificationId, sessionId }: FailedPush,
+  { isLastAttempt }: TaskAttempt,
+): Promise<void> {
+  const [delivery] = await findDeliveries(context, [notificationId]);
+  if (!delivery) {
+    return;
+  }
+
+  const target = delivery.pushTargets.find(
+    (pushTarget) => pushTarget.sessionId === sessionId,
+  );
+  if (!target || !context.pushSender) {
+    return enqueueDeferredEmail(context, notificationId);
+  }
+
+  try {
+    await sendPush(context.pushSender, target.pushToken, delivery.notification);
+  } catch (error) {
+    if (!isLastAttempt) {
+      throw error;
+    }
+
+    context.logger.warn({ error, notificationId, sessionId }, "push dropped");
+    return enqueueDeferredEmail(context, notificationId);
+  }
+
+  await clearDeferredEmail(context.db, notificationId);
+}

@@ -1,0 +1,21 @@
+import { awaitWithTimeout } from "../../utils/timeout.ts";
+import type { PushSender } from "./push-sender.ts";
+import type { NotificationRow } from "./tables.ts";
+
+const PUSH_TIMEOUT_MS = 5_000;
+
+export async function sendPush(
+  pushSender: PushSender,
+  pushToken: string,
+  { id, type, jobId, title, body }: NotificationRow,
+): Promise<void> {
+  await awaitWithTimeout(
+    pushSender.send(pushToken, title, body, {
+      notificationId: id,
+      type,
+      jobId,
+    }),
+    PUSH_TIMEOUT_MS,
+    `push of notification ${id}`,
+  );
+}

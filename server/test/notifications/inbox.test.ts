@@ -1,0 +1,168 @@
+import { describe, expect, it } from "vitest";
+import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import {
+  fetchNotificationPage,
+  fetchUnreadCounts,
+  notifyUser,
+} from "../factories/notifications.ts";
+import { createOperator, updateMechanicProfile } from "../factories/users.ts";
+import { connectSocket } from "../support/clients.ts";
+
+async function createOperatorWithNotifications() {
+  const operator = await createOperator();
+  for (const title of ["First", "Second", "Third"]) {
+    await notifyUser(operator, { title });
+  }
+
+  const { items } = await fetchNotificationPage(operator);
+  return { operator, latestNotification: items[0] };
+}
+
+async function createJobWithSuspendedMechanic() {
+  const { job, operator, mechanic } = await createMatchedBudgetJob();
+  await updateMechanicProfile(mechanic, { status: "suspended", onDuty: false });
+  return { job, operator, mechanic };
+}
+
+describe("GET /notifications", () => {
+  it("returns the stored content", async () => {
+    const operator = await createOperator();
+    const content = {
+      type: "refund",
+      jobId: null,
+      title: "Refunded",
+      body: "$800.00 is on its way.",
+    };
+    await notifyUser(operator, content);
+
+    const { items } = await fetchNotificationPage(operator);
+
+    expect(items).toEqual([
+      {
+        ...content,
+        id: expect.any(String),
+        createdAt: expect.any(String),
+        readAt: null,
+      },
+    ]);
+  });
+
+  it("pages newest first", async () => {
+    const { operator } = await createOperatorWithNotifications();
+
+    const firstPage = await fetchNotificationPage(operator, { limit: 2 });
+    const lastPage = await fetchNotificationPage(operator, {
+      cursor: firstPage.nextCursor,
+    });
+
+    expect(firstPage.items).toMatchObject([
+      { title: "Third" },
+      { title: "Second" },
+    ]);
+    expect(lastPage).toMatchObject({
+      items: [{ title: "First" }],
+      nextCursor: null,
+    });
+  });
+
+  it("omits another user's notifications", async () => {
+    await notifyUser(await createOperator());
+
+    const { items } = await fetchNotificationPage(await createOperator());
+
+    expect(items).toEqual([]);
+  });
+});
+
+describe("a suspended mechanic", () => {
+  it("sees a job's payment in the inbox but not its updates", async () => {
+    const { job, mechanic } = await createJobWithSuspendedMechanic();
+    await notifyUser(mechanic, { type: "change_decision", jobId: job.id });
+    await notifyUser(mechanic, { type: "job_paid", jobId: job.id });
+
+    const { items } = await fetchNotificationPage(mechanic);
+
+    expect(items).toMatchObject([{ type: "job_paid" }]);
+  });
+
+  it("receives a job's payment on the socket but not its updates", async () => {
+    const { job, mechanic } = await createJobWithSuspendedMechanic();
+    const { waitForEvent } = await connectSocket(mechanic);
+
+    await notifyUser(mechanic, { type: "change_decision", jobId: job.id });
+    await notifyUser(mechanic, { type: "job_paid", jobId: job.id });
+
+    expect(await waitForEvent("notification:new")).toMatchObject({
+      type: "job_paid",
+    });
+  });
+
+  it("does not block the operator's job updates", async () => {
+    const { job, operator } = await createJobWithSuspendedMechanic();
+    const { waitForEvent } = await connectSocket(operator);
+
+    await notifyUser(operator, { type: "job_status", jobId: job.id });
+
+    expect(await waitForEvent("notification:new")).toMatchObject({
+      type: "job_status",
+    });
+  });
+});
+
+describe("POST /notifications/{id}/read", () => {
+  it("marks only that notification read", async () => {
+    const { operator, latestNotification } =
+      await createOperatorWithNotifications();
+
+    await operator.client.post(`/notifications/${latestNotification.id}/read`);
+
+    expect(await fetchUnreadCounts(operator)).toMatchObject({
+      notificationCount: 2,
+    });
+  });
+
+  it("accepts a repeat", async () => {
+    const { operator, latestNotification } =
+      await createOperatorWithNotifications();
+    const path = `/notifications/${latestNotification.id}/read`;
+    await operator.client.post(path);
+
+    const response = await operator.client.post(path);
+
+    expect(response.status).toBe(204);
+  });
+
+  it("answers another user with 404", async () => {
+    const { latestNotification } = await createOperatorWithNotifications();
+    const otherOperator = await createOperator();
+
+    const response = await otherOperator.client.post(
+      `/notifications/${latestNotification.id}/read`,
+    );
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe("POST /notifications/read", () => {
+  it("marks all of the caller's notifications read", async () => {
+    const { operator } = await createOperatorWithNotifications();
+
+    await operator.client.post("/notifications/read");
+
+    expect(await fetchUnreadCounts(operator)).toMatchObject({
+      notificationCount: 0,
+    });
+  });
+
+  it("leaves another user's notifications unread", async () => {
+    const { operator } = await createOperatorWithNotifications();
+    const otherOperator = await createOperator();
+
+    await otherOperator.client.post("/notifications/read");
+
+    expect(await fetchUnreadCounts(operator)).toMatchObject({
+      notificationCount: 3,
+    });
+  });
+});

@@ -1,0 +1,221 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it } from "vitest";
+import { auditEvents } from "../../src/modules/audit/tables.ts";
+import { attachPhotos } from "../../src/modules/photos/attach-photos.ts";
+import { DAY_MS } from "../../src/utils/time.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs.ts";
+import { sendMessage } from "../factories/messages.ts";
+import { uploadPhoto } from "../factories/photos.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createMechanicWithStatus,
+  createOperator,
+  updateMechanicProfile,
+} from "../factories/users.ts";
+import { anonymousClient } from "../support/clients.ts";
+import { clock, context } from "../support/test-server.ts";
+
+async function getPhotoStatus(user, key) {
+  const response = await user.client.get(`/photos/${key}`);
+  return response.status;
+}
+
+async function createJobPhoto(createJob) {
+  const operator = await createOperator();
+  const key = await uploadPhoto(operator);
+  return { key, ...(await createJob({ operator, photoKeys: [key] })) };
+}
+
+async function createMessagePhoto(senderRole) {
+  const parties = await createMatchedBudgetJob();
+  const key = await uploadPhoto(parties[senderRole]);
+  await sendMessage(parties[senderRole], parties.job, { photoKey: key });
+  return { key, ...parties };
+}
+
+async function createMechanicPhoto(purpose) {
+  const mechanic = await createApprovedMechanic();
+  const key = await uploadPhoto(mechanic);
+  await attachPhotos(context.db, {
+    uploaderId: mechanic.id,
+    photoKeys: [key],
+    purpose,
+    field: "key",
+  });
+  return { key, mechanic };
+}
+
+it("answers an unknown photo key with 404", async () => {
+  expect(await getPhotoStatus(await createOperator(), randomUUID())).toBe(404);
+});
+
+describe("an unattached photo", () => {
+  it("is served to its uploader and is not cacheable", async () => {
+    const operator = await createOperator();
+
+    const response = await operator.client.get(
+      `/photos/${await uploadPhoto(operator)}`,
+    );
+
+    expect(response.headers).toMatchObject({
+      "content-type": "image/jpeg",
+      "cache-control": "no-store",
+    });
+  });
+
+  it("is hidden from a dispatcher", async () => {
+    const key = await uploadPhoto(await createOperator());
+
+    expect(await getPhotoStatus(await createDispatcher(), key)).toBe(404);
+  });
+});
+
+describe("a job photo", () => {
+  it.each([
+    ["an eligible mechanic", 200, () => createApprovedMechanic()],
+    ["a dispatcher", 200, () => createDispatcher()],
+    [
+      "an out-of-range mechanic",
+      404,
+      () => createApprovedMechanic({ baseAirport: "KLAX" }),
+    ],
+    ["a pending mechanic", 404, () => createMechanicWithStatus("pending")],
+    ["another operator", 404, () => createOperator()],
+  ])(
+    "answers %s with %i while the job is posted",
+    async (_name, expectedStatus, createViewer) => {
+      const { key } = await createJobPhoto(createPostedBudgetJob);
+
+      expect(await getPhotoStatus(await createViewer(), key)).toBe(
+        expectedStatus,
+      );
+    },
+  );
+
+  it("is served to the assigned mechanic and is privately cacheable", async () => {
+    const { key, mechanic } = await createJobPhoto(createMatchedBudgetJob);
+
+    const response = await mechanic.client.get(`/photos/${key}`);
+
+    expect(response.headers["cache-control"]).toMatch(/^private, max-age/);
+  });
+
+  it("is hidden from other mechanics after the match", async () => {
+    const { key } = await createJobPhoto(createMatchedBudgetJob);
+
+    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(404);
+  });
+
+  it("is hidden from the assigned mechanic after a suspension", async () => {
+    const { key, mechanic } = await createJobPhoto(createMatchedBudgetJob);
+
+    await updateMechanicProfile(mechanic, {
+      status: "suspended",
+      onDuty: false,
+    });
+
+    expect(await getPhotoStatus(mechanic, key)).toBe(404);
+  });
+
+  it("is hidden from mechanics after the job expires", async () => {
+    const { key } = await createJobPhoto(createPostedBudgetJob);
+
+    clock.advanceTime(DAY_MS);
+
+    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(404);
+  });
+
+  it("is served again through a repost", async () => {
+    const { key, operator } = await createJobPhoto(createPostedBudgetJob);
+    clock.advanceTime(DAY_MS);
+
+    await createPostedBudgetJob({ operator, photoKeys: [key] });
+
+    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(200);
+  });
+});
+
+describe("a message photo", () => {
+  it.each([
+    ["operator", "mechanic"],
+    ["mechanic", "operator"],
+  ])("from the %s is served to the %s", async (senderRole, recipientRole) => {
+    const { key, ...parties } = await createMessagePhoto(senderRole);
+
+    expect(await getPhotoStatus(parties[recipientRole], key)).toBe(200);
+  });
+
+  it.each([
+    ["a dispatcher", createDispatcher],
+    ["another mechanic", createApprovedMechanic],
+    ["another operator", createOperator],
+  ])("is hidden from %s", async (_name, createViewer) => {
+    const { key } = await createMessagePhoto("mechanic");
+
+    expect(await getPhotoStatus(await createViewer(), key)).toBe(404);
+  });
+});
+
+describe("an ID image", () => {
+  it("is served to a dispatcher and is not cacheable", async () => {
+    const { key } = await createMechanicPhoto("identity");
+    const dispatcher = await createDispatcher();
+
+    const response = await dispatcher.client.get(`/photos/${key}`);
+
+    expect(response.headers).toMatchObject({
+      "content-type": "image/jpeg",
+      "cache-control": "no-store",
+    });
+  });
+
+  it("records each view by a dispatcher, thumbnails included", async () => {
+    const { key, mechanic } = await createMechanicPhoto("identity");
+    const dispatcher = await createDispatcher();
+
+    await dispatcher.client.get(`/photos/${key}`);
+    await dispatcher.client.get(`/photos/${key}?size=thumbnail`);
+
+    const expectedEvent = {
+      action: "view_id_image",
+      dispatcherId: dispatcher.id,
+      mechanicId: mechanic.id,
+    };
+    expect(await context.db.select().from(auditEvents)).toMatchObject([
+      expectedEvent,
+      expectedEvent,
+    ]);
+  });
+
+  it("is served to its owner with no audit event", async () => {
+    const { key, mechanic } = await createMechanicPhoto("identity");
+
+    expect(await getPhotoStatus(mechanic, key)).toBe(200);
+    expect(await context.db.$count(auditEvents)).toBe(0);
+  });
+
+  it("is hidden from the operator who hired its owner", async () => {
+    const { key, mechanic } = await createMechanicPhoto("identity");
+    const { operator } = await createMatchedBudgetJob({ mechanic });
+
+    expect(await getPhotoStatus(operator, key)).toBe(404);
+  });
+});
+
+describe("a profile photo", () => {
+  it("is served to any signed-in user", async () => {
+    const { key } = await createMechanicPhoto("profile");
+
+    expect(await getPhotoStatus(await createOperator(), key)).toBe(200);
+  });
+
+  it("requires a session", async () => {
+    const { key } = await createMechanicPhoto("profile");
+
+    expect(await getPhotoStatus({ client: anonymousClient }, key)).toBe(401);
+  });
+});
