@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { getSuccessBody } from "../support/clients.ts";
+import { dropNextReply } from "../support/processor.ts";
 import { createDoneJob, fetchJob } from "./jobs.ts";
 import { createCard } from "./payment-methods.ts";
+import { createDispatcher } from "./users.ts";
 
 /** Expects the $800 total of the job factories, unless the values say otherwise. */
 export function createPaymentRequest({ card, ...values } = {}) {
@@ -32,4 +34,21 @@ export async function payJob(doneJob) {
 
 export async function createPaidJob(values) {
   return payJob(await createDoneJob(values));
+}
+
+/** A done job whose charge reached the processor, but whose reply was lost. */
+export async function createPendingPayment(requestValues) {
+  const doneJob = await createDoneJob();
+  dropNextReply("chargeCard");
+  const payment = await getSuccessBody(submitPayment(doneJob, requestValues));
+
+  return { ...doneJob, payment };
+}
+
+export function submitRefund(user, job, reason = "The fault came back.") {
+  return user.client.post(`/dispatch/jobs/${job.id}/refund`).send({ reason });
+}
+
+export async function refundJob(job) {
+  return getSuccessBody(submitRefund(await createDispatcher(), job));
 }

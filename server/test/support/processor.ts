@@ -54,9 +54,9 @@ export async function suspendProcessorCall(methodName, startOperation) {
 }
 
 /** Runs a reconciliation command once the pending operations are old enough for it. */
-export function runReconciliation(reconcileCommand) {
+export function runReconciliation(reconcileCommand, serverContext = context) {
   clock.advanceTime(RECONCILE_AFTER_MS);
-  return reconcileCommand(context);
+  return reconcileCommand(serverContext);
 }
 
 export function removePaymentProcessor() {

@@ -15,3 +15,6 @@ export const PAYMENT_FAILURES: Record<
       "The payment did not go through, and your card was not charged. Try again.",
   },
 };
+
+export const REFUND_FAILURE_TEXT =
+  "The refund did not go through, and no money was returned. Try again.";

@@ -1,7 +1,8 @@
 import { defineRoute } from "../../http/define-route.ts";
-import { idParamsSchema } from "../../http/field-schemas.ts";
+import { idParamsSchema, reasonBodySchema } from "../../http/field-schemas.ts";
 import { payJob } from "./pay-job.ts";
-import { payJobSchema, paymentSchema } from "./schemas.ts";
+import { refundPayment } from "./refund-payment.ts";
+import { payJobSchema, paymentSchema, refundSchema } from "./schemas.ts";
 
 export const paymentRoutes = [
   defineRoute({
@@ -16,5 +17,18 @@ export const paymentRoutes = [
     response: paymentSchema,
     handle: ({ context, user, params, body }) =>
       payJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "refundPayment",
+    summary:
+      "Refund a job's payment in full. The refund is pending if the processor did not answer",
+    method: "post",
+    path: "/dispatch/jobs/{id}/refund",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema, body: reasonBodySchema },
+    response: refundSchema,
+    handle: ({ context, user, params, body }) =>
+      refundPayment(context, user, params.id, body.reason),
   }),
 ];

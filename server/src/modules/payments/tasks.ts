@@ -4,12 +4,14 @@ import {
   EVERY_MINUTE,
 } from "../../queue/define-task.ts";
 import { reconcilePayments } from "./reconcile-payments.ts";
+import { reconcileRefunds } from "./reconcile-refunds.ts";
 import { sendPaymentReminders } from "./send-payment-reminders.ts";
 import { sendReceipt } from "./send-receipt.ts";
 
 export const paymentTasks = [
   defineTask("send_receipt", sendReceipt),
   definePeriodicTask("reconcile_payments", EVERY_MINUTE, reconcilePayments),
+  definePeriodicTask("reconcile_refunds", EVERY_MINUTE, reconcileRefunds),
   definePeriodicTask(
     "send_payment_reminders",
     EVERY_MINUTE,

@@ -1,7 +1,23 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { jobs } from "../jobs/tables.ts";
+import { lockMechanicProfile } from "../mechanics/queries.ts";
+import type { MechanicProfileRow } from "../mechanics/tables.ts";
 import { payments } from "../payments/tables.ts";
 import { payouts } from "./tables.ts";
+
+export const mechanicIdPlaceholder = sql.placeholder("mechanicId");
+
+/** A selection for a query that joins captured `payments` and `jobs`. */
+export const jobEarningSelection = {
+  jobId: jobs.id,
+  tailNumber: jobs.tailNumber,
+  airportCode: jobs.airportCode,
+  paidAt: sql`${payments.capturedAt}`.mapWith(payments.capturedAt),
+  grossCents: sql<number>`${payments.mechanicNetCents} + ${payments.platformFeeCents}`,
+  platformFeeCents: payments.platformFeeCents,
+  mechanicNetCents: payments.mechanicNetCents,
+};
 
 /** A condition on `payments`: the net awaits a payout account. */
 export const isEarningHeld = sql`(${payments.status} = 'captured' and ${payments.payoutId} is null)`;
@@ -30,4 +46,19 @@ export async function hasUnsentEarnings(
     .limit(1);
 
   return rows.length > 0;
+}
+
+/** For a mechanic with an unsent payout, who has a payout account and cannot be deleted. */
+export async function lockPayeeProfile(
+  db: Database,
+  mechanicId: string,
+): Promise<MechanicProfileRow & { payoutAccountId: string }> {
+  const profile = await lockMechanicProfile(db, mechanicId);
+  if (!profile?.payoutAccountId) {
+    throw new Error(
+      `mechanic ${mechanicId} has a payout but no payoutAccountId`,
+    );
+  }
+
+  return { ...profile, payoutAccountId: profile.payoutAccountId };
 }

@@ -1,3 +1,8 @@
-import type { Task } from "../../queue/define-task.ts";
+import { definePeriodicTask, EVERY_MINUTE } from "../../queue/define-task.ts";
+import { reconcilePayouts } from "./reconcile-payouts.ts";
+import { sendDuePayouts } from "./send-due-payouts.ts";
 
-export const payoutTasks: Task[] = [];
+export const payoutTasks = [
+  definePeriodicTask("send_due_payouts", EVERY_MINUTE, sendDuePayouts),
+  definePeriodicTask("reconcile_payouts", EVERY_MINUTE, reconcilePayouts),
+];

@@ -1,0 +1,52 @@
+import { and, eq, lte } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { formatJobLabel } from "../jobs/job-label.ts";
+import { getJobRow } from "../jobs/queries.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { REFUND_FAILURE_TEXT } from "./payment-failures.ts";
+import type { ProcessorResult } from "./payment-processor.ts";
+import { MAX_BATCH_SIZE } from "./process-batch.ts";
+import { getPayment } from "./queries.ts";
+import {
+  getReconciliationCutoff,
+  reconcileOperations,
+} from "./reconciliation.ts";
+import { refunds, type RefundRow } from "./tables.ts";
+import { settleRefund } from "./writes/settle-refund.ts";
+
+/** The dispatcher's request has ended, so a failure is reported by notification. */
+async function settleUnconfirmedRefund(
+  transaction: Transaction,
+  refund: RefundRow,
+  result: ProcessorResult,
+): Promise<void> {
+  const wasPending = await settleRefund(transaction, refund, result);
+
+  if (wasPending && result.outcome !== "succeeded") {
+    const { jobId } = await getPayment(transaction.db, refund.paymentId);
+    const job = await getJobRow(transaction.db, jobId);
+    await notifyUsers(transaction, [refund.dispatcherId], {
+      type: "refund",
+      jobId,
+      title: `Refund failed: ${formatJobLabel(job)}`,
+      body: REFUND_FAILURE_TEXT,
+    });
+  }
+}
+
+export async function reconcileRefunds(context: ServerContext): Promise<void> {
+  const pendingRefunds = await context.db
+    .select()
+    .from(refunds)
+    .where(
+      and(
+        eq(refunds.status, "pending"),
+        lte(refunds.createdAt, getReconciliationCutoff(context)),
+      ),
+    )
+    .orderBy(refunds.createdAt)
+    .limit(MAX_BATCH_SIZE);
+
+  await reconcileOperations(context, pendingRefunds, settleUnconfirmedRefund);
+}

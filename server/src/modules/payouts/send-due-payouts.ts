@@ -1,0 +1,73 @@
+import { and, eq, isNull, lte } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import {
+  awaitProcessorResult,
+  getPaymentProcessor,
+} from "../payments/call-processor.ts";
+import { MAX_BATCH_SIZE, processBatch } from "../payments/process-batch.ts";
+import { lockPayeeProfile } from "./queries.ts";
+import { payouts, type PayoutRow } from "./tables.ts";
+import { settlePayout } from "./writes/settle-payout.ts";
+
+type DuePayout = Pick<PayoutRow, "id" | "mechanicId">;
+
+/** Freezes the amount. Returns undefined if another process started first or a refund removed the payout. */
+async function startPayout(
+  { db, now }: Transaction,
+  { id, mechanicId }: DuePayout,
+): Promise<(PayoutRow & { accountId: string }) | undefined> {
+  const { payoutAccountId } = await lockPayeeProfile(db, mechanicId);
+
+  const [payout] = await db
+    .update(payouts)
+    .set({ sendingStartedAt: now })
+    .where(and(eq(payouts.id, id), isNull(payouts.sendingStartedAt)))
+    .returning();
+
+  return payout && { ...payout, accountId: payoutAccountId };
+}
+
+async function sendPayout(
+  context: ServerContext,
+  duePayout: DuePayout,
+): Promise<void> {
+  const processor = getPaymentProcessor(context);
+  const payout = await runInTransaction(context, (transaction) =>
+    startPayout(transaction, duePayout),
+  );
+  if (!payout) {
+    return;
+  }
+
+  const { id, amountCents, accountId } = payout;
+  const result = await awaitProcessorResult(
+    context,
+    `payout ${id}`,
+    processor.sendPayout({ idempotencyKey: id, amountCents, accountId }),
+  );
+
+  if (result) {
+    await runInTransaction(context, (transaction) =>
+      settlePayout(transaction, payout, result),
+    );
+  }
+}
+
+export async function sendDuePayouts(context: ServerContext): Promise<void> {
+  const duePayouts = await context.db
+    .select({ id: payouts.id, mechanicId: payouts.mechanicId })
+    .from(payouts)
+    .where(
+      and(
+        isNull(payouts.sendingStartedAt),
+        lte(payouts.scheduledFor, context.clock.now()),
+      ),
+    )
+    .orderBy(payouts.scheduledFor)
+    .limit(MAX_BATCH_SIZE);
+
+  await processBatch(context, duePayouts, (duePayout) =>
+    sendPayout(context, duePayout),
+  );
+}
