@@ -1,14 +1,12 @@
-import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { jobs } from "../../src/modules/jobs/tables.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
-  createDoneJob,
   createMatchedBudgetJob,
   createPostedBudgetJob,
 } from "../factories/jobs.ts";
 import { emitMessage, sendMessage } from "../factories/messages.ts";
 import { fetchUnreadCounts, notifyUser } from "../factories/notifications.ts";
+import { createPaidJob } from "../factories/payments.ts";
 import {
   createApprovedMechanic,
   createDispatcher,
@@ -16,7 +14,7 @@ import {
   updateMechanicProfile,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
-import { clock, context } from "../support/test-server.ts";
+import { clock } from "../support/test-server.ts";
 
 async function markSuspended(mechanic) {
   await updateMechanicProfile(mechanic, { status: "suspended", onDuty: false });
@@ -110,11 +108,7 @@ describe("the chat", () => {
   ])(
     "is %s %i days after payment",
     async (_state, dayCount, expectedAcknowledgement) => {
-      const { job, operator } = await createDoneJob();
-      await context.db
-        .update(jobs)
-        .set({ status: "paid", paidAt: clock.now() })
-        .where(eq(jobs.id, job.id));
+      const { job, operator } = await createPaidJob();
       clock.advanceTime(dayCount * DAY_MS);
 
       expect(await emitMessage(operator, job)).toMatchObject(

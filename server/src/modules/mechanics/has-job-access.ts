@@ -3,8 +3,9 @@ import { mechanicProfiles } from "./tables.ts";
 
 /** A condition that is false only for a pending, rejected or suspended mechanic. It needs no join. */
 export function hasJobAccess(userId: SQLWrapper): SQL {
-  return sql`not exists (
-    select from ${mechanicProfiles}
-    where ${mechanicProfiles.userId} = ${userId} and ${mechanicProfiles.status} <> 'approved'
-  )`;
+  // A scalar subquery is an index lookup. Inside an OR, the planner can turn NOT EXISTS into a table scan.
+  return sql`((
+    select ${mechanicProfiles.status} = 'approved'
+    from ${mechanicProfiles} where ${mechanicProfiles.userId} = ${userId}
+  ) is not false)`;
 }
