@@ -59,7 +59,12 @@ function parseEnvironment<Settings>(
   schema: z.ZodType<Settings>,
   environment: NodeJS.ProcessEnv,
 ): Settings {
-  const result = schema.safeParse(environment);
+  // An empty variable counts as unset. Coercion would turn PORT="" into 0, a random port.
+  const entries = Object.entries(environment).filter(
+    ([, value]) => value !== "",
+  );
+
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (!result.success) {
     const lines = result.error.issues.map(
       (issue) => `  ${issue.path.join(".")}: ${issue.message}`,

@@ -20,6 +20,10 @@ export function createJobRequest(values = {}) {
   };
 }
 
+export function postJob(operator, values) {
+  return operator.client.post("/jobs").send(createJobRequest(values));
+}
+
 export function fetchJob(user, job) {
   return getSuccessBody(user.client.get(`/jobs/${job.id}`));
 }
@@ -30,9 +34,7 @@ export async function createPostedBudgetJob({
   ...values
 } = {}) {
   const operator = existingOperator ?? (await createOperator());
-  const job = await getSuccessBody(
-    operator.client.post("/jobs").send(createJobRequest(values)),
-  );
+  const job = await getSuccessBody(postJob(operator, values));
   await waitForIdleQueue();
 
   return { job, operator };
@@ -90,4 +92,26 @@ export async function createWorkingJob(values) {
 
 export async function createDoneJob(values) {
   return advanceJob(await createMatchedBudgetJob(values), "done");
+}
+
+export async function createCancelledJob(values) {
+  const { job: postedJob, operator } = await createPostedBudgetJob(values);
+  const job = await getSuccessBody(
+    operator.client.post(`/jobs/${postedJob.id}/cancel`),
+  );
+
+  return { job, operator };
+}
+
+const JOB_FACTORIES = {
+  posted: createPostedBudgetJob,
+  matched: createMatchedBudgetJob,
+  en_route: createEnRouteJob,
+  working: createWorkingJob,
+  done: createDoneJob,
+  cancelled: createCancelledJob,
+};
+
+export function createJobWithStatus(status, values) {
+  return JOB_FACTORIES[status](values);
 }

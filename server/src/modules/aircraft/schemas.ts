@@ -27,14 +27,14 @@ export const aircraftPageSchema = createPageSchema(
 export const addAircraftSchema = z
   .object({
     tailNumber: tailNumberSchema,
-    aircraftType: aircraftTypeSchema.nullable().default(null),
+    aircraftType: aircraftTypeSchema.default(null),
   })
   .meta({ id: "AddAircraftRequest" });
 
 export const updateAircraftSchema = z
   .object({
     tailNumber: tailNumberSchema.optional(),
-    aircraftType: aircraftTypeSchema.nullable().optional(),
+    aircraftType: aircraftTypeSchema.optional(),
   })
   .meta({ id: "UpdateAircraftRequest" });
 

@@ -34,6 +34,7 @@ export const tailNumberSchema = z
   .string("Enter the tail number")
   .overwrite((text) =>
     text
+      .normalize("NFKC")
       .replace(/[\s\p{Cf}]/gu, "")
       .replace(/\p{Dash}/gu, "-")
       .toUpperCase(),
@@ -42,9 +43,19 @@ export const tailNumberSchema = z
   .max(LIMITS.tailNumberLength.max, TAIL_NUMBER_LENGTH_MESSAGE)
   .regex(/^[A-Z0-9-]*$/, "Use only letters, digits and hyphens");
 
-export const aircraftTypeSchema = createLineSchema(
-  LIMITS.aircraftTypeLength,
-  "Enter the aircraft type",
+/** A form submits an optional field that was left empty as "". */
+function allowEmpty(
+  schema: z.ZodString,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => (text === "" ? null : text))
+    .pipe(schema.nullable());
+}
+
+export const aircraftTypeSchema = allowEmpty(
+  createLineSchema(LIMITS.aircraftTypeLength, "Enter the aircraft type"),
 );
 
 export const budgetCentsSchema = createCentsSchema(LIMITS.budgetCents);
@@ -58,11 +69,12 @@ export const postJobSchema = z
   .object({
     clientId: clientIdSchema,
     tailNumber: tailNumberSchema,
-    aircraftType: aircraftTypeSchema.nullable().default(null),
+    aircraftType: aircraftTypeSchema.default(null),
     airportIcao: icaoSchema,
     problem: createTextSchema(LIMITS.problemLength, "Describe the problem"),
     photoKeys: z
       .array(idSchema)
+      .overwrite((keys) => [...new Set(keys)])
       .max(
         LIMITS.maxPhotosPerJob,
         `Add at most ${LIMITS.maxPhotosPerJob} photos`,
@@ -73,13 +85,10 @@ export const postJobSchema = z
     mode: hiringModeSchema,
     budgetCents: budgetCentsSchema.nullable().default(null),
     requiredQualifications: qualificationListSchema.default([]),
-    accessNote: createTextSchema(
-      LIMITS.noteLength,
-      "Describe how to reach the aircraft",
-    )
-      .nullable()
-      .default(null),
-    contactPhone: phoneSchema.nullable().default(null),
+    accessNote: allowEmpty(
+      createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft"),
+    ).default(null),
+    contactPhone: allowEmpty(phoneSchema).default(null),
   })
   .refine((job) => job.mode !== "budget" || job.budgetCents !== null, {
     path: ["budgetCents"],

@@ -24,6 +24,17 @@ const CLOUD_LABELS = [
   { quantity: CloudQuantity.FEW, label: "Few clouds" },
 ];
 
+const ADJECTIVES: Partial<Record<Intensity | Descriptive, string>> = {
+  [Intensity.LIGHT]: "light",
+  [Intensity.HEAVY]: "heavy",
+  [Descriptive.SHALLOW]: "shallow",
+  [Descriptive.PATCHES]: "patchy",
+  [Descriptive.PARTIAL]: "partial",
+  [Descriptive.DRIFTING]: "drifting",
+  [Descriptive.BLOWING]: "blowing",
+  [Descriptive.FREEZING]: "freezing",
+};
+
 /** The visibility group 9999 means 10 km or more. */
 const MAX_VISIBILITY_METERS = 9_999;
 
@@ -69,16 +80,11 @@ function formatCondition({
   descriptive,
   phenomenons,
 }: IWeatherCondition): string {
-  const isThunderstorm = descriptive === Descriptive.THUNDERSTORM;
   const text = [
-    isThunderstorm &&
+    descriptive === Descriptive.THUNDERSTORM &&
       (phenomenons.length > 0 ? "thunderstorm with" : "thunderstorm"),
-    intensity === Intensity.LIGHT && "light",
-    intensity === Intensity.HEAVY && "heavy",
-    descriptive &&
-      !isThunderstorm &&
-      descriptive !== Descriptive.SHOWERS &&
-      englishLocale.Descriptive[descriptive],
+    intensity && ADJECTIVES[intensity],
+    descriptive && ADJECTIVES[descriptive],
     phenomenons.map((code) => englishLocale.Phenomenon[code]).join(" and "),
     descriptive === Descriptive.SHOWERS && "showers",
     intensity === Intensity.IN_VICINITY && "nearby",

@@ -37,9 +37,15 @@ function resolveObservationTime(dayAndTime: string, referenceTime: Date): Date {
   return observationTime.toJSDate();
 }
 
+/** Decodes the observed conditions, which precede the trend forecast and the remarks. */
 function decodeMetar(text: string): IMetar {
+  const observedGroups = text.replace(/ (RMK|TEMPO|BECMG)\b.*/, "");
+  if (/\d{6}Z.* \d{6}Z/.test(observedGroups)) {
+    throw new InvalidReportError("expected one report on the line");
+  }
+
   try {
-    return parseMetar(text);
+    return parseMetar(observedGroups);
   } catch (error) {
     throw error instanceof ParseError
       ? new InvalidReportError("a group cannot be decoded")

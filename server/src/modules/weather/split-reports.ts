@@ -10,10 +10,11 @@ export interface ReportText {
   issuedAt?: Date;
 }
 
-/** An indented line that starts no report continues the previous one, unless "=" has terminated it. */
+/** A line that is indented further than a report's first line, and has no header, continues that report. */
 function joinWrappedLines(fileText: string): ReportText[] {
   const reports: ReportText[] = [];
   let issuedAt: Date | undefined;
+  let reportIndentation = 0;
 
   for (const [lineIndex, line] of fileText.split(/\r*\n|\r/).entries()) {
     const text = line.trim().replace(/\s+/g, " ").toUpperCase();
@@ -23,20 +24,18 @@ function joinWrappedLines(fileText: string): ReportText[] {
 
     const date = DateTime.fromFormat(text, "yyyy/MM/dd HH:mm", { zone: "utc" });
     const previousReport = reports.at(-1);
+    const indentation = line.search(/\S/);
     const isContinuation =
-      /^\s/.test(line) && !REPORT_HEADER_PATTERN.test(text);
+      indentation > reportIndentation && !REPORT_HEADER_PATTERN.test(text);
 
     if (date.isValid) {
       issuedAt = date.toJSDate();
-    } else if (
-      isContinuation &&
-      previousReport &&
-      !previousReport.text.endsWith("=")
-    ) {
+    } else if (isContinuation && previousReport) {
       previousReport.text += ` ${text}`;
     } else {
       reports.push({ lineNumber: lineIndex + 1, text, issuedAt });
       issuedAt = undefined;
+      reportIndentation = indentation;
     }
   }
 

@@ -1,0 +1,209 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { beforeEach, describe, expect, it } from "vitest";
+import { importWeather } from "../../src/modules/weather/import-weather.ts";
+import { weatherObservations } from "../../src/modules/weather/tables.ts";
+import { createOperator } from "../factories/users.ts";
+import { getSuccessBody } from "../support/clients.ts";
+import { clock, config, context } from "../support/test-server.ts";
+
+const KDEN_REPORT = "KDEN 201453Z 28015KT 10SM FEW220 M03/M09 A3026";
+const KAPA_REPORT = "KAPA 201453Z 00000KT 10SM CLR 01/M09 A3026";
+
+function importText(text) {
+  return importWeather(context.db, text, clock.now());
+}
+
+async function fetchObservation(icao) {
+  const operator = await createOperator();
+  const { observation } = await getSuccessBody(
+    operator.client.get(`/airports/${icao}/weather`),
+  );
+
+  return observation;
+}
+
+beforeEach(async () => {
+  clock.setTime(new Date("2026-03-20T15:20:00Z"));
+  await context.db.delete(weatherObservations);
+});
+
+describe("GET /airports/{icao}/weather", () => {
+  it("returns the imported observation", async () => {
+    await importText(KDEN_REPORT);
+
+    expect(await fetchObservation("KDEN")).toEqual({
+      observedAt: "2026-03-20T14:53:00.000Z",
+      summary: "Wind 280° 15 kt · 10 mi · Few clouds · −3 °C",
+      metar: KDEN_REPORT,
+    });
+  });
+
+  it("returns null for an airport with no observation", async () => {
+    await importText(KDEN_REPORT);
+
+    expect(await fetchObservation("KAPA")).toBeNull();
+  });
+
+  it("returns an observation that is 119 minutes old", async () => {
+    await importText(KDEN_REPORT);
+
+    clock.setTime(new Date("2026-03-20T16:52:00Z"));
+
+    expect(await fetchObservation("KDEN")).not.toBeNull();
+  });
+
+  it("returns null once the observation is two hours old", async () => {
+    await importText(KDEN_REPORT);
+
+    clock.setTime(new Date("2026-03-20T16:53:00Z"));
+
+    expect(await fetchObservation("KDEN")).toBeNull();
+  });
+});
+
+describe("importWeather", () => {
+  it.each([
+    [
+      "a byte-order mark and CRLF",
+      `\uFEFF${KDEN_REPORT}\r\n${KAPA_REPORT}\r\n`,
+    ],
+    ["blank and indented lines", `\n  ${KAPA_REPORT}\n\n  ${KDEN_REPORT}  \n`],
+    [
+      "lower case and tabs",
+      `${KDEN_REPORT}\n${KAPA_REPORT}`.toLowerCase().replaceAll(" ", "\t"),
+    ],
+    ["= terminators", `${KAPA_REPORT}= ${KDEN_REPORT}=`],
+    [
+      "a wrapped report",
+      `${KDEN_REPORT.replace(" FEW", "\n     FEW")}\n${KAPA_REPORT}`,
+    ],
+    [
+      "NOAA date lines",
+      `2026/03/20 14:53\n${KDEN_REPORT}\n\n2026/03/20 14:53\n${KAPA_REPORT}`,
+    ],
+  ])("reads a file with %s", async (_description, text) => {
+    const result = await importText(text);
+
+    expect(result).toEqual({
+      importedCount: 2,
+      invalidLines: [],
+      unknownStationLines: [],
+    });
+    expect(await fetchObservation("KDEN")).toMatchObject({
+      metar: KDEN_REPORT,
+    });
+  });
+
+  it("dates a report by its NOAA date line", async () => {
+    await importText(`2024/07/20 14:53\n${KDEN_REPORT}`);
+
+    expect(await context.db.select().from(weatherObservations)).toMatchObject([
+      { observedAt: new Date("2024-07-20T14:53:00Z") },
+    ]);
+  });
+
+  it("reports an invalid line by number and imports the others", async () => {
+    const result = await importText(
+      `${KDEN_REPORT}\n\nKCOS 14005KT\n${KAPA_REPORT}`,
+    );
+
+    expect(result.invalidLines).toEqual([
+      { lineNumber: 3, reason: expect.stringContaining('"KCOS 14005KT"') },
+    ]);
+    expect(await context.db.$count(weatherObservations)).toBe(2);
+  });
+
+  it("does not append an invalid line to a report with the same indentation", async () => {
+    await importText(`  ${KDEN_REPORT}\n  KCOS 14005KT`);
+
+    expect(await fetchObservation("KDEN")).toMatchObject({
+      metar: KDEN_REPORT,
+    });
+  });
+
+  it("reports an unknown station and imports the others", async () => {
+    const result = await importText(`ZZZZ 201453Z 14005KT\n${KDEN_REPORT}`);
+
+    expect(result).toEqual({
+      importedCount: 1,
+      invalidLines: [],
+      unknownStationLines: [
+        { lineNumber: 1, reason: "station ZZZZ is not in the airport table" },
+      ],
+    });
+  });
+
+  it("stores a report with a former code under the current one", async () => {
+    await importText("KPBI 201453Z 14005KT");
+
+    expect(await fetchObservation("KDJT")).toMatchObject({
+      summary: "Wind 140° 5 kt",
+    });
+  });
+
+  it("keeps the latest of an airport's reports in one file", async () => {
+    await importText(`${KDEN_REPORT}\nKDEN 201353Z 14005KT`);
+
+    expect(await fetchObservation("KDEN")).toMatchObject({
+      metar: KDEN_REPORT,
+    });
+  });
+
+  it("does not replace an observation with an older one", async () => {
+    await importText(KDEN_REPORT);
+
+    await importText("KDEN 201353Z 14005KT");
+
+    expect(await fetchObservation("KDEN")).toMatchObject({
+      metar: KDEN_REPORT,
+    });
+  });
+
+  it("replaces an observation with its correction", async () => {
+    await importText(KDEN_REPORT);
+
+    await importText("KDEN 201453Z COR 14005KT");
+
+    expect(await fetchObservation("KDEN")).toMatchObject({
+      summary: "Wind 140° 5 kt",
+    });
+  });
+});
+
+describe("weather:import", () => {
+  function runImportCommand(...commandArguments) {
+    return promisify(execFile)(
+      process.execPath,
+      ["--import", "tsx", "src/cli/import-weather.ts", ...commandArguments],
+      {
+        env: { ...process.env, DATABASE_URL: config.databaseUrl },
+      },
+    );
+  }
+
+  it("imports every report in the fixture", async () => {
+    const { stdout } = await runImportCommand("test/fixtures/metars.txt");
+
+    expect(stdout).toBe(
+      "Reports: 25 imported, 0 from unknown stations, 0 invalid.\n",
+    );
+    expect(await context.db.$count(weatherObservations)).toBe(25);
+  });
+
+  it.each([
+    [[], "Usage: npm run weather:import -- FILE"],
+    [["missing.txt"], "Cannot read missing.txt"],
+    [["test/fixtures/registrations.json"], "line 1: expected a METAR"],
+  ])(
+    "exits with status 1 for the arguments %j",
+    async (commandArguments, expectedMessage) => {
+      await expect(runImportCommand(...commandArguments)).rejects.toMatchObject(
+        {
+          code: 1,
+          stderr: expect.stringContaining(expectedMessage),
+        },
+      );
+    },
+  );
+});
