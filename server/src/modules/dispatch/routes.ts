@@ -1,3 +1,22 @@
-import type { Route } from "../../http/define-route.ts";
+import { pageQuerySchema } from "../../db/pagination.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { listAuditEvents } from "../audit/queries.ts";
+import { auditEventPageSchema } from "../audit/schemas.ts";
+import { dispatchJobRoutes } from "./jobs/routes.ts";
+import { dispatchMechanicRoutes } from "./mechanics/routes.ts";
 
-export const dispatchRoutes: Route[] = [];
+export const dispatchRoutes = [
+  ...dispatchJobRoutes,
+  ...dispatchMechanicRoutes,
+
+  defineRoute({
+    operationId: "listAuditEvents",
+    summary: "List every dispatcher action, newest first",
+    method: "get",
+    path: "/dispatch/audit-events",
+    roles: ["dispatcher"],
+    request: { query: pageQuerySchema },
+    response: auditEventPageSchema,
+    handle: ({ context, query }) => listAuditEvents(context.db, query),
+  }),
+];

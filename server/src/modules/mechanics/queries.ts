@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createNotFoundError } from "../../errors.ts";
 import { mechanicProfiles, type MechanicProfileRow } from "./tables.ts";
 
 const lockProfileQuery = definePreparedQuery((db) =>
@@ -18,5 +19,15 @@ export async function lockMechanicProfile(
   userId: string,
 ): Promise<MechanicProfileRow | undefined> {
   const [profile] = await lockProfileQuery(db).execute({ userId });
+  return profile;
+}
+
+/** `lockMechanicProfile`, with a 404 for a user who has not applied. */
+export async function lockExistingProfile(db: Database, userId: string): Promise<MechanicProfileRow> {
+  const profile = await lockMechanicProfile(db, userId);
+  if (!profile) {
+    throw createNotFoundError("Mechanic profile");
+  }
+
   return profile;
 }

@@ -1,3 +1,40 @@
-import type { Route } from "../../http/define-route.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { editProfile } from "./edit-profile.ts";
+import { getMechanicProfile } from "./profile-view.ts";
+import { applicationSchema, mechanicProfileSchema, updateProfileSchema } from "./schemas.ts";
+import { submitApplication } from "./submit-application.ts";
 
-export const mechanicRoutes: Route[] = [];
+export const mechanicRoutes = [
+  defineRoute({
+    operationId: "submitApplication",
+    summary: "Apply or resubmit. A new legal name, certificate number or ID image returns the mechanic to pending",
+    method: "put",
+    path: "/mechanic/application",
+    roles: ["mechanic"],
+    request: { body: applicationSchema },
+    response: mechanicProfileSchema,
+    handle: ({ context, user, body }) => submitApplication(context, user, body),
+  }),
+
+  defineRoute({
+    operationId: "getMechanicProfile",
+    summary: "Get the caller's mechanic profile. 404 before they have applied",
+    method: "get",
+    path: "/mechanic/profile",
+    roles: ["mechanic"],
+    request: {},
+    response: mechanicProfileSchema,
+    handle: ({ context, user }) => getMechanicProfile(context.db, user.id),
+  }),
+
+  defineRoute({
+    operationId: "updateMechanicProfile",
+    summary: "Change duty, base, radius, profile photo or declared qualifications",
+    method: "patch",
+    path: "/mechanic/profile",
+    roles: ["mechanic"],
+    request: { body: updateProfileSchema },
+    response: mechanicProfileSchema,
+    handle: ({ context, user, body }) => editProfile(context, user, body),
+  }),
+];

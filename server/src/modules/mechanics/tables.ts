@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   check,
@@ -12,6 +12,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../../db/columns.ts";
+import { createSearchVector } from "../../db/text-search.ts";
 import { airports } from "../airports/tables.ts";
 import { users } from "../users/tables.ts";
 
@@ -35,6 +36,13 @@ export type MechanicStatus = (typeof mechanicStatus.enumValues)[number];
 export type MechanicLevel = (typeof mechanicLevel.enumValues)[number];
 export type Qualification = (typeof qualification.enumValues)[number];
 
+/** A pending application, or a qualification that an approved mechanic declared later. */
+export function isAwaitingReview(
+  profile: Record<"status" | "approvedQualifications" | "declaredQualifications", SQLWrapper>,
+): SQL<boolean> {
+  return sql<boolean>`(${profile.status} = 'pending' or (${profile.status} = 'approved' and not ${profile.approvedQualifications} @> ${profile.declaredQualifications}))`;
+}
+
 export const mechanicProfiles = pgTable(
   "mechanic_profiles",
   {
@@ -49,6 +57,7 @@ export const mechanicProfiles = pgTable(
     profilePhotoKey: uuid(),
     rejectReason: text(),
     suspendReason: text(),
+    suspendedAt: createTimestampColumn(),
     declaredQualifications: qualification().array().notNull().default([]),
     approvedQualifications: qualification().array().notNull().default([]),
 
@@ -68,9 +77,22 @@ export const mechanicProfiles = pgTable(
     payoutAccountId: text(),
     payoutAccountLast4: text(),
 
+    /** When the mechanic last submitted an application or a qualification for review. */
     appliedAt: createTimestampColumn().notNull(),
+    /** Incremented with `appliedAt`, so a decision can name the version that the dispatcher saw. */
+    applicationVersion: integer().notNull().default(1),
   },
   (table) => [
+    index("mechanic_profiles_applied_index").on(table.appliedAt, table.userId),
+    index("mechanic_profiles_status_index").on(table.status, table.appliedAt, table.userId),
+    index("mechanic_profiles_review_queue_index")
+      .on(table.appliedAt, table.userId)
+      .where(isAwaitingReview(table)),
+    index("mechanic_profiles_cert_number_index").on(table.certNumber),
+    index("mechanic_profiles_search_index").using(
+      "gin",
+      createSearchVector([table.legalName, table.certNumber, table.baseAirport]),
+    ),
     index("mechanic_profiles_on_duty_index")
       .on(table.baseAirport, table.radiusNm)
       .where(sql`${table.onDuty}`),
@@ -80,5 +102,10 @@ export const mechanicProfiles = pgTable(
     ),
   ],
 );
+
+/** The certificate numbers of mechanics who deleted their account while suspended. */
+export const retainedCertificates = pgTable("retained_certificates", {
+  certNumber: text().primaryKey(),
+});
 
 export type MechanicProfileRow = typeof mechanicProfiles.$inferSelect;

@@ -1,7 +1,8 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { pickRole } from "./pick-role.ts";
 import { getUser } from "./queries.ts";
-import { pickRoleSchema, userSchema } from "./schemas.ts";
+import { pickRoleSchema, updateAccountSchema, userSchema } from "./schemas.ts";
+import { updateAccount } from "./update-account.ts";
 
 export const userRoutes = [
   defineRoute({
@@ -13,6 +14,17 @@ export const userRoutes = [
     request: {},
     response: userSchema,
     handle: ({ context, user }) => getUser(context.db, user.id),
+  }),
+
+  defineRoute({
+    operationId: "updateAccount",
+    summary: "Change the name, phone number or notification settings",
+    method: "patch",
+    path: "/me",
+    roles: "any",
+    request: { body: updateAccountSchema },
+    response: userSchema,
+    handle: ({ context, user, body }) => updateAccount(context, user.id, body),
   }),
 
   defineRoute({

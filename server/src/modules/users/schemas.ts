@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { nameSchema } from "../../http/field-schemas.ts";
+import { nameSchema, phoneSchema } from "../../http/field-schemas.ts";
 import { userRole } from "./tables.ts";
 
 export const userRoleSchema = z
@@ -29,4 +29,17 @@ export const pickRoleSchema = z
   })
   .meta({ id: "PickRoleRequest" });
 
+export const updateAccountSchema = z
+  .object({
+    displayName: nameSchema,
+    phone: phoneSchema.nullable().describe("Null removes the number"),
+    notifyJobUpdates: z.boolean(),
+    notifyMessages: z.boolean(),
+    notifyMoney: z.boolean(),
+    notifyByEmail: z.boolean(),
+  })
+  .partial()
+  .meta({ id: "UpdateAccountRequest" });
+
+export type UpdateAccountInput = z.output<typeof updateAccountSchema>;
 export type PickRoleInput = z.output<typeof pickRoleSchema>;

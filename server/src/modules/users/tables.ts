@@ -8,6 +8,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../../db/columns.ts";
+import { createSearchVector } from "../../db/text-search.ts";
 
 export const userRole = pgEnum("user_role", [
   "operator",
@@ -39,6 +40,9 @@ export const users = pgTable(
     index("users_dispatcher_index")
       .on(table.id)
       .where(sql`${table.role} = 'dispatcher'`),
+    index("users_mechanic_search_index")
+      .using("gin", createSearchVector([table.displayName, table.email]))
+      .where(sql`${table.role} = 'mechanic'`),
   ],
 );
 

@@ -1,0 +1,72 @@
+import { and, count, eq, or, sql, type SQL } from "drizzle-orm";
+import type { ServerContext } from "../../../context.ts";
+import { getFirstRow, type Database } from "../../../db/database.ts";
+import type { Page } from "../../../db/pagination.ts";
+import type { Actor } from "../../auth/authenticate-user.ts";
+import { jobs } from "../../jobs/tables.ts";
+import type { Job } from "../../jobs/view/job-schema.ts";
+import { defineJobListQuery, fetchJobPage } from "../../jobs/view/list-jobs.ts";
+import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
+import { isJobInProgress } from "../../jobs/jobs-in-progress.ts";
+import { addAttentionItems, countAttentionJobs, listAttentionJobIds } from "./attention.ts";
+import type { Board, BoardQuery } from "./schemas.ts";
+
+const isUnfilled = sql`(${jobs.status} = 'posted' and ${jobs.expiresAt} > ${sql.placeholder("now")})`;
+
+const groupQueries = {
+  unfilled: defineJobListQuery("list_unfilled_jobs", [isUnfilled]),
+  in_progress: defineJobListQuery("list_jobs_in_progress", [isJobInProgress]),
+};
+
+const tailNumberPlaceholder = sql.placeholder("tailNumber");
+const searchQuery = defineJobListQuery("search_jobs_by_tail_number", [
+  or(
+    eq(jobs.tailNumber, tailNumberPlaceholder),
+    and(or(isUnfilled, isJobInProgress), sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`),
+  ),
+]);
+
+const jobsByIdQuery = defineJobListQuery("list_board_jobs_by_id", [sql`${jobs.id} = any(${sql.placeholder("jobIds")})`]);
+
+async function listAttentionJobs(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Page<Job>> {
+  const { items: jobIds, nextCursor } = await listAttentionJobIds(context.db, context.clock.now(), query);
+  const { items } = await fetchJobPage(context, dispatcher, jobsByIdQuery, { jobIds, limit: query.limit });
+
+  items.sort((first, second) => jobIds.indexOf(first.id) - jobIds.indexOf(second.id));
+  return { items, nextCursor };
+}
+
+function listBoardJobs(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Page<Job>> {
+  const { group, tailNumber, cursor, limit } = query;
+  const parameters = { tailNumber, cursor: cursor?.position, limit };
+
+  if (tailNumber !== undefined) {
+    return fetchJobPage(context, dispatcher, searchQuery, parameters);
+  }
+
+  return group === "attention"
+    ? listAttentionJobs(context, dispatcher, query)
+    : fetchJobPage(context, dispatcher, groupQueries[group], parameters);
+}
+
+async function countJobs(db: Database, now: Date, condition: SQL): Promise<number> {
+  const rows = await db.select({ jobCount: count() }).from(jobs).where(condition).execute({ now });
+  return getFirstRow(rows).jobCount;
+}
+
+export async function getBoard(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Board> {
+  const { db, clock } = context;
+  const { items, nextCursor } = await listBoardJobs(context, dispatcher, query);
+  const now = clock.now();
+
+  return {
+    items: await addAttentionItems(db, now, items),
+    nextCursor,
+    counts: {
+      attention: await countAttentionJobs(db, now),
+      unfilled: await countJobs(db, now, isUnfilled),
+      inProgress: await countJobs(db, now, isJobInProgress),
+      toReview: await db.$count(mechanicProfiles, isAwaitingReview(mechanicProfiles)),
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { defineRoute } from "../../../http/define-route.ts";
+import { idParamsSchema, reasonBodySchema } from "../../../http/field-schemas.ts";
+import { closeJob } from "./close-job.ts";
+import { completeJob } from "./complete-job.ts";
+import { getBoard } from "./get-board.ts";
+import { getDispatchJob } from "./get-dispatch-job.ts";
+import { repeatJobAlert } from "./repeat-job-alert.ts";
+import { boardQuerySchema, boardSchema, completeJobSchema, dispatchJobSchema } from "./schemas.ts";
+
+export const dispatchJobRoutes = [
+  defineRoute({
+    operationId: "getBoard",
+    summary: "List the jobs that need attention, worst first. Other groups and searches are newest first",
+    method: "get",
+    path: "/dispatch/jobs",
+    roles: ["dispatcher"],
+    request: { query: boardQuerySchema },
+    response: boardSchema,
+    handle: ({ context, user, query }) => getBoard(context, user, query),
+  }),
+
+  defineRoute({
+    operationId: "getDispatchJob",
+    summary: "Get a job with its history, contacts and incident reports",
+    method: "get",
+    path: "/dispatch/jobs/{id}",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema },
+    response: dispatchJobSchema,
+    handle: ({ context, user, params }) => getDispatchJob(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "repeatJobAlert",
+    summary: "Start a new alert round for a posted job",
+    method: "post",
+    path: "/dispatch/jobs/{id}/alert-again",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema },
+    response: dispatchJobSchema,
+    handle: ({ context, user, params }) => repeatJobAlert(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "completeJob",
+    summary: "Mark a working job done on the mechanic's behalf",
+    method: "post",
+    path: "/dispatch/jobs/{id}/complete",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema, body: completeJobSchema },
+    response: dispatchJobSchema,
+    handle: ({ context, user, params, body }) => completeJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "closeJob",
+    summary: "Cancel an unpaid job. Both parties can read the reason",
+    method: "post",
+    path: "/dispatch/jobs/{id}/close",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema, body: reasonBodySchema },
+    response: dispatchJobSchema,
+    handle: ({ context, user, params, body }) => closeJob(context, user, params.id, body.reason),
+  }),
+];

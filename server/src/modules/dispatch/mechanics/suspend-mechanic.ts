@@ -1,0 +1,66 @@
+import { eq } from "drizzle-orm";
+import type { ServerContext } from "../../../context.ts";
+import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
+import type { Actor } from "../../auth/authenticate-user.ts";
+import { formatJobLabel } from "../../jobs/job-label.ts";
+import { lockJobsInProgress } from "../../jobs/jobs-in-progress.ts";
+import type { JobRow } from "../../jobs/tables.ts";
+import { updateJob } from "../../jobs/writes/update-job.ts";
+import { jobLocations } from "../../locations/tables.ts";
+import { lockExistingProfile } from "../../mechanics/queries.ts";
+import { notifyUsers } from "../../notifications/notify-users.ts";
+import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
+import { markJobClosed } from "../jobs/mark-job-closed.ts";
+import { assertActionAllowed } from "./allowed-actions.ts";
+import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
+import { recordDecision } from "./record-decision.ts";
+import type { DispatchMechanic } from "./schemas.ts";
+import { SUSPENSION_EFFECTS } from "./suspension-effect.ts";
+
+/** The operator is not told the reason for the suspension. */
+async function applySuspensionToJob(transaction: Transaction, dispatcher: Actor, job: JobRow): Promise<void> {
+  const effect = SUSPENSION_EFFECTS[job.status];
+  if (effect === "cancelled") {
+    return markJobClosed(transaction, job, dispatcher, "The mechanic is no longer available.");
+  }
+
+  await updateJob(transaction, job);
+  if (effect === "sent_to_board") {
+    await transaction.db.delete(jobLocations).where(eq(jobLocations.jobId, job.id));
+    await notifyUsers(transaction, [job.operatorId], {
+      type: "job_status",
+      jobId: job.id,
+      title: `Mechanic unavailable: ${formatJobLabel(job)}`,
+      body: "Your mechanic cannot continue on Rampside. Dispatch is looking into this job.",
+    });
+  }
+}
+
+export async function suspendMechanic(
+  context: ServerContext,
+  dispatcher: Actor,
+  mechanicId: string,
+  reason: string,
+): Promise<DispatchMechanic> {
+  await runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    const profile = await lockExistingProfile(db, mechanicId);
+    if (profile.status === "suspended") {
+      return;
+    }
+
+    assertActionAllowed(profile, "suspend");
+    await recordDecision(transaction, dispatcher, profile, {
+      action: "suspend_mechanic",
+      changes: { status: "suspended", onDuty: false, suspendReason: reason, suspendedAt: now },
+      reason,
+    });
+
+    await withdrawOfferedQuotes(transaction, mechanicId);
+    for (const job of await lockJobsInProgress(db, mechanicId)) {
+      await applySuspensionToJob(transaction, dispatcher, job);
+    }
+  });
+
+  return getDispatchMechanic(context.db, mechanicId);
+}

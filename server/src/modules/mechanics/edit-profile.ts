@@ -1,0 +1,43 @@
+import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { createConflictError } from "../../errors.ts";
+import type { Actor } from "../auth/authenticate-user.ts";
+import { attachPhotos } from "../photos/attach-photos.ts";
+import { createDeclarationChanges, hasNewQualification, resolveBaseColumns } from "./profile-changes.ts";
+import { getMechanicProfile } from "./profile-view.ts";
+import { lockExistingProfile } from "./queries.ts";
+import type { MechanicProfile, UpdateProfileInput } from "./schemas.ts";
+import { requestReview } from "./writes/request-review.ts";
+import { updateProfile } from "./writes/update-profile.ts";
+
+export async function editProfile(
+  context: ServerContext,
+  mechanic: Actor,
+  { baseAirport, qualifications, ...columns }: UpdateProfileInput,
+): Promise<MechanicProfile> {
+  await runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const profile = await lockExistingProfile(db, mechanic.id);
+    if (columns.onDuty && profile.status !== "approved") {
+      throw createConflictError(
+        "mechanic_not_approved",
+        "Only an approved mechanic can go on duty",
+        `mechanic ${mechanic.id} has status ${profile.status}, expected approved`,
+      );
+    }
+
+    if (columns.profilePhotoKey) {
+      await attachPhotos(db, { uploaderId: mechanic.id, photoKeys: [columns.profilePhotoKey], purpose: "profile", field: "profilePhotoKey" });
+    }
+
+    const baseColumns = baseAirport === undefined ? {} : await resolveBaseColumns(db, baseAirport);
+    const changes = { ...columns, ...baseColumns, ...createDeclarationChanges(profile, qualifications) };
+    if (hasNewQualification(profile, qualifications)) {
+      await requestReview(transaction, profile, changes);
+    } else {
+      await updateProfile(transaction, profile, changes);
+    }
+  });
+
+  return getMechanicProfile(context.db, mechanic.id);
+}
