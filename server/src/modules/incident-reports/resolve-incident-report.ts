@@ -34,12 +34,9 @@ export async function resolveIncidentReport(
     await updateJob(transaction, job);
     await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action: "resolve_incident_report", jobId, reason: note });
 
-    // The note can name the other party.
-    const otherPartyId = reporterId === job.operatorId ? job.mechanicId : job.operatorId;
     await notifyUsers(transaction, [reporterId], {
       type: "incident_resolved",
       jobId,
-      sourceUserId: otherPartyId ?? undefined,
       title: `Dispatch replied: ${formatJobLabel(job)}`,
       body: note,
     });

@@ -9,7 +9,7 @@ export const incidentReportSchema = z
     jobId: z.string(),
     reporterId: z.string(),
     reporterName: z.string(),
-    description: z.string().nullable().describe("Null, as is resolutionNote, after either party has deleted their account"),
+    description: z.string().nullable().describe("Null, as is resolutionNote, after the reporter has deleted their account"),
     resolutionNote: z.string().nullable(),
     createdAt: z.date(),
     resolvedAt: z.date().nullable(),

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../../db/columns.ts";
 import { jobs } from "../jobs/tables.ts";
 import { users } from "../users/tables.ts";
@@ -12,7 +12,7 @@ export const incidentReports = pgTable(
     reporterId: uuid().notNull().references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
-    /** Null, as is `resolutionNote`, after either party has deleted their account. */
+    /** Null, as is `resolutionNote`, after the reporter has deleted their account. */
     description: text(),
     resolutionNote: text(),
     createdAt: createTimestampColumn().notNull(),
@@ -20,6 +20,7 @@ export const incidentReports = pgTable(
   },
   (table) => [
     uniqueIndex("incident_reports_client_id_key").on(table.jobId, table.reporterId, table.clientId),
+    index("incident_reports_reporter_index").on(table.reporterId),
     uniqueIndex("incident_reports_unresolved_key")
       .on(table.jobId, table.reporterId)
       .where(sql`${table.resolvedAt} is null`),

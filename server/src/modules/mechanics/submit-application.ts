@@ -5,7 +5,7 @@ import type { Actor } from "../auth/authenticate-user.ts";
 import { listJobsInProgress } from "../jobs/jobs-in-progress.ts";
 import { attachPhotos } from "../photos/attach-photos.ts";
 import { withdrawOfferedQuotes } from "../quotes/withdraw-offered-quotes.ts";
-import { lockActiveUser } from "../users/queries.ts";
+import { lockActiveUser } from "../users/lock-user.ts";
 import { createDeclarationChanges, hasNewQualification, resolveBaseColumns } from "./profile-changes.ts";
 import { getMechanicProfile } from "./profile-view.ts";
 import { lockMechanicProfile } from "./queries.ts";

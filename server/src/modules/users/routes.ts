@@ -1,4 +1,6 @@
 import { defineRoute } from "../../http/define-route.ts";
+import { deleteAccount } from "./deletion/delete-account.ts";
+import { deletionPreviewSchema, getDeletionPreview } from "./deletion/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
 import { getUser } from "./queries.ts";
 import { pickRoleSchema, updateAccountSchema, userSchema } from "./schemas.ts";
@@ -25,6 +27,27 @@ export const userRoutes = [
     request: { body: updateAccountSchema },
     response: userSchema,
     handle: ({ context, user, body }) => updateAccount(context, user.id, body),
+  }),
+
+  defineRoute({
+    operationId: "getDeletionPreview",
+    summary: "Get what blocks the account's deletion, and what it would cancel or keep",
+    method: "get",
+    path: "/me/deletion-preview",
+    roles: "any",
+    request: {},
+    response: deletionPreviewSchema,
+    handle: ({ context, user }) => getDeletionPreview(context, user),
+  }),
+
+  defineRoute({
+    operationId: "deleteAccount",
+    summary: "Delete the account. Jobs, payments and stars stay, anonymized",
+    method: "delete",
+    path: "/me",
+    roles: "any",
+    request: {},
+    handle: ({ context, user }) => deleteAccount(context, user),
   }),
 
   defineRoute({

@@ -1,7 +1,8 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { getUser, lockActiveUser } from "./queries.ts";
+import { lockActiveUser } from "./lock-user.ts";
+import { getUser } from "./queries.ts";
 import type { UpdateAccountInput } from "./schemas.ts";
 import { users, type UserRow } from "./tables.ts";
 

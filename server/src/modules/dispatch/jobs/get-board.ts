@@ -3,15 +3,16 @@ import type { ServerContext } from "../../../context.ts";
 import { getFirstRow, type Database } from "../../../db/database.ts";
 import type { Page } from "../../../db/pagination.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
+import { isJobInProgress } from "../../jobs/jobs-in-progress.ts";
+import { isUnexpired } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { defineJobListQuery, fetchJobPage } from "../../jobs/view/list-jobs.ts";
 import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
-import { isJobInProgress } from "../../jobs/jobs-in-progress.ts";
 import { addAttentionItems, countAttentionJobs, listAttentionJobIds } from "./attention.ts";
 import type { Board, BoardQuery } from "./schemas.ts";
 
-const isUnfilled = sql`(${jobs.status} = 'posted' and ${jobs.expiresAt} > ${sql.placeholder("now")})`;
+const isUnfilled = sql`(${jobs.status} = 'posted' and ${isUnexpired})`;
 
 const groupQueries = {
   unfilled: defineJobListQuery("list_unfilled_jobs", [isUnfilled]),

@@ -3,7 +3,7 @@ import { runInTransaction } from "../../../db/transaction.ts";
 import { enqueueAlertRound } from "../../alerts/enqueue-alert-round.ts";
 import { recordAuditEvent } from "../../audit/record-audit-event.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
-import { assertOpenToCandidate } from "../../jobs/job-access.ts";
+import { assertJobPosted } from "../../jobs/job-access.ts";
 import { lockJob } from "../../jobs/queries.ts";
 import { updateJob } from "../../jobs/writes/update-job.ts";
 import { getDispatchJob } from "./get-dispatch-job.ts";
@@ -12,9 +12,7 @@ import type { DispatchJob } from "./schemas.ts";
 export async function repeatJobAlert(context: ServerContext, dispatcher: Actor, jobId: string): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
-
-    // An alert is useful only while an eligible mechanic could still take the job.
-    assertOpenToCandidate(job, true, transaction.now);
+    assertJobPosted(job, transaction.now);
 
     const updatedJob = await updateJob(transaction, job, { alertRound: job.alertRound + 1 });
     await enqueueAlertRound(transaction.db, updatedJob);

@@ -6,7 +6,7 @@ import { listJobsInProgress } from "../../jobs/jobs-in-progress.ts";
 import { getMechanicProfile } from "../../mechanics/profile-view.ts";
 import type { MechanicProfile } from "../../mechanics/schemas.ts";
 import { mechanicProfiles, retainedCertificates } from "../../mechanics/tables.ts";
-import { quotes } from "../../quotes/tables.ts";
+import { countOfferedQuotes } from "../../quotes/count-offered-quotes.ts";
 import { getUser } from "../../users/queries.ts";
 import { getMechanicActions } from "./allowed-actions.ts";
 import type { DispatchMechanic } from "./schemas.ts";
@@ -49,6 +49,6 @@ export async function getDispatchMechanic(db: Database, mechanicId: string): Pro
     duplicateCertificate: await findDuplicateCertificate(db, profile),
     decisions: await listMechanicDecisions(db, mechanicId),
     affectedJobs: await listAffectedJobs(db, mechanicId),
-    offeredQuoteCount: await db.$count(quotes, and(eq(quotes.mechanicId, mechanicId), eq(quotes.status, "offered"))),
+    offeredQuoteCount: await countOfferedQuotes(db, mechanicId),
   };
 }

@@ -1,0 +1,52 @@
+import { and, eq, lte } from "drizzle-orm";
+import type { ServerContext } from "../../../context.ts";
+import type { Database } from "../../../db/database.ts";
+import { runInTransaction } from "../../../db/transaction.ts";
+import { createConflictError } from "../../../errors.ts";
+import type { Actor } from "../../auth/authenticate-user.ts";
+import { getEffectiveStatus } from "../../jobs/lifecycle.ts";
+import { jobs, type JobRow } from "../../jobs/tables.ts";
+import { markJobCancelled } from "../../jobs/writes/mark-job-cancelled.ts";
+import { lockMechanicProfile } from "../../mechanics/queries.ts";
+import { retainedCertificates } from "../../mechanics/tables.ts";
+import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
+import { lockActiveUser } from "../lock-user.ts";
+import { isCertNumberRetained, listDeletionBlockers } from "./deletion-preview.ts";
+import { erasePersonalData } from "./erase-personal-data.ts";
+
+/** Keeps a posted job from being matched between the check for blockers and its cancellation. */
+function lockActiveOperatorJobs(db: Database, operatorId: string): Promise<JobRow[]> {
+  return db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.operatorId, operatorId), lte(jobs.status, "done")))
+    .orderBy(jobs.id)
+    .for("no key update");
+}
+
+export async function deleteAccount(context: ServerContext, actor: Actor): Promise<void> {
+  await runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    const user = await lockActiveUser(db, actor.id);
+    const profile = await lockMechanicProfile(db, actor.id);
+    const activeJobs = await lockActiveOperatorJobs(db, actor.id);
+
+    const [blocker] = await listDeletionBlockers(db, actor.id, profile);
+    if (blocker) {
+      throw createConflictError(blocker.code, blocker.title);
+    }
+
+    const postedJobs = activeJobs.filter((job) => getEffectiveStatus(job, now) === "posted");
+    for (const job of postedJobs) {
+      await markJobCancelled(transaction, job, actor, null);
+    }
+    await withdrawOfferedQuotes(transaction, actor.id);
+
+    if (profile && isCertNumberRetained(profile)) {
+      await db.insert(retainedCertificates).values({ certNumber: profile.certNumber }).onConflictDoNothing();
+    }
+    await erasePersonalData(transaction, user);
+  });
+
+  context.emitter.disconnectUser(actor.id);
+}

@@ -1,0 +1,78 @@
+import { and, eq, gt } from "drizzle-orm";
+import { z } from "zod";
+import type { ServerContext } from "../../../context.ts";
+import type { Database } from "../../../db/database.ts";
+import type { Actor } from "../../auth/authenticate-user.ts";
+import { jobReferenceSchema, listJobsInProgress } from "../../jobs/jobs-in-progress.ts";
+import { jobs } from "../../jobs/tables.ts";
+import { mechanicProfiles, type MechanicProfileRow } from "../../mechanics/tables.ts";
+import { hasUnsentEarnings } from "../../payouts/queries.ts";
+import { countOfferedQuotes } from "../../quotes/count-offered-quotes.ts";
+
+const deletionBlockerSchema = z
+  .object({
+    code: z.enum(["job_in_progress", "unsent_earnings"]),
+    title: z.string().describe("The reason and the way forward"),
+    jobs: z.array(jobReferenceSchema),
+  })
+  .meta({ id: "DeletionBlocker" });
+
+export const deletionPreviewSchema = z
+  .object({
+    blockers: z.array(deletionBlockerSchema).describe("Empty when the account can be deleted"),
+    postedJobCount: z.int().describe("Deletion cancels these jobs"),
+    offeredQuoteCount: z.int().describe("Deletion withdraws these quotes"),
+    isCertNumberRetained: z.boolean(),
+  })
+  .meta({ id: "DeletionPreview" });
+
+type DeletionBlocker = z.output<typeof deletionBlockerSchema>;
+type DeletionPreview = z.output<typeof deletionPreviewSchema>;
+
+export function isCertNumberRetained(profile: MechanicProfileRow): boolean {
+  return profile.status === "suspended";
+}
+
+export async function listDeletionBlockers(
+  db: Database,
+  userId: string,
+  profile: MechanicProfileRow | undefined,
+): Promise<DeletionBlocker[]> {
+  const blockers: DeletionBlocker[] = [];
+
+  const jobsInProgress = await listJobsInProgress(db, userId);
+  if (jobsInProgress.length > 0) {
+    const isSuspended = profile?.status === "suspended";
+    blockers.push({
+      code: "job_in_progress",
+      title: isSuspended
+        ? "Dispatch is still settling one of your jobs. You can delete your account once it is paid or closed."
+        : "You have a job in progress. You can delete your account once it is paid or cancelled. If it is stuck, report a problem from the job.",
+      jobs: isSuspended ? [] : jobsInProgress,
+    });
+  }
+
+  if (profile && (await hasUnsentEarnings(db, userId))) {
+    blockers.push({
+      code: "unsent_earnings",
+      title:
+        profile.payoutAccountId === null
+          ? "You have earnings that we have not sent yet. Set up payouts to receive them first."
+          : "You have earnings that we have not sent yet. You can delete your account after your next payout.",
+      jobs: [],
+    });
+  }
+
+  return blockers;
+}
+
+export async function getDeletionPreview({ db, clock }: ServerContext, user: Actor): Promise<DeletionPreview> {
+  const [profile] = await db.select().from(mechanicProfiles).where(eq(mechanicProfiles.userId, user.id));
+
+  return {
+    blockers: await listDeletionBlockers(db, user.id, profile),
+    postedJobCount: await db.$count(jobs, and(eq(jobs.operatorId, user.id), eq(jobs.status, "posted"), gt(jobs.expiresAt, clock.now()))),
+    offeredQuoteCount: await countOfferedQuotes(db, user.id),
+    isCertNumberRetained: profile !== undefined && isCertNumberRetained(profile),
+  };
+}
