@@ -85,6 +85,18 @@ CREATE TABLE "change_requests" (
 	CONSTRAINT "change_requests_addition_check" CHECK ("change_requests"."add_hours_tenths" > 0 or "change_requests"."add_parts_cents" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "incident_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"description" text,
+	"resolution_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -155,6 +167,7 @@ CREATE TABLE "mechanic_profiles" (
 	"profile_photo_key" uuid,
 	"reject_reason" text,
 	"suspend_reason" text,
+	"suspended_at" timestamp (3) with time zone,
 	"declared_qualifications" "qualification"[] DEFAULT '{}' NOT NULL,
 	"approved_qualifications" "qualification"[] DEFAULT '{}' NOT NULL,
 	"base_airport" text NOT NULL,
@@ -169,7 +182,12 @@ CREATE TABLE "mechanic_profiles" (
 	"payout_account_id" text,
 	"payout_account_last4" text,
 	"applied_at" timestamp (3) with time zone NOT NULL,
+	"application_version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "mechanic_profiles_duty_check" CHECK (not "mechanic_profiles"."on_duty" or "mechanic_profiles"."status" = 'approved')
+);
+--> statement-breakpoint
+CREATE TABLE "retained_certificates" (
+	"cert_number" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -332,6 +350,8 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_job_id_jobs_id_fk" FOREI
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_reports" ADD CONSTRAINT "incident_reports_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_reports" ADD CONSTRAINT "incident_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_airport_icao_airports_icao_fk" FOREIGN KEY ("airport_icao") REFERENCES "public"."airports"("icao") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -370,6 +390,9 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "change_requests_client_id_key" ON "change_requests" USING btree ("job_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "change_requests_pending_key" ON "change_requests" USING btree ("job_id") WHERE "change_requests"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "incident_reports_client_id_key" ON "incident_reports" USING btree ("job_id","reporter_id","client_id");--> statement-breakpoint
+CREATE INDEX "incident_reports_reporter_index" ON "incident_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "incident_reports_unresolved_key" ON "incident_reports" USING btree ("job_id","reporter_id") WHERE "incident_reports"."resolved_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_client_id_key" ON "jobs" USING btree ("operator_id","client_id");--> statement-breakpoint
 CREATE INDEX "jobs_operator_index" ON "jobs" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_operator_active_index" ON "jobs" USING btree ("operator_id","created_at","id") WHERE "jobs"."status" <= 'done';--> statement-breakpoint
@@ -380,6 +403,11 @@ CREATE INDEX "jobs_posted_position_index" ON "jobs" USING btree ("airport_lat","
 CREATE INDEX "jobs_posted_expiry_index" ON "jobs" USING btree ("expires_at") WHERE "jobs"."status" = 'posted';--> statement-breakpoint
 CREATE INDEX "jobs_unpaid_index" ON "jobs" USING btree ("done_at") WHERE "jobs"."status" = 'done';--> statement-breakpoint
 CREATE INDEX "jobs_photo_keys_index" ON "jobs" USING gin ("photo_keys") WHERE "jobs"."photo_keys" <> '{}';--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_applied_index" ON "mechanic_profiles" USING btree ("applied_at","user_id");--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_status_index" ON "mechanic_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_review_queue_index" ON "mechanic_profiles" USING btree ("applied_at","user_id") WHERE ("mechanic_profiles"."status" = 'pending' or ("mechanic_profiles"."status" = 'approved' and not "mechanic_profiles"."approved_qualifications" @> "mechanic_profiles"."declared_qualifications"));--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_cert_number_index" ON "mechanic_profiles" USING btree ("cert_number");--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_search_index" ON "mechanic_profiles" USING gin (to_tsvector('simple', regexp_replace(regexp_replace(normalize(coalesce("legal_name", '') || ' ' || coalesce("cert_number", '') || ' ' || coalesce("base_airport", ''), nfd), '[\u0300-\u036f]', '', 'g'), '[[:punct:]]', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_on_duty_index" ON "mechanic_profiles" USING btree ("base_airport","radius_nm") WHERE "mechanic_profiles"."on_duty";--> statement-breakpoint
 CREATE INDEX "conversations_inbox_index" ON "conversations" USING btree ("user_id","last_message_at","job_id");--> statement-breakpoint
 CREATE INDEX "conversations_unread_index" ON "conversations" USING btree ("user_id") WHERE "conversations"."last_read_sequence" < "conversations"."last_sequence";--> statement-breakpoint
@@ -413,4 +441,5 @@ CREATE INDEX "quotes_mechanic_offered_index" ON "quotes" USING btree ("mechanic_
 CREATE INDEX "quotes_mechanic_index" ON "quotes" USING btree ("mechanic_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_mechanic_index" ON "reviews" USING btree ("mechanic_id","created_at","job_id");--> statement-breakpoint
 CREATE INDEX "reviews_operator_index" ON "reviews" USING btree ("operator_id");--> statement-breakpoint
-CREATE INDEX "users_dispatcher_index" ON "users" USING btree ("id") WHERE "users"."role" = 'dispatcher';
+CREATE INDEX "users_dispatcher_index" ON "users" USING btree ("id") WHERE "users"."role" = 'dispatcher';--> statement-breakpoint
+CREATE INDEX "users_mechanic_search_index" ON "users" USING gin (to_tsvector('simple', regexp_replace(regexp_replace(normalize(coalesce("display_name", '') || ' ' || coalesce("email", ''), nfd), '[\u0300-\u036f]', '', 'g'), '[[:punct:]]', ' ', 'g'))) WHERE "users"."role" = 'mechanic';

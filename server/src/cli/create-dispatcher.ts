@@ -14,6 +14,8 @@ await runCommand(async () => {
   const email = parseInput(emailSchema, emailArgument);
   const displayName = parseInput(nameSchema, nameArguments.join(" "));
 
-  await runWithDatabase(readDatabaseUrl(process.env), (db) => createDispatcher(db, { email, displayName }, new Date()));
+  await runWithDatabase(readDatabaseUrl(process.env), (db) =>
+    createDispatcher(db, { email, displayName }, new Date()),
+  );
   console.log(`${displayName} can now sign in as a dispatcher with ${email}.`);
 });

@@ -13,6 +13,8 @@ await runCommand(async () => {
 
   const email = parseInput(emailSchema, commandArguments[0]);
 
-  await runWithDatabase(readDatabaseUrl(process.env), (db) => removeDispatcher(db, email, new Date()));
+  await runWithDatabase(readDatabaseUrl(process.env), (db) =>
+    removeDispatcher(db, email, new Date()),
+  );
   console.log(`${email} is no longer a dispatcher and has been signed out.`);
 });

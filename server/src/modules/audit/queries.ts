@@ -2,7 +2,13 @@ import { and, desc, eq, inArray, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import {
-  createPage, getCreationCursor, getPageParameters, isBeforeCursor, rowLimitPlaceholder, type Page, type PageQuery,
+  createPage,
+  getCreationCursor,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
 } from "../../db/pagination.ts";
 import { jobs } from "../jobs/tables.ts";
 import { users } from "../users/tables.ts";
@@ -34,15 +40,24 @@ function selectAuditEvents(db: Database, condition: SQL | undefined) {
     .orderBy(desc(auditEvents.createdAt), desc(auditEvents.id));
 }
 
-export async function listAuditEvents(db: Database, pageQuery: PageQuery): Promise<Page<AuditEvent>> {
-  const rows = await selectAuditEvents(db, isBeforeCursor(auditEvents.createdAt, auditEvents.id))
+export async function listAuditEvents(
+  db: Database,
+  pageQuery: PageQuery,
+): Promise<Page<AuditEvent>> {
+  const rows = await selectAuditEvents(
+    db,
+    isBeforeCursor(auditEvents.createdAt, auditEvents.id),
+  )
     .limit(rowLimitPlaceholder)
     .execute(getPageParameters(pageQuery));
 
   return createPage(rows, pageQuery.limit, getCreationCursor);
 }
 
-export function listJobAuditEvents(db: Database, jobId: string): Promise<AuditEvent[]> {
+export function listJobAuditEvents(
+  db: Database,
+  jobId: string,
+): Promise<AuditEvent[]> {
   return selectAuditEvents(db, eq(auditEvents.jobId, jobId));
 }
 
@@ -50,11 +65,19 @@ export function isDecisionOnMechanic(mechanicId: string): SQL | undefined {
   return and(
     eq(auditEvents.mechanicId, mechanicId),
     inArray(auditEvents.action, [
-      "approve_mechanic", "reject_mechanic", "suspend_mechanic", "reinstate_mechanic", "approve_qualifications", "reject_qualifications",
+      "approve_mechanic",
+      "reject_mechanic",
+      "suspend_mechanic",
+      "reinstate_mechanic",
+      "approve_qualifications",
+      "reject_qualifications",
     ]),
   );
 }
 
-export function listMechanicDecisions(db: Database, mechanicId: string): Promise<AuditEvent[]> {
+export function listMechanicDecisions(
+  db: Database,
+  mechanicId: string,
+): Promise<AuditEvent[]> {
   return selectAuditEvents(db, isDecisionOnMechanic(mechanicId));
 }

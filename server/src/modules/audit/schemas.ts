@@ -9,7 +9,9 @@ export const auditEventSchema = z
     dispatcherId: z.string(),
     dispatcherName: z.string(),
     jobId: z.string().nullable(),
-    job: z.object({ tailNumber: z.string(), airportCode: z.string() }).nullable(),
+    job: z
+      .object({ tailNumber: z.string(), airportCode: z.string() })
+      .nullable(),
     mechanicId: z.string().nullable(),
     mechanicName: z.string().nullable(),
     reason: z.string().nullable(),
@@ -17,6 +19,9 @@ export const auditEventSchema = z
   })
   .meta({ id: "AuditEvent" });
 
-export const auditEventPageSchema = createPageSchema("AuditEventPage", auditEventSchema);
+export const auditEventPageSchema = createPageSchema(
+  "AuditEventPage",
+  auditEventSchema,
+);
 
 export type AuditEvent = z.output<typeof auditEventSchema>;

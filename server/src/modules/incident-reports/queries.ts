@@ -1,7 +1,13 @@
 import { and, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import {
-  createPage, getCreationCursor, getPageParameters, isBeforeCursor, rowLimitPlaceholder, type Page, type PageQuery,
+  createPage,
+  getCreationCursor,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
 } from "../../db/pagination.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { users } from "../users/tables.ts";
@@ -11,19 +17,34 @@ import { incidentReports } from "./tables.ts";
 /** Newest first. */
 function selectIncidentReports(db: Database, condition: SQL | undefined) {
   return db
-    .select({ ...getTableColumns(incidentReports), reporterName: users.displayName })
+    .select({
+      ...getTableColumns(incidentReports),
+      reporterName: users.displayName,
+    })
     .from(incidentReports)
     .innerJoin(users, eq(users.id, incidentReports.reporterId))
     .where(condition)
     .orderBy(desc(incidentReports.createdAt), desc(incidentReports.id));
 }
 
-export function isReportedBy(jobId: string, reporterId: string): SQL | undefined {
-  return and(eq(incidentReports.jobId, jobId), eq(incidentReports.reporterId, reporterId));
+export function isReportedBy(
+  jobId: string,
+  reporterId: string,
+): SQL | undefined {
+  return and(
+    eq(incidentReports.jobId, jobId),
+    eq(incidentReports.reporterId, reporterId),
+  );
 }
 
-export async function getIncidentReport(db: Database, reportId: string): Promise<IncidentReport> {
-  const [report] = await selectIncidentReports(db, eq(incidentReports.id, reportId));
+export async function getIncidentReport(
+  db: Database,
+  reportId: string,
+): Promise<IncidentReport> {
+  const [report] = await selectIncidentReports(
+    db,
+    eq(incidentReports.id, reportId),
+  );
   if (!report) {
     throw createNotFoundError("Report");
   }
@@ -31,7 +52,10 @@ export async function getIncidentReport(db: Database, reportId: string): Promise
   return report;
 }
 
-export function listJobIncidentReports(db: Database, jobId: string): Promise<IncidentReport[]> {
+export function listJobIncidentReports(
+  db: Database,
+  jobId: string,
+): Promise<IncidentReport[]> {
   return selectIncidentReports(db, eq(incidentReports.jobId, jobId));
 }
 
@@ -41,8 +65,13 @@ export async function listOwnIncidentReports(
   jobId: string,
   pageQuery: PageQuery,
 ): Promise<Page<IncidentReport>> {
-  const condition = and(isReportedBy(jobId, reporterId), isBeforeCursor(incidentReports.createdAt, incidentReports.id));
-  const rows = await selectIncidentReports(db, condition).limit(rowLimitPlaceholder).execute(getPageParameters(pageQuery));
+  const condition = and(
+    isReportedBy(jobId, reporterId),
+    isBeforeCursor(incidentReports.createdAt, incidentReports.id),
+  );
+  const rows = await selectIncidentReports(db, condition)
+    .limit(rowLimitPlaceholder)
+    .execute(getPageParameters(pageQuery));
 
   return createPage(rows, pageQuery.limit, getCreationCursor);
 }

@@ -22,7 +22,13 @@ async function createIncidentReport(
 ): Promise<string> {
   const [report] = await transaction.db
     .insert(incidentReports)
-    .values({ ...input, jobId: job.id, reporterId: reporter.id, requestHash: hashRequest(input), createdAt: transaction.now })
+    .values({
+      ...input,
+      jobId: job.id,
+      reporterId: reporter.id,
+      requestHash: hashRequest(input),
+      createdAt: transaction.now,
+    })
     .onConflictDoNothing()
     .returning({ id: incidentReports.id });
   if (!report) {
@@ -55,7 +61,12 @@ export async function reportIncident(
     const [storedReport] = await transaction.db
       .select()
       .from(incidentReports)
-      .where(and(isReportedBy(jobId, reporter.id), eq(incidentReports.clientId, input.clientId)));
+      .where(
+        and(
+          isReportedBy(jobId, reporter.id),
+          eq(incidentReports.clientId, input.clientId),
+        ),
+      );
     if (storedReport) {
       assertSameRequest(storedReport, hashRequest(input));
       return storedReport.id;

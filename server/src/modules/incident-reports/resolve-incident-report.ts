@@ -26,13 +26,23 @@ export async function resolveIncidentReport(
     const { rowCount } = await db
       .update(incidentReports)
       .set({ resolutionNote: note, resolvedAt: now })
-      .where(and(eq(incidentReports.id, reportId), isNull(incidentReports.resolvedAt)));
+      .where(
+        and(
+          eq(incidentReports.id, reportId),
+          isNull(incidentReports.resolvedAt),
+        ),
+      );
     if (rowCount === 0) {
       return;
     }
 
     await updateJob(transaction, job);
-    await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action: "resolve_incident_report", jobId, reason: note });
+    await recordAuditEvent(transaction, {
+      dispatcherId: dispatcher.id,
+      action: "resolve_incident_report",
+      jobId,
+      reason: note,
+    });
 
     await notifyUsers(transaction, [reporterId], {
       type: "incident_resolved",

@@ -4,19 +4,26 @@ import { idParamsSchema } from "../../http/field-schemas.ts";
 import { listOwnIncidentReports } from "./queries.ts";
 import { reportIncident } from "./report-incident.ts";
 import { resolveIncidentReport } from "./resolve-incident-report.ts";
-import { incidentReportPageSchema, incidentReportSchema, reportIncidentSchema, resolveIncidentReportSchema } from "./schemas.ts";
+import {
+  incidentReportPageSchema,
+  incidentReportSchema,
+  reportIncidentSchema,
+  resolveIncidentReportSchema,
+} from "./schemas.ts";
 
 export const incidentReportRoutes = [
   defineRoute({
     operationId: "reportIncident",
-    summary: "Report a problem with a job. Each party can have one unresolved report",
+    summary:
+      "Report a problem with a job. Each party can have one unresolved report",
     method: "post",
     path: "/jobs/{id}/incident-reports",
     roles: ["operator", "mechanic"],
     request: { params: idParamsSchema, body: reportIncidentSchema },
     status: 201,
     response: incidentReportSchema,
-    handle: ({ context, user, params, body }) => reportIncident(context, user, params.id, body),
+    handle: ({ context, user, params, body }) =>
+      reportIncident(context, user, params.id, body),
   }),
 
   defineRoute({
@@ -27,7 +34,8 @@ export const incidentReportRoutes = [
     roles: ["operator", "mechanic"],
     request: { params: idParamsSchema, query: pageQuerySchema },
     response: incidentReportPageSchema,
-    handle: ({ context, user, params, query }) => listOwnIncidentReports(context.db, user.id, params.id, query),
+    handle: ({ context, user, params, query }) =>
+      listOwnIncidentReports(context.db, user.id, params.id, query),
   }),
 
   defineRoute({
@@ -38,6 +46,7 @@ export const incidentReportRoutes = [
     roles: ["dispatcher"],
     request: { params: idParamsSchema, body: resolveIncidentReportSchema },
     response: incidentReportSchema,
-    handle: ({ context, user, params, body }) => resolveIncidentReport(context, user, params.id, body.note),
+    handle: ({ context, user, params, body }) =>
+      resolveIncidentReport(context, user, params.id, body.note),
   }),
 ];

@@ -9,14 +9,22 @@ export const incidentReportSchema = z
     jobId: z.string(),
     reporterId: z.string(),
     reporterName: z.string(),
-    description: z.string().nullable().describe("Null, as is resolutionNote, after the reporter has deleted their account"),
+    description: z
+      .string()
+      .nullable()
+      .describe(
+        "Null, as is resolutionNote, after the reporter has deleted their account",
+      ),
     resolutionNote: z.string().nullable(),
     createdAt: z.date(),
     resolvedAt: z.date().nullable(),
   })
   .meta({ id: "IncidentReport" });
 
-export const incidentReportPageSchema = createPageSchema("IncidentReportPage", incidentReportSchema);
+export const incidentReportPageSchema = createPageSchema(
+  "IncidentReportPage",
+  incidentReportSchema,
+);
 
 export const reportIncidentSchema = z
   .object({
@@ -26,7 +34,12 @@ export const reportIncidentSchema = z
   .meta({ id: "ReportIncidentRequest" });
 
 export const resolveIncidentReportSchema = z
-  .object({ note: createTextSchema(LIMITS.noteLength, "Write a note for the person who reported this") })
+  .object({
+    note: createTextSchema(
+      LIMITS.noteLength,
+      "Write a note for the person who reported this",
+    ),
+  })
   .meta({ id: "ResolveIncidentReportRequest" });
 
 export type IncidentReport = z.output<typeof incidentReportSchema>;

@@ -8,8 +8,12 @@ export const incidentReports = pgTable(
   "incident_reports",
   {
     id: uuid().primaryKey().defaultRandom(),
-    jobId: uuid().notNull().references(() => jobs.id),
-    reporterId: uuid().notNull().references(() => users.id),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     /** Null, as is `resolutionNote`, after the reporter has deleted their account. */
@@ -19,7 +23,11 @@ export const incidentReports = pgTable(
     resolvedAt: createTimestampColumn(),
   },
   (table) => [
-    uniqueIndex("incident_reports_client_id_key").on(table.jobId, table.reporterId, table.clientId),
+    uniqueIndex("incident_reports_client_id_key").on(
+      table.jobId,
+      table.reporterId,
+      table.clientId,
+    ),
     index("incident_reports_reporter_index").on(table.reporterId),
     uniqueIndex("incident_reports_unresolved_key")
       .on(table.jobId, table.reporterId)

@@ -3,7 +3,11 @@ import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { attachPhotos } from "../photos/attach-photos.ts";
-import { createDeclarationChanges, hasNewQualification, resolveBaseColumns } from "./profile-changes.ts";
+import {
+  createDeclarationChanges,
+  hasNewQualification,
+  resolveBaseColumns,
+} from "./profile-changes.ts";
 import { getMechanicProfile } from "./profile-view.ts";
 import { lockExistingProfile } from "./queries.ts";
 import type { MechanicProfile, UpdateProfileInput } from "./schemas.ts";
@@ -27,11 +31,23 @@ export async function editProfile(
     }
 
     if (columns.profilePhotoKey) {
-      await attachPhotos(db, { uploaderId: mechanic.id, photoKeys: [columns.profilePhotoKey], purpose: "profile", field: "profilePhotoKey" });
+      await attachPhotos(db, {
+        uploaderId: mechanic.id,
+        photoKeys: [columns.profilePhotoKey],
+        purpose: "profile",
+        field: "profilePhotoKey",
+      });
     }
 
-    const baseColumns = baseAirport === undefined ? {} : await resolveBaseColumns(db, baseAirport);
-    const changes = { ...columns, ...baseColumns, ...createDeclarationChanges(profile, qualifications) };
+    const baseColumns =
+      baseAirport === undefined
+        ? {}
+        : await resolveBaseColumns(db, baseAirport);
+    const changes = {
+      ...columns,
+      ...baseColumns,
+      ...createDeclarationChanges(profile, qualifications),
+    };
     if (hasNewQualification(profile, qualifications)) {
       await requestReview(transaction, profile, changes);
     } else {

@@ -8,7 +8,11 @@ export async function resolveBaseColumns(
   icao: string,
 ): Promise<Pick<MechanicProfileRow, "baseAirport" | "baseLat" | "baseLng">> {
   const airport = await resolveAirportField(db, "baseAirport", icao);
-  return { baseAirport: airport.icao, baseLat: airport.lat, baseLng: airport.lng };
+  return {
+    baseAirport: airport.icao,
+    baseLat: airport.lat,
+    baseLng: airport.lng,
+  };
 }
 
 /** A qualification that is no longer declared loses its approval. */
@@ -18,10 +22,17 @@ export function createDeclarationChanges(
 ): ProfileChanges {
   return {
     declaredQualifications: qualifications,
-    approvedQualifications: profile.approvedQualifications.filter((qualification) => qualifications.includes(qualification)),
+    approvedQualifications: profile.approvedQualifications.filter(
+      (qualification) => qualifications.includes(qualification),
+    ),
   };
 }
 
-export function hasNewQualification(profile: MechanicProfileRow, qualifications: Qualification[] = []): boolean {
-  return qualifications.some((qualification) => !profile.declaredQualifications.includes(qualification));
+export function hasNewQualification(
+  profile: MechanicProfileRow,
+  qualifications: Qualification[] = [],
+): boolean {
+  return qualifications.some(
+    (qualification) => !profile.declaredQualifications.includes(qualification),
+  );
 }

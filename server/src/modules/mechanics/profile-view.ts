@@ -7,11 +7,19 @@ import { airports } from "../airports/tables.ts";
 import { users } from "../users/tables.ts";
 import { getLevelProgress, LEVEL_TERMS } from "./levels.ts";
 import type { MechanicProfile } from "./schemas.ts";
-import { mechanicProfiles, type MechanicProfileRow, type Qualification } from "./tables.ts";
+import {
+  mechanicProfiles,
+  type MechanicProfileRow,
+  type Qualification,
+} from "./tables.ts";
 
 const profileQuery = definePreparedQuery((db) =>
   db
-    .select({ profile: mechanicProfiles, airport: airportSelection, displayName: users.displayName })
+    .select({
+      profile: mechanicProfiles,
+      airport: airportSelection,
+      displayName: users.displayName,
+    })
     .from(mechanicProfiles)
     .innerJoin(users, eq(users.id, mechanicProfiles.userId))
     .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
@@ -19,12 +27,19 @@ const profileQuery = definePreparedQuery((db) =>
     .prepare("get_mechanic_profile_view"),
 );
 
-export function getPendingQualifications(profile: MechanicProfileRow): Qualification[] {
-  return profile.declaredQualifications.filter((qualification) => !profile.approvedQualifications.includes(qualification));
+export function getPendingQualifications(
+  profile: MechanicProfileRow,
+): Qualification[] {
+  return profile.declaredQualifications.filter(
+    (qualification) => !profile.approvedQualifications.includes(qualification),
+  );
 }
 
 /** For the mechanic and for dispatchers only: it holds the certificate number and ID image keys. */
-export async function getMechanicProfile(db: Database, userId: string): Promise<MechanicProfile> {
+export async function getMechanicProfile(
+  db: Database,
+  userId: string,
+): Promise<MechanicProfile> {
   const [row] = await profileQuery(db).execute({ userId });
   if (!row) {
     throw createNotFoundError("Mechanic profile");

@@ -23,7 +23,10 @@ export async function lockMechanicProfile(
 }
 
 /** `lockMechanicProfile`, with a 404 for a user who has not applied. */
-export async function lockExistingProfile(db: Database, userId: string): Promise<MechanicProfileRow> {
+export async function lockExistingProfile(
+  db: Database,
+  userId: string,
+): Promise<MechanicProfileRow> {
   const profile = await lockMechanicProfile(db, userId);
   if (!profile) {
     throw createNotFoundError("Mechanic profile");

@@ -1,13 +1,18 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { editProfile } from "./edit-profile.ts";
 import { getMechanicProfile } from "./profile-view.ts";
-import { applicationSchema, mechanicProfileSchema, updateProfileSchema } from "./schemas.ts";
+import {
+  applicationSchema,
+  mechanicProfileSchema,
+  updateProfileSchema,
+} from "./schemas.ts";
 import { submitApplication } from "./submit-application.ts";
 
 export const mechanicRoutes = [
   defineRoute({
     operationId: "submitApplication",
-    summary: "Apply or resubmit. A new legal name, certificate number or ID image returns the mechanic to pending",
+    summary:
+      "Apply or resubmit. A new legal name, certificate number or ID image returns the mechanic to pending",
     method: "put",
     path: "/mechanic/application",
     roles: ["mechanic"],
@@ -29,7 +34,8 @@ export const mechanicRoutes = [
 
   defineRoute({
     operationId: "updateMechanicProfile",
-    summary: "Change duty, base, radius, profile photo or declared qualifications",
+    summary:
+      "Change duty, base, radius, profile photo or declared qualifications",
     method: "patch",
     path: "/mechanic/profile",
     roles: ["mechanic"],

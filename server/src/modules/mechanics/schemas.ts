@@ -3,30 +3,54 @@ import { createLineSchema, idSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { airportSchema, icaoSchema } from "../airports/schemas.ts";
 import { levelProgressSchema, payoutScheduleSchema } from "./levels.ts";
-import { mechanicLevelSchema, qualificationListSchema, qualificationSchema } from "./mechanic-summary.ts";
+import {
+  mechanicLevelSchema,
+  qualificationListSchema,
+  qualificationSchema,
+} from "./mechanic-summary.ts";
 import { mechanicStatus } from "./tables.ts";
 
 const CERT_NUMBER_MESSAGE = `Use ${LIMITS.certNumberLength.min} to ${LIMITS.certNumberLength.max} letters or digits`;
 const RADIUS_MESSAGE = `Enter a whole number from ${LIMITS.radiusNm.min} to ${LIMITS.radiusNm.max} nm`;
 
-export const mechanicStatusSchema = z.enum(mechanicStatus.enumValues).meta({ id: "MechanicStatus" });
+export const mechanicStatusSchema = z
+  .enum(mechanicStatus.enumValues)
+  .meta({ id: "MechanicStatus" });
 
 const certNumberSchema = z
   .string("Enter your certificate number")
-  .overwrite((text) => text.toUpperCase().replace(/[\s#\p{Dash}\p{Cf}]/gu, "").replace(/^A&P|A&P$/, ""))
-  .regex(new RegExp(`^[A-Z0-9]{${LIMITS.certNumberLength.min},${LIMITS.certNumberLength.max}}$`), CERT_NUMBER_MESSAGE);
+  .overwrite((text) =>
+    text
+      .toUpperCase()
+      .replace(/[\s#\p{Dash}\p{Cf}]/gu, "")
+      .replace(/^A&P|A&P$/, ""),
+  )
+  .regex(
+    new RegExp(
+      `^[A-Z0-9]{${LIMITS.certNumberLength.min},${LIMITS.certNumberLength.max}}$`,
+    ),
+    CERT_NUMBER_MESSAGE,
+  );
 
-const radiusSchema = z.int(RADIUS_MESSAGE).min(LIMITS.radiusNm.min, RADIUS_MESSAGE).max(LIMITS.radiusNm.max, RADIUS_MESSAGE);
+const radiusSchema = z
+  .int(RADIUS_MESSAGE)
+  .min(LIMITS.radiusNm.min, RADIUS_MESSAGE)
+  .max(LIMITS.radiusNm.max, RADIUS_MESSAGE);
 
 export const applicationSchema = z
   .object({
-    legalName: createLineSchema(LIMITS.nameLength, "Enter your name as it appears on your ID"),
+    legalName: createLineSchema(
+      LIMITS.nameLength,
+      "Enter your name as it appears on your ID",
+    ),
     certNumber: certNumberSchema,
     baseAirport: icaoSchema,
     radiusNm: radiusSchema,
     idDocKey: z.uuid("Add a photo of your government ID").toLowerCase(),
     selfieKey: z.uuid("Add a selfie").toLowerCase(),
-    qualifications: qualificationListSchema.optional().describe("Unchanged when absent"),
+    qualifications: qualificationListSchema
+      .optional()
+      .describe("Unchanged when absent"),
   })
   .refine((application) => application.idDocKey !== application.selfieKey, {
     path: ["selfieKey"],
@@ -52,7 +76,11 @@ export const mechanicProfileSchema = z
     status: mechanicStatusSchema,
     rejectReason: z.string().nullable(),
     suspendReason: z.string().nullable(),
-    appliedAt: z.date().describe("When an application or a qualification was last submitted for review"),
+    appliedAt: z
+      .date()
+      .describe(
+        "When an application or a qualification was last submitted for review",
+      ),
     applicationVersion: z.int(),
 
     legalName: z.string(),
@@ -60,7 +88,9 @@ export const mechanicProfileSchema = z
     idDocKey: z.string(),
     selfieKey: z.string(),
     profilePhotoKey: z.string().nullable(),
-    qualifications: z.array(qualificationSchema).describe("Declared, whether approved or pending"),
+    qualifications: z
+      .array(qualificationSchema)
+      .describe("Declared, whether approved or pending"),
     approvedQualifications: z.array(qualificationSchema),
     pendingQualifications: z.array(qualificationSchema),
 

@@ -6,7 +6,11 @@ import { listJobsInProgress } from "../jobs/jobs-in-progress.ts";
 import { attachPhotos } from "../photos/attach-photos.ts";
 import { withdrawOfferedQuotes } from "../quotes/withdraw-offered-quotes.ts";
 import { lockActiveUser } from "../users/lock-user.ts";
-import { createDeclarationChanges, hasNewQualification, resolveBaseColumns } from "./profile-changes.ts";
+import {
+  createDeclarationChanges,
+  hasNewQualification,
+  resolveBaseColumns,
+} from "./profile-changes.ts";
 import { getMechanicProfile } from "./profile-view.ts";
 import { lockMechanicProfile } from "./queries.ts";
 import type { ApplicationInput, MechanicProfile } from "./schemas.ts";
@@ -15,9 +19,17 @@ import { notifyReviewers, requestReview } from "./writes/request-review.ts";
 import { updateProfile, type ProfileChanges } from "./writes/update-profile.ts";
 
 const ID_IMAGE_FIELDS = ["idDocKey", "selfieKey"] as const;
-const IDENTITY_FIELDS = ["legalName", "certNumber", ...ID_IMAGE_FIELDS] as const;
+const IDENTITY_FIELDS = [
+  "legalName",
+  "certNumber",
+  ...ID_IMAGE_FIELDS,
+] as const;
 
-async function returnToPending(transaction: Transaction, profile: MechanicProfileRow, changes: ProfileChanges): Promise<void> {
+async function returnToPending(
+  transaction: Transaction,
+  profile: MechanicProfileRow,
+  changes: ProfileChanges,
+): Promise<void> {
   const [job] = await listJobsInProgress(transaction.db, profile.userId);
   if (job) {
     throw createConflictError(
@@ -37,12 +49,21 @@ async function returnToPending(transaction: Transaction, profile: MechanicProfil
   });
 }
 
-async function reviseApplication(transaction: Transaction, profile: MechanicProfileRow, changes: ProfileChanges): Promise<void> {
+async function reviseApplication(
+  transaction: Transaction,
+  profile: MechanicProfileRow,
+  changes: ProfileChanges,
+): Promise<void> {
   if (profile.status === "suspended") {
-    throw createConflictError("mechanic_suspended", "You cannot change your application while your account is suspended");
+    throw createConflictError(
+      "mechanic_suspended",
+      "You cannot change your application while your account is suspended",
+    );
   }
 
-  const hasIdentityChanged = IDENTITY_FIELDS.some((field) => changes[field] !== profile[field]);
+  const hasIdentityChanged = IDENTITY_FIELDS.some(
+    (field) => changes[field] !== profile[field],
+  );
   if (hasIdentityChanged || profile.status === "rejected") {
     await returnToPending(transaction, profile, changes);
   } else if (hasNewQualification(profile, changes.declaredQualifications)) {
@@ -57,7 +78,10 @@ export async function submitApplication(
   mechanic: Actor,
   { qualifications, ...input }: ApplicationInput,
 ): Promise<MechanicProfile> {
-  const columns = { ...input, ...(await resolveBaseColumns(context.db, input.baseAirport)) };
+  const columns = {
+    ...input,
+    ...(await resolveBaseColumns(context.db, input.baseAirport)),
+  };
 
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
@@ -67,16 +91,30 @@ export async function submitApplication(
     const profile = await lockMechanicProfile(db, mechanic.id);
 
     for (const field of ID_IMAGE_FIELDS) {
-      await attachPhotos(db, { uploaderId: mechanic.id, photoKeys: [input[field]], purpose: "identity", field });
+      await attachPhotos(db, {
+        uploaderId: mechanic.id,
+        photoKeys: [input[field]],
+        purpose: "identity",
+        field,
+      });
     }
 
     if (profile) {
-      return reviseApplication(transaction, profile, { ...columns, ...createDeclarationChanges(profile, qualifications) });
+      return reviseApplication(transaction, profile, {
+        ...columns,
+        ...createDeclarationChanges(profile, qualifications),
+      });
     }
 
     await db
       .insert(mechanicProfiles)
-      .values({ ...columns, userId: mechanic.id, status: "pending", declaredQualifications: qualifications, appliedAt: now });
+      .values({
+        ...columns,
+        userId: mechanic.id,
+        status: "pending",
+        declaredQualifications: qualifications,
+        appliedAt: now,
+      });
     await notifyReviewers(transaction, mechanic.id, "New application");
   });
 

@@ -38,7 +38,10 @@ export type Qualification = (typeof qualification.enumValues)[number];
 
 /** A pending application, or a qualification that an approved mechanic declared later. */
 export function isAwaitingReview(
-  profile: Record<"status" | "approvedQualifications" | "declaredQualifications", SQLWrapper>,
+  profile: Record<
+    "status" | "approvedQualifications" | "declaredQualifications",
+    SQLWrapper
+  >,
 ): SQL<boolean> {
   return sql<boolean>`(${profile.status} = 'pending' or (${profile.status} = 'approved' and not ${profile.approvedQualifications} @> ${profile.declaredQualifications}))`;
 }
@@ -84,14 +87,22 @@ export const mechanicProfiles = pgTable(
   },
   (table) => [
     index("mechanic_profiles_applied_index").on(table.appliedAt, table.userId),
-    index("mechanic_profiles_status_index").on(table.status, table.appliedAt, table.userId),
+    index("mechanic_profiles_status_index").on(
+      table.status,
+      table.appliedAt,
+      table.userId,
+    ),
     index("mechanic_profiles_review_queue_index")
       .on(table.appliedAt, table.userId)
       .where(isAwaitingReview(table)),
     index("mechanic_profiles_cert_number_index").on(table.certNumber),
     index("mechanic_profiles_search_index").using(
       "gin",
-      createSearchVector([table.legalName, table.certNumber, table.baseAirport]),
+      createSearchVector([
+        table.legalName,
+        table.certNumber,
+        table.baseAirport,
+      ]),
     ),
     index("mechanic_profiles_on_duty_index")
       .on(table.baseAirport, table.radiusNm)

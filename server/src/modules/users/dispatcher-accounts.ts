@@ -5,8 +5,15 @@ import { sessions } from "../auth/tables.ts";
 import { users, type UserRow } from "./tables.ts";
 
 /** A command-line process has no emitter. `purgeExpiredCredentials` closes these sessions' sockets. */
-async function expireSessions(db: Database, userId: string, now: Date): Promise<void> {
-  await db.update(sessions).set({ expiresAt: now, pushToken: null }).where(eq(sessions.userId, userId));
+async function expireSessions(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ expiresAt: now, pushToken: null })
+    .where(eq(sessions.userId, userId));
 }
 
 /** Repeating it for a dispatcher's `email` only sets `displayName`. */
@@ -28,19 +35,30 @@ export function createDispatcher(
     }
 
     if (user.role !== null) {
-      throw createConflictError("role_already_picked", `${email} already has the role ${user.role}. Use another address.`);
+      throw createConflictError(
+        "role_already_picked",
+        `${email} already has the role ${user.role}. Use another address.`,
+      );
     }
 
     // Sessions from before the promotion last longer than a dispatcher's may.
     await expireSessions(transactionDb, user.id, now);
     return getFirstRow(
-      await transactionDb.update(users).set({ role: "dispatcher" }).where(eq(users.id, user.id)).returning(),
+      await transactionDb
+        .update(users)
+        .set({ role: "dispatcher" })
+        .where(eq(users.id, user.id))
+        .returning(),
     );
   });
 }
 
 /** Keeps `displayName` for the audit log. The address can sign up again as a new user. */
-export function removeDispatcher(db: Database, email: string, now: Date): Promise<void> {
+export function removeDispatcher(
+  db: Database,
+  email: string,
+  now: Date,
+): Promise<void> {
   return db.transaction(async (transactionDb) => {
     const [dispatcher] = await transactionDb
       .update(users)

@@ -14,7 +14,10 @@ export async function lockUser(db: Database, userId: string): Promise<UserRow> {
 }
 
 /** Serializes a command with account deletion, and throws 401 if the deletion committed first. */
-export async function lockActiveUser(db: Database, userId: string): Promise<UserRow & { email: string }> {
+export async function lockActiveUser(
+  db: Database,
+  userId: string,
+): Promise<UserRow & { email: string }> {
   const user = await lockUser(db, userId);
   if (user.email === null) {
     throw createUnauthenticatedError();

@@ -4,7 +4,10 @@ import { notifyUsers } from "../notifications/notify-users.ts";
 import type { NotificationContent } from "../notifications/queries.ts";
 import { users } from "./tables.ts";
 
-export async function notifyDispatchers(transaction: Transaction, content: NotificationContent): Promise<void> {
+export async function notifyDispatchers(
+  transaction: Transaction,
+  content: NotificationContent,
+): Promise<void> {
   const dispatchers = await transaction.db
     .select({ id: users.id })
     .from(users)

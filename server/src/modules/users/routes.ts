@@ -1,6 +1,9 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { deleteAccount } from "./deletion/delete-account.ts";
-import { deletionPreviewSchema, getDeletionPreview } from "./deletion/deletion-preview.ts";
+import {
+  deletionPreviewSchema,
+  getDeletionPreview,
+} from "./deletion/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
 import { getUser } from "./queries.ts";
 import { pickRoleSchema, updateAccountSchema, userSchema } from "./schemas.ts";
@@ -31,7 +34,8 @@ export const userRoutes = [
 
   defineRoute({
     operationId: "getDeletionPreview",
-    summary: "Get what blocks the account's deletion, and what it would cancel or keep",
+    summary:
+      "Get what blocks the account's deletion, and what it would cancel or keep",
     method: "get",
     path: "/me/deletion-preview",
     roles: "any",

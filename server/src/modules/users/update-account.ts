@@ -6,7 +6,11 @@ import { getUser } from "./queries.ts";
 import type { UpdateAccountInput } from "./schemas.ts";
 import { users, type UserRow } from "./tables.ts";
 
-export async function updateAccount(context: ServerContext, userId: string, input: UpdateAccountInput): Promise<UserRow> {
+export async function updateAccount(
+  context: ServerContext,
+  userId: string,
+  input: UpdateAccountInput,
+): Promise<UserRow> {
   if (Object.keys(input).length > 0) {
     await runInTransaction(context, async ({ db }) => {
       await lockActiveUser(db, userId);

@@ -6,7 +6,12 @@ import { getDispatchJob } from "./get-dispatch-job.ts";
 import { markJobClosed } from "./mark-job-closed.ts";
 import type { DispatchJob } from "./schemas.ts";
 
-export async function closeJob(context: ServerContext, dispatcher: Actor, jobId: string, reason: string): Promise<DispatchJob> {
+export async function closeJob(
+  context: ServerContext,
+  dispatcher: Actor,
+  jobId: string,
+  reason: string,
+): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
     if (job.status !== "cancelled") {

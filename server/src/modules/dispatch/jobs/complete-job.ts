@@ -19,8 +19,17 @@ export async function completeJob(
       return;
     }
 
-    await markJobDone(transaction, job, dispatcher, { workSummary, repairOutcome: repairOutcome ?? null, doneAt: transaction.now });
-    await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action: "complete_job", jobId, reason });
+    await markJobDone(transaction, job, dispatcher, {
+      workSummary,
+      repairOutcome: repairOutcome ?? null,
+      doneAt: transaction.now,
+    });
+    await recordAuditEvent(transaction, {
+      dispatcherId: dispatcher.id,
+      action: "complete_job",
+      jobId,
+      reason,
+    });
   });
 
   return getDispatchJob(context, dispatcher, jobId);

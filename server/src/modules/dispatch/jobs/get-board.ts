@@ -9,7 +9,11 @@ import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { defineJobListQuery, fetchJobPage } from "../../jobs/view/list-jobs.ts";
 import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
-import { addAttentionItems, countAttentionJobs, listAttentionJobIds } from "./attention.ts";
+import {
+  addAttentionItems,
+  countAttentionJobs,
+  listAttentionJobIds,
+} from "./attention.ts";
 import type { Board, BoardQuery } from "./schemas.ts";
 
 const isUnfilled = sql`(${jobs.status} = 'posted' and ${isUnexpired})`;
@@ -23,21 +27,43 @@ const tailNumberPlaceholder = sql.placeholder("tailNumber");
 const searchQuery = defineJobListQuery("search_jobs_by_tail_number", [
   or(
     eq(jobs.tailNumber, tailNumberPlaceholder),
-    and(or(isUnfilled, isJobInProgress), sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`),
+    and(
+      or(isUnfilled, isJobInProgress),
+      sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`,
+    ),
   ),
 ]);
 
-const jobsByIdQuery = defineJobListQuery("list_board_jobs_by_id", [sql`${jobs.id} = any(${sql.placeholder("jobIds")})`]);
+const jobsByIdQuery = defineJobListQuery("list_board_jobs_by_id", [
+  sql`${jobs.id} = any(${sql.placeholder("jobIds")})`,
+]);
 
-async function listAttentionJobs(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Page<Job>> {
-  const { items: jobIds, nextCursor } = await listAttentionJobIds(context.db, context.clock.now(), query);
-  const { items } = await fetchJobPage(context, dispatcher, jobsByIdQuery, { jobIds, limit: query.limit });
+async function listAttentionJobs(
+  context: ServerContext,
+  dispatcher: Actor,
+  query: BoardQuery,
+): Promise<Page<Job>> {
+  const { items: jobIds, nextCursor } = await listAttentionJobIds(
+    context.db,
+    context.clock.now(),
+    query,
+  );
+  const { items } = await fetchJobPage(context, dispatcher, jobsByIdQuery, {
+    jobIds,
+    limit: query.limit,
+  });
 
-  items.sort((first, second) => jobIds.indexOf(first.id) - jobIds.indexOf(second.id));
+  items.sort(
+    (first, second) => jobIds.indexOf(first.id) - jobIds.indexOf(second.id),
+  );
   return { items, nextCursor };
 }
 
-function listBoardJobs(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Page<Job>> {
+function listBoardJobs(
+  context: ServerContext,
+  dispatcher: Actor,
+  query: BoardQuery,
+): Promise<Page<Job>> {
   const { group, tailNumber, cursor, limit } = query;
   const parameters = { tailNumber, cursor: cursor?.position, limit };
 
@@ -50,12 +76,24 @@ function listBoardJobs(context: ServerContext, dispatcher: Actor, query: BoardQu
     : fetchJobPage(context, dispatcher, groupQueries[group], parameters);
 }
 
-async function countJobs(db: Database, now: Date, condition: SQL): Promise<number> {
-  const rows = await db.select({ jobCount: count() }).from(jobs).where(condition).execute({ now });
+async function countJobs(
+  db: Database,
+  now: Date,
+  condition: SQL,
+): Promise<number> {
+  const rows = await db
+    .select({ jobCount: count() })
+    .from(jobs)
+    .where(condition)
+    .execute({ now });
   return getFirstRow(rows).jobCount;
 }
 
-export async function getBoard(context: ServerContext, dispatcher: Actor, query: BoardQuery): Promise<Board> {
+export async function getBoard(
+  context: ServerContext,
+  dispatcher: Actor,
+  query: BoardQuery,
+): Promise<Board> {
   const { db, clock } = context;
   const { items, nextCursor } = await listBoardJobs(context, dispatcher, query);
   const now = clock.now();
@@ -67,7 +105,10 @@ export async function getBoard(context: ServerContext, dispatcher: Actor, query:
       attention: await countAttentionJobs(db, now),
       unfilled: await countJobs(db, now, isUnfilled),
       inProgress: await countJobs(db, now, isJobInProgress),
-      toReview: await db.$count(mechanicProfiles, isAwaitingReview(mechanicProfiles)),
+      toReview: await db.$count(
+        mechanicProfiles,
+        isAwaitingReview(mechanicProfiles),
+      ),
     },
   };
 }

@@ -8,7 +8,11 @@ import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
 import type { DispatchJob } from "./schemas.ts";
 
-export async function getDispatchJob(context: ServerContext, dispatcher: Actor, jobId: string): Promise<DispatchJob> {
+export async function getDispatchJob(
+  context: ServerContext,
+  dispatcher: Actor,
+  jobId: string,
+): Promise<DispatchJob> {
   const { db, clock } = context;
   const job = await getJob(context, dispatcher, jobId);
   const incidentReports = await listJobIncidentReports(db, jobId);
@@ -16,7 +20,8 @@ export async function getDispatchJob(context: ServerContext, dispatcher: Actor, 
   return {
     ...getFirstRow(await addAttentionItems(db, clock.now(), [job])),
     operatorContact: await getUser(db, job.operatorId),
-    mechanicContact: job.mechanicId === null ? null : await getUser(db, job.mechanicId),
+    mechanicContact:
+      job.mechanicId === null ? null : await getUser(db, job.mechanicId),
     history: await getJobHistory(db, job, incidentReports),
     incidentReports,
   };

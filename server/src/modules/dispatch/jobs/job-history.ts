@@ -3,16 +3,23 @@ import type { Database } from "../../../db/database.ts";
 import { listJobAuditEvents } from "../../audit/queries.ts";
 import type { AuditEvent } from "../../audit/schemas.ts";
 import type { AuditAction } from "../../audit/tables.ts";
-import { changeRequests, type ChangeRequestRow } from "../../change-requests/tables.ts";
+import {
+  changeRequests,
+  type ChangeRequestRow,
+} from "../../change-requests/tables.ts";
 import type { IncidentReport } from "../../incident-reports/schemas.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { payments, type PaymentRow } from "../../payments/tables.ts";
 import type { JobHistoryEvent } from "./schemas.ts";
 
 /** `occurredAt` is null for a step that has not happened. */
-type CandidateEvent = Omit<JobHistoryEvent, "occurredAt"> & { occurredAt: Date | null };
+type CandidateEvent = Omit<JobHistoryEvent, "occurredAt"> & {
+  occurredAt: Date | null;
+};
 
-const EVENT_TYPES_BY_AUDIT_ACTION: Partial<Record<AuditAction, JobHistoryEvent["type"]>> = {
+const EVENT_TYPES_BY_AUDIT_ACTION: Partial<
+  Record<AuditAction, JobHistoryEvent["type"]>
+> = {
   alert_again: "alerted_again",
   complete_job: "done",
   close_job: "cancelled",
@@ -22,7 +29,11 @@ const EVENT_TYPES_BY_AUDIT_ACTION: Partial<Record<AuditAction, JobHistoryEvent["
 
 function createStatusEvents(job: Job): CandidateEvent[] {
   const mechanicName = job.mechanic?.displayName;
-  const namesByRole = { operator: job.operatorName, mechanic: mechanicName, dispatcher: null };
+  const namesByRole = {
+    operator: job.operatorName,
+    mechanic: mechanicName,
+    dispatcher: null,
+  };
 
   return [
     { type: "posted", occurredAt: job.createdAt, actorName: job.operatorName },
@@ -30,17 +41,36 @@ function createStatusEvents(job: Job): CandidateEvent[] {
     { type: "en_route", occurredAt: job.enRouteAt, actorName: mechanicName },
     { type: "working", occurredAt: job.workingAt, actorName: mechanicName },
     { type: "done", occurredAt: job.doneAt, actorName: mechanicName },
-    { type: "cancelled", occurredAt: job.cancelledAt, actorName: job.cancelledBy && namesByRole[job.cancelledBy], note: job.cancelReason },
-    { type: "expired", occurredAt: job.status === "expired" ? job.expiresAt : null },
+    {
+      type: "cancelled",
+      occurredAt: job.cancelledAt,
+      actorName: job.cancelledBy && namesByRole[job.cancelledBy],
+      note: job.cancelReason,
+    },
+    {
+      type: "expired",
+      occurredAt: job.status === "expired" ? job.expiresAt : null,
+    },
   ];
 }
 
 function createDispatcherEvents(event: AuditEvent): CandidateEvent[] {
   const type = EVENT_TYPES_BY_AUDIT_ACTION[event.action];
-  return type ? [{ type, occurredAt: event.createdAt, actorName: event.dispatcherName, note: event.reason }] : [];
+  return type
+    ? [
+        {
+          type,
+          occurredAt: event.createdAt,
+          actorName: event.dispatcherName,
+          note: event.reason,
+        },
+      ]
+    : [];
 }
 
-function createChangeRequestEvents(request: ChangeRequestRow): CandidateEvent[] {
+function createChangeRequestEvents(
+  request: ChangeRequestRow,
+): CandidateEvent[] {
   return [
     {
       type: "change_requested",
@@ -49,28 +79,56 @@ function createChangeRequestEvents(request: ChangeRequestRow): CandidateEvent[] 
       addHours: request.addHoursTenths / 10,
       amountCents: request.addPartsCents,
     },
-    { type: request.status === "approved" ? "change_approved" : "change_declined", occurredAt: request.decidedAt },
+    {
+      type:
+        request.status === "approved" ? "change_approved" : "change_declined",
+      occurredAt: request.decidedAt,
+    },
   ];
 }
 
-function createPaymentEvent({ status, createdAt, totalCents }: PaymentRow, job: Job): CandidateEvent {
+function createPaymentEvent(
+  { status, createdAt, totalCents }: PaymentRow,
+  job: Job,
+): CandidateEvent {
   return status === "pending" || status === "failed"
-    ? { type: `payment_${status}`, occurredAt: createdAt, amountCents: totalCents }
+    ? {
+        type: `payment_${status}`,
+        occurredAt: createdAt,
+        amountCents: totalCents,
+      }
     : { type: "paid", occurredAt: job.paidAt, amountCents: totalCents };
 }
 
 function createIncidentEvent(report: IncidentReport): CandidateEvent {
-  return { type: "incident_reported", occurredAt: report.createdAt, actorName: report.reporterName, note: report.description };
+  return {
+    type: "incident_reported",
+    occurredAt: report.createdAt,
+    actorName: report.reporterName,
+    note: report.description,
+  };
 }
 
-export async function getJobHistory(db: Database, job: Job, incidentReports: IncidentReport[]): Promise<JobHistoryEvent[]> {
+export async function getJobHistory(
+  db: Database,
+  job: Job,
+  incidentReports: IncidentReport[],
+): Promise<JobHistoryEvent[]> {
   const auditEvents = await listJobAuditEvents(db, job.id);
-  const changeRequestRows = await db.select().from(changeRequests).where(eq(changeRequests.jobId, job.id));
-  const paymentRows = await db.select().from(payments).where(eq(payments.jobId, job.id));
+  const changeRequestRows = await db
+    .select()
+    .from(changeRequests)
+    .where(eq(changeRequests.jobId, job.id));
+  const paymentRows = await db
+    .select()
+    .from(payments)
+    .where(eq(payments.jobId, job.id));
 
   // When a dispatcher changed the status, their audit event replaces the job's timestamp.
   const dispatcherEvents = auditEvents.flatMap(createDispatcherEvents);
-  const statusEvents = createStatusEvents(job).filter(({ type }) => !dispatcherEvents.some((event) => event.type === type));
+  const statusEvents = createStatusEvents(job).filter(
+    ({ type }) => !dispatcherEvents.some((event) => event.type === type),
+  );
 
   return [
     ...statusEvents,
@@ -80,5 +138,8 @@ export async function getJobHistory(db: Database, job: Job, incidentReports: Inc
     ...dispatcherEvents,
   ]
     .filter((event): event is JobHistoryEvent => event.occurredAt !== null)
-    .sort((first, second) => first.occurredAt.getTime() - second.occurredAt.getTime());
+    .sort(
+      (first, second) =>
+        first.occurredAt.getTime() - second.occurredAt.getTime(),
+    );
 }

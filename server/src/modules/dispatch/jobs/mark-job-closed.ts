@@ -5,7 +5,17 @@ import type { JobRow } from "../../jobs/tables.ts";
 import { markJobCancelled } from "../../jobs/writes/mark-job-cancelled.ts";
 
 /** Cancels a locked job on a dispatcher's behalf. Both parties can read `reason`. */
-export async function markJobClosed(transaction: Transaction, job: JobRow, dispatcher: Actor, reason: string): Promise<void> {
+export async function markJobClosed(
+  transaction: Transaction,
+  job: JobRow,
+  dispatcher: Actor,
+  reason: string,
+): Promise<void> {
   await markJobCancelled(transaction, job, dispatcher, reason);
-  await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action: "close_job", jobId: job.id, reason });
+  await recordAuditEvent(transaction, {
+    dispatcherId: dispatcher.id,
+    action: "close_job",
+    jobId: job.id,
+    reason,
+  });
 }

@@ -9,14 +9,24 @@ import { updateJob } from "../../jobs/writes/update-job.ts";
 import { getDispatchJob } from "./get-dispatch-job.ts";
 import type { DispatchJob } from "./schemas.ts";
 
-export async function repeatJobAlert(context: ServerContext, dispatcher: Actor, jobId: string): Promise<DispatchJob> {
+export async function repeatJobAlert(
+  context: ServerContext,
+  dispatcher: Actor,
+  jobId: string,
+): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
     assertJobPosted(job, transaction.now);
 
-    const updatedJob = await updateJob(transaction, job, { alertRound: job.alertRound + 1 });
+    const updatedJob = await updateJob(transaction, job, {
+      alertRound: job.alertRound + 1,
+    });
     await enqueueAlertRound(transaction.db, updatedJob);
-    await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action: "alert_again", jobId });
+    await recordAuditEvent(transaction, {
+      dispatcherId: dispatcher.id,
+      action: "alert_again",
+      jobId,
+    });
   });
 
   return getDispatchJob(context, dispatcher, jobId);

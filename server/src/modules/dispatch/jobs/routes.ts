@@ -1,16 +1,25 @@
 import { defineRoute } from "../../../http/define-route.ts";
-import { idParamsSchema, reasonBodySchema } from "../../../http/field-schemas.ts";
+import {
+  idParamsSchema,
+  reasonBodySchema,
+} from "../../../http/field-schemas.ts";
 import { closeJob } from "./close-job.ts";
 import { completeJob } from "./complete-job.ts";
 import { getBoard } from "./get-board.ts";
 import { getDispatchJob } from "./get-dispatch-job.ts";
 import { repeatJobAlert } from "./repeat-job-alert.ts";
-import { boardQuerySchema, boardSchema, completeJobSchema, dispatchJobSchema } from "./schemas.ts";
+import {
+  boardQuerySchema,
+  boardSchema,
+  completeJobSchema,
+  dispatchJobSchema,
+} from "./schemas.ts";
 
 export const dispatchJobRoutes = [
   defineRoute({
     operationId: "getBoard",
-    summary: "List the jobs that need attention, worst first. Other groups and searches are newest first",
+    summary:
+      "List the jobs that need attention, worst first. Other groups and searches are newest first",
     method: "get",
     path: "/dispatch/jobs",
     roles: ["dispatcher"],
@@ -27,7 +36,8 @@ export const dispatchJobRoutes = [
     roles: ["dispatcher"],
     request: { params: idParamsSchema },
     response: dispatchJobSchema,
-    handle: ({ context, user, params }) => getDispatchJob(context, user, params.id),
+    handle: ({ context, user, params }) =>
+      getDispatchJob(context, user, params.id),
   }),
 
   defineRoute({
@@ -38,7 +48,8 @@ export const dispatchJobRoutes = [
     roles: ["dispatcher"],
     request: { params: idParamsSchema },
     response: dispatchJobSchema,
-    handle: ({ context, user, params }) => repeatJobAlert(context, user, params.id),
+    handle: ({ context, user, params }) =>
+      repeatJobAlert(context, user, params.id),
   }),
 
   defineRoute({
@@ -49,7 +60,8 @@ export const dispatchJobRoutes = [
     roles: ["dispatcher"],
     request: { params: idParamsSchema, body: completeJobSchema },
     response: dispatchJobSchema,
-    handle: ({ context, user, params, body }) => completeJob(context, user, params.id, body),
+    handle: ({ context, user, params, body }) =>
+      completeJob(context, user, params.id, body),
   }),
 
   defineRoute({
@@ -60,6 +72,7 @@ export const dispatchJobRoutes = [
     roles: ["dispatcher"],
     request: { params: idParamsSchema, body: reasonBodySchema },
     response: dispatchJobSchema,
-    handle: ({ context, user, params, body }) => closeJob(context, user, params.id, body.reason),
+    handle: ({ context, user, params, body }) =>
+      closeJob(context, user, params.id, body.reason),
   }),
 ];

@@ -2,18 +2,34 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../../db/pagination.ts";
 import { reasonSchema } from "../../../http/field-schemas.ts";
 import { incidentReportSchema } from "../../incident-reports/schemas.ts";
-import { repairOutcomeSchema, tailNumberSchema, workSummarySchema } from "../../jobs/schemas.ts";
+import {
+  repairOutcomeSchema,
+  tailNumberSchema,
+  workSummarySchema,
+} from "../../jobs/schemas.ts";
 import { jobSchema } from "../../jobs/view/job-schema.ts";
 
 export const attentionReasonSchema = z
-  .enum(["nobody_alerted", "unfilled", "mechanic_suspended", "incident_reported", "mechanic_late", "payment_unconfirmed", "unpaid"])
+  .enum([
+    "nobody_alerted",
+    "unfilled",
+    "mechanic_suspended",
+    "incident_reported",
+    "mechanic_late",
+    "payment_unconfirmed",
+    "unpaid",
+  ])
   .meta({ id: "AttentionReason", description: "Declared worst first" });
 
 export const boardJobSchema = z
   .object({
     ...jobSchema.shape,
     attentionItems: z
-      .array(z.object({ reason: attentionReasonSchema, since: z.date() }).meta({ id: "AttentionItem" }))
+      .array(
+        z
+          .object({ reason: attentionReasonSchema, since: z.date() })
+          .meta({ id: "AttentionItem" }),
+      )
       .describe("Worst first. Empty when the job needs no attention"),
   })
   .meta({ id: "BoardJob" });
@@ -43,7 +59,12 @@ const boardCursorSchema = z
   .pipe(
     z.object({
       position: pageQuerySchema.shape.cursor,
-      rank: z.coerce.number().int().min(0).max(attentionReasonSchema.options.length).default(0),
+      rank: z.coerce
+        .number()
+        .int()
+        .min(0)
+        .max(attentionReasonSchema.options.length)
+        .default(0),
     }),
   );
 
@@ -52,26 +73,50 @@ export const boardQuerySchema = pageQuerySchema.extend({
   group: z.enum(["attention", "unfilled", "in_progress"]).default("attention"),
   tailNumber: tailNumberSchema
     .optional()
-    .describe("Overrides group. A whole tail number finds all of its jobs, and a part finds active jobs"),
+    .describe(
+      "Overrides group. A whole tail number finds all of its jobs, and a part finds active jobs",
+    ),
 });
 
 const contactSchema = z
-  .object({ id: z.string(), displayName: z.string(), email: z.string().nullable(), phone: z.string().nullable() })
+  .object({
+    id: z.string(),
+    displayName: z.string(),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+  })
   .meta({ id: "Contact" });
 
 const jobHistoryEventSchema = z
   .object({
     type: z
       .enum([
-        "posted", "alerted_again", "matched", "en_route", "working", "done", "paid", "cancelled", "expired",
-        "change_requested", "change_approved", "change_declined", "payment_pending", "payment_failed", "refund",
-        "incident_reported", "incident_resolved",
+        "posted",
+        "alerted_again",
+        "matched",
+        "en_route",
+        "working",
+        "done",
+        "paid",
+        "cancelled",
+        "expired",
+        "change_requested",
+        "change_approved",
+        "change_declined",
+        "payment_pending",
+        "payment_failed",
+        "refund",
+        "incident_reported",
+        "incident_resolved",
       ])
       .meta({ id: "JobHistoryEventType" }),
     occurredAt: z.date(),
     actorName: z.string().nullish(),
     note: z.string().nullish(),
-    amountCents: z.int().optional().describe("A payment's total, or a change request's added parts"),
+    amountCents: z
+      .int()
+      .optional()
+      .describe("A payment's total, or a change request's added parts"),
     addHours: z.number().optional(),
   })
   .meta({ id: "JobHistoryEvent" });
@@ -87,7 +132,11 @@ export const dispatchJobSchema = z
   .meta({ id: "DispatchJob" });
 
 export const completeJobSchema = z
-  .object({ reason: reasonSchema, workSummary: workSummarySchema, repairOutcome: repairOutcomeSchema.optional() })
+  .object({
+    reason: reasonSchema,
+    workSummary: workSummarySchema,
+    repairOutcome: repairOutcomeSchema.optional(),
+  })
   .meta({ id: "CompleteJobRequest" });
 
 export type AttentionReason = z.output<typeof attentionReasonSchema>;

@@ -1,6 +1,10 @@
 import { createConflictError } from "../../../errors.ts";
 import { getPendingQualifications } from "../../mechanics/profile-view.ts";
-import type { MechanicProfileRow, MechanicStatus, Qualification } from "../../mechanics/tables.ts";
+import type {
+  MechanicProfileRow,
+  MechanicStatus,
+  Qualification,
+} from "../../mechanics/tables.ts";
 import type { MechanicAction } from "./schemas.ts";
 
 const STATUS_CONFLICT_TITLES: Record<MechanicStatus, string> = {
@@ -10,12 +14,17 @@ const STATUS_CONFLICT_TITLES: Record<MechanicStatus, string> = {
   suspended: "This mechanic is suspended",
 };
 
-export function getMechanicActions(status: MechanicStatus, pendingQualifications: Qualification[]): MechanicAction[] {
+export function getMechanicActions(
+  status: MechanicStatus,
+  pendingQualifications: Qualification[],
+): MechanicAction[] {
   switch (status) {
     case "pending":
       return ["approve", "reject"];
     case "approved":
-      return pendingQualifications.length > 0 ? ["approve", "reject", "suspend"] : ["suspend"];
+      return pendingQualifications.length > 0
+        ? ["approve", "reject", "suspend"]
+        : ["suspend"];
     case "rejected":
       return [];
     case "suspended":
@@ -23,12 +32,21 @@ export function getMechanicActions(status: MechanicStatus, pendingQualifications
   }
 }
 
-export function isActionAllowed(profile: MechanicProfileRow, action: MechanicAction): boolean {
-  return getMechanicActions(profile.status, getPendingQualifications(profile)).includes(action);
+export function isActionAllowed(
+  profile: MechanicProfileRow,
+  action: MechanicAction,
+): boolean {
+  return getMechanicActions(
+    profile.status,
+    getPendingQualifications(profile),
+  ).includes(action);
 }
 
 /** The 409's code is `mechanic_<status>`. */
-export function assertActionAllowed(profile: MechanicProfileRow, action: MechanicAction): void {
+export function assertActionAllowed(
+  profile: MechanicProfileRow,
+  action: MechanicAction,
+): void {
   if (!isActionAllowed(profile, action)) {
     throw createConflictError(
       `mechanic_${profile.status}`,
@@ -38,8 +56,14 @@ export function assertActionAllowed(profile: MechanicProfileRow, action: Mechani
   }
 }
 
-export function assertApplicationUnchanged(profile: MechanicProfileRow, expectedVersion: number | undefined): void {
-  if (expectedVersion !== undefined && expectedVersion !== profile.applicationVersion) {
+export function assertApplicationUnchanged(
+  profile: MechanicProfileRow,
+  expectedVersion: number | undefined,
+): void {
+  if (
+    expectedVersion !== undefined &&
+    expectedVersion !== profile.applicationVersion
+  ) {
     throw createConflictError(
       "application_changed",
       "This application changed after you opened it. Review it again.",

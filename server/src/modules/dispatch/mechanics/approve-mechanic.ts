@@ -3,8 +3,15 @@ import { runInTransaction } from "../../../db/transaction.ts";
 import { createFieldError } from "../../../errors.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { lockExistingProfile } from "../../mechanics/queries.ts";
-import type { MechanicProfileRow, Qualification } from "../../mechanics/tables.ts";
-import { assertActionAllowed, assertApplicationUnchanged, isActionAllowed } from "./allowed-actions.ts";
+import type {
+  MechanicProfileRow,
+  Qualification,
+} from "../../mechanics/tables.ts";
+import {
+  assertActionAllowed,
+  assertApplicationUnchanged,
+  isActionAllowed,
+} from "./allowed-actions.ts";
 import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type { ApproveMechanicInput, DispatchMechanic } from "./schemas.ts";
@@ -15,10 +22,18 @@ function getQualificationsAfterApproval(
   selection: Qualification[] = profile.declaredQualifications,
 ): Qualification[] {
   const qualifications = profile.declaredQualifications.filter(
-    (qualification) => profile.approvedQualifications.includes(qualification) || selection.includes(qualification),
+    (qualification) =>
+      profile.approvedQualifications.includes(qualification) ||
+      selection.includes(qualification),
   );
-  if (profile.status === "approved" && qualifications.length === profile.approvedQualifications.length) {
-    throw createFieldError("qualifications", "Pick a qualification to approve, or reject the request");
+  if (
+    profile.status === "approved" &&
+    qualifications.length === profile.approvedQualifications.length
+  ) {
+    throw createFieldError(
+      "qualifications",
+      "Pick a qualification to approve, or reject the request",
+    );
   }
 
   return qualifications;
@@ -34,16 +49,27 @@ export async function approveMechanic(
     const profile = await lockExistingProfile(transaction.db, mechanicId);
     assertApplicationUnchanged(profile, input.applicationVersion);
 
-    const isRepeatedRequest = profile.status === "approved" && !isActionAllowed(profile, "approve");
+    const isRepeatedRequest =
+      profile.status === "approved" && !isActionAllowed(profile, "approve");
     if (isRepeatedRequest) {
       return;
     }
 
     assertActionAllowed(profile, "approve");
-    const qualifications = getQualificationsAfterApproval(profile, input.qualifications);
+    const qualifications = getQualificationsAfterApproval(
+      profile,
+      input.qualifications,
+    );
     await recordDecision(transaction, dispatcher, profile, {
-      action: profile.status === "approved" ? "approve_qualifications" : "approve_mechanic",
-      changes: { status: "approved", declaredQualifications: qualifications, approvedQualifications: qualifications },
+      action:
+        profile.status === "approved"
+          ? "approve_qualifications"
+          : "approve_mechanic",
+      changes: {
+        status: "approved",
+        declaredQualifications: qualifications,
+        approvedQualifications: qualifications,
+      },
     });
   });
 

@@ -5,7 +5,10 @@ import { listMechanicDecisions } from "../../audit/queries.ts";
 import { listJobsInProgress } from "../../jobs/jobs-in-progress.ts";
 import { getMechanicProfile } from "../../mechanics/profile-view.ts";
 import type { MechanicProfile } from "../../mechanics/schemas.ts";
-import { mechanicProfiles, retainedCertificates } from "../../mechanics/tables.ts";
+import {
+  mechanicProfiles,
+  retainedCertificates,
+} from "../../mechanics/tables.ts";
 import { countOfferedQuotes } from "../../quotes/count-offered-quotes.ts";
 import { getUser } from "../../users/queries.ts";
 import { getMechanicActions } from "./allowed-actions.ts";
@@ -17,18 +20,33 @@ async function findDuplicateCertificate(
   { userId, certNumber }: MechanicProfile,
 ): Promise<DispatchMechanic["duplicateCertificate"]> {
   const mechanics = await db
-    .select({ userId: mechanicProfiles.userId, legalName: mechanicProfiles.legalName, status: mechanicProfiles.status })
+    .select({
+      userId: mechanicProfiles.userId,
+      legalName: mechanicProfiles.legalName,
+      status: mechanicProfiles.status,
+    })
     .from(mechanicProfiles)
-    .where(and(eq(mechanicProfiles.certNumber, certNumber), ne(mechanicProfiles.userId, userId)))
+    .where(
+      and(
+        eq(mechanicProfiles.certNumber, certNumber),
+        ne(mechanicProfiles.userId, userId),
+      ),
+    )
     .orderBy(mechanicProfiles.appliedAt)
     .limit(LIMITS.defaultPageSize);
-  const retainedCount = await db.$count(retainedCertificates, eq(retainedCertificates.certNumber, certNumber));
+  const retainedCount = await db.$count(
+    retainedCertificates,
+    eq(retainedCertificates.certNumber, certNumber),
+  );
 
   const isRetained = retainedCount > 0;
   return mechanics.length > 0 || isRetained ? { mechanics, isRetained } : null;
 }
 
-async function listAffectedJobs(db: Database, mechanicId: string): Promise<DispatchMechanic["affectedJobs"]> {
+async function listAffectedJobs(
+  db: Database,
+  mechanicId: string,
+): Promise<DispatchMechanic["affectedJobs"]> {
   const jobsInProgress = await listJobsInProgress(db, mechanicId);
 
   return jobsInProgress.flatMap((job) => {
@@ -37,7 +55,10 @@ async function listAffectedJobs(db: Database, mechanicId: string): Promise<Dispa
   });
 }
 
-export async function getDispatchMechanic(db: Database, mechanicId: string): Promise<DispatchMechanic> {
+export async function getDispatchMechanic(
+  db: Database,
+  mechanicId: string,
+): Promise<DispatchMechanic> {
   const profile = await getMechanicProfile(db, mechanicId);
   const { email, phone } = await getUser(db, mechanicId);
 
@@ -45,7 +66,10 @@ export async function getDispatchMechanic(db: Database, mechanicId: string): Pro
     ...profile,
     email,
     phone,
-    allowedActions: getMechanicActions(profile.status, profile.pendingQualifications),
+    allowedActions: getMechanicActions(
+      profile.status,
+      profile.pendingQualifications,
+    ),
     duplicateCertificate: await findDuplicateCertificate(db, profile),
     decisions: await listMechanicDecisions(db, mechanicId),
     affectedJobs: await listAffectedJobs(db, mechanicId),

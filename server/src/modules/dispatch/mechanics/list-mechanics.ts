@@ -2,7 +2,12 @@ import { and, asc, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import type { Database } from "../../../db/database.ts";
 import {
-  createPage, getPageParameters, isBeforeCursor, rowLimitPlaceholder, type Page, type PageQuery,
+  createPage,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
 } from "../../../db/pagination.ts";
 import { matchesSearch } from "../../../db/text-search.ts";
 import { airportSelection } from "../../airports/queries.ts";
@@ -12,15 +17,24 @@ import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
 import { users } from "../../users/tables.ts";
 import type { MechanicListItem, MechanicListQuery } from "./schemas.ts";
 
-const { userId, appliedAt, legalName, certNumber, baseAirport } = mechanicProfiles;
+const { userId, appliedAt, legalName, certNumber, baseAirport } =
+  mechanicProfiles;
 
 function isSearchResult(db: Database, searchText: string): SQL {
   const matchingIds = union(
-    db.select({ id: userId }).from(mechanicProfiles).where(matchesSearch([legalName, certNumber, baseAirport], searchText)),
+    db
+      .select({ id: userId })
+      .from(mechanicProfiles)
+      .where(matchesSearch([legalName, certNumber, baseAirport], searchText)),
     db
       .select({ id: users.id })
       .from(users)
-      .where(and(eq(users.role, "mechanic"), matchesSearch([users.displayName, users.email], searchText))),
+      .where(
+        and(
+          eq(users.role, "mechanic"),
+          matchesSearch([users.displayName, users.email], searchText),
+        ),
+      ),
   );
 
   return inArray(userId, matchingIds);
@@ -33,7 +47,11 @@ async function fetchMechanicPage(
   pageQuery: PageQuery,
 ): Promise<Page<MechanicListItem>> {
   const rows = await db
-    .select({ profile: mechanicProfiles, airport: airportSelection, displayName: users.displayName })
+    .select({
+      profile: mechanicProfiles,
+      airport: airportSelection,
+      displayName: users.displayName,
+    })
     .from(mechanicProfiles)
     .innerJoin(users, eq(users.id, userId))
     .innerJoin(airports, eq(airports.icao, baseAirport))
@@ -48,10 +66,16 @@ async function fetchMechanicPage(
     displayName,
     pendingQualifications: getPendingQualifications(profile),
   }));
-  return createPage(mechanics, pageQuery.limit, (mechanic) => ({ timestamp: mechanic.appliedAt, id: mechanic.userId }));
+  return createPage(mechanics, pageQuery.limit, (mechanic) => ({
+    timestamp: mechanic.appliedAt,
+    id: mechanic.userId,
+  }));
 }
 
-export function listMechanics(db: Database, query: MechanicListQuery): Promise<Page<MechanicListItem>> {
+export function listMechanics(
+  db: Database,
+  query: MechanicListQuery,
+): Promise<Page<MechanicListItem>> {
   const condition = and(
     query.status && eq(mechanicProfiles.status, query.status),
     query.search ? isSearchResult(db, query.search) : undefined,
@@ -61,9 +85,19 @@ export function listMechanics(db: Database, query: MechanicListQuery): Promise<P
   return fetchMechanicPage(db, condition, desc, query);
 }
 
-export function listReviewQueue(db: Database, pageQuery: PageQuery): Promise<Page<MechanicListItem>> {
+export function listReviewQueue(
+  db: Database,
+  pageQuery: PageQuery,
+): Promise<Page<MechanicListItem>> {
   const { cursor } = pageQuery;
-  const isAfterCursor = cursor && sql`(${appliedAt}, ${userId}) > (${cursor.timestamp}, ${cursor.id})`;
+  const isAfterCursor =
+    cursor &&
+    sql`(${appliedAt}, ${userId}) > (${cursor.timestamp}, ${cursor.id})`;
 
-  return fetchMechanicPage(db, and(isAwaitingReview(mechanicProfiles), isAfterCursor), asc, pageQuery);
+  return fetchMechanicPage(
+    db,
+    and(isAwaitingReview(mechanicProfiles), isAfterCursor),
+    asc,
+    pageQuery,
+  );
 }

@@ -2,16 +2,37 @@ import type { Transaction } from "../../../db/transaction.ts";
 import { recordAuditEvent } from "../../audit/record-audit-event.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import type { MechanicProfileRow } from "../../mechanics/tables.ts";
-import { updateProfile, type ProfileChanges } from "../../mechanics/writes/update-profile.ts";
+import {
+  updateProfile,
+  type ProfileChanges,
+} from "../../mechanics/writes/update-profile.ts";
 import { notifyUsers } from "../../notifications/notify-users.ts";
 
 const NOTIFICATION_TEXTS = {
-  approve_mechanic: { title: "You are verified", body: "Go on duty to be alerted to jobs near your base." },
-  reject_mechanic: { title: "Application not approved", body: "You can correct your application and send it again." },
-  suspend_mechanic: { title: "Account suspended", body: "You cannot take jobs for now. Your earnings will still be paid." },
-  reinstate_mechanic: { title: "Account reinstated", body: "Go on duty to be alerted to jobs again." },
-  approve_qualifications: { title: "Qualification approved", body: "You can now take jobs that require it." },
-  reject_qualifications: { title: "Qualification not approved", body: "You can still take jobs that do not require it." },
+  approve_mechanic: {
+    title: "You are verified",
+    body: "Go on duty to be alerted to jobs near your base.",
+  },
+  reject_mechanic: {
+    title: "Application not approved",
+    body: "You can correct your application and send it again.",
+  },
+  suspend_mechanic: {
+    title: "Account suspended",
+    body: "You cannot take jobs for now. Your earnings will still be paid.",
+  },
+  reinstate_mechanic: {
+    title: "Account reinstated",
+    body: "Go on duty to be alerted to jobs again.",
+  },
+  approve_qualifications: {
+    title: "Qualification approved",
+    body: "You can now take jobs that require it.",
+  },
+  reject_qualifications: {
+    title: "Qualification not approved",
+    body: "You can still take jobs that do not require it.",
+  },
 };
 
 interface Decision {
@@ -28,7 +49,12 @@ export async function recordDecision(
   { action, changes, reason }: Decision,
 ): Promise<void> {
   await updateProfile(transaction, profile, changes);
-  await recordAuditEvent(transaction, { dispatcherId: dispatcher.id, action, mechanicId: profile.userId, reason });
+  await recordAuditEvent(transaction, {
+    dispatcherId: dispatcher.id,
+    action,
+    mechanicId: profile.userId,
+    reason,
+  });
 
   const { title, body } = NOTIFICATION_TEXTS[action];
   await notifyUsers(transaction, [profile.userId], {

@@ -9,7 +9,11 @@ import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type { DispatchMechanic } from "./schemas.ts";
 
-export async function reinstateMechanic(context: ServerContext, dispatcher: Actor, mechanicId: string): Promise<DispatchMechanic> {
+export async function reinstateMechanic(
+  context: ServerContext,
+  dispatcher: Actor,
+  mechanicId: string,
+): Promise<DispatchMechanic> {
   await runInTransaction(context, async (transaction) => {
     const profile = await lockExistingProfile(transaction.db, mechanicId);
     if (profile.status === "approved") {

@@ -5,18 +5,28 @@ import { listMechanicDecisions } from "../../audit/queries.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { lockExistingProfile } from "../../mechanics/queries.ts";
 import type { MechanicProfileRow } from "../../mechanics/tables.ts";
-import { assertActionAllowed, assertApplicationUnchanged, isActionAllowed } from "./allowed-actions.ts";
+import {
+  assertActionAllowed,
+  assertApplicationUnchanged,
+  isActionAllowed,
+} from "./allowed-actions.ts";
 import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type { DispatchMechanic, RejectMechanicInput } from "./schemas.ts";
 
-async function isRepeatedRejection(db: Database, profile: MechanicProfileRow): Promise<boolean> {
+async function isRepeatedRejection(
+  db: Database,
+  profile: MechanicProfileRow,
+): Promise<boolean> {
   if (isActionAllowed(profile, "reject")) {
     return false;
   }
 
   const [latestDecision] = await listMechanicDecisions(db, profile.userId);
-  return profile.status === "rejected" || latestDecision?.action === "reject_qualifications";
+  return (
+    profile.status === "rejected" ||
+    latestDecision?.action === "reject_qualifications"
+  );
 }
 
 /** An approved mechanic stays approved, and loses only the pending qualifications. */

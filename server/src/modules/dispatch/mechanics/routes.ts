@@ -7,7 +7,12 @@ import { listMechanics, listReviewQueue } from "./list-mechanics.ts";
 import { reinstateMechanic } from "./reinstate-mechanic.ts";
 import { rejectMechanic } from "./reject-mechanic.ts";
 import {
-  approveMechanicSchema, dispatchMechanicSchema, mechanicListQuerySchema, mechanicPageSchema, mechanicParamsSchema, rejectMechanicSchema,
+  approveMechanicSchema,
+  dispatchMechanicSchema,
+  mechanicListQuerySchema,
+  mechanicPageSchema,
+  mechanicParamsSchema,
+  rejectMechanicSchema,
 } from "./schemas.ts";
 import { suspendMechanic } from "./suspend-mechanic.ts";
 
@@ -25,7 +30,8 @@ export const dispatchMechanicRoutes = [
 
   defineRoute({
     operationId: "listReviewQueue",
-    summary: "List the mechanics with a pending application or qualification, longest wait first",
+    summary:
+      "List the mechanics with a pending application or qualification, longest wait first",
     method: "get",
     path: "/dispatch/review-queue",
     roles: ["dispatcher"],
@@ -36,46 +42,54 @@ export const dispatchMechanicRoutes = [
 
   defineRoute({
     operationId: "getDispatchMechanic",
-    summary: "Get a mechanic with their documents, decisions and jobs in progress",
+    summary:
+      "Get a mechanic with their documents, decisions and jobs in progress",
     method: "get",
     path: "/dispatch/mechanics/{userId}",
     roles: ["dispatcher"],
     request: { params: mechanicParamsSchema },
     response: dispatchMechanicSchema,
-    handle: ({ context, params }) => getDispatchMechanic(context.db, params.userId),
+    handle: ({ context, params }) =>
+      getDispatchMechanic(context.db, params.userId),
   }),
 
   defineRoute({
     operationId: "approveMechanic",
-    summary: "Approve a pending application, or an approved mechanic's pending qualifications",
+    summary:
+      "Approve a pending application, or an approved mechanic's pending qualifications",
     method: "post",
     path: "/dispatch/mechanics/{userId}/approve",
     roles: ["dispatcher"],
     request: { params: mechanicParamsSchema, body: approveMechanicSchema },
     response: dispatchMechanicSchema,
-    handle: ({ context, user, params, body }) => approveMechanic(context, user, params.userId, body),
+    handle: ({ context, user, params, body }) =>
+      approveMechanic(context, user, params.userId, body),
   }),
 
   defineRoute({
     operationId: "rejectMechanic",
-    summary: "Reject a pending application, or an approved mechanic's pending qualifications",
+    summary:
+      "Reject a pending application, or an approved mechanic's pending qualifications",
     method: "post",
     path: "/dispatch/mechanics/{userId}/reject",
     roles: ["dispatcher"],
     request: { params: mechanicParamsSchema, body: rejectMechanicSchema },
     response: dispatchMechanicSchema,
-    handle: ({ context, user, params, body }) => rejectMechanic(context, user, params.userId, body),
+    handle: ({ context, user, params, body }) =>
+      rejectMechanic(context, user, params.userId, body),
   }),
 
   defineRoute({
     operationId: "suspendMechanic",
-    summary: "Suspend a mechanic, withdraw their quotes and cancel their matched jobs",
+    summary:
+      "Suspend a mechanic, withdraw their quotes and cancel their matched jobs",
     method: "post",
     path: "/dispatch/mechanics/{userId}/suspend",
     roles: ["dispatcher"],
     request: { params: mechanicParamsSchema, body: reasonBodySchema },
     response: dispatchMechanicSchema,
-    handle: ({ context, user, params, body }) => suspendMechanic(context, user, params.userId, body.reason),
+    handle: ({ context, user, params, body }) =>
+      suspendMechanic(context, user, params.userId, body.reason),
   }),
 
   defineRoute({
@@ -86,6 +100,7 @@ export const dispatchMechanicRoutes = [
     roles: ["dispatcher"],
     request: { params: mechanicParamsSchema },
     response: dispatchMechanicSchema,
-    handle: ({ context, user, params }) => reinstateMechanic(context, user, params.userId),
+    handle: ({ context, user, params }) =>
+      reinstateMechanic(context, user, params.userId),
   }),
 ];

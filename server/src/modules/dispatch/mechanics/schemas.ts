@@ -5,7 +5,10 @@ import { LIMITS } from "../../../limits.ts";
 import { auditEventSchema } from "../../audit/schemas.ts";
 import { jobReferenceSchema } from "../../jobs/jobs-in-progress.ts";
 import { qualificationListSchema } from "../../mechanics/mechanic-summary.ts";
-import { mechanicProfileSchema, mechanicStatusSchema } from "../../mechanics/schemas.ts";
+import {
+  mechanicProfileSchema,
+  mechanicStatusSchema,
+} from "../../mechanics/schemas.ts";
 
 export const mechanicParamsSchema = z.object({ userId: idSchema });
 
@@ -14,26 +17,52 @@ export const mechanicListQuerySchema = pageQuerySchema.extend({
   search: z
     .string()
     .trim()
-    .max(LIMITS.nameLength.max, `Use at most ${LIMITS.nameLength.max} characters`)
+    .max(
+      LIMITS.nameLength.max,
+      `Use at most ${LIMITS.nameLength.max} characters`,
+    )
     .optional()
-    .describe("The start of a name, email address, certificate number or base airport's ICAO code"),
+    .describe(
+      "The start of a name, email address, certificate number or base airport's ICAO code",
+    ),
 });
 
 const mechanicListItemSchema = z
   .object(mechanicProfileSchema.shape)
   .pick({
-    userId: true, displayName: true, legalName: true, certNumber: true, status: true, appliedAt: true,
-    idDocKey: true, selfieKey: true, profilePhotoKey: true, pendingQualifications: true, onDuty: true,
-    baseAirport: true, airport: true, radiusNm: true, level: true, completedJobs: true, ratingAvg: true, ratingCount: true,
+    userId: true,
+    displayName: true,
+    legalName: true,
+    certNumber: true,
+    status: true,
+    appliedAt: true,
+    idDocKey: true,
+    selfieKey: true,
+    profilePhotoKey: true,
+    pendingQualifications: true,
+    onDuty: true,
+    baseAirport: true,
+    airport: true,
+    radiusNm: true,
+    level: true,
+    completedJobs: true,
+    ratingAvg: true,
+    ratingCount: true,
   })
   .meta({ id: "MechanicListItem" });
 
-export const mechanicPageSchema = createPageSchema("MechanicPage", mechanicListItemSchema);
+export const mechanicPageSchema = createPageSchema(
+  "MechanicPage",
+  mechanicListItemSchema,
+);
 
-const mechanicActionSchema = z.enum(["approve", "reject", "suspend", "reinstate"]).meta({
-  id: "MechanicAction",
-  description: "On an approved mechanic, approve and reject decide pendingQualifications",
-});
+const mechanicActionSchema = z
+  .enum(["approve", "reject", "suspend", "reinstate"])
+  .meta({
+    id: "MechanicAction",
+    description:
+      "On an approved mechanic, approve and reject decide pendingQualifications",
+  });
 
 export const dispatchMechanicSchema = z
   .object({
@@ -43,8 +72,18 @@ export const dispatchMechanicSchema = z
     allowedActions: z.array(mechanicActionSchema),
     duplicateCertificate: z
       .object({
-        mechanics: z.array(z.object({ userId: z.string(), legalName: z.string(), status: mechanicStatusSchema })),
-        isRetained: z.boolean().describe("A mechanic with this number deleted their account while suspended"),
+        mechanics: z.array(
+          z.object({
+            userId: z.string(),
+            legalName: z.string(),
+            status: mechanicStatusSchema,
+          }),
+        ),
+        isRetained: z
+          .boolean()
+          .describe(
+            "A mechanic with this number deleted their account while suspended",
+          ),
       })
       .nullable()
       .describe("Null when no other account has used the certificate number"),
@@ -52,7 +91,14 @@ export const dispatchMechanicSchema = z
     affectedJobs: z
       .array(
         z
-          .object({ ...jobReferenceSchema.shape, suspensionEffect: z.enum(["cancelled", "sent_to_board", "stays_payable"]) })
+          .object({
+            ...jobReferenceSchema.shape,
+            suspensionEffect: z.enum([
+              "cancelled",
+              "sent_to_board",
+              "stays_payable",
+            ]),
+          })
           .meta({ id: "AffectedJob" }),
       )
       .describe("The jobs in progress, each with what a suspension does to it"),
@@ -63,19 +109,26 @@ export const dispatchMechanicSchema = z
 const applicationVersionSchema = z
   .int()
   .optional()
-  .describe("The version that the dispatcher reviewed. 409 application_changed if it is not the current one");
+  .describe(
+    "The version that the dispatcher reviewed. 409 application_changed if it is not the current one",
+  );
 
 export const approveMechanicSchema = z
   .object({
     applicationVersion: applicationVersionSchema,
     qualifications: qualificationListSchema
       .optional()
-      .describe("The pending qualifications to approve. The others are removed. Defaults to all"),
+      .describe(
+        "The pending qualifications to approve. The others are removed. Defaults to all",
+      ),
   })
   .meta({ id: "ApproveMechanicRequest" });
 
 export const rejectMechanicSchema = z
-  .object({ reason: reasonSchema, applicationVersion: applicationVersionSchema })
+  .object({
+    reason: reasonSchema,
+    applicationVersion: applicationVersionSchema,
+  })
   .meta({ id: "RejectMechanicRequest" });
 
 export type ApproveMechanicInput = z.output<typeof approveMechanicSchema>;

@@ -18,15 +18,26 @@ import type { DispatchMechanic } from "./schemas.ts";
 import { SUSPENSION_EFFECTS } from "./suspension-effect.ts";
 
 /** The operator is not told the reason for the suspension. */
-async function applySuspensionToJob(transaction: Transaction, dispatcher: Actor, job: JobRow): Promise<void> {
+async function applySuspensionToJob(
+  transaction: Transaction,
+  dispatcher: Actor,
+  job: JobRow,
+): Promise<void> {
   const effect = SUSPENSION_EFFECTS[job.status];
   if (effect === "cancelled") {
-    return markJobClosed(transaction, job, dispatcher, "The mechanic is no longer available.");
+    return markJobClosed(
+      transaction,
+      job,
+      dispatcher,
+      "The mechanic is no longer available.",
+    );
   }
 
   await updateJob(transaction, job);
   if (effect === "sent_to_board") {
-    await transaction.db.delete(jobLocations).where(eq(jobLocations.jobId, job.id));
+    await transaction.db
+      .delete(jobLocations)
+      .where(eq(jobLocations.jobId, job.id));
     await notifyUsers(transaction, [job.operatorId], {
       type: "job_status",
       jobId: job.id,
@@ -52,7 +63,12 @@ export async function suspendMechanic(
     assertActionAllowed(profile, "suspend");
     await recordDecision(transaction, dispatcher, profile, {
       action: "suspend_mechanic",
-      changes: { status: "suspended", onDuty: false, suspendReason: reason, suspendedAt: now },
+      changes: {
+        status: "suspended",
+        onDuty: false,
+        suspendReason: reason,
+        suspendedAt: now,
+      },
       reason,
     });
 

@@ -1,11 +1,13 @@
 import type { JobStatus } from "../../jobs/tables.ts";
 import type { DispatchMechanic } from "./schemas.ts";
 
-type SuspensionEffect = DispatchMechanic["affectedJobs"][number]["suspensionEffect"];
+type SuspensionEffect =
+  DispatchMechanic["affectedJobs"][number]["suspensionEffect"];
 
-export const SUSPENSION_EFFECTS: Partial<Record<JobStatus, SuspensionEffect>> = {
-  matched: "cancelled",
-  en_route: "sent_to_board",
-  working: "sent_to_board",
-  done: "stays_payable",
-};
+export const SUSPENSION_EFFECTS: Partial<Record<JobStatus, SuspensionEffect>> =
+  {
+    matched: "cancelled",
+    en_route: "sent_to_board",
+    working: "sent_to_board",
+    done: "stays_payable",
+  };

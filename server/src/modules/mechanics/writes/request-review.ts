@@ -4,7 +4,11 @@ import { getUser } from "../../users/queries.ts";
 import type { MechanicProfileRow } from "../tables.ts";
 import { updateProfile, type ProfileChanges } from "./update-profile.ts";
 
-export async function notifyReviewers(transaction: Transaction, mechanicId: string, title: string): Promise<void> {
+export async function notifyReviewers(
+  transaction: Transaction,
+  mechanicId: string,
+  title: string,
+): Promise<void> {
   const { displayName } = await getUser(transaction.db, mechanicId);
 
   await notifyDispatchers(transaction, {
@@ -17,7 +21,11 @@ export async function notifyReviewers(transaction: Transaction, mechanicId: stri
 }
 
 /** Writes `changes` as a new application version. Dispatchers are not notified of edits to a pending one. */
-export async function requestReview(transaction: Transaction, profile: MechanicProfileRow, changes: ProfileChanges): Promise<void> {
+export async function requestReview(
+  transaction: Transaction,
+  profile: MechanicProfileRow,
+  changes: ProfileChanges,
+): Promise<void> {
   await updateProfile(transaction, profile, {
     ...changes,
     appliedAt: transaction.now,
@@ -25,7 +33,11 @@ export async function requestReview(transaction: Transaction, profile: MechanicP
   });
 
   if (changes.status === "pending" && profile.status !== "pending") {
-    await notifyReviewers(transaction, profile.userId, "Application resubmitted");
+    await notifyReviewers(
+      transaction,
+      profile.userId,
+      "Application resubmitted",
+    );
   } else if (profile.status === "approved") {
     await notifyReviewers(transaction, profile.userId, "New qualification");
   }

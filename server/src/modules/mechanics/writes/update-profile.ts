@@ -9,16 +9,22 @@ import { mechanicProfiles, type MechanicProfileRow } from "../tables.ts";
 export type ProfileChanges = Partial<Omit<MechanicProfileRow, "userId">>;
 
 function listPhotoKeys(profile: MechanicProfileRow): string[] {
-  return [profile.idDocKey, profile.selfieKey, profile.profilePhotoKey].filter((key) => key !== null);
+  return [profile.idDocKey, profile.selfieKey, profile.profilePhotoKey].filter(
+    (key) => key !== null,
+  );
 }
 
-function hasCoverageExpanded(previous: MechanicProfileRow, current: MechanicProfileRow): boolean {
+function hasCoverageExpanded(
+  previous: MechanicProfileRow,
+  current: MechanicProfileRow,
+): boolean {
   return (
     current.onDuty &&
     (!previous.onDuty ||
       current.baseAirport !== previous.baseAirport ||
       current.radiusNm > previous.radiusNm ||
-      current.approvedQualifications.length > previous.approvedQualifications.length)
+      current.approvedQualifications.length >
+        previous.approvedQualifications.length)
   );
 }
 
@@ -26,18 +32,29 @@ function hasCoverageExpanded(previous: MechanicProfileRow, current: MechanicProf
  * Writes `changes` to a profile that the caller has locked, deletes the photos that they replace, and
  * alerts the mechanic to the posted jobs that they now cover.
  */
-export async function updateProfile({ db }: Transaction, profile: MechanicProfileRow, changes: ProfileChanges): Promise<void> {
-
+export async function updateProfile(
+  { db }: Transaction,
+  profile: MechanicProfileRow,
+  changes: ProfileChanges,
+): Promise<void> {
   const updatedProfile = getFirstRow(
-    await db.update(mechanicProfiles).set(changes).where(eq(mechanicProfiles.userId, profile.userId)).returning(),
+    await db
+      .update(mechanicProfiles)
+      .set(changes)
+      .where(eq(mechanicProfiles.userId, profile.userId))
+      .returning(),
   );
 
-  const replacedKeys = listPhotoKeys(profile).filter((key) => !listPhotoKeys(updatedProfile).includes(key));
+  const replacedKeys = listPhotoKeys(profile).filter(
+    (key) => !listPhotoKeys(updatedProfile).includes(key),
+  );
   if (replacedKeys.length > 0) {
     await deletePhotos(db, inArray(photos.key, replacedKeys));
   }
 
   if (hasCoverageExpanded(profile, updatedProfile)) {
-    await enqueueTasks(db, "send_missed_alerts", [{ mechanicId: profile.userId }]);
+    await enqueueTasks(db, "send_missed_alerts", [
+      { mechanicId: profile.userId },
+    ]);
   }
 }

@@ -11,11 +11,17 @@ import { lockMechanicProfile } from "../../mechanics/queries.ts";
 import { retainedCertificates } from "../../mechanics/tables.ts";
 import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
 import { lockActiveUser } from "../lock-user.ts";
-import { isCertNumberRetained, listDeletionBlockers } from "./deletion-preview.ts";
+import {
+  isCertNumberRetained,
+  listDeletionBlockers,
+} from "./deletion-preview.ts";
 import { erasePersonalData } from "./erase-personal-data.ts";
 
 /** Keeps a posted job from being matched between the check for blockers and its cancellation. */
-function lockActiveOperatorJobs(db: Database, operatorId: string): Promise<JobRow[]> {
+function lockActiveOperatorJobs(
+  db: Database,
+  operatorId: string,
+): Promise<JobRow[]> {
   return db
     .select()
     .from(jobs)
@@ -24,7 +30,10 @@ function lockActiveOperatorJobs(db: Database, operatorId: string): Promise<JobRo
     .for("no key update");
 }
 
-export async function deleteAccount(context: ServerContext, actor: Actor): Promise<void> {
+export async function deleteAccount(
+  context: ServerContext,
+  actor: Actor,
+): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     const user = await lockActiveUser(db, actor.id);
@@ -36,14 +45,19 @@ export async function deleteAccount(context: ServerContext, actor: Actor): Promi
       throw createConflictError(blocker.code, blocker.title);
     }
 
-    const postedJobs = activeJobs.filter((job) => getEffectiveStatus(job, now) === "posted");
+    const postedJobs = activeJobs.filter(
+      (job) => getEffectiveStatus(job, now) === "posted",
+    );
     for (const job of postedJobs) {
       await markJobCancelled(transaction, job, actor, null);
     }
     await withdrawOfferedQuotes(transaction, actor.id);
 
     if (profile && isCertNumberRetained(profile)) {
-      await db.insert(retainedCertificates).values({ certNumber: profile.certNumber }).onConflictDoNothing();
+      await db
+        .insert(retainedCertificates)
+        .values({ certNumber: profile.certNumber })
+        .onConflictDoNothing();
     }
     await erasePersonalData(transaction, user);
   });

@@ -3,9 +3,15 @@ import { z } from "zod";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
-import { jobReferenceSchema, listJobsInProgress } from "../../jobs/jobs-in-progress.ts";
+import {
+  jobReferenceSchema,
+  listJobsInProgress,
+} from "../../jobs/jobs-in-progress.ts";
 import { jobs } from "../../jobs/tables.ts";
-import { mechanicProfiles, type MechanicProfileRow } from "../../mechanics/tables.ts";
+import {
+  mechanicProfiles,
+  type MechanicProfileRow,
+} from "../../mechanics/tables.ts";
 import { hasUnsentEarnings } from "../../payouts/queries.ts";
 import { countOfferedQuotes } from "../../quotes/count-offered-quotes.ts";
 
@@ -19,7 +25,9 @@ const deletionBlockerSchema = z
 
 export const deletionPreviewSchema = z
   .object({
-    blockers: z.array(deletionBlockerSchema).describe("Empty when the account can be deleted"),
+    blockers: z
+      .array(deletionBlockerSchema)
+      .describe("Empty when the account can be deleted"),
     postedJobCount: z.int().describe("Deletion cancels these jobs"),
     offeredQuoteCount: z.int().describe("Deletion withdraws these quotes"),
     isCertNumberRetained: z.boolean(),
@@ -66,13 +74,27 @@ export async function listDeletionBlockers(
   return blockers;
 }
 
-export async function getDeletionPreview({ db, clock }: ServerContext, user: Actor): Promise<DeletionPreview> {
-  const [profile] = await db.select().from(mechanicProfiles).where(eq(mechanicProfiles.userId, user.id));
+export async function getDeletionPreview(
+  { db, clock }: ServerContext,
+  user: Actor,
+): Promise<DeletionPreview> {
+  const [profile] = await db
+    .select()
+    .from(mechanicProfiles)
+    .where(eq(mechanicProfiles.userId, user.id));
 
   return {
     blockers: await listDeletionBlockers(db, user.id, profile),
-    postedJobCount: await db.$count(jobs, and(eq(jobs.operatorId, user.id), eq(jobs.status, "posted"), gt(jobs.expiresAt, clock.now()))),
+    postedJobCount: await db.$count(
+      jobs,
+      and(
+        eq(jobs.operatorId, user.id),
+        eq(jobs.status, "posted"),
+        gt(jobs.expiresAt, clock.now()),
+      ),
+    ),
     offeredQuoteCount: await countOfferedQuotes(db, user.id),
-    isCertNumberRetained: profile !== undefined && isCertNumberRetained(profile),
+    isCertNumberRetained:
+      profile !== undefined && isCertNumberRetained(profile),
   };
 }

@@ -28,19 +28,40 @@ const DELETED_USER_NAME = "Deleted user";
 async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
   const version = sql`${jobs.version} + 1`;
 
-  await db.update(jobs).set({ accessNote: null, contactPhone: null, photoKeys: [], version }).where(eq(jobs.operatorId, user.id));
-  await db.update(jobs).set({ mechanicLegalName: null, mechanicCertNumber: null, version }).where(eq(jobs.mechanicId, user.id));
+  await db
+    .update(jobs)
+    .set({ accessNote: null, contactPhone: null, photoKeys: [], version })
+    .where(eq(jobs.operatorId, user.id));
+  await db
+    .update(jobs)
+    .set({ mechanicLegalName: null, mechanicCertNumber: null, version })
+    .where(eq(jobs.mechanicId, user.id));
 
   if (user.role !== null) {
-    await db.update(jobs).set({ cancelReason: null }).where(and(hasJobParty(user.id), eq(jobs.cancelledBy, user.role)));
+    await db
+      .update(jobs)
+      .set({ cancelReason: null })
+      .where(and(hasJobParty(user.id), eq(jobs.cancelledBy, user.role)));
   }
 }
 
 async function eraseFreeText(db: Database, userId: string): Promise<void> {
-  await db.update(quotes).set({ note: null }).where(eq(quotes.mechanicId, userId));
-  await db.update(reviews).set({ text: null }).where(or(eq(reviews.operatorId, userId), eq(reviews.mechanicId, userId)));
-  await db.update(incidentReports).set({ description: null, resolutionNote: null }).where(eq(incidentReports.reporterId, userId));
-  await db.update(auditEvents).set({ reason: null }).where(isDecisionOnMechanic(userId));
+  await db
+    .update(quotes)
+    .set({ note: null })
+    .where(eq(quotes.mechanicId, userId));
+  await db
+    .update(reviews)
+    .set({ text: null })
+    .where(or(eq(reviews.operatorId, userId), eq(reviews.mechanicId, userId)));
+  await db
+    .update(incidentReports)
+    .set({ description: null, resolutionNote: null })
+    .where(eq(incidentReports.reporterId, userId));
+  await db
+    .update(auditEvents)
+    .set({ reason: null })
+    .where(isDecisionOnMechanic(userId));
 }
 
 async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
@@ -49,23 +70,43 @@ async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
   await db.delete(jobViewers).where(eq(jobViewers.mechanicId, userId));
   await db.delete(messages).where(eq(messages.senderId, userId));
   await db.delete(sessions).where(eq(sessions.userId, userId));
-  await db.delete(notifications).where(or(eq(notifications.userId, userId), eq(notifications.sourceUserId, userId)));
+  await db
+    .delete(notifications)
+    .where(
+      or(
+        eq(notifications.userId, userId),
+        eq(notifications.sourceUserId, userId),
+      ),
+    );
   await deletePhotos(db, eq(photos.uploaderId, userId));
 }
 
-async function deleteRateLimitCounters(db: Database, subjects: string[]): Promise<void> {
-  const keys = Object.keys(DEFAULT_RATE_LIMITS).flatMap((name) => subjects.map((subject) => createRateLimitKey(name, subject)));
+async function deleteRateLimitCounters(
+  db: Database,
+  subjects: string[],
+): Promise<void> {
+  const keys = Object.keys(DEFAULT_RATE_LIMITS).flatMap((name) =>
+    subjects.map((subject) => createRateLimitKey(name, subject)),
+  );
   await db.delete(rateLimits).where(inArray(rateLimits.key, keys));
 }
 
-export async function erasePersonalData({ db, now }: Transaction, user: Actor & { email: string }): Promise<void> {
+export async function erasePersonalData(
+  { db, now }: Transaction,
+  user: Actor & { email: string },
+): Promise<void> {
   await anonymizeJobs(db, user);
   await db.delete(signInCodes).where(eq(signInCodes.email, user.email));
 
   // Changing a unique column waits for uncommitted rows that reference the user, so the next steps see them.
   await db
     .update(users)
-    .set({ email: null, displayName: DELETED_USER_NAME, phone: null, deletedAt: now })
+    .set({
+      email: null,
+      displayName: DELETED_USER_NAME,
+      phone: null,
+      deletedAt: now,
+    })
     .where(eq(users.id, user.id));
 
   await eraseFreeText(db, user.id);
