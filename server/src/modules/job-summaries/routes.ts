@@ -1,3 +1,35 @@
-import type { Route } from "../../http/define-route.ts";
+import { defineRoute } from "../../http/define-route.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
+import { getJobSummary } from "./get-job-summary.ts";
+import { formatFileName } from "./pdf/content.ts";
+import { renderSummaryPdf } from "./pdf/render-summary-pdf.ts";
+import { jobSummarySchema } from "./schemas.ts";
 
-export const jobSummaryRoutes: Route[] = [];
+export const jobSummaryRoutes = [
+  defineRoute({
+    operationId: "getJobSummary",
+    summary: "Get what was done, who did it and what it cost",
+    method: "get",
+    path: "/jobs/{id}/summary",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: idParamsSchema },
+    response: jobSummarySchema,
+    handle: ({ context, user, params }) => getJobSummary(context, user, params.id),
+  }),
+
+  defineRoute({
+    operationId: "downloadJobSummary",
+    summary: "Download the job summary as a PDF",
+    method: "get",
+    path: "/jobs/{id}/summary.pdf",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: idParamsSchema },
+    downloadType: "application/pdf",
+    async handle({ context, user, params, response }) {
+      const summary = await getJobSummary(context, user, params.id);
+      const pdf = await renderSummaryPdf(summary);
+
+      response.attachment(formatFileName(summary)).send(pdf);
+    },
+  }),
+];

@@ -1,0 +1,86 @@
+import { DateTime } from "luxon";
+import { formatCents, formatCentsCompact } from "../../../utils/format.ts";
+import type { RepairOutcome } from "../../jobs/tables.ts";
+import type { Price } from "../../pricing/price-view.ts";
+import { MAX_STARS } from "../../reviews/schemas.ts";
+import type { JobSummary } from "../schemas.ts";
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+const REPAIR_OUTCOME_LABELS: Record<RepairOutcome, string> = {
+  repaired: "Repaired",
+  needs_parts: "Needs parts",
+  diagnosis_only: "Diagnosis only",
+};
+
+const DATE_FORMAT = "MMM d, yyyy";
+const DATE_TIME_FORMAT = `${DATE_FORMAT}, h:mm a ZZZZ`;
+
+function formatAirportTime(time: Date, { airport }: JobSummary, format: string): string {
+  return DateTime.fromJSDate(time, { zone: airport.timeZone }).toFormat(format, { locale: "en-US" });
+}
+
+/** Omits the labels whose value is null. */
+function createRows(valuesByLabel: Record<string, string | null>): LabelledValue[] {
+  return Object.entries(valuesByLabel).flatMap(([label, value]) => (value === null ? [] : [{ label, value }]));
+}
+
+export function formatFileName(summary: JobSummary): string {
+  const date = formatAirportTime(summary.doneAt, summary, "yyyy-MM-dd");
+  return `Rampside-${summary.tailNumber}-${date}.pdf`;
+}
+
+export function formatStars(stars: number): string {
+  return "★".repeat(stars).padEnd(MAX_STARS, "☆");
+}
+
+export function listDetailRows(summary: JobSummary): LabelledValue[] {
+  return createRows({
+    Aircraft: summary.aircraftType,
+    Airport: summary.airport.name,
+    Operator: summary.operatorName,
+    Mechanic: summary.mechanicName,
+    Certificate: summary.certNumber && `A&P ${summary.certNumber}`,
+    Posted: formatAirportTime(summary.createdAt, summary, DATE_TIME_FORMAT),
+    Completed: formatAirportTime(summary.doneAt, summary, DATE_TIME_FORMAT),
+    Outcome: summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
+  });
+}
+
+/** Never includes the fee or the net, since a mechanic can share the PDF with the operator. */
+export function listPriceRows(price: Price): LabelledValue[] {
+  const labourLabel =
+    price.rateCents === null
+      ? "Labour and call-out"
+      : `Labour · ${price.hours} h × ${formatCentsCompact(price.rateCents)}`;
+
+  return createRows({
+    [labourLabel]: formatCents(price.labourCents),
+    "Call-out": price.rateCents === null ? null : formatCents(price.calloutCents),
+    Parts: formatCents(price.partsCents),
+    [`Repeat discount · ${price.discountPercent}%`]:
+      price.discountCents === 0 ? null : `−${formatCents(price.discountCents)}`,
+  });
+}
+
+export function listPaymentNotes(summary: JobSummary): string[] {
+  const { status, payment, paidAt, refund } = summary;
+  if (payment === null) {
+    return [status === "cancelled" ? "Closed without payment" : "Not paid yet"];
+  }
+
+  if (paidAt === null) {
+    return ["Confirming payment"];
+  }
+
+  const paymentNote = `Paid ${formatAirportTime(paidAt, summary, DATE_FORMAT)} with ${payment.cardBrand} ending ${payment.cardLast4}`;
+  if (refund === null) {
+    return [paymentNote];
+  }
+
+  const refundDate = formatAirportTime(refund.createdAt, summary, DATE_FORMAT);
+  return [paymentNote, refund.status === "refunded" ? `Refunded in full ${refundDate}` : `Refund started ${refundDate}`];
+}

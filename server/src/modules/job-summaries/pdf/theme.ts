@@ -1,0 +1,47 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+
+const require = createRequire(import.meta.url);
+
+function readFont(subpath: string): Buffer {
+  return readFileSync(require.resolve(`@expo-google-fonts/${subpath}`));
+}
+
+export const FONTS = {
+  regular: readFont("plus-jakarta-sans/400Regular/PlusJakartaSans_400Regular.ttf"),
+  bold: readFont("plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf"),
+  emoji: readFont("noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
+};
+
+export const COLORS = {
+  text: "#0A0D12",
+  textSecondary: "#566070",
+  accent: "#FF6B00",
+  accentText: "#B84D00",
+  hairline: "#D9DDE3",
+  noticeFill: "#FFF6E0",
+  noticeBorder: "#F2CE73",
+};
+
+// Lengths are in points, on a US Letter page.
+export const PAGE = { width: 612, height: 792, margin: 40 };
+export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
+export const SECTION_GAP = 12;
+export const COLUMN_GAP = 20;
+export const CORNER_RADIUS = 6;
+export const LINE_HEIGHT_RATIO = 1.32;
+
+export interface TextStyle {
+  font: "regular" | "bold";
+  fontSize: number;
+  color: string;
+}
+
+export const TEXT_STYLES = {
+  title: { font: "bold", fontSize: 18, color: COLORS.text },
+  total: { font: "bold", fontSize: 13, color: COLORS.text },
+  heading: { font: "bold", fontSize: 8, color: COLORS.accentText },
+  body: { font: "regular", fontSize: 9, color: COLORS.text },
+  label: { font: "regular", fontSize: 9, color: COLORS.textSecondary },
+  caption: { font: "regular", fontSize: 8, color: COLORS.textSecondary },
+} satisfies Record<string, TextStyle>;
