@@ -30,8 +30,8 @@ export const changeRequests = pgTable(
     addHoursTenths: integer().notNull(),
     addPartsCents: integer().notNull(),
     // The job's terms when the request was made, from which its old and new totals are calculated.
-    oldHoursTenths: integer().notNull().default(0),
-    oldPartsCents: integer().notNull().default(0),
+    oldHoursTenths: integer().notNull(),
+    oldPartsCents: integer().notNull(),
     reason: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
     decidedAt: createTimestampColumn(),

@@ -19,22 +19,43 @@ const settlementQuery = definePreparedQuery((db) =>
   db
     .select({ payment: payments, refund: refunds })
     .from(payments)
-    .leftJoin(refunds, and(eq(refunds.paymentId, payments.id), sql`${refunds.status} <> 'failed'`))
-    .where(and(eq(payments.jobId, sql.placeholder("jobId")), sql`${payments.status} <> 'failed'`))
+    .leftJoin(
+      refunds,
+      and(
+        eq(refunds.paymentId, payments.id),
+        sql`${refunds.status} <> 'failed'`,
+      ),
+    )
+    .where(
+      and(
+        eq(payments.jobId, sql.placeholder("jobId")),
+        sql`${payments.status} <> 'failed'`,
+      ),
+    )
     .prepare("find_job_settlement"),
 );
 
-async function getSettlement(db: Database, jobId: string): Promise<Pick<JobSummary, "payment" | "refund">> {
+async function getSettlement(
+  db: Database,
+  jobId: string,
+): Promise<Pick<JobSummary, "payment" | "refund">> {
   const [row] = await settlementQuery(db).execute({ jobId });
   if (!row) {
     return { payment: null, refund: null };
   }
 
   const { payment, refund } = row;
-  return { payment, refund: refund && { ...refund, jobId, amountCents: payment.totalCents } };
+  return {
+    payment,
+    refund: refund && { ...refund, jobId, amountCents: payment.totalCents },
+  };
 }
 
-export async function getJobSummary(context: ServerContext, viewer: Actor, jobId: string): Promise<JobSummary> {
+export async function getJobSummary(
+  context: ServerContext,
+  viewer: Actor,
+  jobId: string,
+): Promise<JobSummary> {
   const { job, rates } = await getJobWithRates(context.db, jobId, viewer);
   const [jobView, settlement, review = null] = await Promise.all([
     getJob(context, viewer, jobId),

@@ -14,7 +14,8 @@ export const jobSummaryRoutes = [
     roles: ["operator", "mechanic", "dispatcher"],
     request: { params: idParamsSchema },
     response: jobSummarySchema,
-    handle: ({ context, user, params }) => getJobSummary(context, user, params.id),
+    handle: ({ context, user, params }) =>
+      getJobSummary(context, user, params.id),
   }),
 
   defineRoute({

@@ -24,7 +24,9 @@ export const jobSummarySchema = z
     ...jobFieldsSchema.shape,
     workSummary: z.string(),
     doneAt: z.date(),
-    mechanicName: z.string().describe("The legal name at the time of the match"),
+    mechanicName: z
+      .string()
+      .describe("The legal name at the time of the match"),
     certNumber: z
       .string()
       .nullable()

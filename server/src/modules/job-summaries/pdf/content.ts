@@ -19,13 +19,24 @@ const REPAIR_OUTCOME_LABELS: Record<RepairOutcome, string> = {
 const DATE_FORMAT = "MMM d, yyyy";
 const DATE_TIME_FORMAT = `${DATE_FORMAT}, h:mm a ZZZZ`;
 
-function formatAirportTime(time: Date, { airport }: JobSummary, format: string): string {
-  return DateTime.fromJSDate(time, { zone: airport.timeZone }).toFormat(format, { locale: "en-US" });
+function formatAirportTime(
+  time: Date,
+  { airport }: JobSummary,
+  format: string,
+): string {
+  return DateTime.fromJSDate(time, { zone: airport.timeZone }).toFormat(
+    format,
+    { locale: "en-US" },
+  );
 }
 
 /** Omits the labels whose value is null. */
-function createRows(valuesByLabel: Record<string, string | null>): LabelledValue[] {
-  return Object.entries(valuesByLabel).flatMap(([label, value]) => (value === null ? [] : [{ label, value }]));
+function createRows(
+  valuesByLabel: Record<string, string | null>,
+): LabelledValue[] {
+  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
+    value === null ? [] : [{ label, value }],
+  );
 }
 
 export function formatFileName(summary: JobSummary): string {
@@ -46,7 +57,8 @@ export function listDetailRows(summary: JobSummary): LabelledValue[] {
     Certificate: summary.certNumber && `A&P ${summary.certNumber}`,
     Posted: formatAirportTime(summary.createdAt, summary, DATE_TIME_FORMAT),
     Completed: formatAirportTime(summary.doneAt, summary, DATE_TIME_FORMAT),
-    Outcome: summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
+    Outcome:
+      summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
   });
 }
 
@@ -59,7 +71,8 @@ export function listPriceRows(price: Price): LabelledValue[] {
 
   return createRows({
     [labourLabel]: formatCents(price.labourCents),
-    "Call-out": price.rateCents === null ? null : formatCents(price.calloutCents),
+    "Call-out":
+      price.rateCents === null ? null : formatCents(price.calloutCents),
     Parts: formatCents(price.partsCents),
     [`Repeat discount · ${price.discountPercent}%`]:
       price.discountCents === 0 ? null : `−${formatCents(price.discountCents)}`,
@@ -82,5 +95,10 @@ export function listPaymentNotes(summary: JobSummary): string[] {
   }
 
   const refundDate = formatAirportTime(refund.createdAt, summary, DATE_FORMAT);
-  return [paymentNote, refund.status === "refunded" ? `Refunded in full ${refundDate}` : `Refund started ${refundDate}`];
+  return [
+    paymentNote,
+    refund.status === "refunded"
+      ? `Refunded in full ${refundDate}`
+      : `Refund started ${refundDate}`,
+  ];
 }

@@ -1,7 +1,15 @@
 import { formatJobLabel } from "../../jobs/job-label.ts";
 import type { JobSummary } from "../schemas.ts";
 import { drawRow, drawText, FULL_WIDTH, type Column } from "./draw-text.ts";
-import { COLORS, CONTENT_WIDTH, CORNER_RADIUS, LINE_HEIGHT_RATIO, PAGE, SECTION_GAP, TEXT_STYLES } from "./theme.ts";
+import {
+  COLORS,
+  CONTENT_WIDTH,
+  CORNER_RADIUS,
+  LINE_HEIGHT_RATIO,
+  PAGE,
+  SECTION_GAP,
+  TEXT_STYLES,
+} from "./theme.ts";
 
 const LOGO = {
   size: 38,
@@ -15,36 +23,67 @@ const WORDMARK_OFFSET = LOGO.size + 8;
 const NOTICE_PADDING = 6;
 
 function drawLogo(document: PDFKit.PDFDocument): void {
-  document.save().translate(PAGE.margin, document.y).scale(LOGO.size / LOGO.viewBoxSize);
-  document.path(LOGO.hexagonPath).lineWidth(LOGO.strokeWidth).lineJoin("round").fillAndStroke(COLORS.accent, COLORS.accent);
+  document
+    .save()
+    .translate(PAGE.margin, document.y)
+    .scale(LOGO.size / LOGO.viewBoxSize);
+  document
+    .path(LOGO.hexagonPath)
+    .lineWidth(LOGO.strokeWidth)
+    .lineJoin("round")
+    .fillAndStroke(COLORS.accent, COLORS.accent);
   document.path(LOGO.aircraftPath).fill(COLORS.text).restore();
 }
 
-function drawTitle(document: PDFKit.PDFDocument, title: string, subtitle: string, column: Column): void {
+function drawTitle(
+  document: PDFKit.PDFDocument,
+  title: string,
+  subtitle: string,
+  column: Column,
+): void {
   drawText(document, title, TEXT_STYLES.title, column);
   drawText(document, subtitle, TEXT_STYLES.label, column);
 }
 
 function drawNotice(document: PDFKit.PDFDocument, notice: string): void {
-  const height = TEXT_STYLES.body.fontSize * LINE_HEIGHT_RATIO + 2 * NOTICE_PADDING;
+  const height =
+    TEXT_STYLES.body.fontSize * LINE_HEIGHT_RATIO + 2 * NOTICE_PADDING;
   document
     .roundedRect(PAGE.margin, document.y, CONTENT_WIDTH, height, CORNER_RADIUS)
     .fillAndStroke(COLORS.noticeFill, COLORS.noticeBorder);
 
   document.y += NOTICE_PADDING;
-  drawText(document, notice, TEXT_STYLES.body, { ...FULL_WIDTH, align: "center" });
+  drawText(document, notice, TEXT_STYLES.body, {
+    ...FULL_WIDTH,
+    align: "center",
+  });
   document.y += NOTICE_PADDING;
 }
 
-export function drawHeader(document: PDFKit.PDFDocument, { tailNumber, airport, notice }: JobSummary): void {
-  const jobLabel = formatJobLabel({ tailNumber, airportCode: airport.displayCode });
-  const location = [airport.city, airport.region].filter((name) => name !== "").join(", ");
-  const brandColumn = { x: PAGE.margin + WORDMARK_OFFSET, width: CONTENT_WIDTH - WORDMARK_OFFSET };
+export function drawHeader(
+  document: PDFKit.PDFDocument,
+  { tailNumber, airport, notice }: JobSummary,
+): void {
+  const jobLabel = formatJobLabel({
+    tailNumber,
+    airportCode: airport.displayCode,
+  });
+  const location = [airport.city, airport.region]
+    .filter((name) => name !== "")
+    .join(", ");
+  const brandColumn = {
+    x: PAGE.margin + WORDMARK_OFFSET,
+    width: CONTENT_WIDTH - WORDMARK_OFFSET,
+  };
 
   drawLogo(document);
   drawRow(document, [
     () => drawTitle(document, "Rampside", "Job Summary", brandColumn),
-    () => drawTitle(document, jobLabel, location, { ...FULL_WIDTH, align: "right" }),
+    () =>
+      drawTitle(document, jobLabel, location, {
+        ...FULL_WIDTH,
+        align: "right",
+      }),
   ]);
 
   document.y += SECTION_GAP;

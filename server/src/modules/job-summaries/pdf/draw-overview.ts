@@ -1,15 +1,33 @@
 import { formatCents } from "../../../utils/format.ts";
 import type { JobSummary } from "../schemas.ts";
-import { listDetailRows, listPaymentNotes, listPriceRows, type LabelledValue } from "./content.ts";
+import {
+  listDetailRows,
+  listPaymentNotes,
+  listPriceRows,
+  type LabelledValue,
+} from "./content.ts";
 import { drawRow, drawText, getColumn, type Column } from "./draw-text.ts";
-import { COLORS, CORNER_RADIUS, SECTION_GAP, TEXT_STYLES, type TextStyle } from "./theme.ts";
+import {
+  COLORS,
+  CORNER_RADIUS,
+  SECTION_GAP,
+  TEXT_STYLES,
+  type TextStyle,
+} from "./theme.ts";
 
 const LABEL_WIDTH = 62;
 const ROW_GAP = 4;
 const CARD_PADDING = 10;
 
-function drawDetails(document: PDFKit.PDFDocument, summary: JobSummary, column: Column): void {
-  const valueColumn = { x: column.x + LABEL_WIDTH, width: column.width - LABEL_WIDTH };
+function drawDetails(
+  document: PDFKit.PDFDocument,
+  summary: JobSummary,
+  column: Column,
+): void {
+  const valueColumn = {
+    x: column.x + LABEL_WIDTH,
+    width: column.width - LABEL_WIDTH,
+  };
 
   for (const { label, value } of listDetailRows(summary)) {
     drawRow(document, [
@@ -20,7 +38,12 @@ function drawDetails(document: PDFKit.PDFDocument, summary: JobSummary, column: 
   }
 }
 
-function drawAmount(document: PDFKit.PDFDocument, { label, value }: LabelledValue, style: TextStyle, column: Column): void {
+function drawAmount(
+  document: PDFKit.PDFDocument,
+  { label, value }: LabelledValue,
+  style: TextStyle,
+  column: Column,
+): void {
   drawRow(document, [
     () => drawText(document, label, style, column),
     () => drawText(document, value, style, { ...column, align: "right" }),
@@ -28,29 +51,47 @@ function drawAmount(document: PDFKit.PDFDocument, { label, value }: LabelledValu
   document.y += ROW_GAP;
 }
 
-function drawPriceCard(document: PDFKit.PDFDocument, summary: JobSummary, card: Column): void {
+function drawPriceCard(
+  document: PDFKit.PDFDocument,
+  summary: JobSummary,
+  card: Column,
+): void {
   const top = document.y;
-  const column = { x: card.x + CARD_PADDING, width: card.width - 2 * CARD_PADDING };
+  const column = {
+    x: card.x + CARD_PADDING,
+    width: card.width - 2 * CARD_PADDING,
+  };
 
   document.y += CARD_PADDING;
   for (const row of listPriceRows(summary.price)) {
     drawAmount(document, row, TEXT_STYLES.body, column);
   }
 
-  document.moveTo(column.x, document.y).lineTo(column.x + column.width, document.y).stroke(COLORS.hairline);
+  document
+    .moveTo(column.x, document.y)
+    .lineTo(column.x + column.width, document.y)
+    .stroke(COLORS.hairline);
   document.y += ROW_GAP;
 
-  const total = { label: "Total", value: formatCents(summary.price.totalCents) };
+  const total = {
+    label: "Total",
+    value: formatCents(summary.price.totalCents),
+  };
   drawAmount(document, total, TEXT_STYLES.total, column);
   for (const note of listPaymentNotes(summary)) {
     drawText(document, note, TEXT_STYLES.caption, column);
   }
 
   document.y += CARD_PADDING;
-  document.roundedRect(card.x, top, card.width, document.y - top, CORNER_RADIUS).stroke(COLORS.hairline);
+  document
+    .roundedRect(card.x, top, card.width, document.y - top, CORNER_RADIUS)
+    .stroke(COLORS.hairline);
 }
 
-export function drawOverview(document: PDFKit.PDFDocument, summary: JobSummary): void {
+export function drawOverview(
+  document: PDFKit.PDFDocument,
+  summary: JobSummary,
+): void {
   document.y += SECTION_GAP;
   drawRow(document, [
     () => drawDetails(document, summary, getColumn(0, 2)),

@@ -18,16 +18,26 @@ function drawHeading(document: PDFKit.PDFDocument, heading: string): void {
 }
 
 /** Unlike `drawText`, this cannot continue on a second page. */
-function drawInColumns(document: PDFKit.PDFDocument, text: string, style: TextStyle, columnCount: number): void {
+function drawInColumns(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  columnCount: number,
+): void {
   const lines = splitLines(text);
   const linesPerColumn = Math.ceil(lines.length / columnCount);
   const columnTexts = Array.from({ length: columnCount }, (_, index) =>
-    lines.slice(index * linesPerColumn, (index + 1) * linesPerColumn).join("\n"),
+    lines
+      .slice(index * linesPerColumn, (index + 1) * linesPerColumn)
+      .join("\n"),
   );
 
   drawRow(
     document,
-    columnTexts.map((columnText, index) => () => drawText(document, columnText, style, getColumn(index, columnCount))),
+    columnTexts.map(
+      (columnText, index) => () =>
+        drawText(document, columnText, style, getColumn(index, columnCount)),
+    ),
   );
 }
 

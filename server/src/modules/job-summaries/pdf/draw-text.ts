@@ -1,4 +1,10 @@
-import { COLUMN_GAP, CONTENT_WIDTH, LINE_HEIGHT_RATIO, PAGE, type TextStyle } from "./theme.ts";
+import {
+  COLUMN_GAP,
+  CONTENT_WIDTH,
+  LINE_HEIGHT_RATIO,
+  PAGE,
+  type TextStyle,
+} from "./theme.ts";
 
 export interface Column {
   x: number;
@@ -26,7 +32,11 @@ export function splitLines(text: string): string[] {
 
 /** Replaces characters that no embedded font has with equivalents that one does. */
 function substituteCharacters(text: string): string {
-  return text.normalize().replaceAll("\t", "    ").replace(/\s/g, " ").replaceAll("✓", "✔");
+  return text
+    .normalize()
+    .replaceAll("\t", "    ")
+    .replace(/\s/g, " ")
+    .replaceAll("✓", "✔");
 }
 
 function splitRuns(line: string): string[] {
@@ -37,7 +47,12 @@ function splitRuns(line: string): string[] {
 }
 
 /** PDFKit has no font fallback, so each run of emoji is drawn as a continuation in the emoji font. */
-function drawLine(document: PDFKit.PDFDocument, line: string, style: TextStyle, column: Column): void {
+function drawLine(
+  document: PDFKit.PDFDocument,
+  line: string,
+  style: TextStyle,
+  column: Column,
+): void {
   const lineHeight = style.fontSize * LINE_HEIGHT_RATIO;
   const runs = splitRuns(substituteCharacters(line));
   if (runs.length === 0) {
@@ -59,7 +74,12 @@ function drawLine(document: PDFKit.PDFDocument, line: string, style: TextStyle, 
 }
 
 /** Draws wrapped text at `document.y`, and moves `document.y` below it. */
-export function drawText(document: PDFKit.PDFDocument, text: string, style: TextStyle, column: Column = FULL_WIDTH): void {
+export function drawText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  column: Column = FULL_WIDTH,
+): void {
   document.fontSize(style.fontSize).fillColor(style.color);
 
   for (const line of splitLines(text)) {
@@ -68,7 +88,10 @@ export function drawText(document: PDFKit.PDFDocument, text: string, style: Text
 }
 
 /** Starts each cell at the same `document.y`, and moves `document.y` below the tallest. */
-export function drawRow(document: PDFKit.PDFDocument, drawCells: (() => void)[]): void {
+export function drawRow(
+  document: PDFKit.PDFDocument,
+  drawCells: (() => void)[],
+): void {
   const top = document.y;
   let bottom = top;
 

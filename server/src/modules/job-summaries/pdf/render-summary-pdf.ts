@@ -20,7 +20,10 @@ const SINGLE_PAGE_LAYOUTS: TextLayout[] = [
   { fontSize: 6.5, columnCount: 3 },
 ];
 
-function createDocument(summary: JobSummary, layout: TextLayout): PDFKit.PDFDocument {
+function createDocument(
+  summary: JobSummary,
+  layout: TextLayout,
+): PDFKit.PDFDocument {
   const document = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margin: PAGE.margin,
@@ -39,7 +42,9 @@ function createDocument(summary: JobSummary, layout: TextLayout): PDFKit.PDFDocu
 }
 
 /** Uses the first layout that fits one page. Text that fits none continues on further pages. */
-async function createFittedDocument(summary: JobSummary): Promise<PDFKit.PDFDocument> {
+async function createFittedDocument(
+  summary: JobSummary,
+): Promise<PDFKit.PDFDocument> {
   for (const layout of SINGLE_PAGE_LAYOUTS) {
     const document = createDocument(summary, layout);
     if (document.bufferedPageRange().count === 1) {

@@ -8,7 +8,9 @@ function readFont(subpath: string): Buffer {
 }
 
 export const FONTS = {
-  regular: readFont("plus-jakarta-sans/400Regular/PlusJakartaSans_400Regular.ttf"),
+  regular: readFont(
+    "plus-jakarta-sans/400Regular/PlusJakartaSans_400Regular.ttf",
+  ),
   bold: readFont("plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf"),
   emoji: readFont("noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
 };

@@ -1,0 +1,91 @@
+import { describe, expect, it } from "vitest";
+import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createPaidJob } from "../factories/payments.ts";
+import {
+  createReviewedJob,
+  fetchMechanicStatistics,
+} from "../factories/reviews.ts";
+import {
+  createApprovedMechanic,
+  listNotifications,
+} from "../factories/users.ts";
+
+/** Nine paid jobs, five of them reviewed, for a rating of 4.8. */
+async function createMechanicWithNineJobs() {
+  const mechanic = await createApprovedMechanic({ onDuty: false });
+  await Promise.all([
+    ...[5, 5, 5, 5, 4].map((stars) => createReviewedJob({ mechanic, stars })),
+    ...Array.from({ length: 4 }, () => createPaidJob({ mechanic })),
+  ]);
+
+  return mechanic;
+}
+
+describe("level changes", () => {
+  it("promotes a mechanic whose tenth job gets five stars", async () => {
+    const mechanic = await createMechanicWithNineJobs();
+
+    await createReviewedJob({ mechanic, stars: 5 });
+
+    expect(await fetchMechanicStatistics(mechanic)).toMatchObject({
+      level: "top_rated",
+      completedJobs: 10,
+      ratingAvg: 4.83,
+    });
+  });
+
+  it("charges 12% on the first job after promotion", async () => {
+    const mechanic = await createMechanicWithNineJobs();
+    await createPaidJob({ mechanic });
+
+    const { job } = await createMatchedBudgetJob({ mechanic });
+
+    expect(job.price).toMatchObject({
+      feePercent: 12,
+      mechanicNetCents: 70_400,
+    });
+  });
+
+  it("demotes a mechanic whose rating falls below 4.7", async () => {
+    const mechanic = await createMechanicWithNineJobs();
+    await createPaidJob({ mechanic });
+
+    await createReviewedJob({ mechanic, stars: 4 });
+
+    expect(await fetchMechanicStatistics(mechanic)).toMatchObject({
+      level: "certified",
+      ratingAvg: 4.67,
+    });
+  });
+
+  it("notifies the mechanic once for each change", async () => {
+    const mechanic = await createMechanicWithNineJobs();
+
+    await createReviewedJob({ mechanic, stars: 1 });
+
+    expect(await listNotifications(mechanic, "level_change")).toMatchObject([
+      {
+        title: "You reached Top Rated",
+        body: "Your fee on new jobs is 12%, and you are paid twice a week.",
+      },
+      {
+        title: "Your level is now Certified",
+        body: "Your fee on new jobs is 15%, and you are paid weekly.",
+      },
+    ]);
+  });
+});
+
+describe("GET /mechanic/levels", () => {
+  it("lists each level's terms, lowest first", async () => {
+    const mechanic = await createApprovedMechanic();
+
+    const response = await mechanic.client.get("/mechanic/levels");
+
+    expect(response.body.items).toMatchObject([
+      { level: "certified", feePercent: 15, payoutSchedule: "weekly" },
+      { level: "top_rated", feePercent: 12, payoutSchedule: "twice_weekly" },
+      { level: "elite", feePercent: 10, payoutSchedule: "daily" },
+    ]);
+  });
+});
