@@ -183,6 +183,7 @@ CREATE TABLE "mechanic_profiles" (
 	"payout_account_last4" text,
 	"applied_at" timestamp (3) with time zone NOT NULL,
 	"application_version" integer DEFAULT 1 NOT NULL,
+	"is_awaiting_review" boolean GENERATED ALWAYS AS (status = 'pending' or (status = 'approved' and not approved_qualifications @> declared_qualifications)) STORED NOT NULL,
 	CONSTRAINT "mechanic_profiles_duty_check" CHECK (not "mechanic_profiles"."on_duty" or "mechanic_profiles"."status" = 'approved')
 );
 --> statement-breakpoint
@@ -405,7 +406,7 @@ CREATE INDEX "jobs_unpaid_index" ON "jobs" USING btree ("done_at") WHERE "jobs".
 CREATE INDEX "jobs_photo_keys_index" ON "jobs" USING gin ("photo_keys") WHERE "jobs"."photo_keys" <> '{}';--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_applied_index" ON "mechanic_profiles" USING btree ("applied_at","user_id");--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_status_index" ON "mechanic_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
-CREATE INDEX "mechanic_profiles_review_queue_index" ON "mechanic_profiles" USING btree ("applied_at","user_id") WHERE ("mechanic_profiles"."status" = 'pending' or ("mechanic_profiles"."status" = 'approved' and not "mechanic_profiles"."approved_qualifications" @> "mechanic_profiles"."declared_qualifications"));--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_review_queue_index" ON "mechanic_profiles" USING btree ("applied_at","user_id") WHERE "mechanic_profiles"."is_awaiting_review";--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_cert_number_index" ON "mechanic_profiles" USING btree ("cert_number");--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_search_index" ON "mechanic_profiles" USING gin (to_tsvector('simple', regexp_replace(regexp_replace(normalize(coalesce("legal_name", '') || ' ' || coalesce("cert_number", '') || ' ' || coalesce("base_airport", ''), nfd), '[\u0300-\u036f]', '', 'g'), '[[:punct:]]', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_on_duty_index" ON "mechanic_profiles" USING btree ("base_airport","radius_nm") WHERE "mechanic_profiles"."on_duty";--> statement-breakpoint

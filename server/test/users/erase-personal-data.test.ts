@@ -192,5 +192,19 @@ describe.each([
         items: [{ text: otherData.message }],
       });
     });
+
+    it("the other party's job summary names a deleted user", async () => {
+      const {
+        job,
+        [role]: user,
+        [otherRole]: otherParty,
+      } = await createSettledJob();
+      await getSuccessBody(user.client.delete("/me"));
+
+      const response = await otherParty.client.get(`/jobs/${job.id}/summary`);
+
+      expect(response.status).toBe(200);
+      expect(response.text).toContain("Deleted user");
+    });
   },
 );

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   check,
@@ -35,16 +35,6 @@ export const qualification = pgEnum("qualification", [
 export type MechanicStatus = (typeof mechanicStatus.enumValues)[number];
 export type MechanicLevel = (typeof mechanicLevel.enumValues)[number];
 export type Qualification = (typeof qualification.enumValues)[number];
-
-/** A pending application, or a qualification that an approved mechanic declared later. */
-export function isAwaitingReview(
-  profile: Record<
-    "status" | "approvedQualifications" | "declaredQualifications",
-    SQLWrapper
-  >,
-): SQL<boolean> {
-  return sql<boolean>`(${profile.status} = 'pending' or (${profile.status} = 'approved' and not ${profile.approvedQualifications} @> ${profile.declaredQualifications}))`;
-}
 
 export const mechanicProfiles = pgTable(
   "mechanic_profiles",
@@ -84,6 +74,12 @@ export const mechanicProfiles = pgTable(
     appliedAt: createTimestampColumn().notNull(),
     /** Incremented with `appliedAt`, so a decision can name the version that the dispatcher saw. */
     applicationVersion: integer().notNull().default(1),
+    /** A pending application, or a qualification that an approved mechanic declared later. */
+    isAwaitingReview: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`status = 'pending' or (status = 'approved' and not approved_qualifications @> declared_qualifications)`,
+      ),
   },
   (table) => [
     index("mechanic_profiles_applied_index").on(table.appliedAt, table.userId),
@@ -94,7 +90,7 @@ export const mechanicProfiles = pgTable(
     ),
     index("mechanic_profiles_review_queue_index")
       .on(table.appliedAt, table.userId)
-      .where(isAwaitingReview(table)),
+      .where(sql`${table.isAwaitingReview}`),
     index("mechanic_profiles_cert_number_index").on(table.certNumber),
     index("mechanic_profiles_search_index").using(
       "gin",

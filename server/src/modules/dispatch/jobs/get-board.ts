@@ -8,7 +8,7 @@ import { isUnexpired } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { defineJobListQuery, fetchJobPage } from "../../jobs/view/list-jobs.ts";
-import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
+import { mechanicProfiles } from "../../mechanics/tables.ts";
 import {
   addAttentionItems,
   countAttentionJobs,
@@ -107,7 +107,7 @@ export async function getBoard(
       inProgress: await countJobs(db, now, isJobInProgress),
       toReview: await db.$count(
         mechanicProfiles,
-        isAwaitingReview(mechanicProfiles),
+        eq(mechanicProfiles.isAwaitingReview, true),
       ),
     },
   };

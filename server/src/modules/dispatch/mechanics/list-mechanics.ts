@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import type { Database } from "../../../db/database.ts";
 import {
@@ -13,7 +13,7 @@ import { matchesSearch } from "../../../db/text-search.ts";
 import { airportSelection } from "../../airports/queries.ts";
 import { airports } from "../../airports/tables.ts";
 import { getPendingQualifications } from "../../mechanics/profile-view.ts";
-import { isAwaitingReview, mechanicProfiles } from "../../mechanics/tables.ts";
+import { mechanicProfiles } from "../../mechanics/tables.ts";
 import { users } from "../../users/tables.ts";
 import type { MechanicListItem, MechanicListQuery } from "./schemas.ts";
 
@@ -37,7 +37,8 @@ function isSearchResult(db: Database, searchText: string): SQL {
       ),
   );
 
-  return inArray(userId, matchingIds);
+  // With `in`, the planner overestimates prefix matches and scans `users` for the join.
+  return sql`${userId} = any(array${matchingIds})`;
 }
 
 async function fetchMechanicPage(
@@ -96,7 +97,7 @@ export function listReviewQueue(
 
   return fetchMechanicPage(
     db,
-    and(isAwaitingReview(mechanicProfiles), isAfterCursor),
+    and(eq(mechanicProfiles.isAwaitingReview, true), isAfterCursor),
     asc,
     pageQuery,
   );

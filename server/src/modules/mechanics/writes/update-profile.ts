@@ -6,7 +6,9 @@ import { deletePhotos } from "../../photos/delete-photos.ts";
 import { photos } from "../../photos/tables.ts";
 import { mechanicProfiles, type MechanicProfileRow } from "../tables.ts";
 
-export type ProfileChanges = Partial<Omit<MechanicProfileRow, "userId">>;
+export type ProfileChanges = Partial<
+  Omit<MechanicProfileRow, "userId" | "isAwaitingReview">
+>;
 
 function listPhotoKeys(profile: MechanicProfileRow): string[] {
   return [profile.idDocKey, profile.selfieKey, profile.profilePhotoKey].filter(
