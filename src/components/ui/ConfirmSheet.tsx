@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { Button } from "./Button";
+import { Sheet, type SheetProps } from "./Sheet";
+import { Text } from "./Text";
+import { TextButton } from "./TextButton";
+
+export interface ConfirmSheetProps extends SheetProps {
+  message: string;
+  confirmLabel: string;
+  dismissLabel?: string;
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  dismissLabel = "Not now",
+  onConfirm,
+  isDestructive = false,
+  isBusy,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <Text color="secondary">{message}</Text>
+      {children}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? "destructive" : "primary"}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <TextButton
+        label={dismissLabel}
+        color="primary"
+        onPress={sheetProps.onClose}
+      />
+    </Sheet>
+  );
+}

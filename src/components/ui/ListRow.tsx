@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { TextColor, Tone } from "../../theme";
+import { Icon, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Column, Row } from "./layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface ListRowContent {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+interface ListRowProps extends ListRowContent {
+  titleColor?: TextColor;
+  /** Shown before the title, for rows with no `icon`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Makes the row a control with a chevron. */
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+  disabled,
+}: ListRowProps): ReactElement {
+  const content = (
+    <Row>
+      {leading}
+      {icon && <IconTile icon={icon} tone={disabled ? "secondary" : tone} />}
+      <Column gap="none" fill>
+        <Text variant="bodyStrong" color={disabled ? "secondary" : titleColor}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+      {onPress && !disabled && (
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      )}
+    </Row>
+  );
+
+  if (!onPress) {
+    return content;
+  }
+
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.control}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ control: { justifyContent: "center" } });

@@ -1,0 +1,19 @@
+const usdFormat = new Intl.NumberFormat("en-US", {
+  style: "currency",
+  currency: "USD",
+});
+
+/** 62750 → "$627.50" */
+export function formatCents(cents: number): string {
+  return usdFormat.format(cents / 100);
+}
+
+/** Omits zero cents: 80000 → "$800" */
+export function formatCentsCompact(cents: number): string {
+  return formatCents(cents).replace(/\.00$/, "");
+}
+
+/** 2250 → "−$22.50" */
+export function formatDeduction(cents: number): string {
+  return `−${formatCents(cents)}`;
+}
