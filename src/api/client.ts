@@ -1,0 +1,51 @@
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from "axios";
+import { expireSession, useSessionStore } from "../store/session";
+import { SECOND_MS } from "../utils/time";
+import { setServerReachable } from "./connectivity";
+import { getProblem } from "./errors";
+import { API_URL } from "./settings";
+
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+export const httpClient = axios.create({
+  baseURL: API_URL,
+  timeout: REQUEST_TIMEOUT_MS,
+  // The server reads an array from a repeated parameter, with no brackets.
+  paramsSerializer: { indexes: null },
+});
+
+export function createAuthorizationHeader(
+  token: string | null,
+): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+/** Sends a request with the session's token, and resolves to the response body. */
+export async function sendRequest<Body = void>(
+  method: "get" | "post" | "put" | "patch" | "delete",
+  url: string,
+  config: AxiosRequestConfig = {},
+): Promise<Body> {
+  const { token } = useSessionStore.getState();
+
+  try {
+    const headers = { ...createAuthorizationHeader(token), ...config.headers };
+    const response = await httpClient.request<Body>({
+      ...config,
+      method,
+      url,
+      headers,
+    });
+    setServerReachable(true);
+    return response.data;
+  } catch (error) {
+    if (isAxiosError(error) && !isCancel(error)) {
+      setServerReachable(error.response !== undefined);
+    }
+
+    if (getProblem(error)?.code === "unauthenticated") {
+      expireSession(token);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,37 @@
+import { isAxiosError } from "axios";
+import { z } from "zod";
+import type { Problem } from "./generated";
+
+const problemSchema: z.ZodType<Problem> = z.object({
+  status: z.number(),
+  code: z.string(),
+  title: z.string(),
+  errors: z
+    .array(z.object({ field: z.string(), message: z.string() }))
+    .optional(),
+});
+
+/** The server's explanation. Undefined when there was no response, or it came from a proxy. */
+export function getProblem(error: unknown): Problem | undefined {
+  return isAxiosError(error)
+    ? problemSchema.safeParse(error.response?.data).data
+    : undefined;
+}
+
+/** True when the request had no effect and the same request would be refused again. */
+export function isRefusalProblem({ status }: Problem): boolean {
+  return status < 500 && status !== 429;
+}
+
+export function isRefusal(error: unknown): boolean {
+  const problem = getProblem(error);
+  return problem !== undefined && isRefusalProblem(problem);
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (isAxiosError(error) && !error.response) {
+    return "Cannot reach Rampside. Check your connection and retry.";
+  }
+
+  return getProblem(error)?.title ?? "Something went wrong. Try again.";
+}

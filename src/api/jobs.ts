@@ -1,0 +1,115 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { playSuccessHaptic } from "../utils/haptics";
+import { SECOND_MS } from "../utils/time";
+import { sendRequest } from "./client";
+import { isRefusal } from "./errors";
+import type {
+  CancelJobRequest,
+  Job,
+  JobStatus,
+  PostJobRequest,
+} from "./generated";
+import {
+  findListedJob,
+  getJobKey,
+  refreshJob,
+  selectNewerJob,
+  storeJob,
+} from "./job-cache";
+import { queryKeys } from "./query-keys";
+import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+
+/** Socket events can be lost, so an open job is also polled. */
+const ACTIVE_JOB_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+const FINAL_STATUSES: JobStatus[] = ["paid", "cancelled", "expired"];
+
+export function useJobList(group: "active" | "past"): PagedQuery<Job> {
+  return usePagedQuery({
+    queryKey: [...queryKeys.jobLists, group],
+    path: "/jobs",
+    params: { group },
+  });
+}
+
+export function useNearbyJobs(): PagedQuery<Job> {
+  return usePagedQuery({
+    queryKey: [...queryKeys.jobLists, "nearby"],
+    path: "/mechanic/nearby-jobs",
+  });
+}
+
+export type JobQuery = Pick<
+  UseQueryResult<Job>,
+  "data" | "error" | "isPaused" | "refetch"
+>;
+
+/** Also reads the job's copy in a cached list, so that it opens at once, offline too. */
+export function useJob(jobId: string): JobQuery {
+  const {
+    data: fetchedJob,
+    error,
+    isPaused,
+    refetch,
+  } = useQuery({
+    queryKey: getJobKey(jobId),
+    async queryFn({ client, queryKey }) {
+      const job = await sendRequest<Job>("get", `/jobs/${jobId}`);
+      return selectNewerJob(client.getQueryData(queryKey), job);
+    },
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data && !FINAL_STATUSES.includes(state.data.status)
+        ? ACTIVE_JOB_POLL_INTERVAL_MS
+        : false,
+  });
+
+  const listedJob = findListedJob(jobId);
+  const job = fetchedJob ? selectNewerJob(listedJob, fetchedJob) : listedJob;
+
+  return { data: isRefusal(error) ? undefined : job, error, isPaused, refetch };
+}
+
+export function usePostJob(): UseMutationResult<Job, Error, PostJobRequest> {
+  return useMutation({
+    mutationFn: (data) => sendRequest<Job>("post", "/jobs", { data }),
+    onSuccess: storeJob,
+  });
+}
+
+export function useAcceptJob(
+  jobId: string,
+): UseMutationResult<Job, Error, void> {
+  return useMutation({
+    mutationFn: () => sendRequest<Job>("post", `/jobs/${jobId}/accept`),
+    onSuccess(job) {
+      storeJob(job);
+      void playSuccessHaptic();
+    },
+    onError: () => refreshJob(jobId),
+  });
+}
+
+export function useCancelJob(
+  jobId: string,
+): UseMutationResult<Job, Error, CancelJobRequest> {
+  return useMutation({
+    mutationFn: (data) =>
+      sendRequest<Job>("post", `/jobs/${jobId}/cancel`, { data }),
+    onSuccess: storeJob,
+  });
+}
+
+export function useRaiseBudget(
+  jobId: string,
+): UseMutationResult<Job, Error, { budgetCents: number }> {
+  return useMutation({
+    mutationFn: (data) => sendRequest<Job>("patch", `/jobs/${jobId}`, { data }),
+    onSuccess: storeJob,
+  });
+}

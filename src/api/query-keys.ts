@@ -1,0 +1,20 @@
+/** Key prefixes. A query extends the prefix whose events must refresh it; see realtime/useCacheUpdates.ts. */
+export const queryKeys = {
+  all: [],
+  currentUser: ["currentUser"],
+  /** `[...job, jobId]` is the job. Its quotes, change requests and summary extend that key. */
+  job: ["job"],
+  /** Paged lists whose items are jobs. */
+  jobLists: ["jobLists"],
+  /** The mechanic's own profile, quotes, earnings and payouts. */
+  mechanic: ["mechanic"],
+  publicMechanic: ["publicMechanic"],
+  aircraft: ["aircraft"],
+  airports: ["airports"],
+  pricePreviews: ["pricePreviews"],
+  messages: ["messages"],
+  conversations: ["conversations"],
+  notifications: ["notifications"],
+  unreadCounts: ["unreadCounts"],
+  dispatch: ["dispatch"],
+} as const;

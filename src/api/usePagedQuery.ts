@@ -1,0 +1,42 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { sendRequest } from "./client";
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** `data` is the items of every loaded page. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions {
+  queryKey: QueryKey;
+  path: string;
+  params?: Record<string, unknown>;
+  enabled?: boolean;
+  refetchInterval?: number;
+}
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<Item>({
+  path,
+  params,
+  ...queryOptions
+}: PagedQueryOptions): PagedQuery<Item> {
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+    ...queryOptions,
+    queryFn: ({ pageParam }) =>
+      sendRequest("get", path, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { Job } from "../../api/generated";
+import { formatCents } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
+import { formatDate } from "../../utils/time";
+import { ListRow, Row, Text, TextButton, Touchable } from "../ui";
+import { formatJobTitle, getJobAppearance } from "./job-labels";
+
+function getEndTime(job: Job): string {
+  return (
+    job.paidAt ??
+    job.cancelledAt ??
+    (job.status === "expired" ? job.expiresAt : job.createdAt)
+  );
+}
+
+/** Shows an operator what they paid, and a mechanic what they earned. */
+export const PastJobRow = memo(function PastJobRow({
+  job,
+}: {
+  job: Job;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { label, icon, tone } = getJobAppearance(job);
+  const paidPrice = job.status === "paid" ? job.price : null;
+
+  return (
+    <Row>
+      <Touchable
+        onPress={() => navigation.navigate("Job", { jobId: job.id })}
+        style={styles.job}
+      >
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={formatJobTitle(job)}
+          subtitle={joinDetails(
+            label,
+            formatDate(getEndTime(job), job.airport.timeZone),
+          )}
+          trailing={
+            paidPrice && (
+              <Text variant="bodyStrong">
+                {formatCents(
+                  paidPrice.mechanicNetCents ?? paidPrice.totalCents,
+                )}
+              </Text>
+            )
+          }
+        />
+      </Touchable>
+      {job.allowedActions.includes("repost") && (
+        <TextButton
+          label="Repost"
+          accessibilityLabel={`Repost ${job.tailNumber}`}
+          onPress={() =>
+            navigation.navigate("PostJob", { repostJobId: job.id })
+          }
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  job: { flex: 1, justifyContent: "center" },
+});

@@ -1,0 +1,32 @@
+import type { MechanicLevel, Qualification } from "../../api/generated";
+
+export const LEVEL_LABELS: Record<MechanicLevel, string> = {
+  certified: "Certified",
+  top_rated: "Top Rated",
+  elite: "Elite",
+};
+
+export const QUALIFICATIONS: Qualification[] = [
+  "drug_testing_program",
+  "inspection_authorization",
+];
+
+export const QUALIFICATION_TEXTS: Record<
+  Qualification,
+  { label: string; description: string }
+> = {
+  drug_testing_program: {
+    label: "Drug and alcohol program",
+    description: "Needed for charter (Part 135) aircraft",
+  },
+  inspection_authorization: {
+    label: "Inspection Authorization",
+    description: "Needed to approve major repairs",
+  },
+};
+
+export function formatQualifications(qualifications: Qualification[]): string {
+  return qualifications
+    .map((qualification) => QUALIFICATION_TEXTS[qualification].label)
+    .join(", ");
+}

@@ -1,0 +1,56 @@
+import { Image } from "expo-image";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { createAuthorizationHeader } from "../../api/client";
+import { useIsOffline } from "../../api/connectivity";
+import { getPhotoUrl, type PhotoSize } from "../../api/photos";
+import { useSessionStore } from "../../store/session";
+import { Icon } from "../ui";
+
+interface RemotePhotoProps {
+  photoKey: string;
+  size: PhotoSize;
+  contentFit?: "cover" | "contain";
+  /** An identity document is never cached on the phone. */
+  isIdentityDocument?: boolean;
+}
+
+/** An uploaded photo that fills its parent. An icon shows until it has loaded. */
+export function RemotePhoto({
+  photoKey,
+  size,
+  contentFit = "cover",
+  isIdentityDocument = false,
+}: RemotePhotoProps): ReactElement {
+  const token = useSessionStore((state) => state.token);
+  const isOffline = useIsOffline();
+
+  // expo-image fetches again whenever `source` is a new object.
+  const source = useMemo(
+    () => ({
+      uri: getPhotoUrl(photoKey, size),
+      headers: createAuthorizationHeader(token),
+    }),
+    [photoKey, size, token],
+  );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.frame]}>
+      <Icon name="image-outline" size={24} color="secondary" />
+      <Image
+        // Remounting retries a download that failed while offline.
+        key={String(isOffline)}
+        source={source}
+        recyclingKey={photoKey}
+        contentFit={contentFit}
+        cachePolicy={isIdentityDocument ? "none" : "memory-disk"}
+        accessible={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: "center", justifyContent: "center" },
+});

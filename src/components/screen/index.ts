@@ -1,0 +1,7 @@
+export * from "./DrawerHeader";
+export * from "./PagedList";
+export * from "./QueryFallback";
+export * from "./RequestErrorBanner";
+export * from "./Screen";
+export * from "./ScreenHeader";
+export * from "./ScrollContent";

@@ -1,0 +1,108 @@
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = "granted" | "denied" | "undetermined";
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface TokenStorage {
+  /** Resolves to null when no token is stored. Rejects when the store cannot be read. */
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface ConnectivityAdapter {
+  /** Never rejects. An unknown state counts as online, so that requests are still attempted. */
+  checkIsOnline(): Promise<boolean>;
+  subscribeToChanges(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface DevicePosition extends Coordinates {
+  recordedAtMs: number;
+}
+
+export interface LocationAdapter {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Call it once, at module scope. `handlePosition` can run in the background with no React tree. */
+  defineTask(handlePosition: (position: DevicePosition) => Promise<void>): void;
+  /** Call it in the foreground. Calling it while tracking restarts the updates. */
+  startTracking(): Promise<void>;
+  /** Does nothing when tracking is off. */
+  stopTracking(): Promise<void>;
+}
+
+export interface NotificationAdapter {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Resolves to null when the build has no push vendor. */
+  getPushToken(): Promise<string | null>;
+  /** `listener` receives the push's data once per tap, including the tap that launched the app. */
+  subscribeToTaps(listener: (data: unknown) => void): Unsubscribe;
+}
+
+export interface PhotoRequest {
+  source: "camera" | "front_camera" | "library";
+  maxCount: number;
+}
+
+/** `fileNames` is empty when the user cancels. */
+export type PhotoPickResult =
+  { status: "picked"; fileNames: string[] } | { status: "permission_denied" };
+
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+/** Photos are addressed by file name, because an app update can move the app's directory on iOS. */
+export interface PhotoAdapter {
+  /** Each photo is compressed to JPEG and stored until it is deleted. */
+  pickPhotos(request: PhotoRequest): Promise<PhotoPickResult>;
+  getPhotoUri(fileName: string): string;
+  createUploadPart(fileName: string): Promise<UploadPart>;
+  /** Does nothing when the file is missing. */
+  deletePhoto(fileName: string): void;
+  /** Deletes the stored photos and the cache of downloaded ones. */
+  deleteAllPhotos(): Promise<void>;
+}
+
+export interface FileSharingAdapter {
+  /** Opens the system share sheet with a file that holds `bytes`. */
+  shareFile(file: {
+    fileName: string;
+    mimeType: "application/pdf";
+    bytes: Uint8Array<ArrayBuffer>;
+  }): Promise<void>;
+}
+
+/** Each method rejects when no app on the phone can handle the request. */
+export interface ExternalAppAdapter {
+  openSettings(): Promise<void>;
+  openWebPage(url: string): Promise<void>;
+  openDirections(destination: Coordinates): Promise<void>;
+  startCall(phone: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+/** The map fills its parent. */
+export interface TrackingMapProps {
+  mechanicPosition: Coordinates;
+  airportPosition: Coordinates;
+  airportCode: string;
+}
+
+/** The picker is shown while it is mounted. */
+export interface DateTimePickerProps {
+  title: string;
+  initialDate: Date;
+  minimumDate: Date;
+  maximumDate?: Date;
+  /** The IANA zone in which the user reads and picks the time. */
+  timeZone: string;
+  onConfirm: (date: Date) => void;
+  onCancel: () => void;
+}

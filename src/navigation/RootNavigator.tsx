@@ -1,0 +1,49 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { CurrentUserContext } from "../session/current-user";
+import { SessionServices } from "../session/SessionServices";
+import { useSessionStore } from "../store/session";
+import { colors } from "../theme";
+import { linking } from "./linking";
+import { getStackScreens, Stack } from "./stack-screens";
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accentFill,
+    background: colors.background,
+    card: colors.chrome,
+  },
+};
+
+export function RootNavigator(): ReactElement {
+  const user = useSessionStore((state) => state.user);
+  const isMotionReduced = useReducedMotion();
+  const hasRole = Boolean(user?.role);
+
+  return (
+    <CurrentUserContext value={user}>
+      <NavigationContainer
+        theme={navigationTheme}
+        linking={{ ...linking, enabled: hasRole }}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? "none" : "default",
+          }}
+        >
+          {getStackScreens(user)}
+        </Stack.Navigator>
+        {hasRole && <SessionServices />}
+      </NavigationContainer>
+    </CurrentUserContext>
+  );
+}

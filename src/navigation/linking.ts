@@ -1,0 +1,53 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import type { StackParamList } from "./routes";
+
+/** An id from a link becomes part of a request path, so it must not carry separators. */
+const parse = {
+  jobId: encodeURIComponent,
+  mechanicId: encodeURIComponent,
+  aircraftId: encodeURIComponent,
+  repostJobId: encodeURIComponent,
+  followUpJobId: encodeURIComponent,
+};
+
+/** Links for a signed-in user, such as rampside://jobs/{id}. The drawer is placed under the linked screen. */
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: ["rampside://"],
+  config: {
+    initialRouteName: "Drawer",
+    screens: {
+      Drawer: {
+        screens: {
+          Home: "",
+          Aircraft: "aircraft",
+          MyJobs: "my-jobs",
+          Earnings: "earnings",
+          Board: "board",
+          Mechanics: "mechanics",
+          AuditLog: "audit-log",
+          Messages: "messages",
+          Notifications: "notifications",
+          Profile: "profile",
+        },
+      },
+      Job: { path: "jobs/:jobId", parse },
+      JobSummary: { path: "jobs/:jobId/summary", parse },
+      Chat: { path: "jobs/:jobId/chat", parse },
+      ChangeRequests: { path: "jobs/:jobId/change-requests", parse },
+      NewChangeRequest: { path: "jobs/:jobId/change-requests/new", parse },
+      Payment: { path: "jobs/:jobId/payment", parse },
+      Review: { path: "jobs/:jobId/review", parse },
+      QuoteForm: { path: "jobs/:jobId/quote", parse },
+      MechanicProfile: { path: "mechanics/:mechanicId", parse },
+      ApplicationReview: { path: "applications/:mechanicId", parse },
+      AircraftDetail: { path: "aircraft/:aircraftId", parse },
+      PostJob: { path: "post-job", parse },
+      Onboarding: "onboarding",
+      PayoutAccount: "payout-account",
+      Levels: "levels",
+      EditProfile: "profile/edit",
+      NotificationSettings: "profile/notifications",
+      DeleteAccount: "profile/delete",
+    },
+  },
+};

@@ -1,0 +1,72 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Each role's drawer lists some of these. `Home` is a different screen for each role. */
+export type DrawerParamList = {
+  Home: undefined;
+  Aircraft: undefined;
+  MyJobs: undefined;
+  Earnings: undefined;
+  Board: undefined;
+  Mechanics: undefined;
+  AuditLog: undefined;
+  Messages: undefined;
+  Notifications: undefined;
+  Profile: undefined;
+};
+
+type JobParams = { jobId: string };
+
+export type StackParamList = {
+  // Signed out
+  Welcome: undefined;
+  HowItWorks: undefined;
+  Email: undefined;
+  Code: { email: string };
+  RolePick: undefined;
+
+  // Every role. `Job` is a different screen for each.
+  Drawer: NavigatorScreenParams<DrawerParamList> | undefined;
+  Job: JobParams;
+  JobSummary: JobParams;
+  PhotoViewer: {
+    photoKeys: string[];
+    initialIndex: number;
+    isIdentityDocument?: boolean;
+  };
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  DeleteAccount: undefined;
+
+  // Operators and mechanics
+  Chat: JobParams;
+  ChangeRequests: JobParams;
+  MechanicProfile: { mechanicId: string };
+
+  // Operators
+  PostJob:
+    | { repostJobId?: string; followUpJobId?: string; tailNumber?: string }
+    | undefined;
+  AircraftDetail: { aircraftId: string };
+  Payment: JobParams;
+  Review: JobParams;
+
+  // Mechanics
+  Onboarding: undefined;
+  QuoteForm: JobParams;
+  NewChangeRequest: JobParams;
+  PayoutAccount: undefined;
+  Levels: undefined;
+
+  // Dispatchers
+  ApplicationReview: { mechanicId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+export function NotificationServices(): null {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { useEffect } from "react";
+import type {
+  JobStatusEvent,
+  LocationEvent,
+  NotificationEvent,
+} from "../api/generated";
+import { refreshJob, updateCachedJob } from "../api/job-cache";
+import { refreshQueries } from "../api/query-client";
+import { queryKeys } from "../api/query-keys";
+import { socket } from "./socket";
+
+/** The server emits a job alert before it stores the inbox row. */
+const ALERT_STORAGE_DELAY_MS = 1_500;
+
+function handleJobStatus({ jobId }: JobStatusEvent): void {
+  refreshJob(jobId);
+}
+
+function handleLocationUpdate({ jobId, ...location }: LocationEvent): void {
+  updateCachedJob(jobId, (job) => {
+    const isOutdated =
+      job.location !== null && job.location.recordedAt > location.recordedAt;
+    return job.isLocationShared && !isOutdated ? { ...job, location } : job;
+  });
+}
+
+function refreshInbox(): void {
+  refreshQueries(queryKeys.notifications, queryKeys.unreadCounts);
+}
+
+function handleNotification({ type, jobId }: NotificationEvent): void {
+  if (type === "job_alert") {
+    setTimeout(refreshInbox, ALERT_STORAGE_DELAY_MS);
+  } else {
+    refreshInbox();
+  }
+
+  if (jobId === null) {
+    // A verification result, level or payout can change what every screen shows.
+    refreshQueries(queryKeys.all);
+  } else if (type !== "message") {
+    refreshJob(jobId);
+  }
+}
+
+/** Applies socket events to the query cache. An event is a hint to refetch, except for a position. */
+export function useCacheUpdates(): void {
+  useEffect(() => {
+    socket
+      .on("job:status", handleJobStatus)
+      .on("location:update", handleLocationUpdate)
+      .on("notification:new", handleNotification);
+
+    return () => {
+      socket
+        .off("job:status", handleJobStatus)
+        .off("location:update", handleLocationUpdate)
+        .off("notification:new", handleNotification);
+    };
+  }, []);
+}

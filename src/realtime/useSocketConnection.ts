@@ -1,0 +1,62 @@
+import { useEffect } from "react";
+import { setServerReachable, useIsDeviceOnline } from "../api/connectivity";
+import { refreshQueries } from "../api/query-client";
+import { queryKeys } from "../api/query-keys";
+import { SECOND_MS } from "../utils/time";
+import { socket } from "./socket";
+
+const REFUSED_CONNECTION_RETRY_MS = 3 * SECOND_MS;
+
+/** Keeps the socket connected while the phone is online. */
+export function useSocketConnection(): void {
+  const isDeviceOnline = useIsDeviceOnline();
+
+  useEffect(() => {
+    if (!isDeviceOnline) {
+      return;
+    }
+
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function handleConnect(): void {
+      setServerReachable(true);
+
+      // Events were missed while the socket was down.
+      refreshQueries(queryKeys.all);
+    }
+
+    // Socket.IO reconnects by itself, with backoff, unless the server refused or closed the connection.
+    function retryIfInactive(): void {
+      if (!socket.active) {
+        // If the session has ended, this request's 401 signs the user out.
+        refreshQueries(queryKeys.currentUser);
+        retryTimer = setTimeout(
+          () => socket.connect(),
+          REFUSED_CONNECTION_RETRY_MS,
+        );
+      }
+    }
+
+    function handleConnectError(): void {
+      if (socket.active) {
+        setServerReachable(false);
+      }
+      retryIfInactive();
+    }
+
+    socket
+      .on("connect", handleConnect)
+      .on("disconnect", retryIfInactive)
+      .on("connect_error", handleConnectError);
+    socket.connect();
+
+    return () => {
+      clearTimeout(retryTimer);
+      socket
+        .off("connect", handleConnect)
+        .off("disconnect", retryIfInactive)
+        .off("connect_error", handleConnectError);
+      socket.disconnect();
+    };
+  }, [isDeviceOnline]);
+}

@@ -1,0 +1,85 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import welcomeImage from "../../../assets/welcome.webp";
+import { Button, Text, Wordmark } from "../../components/ui";
+import type { ScreenProps } from "../../navigation/routes";
+import { applyOpacity, colors, spacing } from "../../theme";
+
+export function WelcomeScreen({
+  navigation,
+}: ScreenProps<"Welcome">): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.screen}>
+      <Image
+        source={welcomeImage}
+        contentFit="cover"
+        contentPosition="top"
+        accessible={false}
+        style={StyleSheet.absoluteFill}
+      />
+
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+      >
+        <View style={styles.wordmark}>
+          <Wordmark />
+        </View>
+
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          locations={[0, 0.3]}
+          style={[
+            styles.introduction,
+            { paddingBottom: insets.bottom + spacing.xl },
+          ]}
+        >
+          <Text
+            role="heading"
+            variant="brandDisplay"
+            maxFontSizeMultiplier={1.3}
+          >
+            {"Grounded?\nGet back "}
+            <Text
+              variant="brandDisplay"
+              color="accent"
+              maxFontSizeMultiplier={1.3}
+            >
+              {"in\u00A0the\u00A0air"}
+            </Text>
+          </Text>
+          <Text color="secondary" style={styles.description}>
+            Post the problem in a minute. Verified A&P mechanics near the field
+            are alerted at once.
+          </Text>
+          <Button
+            label="Continue with email"
+            onPress={() => navigation.navigate("Email")}
+          />
+          <Button
+            label="How it works"
+            variant="secondary"
+            onPress={() => navigation.navigate("HowItWorks")}
+          />
+        </LinearGradient>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, justifyContent: "space-between" },
+  wordmark: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  introduction: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+  },
+  description: { paddingBottom: spacing.md },
+});

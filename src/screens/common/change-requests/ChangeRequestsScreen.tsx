@@ -1,0 +1,3 @@
+export function ChangeRequestsScreen(): null {
+  return null;
+}

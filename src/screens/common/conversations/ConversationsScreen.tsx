@@ -1,0 +1,3 @@
+export function ConversationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JobSummaryScreen(): null {
+  return null;
+}

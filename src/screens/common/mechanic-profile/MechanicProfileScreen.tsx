@@ -1,0 +1,3 @@
+export function MechanicProfileScreen(): null {
+  return null;
+}

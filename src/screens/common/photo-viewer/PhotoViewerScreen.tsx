@@ -1,0 +1,3 @@
+export function PhotoViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteAccountScreen(): null {
+  return null;
+}

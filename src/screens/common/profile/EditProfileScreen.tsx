@@ -1,0 +1,3 @@
+export function EditProfileScreen(): null {
+  return null;
+}

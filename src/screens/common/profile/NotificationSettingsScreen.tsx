@@ -1,0 +1,3 @@
+export function NotificationSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ApplicationReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AuditLogScreen(): null {
+  return null;
+}

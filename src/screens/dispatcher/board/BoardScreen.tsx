@@ -1,0 +1,3 @@
+export function BoardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DispatchJobScreen(): null {
+  return null;
+}

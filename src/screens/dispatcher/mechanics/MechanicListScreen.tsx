@@ -1,0 +1,3 @@
+export function MechanicListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QueueScreen(): null {
+  return null;
+}

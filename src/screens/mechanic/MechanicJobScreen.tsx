@@ -1,0 +1,3 @@
+export function MechanicJobScreen(): null {
+  return null;
+}

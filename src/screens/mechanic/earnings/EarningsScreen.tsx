@@ -1,0 +1,3 @@
+export function EarningsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PayoutAccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MechanicHomeScreen(): null {
+  return null;
+}

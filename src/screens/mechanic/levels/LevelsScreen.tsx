@@ -1,0 +1,3 @@
+export function LevelsScreen(): null {
+  return null;
+}

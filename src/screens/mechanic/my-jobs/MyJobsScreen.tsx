@@ -1,0 +1,3 @@
+export function MyJobsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewChangeRequestScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuoteFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AircraftDetailScreen(): null {
+  return null;
+}

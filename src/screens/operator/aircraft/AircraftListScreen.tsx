@@ -1,0 +1,3 @@
+export function AircraftListScreen(): null {
+  return null;
+}

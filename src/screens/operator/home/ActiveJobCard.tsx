@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { Job } from "../../../api/generated";
+import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
+import { CardHeading } from "../../../components/job/CardHeading";
+import { formatJobTitle } from "../../../components/job/job-labels";
+import { JobTimeline } from "../../../components/job/JobTimeline";
+import {
+  Card,
+  Column,
+  HighlightedCard,
+  Row,
+  Text,
+} from "../../../components/ui";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { joinDetails, shortenAirportName } from "../../../utils/text";
+import { describeProgress } from "./describe-progress";
+
+export const ActiveJobCard = memo(function ActiveJobCard({
+  job,
+  isHighlighted,
+}: {
+  job: Job;
+  isHighlighted: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { detail, headline } = describeProgress(job, useCurrentTime());
+
+  function openJob(): void {
+    navigation.navigate("Job", { jobId: job.id });
+  }
+
+  if (isHighlighted) {
+    return (
+      <HighlightedCard onPress={openJob}>
+        <CardHeading
+          size="large"
+          title={formatJobTitle(job)}
+          subtitle={joinDetails(
+            job.aircraftType,
+            shortenAirportName(job.airport.name),
+          )}
+          badge={<UrgencyBadge urgency={job.urgency} />}
+        />
+        <Column gap="none">
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+          <Text variant="display" color="accent">
+            {headline}
+          </Text>
+        </Column>
+        <JobTimeline status={job.status} />
+      </HighlightedCard>
+    );
+  }
+
+  return (
+    <Card onPress={openJob}>
+      <CardHeading
+        title={formatJobTitle(job)}
+        subtitle={joinDetails(job.aircraftType, job.problem)}
+        badge={<JobStatusBadge job={job} />}
+      />
+      <Row gap="sm" wrap>
+        <Text variant="small" color="secondary" style={styles.detail}>
+          {detail}
+        </Text>
+        <Text variant="bodyStrong" color="accent">
+          {headline}
+        </Text>
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ detail: { flex: 1, minWidth: "45%" } });

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useJobList } from "../../../api/jobs";
+import { PastJobRow } from "../../../components/job/PastJobRow";
+import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
+import {
+  Button,
+  RowGroupItem,
+  SectionLabel,
+  SkeletonCard,
+  SkeletonRows,
+  StateMessage,
+} from "../../../components/ui";
+import { spacing } from "../../../theme";
+import { ActiveJobCard } from "./ActiveJobCard";
+import { createHomeItems, type HomeItem } from "./home-items";
+
+function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
+  switch (item.type) {
+    case "label":
+      return (
+        <View style={styles.label}>
+          <SectionLabel>{item.text}</SectionLabel>
+        </View>
+      );
+    case "past_job":
+      return (
+        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+          <PastJobRow job={item.job} />
+        </RowGroupItem>
+      );
+    default:
+      return (
+        <View style={styles.card}>
+          <ActiveJobCard
+            job={item.job}
+            isHighlighted={item.type === "highlighted_job"}
+          />
+        </View>
+      );
+  }
+}
+
+export function OperatorHomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const activeJobs = useJobList("active");
+  const pastJobs = useJobList("past");
+
+  // Past jobs follow once every page of active jobs has loaded.
+  const areActiveJobsLoaded =
+    activeJobs.data !== undefined && !activeJobs.hasNextPage;
+  const items =
+    activeJobs.data &&
+    pastJobs.data &&
+    createHomeItems(activeJobs.data, areActiveJobsLoaded ? pastJobs.data : []);
+  const subtitle =
+    activeJobs.data &&
+    `${activeJobs.data.length || "None"}${activeJobs.hasNextPage ? "+" : ""} active`;
+
+  return (
+    <Screen
+      header={<DrawerHeader title="Your jobs" subtitle={subtitle} />}
+      footer={
+        <Button
+          label="Post Job"
+          icon="add"
+          onPress={() => navigation.navigate("PostJob")}
+        />
+      }
+    >
+      <PagedList
+        query={areActiveJobsLoaded ? pastJobs : activeJobs}
+        items={items}
+        layout="rows"
+        renderItem={renderHomeItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        onRefresh={() =>
+          Promise.all([activeJobs.refetch(), pastJobs.refetch()])
+        }
+        skeleton={
+          <>
+            <SkeletonCard lineCount={4} />
+            <SkeletonCard />
+            <SkeletonRows rowCount={2} />
+          </>
+        }
+        emptyState={
+          <StateMessage
+            icon="airplane"
+            title="No jobs yet"
+            message="Post a grounded aircraft, and verified mechanics near the field are alerted at once."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  card: { paddingBottom: spacing.md },
+});

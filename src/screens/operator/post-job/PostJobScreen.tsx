@@ -1,0 +1,3 @@
+export function PostJobScreen(): null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { DeviceAdapters } from "../device/device-adapters";
+import { useTrackingStore } from "../location/tracking-store";
+import { useOutboxStore } from "../outbox/outbox-store";
+import {
+  loadPersistedStore,
+  resetPersistedStore,
+  type PersistedStore,
+} from "../store/create-persisted-store";
+import { usePostJobDraftStore } from "../store/post-job-draft";
+import { useWorkSummaryDraftStore } from "../store/work-summary-drafts";
+
+async function applyToAccountStores(
+  operation: <State>(store: PersistedStore<State>) => Promise<void>,
+): Promise<void> {
+  await Promise.all([
+    operation(useOutboxStore),
+    operation(usePostJobDraftStore),
+    operation(useWorkSummaryDraftStore),
+    operation(useTrackingStore),
+  ]);
+}
+
+export function loadLocalData(): Promise<void> {
+  return applyToAccountStores(loadPersistedStore);
+}
+
+/** Erases the outbox, the drafts and their photos. */
+export async function clearLocalData({
+  photos,
+}: DeviceAdapters): Promise<void> {
+  await applyToAccountStores(resetPersistedStore);
+  await photos.deleteAllPhotos();
+}

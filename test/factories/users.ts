@@ -1,0 +1,26 @@
+export function createUser(values = {}) {
+  return {
+    id: "operator-1",
+    email: "ops@example.com",
+    role: "operator",
+    displayName: "Front Range Charter",
+    phone: null,
+    firstJobPaid: false,
+    notifyJobUpdates: true,
+    notifyMessages: true,
+    notifyMoney: true,
+    notifyByEmail: true,
+    createdAt: "2027-01-02T16:00:00.000Z",
+    ...values,
+  };
+}
+
+export function createMechanicUser(values = {}) {
+  return createUser({
+    id: "mechanic-1",
+    email: "dana@example.com",
+    role: "mechanic",
+    displayName: "Dana Ortiz",
+    ...values,
+  });
+}

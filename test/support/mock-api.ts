@@ -1,0 +1,46 @@
+/** Importing this module replaces the HTTP transport. A request with no handler fails the test. */
+import { AxiosError } from "axios";
+import { httpClient } from "../../src/api/client";
+
+const handlers = new Map();
+const unexpectedRequests = [];
+
+httpClient.defaults.adapter = async (config) => {
+  const route = `${config.method.toUpperCase()} ${config.url}`;
+  if (!handlers.has(route)) {
+    unexpectedRequests.push(route);
+    throw new Error(`no handler for ${route}`);
+  }
+
+  const body =
+    typeof config.data === "string" ? JSON.parse(config.data) : config.data;
+  const data = await handlers.get(route)({ body, params: config.params });
+  return { data, status: 200, headers: {}, config };
+};
+
+/** Answers `route`, such as "GET /jobs", with `responseBody`. Returns a mock that receives `{ body, params }`. */
+export function mockRoute(route, responseBody) {
+  const handler = jest.fn(async () => responseBody);
+  handlers.set(route, handler);
+  return handler;
+}
+
+export function createProblemError(problem) {
+  return new AxiosError(
+    "request failed",
+    AxiosError.ERR_BAD_REQUEST,
+    undefined,
+    undefined,
+    { status: problem.status, data: problem },
+  );
+}
+
+export function createNetworkError() {
+  return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+}
+
+beforeEach(() => handlers.clear());
+
+afterEach(() => {
+  expect(unexpectedRequests.splice(0)).toEqual([]);
+});

@@ -1,0 +1,55 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, render, renderHook } from "@testing-library/react-native";
+import { setServerReachable } from "../../src/api/connectivity";
+import { queryClient } from "../../src/api/query-client";
+import { AppProviders } from "../../src/AppProviders";
+import { CurrentUserContext } from "../../src/session/current-user";
+import { useSessionStore } from "../../src/store/session";
+import { createUser } from "../factories/users";
+import "./mock-api";
+import { createMockDeviceAdapters } from "./mock-device-adapters";
+
+// React Query notifies components from a timer, outside any act() of the test.
+notifyManager.setNotifyFunction((notifyObserver) =>
+  act(() => void notifyObserver()),
+);
+
+// A finite gcTime would leave a timer running after the test.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  ...defaultOptions,
+  queries: { ...defaultOptions.queries, gcTime: Infinity, retry: false },
+});
+
+beforeEach(() => {
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  setServerReachable(true);
+});
+
+function createWrapper({
+  user = createUser(),
+  deviceAdapters = createMockDeviceAdapters(),
+}) {
+  useSessionStore.setState({ user, token: user && "test-token" });
+
+  return function Wrapper({ children }) {
+    return (
+      <AppProviders deviceAdapters={deviceAdapters}>
+        <CurrentUserContext value={user}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </CurrentUserContext>
+      </AppProviders>
+    );
+  };
+}
+
+/** `options` takes `user` (an operator by default) and `deviceAdapters`. */
+export function renderWithProviders(element, options = {}) {
+  return render(element, { wrapper: createWrapper(options) });
+}
+
+export function renderHookWithProviders(useHook, options = {}) {
+  return renderHook(useHook, { wrapper: createWrapper(options) });
+}
