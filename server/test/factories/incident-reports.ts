@@ -3,13 +3,11 @@ import { getSuccessBody } from "../support/clients.ts";
 import { createEnRouteJob } from "./jobs.ts";
 
 export function postIncidentReport(reporter, job, values = {}) {
-  return reporter.client
-    .post(`/jobs/${job.id}/incident-reports`)
-    .send({
-      clientId: randomUUID(),
-      description: "The mechanic never arrived.",
-      ...values,
-    });
+  return reporter.client.post(`/jobs/${job.id}/incident-reports`).send({
+    clientId: randomUUID(),
+    description: "The mechanic never arrived.",
+    ...values,
+  });
 }
 
 export function postResolution(

@@ -25,15 +25,13 @@ const jobArbitrary = fc.oneof(
     calloutCents: fc.integer(LIMITS.calloutCents),
     partsCents: fc.integer(LIMITS.partsCents),
   }),
-  fc
-    .integer(LIMITS.budgetCents)
-    .map((budgetCents) => ({
-      budgetCents,
-      hoursTenths: 0,
-      rateCents: null,
-      calloutCents: 0,
-      partsCents: 0,
-    })),
+  fc.integer(LIMITS.budgetCents).map((budgetCents) => ({
+    budgetCents,
+    hoursTenths: 0,
+    rateCents: null,
+    calloutCents: 0,
+    partsCents: 0,
+  })),
 );
 
 const changeArbitrary = fc.record({

@@ -15,7 +15,7 @@ import { DEFAULT_RATE_LIMITS } from "../../src/config.ts";
 import { createLogger } from "../../src/logger.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
-import { waitUntil } from "./wait-until.ts";
+import { deleteAllData, waitUntilQueueIdle } from "./database-state.ts";
 
 export const clock = createAdjustableClock();
 export const pushSender = createFakePushSender();
@@ -56,14 +56,8 @@ export function useProductionRateLimits() {
   Object.assign(config.rateLimits, DEFAULT_RATE_LIMITS);
 }
 
-/** Waits until no task is running or due. A task that is waiting for its retry does not count. */
-export async function waitForIdleQueue() {
-  await waitUntil(async () => {
-    const { rowCount } = await context.pool.query(
-      "select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts)",
-    );
-    return rowCount === 0;
-  });
+export function waitForIdleQueue() {
+  return waitUntilQueueIdle(context.pool);
 }
 
 afterEach(async ({ task }) => {
@@ -76,10 +70,7 @@ afterEach(async ({ task }) => {
   }
 
   vi.restoreAllMocks();
-  await waitForIdleQueue();
-  await context.pool.query(`
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
-    truncate users, sign_in_codes, rate_limits cascade`);
+  await deleteAllData(context.pool);
 
   clock.resetTime();
   paymentProcessor.ledger.clear();

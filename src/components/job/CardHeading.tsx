@@ -10,14 +10,23 @@ interface CardHeadingProps {
   size?: "regular" | "large";
 }
 
-export function CardHeading({ title, subtitle, badge, size = "regular" }: CardHeadingProps): ReactElement {
+export function CardHeading({
+  title,
+  subtitle,
+  badge,
+  size = "regular",
+}: CardHeadingProps): ReactElement {
   const isCompact = useIsCompactWidth();
 
   return (
     <Row gap="sm">
       <Column gap="none" fill>
-        <Text variant={size === "large" && !isCompact ? "title" : "subheading"}>{title}</Text>
-        <Text variant="small" color="secondary" numberOfLines={2}>{subtitle}</Text>
+        <Text variant={size === "large" && !isCompact ? "title" : "subheading"}>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
       </Column>
       {badge}
     </Row>

@@ -11,7 +11,10 @@ interface StepProgressProps {
 }
 
 /** Labels every step or, where the labels do not fit, only the current one. */
-export function StepProgress({ labels, currentIndex }: StepProgressProps): ReactElement {
+export function StepProgress({
+  labels,
+  currentIndex,
+}: StepProgressProps): ReactElement {
   const isCompact = useIsCompactWidth();
   const description = `Step ${currentIndex + 1} of ${labels.length}: ${labels[currentIndex]}`;
 
@@ -25,7 +28,12 @@ export function StepProgress({ labels, currentIndex }: StepProgressProps): React
           <Column key={label} style={[styles.step, { minWidth }]}>
             <ProgressBar fraction={index <= currentIndex ? 1 : 0} />
             {!isCompact && (
-              <Text variant={index === currentIndex ? "captionStrong" : "caption"} color={index === currentIndex ? "primary" : "secondary"}>{label}</Text>
+              <Text
+                variant={index === currentIndex ? "captionStrong" : "caption"}
+                color={index === currentIndex ? "primary" : "secondary"}
+              >
+                {label}
+              </Text>
             )}
           </Column>
         ))}

@@ -57,7 +57,9 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
     case "en_route":
       return {
         detail: `${name} is on the way`,
-        headline: job.location ? formatEta(job.location, nowMs) : `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
+        headline: job.location
+          ? formatEta(job.location, nowMs)
+          : `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
       };
     case "working":
       return { detail: `${name} is at the aircraft`, headline: "Work started" };

@@ -1,0 +1,133 @@
+import {
+  createEmailAddress,
+  createOperator,
+  readSignInCode,
+} from "../factories/accounts";
+import { createPostedBudgetJob } from "../factories/jobs";
+import { expect, test } from "../support/fixtures";
+import {
+  disconnectNetwork,
+  fillField,
+  findButton,
+  findSheet,
+  findText,
+  openDrawerItem,
+  reconnectNetwork,
+  tapButton,
+} from "../support/page-actions";
+
+async function requestCode(page, email) {
+  await tapButton(page, "Continue with email");
+  await fillField(page, "Email", email);
+  await tapButton(page, "Send code");
+}
+
+async function signIn(server, page, typedEmail) {
+  await requestCode(page, typedEmail);
+  await findText(page, "Check your email").waitFor();
+  await fillField(
+    page,
+    "Sign-in code",
+    await readSignInCode(server, typedEmail),
+  );
+}
+
+function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test("a new user signs in, picks a role and reaches Home", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(null);
+
+  await signIn(server, page, createEmailAddress());
+  await page.getByRole("radio", { name: "Operator" }).click();
+  await fillField(page, "Your name or company", "Front Range Charter");
+  await tapButton(page, "Continue");
+
+  await expect(findText(page, "No jobs yet")).toBeVisible();
+});
+
+test("an address typed in capitals opens the existing account", async ({
+  server,
+  openApp,
+}) => {
+  const { operator } = await createPostedBudgetJob(server);
+  const page = await openApp(null);
+
+  await signIn(server, page, ` ${operator.email.toUpperCase()} `);
+
+  await expect(findText(page, "N412KA · KDEN")).toBeVisible();
+});
+
+test("requesting a code with no connection offers a retry", async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  await disconnectNetwork(page);
+  await requestCode(page, createEmailAddress());
+  await findButton(page, "Retry").waitFor();
+
+  await reconnectNetwork(page);
+  await tapButton(page, "Retry");
+
+  await expect(findText(page, "Check your email")).toBeVisible();
+});
+
+test("the session survives a restart", async ({ server, openApp }) => {
+  const operator = await createOperator(server);
+  const page = await openApp(null);
+  await signIn(server, page, operator.email);
+  await findText(page, "Your jobs").waitFor();
+
+  await page.reload();
+
+  await expect(findText(page, "Your jobs")).toBeVisible();
+});
+
+test("a cold start with no signal shows the cached jobs under the Offline bar", async ({
+  server,
+  openApp,
+}) => {
+  const { operator } = await createPostedBudgetJob(server);
+  const page = await openApp(operator);
+  await expect.poll(() => readStorage(page)).toContain("N412KA");
+
+  await disconnectNetwork(page);
+  await page.reload();
+
+  await expect(findText(page, "Offline")).toBeVisible();
+  await expect(findText(page, "N412KA · KDEN")).toBeVisible();
+});
+
+test("signing out erases the account's data from the phone", async ({
+  server,
+  openApp,
+}) => {
+  const { operator } = await createPostedBudgetJob(server);
+  const page = await openApp(operator);
+  await expect.poll(() => readStorage(page)).toContain("N412KA");
+
+  await openDrawerItem(page, "Sign out");
+  await tapButton(findSheet(page), "Sign out");
+
+  await expect(findButton(page, "Continue with email")).toBeVisible();
+  await expect
+    .poll(() => readStorage(page))
+    .not.toMatch(new RegExp(`N412KA|${operator.email}|${operator.token}`));
+});
+
+test("a session that is ended elsewhere returns to Welcome", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  const page = await openApp(operator);
+  await findText(page, "No jobs yet").waitFor();
+
+  await operator.api.post("/auth/sign-out-everywhere");
+
+  await expect(findButton(page, "Continue with email")).toBeVisible();
+});

@@ -1,0 +1,40 @@
+import { createAccount } from "../factories/accounts";
+import { captureScreen } from "../support/capture-screen";
+import { expect, test } from "../support/fixtures";
+import {
+  fillField,
+  findButton,
+  findText,
+  tapButton,
+} from "../support/page-actions";
+
+test("Welcome and How it works", async ({ openApp }) => {
+  const page = await openApp(null);
+  await expect(findButton(page, "How it works")).toBeVisible();
+  await captureScreen(page, "auth/welcome");
+
+  await tapButton(page, "How it works");
+  await expect(findText(page, "1. Post the problem")).toBeVisible();
+  await captureScreen(page, "auth/how-it-works");
+});
+
+test("Email and Code", async ({ openApp }) => {
+  const page = await openApp(null);
+  await tapButton(page, "Continue with email");
+  await fillField(page, "Email", "ops@example");
+  await tapButton(page, "Send code");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "auth/email-invalid");
+
+  await fillField(page, "Email", "ops@example.com");
+  await tapButton(page, "Send code");
+  await fillField(page, "Sign-in code", "482 913");
+  await expect(findText(page, "Invalid code")).toBeVisible();
+  await captureScreen(page, "auth/code-invalid");
+});
+
+test("Role pick", async ({ server, openApp }) => {
+  const page = await openApp(await createAccount(server));
+  await page.getByRole("radio", { name: "Operator" }).click();
+  await captureScreen(page, "auth/role-pick");
+});

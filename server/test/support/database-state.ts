@@ -1,0 +1,40 @@
+import { setTimeout } from "node:timers/promises";
+
+const IDLE_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 10;
+const DEADLOCK_SQLSTATE = "40P01";
+
+const ACTIVE_TASKS_QUERY = `
+  select from graphile_worker.jobs
+  where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
+
+/** Waits until no task is running or due. A task that is waiting for its retry does not count. */
+export async function waitUntilQueueIdle(pool) {
+  const signal = AbortSignal.timeout(IDLE_TIMEOUT_MS);
+
+  while ((await pool.query(ACTIVE_TASKS_QUERY)).rowCount > 0) {
+    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+  }
+}
+
+/** Empties every table except `airports`. */
+export async function deleteAllData(pool) {
+  await waitUntilQueueIdle(pool);
+
+  try {
+    await pool.query(`
+      select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
+      do $$ begin
+        execute (
+          select 'truncate ' || string_agg(tablename, ', ') from pg_tables
+          where schemaname = 'public' and tablename <> 'airports'
+        );
+      end $$`);
+  } catch (error) {
+    // A request of the previous test can still hold a table lock.
+    if (error.code !== DEADLOCK_SQLSTATE) {
+      throw error;
+    }
+    await deleteAllData(pool);
+  }
+}
