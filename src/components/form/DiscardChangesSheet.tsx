@@ -1,0 +1,46 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { ConfirmSheet } from "../ui";
+
+/**
+ * Asks before any way back leaves a form with unsaved input. Pass false while submitting, so that
+ * the screen can navigate away on success.
+ */
+export function DiscardChangesSheet({
+  hasUnsavedChanges,
+}: {
+  hasUnsavedChanges: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      title="Discard what you entered?"
+      message="It has not been saved."
+      confirmLabel="Discard"
+      dismissLabel="Keep editing"
+      isDestructive
+      onConfirm={discardChanges}
+    />
+  );
+}
