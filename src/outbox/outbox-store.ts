@@ -1,6 +1,67 @@
+import { randomUUID } from "expo-crypto";
+import { useShallow } from "zustand/react/shallow";
+import type { PhotoAdapter } from "../device/interfaces";
 import { createPersistedStore } from "../store/create-persisted-store";
+import type { EntryContent, OutboxEntry } from "./outbox-entry";
 
-export const useOutboxStore = createPersistedStore<{ entries: unknown[] }>(
+/** `entries` is in the order of creation. */
+export const useOutboxStore = createPersistedStore<{ entries: OutboxEntry[] }>(
   { entries: [] },
   { name: "rampside.outbox", version: 1 },
 );
+
+export function useJobEntries(jobId: string): OutboxEntry[] {
+  return useOutboxStore(
+    useShallow(({ entries }) =>
+      entries.filter((entry) => entry.jobId === jobId),
+    ),
+  );
+}
+
+async function saveEntries(
+  getEntries: (entries: OutboxEntry[]) => OutboxEntry[],
+): Promise<void> {
+  await useOutboxStore.setState(({ entries }) => ({
+    entries: getEntries(entries),
+  }));
+}
+
+export function enqueueEntry(
+  jobId: string,
+  content: EntryContent,
+): Promise<void> {
+  const entry: OutboxEntry = {
+    ...content,
+    clientId: randomUUID(),
+    jobId,
+    createdAt: new Date().toISOString(),
+    refusalMessage: null,
+  };
+
+  return saveEntries((entries) => [...entries, entry]);
+}
+
+export function updateEntry(
+  clientId: string,
+  changes: { refusalMessage: string | null } | { photoKey: string },
+): Promise<void> {
+  return saveEntries((entries) =>
+    entries.map((entry) =>
+      entry.clientId === clientId ? { ...entry, ...changes } : entry,
+    ),
+  );
+}
+
+/** Also deletes the entry's stored photo. */
+export async function removeEntry(
+  photos: PhotoAdapter,
+  entry: OutboxEntry,
+): Promise<void> {
+  await saveEntries((entries) =>
+    entries.filter(({ clientId }) => clientId !== entry.clientId),
+  );
+
+  if (entry.type === "message" && entry.photoFileName !== null) {
+    photos.deletePhoto(entry.photoFileName);
+  }
+}

@@ -1,0 +1,48 @@
+import type { RepairOutcome } from "../api/generated";
+
+// These types are the saved format. Changing one needs a new version and a `migrate` step in outbox-store.ts.
+
+export interface MessageContent {
+  type: "message";
+  text: string | null;
+  photoFileName: string | null;
+  /** Saved after the upload, so that every attempt sends the same request. */
+  photoKey: string | null;
+}
+
+export interface ChangeRequestContent {
+  type: "change_request";
+  addHours: number;
+  addPartsCents: number;
+  reason: string;
+}
+
+export type StatusChange =
+  | { status: "en_route" | "working" }
+  | { status: "done"; workSummary: string; repairOutcome: RepairOutcome };
+
+export interface StatusContent {
+  type: "status";
+  change: StatusChange;
+}
+
+export type EntryContent =
+  MessageContent | ChangeRequestContent | StatusContent;
+
+interface EntryMetadata {
+  clientId: string;
+  jobId: string;
+  /** The time of the tap. */
+  createdAt: string;
+  /** Why the server refused the entry. A refused entry is kept, and sent again only on Retry. */
+  refusalMessage: string | null;
+}
+
+export type MessageEntry = EntryMetadata & MessageContent;
+export type ChangeRequestEntry = EntryMetadata & ChangeRequestContent;
+export type StatusEntry = EntryMetadata & StatusContent;
+export type OutboxEntry = MessageEntry | ChangeRequestEntry | StatusEntry;
+
+export function isQueued(entry: OutboxEntry): boolean {
+  return entry.refusalMessage === null;
+}
