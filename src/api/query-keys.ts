@@ -17,4 +17,6 @@ export const queryKeys = {
   notifications: ["notifications"],
   unreadCounts: ["unreadCounts"],
   dispatch: ["dispatch"],
+  /** This phone's permissions and push registration. */
+  device: ["device"],
 } as const;

@@ -18,8 +18,12 @@ const CACHE_FORMAT_VERSION = 1;
 /** Android cannot read back a stored value of more than about 2 MB. */
 const MAX_PERSISTED_PAGE_COUNT = 2;
 
-/** Dispatch responses hold other people's identity details, and previews are useless later. */
-const MEMORY_ONLY_KEYS = [queryKeys.dispatch, queryKeys.pricePreviews];
+/** Dispatch responses hold other people's identity details. The others are useless later. */
+const MEMORY_ONLY_KEYS = [
+  queryKeys.dispatch,
+  queryKeys.pricePreviews,
+  queryKeys.device,
+];
 
 const pagedDataSchema = z.object({
   pages: z.array(z.unknown()),

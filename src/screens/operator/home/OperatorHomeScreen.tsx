@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useJobList } from "../../../api/jobs";
 import { PastJobRow } from "../../../components/job/PastJobRow";
+import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
+import { usePermission } from "../../../device/usePermission";
 import { spacing } from "../../../theme";
 import { ActiveJobCard } from "./ActiveJobCard";
 import { createHomeItems, type HomeItem } from "./home-items";
@@ -46,6 +48,7 @@ export function OperatorHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const activeJobs = useJobList("active");
   const pastJobs = useJobList("past");
+  const notificationPermission = usePermission("notifications");
 
   // Past jobs follow once every page of active jobs has loaded.
   const areActiveJobsLoaded =
@@ -73,6 +76,10 @@ export function OperatorHomeScreen(): ReactElement {
         query={areActiveJobsLoaded ? pastJobs : activeJobs}
         items={items}
         layout="rows"
+        header={
+          notificationPermission.isMissing &&
+          Boolean(activeJobs.data?.length) && <NotificationPermissionBanner />
+        }
         renderItem={renderHomeItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
