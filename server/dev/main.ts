@@ -21,7 +21,9 @@ await runCommand(async () => {
   await createDatabaseIfMissing(DEV_DATABASE_URL);
   await migrateDatabase(DEV_DATABASE_URL);
 
-  const inbox = await startSmtpInbox(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
+  const inbox = await startSmtpInbox(({ to, subject }) =>
+    console.log(`Email to ${to}: ${subject}`),
+  );
   const config = createDevConfig({
     PHOTO_DIRECTORY: fileURLToPath(new URL("../.dev-photos", import.meta.url)),
     ...process.env,
@@ -34,10 +36,14 @@ await runCommand(async () => {
   const server = await startServer(config, {
     pushSender,
     paymentProcessor: createFakePaymentProcessor(),
-    middleware: [createDevRouter(inbox, pushSender, Object.values(TEST_ACCOUNTS))],
+    middleware: [
+      createDevRouter(inbox, pushSender, Object.values(TEST_ACCOUNTS)),
+    ],
   });
   await importSampleWeather(server.context);
-  console.log(`The API is at http://${config.host}:${server.port}. Sign-in codes are printed here.`);
+  console.log(
+    `The API is at http://${config.host}:${server.port}. Sign-in codes are printed here.`,
+  );
 
   await termination;
   await server.stop();

@@ -1,14 +1,54 @@
 import type { TestAccount } from "../dev-routes.ts";
 
 export const TEST_ACCOUNTS = {
-  charterOperator: { email: "ops@example.com", displayName: "Front Range Charter", description: "Operator with a job in every status" },
-  certifiedMechanic: { email: "dana@example.com", displayName: "Dana Ortiz", description: "Mechanic, one job from Top Rated" },
-  dispatcher: { email: "dispatch@example.com", displayName: "Morgan Hale", description: "Dispatcher" },
-  schoolOperator: { email: "school@example.com", displayName: "Flatirons Flight School", description: "Operator with an unfilled AOG job" },
-  newOperator: { email: "owner@example.com", displayName: "Jordan Lee", description: "Operator with no jobs yet" },
-  topRatedMechanic: { email: "sam@example.com", displayName: "Sam Becker", description: "Mechanic, Top Rated" },
-  newMechanic: { email: "priya@example.com", displayName: "Priya Raman", description: "Mechanic with no payout account" },
-  pendingMechanic: { email: "luis@example.com", displayName: "Luis Herrera", description: "Mechanic under review" },
-  rejectedMechanic: { email: "casey@example.com", displayName: "Casey Whitfield", description: "Mechanic, rejected" },
-  suspendedMechanic: { email: "rick@example.com", displayName: "Rick Dalton", description: "Mechanic, suspended" },
+  charterOperator: {
+    email: "ops@example.com",
+    displayName: "Front Range Charter",
+    description: "Operator with a job in every status",
+  },
+  certifiedMechanic: {
+    email: "dana@example.com",
+    displayName: "Dana Ortiz",
+    description: "Mechanic, one job from Top Rated",
+  },
+  dispatcher: {
+    email: "dispatch@example.com",
+    displayName: "Morgan Hale",
+    description: "Dispatcher",
+  },
+  schoolOperator: {
+    email: "school@example.com",
+    displayName: "Flatirons Flight School",
+    description: "Operator with an unfilled AOG job",
+  },
+  newOperator: {
+    email: "owner@example.com",
+    displayName: "Jordan Lee",
+    description: "Operator with no jobs yet",
+  },
+  topRatedMechanic: {
+    email: "sam@example.com",
+    displayName: "Sam Becker",
+    description: "Mechanic, Top Rated",
+  },
+  newMechanic: {
+    email: "priya@example.com",
+    displayName: "Priya Raman",
+    description: "Mechanic with no payout account",
+  },
+  pendingMechanic: {
+    email: "luis@example.com",
+    displayName: "Luis Herrera",
+    description: "Mechanic under review",
+  },
+  rejectedMechanic: {
+    email: "casey@example.com",
+    displayName: "Casey Whitfield",
+    description: "Mechanic, rejected",
+  },
+  suspendedMechanic: {
+    email: "rick@example.com",
+    displayName: "Rick Dalton",
+    description: "Mechanic, suspended",
+  },
 } satisfies Record<string, TestAccount>;

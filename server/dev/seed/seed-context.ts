@@ -13,7 +13,13 @@ export function setClockBack({ clock }: SeedContext, ageMs: number): void {
 }
 
 /** Resolves to the photo's key. */
-export async function uploadSamplePhoto(context: SeedContext, uploader: Actor, name: "engine" | "id-card" | "portrait" | "tire"): Promise<string> {
-  const file = await readFile(new URL(`../sample-photos/${name}.jpg`, import.meta.url));
+export async function uploadSamplePhoto(
+  context: SeedContext,
+  uploader: Actor,
+  name: "engine" | "id-card" | "portrait" | "tire",
+): Promise<string> {
+  const file = await readFile(
+    new URL(`../sample-photos/${name}.jpg`, import.meta.url),
+  );
   return (await uploadPhoto(context, uploader, file)).key;
 }

@@ -18,56 +18,147 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../src/utils/time.ts";
 import { advanceToDone, advanceToWorking, postSampleJob } from "./job-steps.ts";
 import { AIRCRAFT } from "./sample-jobs.ts";
 import type { Members } from "./seed-accounts.ts";
-import { setClockBack, uploadSamplePhoto, type SeedContext } from "./seed-context.ts";
+import {
+  setClockBack,
+  uploadSamplePhoto,
+  type SeedContext,
+} from "./seed-context.ts";
 
-type QuoteValues = Omit<z.input<typeof offerQuoteSchema>, "clientId" | "etaAt"> & { arrivalMinutes: number };
+type QuoteValues = Omit<
+  z.input<typeof offerQuoteSchema>,
+  "clientId" | "etaAt"
+> & { arrivalMinutes: number };
 
 /** Resolves to the quote's id. */
-async function offerSampleQuote(context: SeedContext, mechanic: Actor, jobId: string, { arrivalMinutes, ...values }: QuoteValues): Promise<string> {
+async function offerSampleQuote(
+  context: SeedContext,
+  mechanic: Actor,
+  jobId: string,
+  { arrivalMinutes, ...values }: QuoteValues,
+): Promise<string> {
   await recordJobView(context, mechanic, jobId);
 
-  const etaAt = addMilliseconds(context.clock.now(), arrivalMinutes * MINUTE_MS).toISOString();
-  return (await offerQuote(context, mechanic, jobId, offerQuoteSchema.parse({ clientId: randomUUID(), etaAt, ...values }))).id;
+  const etaAt = addMilliseconds(
+    context.clock.now(),
+    arrivalMinutes * MINUTE_MS,
+  ).toISOString();
+  return (
+    await offerQuote(
+      context,
+      mechanic,
+      jobId,
+      offerQuoteSchema.parse({ clientId: randomUUID(), etaAt, ...values }),
+    )
+  ).id;
 }
 
-async function sendSampleMessage(context: SeedContext, sender: Actor, message: { jobId: string; text: string; photoKey?: string }): Promise<void> {
+async function sendSampleMessage(
+  context: SeedContext,
+  sender: Actor,
+  message: { jobId: string; text: string; photoKey?: string },
+): Promise<void> {
   context.clock.advanceTime(MINUTE_MS);
-  await sendMessage(context, sender, sendMessageSchema.parse({ clientId: randomUUID(), ...message }));
+  await sendMessage(
+    context,
+    sender,
+    sendMessageSchema.parse({ clientId: randomUUID(), ...message }),
+  );
 }
 
-async function seedDoneJob(context: SeedContext, { charterOperator, topRatedMechanic }: Members): Promise<void> {
+async function seedDoneJob(
+  context: SeedContext,
+  { charterOperator, topRatedMechanic }: Members,
+): Promise<void> {
   setClockBack(context, 30 * HOUR_MS);
-  const jobId = await postSampleJob(context, charterOperator, { ...AIRCRAFT.citation, airportIcao: "KBJC", budgetCents: 900_00, problem: "Crew oxygen pressure dropped 400 psi overnight." });
+  const jobId = await postSampleJob(context, charterOperator, {
+    ...AIRCRAFT.citation,
+    airportIcao: "KBJC",
+    budgetCents: 900_00,
+    problem: "Crew oxygen pressure dropped 400 psi overnight.",
+  });
 
   await acceptJob(context, topRatedMechanic, jobId);
-  await advanceToDone(context, topRatedMechanic, jobId, "Found a leak at the filler valve. Replaced the seal and serviced the bottle. Pressure held for one hour.");
+  await advanceToDone(
+    context,
+    topRatedMechanic,
+    jobId,
+    "Found a leak at the filler valve. Replaced the seal and serviced the bottle. Pressure held for one hour.",
+  );
 }
 
-async function seedWorkingJob(context: SeedContext, { charterOperator, topRatedMechanic: mechanic }: Members): Promise<void> {
+async function seedWorkingJob(
+  context: SeedContext,
+  { charterOperator, topRatedMechanic: mechanic }: Members,
+): Promise<void> {
   setClockBack(context, HOUR_MS);
-  const jobId = await postSampleJob(context, charterOperator, { ...AIRCRAFT.pilatus, airportIcao: "KBJC", problem: "Flaps stop at 15 degrees with a FLAPS caution." });
-  const quoteId = await offerSampleQuote(context, mechanic, jobId, { arrivalMinutes: 40, hours: 2.5, rateCents: 120_00, calloutCents: 100_00, partsLines: [] });
+  const jobId = await postSampleJob(context, charterOperator, {
+    ...AIRCRAFT.pilatus,
+    airportIcao: "KBJC",
+    problem: "Flaps stop at 15 degrees with a FLAPS caution.",
+  });
+  const quoteId = await offerSampleQuote(context, mechanic, jobId, {
+    arrivalMinutes: 40,
+    hours: 2.5,
+    rateCents: 120_00,
+    calloutCents: 100_00,
+    partsLines: [],
+  });
   await hireQuote(context, charterOperator, quoteId);
   await advanceToWorking(context, mechanic, jobId);
 
   const photoKey = await uploadSamplePhoto(context, mechanic, "engine");
-  await sendSampleMessage(context, mechanic, { jobId, photoKey, text: "The drive motor is fine, but its shaft is worn. I have one in the van." });
+  await sendSampleMessage(context, mechanic, {
+    jobId,
+    photoKey,
+    text: "The drive motor is fine, but its shaft is worn. I have one in the van.",
+  });
 
-  const change = { clientId: randomUUID(), addHours: 2, addPartsCents: 385_00, reason: "The left flex drive shaft is worn through. Two panels have to come off to replace it." };
-  await requestChange(context, mechanic, jobId, requestChangeSchema.parse(change));
+  const change = {
+    clientId: randomUUID(),
+    addHours: 2,
+    addPartsCents: 385_00,
+    reason:
+      "The left flex drive shaft is worn through. Two panels have to come off to replace it.",
+  };
+  await requestChange(
+    context,
+    mechanic,
+    jobId,
+    requestChangeSchema.parse(change),
+  );
 }
 
-async function seedOverdueMatchedJob(context: SeedContext, { charterOperator, newMechanic }: Members): Promise<void> {
+async function seedOverdueMatchedJob(
+  context: SeedContext,
+  { charterOperator, newMechanic }: Members,
+): Promise<void> {
   setClockBack(context, 100 * MINUTE_MS);
-  const jobId = await postSampleJob(context, charterOperator, { ...AIRCRAFT.tbm, airportIcao: "KCOS", urgency: "today", problem: "The pilot's seat will not lock on its rails." });
-  const quoteId = await offerSampleQuote(context, newMechanic, jobId, { arrivalMinutes: 60, hours: 1.5, rateCents: 110_00, calloutCents: 75_00, partsLines: [] });
+  const jobId = await postSampleJob(context, charterOperator, {
+    ...AIRCRAFT.tbm,
+    airportIcao: "KCOS",
+    urgency: "today",
+    problem: "The pilot's seat will not lock on its rails.",
+  });
+  const quoteId = await offerSampleQuote(context, newMechanic, jobId, {
+    arrivalMinutes: 60,
+    hours: 1.5,
+    rateCents: 110_00,
+    calloutCents: 75_00,
+    partsLines: [],
+  });
   await hireQuote(context, charterOperator, quoteId);
 
   setClockBack(context, 10 * MINUTE_MS);
-  await reportIncident(context, charterOperator, jobId, { clientId: randomUUID(), description: "The mechanic is half an hour late and has not set off." });
+  await reportIncident(context, charterOperator, jobId, {
+    clientId: randomUUID(),
+    description: "The mechanic is half an hour late and has not set off.",
+  });
 }
 
-async function seedEnRouteJob(context: SeedContext, { charterOperator: operator, certifiedMechanic: mechanic }: Members): Promise<void> {
+async function seedEnRouteJob(
+  context: SeedContext,
+  { charterOperator: operator, certifiedMechanic: mechanic }: Members,
+): Promise<void> {
   setClockBack(context, 20 * MINUTE_MS);
   const jobId = await postSampleJob(context, operator, {
     ...AIRCRAFT.kingAir,
@@ -79,18 +170,37 @@ async function seedEnRouteJob(context: SeedContext, { charterOperator: operator,
   });
 
   const partsLines = [{ description: "Brush set", amountCents: 200_00 }];
-  const quoteId = await offerSampleQuote(context, mechanic, jobId, { arrivalMinutes: 45, hours: 3, rateCents: 100_00, calloutCents: 150_00, partsLines });
+  const quoteId = await offerSampleQuote(context, mechanic, jobId, {
+    arrivalMinutes: 45,
+    hours: 3,
+    rateCents: 100_00,
+    calloutCents: 150_00,
+    partsLines,
+  });
   await hireQuote(context, operator, quoteId);
   await changeJobStatus(context, mechanic, jobId, { status: "en_route" });
-  await sendSampleMessage(context, operator, { jobId, text: "Can we make a 3 PM departure?" });
-  await sendSampleMessage(context, mechanic, { jobId, text: "If it is the brushes, yes. I have a set with me." });
+  await sendSampleMessage(context, operator, {
+    jobId,
+    text: "Can we make a 3 PM departure?",
+  });
+  await sendSampleMessage(context, mechanic, {
+    jobId,
+    text: "If it is the brushes, yes. I have a set with me.",
+  });
 
   setClockBack(context, 0);
   await setLocationSharing(context, mechanic, jobId, true);
-  await updateLocation(context, mechanic, { jobId, lat: 39.7102, lng: -104.7826 });
+  await updateLocation(context, mechanic, {
+    jobId,
+    lat: 39.7102,
+    lng: -104.7826,
+  });
 }
 
-async function seedQuotedJob(context: SeedContext, { charterOperator, topRatedMechanic, newMechanic }: Members): Promise<void> {
+async function seedQuotedJob(
+  context: SeedContext,
+  { charterOperator, topRatedMechanic, newMechanic }: Members,
+): Promise<void> {
   setClockBack(context, 12 * MINUTE_MS);
   const jobId = await postSampleJob(context, charterOperator, {
     ...AIRCRAFT.cirrus,
@@ -101,20 +211,50 @@ async function seedQuotedJob(context: SeedContext, { charterOperator, topRatedMe
   });
 
   const partsLines = [{ description: "Tire and tube", amountCents: 310_00 }];
-  await offerSampleQuote(context, topRatedMechanic, jobId, { arrivalMinutes: 180, hours: 1.5, rateCents: 120_00, calloutCents: 150_00, partsLines, note: "I bring a jack, so it needs no tow." });
-  await offerSampleQuote(context, newMechanic, jobId, { arrivalMinutes: 270, hours: 1.5, rateCents: 110_00, calloutCents: 75_00, partsLines });
+  await offerSampleQuote(context, topRatedMechanic, jobId, {
+    arrivalMinutes: 180,
+    hours: 1.5,
+    rateCents: 120_00,
+    calloutCents: 150_00,
+    partsLines,
+    note: "I bring a jack, so it needs no tow.",
+  });
+  await offerSampleQuote(context, newMechanic, jobId, {
+    arrivalMinutes: 270,
+    hours: 1.5,
+    rateCents: 110_00,
+    calloutCents: 75_00,
+    partsLines,
+  });
 }
 
-async function seedPostedBudgetJobs(context: SeedContext, { schoolOperator }: Members): Promise<void> {
+async function seedPostedBudgetJobs(
+  context: SeedContext,
+  { schoolOperator }: Members,
+): Promise<void> {
   setClockBack(context, 42 * MINUTE_MS);
-  await postSampleJob(context, schoolOperator, { ...AIRCRAFT.skylane, airportIcao: "KASE", budgetCents: 600_00, problem: "Starter spins but does not engage. A student and an instructor are stranded." });
+  await postSampleJob(context, schoolOperator, {
+    ...AIRCRAFT.skylane,
+    airportIcao: "KASE",
+    budgetCents: 600_00,
+    problem:
+      "Starter spins but does not engage. A student and an instructor are stranded.",
+  });
 
   setClockBack(context, 4 * MINUTE_MS);
-  await postSampleJob(context, schoolOperator, { ...AIRCRAFT.seminole, airportIcao: "KBDU", budgetCents: 800_00, problem: "No green light for the nose gear. The bulb tests good." });
+  await postSampleJob(context, schoolOperator, {
+    ...AIRCRAFT.seminole,
+    airportIcao: "KBDU",
+    budgetCents: 800_00,
+    problem: "No green light for the nose gear. The bulb tests good.",
+  });
 }
 
 /** One job in each active status, and enough trouble to fill the dispatchers' Board. */
-export async function seedCurrentJobs(context: SeedContext, members: Members): Promise<void> {
+export async function seedCurrentJobs(
+  context: SeedContext,
+  members: Members,
+): Promise<void> {
   await seedDoneJob(context, members);
   await seedOverdueMatchedJob(context, members);
   await seedWorkingJob(context, members);

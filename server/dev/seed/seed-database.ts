@@ -11,7 +11,9 @@ import { seedPastJobs } from "./seed-past-jobs.ts";
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
 export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
-  const userCount = await runWithDatabase(config.databaseUrl, (db) => db.$count(users));
+  const userCount = await runWithDatabase(config.databaseUrl, (db) =>
+    db.$count(users),
+  );
   if (userCount > 0) {
     return;
   }
@@ -19,7 +21,13 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
   const clock = createAdjustableClock();
   const inbox = await startSmtpInbox();
   const server = await startServer(
-    { ...config, host: "127.0.0.1", port: 0, smtpUrl: inbox.url, workerMode: "queued_tasks_only" },
+    {
+      ...config,
+      host: "127.0.0.1",
+      port: 0,
+      smtpUrl: inbox.url,
+      workerMode: "queued_tasks_only",
+    },
     { clock, paymentProcessor: createFakePaymentProcessor() },
   );
   const context = { ...server.context, clock };

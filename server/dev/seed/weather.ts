@@ -12,9 +12,16 @@ const CONDITIONS_BY_STATION = {
 };
 
 /** Stores invented observations, stamped with the current time. */
-export async function importSampleWeather({ db, clock }: ServerContext): Promise<void> {
-  const dayAndTime = DateTime.fromJSDate(clock.now(), { zone: "utc" }).toFormat("ddHHmm");
-  const reports = Object.entries(CONDITIONS_BY_STATION).map(([station, conditions]) => `METAR ${station} ${dayAndTime}Z ${conditions}`);
+export async function importSampleWeather({
+  db,
+  clock,
+}: ServerContext): Promise<void> {
+  const dayAndTime = DateTime.fromJSDate(clock.now(), { zone: "utc" }).toFormat(
+    "ddHHmm",
+  );
+  const reports = Object.entries(CONDITIONS_BY_STATION).map(
+    ([station, conditions]) => `METAR ${station} ${dayAndTime}Z ${conditions}`,
+  );
 
   await importWeather(db, reports.join("\n"), clock.now());
 }

@@ -15,7 +15,10 @@ async function seedTestDatabase() {
 it("creates a job in every status", async () => {
   await seedTestDatabase();
 
-  const rows = await context.db.selectDistinct({ status: jobs.status }).from(jobs).orderBy(jobs.status);
+  const rows = await context.db
+    .selectDistinct({ status: jobs.status })
+    .from(jobs)
+    .orderBy(jobs.status);
 
   expect(rows.map((row) => row.status)).toEqual(jobStatus.enumValues);
 });
@@ -25,7 +28,9 @@ it("creates every account that the picker offers", async () => {
 
   const rows = await context.db.select().from(users);
 
-  expect(new Set(rows.map((user) => user.email))).toEqual(new Set(Object.values(TEST_ACCOUNTS).map((account) => account.email)));
+  expect(new Set(rows.map((user) => user.email))).toEqual(
+    new Set(Object.values(TEST_ACCOUNTS).map((account) => account.email)),
+  );
 });
 
 it("leaves a database that has users unchanged", async () => {
