@@ -20,6 +20,8 @@ interface PagedListProps<Item> extends Pick<
   /** "cards" puts a gap between items. "rows" leaves that to the items, as `RowGroupItem` needs. */
   layout: "cards" | "rows";
   header?: ReactNode;
+  /** Scrolls with the list, after its last item. */
+  footer?: ReactNode;
   skeleton: ReactNode;
   emptyState: ReactElement;
   /** Defaults to refetching `query`. */
@@ -58,6 +60,7 @@ export function PagedList<Item>({
   items,
   layout,
   header,
+  footer,
   skeleton,
   emptyState,
   onRefresh = query.refetch,
@@ -82,7 +85,12 @@ export function PagedList<Item>({
       ListEmptyComponent={
         items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+        </>
+      }
       ItemSeparatorComponent={layout === "cards" ? CardSeparator : undefined}
       onEndReached={loadNextPage}
       // New items are inserted at the top, where they must come into view.
@@ -100,6 +108,7 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
   separator: { height: spacing.md },
   nextPageStatus: { paddingTop: spacing.lg },
 });
