@@ -1,3 +1,65 @@
-export function JobDetailScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useJob } from "../../../api/jobs";
+import {
+  formatJobTitle,
+  URGENCY_APPEARANCE,
+} from "../../../components/job/job-labels";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+} from "../../../components/screen";
+import { SkeletonCard, SkeletonRows } from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/routes";
+import { joinDetails } from "../../../utils/text";
+import { JobMenu } from "./JobMenu";
+import { JobOverview } from "./JobOverview";
+import { findMainAction, MainActionButton } from "./MainActionButton";
+import { QuoteList } from "./quotes/QuoteList";
+
+export function JobDetailScreen({ route }: ScreenProps<"Job">): ReactElement {
+  const jobQuery = useJob(route.params.jobId);
+  const job = jobQuery.data;
+
+  if (!job) {
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Job" />}
+        query={jobQuery}
+        skeleton={
+          <>
+            <SkeletonCard lineCount={3} />
+            <SkeletonRows />
+            <SkeletonCard />
+          </>
+        }
+      />
+    );
+  }
+
+  const mainAction = findMainAction(job);
+
+  return (
+    <Screen
+      // A notification can replace the route's job. An open sheet must not carry over to it.
+      key={job.id}
+      header={
+        <ScreenHeader
+          title={formatJobTitle(job)}
+          subtitle={joinDetails(
+            job.aircraftType,
+            URGENCY_APPEARANCE[job.urgency].label,
+          )}
+          trailing={<JobMenu job={job} />}
+        />
+      }
+      footer={mainAction && <MainActionButton job={job} action={mainAction} />}
+    >
+      {job.allowedActions.includes("hire") ? (
+        <QuoteList job={job} onRefresh={jobQuery.refetch} />
+      ) : (
+        <JobOverview job={job} onRefresh={jobQuery.refetch} />
+      )}
+    </Screen>
+  );
 }

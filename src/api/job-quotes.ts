@@ -1,0 +1,28 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { playSuccessHaptic } from "../utils/haptics";
+import { sendRequest } from "./client";
+import type { Job, JobQuote } from "./generated";
+import { getJobKey, refreshJob, storeJob } from "./job-cache";
+import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+
+/** Sorted by arrival time, without withdrawn quotes. A mechanic receives only their own. */
+export function useJobQuotes(jobId: string): PagedQuery<JobQuote> {
+  return usePagedQuery({
+    queryKey: getJobKey(jobId, "quotes"),
+    path: `/jobs/${jobId}/quotes`,
+  });
+}
+
+export function useHireQuote(
+  jobId: string,
+): UseMutationResult<Job, Error, { quoteId: string }> {
+  return useMutation({
+    mutationFn: ({ quoteId }) =>
+      sendRequest<Job>("post", `/quotes/${quoteId}/hire`),
+    onSuccess(job) {
+      storeJob(job);
+      void playSuccessHaptic();
+    },
+    onError: () => refreshJob(jobId),
+  });
+}

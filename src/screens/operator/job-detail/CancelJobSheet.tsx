@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import type { Job } from "../../../api/generated";
+import { LIMITS } from "../../../api/generated/limits";
+import { useCancelJob } from "../../../api/jobs";
+import { FormTextField } from "../../../components/form/FormTextField";
+import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { RequestErrorBanner } from "../../../components/screen";
+import { ConfirmSheet } from "../../../components/ui";
+import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
+
+const cancelFormSchema = z.object({
+  reason: allowBlank(createTextSchema(LIMITS.noteLength, "Enter a reason")),
+});
+
+interface CancelJobSheetProps {
+  job: Job;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CancelJobSheet({
+  job,
+  ...sheetProps
+}: CancelJobSheetProps): ReactElement {
+  const cancelJob = useCancelJob(job.id);
+  const form = useForm({
+    resolver: zodResolver(cancelFormSchema),
+    defaultValues: { reason: "" },
+  });
+
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async (values) => {
+      await cancelJob.mutateAsync(values);
+      sheetProps.onClose();
+    },
+    { reason: "reason" },
+  );
+
+  const consequence = job.mechanic
+    ? `We tell ${job.mechanic.displayName} at once.`
+    : "Mechanics stop seeing it.";
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title="Cancel this job?"
+      message={`${consequence} You pay nothing, and you can repost it later.`}
+      confirmLabel="Cancel job"
+      dismissLabel="Keep job"
+      isDestructive
+      isBusy={isSubmitting}
+      onConfirm={submitForm}
+    >
+      {job.mechanic && (
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label="Reason (optional)"
+          placeholder="The mechanic sees what you write"
+          multiline
+        />
+      )}
+      <RequestErrorBanner error={submitError} onRetry={submitForm} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { ListRow, RowGroup, Text } from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
+import { formatCount } from "../../../utils/text";
+
+function describeChangeRequests(job: Job): string {
+  if (job.pendingChangeRequestId !== null) {
+    return "Waiting for your decision";
+  }
+
+  return job.changeRequestCount === 0
+    ? "None so far"
+    : `${formatCount(job.changeRequestCount, "request")} decided`;
+}
+
+function describePayment(job: Job): string {
+  if (job.pendingChangeRequestId !== null) {
+    return "Approve or decline the change first";
+  }
+
+  if (job.paymentStatus === "pending") {
+    return "Waiting for the card processor";
+  }
+
+  return job.allowedActions.includes("charge_card")
+    ? "Due now"
+    : "Due when the work is done";
+}
+
+/** The rows that open a matched job's change requests, payment and summary. */
+export function JobLinks({ job }: { job: Job }): ReactElement | null {
+  const navigation = useNavigation();
+  const params = { jobId: job.id };
+  const isInProgress = job.status !== "paid" && job.status !== "cancelled";
+  const hasChangeRequestsRow = isInProgress || job.changeRequestCount > 0;
+  const hasSummary = job.allowedActions.includes("view_summary");
+
+  if (!hasChangeRequestsRow && !hasSummary) {
+    return null;
+  }
+
+  return (
+    <RowGroup>
+      {hasChangeRequestsRow && (
+        <ListRow
+          icon="swap-horizontal"
+          tone={job.pendingChangeRequestId === null ? "secondary" : "accent"}
+          title="Change Requests"
+          subtitle={describeChangeRequests(job)}
+          onPress={() => navigation.navigate("ChangeRequests", params)}
+        />
+      )}
+      {isInProgress && job.price && (
+        <ListRow
+          icon="card-outline"
+          tone="emphasis"
+          title="Pay"
+          subtitle={describePayment(job)}
+          trailing={
+            <Text variant="bodyStrong">
+              {formatCents(job.price.totalCents)}
+            </Text>
+          }
+          disabled={!job.allowedActions.includes("pay")}
+          onPress={() => navigation.navigate("Payment", params)}
+        />
+      )}
+      {hasSummary && (
+        <ListRow
+          icon="document-text-outline"
+          tone="info"
+          title="Job Summary"
+          subtitle="Work, certificate and cost"
+          onPress={() => navigation.navigate("JobSummary", params)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { IncidentReportList } from "../../../components/incident/IncidentReportList";
+import { ContactButtons } from "../../../components/job/ContactButtons";
+import { ProblemCard } from "../../../components/job/ProblemCard";
+import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
+import { ScrollContent } from "../../../components/screen";
+import { Card } from "../../../components/ui";
+import { AirportCard } from "./AirportCard";
+import { FollowUpOffer } from "./FollowUpOffer";
+import { JobLinks } from "./JobLinks";
+import { MechanicProfileLink } from "./MechanicProfileLink";
+import { StatusCard } from "./status/StatusCard";
+
+interface JobOverviewProps {
+  job: Job;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function JobOverview({
+  job,
+  onRefresh,
+}: JobOverviewProps): ReactElement {
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <StatusCard job={job} />
+      <WorkSummaryCard job={job}>
+        {job.allowedActions.includes("post_follow_up") && (
+          <FollowUpOffer job={job} />
+        )}
+      </WorkSummaryCard>
+      {job.mechanic && (
+        <>
+          <IncidentReportList jobId={job.id} />
+          <Card>
+            <MechanicProfileLink mechanic={job.mechanic} />
+            <ContactButtons job={job} />
+          </Card>
+          <JobLinks job={job} />
+        </>
+      )}
+      <ProblemCard job={job} />
+      <AirportCard job={job} />
+    </ScrollContent>
+  );
+}

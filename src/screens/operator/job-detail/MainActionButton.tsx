@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { Button } from "../../../components/ui";
+import { RaiseBudgetButton } from "./RaiseBudgetButton";
+
+const MAIN_ACTIONS = [
+  "raise_budget",
+  "decide_change",
+  "charge_card",
+  "review",
+  "repost",
+] as const;
+
+type MainAction = (typeof MAIN_ACTIONS)[number];
+
+/** Undefined while the job needs nothing from the operator. */
+export function findMainAction(job: Job): MainAction | undefined {
+  return MAIN_ACTIONS.find((action) => job.allowedActions.includes(action));
+}
+
+export function MainActionButton({
+  job,
+  action,
+}: {
+  job: Job;
+  action: MainAction;
+}): ReactElement {
+  const navigation = useNavigation();
+  const params = { jobId: job.id };
+
+  switch (action) {
+    case "raise_budget":
+      return <RaiseBudgetButton job={job} />;
+    case "decide_change":
+      return (
+        <Button
+          label="Review change request"
+          onPress={() => navigation.navigate("ChangeRequests", params)}
+        />
+      );
+    case "charge_card":
+      return (
+        <Button
+          label="Continue to payment"
+          icon="card-outline"
+          onPress={() => navigation.navigate("Payment", params)}
+        />
+      );
+    case "review":
+      return (
+        <Button
+          label="Leave a review"
+          icon="star"
+          onPress={() => navigation.navigate("Review", params)}
+        />
+      );
+    case "repost":
+      return (
+        <Button
+          label="Repost"
+          icon="refresh"
+          onPress={() =>
+            navigation.navigate("PostJob", { repostJobId: job.id })
+          }
+        />
+      );
+  }
+}

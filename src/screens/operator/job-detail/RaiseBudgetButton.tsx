@@ -1,0 +1,101 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import type { Job } from "../../../api/generated";
+import { LIMITS } from "../../../api/generated/limits";
+import { useRaiseBudget } from "../../../api/jobs";
+import { FormTextField } from "../../../components/form/FormTextField";
+import { INPUT_PRESETS } from "../../../components/form/input-presets";
+import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { RequestErrorBanner } from "../../../components/screen";
+import { Button, ConfirmSheet } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { createMoneySchema } from "../../../utils/field-schemas";
+import { formatCentsCompact } from "../../../utils/money";
+
+interface RaiseBudgetSheetProps {
+  jobId: string;
+  currentBudgetCents: number;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function RaiseBudgetSheet({
+  jobId,
+  currentBudgetCents,
+  ...sheetProps
+}: RaiseBudgetSheetProps): ReactElement {
+  const raiseBudget = useRaiseBudget(jobId);
+  const currentBudget = formatCentsCompact(currentBudgetCents);
+
+  // The server takes the current amount as a repeated request: it succeeds and alerts nobody.
+  const budgetFormSchema = z.object({
+    budgetCents: createMoneySchema(LIMITS.budgetCents).refine(
+      (cents) => cents > currentBudgetCents,
+      `Enter more than the current ${currentBudget}`,
+    ),
+  });
+  const form = useForm({
+    resolver: zodResolver(budgetFormSchema),
+    defaultValues: { budgetCents: "" },
+  });
+
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async (values) => {
+      await raiseBudget.mutateAsync(values);
+      sheetProps.onClose();
+      form.resetField("budgetCents");
+    },
+    { budgetCents: "budgetCents" },
+  );
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title="Raise the budget"
+      message={`It is ${currentBudget} now. Mechanics are alerted again with the new amount, which cannot be lowered later.`}
+      confirmLabel="Raise and alert again"
+      isBusy={isSubmitting}
+      onConfirm={submitForm}
+    >
+      <FormTextField
+        control={form.control}
+        name="budgetCents"
+        label="New budget"
+        hint="Covers labour and call-out. Parts need your approval."
+        {...INPUT_PRESETS.money}
+        textVariant="title"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <RequestErrorBanner error={submitError} onRetry={submitForm} />
+    </ConfirmSheet>
+  );
+}
+
+export function RaiseBudgetButton({ job }: { job: Job }): ReactElement | null {
+  const { openSheet, sheetProps } = useSheet();
+
+  if (job.budgetCents === null) {
+    return null;
+  }
+
+  return (
+    <>
+      <Button
+        label="Raise budget"
+        icon="trending-up"
+        variant="secondary"
+        onPress={openSheet}
+      />
+      <RaiseBudgetSheet
+        jobId={job.id}
+        currentBudgetCents={job.budgetCents}
+        {...sheetProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import type { JobQuote } from "../../../../api/generated";
+import { useHireQuote } from "../../../../api/job-quotes";
+import { PriceBreakdown } from "../../../../components/job/PriceBreakdown";
+import { MechanicIdentity } from "../../../../components/mechanic/MechanicIdentity";
+import { RequestErrorBanner } from "../../../../components/screen";
+import {
+  Banner,
+  Button,
+  Divider,
+  Sheet,
+  Text,
+  ValueRow,
+} from "../../../../components/ui";
+import { formatCents } from "../../../../utils/money";
+import { formatAirportDateTime } from "../../../../utils/time";
+
+interface HireSheetProps {
+  quote: JobQuote;
+  isWithdrawn: boolean;
+  timeZone: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function HireSheet({
+  quote,
+  isWithdrawn,
+  timeZone,
+  ...sheetProps
+}: HireSheetProps): ReactElement {
+  const hireQuote = useHireQuote(quote.jobId);
+
+  function submitHire(): void {
+    hireQuote.mutate({ quoteId: quote.id });
+  }
+
+  if (isWithdrawn) {
+    return (
+      <Sheet title="Quote withdrawn" {...sheetProps}>
+        <MechanicIdentity mechanic={quote.mechanic} />
+        <Banner tone="emphasis" icon="alert-circle-outline">
+          Nobody was hired. If the mechanic revised the quote, the new one is in
+          your list.
+        </Banner>
+        <Button label="Back to quotes" onPress={sheetProps.onClose} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title="Hire this mechanic?" {...sheetProps}>
+      <MechanicIdentity mechanic={quote.mechanic} />
+      <ValueRow
+        label="Arrives"
+        value={formatAirportDateTime(quote.etaAt, timeZone)}
+      />
+      <Divider />
+      <PriceBreakdown price={quote.price} />
+      <RequestErrorBanner error={hireQuote.error} onRetry={submitHire} />
+      <Button
+        label={`Hire for ${formatCents(quote.price.totalCents)}`}
+        isBusy={hireQuote.isPending}
+        onPress={submitHire}
+      />
+      <Text variant="small" color="secondary" align="center">
+        You pay when the work is done. The price changes only if you approve.
+      </Text>
+    </Sheet>
+  );
+}

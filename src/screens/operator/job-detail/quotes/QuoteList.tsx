@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from "react";
+import type { Job, JobQuote } from "../../../../api/generated";
+import { useJobQuotes } from "../../../../api/job-quotes";
+import { ProblemCard } from "../../../../components/job/ProblemCard";
+import { PagedList } from "../../../../components/screen";
+import {
+  Card,
+  ListRow,
+  SectionLabel,
+  SkeletonCard,
+} from "../../../../components/ui";
+import { useSheet } from "../../../../hooks/useSheet";
+import { AirportCard } from "../AirportCard";
+import { PostedCard } from "../status/PostedCard";
+import { HireSheet } from "./HireSheet";
+import { QuoteCard } from "./QuoteCard";
+
+interface QuoteListProps {
+  job: Job;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The body of Job Detail while the job is open for quotes. */
+export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
+  const quotes = useJobQuotes(job.id);
+  const hireSheet = useSheet();
+  const [selectedQuote, setSelectedQuote] = useState<JobQuote | null>(null);
+
+  // The list's copy has the current discount. A withdrawn quote leaves the list.
+  const listedQuote = quotes.data?.find(({ id }) => id === selectedQuote?.id);
+
+  function selectQuote(quote: JobQuote): void {
+    setSelectedQuote(quote);
+    hireSheet.openSheet();
+  }
+
+  return (
+    <>
+      <PagedList
+        query={quotes}
+        items={quotes.data}
+        layout="cards"
+        keyExtractor={(quote) => quote.id}
+        renderItem={({ item, index }) => (
+          <QuoteCard
+            quote={item}
+            timeZone={job.airport.timeZone}
+            isFirst={index === 0}
+            onHire={() => selectQuote(item)}
+          />
+        )}
+        onRefresh={() => Promise.all([onRefresh(), quotes.refetch()])}
+        header={
+          <>
+            <PostedCard job={job} />
+            {Boolean(quotes.data?.length) && (
+              <SectionLabel>Soonest first</SectionLabel>
+            )}
+          </>
+        }
+        footer={
+          <>
+            <ProblemCard job={job} />
+            <AirportCard job={job} />
+          </>
+        }
+        skeleton={<SkeletonCard lineCount={4} />}
+        emptyState={
+          <Card>
+            <ListRow
+              icon="pricetags-outline"
+              tone="accent"
+              title="No quotes yet"
+              subtitle="Each one appears here as it arrives, with an arrival time and a full price."
+            />
+          </Card>
+        }
+      />
+      {selectedQuote && (
+        <HireSheet
+          key={selectedQuote.id}
+          quote={listedQuote ?? selectedQuote}
+          isWithdrawn={listedQuote === undefined}
+          timeZone={job.airport.timeZone}
+          {...hireSheet.sheetProps}
+        />
+      )}
+    </>
+  );
+}

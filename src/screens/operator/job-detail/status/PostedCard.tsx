@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { Job, Price } from "../../../../api/generated";
+import { JobTimeline } from "../../../../components/job/JobTimeline";
+import {
+  Banner,
+  Column,
+  HighlightedCard,
+  Row,
+  Text,
+} from "../../../../components/ui";
+import { formatCents, formatCentsCompact } from "../../../../utils/money";
+import { formatCount } from "../../../../utils/text";
+import { formatAirportDateTime } from "../../../../utils/time";
+
+function formatTitle(job: Job): string {
+  if (job.mode === "budget") {
+    return "Finding a mechanic";
+  }
+
+  return job.quoteCount
+    ? `${formatCount(job.quoteCount, "quote")} so far`
+    : "Waiting for quotes";
+}
+
+function BudgetSummary({ price }: { price: Price }): ReactElement {
+  return (
+    <Column gap="xxs">
+      <Text variant="display" color="accent">
+        {formatCentsCompact(price.labourCents)}
+      </Text>
+      <Text variant="small" color="secondary">
+        The first qualified mechanic to accept takes it.
+      </Text>
+      {price.discountCents > 0 && (
+        <Text variant="smallStrong" color="success">
+          You pay {formatCents(price.totalCents)} with your repeat discount
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function NoAlertsBanner({ job }: { job: Job }): ReactElement {
+  const subject =
+    job.requiredQualifications.length > 0
+      ? "No on-duty mechanic with the required qualifications"
+      : "No on-duty mechanic";
+
+  return (
+    <Banner tone="emphasis" icon="radio-outline" title="Nobody alerted yet">
+      {subject} covers {job.airport.displayCode} right now. Anyone who comes on
+      duty is alerted at once.
+    </Banner>
+  );
+}
+
+export function PostedCard({ job }: { job: Job }): ReactElement {
+  const isNobodyAlerted = !job.isAlertPending && job.alertedMechanicCount === 0;
+  const hasQuotes = Boolean(job.quoteCount);
+
+  return (
+    <>
+      <HighlightedCard>
+        <Row gap="sm" justify="space-between" wrap style={styles.heading}>
+          <Text variant="subheading">{formatTitle(job)}</Text>
+          <Text variant="small" color="secondary">
+            {job.isAlertPending
+              ? "Alerting mechanics"
+              : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`}
+          </Text>
+        </Row>
+        {job.price && <BudgetSummary price={job.price} />}
+        <JobTimeline status={job.status} />
+      </HighlightedCard>
+      {!hasQuotes && isNobodyAlerted && <NoAlertsBanner job={job} />}
+      {!hasQuotes && (
+        <Banner tone="info" icon="notifications-outline">
+          We notify you when a mechanic responds. The job stays open until{" "}
+          {formatAirportDateTime(job.expiresAt, job.airport.timeZone)}.
+        </Banner>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 } });

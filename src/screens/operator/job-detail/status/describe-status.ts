@@ -1,0 +1,75 @@
+import type { Job } from "../../../../api/generated";
+import { formatDriveTime } from "../../../../utils/location";
+import { joinDetails } from "../../../../utils/text";
+import { formatAirportDateTime, formatTimeAgo } from "../../../../utils/time";
+
+interface StatusText {
+  headline: string;
+  detail: string | null;
+}
+
+/** "Due Jan 9, 1:34 PM MST", or null with no `timestamp`. */
+function formatEventTime(
+  label: string,
+  timestamp: string | null,
+  { airport }: Job,
+): string | null {
+  return (
+    timestamp &&
+    `${label} ${formatAirportDateTime(timestamp, airport.timeZone)}`
+  );
+}
+
+/** A budget job has no quoted arrival time, so the drive from the mechanic's base is shown. */
+function describeArrival(job: Job): string | null {
+  if (job.etaAt === null && job.travelFromBase) {
+    return `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`;
+  }
+
+  return formatEventTime("Due", job.etaAt, job);
+}
+
+/** For a job from matched to paid that has no position to show. */
+export function describeStatus(job: Job, nowMs: number): StatusText {
+  if (job.paymentStatus === "pending") {
+    return {
+      headline: "Confirming payment",
+      detail: "There is no need to pay again.",
+    };
+  }
+
+  if (job.paymentStatus === "refunded") {
+    return {
+      headline: "Refunded",
+      detail: "The full amount went back to your card.",
+    };
+  }
+
+  switch (job.status) {
+    case "matched":
+      return { headline: "Getting ready", detail: describeArrival(job) };
+    case "en_route":
+      return {
+        headline: `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
+        detail: joinDetails(
+          describeArrival(job),
+          job.isLocationShared ? "Waiting for GPS" : "Location not shared",
+        ),
+      };
+    case "working":
+      return {
+        headline: "At the aircraft",
+        detail: formatEventTime("Work started", job.workingAt, job),
+      };
+    case "done":
+      return {
+        headline: "Work finished",
+        detail: formatEventTime("Completed", job.doneAt, job),
+      };
+    default:
+      return {
+        headline: "Paid",
+        detail: formatEventTime("Card charged", job.paidAt, job),
+      };
+  }
+}
