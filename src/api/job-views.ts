@@ -1,0 +1,19 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { sendRequest } from "./client";
+import { useIsDeviceOnline } from "./connectivity";
+
+/** Counts the mechanic among those who opened the job. A failure is not shown, since it only lowers that count. */
+export function useRecordJobView(jobId: string): void {
+  const isDeviceOnline = useIsDeviceOnline();
+  const { mutate: recordView } = useMutation({
+    mutationFn: (viewedJobId: string) =>
+      sendRequest("post", `/jobs/${viewedJobId}/view`),
+  });
+
+  useEffect(() => {
+    if (isDeviceOnline) {
+      recordView(jobId);
+    }
+  }, [jobId, isDeviceOnline, recordView]);
+}

@@ -1,0 +1,111 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { sendRequest } from "./client";
+import type {
+  JobQuotePage,
+  OfferQuoteRequest,
+  OpenQuote,
+  PreviewQuoteRequest,
+  Price,
+  Quote,
+  QuoteDefaults,
+} from "./generated";
+import { getJobKey, refreshJob, updateCachedJob } from "./job-cache";
+import { queryClient } from "./query-client";
+import { queryKeys } from "./query-keys";
+import { useClientId } from "./useClientId";
+import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+
+function getOwnQuoteKey(jobId: string): QueryKey {
+  return getJobKey(jobId, "ownQuote");
+}
+
+/** Shows the offered quote, or its absence after a withdrawal, before the refetch ends. */
+function storeOwnQuote(jobId: string, quote: Quote | null): void {
+  queryClient.setQueryData(getOwnQuoteKey(jobId), quote);
+  updateCachedJob(jobId, (job) => ({ ...job, ownQuoteId: quote && quote.id }));
+}
+
+/** The mechanic's offered quote on a job, or null. It fails while offline, so that nothing waits for it. */
+export function useOwnQuote(jobId: string): UseQueryResult<Quote | null> {
+  return useQuery({
+    queryKey: getOwnQuoteKey(jobId),
+    async queryFn() {
+      const { items } = await sendRequest<JobQuotePage>(
+        "get",
+        `/jobs/${jobId}/quotes`,
+      );
+      return items.find((quote) => quote.status === "offered") ?? null;
+    },
+    networkMode: "always",
+  });
+}
+
+/** The last rate and call-out. It fails while offline, so that nothing waits for it. */
+export function useQuoteDefaults(): UseQueryResult<QuoteDefaults> {
+  return useQuery({
+    queryKey: [...queryKeys.mechanic, "quoteDefaults"],
+    queryFn: () =>
+      sendRequest<QuoteDefaults>("get", "/mechanic/quote-defaults"),
+    networkMode: "always",
+  });
+}
+
+export function useOpenQuotes(): PagedQuery<OpenQuote> {
+  return usePagedQuery({
+    queryKey: [...queryKeys.mechanic, "openQuotes"],
+    path: "/mechanic/quotes",
+  });
+}
+
+/** Has no data while `terms` is null. Keeps the previous price while the next one loads. */
+export function useQuotePreview(
+  jobId: string,
+  terms: PreviewQuoteRequest | null,
+): UseQueryResult<Price> {
+  return useQuery({
+    queryKey: [...queryKeys.pricePreviews, "quote", jobId, terms],
+    queryFn: ({ signal }) =>
+      sendRequest<Price>("post", `/jobs/${jobId}/quotes/preview`, {
+        data: terms,
+        signal,
+      }),
+    enabled: terms !== null,
+    placeholderData: terms === null ? undefined : keepPreviousData,
+  });
+}
+
+export function useOfferQuote(
+  jobId: string,
+): UseMutationResult<Quote, Error, Omit<OfferQuoteRequest, "clientId">> {
+  const sendWithClientId = useClientId();
+
+  return useMutation({
+    mutationFn: (quote) =>
+      sendWithClientId((clientId) =>
+        sendRequest<Quote>("post", `/jobs/${jobId}/quotes`, {
+          data: { ...quote, clientId },
+        }),
+      ),
+    onSuccess: (quote) => storeOwnQuote(jobId, quote),
+    onSettled: () => refreshJob(jobId),
+  });
+}
+
+/** The mutation takes the quote's id. */
+export function useWithdrawQuote(
+  jobId: string,
+): UseMutationResult<Quote, Error, string> {
+  return useMutation({
+    mutationFn: (quoteId) =>
+      sendRequest<Quote>("post", `/quotes/${quoteId}/withdraw`),
+    onSuccess: () => storeOwnQuote(jobId, null),
+    onSettled: () => refreshJob(jobId),
+  });
+}

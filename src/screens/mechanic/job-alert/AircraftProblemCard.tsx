@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { UrgencyBadge } from "../../../components/job/badges";
+import { CardHeading } from "../../../components/job/CardHeading";
+import { QUALIFICATION_TEXTS } from "../../../components/mechanic/mechanic-labels";
+import { PhotoThumbnails } from "../../../components/photo/PhotoThumbnails";
+import {
+  HighlightedCard,
+  Row,
+  StatusBadge,
+  Text,
+} from "../../../components/ui";
+import { joinDetails } from "../../../utils/text";
+import { formatAirportDateTime } from "../../../utils/time";
+
+export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
+  const hasConditions =
+    job.dueAt !== null || job.requiredQualifications.length > 0;
+
+  return (
+    <HighlightedCard>
+      <CardHeading
+        size="large"
+        title={job.aircraftType ?? job.tailNumber}
+        subtitle={joinDetails(
+          job.aircraftType !== null && job.tailNumber,
+          job.operatorName,
+        )}
+        badge={<UrgencyBadge urgency={job.urgency} />}
+      />
+      <Text selectable>{job.problem}</Text>
+      <PhotoThumbnails photoKeys={job.photoKeys} />
+      {hasConditions && (
+        <Row gap="sm" wrap>
+          {job.dueAt !== null && (
+            <StatusBadge
+              icon="calendar-outline"
+              tone="info"
+              label={`Due ${formatAirportDateTime(job.dueAt, job.airport.timeZone)}`}
+            />
+          )}
+          {job.requiredQualifications.map((qualification) => (
+            <StatusBadge
+              key={qualification}
+              icon="shield-checkmark"
+              tone="success"
+              label={`Needs ${QUALIFICATION_TEXTS[qualification].label}`}
+            />
+          ))}
+        </Row>
+      )}
+    </HighlightedCard>
+  );
+}

@@ -1,0 +1,97 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { getProblem } from "../../../api/errors";
+import type { JobQuery } from "../../../api/jobs";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Button,
+  SkeletonCard,
+  StateMessage,
+  type IconName,
+} from "../../../components/ui";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
+
+const NOTICES_BY_PROBLEM_CODE: Record<
+  string,
+  { icon: IconName; title: string; message: string }
+> = {
+  job_already_taken: {
+    icon: "people-outline",
+    title: "Job already taken",
+    message:
+      "It went to another mechanic. Stay on duty to be alerted to the next one.",
+  },
+  job_cancelled: {
+    icon: "close-circle-outline",
+    title: "Job cancelled",
+    message:
+      "This job was called off. If it is posted again, it appears in your nearby jobs.",
+  },
+  job_expired: {
+    icon: "time-outline",
+    title: "Job expired",
+    message:
+      "Nobody was hired in time. If it is posted again, it appears in your nearby jobs.",
+  },
+  not_found: {
+    icon: "eye-off-outline",
+    title: "Job not available",
+    message:
+      "A job is open only to approved mechanics who cover its airport and hold the qualifications it needs.",
+  },
+};
+
+/** Takes the place of a job that is loading, failed to load, or is no longer open to the mechanic. */
+export function JobFallbackScreen({
+  query,
+}: {
+  query: JobQuery;
+}): ReactElement {
+  const navigation = useNavigation();
+  const problem = getProblem(query.error);
+  const notice = problem && NOTICES_BY_PROBLEM_CODE[problem.code];
+  useAnnouncement(notice?.title);
+
+  const header = <ScreenHeader title="Job" leading="close" />;
+
+  if (!notice) {
+    return (
+      <QueryFallbackScreen
+        header={header}
+        query={query}
+        skeleton={
+          <>
+            <SkeletonCard lineCount={4} />
+            <SkeletonCard lineCount={1} />
+            <SkeletonCard lineCount={3} />
+          </>
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label="See nearby jobs"
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.popTo("Drawer", { screen: "Home" }),
+            )
+          }
+        />
+      }
+    >
+      <ScrollContent>
+        <StateMessage tone="secondary" {...notice} />
+      </ScrollContent>
+    </Screen>
+  );
+}
