@@ -1,3 +1,127 @@
-export function EarningsScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useEarnings, usePayouts } from "../../../api/earnings";
+import { useMechanicProfile } from "../../../api/mechanic-profile";
+import {
+  DrawerHeader,
+  PagedList,
+  QueryFallbackScreen,
+  Screen,
+} from "../../../components/screen";
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  RowGroupItem,
+  SectionLabel,
+  SkeletonCard,
+  SkeletonRows,
+} from "../../../components/ui";
+import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
+import { BalanceCard } from "./BalanceCard";
+import { PAYOUT_SCHEDULE_TEXTS } from "./payout-labels";
+import { PayoutRow } from "./PayoutRow";
+import { WeeklyChart } from "./WeeklyChart";
+
+export function EarningsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const profile = useMechanicProfile().data;
+  const earningsQuery = useEarnings();
+  const payouts = usePayouts();
+  const earnings = earningsQuery.data;
+
+  function openPayoutAccount(): void {
+    navigation.navigate("PayoutAccount");
+  }
+
+  const header = (
+    <DrawerHeader
+      title="Earnings"
+      subtitle={
+        earnings && PAYOUT_SCHEDULE_TEXTS[earnings.payoutSchedule].description
+      }
+    />
+  );
+
+  if (profile === null) {
+    return <ApplicationRequiredScreen header={header} />;
+  }
+
+  if (!earnings) {
+    return (
+      <QueryFallbackScreen
+        header={header}
+        query={earningsQuery}
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonCard lineCount={4} />
+            <SkeletonRows />
+          </>
+        }
+      />
+    );
+  }
+
+  const hasPayoutAccount = earnings.payoutAccountLast4 !== null;
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        !hasPayoutAccount && (
+          <Button
+            label="Set up payouts"
+            icon="wallet-outline"
+            onPress={openPayoutAccount}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={payouts}
+        items={payouts.data}
+        layout="rows"
+        renderItem={({ item, index }) => (
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={item === payouts.data?.at(-1)}
+          >
+            <PayoutRow payout={item} />
+          </RowGroupItem>
+        )}
+        keyExtractor={(payout) => payout.id}
+        onRefresh={() =>
+          Promise.all([earningsQuery.refetch(), payouts.refetch()])
+        }
+        header={
+          <>
+            <BalanceCard
+              earnings={earnings}
+              onOpenAccount={hasPayoutAccount ? openPayoutAccount : undefined}
+            />
+            <WeeklyChart
+              weeks={earnings.weeks}
+              totalCents={earnings.weeksTotalCents}
+            />
+            <SectionLabel>Payouts</SectionLabel>
+          </>
+        }
+        skeleton={<SkeletonRows />}
+        emptyState={
+          <RowGroup>
+            <ListRow
+              icon="receipt-outline"
+              title="No payouts yet"
+              subtitle={
+                hasPayoutAccount
+                  ? "One is scheduled when an operator pays you."
+                  : "They start once your bank account is connected."
+              }
+            />
+          </RowGroup>
+        }
+      />
+    </Screen>
+  );
 }

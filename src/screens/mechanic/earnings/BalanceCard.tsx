@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import type { Earnings } from "../../../api/generated";
+import {
+  Column,
+  HighlightedCard,
+  IconButton,
+  Row,
+  SectionLabel,
+  Text,
+} from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
+import { formatCount, joinDetails } from "../../../utils/text";
+import { JobEarningList } from "./JobEarningList";
+import { formatPayoutDate } from "./payout-labels";
+
+interface Balance {
+  label: string;
+  amountCents: number;
+  detail: string;
+}
+
+function describeBalance(earnings: Earnings): Balance {
+  const {
+    heldCents,
+    heldJobCount,
+    nextPayoutDate,
+    nextPayoutCents,
+    nextPayoutJobCount,
+    payoutAccountLast4,
+  } = earnings;
+
+  if (heldJobCount > 0) {
+    return {
+      label: "Held for you",
+      amountCents: heldCents,
+      detail: joinDetails(
+        formatCount(heldJobCount, "job"),
+        "awaiting payout setup",
+      ),
+    };
+  }
+
+  return {
+    label: joinDetails(
+      "Next payout",
+      nextPayoutDate && formatPayoutDate(nextPayoutDate),
+    ),
+    amountCents: nextPayoutCents,
+    detail: joinDetails(
+      nextPayoutDate === null
+        ? "Nothing due"
+        : formatCount(nextPayoutJobCount, "job"),
+      payoutAccountLast4 && `to account ending ${payoutAccountLast4}`,
+    ),
+  };
+}
+
+interface BalanceCardProps {
+  earnings: Earnings;
+  /** Undefined while no payout account is connected. */
+  onOpenAccount: (() => void) | undefined;
+}
+
+/** The next payout or, before a payout account is connected, the held funds. */
+export function BalanceCard({
+  earnings,
+  onOpenAccount,
+}: BalanceCardProps): ReactElement {
+  const { label, amountCents, detail } = describeBalance(earnings);
+
+  return (
+    <HighlightedCard>
+      <Column gap="xs">
+        <Row gap="none" align="flex-start">
+          <Column gap="xs" fill>
+            <SectionLabel>{label}</SectionLabel>
+            <Text
+              variant="display"
+              color="accent"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {formatCents(amountCents)}
+            </Text>
+          </Column>
+          {onOpenAccount && (
+            <IconButton
+              icon="create-outline"
+              label="Change payout account"
+              color="secondary"
+              onPress={onOpenAccount}
+            />
+          )}
+        </Row>
+        <Text variant="small" color="secondary">
+          {detail}
+        </Text>
+      </Column>
+      <JobEarningList jobs={earnings.heldJobs} />
+    </HighlightedCard>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import type { JobEarning } from "../../../api/generated";
+import { CardInset, Column, Row, Text } from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
+import { joinDetails } from "../../../utils/text";
+
+function JobEarningRow({ job }: { job: JobEarning }): ReactElement {
+  const label = joinDetails(
+    job.tailNumber,
+    `${formatCents(job.grossCents)} less ${formatCents(job.platformFeeCents)} fee`,
+  );
+  const net = formatCents(job.mechanicNetCents);
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${label}: ${net}`}
+      gap="sm"
+      align="flex-start"
+    >
+      <Column fill>
+        <Text variant="small" color="secondary">
+          {label}
+        </Text>
+      </Column>
+      <Text variant="smallStrong">{net}</Text>
+    </Row>
+  );
+}
+
+/** Each job's gross, fee and net. Renders nothing for no jobs. */
+export function JobEarningList({
+  jobs,
+}: {
+  jobs: JobEarning[];
+}): ReactElement | null {
+  if (jobs.length === 0) {
+    return null;
+  }
+
+  return (
+    <CardInset>
+      {jobs.map((job) => (
+        <JobEarningRow key={job.jobId} job={job} />
+      ))}
+    </CardInset>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRecyclingState } from "@shopify/flash-list";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { Payout } from "../../../api/generated";
+import {
+  Banner,
+  Column,
+  Icon,
+  ListRow,
+  StatusBadge,
+  Touchable,
+  type IconName,
+} from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
+import { JobEarningList } from "./JobEarningList";
+import { formatPayoutDate, getPayoutBadge } from "./payout-labels";
+
+function PayoutHeading({
+  payout,
+  icon,
+}: {
+  payout: Payout;
+  icon?: IconName;
+}): ReactElement {
+  return (
+    <ListRow
+      title={formatCents(payout.amountCents)}
+      subtitle={formatPayoutDate(payout.scheduledFor)}
+      trailing={
+        <>
+          <StatusBadge {...getPayoutBadge(payout)} />
+          {icon && <Icon name={icon} size={18} color="secondary" />}
+        </>
+      }
+    />
+  );
+}
+
+export const PayoutRow = memo(function PayoutRow({
+  payout,
+}: {
+  payout: Payout;
+}): ReactElement {
+  const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useRecyclingState(
+    payout.status === "scheduled",
+    [payout.id],
+  );
+
+  if (payout.status === "failed") {
+    return (
+      <Column gap="sm">
+        <PayoutHeading payout={payout} />
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          action={{
+            label: "Check account",
+            onPress: () => navigation.navigate("PayoutAccount"),
+          }}
+        >
+          Not delivered. The money moved to a later payout.
+        </Banner>
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.heading}
+      >
+        <PayoutHeading
+          payout={payout}
+          icon={isExpanded ? "chevron-up" : "chevron-down"}
+        />
+      </Touchable>
+      {isExpanded && <JobEarningList jobs={payout.jobs} />}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({ heading: { justifyContent: "center" } });

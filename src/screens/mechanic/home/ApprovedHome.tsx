@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { useJobList, useNearbyJobs } from "../../../api/jobs";
+import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
+import {
+  PagedList,
+  RequestErrorBanner,
+  Screen,
+} from "../../../components/screen";
+import {
+  Banner,
+  SectionLabel,
+  SkeletonCard,
+  StateMessage,
+  TextButton,
+} from "../../../components/ui";
+import { ActiveJobsSection } from "./ActiveJobsSection";
+import { DutyCard } from "./DutyCard";
+import { HomeHeader } from "./HomeHeader";
+import { NearbyJobCard } from "./NearbyJobCard";
+import type { StatusHomeProps } from "./status-home-props";
+
+function renderNearbyJob({ item }: { item: Job }): ReactElement {
+  return <NearbyJobCard job={item} />;
+}
+
+export function ApprovedHome({
+  profile,
+  onRefresh,
+}: StatusHomeProps): ReactElement {
+  const navigation = useNavigation();
+  const activeJobs = useJobList("active");
+  const nearbyJobs = useNearbyJobs();
+
+  const hasActiveJobs =
+    activeJobs.data !== undefined && activeJobs.data.length > 0;
+
+  return (
+    <Screen header={<HomeHeader profile={profile} />}>
+      <PagedList
+        query={nearbyJobs}
+        items={nearbyJobs.data}
+        layout="cards"
+        renderItem={renderNearbyJob}
+        keyExtractor={(job) => job.id}
+        onRefresh={() =>
+          Promise.all([onRefresh(), activeJobs.refetch(), nearbyJobs.refetch()])
+        }
+        header={
+          <>
+            {hasActiveJobs && <ActiveJobsSection jobs={activeJobs.data} />}
+            {activeJobs.isLoadingError && (
+              <RequestErrorBanner
+                error={activeJobs.error}
+                onRetry={activeJobs.refetch}
+              />
+            )}
+            <DutyCard profile={profile} isHighlighted={!hasActiveJobs} />
+            <NotificationPermissionBanner />
+            {!profile.hasPayoutAccount && (
+              <Banner
+                tone="emphasis"
+                icon="wallet-outline"
+                action={{
+                  label: "Set up payouts",
+                  onPress: () => navigation.navigate("PayoutAccount"),
+                }}
+              >
+                Get paid for your jobs
+              </Banner>
+            )}
+            <SectionLabel>Nearby jobs</SectionLabel>
+          </>
+        }
+        skeleton={
+          <>
+            <SkeletonCard lineCount={3} />
+            <SkeletonCard lineCount={3} />
+          </>
+        }
+        emptyState={
+          <StateMessage
+            icon="radio-outline"
+            tone={profile.onDuty ? "accent" : "secondary"}
+            title="No open jobs nearby"
+            message={`Jobs within ${profile.radiusNm} nm of ${profile.airport.displayCode} appear here.`}
+          >
+            <TextButton
+              label="Change base or radius"
+              onPress={() => navigation.navigate("EditProfile")}
+            />
+          </StateMessage>
+        }
+      />
+    </Screen>
+  );
+}
