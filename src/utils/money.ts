@@ -17,3 +17,8 @@ export function formatCentsCompact(cents: number): string {
 export function formatDeduction(cents: number): string {
   return `−${formatCents(cents)}`;
 }
+
+/** 8500 → "+$85.00" */
+export function formatAddition(cents: number): string {
+  return `+${formatCents(cents)}`;
+}
