@@ -1,3 +1,94 @@
-export function ChangeRequestsScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useChangeRequests } from "../../../api/change-requests";
+import { useJob } from "../../../api/jobs";
+import { formatJobTitle } from "../../../components/job/job-labels";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import { Button, SkeletonCard } from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/routes";
+import { ChangeHistory } from "./ChangeHistory";
+import { ChangeReview } from "./ChangeReview";
+import { DecisionButtons } from "./DecisionButtons";
+
+export function ChangeRequestsScreen({
+  route,
+  navigation,
+}: ScreenProps<"ChangeRequests">): ReactElement {
+  const { jobId } = route.params;
+  const jobQuery = useJob(jobId);
+  const requestsQuery = useChangeRequests(jobId);
+  const job = jobQuery.data;
+  const requests = requestsQuery.data;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([jobQuery.refetch(), requestsQuery.refetch()]);
+  }
+
+  if (!job || !requests) {
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Change Requests" />}
+        query={job ? requestsQuery : jobQuery}
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonCard lineCount={4} />
+          </>
+        }
+      />
+    );
+  }
+
+  const subtitle = formatJobTitle(job);
+  const pendingRequest = requests.find(({ status }) => status === "pending");
+
+  if (pendingRequest && job.allowedActions.includes("decide_change")) {
+    return (
+      <Screen
+        header={
+          <ScreenHeader
+            title="Change Request"
+            subtitle={subtitle}
+            leading="close"
+          />
+        }
+        footer={
+          <DecisionButtons key={pendingRequest.id} request={pendingRequest} />
+        }
+      >
+        <ScrollContent onRefresh={refetchQueries}>
+          <ChangeReview
+            job={job}
+            request={pendingRequest}
+            earlierRequests={requests.filter(
+              (request) => request !== pendingRequest,
+            )}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Change Requests" subtitle={subtitle} />}
+      footer={
+        job.allowedActions.includes("request_change") && (
+          <Button
+            label="New Change Request"
+            icon="add"
+            onPress={() => navigation.navigate("NewChangeRequest", { jobId })}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={refetchQueries}>
+        <ChangeHistory job={job} requests={requests} />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,3 +1,79 @@
-export function MechanicProfileScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import {
+  useMechanicReviews,
+  usePublicMechanicProfile,
+} from "../../../api/reviews";
+import { ReviewCard } from "../../../components/review/ReviewCard";
+import {
+  PagedList,
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+} from "../../../components/screen";
+import {
+  Card,
+  ListRow,
+  SectionLabel,
+  SkeletonCard,
+  SkeletonRows,
+} from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/routes";
+import { CredentialRows } from "./CredentialRows";
+import { ProfileCard } from "./ProfileCard";
+
+export function MechanicProfileScreen({
+  route,
+}: ScreenProps<"MechanicProfile">): ReactElement {
+  const { mechanicId } = route.params;
+  const profileQuery = usePublicMechanicProfile(mechanicId);
+  const reviews = useMechanicReviews(mechanicId);
+  const mechanic = profileQuery.data;
+  const header = <ScreenHeader title="Mechanic profile" />;
+
+  if (!mechanic) {
+    return (
+      <QueryFallbackScreen
+        header={header}
+        query={profileQuery}
+        skeleton={
+          <>
+            <SkeletonCard lineCount={4} />
+            <SkeletonRows />
+          </>
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={reviews}
+        items={reviews.data}
+        layout="cards"
+        keyExtractor={(review) => review.jobId}
+        renderItem={({ item }) => <ReviewCard review={item} />}
+        onRefresh={() =>
+          Promise.all([profileQuery.refetch(), reviews.refetch()])
+        }
+        header={
+          <>
+            <ProfileCard mechanic={mechanic} />
+            <CredentialRows mechanic={mechanic} />
+            <SectionLabel>Reviews</SectionLabel>
+          </>
+        }
+        skeleton={<SkeletonCard />}
+        emptyState={
+          <Card>
+            <ListRow
+              icon="star-outline"
+              title="No reviews yet"
+              subtitle="Only operators who have paid for a job can leave one."
+            />
+          </Card>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { sendRequest } from "./client";
+import type { ChangeRequest, ChangeRequestPage } from "./generated";
+import { LIMITS } from "./generated/limits";
+import { getJobKey, refreshJob } from "./job-cache";
+
+export type ChangeDecision = "approve" | "decline";
+
+/** All of the job's requests, newest first. */
+export function useChangeRequests(
+  jobId: string,
+): UseQueryResult<ChangeRequest[]> {
+  return useQuery({
+    queryKey: getJobKey(jobId, "changeRequests"),
+    queryFn: () =>
+      sendRequest<ChangeRequestPage>("get", `/jobs/${jobId}/change-requests`, {
+        params: { limit: LIMITS.maxChangeRequestsPerJob },
+      }),
+    select: (page) => page.items,
+    // Paying another job can add the repeat discount, with no event for this one.
+    staleTime: 0,
+  });
+}
+
+/** `onDecided` also runs if a socket event unmounts the caller before the response arrives. */
+export function useDecideChange(
+  { id, jobId }: ChangeRequest,
+  onDecided: () => void,
+): UseMutationResult<ChangeRequest, Error, ChangeDecision> {
+  return useMutation({
+    mutationFn: (decision) =>
+      sendRequest<ChangeRequest>("post", `/change-requests/${id}/${decision}`),
+    onSuccess: onDecided,
+    onSettled: () => refreshJob(jobId),
+  });
+}

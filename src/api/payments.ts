@@ -1,0 +1,36 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { playSuccessHaptic } from "../utils/haptics";
+import { sendRequest } from "./client";
+import type { PayJobRequest, Payment } from "./generated";
+import { refreshJob, updateCachedJob } from "./job-cache";
+import { refreshQueries } from "./query-client";
+import { queryKeys } from "./query-keys";
+import { useClientId } from "./useClientId";
+
+/** Resolves to a pending payment when the processor did not answer. */
+export function usePayJob(
+  jobId: string,
+): UseMutationResult<Payment, Error, Omit<PayJobRequest, "clientId">> {
+  const sendWithClientId = useClientId();
+
+  return useMutation({
+    mutationFn: (request) =>
+      sendWithClientId((clientId) =>
+        sendRequest<Payment>("post", `/jobs/${jobId}/payments`, {
+          data: { ...request, clientId },
+        }),
+      ),
+    onSuccess({ status }) {
+      updateCachedJob(jobId, (job) => ({ ...job, paymentStatus: status }));
+
+      if (status === "captured") {
+        // The first paid job adds the repeat discount to every other price.
+        refreshQueries(queryKeys.all);
+        void playSuccessHaptic();
+      } else {
+        refreshJob(jobId);
+      }
+    },
+    onError: () => refreshJob(jobId),
+  });
+}

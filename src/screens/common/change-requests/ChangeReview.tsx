@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import type { ChangeRequest, Job } from "../../../api/generated";
+import { MechanicIdentity } from "../../../components/mechanic/MechanicIdentity";
+import {
+  Banner,
+  Card,
+  CardInset,
+  Column,
+  HighlightedCard,
+  SectionLabel,
+  Text,
+} from "../../../components/ui";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { formatCents } from "../../../utils/money";
+import { formatTimeAgo } from "../../../utils/time";
+import { AddedAmountRows } from "./AddedAmountRows";
+import { BudgetHoursNote } from "./BudgetHoursNote";
+import { ChangeRequestCard } from "./ChangeRequestCard";
+
+interface ChangeReviewProps {
+  job: Job;
+  request: ChangeRequest;
+  earlierRequests: ChangeRequest[];
+}
+
+/** What the operator reads before deciding on the pending request. */
+export function ChangeReview({
+  job,
+  request,
+  earlierRequests,
+}: ChangeReviewProps): ReactElement {
+  const nowMs = useCurrentTime();
+  const { addedTotalCents, oldTotalCents, newTotalCents } = request.priceChange;
+
+  return (
+    <>
+      <HighlightedCard>
+        <Column gap="xs">
+          <SectionLabel>New total if you approve</SectionLabel>
+          <Text variant="display" color="accent">
+            {formatCents(newTotalCents)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {addedTotalCents > 0
+              ? `Up ${formatCents(addedTotalCents)} from ${formatCents(oldTotalCents)}`
+              : "The same as now"}
+          </Text>
+        </Column>
+      </HighlightedCard>
+
+      <Card>
+        {job.mechanic && (
+          <MechanicIdentity
+            mechanic={job.mechanic}
+            trailing={
+              <Text variant="small" color="secondary">
+                {formatTimeAgo(request.createdAt, nowMs)}
+              </Text>
+            }
+          />
+        )}
+        <CardInset>
+          <Text>{request.reason}</Text>
+        </CardInset>
+      </Card>
+
+      <Card>
+        <AddedAmountRows request={request} />
+      </Card>
+      {job.mode === "budget" && request.addHours > 0 && <BudgetHoursNote />}
+      <Banner tone="info" icon="lock-closed-outline">
+        If you decline, the total stays at {formatCents(oldTotalCents)}.
+      </Banner>
+
+      {earlierRequests.length > 0 && (
+        <SectionLabel>Earlier requests</SectionLabel>
+      )}
+      {earlierRequests.map((earlierRequest) => (
+        <ChangeRequestCard
+          key={earlierRequest.id}
+          request={earlierRequest}
+          timeZone={job.airport.timeZone}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import {
+  useDecideChange,
+  type ChangeDecision,
+} from "../../../api/change-requests";
+import type { ChangeRequest } from "../../../api/generated";
+import { RequestErrorBanner } from "../../../components/screen";
+import { Button, ButtonRow } from "../../../components/ui";
+
+export function DecisionButtons({
+  request,
+}: {
+  request: ChangeRequest;
+}): ReactElement {
+  const navigation = useNavigation();
+  const decideChange = useDecideChange(request, returnToJob);
+  const { variables: lastDecision, isPending } = decideChange;
+
+  function returnToJob(): void {
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo("Job", { jobId: request.jobId }));
+    }
+  }
+
+  function isSending(decision: ChangeDecision): boolean {
+    return isPending && lastDecision === decision;
+  }
+
+  return (
+    <>
+      {lastDecision && (
+        <RequestErrorBanner
+          error={decideChange.error}
+          onRetry={() => decideChange.mutate(lastDecision)}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label="Decline"
+          variant="secondary"
+          fill
+          isBusy={isSending("decline")}
+          disabled={isSending("approve")}
+          onPress={() => decideChange.mutate("decline")}
+        />
+        <Button
+          label="Approve"
+          fill
+          isBusy={isSending("approve")}
+          disabled={isSending("decline")}
+          onPress={() => decideChange.mutate("approve")}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import type { Card } from "../../../api/generated";
+import { FormTextField } from "../../../components/form/FormTextField";
+import { Column, Row, StatusBadge } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
+import {
+  findCardBrand,
+  formatCardNumber,
+  formatExpiry,
+  type CardFormValues,
+} from "./card-form";
+
+interface CardFieldsProps {
+  form: UseFormReturn<CardFormValues, unknown, Card>;
+  onSubmit: () => void;
+}
+
+export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
+  const { control, getValues, setFocus, setValue } = form;
+  const isCompact = useIsCompactWidth();
+  const brand = findCardBrand(useWatch({ control, name: "number" }));
+
+  const postalCodeField = (
+    <FormTextField
+      control={control}
+      name="postalCode"
+      label="ZIP"
+      keyboardType="numbers-and-punctuation"
+      autoComplete="postal-code"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="go"
+      onSubmitEditing={onSubmit}
+    />
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="number"
+        label="Card number"
+        icon={isCompact ? undefined : "card-outline"}
+        trailing={brand && <StatusBadge label={brand} tone="info" />}
+        inputMode="numeric"
+        autoComplete="cc-number"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("expiry")}
+        onBlur={() => setValue("number", formatCardNumber(getValues("number")))}
+      />
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="expiry"
+            label="Expiry"
+            placeholder="MM/YY"
+            inputMode="numeric"
+            autoComplete="cc-exp"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus("cvc")}
+            onBlur={() => setValue("expiry", formatExpiry(getValues("expiry")))}
+          />
+        </Column>
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="cvc"
+            label="CVC"
+            inputMode="numeric"
+            autoComplete="cc-csc"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus("postalCode")}
+          />
+        </Column>
+        {!isCompact && <Column fill>{postalCodeField}</Column>}
+      </Row>
+      {isCompact && postalCodeField}
+    </>
+  );
+}
