@@ -1,0 +1,104 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Modal, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import type { Airport } from "../../api/generated";
+import { textColors } from "../../theme";
+import {
+  Card,
+  ChoiceChips,
+  Column,
+  FieldMessage,
+  Icon,
+  ListRow,
+  SectionLabel,
+} from "../ui";
+import { AirportCard } from "./AirportCard";
+import { AirportSearch } from "./AirportSearch";
+
+interface AirportFieldProps {
+  label?: string;
+  value: Airport | null;
+  onChange: (airport: Airport) => void;
+  /** Offered under the empty field, and in the search before anything is typed. */
+  recentAirports?: Airport[];
+  error?: string;
+  /** Shown inside the card of the selected airport. */
+  children?: ReactNode;
+}
+
+export function AirportField({
+  label = "Airport",
+  value,
+  onChange,
+  recentAirports = [],
+  error,
+  children,
+}: AirportFieldProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function selectAirport(airport: Airport): void {
+    setIsSearchOpen(false);
+    onChange(airport);
+  }
+
+  return (
+    <Column gap="sm">
+      <SectionLabel>{label}</SectionLabel>
+      {value ? (
+        <AirportCard
+          airport={value}
+          onChangePress={() => setIsSearchOpen(true)}
+        >
+          {children}
+        </AirportCard>
+      ) : (
+        <Card
+          onPress={() => setIsSearchOpen(true)}
+          style={error !== undefined && styles.invalidCard}
+        >
+          <ListRow
+            icon="search"
+            tone="info"
+            title="Choose an airport"
+            subtitle="By code, name or city"
+            trailing={
+              <Icon name="chevron-forward" size={18} color="secondary" />
+            }
+          />
+        </Card>
+      )}
+      <FieldMessage error={error} />
+      {!value && recentAirports.length > 0 && (
+        <ChoiceChips
+          accessibilityLabel="Recent airports"
+          choices={recentAirports.map((airport) => ({
+            value: airport,
+            label: airport.displayCode,
+          }))}
+          selectedValue={undefined}
+          onSelect={onChange}
+        />
+      )}
+
+      <Modal
+        visible={isSearchOpen}
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType={isMotionReduced ? "none" : "slide"}
+        onRequestClose={() => setIsSearchOpen(false)}
+      >
+        <AirportSearch
+          title={label}
+          recentAirports={recentAirports}
+          onSelect={selectAirport}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      </Modal>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  invalidCard: { borderColor: textColors.danger },
+});

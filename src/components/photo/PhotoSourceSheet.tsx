@@ -1,0 +1,124 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+import { useDeviceAdapters } from "../../device/device-adapters";
+import type { PhotoRequest } from "../../device/interfaces";
+import { textColors } from "../../theme";
+import { Banner, Button, ListRow, Sheet } from "../ui";
+
+type PhotoSource = PhotoRequest["source"];
+
+export interface PhotoSourceSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  maxCount?: number;
+  camera?: Exclude<PhotoSource, "library">;
+  /** Android can end the app behind the camera or the library, so save any draft here. */
+  onBeforePick?: () => Promise<void>;
+  /** Receives at least one stored photo. The caller deletes each file when it no longer needs it. */
+  onPicked: (fileNames: string[]) => void;
+}
+
+function PermissionDeniedNotice({
+  source,
+}: {
+  source: PhotoSource;
+}): ReactElement {
+  const { externalApps, crashReporter } = useDeviceAdapters();
+
+  return (
+    <>
+      {source === "library" ? (
+        <Banner
+          tone="emphasis"
+          icon="lock-closed-outline"
+          title="Photo access is off"
+        >
+          Allow it in Settings to choose a photo. You can still take a new one.
+        </Banner>
+      ) : (
+        <Banner
+          tone="emphasis"
+          icon="lock-closed-outline"
+          title="Camera access is off"
+        >
+          Allow it in Settings to take a photo. You can still choose one from
+          your library.
+        </Banner>
+      )}
+      <Button
+        label="Open Settings"
+        variant="secondary"
+        onPress={() =>
+          externalApps.openSettings().catch(crashReporter.reportError)
+        }
+      />
+    </>
+  );
+}
+
+/** Stays open behind the system picker, so that it can explain a denied permission and offer the other source. */
+export function PhotoSourceSheet({
+  isOpen,
+  onClose,
+  title = "Add a photo",
+  maxCount = 1,
+  camera = "camera",
+  onBeforePick,
+  onPicked,
+}: PhotoSourceSheetProps): ReactElement {
+  const { photos, crashReporter } = useDeviceAdapters();
+
+  const photoPick = useMutation({
+    async mutationFn(source: PhotoSource) {
+      await onBeforePick?.();
+      return photos.pickPhotos({ source, maxCount });
+    },
+    onSuccess(result) {
+      if (result.status === "picked" && result.fileNames.length > 0) {
+        onClose();
+        onPicked(result.fileNames);
+      }
+    },
+    onError: (error) => crashReporter.reportError(error),
+  });
+
+  function closeSheet(): void {
+    photoPick.reset();
+    onClose();
+  }
+
+  const sourceRows = [
+    { source: camera, icon: "camera-outline", title: "Take a photo" },
+    { source: "library", icon: "images-outline", title: "Choose from library" },
+  ] as const;
+
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>
+      {sourceRows.map(({ source, ...content }) => (
+        <ListRow
+          key={source}
+          {...content}
+          tone="accent"
+          disabled={photoPick.isPending}
+          trailing={
+            photoPick.isPending &&
+            photoPick.variables === source && (
+              <ActivityIndicator color={textColors.accent} aria-hidden />
+            )
+          }
+          onPress={() => photoPick.mutate(source)}
+        />
+      ))}
+      {photoPick.isSuccess && photoPick.data.status === "permission_denied" && (
+        <PermissionDeniedNotice source={photoPick.variables} />
+      )}
+      {photoPick.isError && (
+        <Banner tone="danger" icon="alert-circle">
+          That photo could not be added. Try again, or use another one.
+        </Banner>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,189 @@
+import { Image } from "expo-image";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDeviceAdapters } from "../../device/device-adapters";
+import { colors, getToneStyle, radii, spacing, textColors } from "../../theme";
+import { Icon, ProgressBar, Text, Touchable, type IconName } from "../ui";
+import { RemotePhoto } from "./RemotePhoto";
+import type { PhotoUploads } from "./usePhotoUploads";
+
+const TILE_SIZE = 80;
+
+interface RemovableTileProps {
+  /** Names the photo for screen readers, such as "photo 2". */
+  label: string;
+  onRemove: () => void;
+}
+
+function RemovableTile({
+  label,
+  onRemove,
+  children,
+}: RemovableTileProps & { children: ReactNode }): ReactElement {
+  return (
+    <View>
+      {children}
+      <Touchable
+        aria-label={`Remove ${label}`}
+        onPress={() => onRemove()}
+        style={styles.removeButton}
+      >
+        <View style={styles.removeBadge}>
+          <Icon name="close" size={16} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+export function UploadedPhotoTile({
+  photoKey,
+  isIdentityDocument,
+  ...tileProps
+}: RemovableTileProps & {
+  photoKey: string;
+  isIdentityDocument?: boolean;
+}): ReactElement {
+  return (
+    <RemovableTile {...tileProps}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Uploaded ${tileProps.label}`}
+        style={styles.tile}
+      >
+        <RemotePhoto
+          photoKey={photoKey}
+          size="thumbnail"
+          isIdentityDocument={isIdentityDocument}
+        />
+      </View>
+    </RemovableTile>
+  );
+}
+
+/** A stored photo with its upload's progress, or Retry after a failure. */
+export function PendingPhotoTile({
+  fileName,
+  uploads,
+  label,
+  onRemove,
+}: RemovableTileProps & {
+  fileName: string;
+  uploads: PhotoUploads;
+}): ReactElement {
+  const { photos } = useDeviceAdapters();
+  const source = useMemo(
+    () => ({ uri: photos.getPhotoUri(fileName) }),
+    [photos, fileName],
+  );
+  const { progress, error } = uploads.getUploadState(fileName);
+  const percent = Math.round(progress * 100);
+
+  function removePhoto(): void {
+    onRemove();
+    uploads.discardUpload(fileName);
+  }
+
+  return (
+    <RemovableTile label={label} onRemove={removePhoto}>
+      {error ? (
+        <Touchable
+          aria-label={`Retry uploading ${label}`}
+          onPress={() => uploads.retryUpload(fileName)}
+          style={[styles.tile, styles.failedTile]}
+        >
+          <Icon name="refresh" color="danger" />
+          <Text
+            variant="smallStrong"
+            color="danger"
+            maxFontSizeMultiplier={1.5}
+          >
+            Retry
+          </Text>
+        </Touchable>
+      ) : (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={`Uploading ${label}`}
+          aria-valuenow={percent}
+          style={styles.tile}
+        >
+          <Image
+            source={source}
+            cachePolicy="none"
+            accessible={false}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.progressOverlay]}>
+            <Text
+              variant="smallStrong"
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
+              {percent}%
+            </Text>
+            <ProgressBar fraction={progress} />
+          </View>
+        </View>
+      )}
+    </RemovableTile>
+  );
+}
+
+/** The placeholder for a photo that can be added. The control around it carries the label. */
+export function EmptyPhotoTile({
+  icon = "camera-outline",
+}: {
+  icon?: IconName;
+}): ReactElement {
+  return (
+    <View style={[styles.tile, styles.emptyTile]}>
+      <Icon name={icon} size={26} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.tile,
+    backgroundColor: colors.raised,
+    overflow: "hidden",
+  },
+  emptyTile: {
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.inset,
+  },
+  failedTile: {
+    ...getToneStyle("danger"),
+    borderWidth: 1,
+    borderColor: textColors.danger,
+  },
+  progressOverlay: {
+    justifyContent: "center",
+    gap: spacing.xs,
+    padding: spacing.md,
+    backgroundColor: colors.backdrop,
+  },
+  removeButton: {
+    position: "absolute",
+    top: -spacing.lg,
+    right: -spacing.lg,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  removeBadge: {
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.raised,
+  },
+});
