@@ -21,7 +21,10 @@ export function QualificationCheckboxes({
         <CheckboxRow
           key={qualification}
           label={QUALIFICATION_TEXTS[qualification].label}
-          description={getDescription?.(qualification) ?? QUALIFICATION_TEXTS[qualification].description}
+          description={
+            getDescription?.(qualification) ??
+            QUALIFICATION_TEXTS[qualification].description
+          }
           isChecked={value.includes(qualification)}
           onChange={(isChecked) =>
             onChange(
