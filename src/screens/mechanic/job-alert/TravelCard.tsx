@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useMechanicProfile } from "../../../api/mechanic-profile";
+import { WeatherLine } from "../../../components/airport/WeatherLine";
 import { formatAirportTitle } from "../../../components/job/job-labels";
 import { Card, ListRow } from "../../../components/ui";
 import { describeTravel } from "./travel-labels";
@@ -20,6 +21,7 @@ export function TravelCard({ job }: { job: Job }): ReactElement {
             : job.airport.city
         }
       />
+      <WeatherLine icao={job.airportIcao} />
     </Card>
   );
 }

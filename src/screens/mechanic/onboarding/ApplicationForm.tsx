@@ -1,0 +1,126 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import type { MechanicProfile } from "../../../api/generated";
+import { useSubmitApplication } from "../../../api/mechanic-profile";
+import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
+import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import {
+  RequestErrorBanner,
+  Screen,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  FieldMessage,
+} from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import {
+  applicationSchema,
+  createApplicationValues,
+} from "./application-schema";
+import { ApplicationStatusBanner } from "./ApplicationStatusBanner";
+import { CoverageFields } from "./CoverageFields";
+import { IDENTITY_FIELD_NAMES, IdentityFields } from "./IdentityFields";
+
+function getSubmitLabel(profile: MechanicProfile | null): string {
+  if (!profile) {
+    return "Submit application";
+  }
+
+  return profile.status === "rejected"
+    ? "Resubmit application"
+    : "Save changes";
+}
+
+interface ApplicationFormProps {
+  header: ReactElement;
+  /** Null for a first application. */
+  profile: MechanicProfile | null;
+  onSubmitted: () => void;
+}
+
+export function ApplicationForm({
+  header,
+  profile,
+  onSubmitted,
+}: ApplicationFormProps): ReactElement {
+  const submitApplication = useSubmitApplication();
+  const reviewWarning = useSheet();
+  const form = useForm({
+    resolver: zodResolver(applicationSchema),
+    defaultValues: createApplicationValues(profile),
+  });
+  const { dirtyFields, errors, isDirty } = form.formState;
+
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async (application) => {
+      await submitApplication.mutateAsync(application);
+      onSubmitted();
+    },
+    {
+      idDocKey: "idDocKey",
+      selfieKey: "selfieKey",
+      legalName: "legalName",
+      certNumber: "certNumber",
+      baseAirport: "baseAirport",
+    },
+  );
+
+  const returnsToReview =
+    profile?.status === "approved" &&
+    IDENTITY_FIELD_NAMES.some((name) => dirtyFields[name]);
+
+  // These fields cannot take the focus, so their message can be scrolled out of view.
+  const unfocusableFieldError =
+    errors.idDocKey ?? errors.selfieKey ?? errors.baseAirport;
+
+  function confirmReturnToReview(): void {
+    reviewWarning.sheetProps.onClose();
+    void submitForm();
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <FieldMessage
+            error={unfocusableFieldError && "Finish the fields marked above"}
+          />
+          <RequestErrorBanner error={submitError} onRetry={submitForm} />
+          <Button
+            label={getSubmitLabel(profile)}
+            isBusy={isSubmitting}
+            onPress={
+              returnsToReview
+                ? form.handleSubmit(reviewWarning.openSheet)
+                : submitForm
+            }
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Column gap="lg">
+          {profile && <ApplicationStatusBanner profile={profile} />}
+          <IdentityFields control={form.control} onFocusField={form.setFocus} />
+          <CoverageFields control={form.control} />
+        </Column>
+      </ScrollContent>
+      <ConfirmSheet
+        {...reviewWarning.sheetProps}
+        title="Go back to review?"
+        message="You go off duty, your open quotes are withdrawn, and you see no jobs until dispatch approves the change."
+        confirmLabel="Send for review"
+        dismissLabel="Keep editing"
+        isDestructive
+        onConfirm={confirmReturnToReview}
+      />
+      <DiscardChangesSheet hasUnsavedChanges={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

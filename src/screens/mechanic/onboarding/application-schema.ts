@@ -1,0 +1,68 @@
+import type { Control } from "react-hook-form";
+import { z } from "zod";
+import type { Airport, MechanicProfile } from "../../../api/generated";
+import { LIMITS } from "../../../api/generated/limits";
+import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
+import { radiusSchema } from "../../../components/mechanic/RadiusField";
+import { createTextSchema } from "../../../utils/field-schemas";
+
+const DEFAULT_RADIUS_NM = 50;
+
+/** For a field that holds null until the user has picked a value. */
+function createPickedValueSchema<Value>(
+  missingMessage: string,
+): z.ZodType<Value, Value | null> {
+  return z.custom<Value>((value) => value !== null, missingMessage);
+}
+
+export const applicationSchema = z.object({
+  idDocKey: createPickedValueSchema<string>(
+    "Add a photo of your government ID",
+  ),
+  selfieKey: createPickedValueSchema<string>("Add a selfie"),
+  legalName: createTextSchema(
+    LIMITS.nameLength,
+    "Enter your name as it appears on your ID",
+  ),
+  // The server normalizes the number and checks its format.
+  certNumber: z.string().trim().min(1, "Enter your certificate number"),
+  baseAirport: createPickedValueSchema<Airport>(
+    "Choose your base airport",
+  ).transform((airport) => airport.icao),
+  radiusNm: radiusSchema,
+  qualifications: z.array(z.enum(QUALIFICATIONS)),
+});
+
+type ApplicationValues = z.input<typeof applicationSchema>;
+
+export type ApplicationControl = Control<
+  ApplicationValues,
+  unknown,
+  z.output<typeof applicationSchema>
+>;
+
+export function createApplicationValues(
+  profile: MechanicProfile | null,
+): ApplicationValues {
+  if (!profile) {
+    return {
+      idDocKey: null,
+      selfieKey: null,
+      legalName: "",
+      certNumber: "",
+      baseAirport: null,
+      radiusNm: String(DEFAULT_RADIUS_NM),
+      qualifications: [],
+    };
+  }
+
+  return {
+    idDocKey: profile.idDocKey,
+    selfieKey: profile.selfieKey,
+    legalName: profile.legalName,
+    certNumber: profile.certNumber,
+    baseAirport: profile.airport,
+    radiusNm: String(profile.radiusNm),
+    qualifications: profile.qualifications,
+  };
+}
