@@ -1,3 +1,64 @@
-export function ProfileScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { SignOutSheet } from "../../../components/account/SignOutSheet";
+import {
+  DrawerHeader,
+  Screen,
+  ScrollContent,
+} from "../../../components/screen";
+import { ListRow, RowGroup, SectionLabel } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { useCurrentUser } from "../../../session/current-user";
+import { AccountCard } from "./AccountCard";
+import { MechanicAccountSection } from "./MechanicAccountSection";
+
+export function ProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const signOutSheet = useSheet();
+  const signOutEverywhereSheet = useSheet();
+
+  return (
+    <Screen header={<DrawerHeader title="Profile and settings" />}>
+      <ScrollContent>
+        {role === "mechanic" ? <MechanicAccountSection /> : <AccountCard />}
+
+        <SectionLabel>Settings</SectionLabel>
+        <RowGroup>
+          <ListRow
+            icon="notifications-outline"
+            tone="accent"
+            title="Notification settings"
+            subtitle="Choose what alerts you"
+            onPress={() => navigation.navigate("NotificationSettings")}
+          />
+          <ListRow
+            icon="log-out-outline"
+            title="Sign out"
+            subtitle="On this phone"
+            onPress={signOutSheet.openSheet}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            title="Sign out everywhere"
+            subtitle="If you lost a phone"
+            onPress={signOutEverywhereSheet.openSheet}
+          />
+        </RowGroup>
+
+        <RowGroup>
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title="Delete account"
+            titleColor="danger"
+            onPress={() => navigation.navigate("DeleteAccount")}
+          />
+        </RowGroup>
+      </ScrollContent>
+
+      <SignOutSheet scope="this_phone" {...signOutSheet.sheetProps} />
+      <SignOutSheet scope="everywhere" {...signOutEverywhereSheet.sheetProps} />
+    </Screen>
+  );
 }

@@ -1,3 +1,123 @@
-export function DispatchJobScreen(): null {
-  return null;
+import { useState, type ReactElement } from "react";
+import {
+  useCloseJob,
+  useDispatchJob,
+  useRefundPayment,
+} from "../../../api/dispatch-jobs";
+import type { DispatchJob, JobAction } from "../../../api/generated";
+import { ReasonSheet } from "../../../components/form/ReasonSheet";
+import {
+  formatJobTitle,
+  getJobAppearance,
+} from "../../../components/job/job-labels";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import { SkeletonCard } from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/routes";
+import { formatCents } from "../../../utils/money";
+import { joinDetails, shortenAirportName } from "../../../utils/text";
+import { HeaderBadge } from "../shared/HeaderBadge";
+import { CompleteJobSheet } from "./CompleteJobSheet";
+import { DispatchJobDetails } from "./DispatchJobDetails";
+import { hasFooterAction, JobActionFooter } from "./JobActionFooter";
+
+export function DispatchJobScreen({ route }: ScreenProps<"Job">): ReactElement {
+  const { jobId } = route.params;
+  const jobQuery = useDispatchJob(jobId);
+
+  if (!jobQuery.data) {
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Job" />}
+        query={jobQuery}
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonCard lineCount={4} />
+            <SkeletonCard lineCount={4} />
+          </>
+        }
+      />
+    );
+  }
+
+  // The key keeps a reason typed for one job from being submitted for the next.
+  return (
+    <LoadedJob key={jobId} job={jobQuery.data} onRefresh={jobQuery.refetch} />
+  );
+}
+
+interface LoadedJobProps {
+  job: DispatchJob;
+  onRefresh: () => Promise<unknown>;
+}
+
+function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
+  const closeJob = useCloseJob(job.id);
+  const refundPayment = useRefundPayment(job.id);
+  const [actionToConfirm, setActionToConfirm] = useState<JobAction | null>(
+    null,
+  );
+
+  function closeSheet(): void {
+    setActionToConfirm(null);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={formatJobTitle(job)}
+          subtitle={joinDetails(
+            job.aircraftType,
+            shortenAirportName(job.airport.name),
+          )}
+          trailing={<HeaderBadge {...getJobAppearance(job)} />}
+        />
+      }
+      footer={
+        hasFooterAction(job) && (
+          <JobActionFooter
+            job={job}
+            isRefundPending={refundPayment.data?.status === "pending"}
+            onRequestConfirmation={setActionToConfirm}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <DispatchJobDetails job={job} />
+      </ScrollContent>
+
+      <CompleteJobSheet
+        jobId={job.id}
+        isOpen={actionToConfirm === "complete"}
+        onClose={closeSheet}
+      />
+      <ReasonSheet
+        isOpen={actionToConfirm === "close"}
+        onClose={closeSheet}
+        title="Close this job?"
+        message="The job is cancelled and nobody is charged or paid. Both parties see your reason, and the operator can repost."
+        confirmLabel="Close job"
+        isDestructive
+        onSubmit={(reason) => closeJob.mutateAsync({ reason })}
+      />
+      {job.price && (
+        <ReasonSheet
+          isOpen={actionToConfirm === "refund"}
+          onClose={closeSheet}
+          title="Refund in full?"
+          message="The money goes back to the operator's card. The mechanic loses their share, unless it is already on its way to them."
+          confirmLabel={`Refund ${formatCents(job.price.totalCents)}`}
+          isDestructive
+          onSubmit={(reason) => refundPayment.mutateAsync({ reason })}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,83 @@
-export function QueueScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useBoard } from "../../../api/dispatch-jobs";
+import { useReviewQueue } from "../../../api/dispatch-mechanics";
+import type { MechanicListItem } from "../../../api/generated";
+import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
+import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { formatTimeAgo } from "../../../utils/time";
+import { MechanicCard } from "../shared/MechanicCard";
+import { AttentionSummaryCard } from "./AttentionSummaryCard";
+
+function QueueCard({ mechanic }: { mechanic: MechanicListItem }): ReactElement {
+  const nowMs = useCurrentTime();
+
+  return (
+    <MechanicCard
+      mechanic={mechanic}
+      badge={
+        mechanic.status === "pending"
+          ? { label: "Application", tone: "emphasis" }
+          : { label: "New qualification", tone: "info" }
+      }
+      detail={`Sent ${formatTimeAgo(mechanic.appliedAt, nowMs)}`}
+    />
+  );
+}
+
+export function QueueScreen(): ReactElement {
+  const navigation = useNavigation();
+  const queue = useReviewQueue();
+  const attentionCount = useBoard({ group: "attention" }).data?.counts
+    ?.attention;
+
+  const subtitle =
+    queue.data &&
+    `${queue.data.length || "None"}${queue.hasNextPage ? "+" : ""} to review`;
+
+  function openBoard(): void {
+    navigation.navigate("Drawer", { screen: "Board" });
+  }
+
+  return (
+    <Screen header={<DrawerHeader title="Review Queue" subtitle={subtitle} />}>
+      <PagedList
+        query={queue}
+        items={queue.data}
+        layout="cards"
+        header={
+          attentionCount ? (
+            <AttentionSummaryCard
+              jobCount={attentionCount}
+              onPress={openBoard}
+            />
+          ) : null
+        }
+        renderItem={({ item }) => <QueueCard mechanic={item} />}
+        keyExtractor={(mechanic) => mechanic.userId}
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonCard />
+            <SkeletonCard />
+          </>
+        }
+        emptyState={
+          <StateMessage
+            icon="checkmark-done"
+            tone="success"
+            title="Nothing to review"
+            message="New applications and qualifications appear here, oldest first."
+          >
+            <Button
+              label="Open the Board"
+              variant="secondary"
+              onPress={openBoard}
+            />
+          </StateMessage>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "@react-navigation/native";
+import { useDeviceAdapters } from "../device/device-adapters";
+import { endSession } from "../session/session-lifecycle";
+import { updateSessionUser } from "../store/session";
+import { sendRequest } from "./client";
+import type { DeletionPreview, UpdateAccountRequest, User } from "./generated";
+import { refreshQueries } from "./query-client";
+import { queryKeys } from "./query-keys";
+
+const DELETION_PREVIEW_KEY = [...queryKeys.currentUser, "deletionPreview"];
+
+export function useUpdateAccount(): UseMutationResult<
+  User,
+  Error,
+  UpdateAccountRequest
+> {
+  return useMutation({
+    // Each response holds the whole user, so updates run in sequence and the last one wins.
+    scope: { id: "updateAccount" },
+    mutationFn: (data) => sendRequest<User>("patch", "/me", { data }),
+    onSuccess: updateSessionUser,
+  });
+}
+
+/** Refetches whenever its screen gains focus, since the user leaves it to clear a blocker. */
+export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
+  return useQuery({
+    queryKey: DELETION_PREVIEW_KEY,
+    queryFn: () => sendRequest<DeletionPreview>("get", "/me/deletion-preview"),
+    enabled: useIsFocused(),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const deviceAdapters = useDeviceAdapters();
+
+  return useMutation({
+    mutationFn: () => sendRequest("delete", "/me"),
+    onSuccess: () => endSession(deviceAdapters),
+    onError: () => refreshQueries(DELETION_PREVIEW_KEY),
+  });
+}

@@ -1,0 +1,12 @@
+import type { AuditEvent } from "./generated";
+import { queryKeys } from "./query-keys";
+import { useDispatchPolling } from "./useDispatchPolling";
+import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+
+export function useAuditEvents(): PagedQuery<AuditEvent> {
+  return usePagedQuery({
+    ...useDispatchPolling(),
+    queryKey: [...queryKeys.dispatch, "auditEvents"],
+    path: "/dispatch/audit-events",
+  });
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { ROLE_LABELS } from "../../../components/account/role-labels";
+import { ProfileAvatar } from "../../../components/photo/ProfileAvatar";
+import {
+  Button,
+  Column,
+  HighlightedCard,
+  Row,
+  StatusBadge,
+  Text,
+  ValueRow,
+  type StatusBadgeProps,
+} from "../../../components/ui";
+import { useCurrentUser } from "../../../session/current-user";
+import { formatPhoneNumber } from "../../../utils/text";
+
+const AVATAR_SIZE = 64;
+
+interface AccountCardProps {
+  photoKey?: string | null;
+  badge?: StatusBadgeProps | null;
+}
+
+export function AccountCard({
+  photoKey,
+  badge,
+}: AccountCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { displayName, role, email, phone } = useCurrentUser();
+
+  return (
+    <HighlightedCard tone={role === "dispatcher" ? "danger" : "accent"}>
+      <Row gap="lg">
+        <ProfileAvatar
+          name={displayName}
+          photoKey={photoKey}
+          size={AVATAR_SIZE}
+        />
+        <Column gap="xs" fill>
+          <Text role="heading" variant="heading">
+            {displayName}
+          </Text>
+          <Row gap="sm" wrap>
+            {role && <Text color="secondary">{ROLE_LABELS[role]}</Text>}
+            {badge && <StatusBadge {...badge} />}
+          </Row>
+        </Column>
+      </Row>
+      <Column gap="sm">
+        {email !== null && <ValueRow label="Email" value={email} />}
+        <ValueRow
+          label="Phone"
+          value={phone === null ? "Not added" : formatPhoneNumber(phone)}
+          valueColor={phone === null ? "secondary" : "primary"}
+        />
+      </Column>
+      <Button
+        label="Edit profile"
+        icon="create-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate("EditProfile")}
+      />
+    </HighlightedCard>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import type { MechanicProfile, Qualification } from "../../../../api/generated";
+import { QualificationCheckboxes } from "../../../../components/mechanic/QualificationCheckboxes";
+import {
+  Card,
+  Column,
+  FieldMessage,
+  SectionLabel,
+} from "../../../../components/ui";
+
+interface QualificationsFieldProps {
+  profile: MechanicProfile;
+  value: Qualification[];
+  onChange: (value: Qualification[]) => void;
+}
+
+export function QualificationsField({
+  profile,
+  value,
+  onChange,
+}: QualificationsFieldProps): ReactElement {
+  function describeApproval(qualification: Qualification): string | undefined {
+    const isChecked = value.includes(qualification);
+
+    if (profile.approvedQualifications.includes(qualification)) {
+      return isChecked
+        ? "Approved by dispatch"
+        : "Its approval ends when you save";
+    }
+
+    if (profile.pendingQualifications.includes(qualification)) {
+      return isChecked ? "Under review" : "Withdrawn when you save";
+    }
+
+    return isChecked ? "Sent for review when you save" : undefined;
+  }
+
+  return (
+    <Column gap="sm">
+      <SectionLabel>Qualifications</SectionLabel>
+      <Card>
+        <QualificationCheckboxes
+          value={value}
+          onChange={onChange}
+          getDescription={describeApproval}
+        />
+      </Card>
+      <FieldMessage hint="A qualification counts once dispatch approves it." />
+    </Column>
+  );
+}

@@ -1,0 +1,124 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { DecisionMutation } from "../../../api/dispatch-mechanics";
+import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
+import { RequestErrorBanner } from "../../../components/screen";
+import { Banner, Button, ButtonRow, Text } from "../../../components/ui";
+import { SuccessBanner } from "../shared/SuccessBanner";
+import type { ReviewProgress } from "./useReviewProgress";
+
+const RESULT_LABELS: Record<MechanicAction, string> = {
+  approve: "Approved",
+  reject: "Rejected",
+  suspend: "Suspended",
+  reinstate: "Reinstated",
+};
+
+interface DecisionFooterProps {
+  mechanic: DispatchMechanic;
+  review: ReviewProgress;
+  decision: DecisionMutation;
+  onRequestConfirmation: (action: MechanicAction) => void;
+}
+
+function ReviewButtons({
+  mechanic,
+  review,
+  decision,
+  onRequestConfirmation,
+}: DecisionFooterProps): ReactElement {
+  function approveMechanic(): void {
+    decision.mutate({
+      action: "approve",
+      data: {
+        applicationVersion: review.applicationVersion,
+        qualifications: review.confirmedQualifications,
+      },
+    });
+  }
+
+  function restartReview(): void {
+    decision.reset();
+    review.restartReview();
+  }
+
+  if (review.isOutdated) {
+    return (
+      <>
+        <Banner tone="emphasis" icon="sync-outline">
+          This application changed after you opened it.
+        </Banner>
+        <Button label="Review again" onPress={restartReview} />
+      </>
+    );
+  }
+
+  // The other actions report their progress and errors in their own sheets.
+  const isApproval = decision.variables?.action === "approve";
+
+  return (
+    <>
+      {review.isComplete ? (
+        <RequestErrorBanner
+          error={isApproval ? decision.error : null}
+          onRetry={approveMechanic}
+        />
+      ) : (
+        <Text variant="small" color="secondary" align="center">
+          {mechanic.status === "pending"
+            ? "Complete the three checks to approve."
+            : "Check a qualification to approve it."}
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          label="Reject"
+          variant="secondary"
+          fill
+          onPress={() => onRequestConfirmation("reject")}
+        />
+        <Button
+          label="Approve"
+          variant="success"
+          fill
+          disabled={!review.isComplete}
+          isBusy={isApproval && decision.isPending}
+          onPress={approveMechanic}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function DecisionFooter(props: DecisionFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const { mechanic, decision, onRequestConfirmation } = props;
+
+  if (decision.isSuccess) {
+    return (
+      <>
+        <SuccessBanner
+          message={`${RESULT_LABELS[decision.variables.action]}. ${mechanic.displayName} has been notified.`}
+        />
+        <Button label="Done" onPress={navigation.goBack} />
+      </>
+    );
+  }
+
+  if (mechanic.allowedActions.includes("approve")) {
+    return <ReviewButtons {...props} />;
+  }
+
+  return mechanic.allowedActions.includes("reinstate") ? (
+    <Button
+      label="Reinstate"
+      onPress={() => onRequestConfirmation("reinstate")}
+    />
+  ) : (
+    <Button
+      label="Suspend"
+      variant="destructive"
+      onPress={() => onRequestConfirmation("suspend")}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import type { DispatchMechanic, Qualification } from "../../../api/generated";
+
+export const IDENTITY_CHECKS = [
+  { check: "selfie", label: "Selfie matches the ID" },
+  { check: "legal_name", label: "Legal name matches the ID" },
+  { check: "certificate", label: "Certificate checked with the FAA" },
+] as const;
+
+type ReviewCheck = (typeof IDENTITY_CHECKS)[number]["check"] | Qualification;
+
+export interface ReviewProgress {
+  /** The version that the checks apply to. */
+  applicationVersion: number;
+  /** True when the mechanic has changed the application since the review started. */
+  isOutdated: boolean;
+  isComplete: boolean;
+  confirmedQualifications: Qualification[];
+  isConfirmed: (check: ReviewCheck) => boolean;
+  toggleCheck: (check: ReviewCheck) => void;
+  restartReview: () => void;
+}
+
+export function useReviewProgress(mechanic: DispatchMechanic): ReviewProgress {
+  const [applicationVersion, setApplicationVersion] = useState(
+    mechanic.applicationVersion,
+  );
+  const [confirmedChecks, setConfirmedChecks] = useState<ReviewCheck[]>([]);
+
+  function isConfirmed(check: ReviewCheck): boolean {
+    return confirmedChecks.includes(check);
+  }
+
+  function toggleCheck(check: ReviewCheck): void {
+    setConfirmedChecks((checks) =>
+      checks.includes(check)
+        ? checks.filter((other) => other !== check)
+        : [...checks, check],
+    );
+  }
+
+  function restartReview(): void {
+    setApplicationVersion(mechanic.applicationVersion);
+    setConfirmedChecks([]);
+  }
+
+  const confirmedQualifications =
+    mechanic.pendingQualifications.filter(isConfirmed);
+
+  return {
+    applicationVersion,
+    isOutdated: applicationVersion !== mechanic.applicationVersion,
+    isComplete:
+      mechanic.status === "pending"
+        ? IDENTITY_CHECKS.every(({ check }) => isConfirmed(check))
+        : confirmedQualifications.length > 0,
+    confirmedQualifications,
+    isConfirmed,
+    toggleCheck,
+    restartReview,
+  };
+}

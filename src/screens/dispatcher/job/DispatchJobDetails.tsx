@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { DispatchJob } from "../../../api/generated";
+import { CancellationNotice } from "../../../components/job/CancellationNotice";
+import { JobTimeline } from "../../../components/job/JobTimeline";
+import { ProblemCard } from "../../../components/job/ProblemCard";
+import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
+import { Banner, Button } from "../../../components/ui";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { ATTENTION_APPEARANCE, describeAttention } from "../shared/attention";
+import { JobHistoryCard } from "./JobHistoryCard";
+import { JobPriceCard } from "./JobPriceCard";
+import { MechanicContactCard, OperatorContactCard } from "./contact-cards";
+import { ResolvableReport } from "./ResolvableReport";
+
+export function DispatchJobDetails({
+  job,
+}: {
+  job: DispatchJob;
+}): ReactElement {
+  const navigation = useNavigation();
+  const nowMs = useCurrentTime();
+
+  return (
+    <>
+      <JobTimeline status={job.status} />
+      {job.attentionItems.map((item) => (
+        <Banner
+          key={item.reason}
+          tone={ATTENTION_APPEARANCE[item.reason].tone}
+          icon="alert-circle-outline"
+        >
+          {describeAttention(item, nowMs)}
+        </Banner>
+      ))}
+      <CancellationNotice job={job} />
+      {job.incidentReports.map((report) => (
+        <ResolvableReport
+          key={report.id}
+          report={report}
+          isFromOperator={report.reporterId === job.operatorId}
+        />
+      ))}
+
+      <ProblemCard job={job} />
+      <WorkSummaryCard job={job}>
+        {job.allowedActions.includes("view_summary") && (
+          <Button
+            label="Job Summary"
+            icon="document-text-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate("JobSummary", { jobId: job.id })}
+          />
+        )}
+      </WorkSummaryCard>
+
+      <OperatorContactCard job={job} />
+      <MechanicContactCard job={job} />
+      <JobPriceCard job={job} />
+      <JobHistoryCard job={job} />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type {
+  DispatchJob,
+  JobHistoryEvent,
+  JobHistoryEventType,
+} from "../../../api/generated";
+import { JOB_STATUS_APPEARANCE } from "../../../components/job/job-labels";
+import { Card, Column, Row, SectionLabel, Text } from "../../../components/ui";
+import { colors, radii, spacing, textColors, type Tone } from "../../../theme";
+import { formatCents } from "../../../utils/money";
+import { joinDetails } from "../../../utils/text";
+import { formatAirportDateTime } from "../../../utils/time";
+
+const EVENT_APPEARANCE: Record<
+  JobHistoryEventType,
+  { label: string; tone: Tone }
+> = {
+  ...JOB_STATUS_APPEARANCE,
+  alerted_again: { label: "Alerted again", tone: "emphasis" },
+  change_requested: { label: "Change requested", tone: "emphasis" },
+  change_approved: { label: "Change approved", tone: "success" },
+  change_declined: { label: "Change declined", tone: "secondary" },
+  payment_pending: { label: "Payment started", tone: "emphasis" },
+  payment_failed: { label: "Payment failed", tone: "danger" },
+  refund: { label: "Refund requested", tone: "info" },
+  incident_reported: { label: "Problem reported", tone: "danger" },
+  incident_resolved: { label: "Report resolved", tone: "success" },
+};
+
+function formatEventTitle({
+  type,
+  addHours,
+  amountCents,
+}: JobHistoryEvent): string {
+  const amountSuffix = type === "change_requested" ? " parts" : "";
+
+  return joinDetails(
+    EVENT_APPEARANCE[type].label,
+    addHours ? `${addHours} h` : null,
+    amountCents ? formatCents(amountCents) + amountSuffix : null,
+  );
+}
+
+interface HistoryEntryProps {
+  event: JobHistoryEvent;
+  timeZone: string;
+  isLast: boolean;
+}
+
+function HistoryEntry({
+  event,
+  timeZone,
+  isLast,
+}: HistoryEntryProps): ReactElement {
+  const markerColor = textColors[EVENT_APPEARANCE[event.type].tone];
+
+  return (
+    <Row accessible align="stretch">
+      <Column align="center" gap="none">
+        <View style={[styles.marker, { backgroundColor: markerColor }]} />
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column gap="xxs" fill style={!isLast && styles.spacedEntry}>
+        <Text variant="bodyStrong">{formatEventTitle(event)}</Text>
+        <Text variant="small" color="secondary">
+          {joinDetails(
+            formatAirportDateTime(event.occurredAt, timeZone),
+            event.actorName,
+          )}
+        </Text>
+        {event.note ? <Text variant="small">{event.note}</Text> : null}
+      </Column>
+    </Row>
+  );
+}
+
+export function JobHistoryCard({ job }: { job: DispatchJob }): ReactElement {
+  return (
+    <Card>
+      <SectionLabel>History</SectionLabel>
+      <View>
+        {job.history.map((event, index) => (
+          <HistoryEntry
+            key={index}
+            event={event}
+            timeZone={job.airport.timeZone}
+            isLast={index === job.history.length - 1}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    width: 10,
+    height: 10,
+    marginVertical: 6,
+    borderRadius: radii.round,
+  },
+  connector: { flex: 1, width: 2, backgroundColor: colors.raised },
+  spacedEntry: { paddingBottom: spacing.md },
+});

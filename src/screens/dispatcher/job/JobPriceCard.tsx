@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import type { DispatchJob, PaymentStatus } from "../../../api/generated";
+import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
+import {
+  Card,
+  CardInset,
+  Row,
+  SectionLabel,
+  StatusBadge,
+  ValueRow,
+  type StatusBadgeProps,
+} from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
+
+const PAYMENT_APPEARANCE: Record<PaymentStatus, StatusBadgeProps> = {
+  pending: { label: "Confirming payment", tone: "emphasis" },
+  captured: { label: "Charged", tone: "success" },
+  failed: { label: "Card declined", tone: "danger" },
+  refunded: { label: "Refunded in full", tone: "info" },
+};
+
+/** Renders nothing while the job has no price. */
+export function JobPriceCard({
+  job,
+}: {
+  job: DispatchJob;
+}): ReactElement | null {
+  const { price, paymentStatus } = job;
+  if (price === null) {
+    return null;
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between" wrap>
+        <SectionLabel>Price</SectionLabel>
+        {paymentStatus === null ? (
+          <StatusBadge label="Not charged" tone="secondary" />
+        ) : (
+          <StatusBadge {...PAYMENT_APPEARANCE[paymentStatus]} />
+        )}
+      </Row>
+      <PriceBreakdown price={price} />
+      {price.mechanicNetCents !== undefined &&
+        price.platformFeeCents !== undefined && (
+          <CardInset>
+            <ValueRow
+              label="Mechanic's share"
+              value={formatCents(price.mechanicNetCents)}
+            />
+            <ValueRow
+              label={`Fee · ${price.feePercent}%`}
+              value={formatCents(price.platformFeeCents)}
+            />
+          </CardInset>
+        )}
+    </Card>
+  );
+}

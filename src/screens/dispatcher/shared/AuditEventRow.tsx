@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import type { AuditAction, AuditEvent } from "../../../api/generated";
+import {
+  CardInset,
+  Column,
+  ListRow,
+  Text,
+  type ListRowContent,
+} from "../../../components/ui";
+import { joinDetails } from "../../../utils/text";
+import { formatDate, parseTimestamp } from "../../../utils/time";
+
+const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
+  approve_mechanic: {
+    title: "Approved",
+    icon: "shield-checkmark-outline",
+    tone: "success",
+  },
+  reject_mechanic: {
+    title: "Rejected",
+    icon: "close-circle-outline",
+    tone: "danger",
+  },
+  suspend_mechanic: { title: "Suspended", icon: "ban-outline", tone: "danger" },
+  reinstate_mechanic: { title: "Reinstated", icon: "refresh", tone: "success" },
+  approve_qualifications: {
+    title: "Qualification approved",
+    icon: "ribbon-outline",
+    tone: "success",
+  },
+  reject_qualifications: {
+    title: "Qualification rejected",
+    icon: "ribbon-outline",
+    tone: "danger",
+  },
+  view_id_image: {
+    title: "ID image viewed",
+    icon: "eye-outline",
+    tone: "secondary",
+  },
+  alert_again: {
+    title: "Alerted again",
+    icon: "radio-outline",
+    tone: "accent",
+  },
+  complete_job: { title: "Marked done", icon: "checkmark", tone: "success" },
+  close_job: {
+    title: "Job closed",
+    icon: "close-circle-outline",
+    tone: "danger",
+  },
+  refund: {
+    title: "Refund requested",
+    icon: "arrow-undo-outline",
+    tone: "info",
+  },
+  resolve_incident_report: {
+    title: "Report resolved",
+    icon: "flag-outline",
+    tone: "info",
+  },
+};
+
+interface AuditEventRowProps {
+  event: AuditEvent;
+  /** The job or mechanic that the action concerns, unless the screen already names it. */
+  subject?: string | null;
+  onPress?: () => void;
+}
+
+export function AuditEventRow({
+  event,
+  subject,
+  onPress,
+}: AuditEventRowProps): ReactElement {
+  const { title, icon, tone } = ACTION_APPEARANCE[event.action];
+  const time = parseTimestamp(event.createdAt).toFormat("h:mm a");
+
+  return (
+    <Column gap="sm">
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={subject ? `${title}: ${subject}` : title}
+        subtitle={joinDetails(
+          event.dispatcherName,
+          `${formatDate(event.createdAt)}, ${time}`,
+        )}
+        onPress={onPress}
+      />
+      {event.reason !== null && (
+        <CardInset>
+          <Text variant="small">{event.reason}</Text>
+        </CardInset>
+      )}
+    </Column>
+  );
+}
