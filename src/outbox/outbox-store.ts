@@ -18,6 +18,15 @@ export function useJobEntries(jobId: string): OutboxEntry[] {
   );
 }
 
+function isSameStatusChange(left: OutboxEntry, right: OutboxEntry): boolean {
+  return (
+    left.type === "status" &&
+    right.type === "status" &&
+    left.jobId === right.jobId &&
+    left.change.status === right.change.status
+  );
+}
+
 async function saveEntries(
   getEntries: (entries: OutboxEntry[]) => OutboxEntry[],
 ): Promise<void> {
@@ -26,7 +35,13 @@ async function saveEntries(
   }));
 }
 
-export function enqueueEntry(
+/** Resolves once the current entries are in storage. Subscribers are notified before that. */
+export function flushOutbox(): Promise<void> {
+  return saveEntries((entries) => entries);
+}
+
+/** A repeated status change replaces the earlier one. Rejects, with nothing queued, if the save fails. */
+export async function enqueueEntry(
   jobId: string,
   content: EntryContent,
 ): Promise<void> {
@@ -38,7 +53,12 @@ export function enqueueEntry(
     refusalMessage: null,
   };
 
-  return saveEntries((entries) => [...entries, entry]);
+  try {
+    await saveEntries((entries) => [...entries.filter((other) => !isSameStatusChange(other, entry)), entry]);
+  } catch (error) {
+    await saveEntries((entries) => entries.filter((other) => other !== entry));
+    throw error;
+  }
 }
 
 export function updateEntry(

@@ -1,0 +1,103 @@
+import type { QueryKey } from "@tanstack/react-query";
+import { sendRequest } from "./client";
+import type { Message, MessagePage } from "./generated";
+import { queryClient, refreshQueries } from "./query-client";
+import { queryKeys } from "./query-keys";
+
+const MESSAGE_PAGE_SIZE = 50;
+
+/** A chat's latest page and every message since. Earlier pages are a query of their own. */
+export interface RecentMessages {
+  /** In order of `sequence`. */
+  messages: Message[];
+  earlierCursor: string | null;
+  /**
+   * The highest sequence received over HTTP, from which a catch-up continues. A socket event does not
+   * advance it, because an earlier event may have been lost. Null makes the next fetch start afresh.
+   */
+  fetchedSequence: number | null;
+}
+
+export function getMessagesKey(jobId: string): QueryKey {
+  return [...queryKeys.messages, jobId];
+}
+
+function findRecentMessages(jobId: string): RecentMessages | undefined {
+  return queryClient.getQueryData<RecentMessages>(getMessagesKey(jobId));
+}
+
+export function fetchMessagePage(
+  jobId: string,
+  params: { cursor?: string | null; afterSequence?: number } = {},
+): Promise<MessagePage> {
+  return sendRequest("get", `/jobs/${jobId}/messages`, { params: { ...params, limit: MESSAGE_PAGE_SIZE } });
+}
+
+/** Messages that are already present keep their identity, so their rows do not re-render. */
+function mergeMessages(recent: RecentMessages, receivedMessages: Message[]): RecentMessages {
+  const knownIds = new Set(recent.messages.map(({ id }) => id));
+  const pageStart = recent.earlierCursor === null ? undefined : recent.messages[0];
+  const newMessages = receivedMessages.filter(
+    ({ id, sequence }) => !knownIds.has(id) && (!pageStart || sequence > pageStart.sequence),
+  );
+
+  if (newMessages.length === 0) {
+    return recent;
+  }
+
+  const messages = [...recent.messages, ...newMessages].sort((left, right) => left.sequence - right.sequence);
+  return { ...recent, messages };
+}
+
+async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
+  const { items, nextCursor } = await fetchMessagePage(jobId);
+
+  return {
+    messages: [...items].reverse(),
+    earlierCursor: nextCursor,
+    fetchedSequence: items[0]?.sequence ?? null,
+  };
+}
+
+async function fetchMissedMessages(jobId: string, recent: RecentMessages | undefined): Promise<RecentMessages> {
+  if (!recent || recent.fetchedSequence === null) {
+    return fetchLatestMessages(jobId);
+  }
+
+  const { items, nextCursor } = await fetchMessagePage(jobId, { afterSequence: recent.fetchedSequence });
+  const merged = {
+    ...mergeMessages(recent, items),
+    fetchedSequence: items.at(-1)?.sequence ?? recent.fetchedSequence,
+  };
+
+  return nextCursor === null ? merged : fetchMissedMessages(jobId, merged);
+}
+
+export async function fetchRecentMessages(jobId: string): Promise<RecentMessages> {
+  const initial = findRecentMessages(jobId);
+  const fetched = await fetchMissedMessages(jobId, initial);
+
+  // The result replaces the cached value, so it must include what the socket delivered during the request.
+  const initialMessages = new Set(initial?.messages);
+  const currentMessages = findRecentMessages(jobId)?.messages ?? [];
+  return mergeMessages(fetched, currentMessages.filter((message) => !initialMessages.has(message)));
+}
+
+export function storeMessage(message: Message): void {
+  const queryKey = getMessagesKey(message.jobId);
+  const recent = findRecentMessages(message.jobId);
+
+  if (recent) {
+    queryClient.setQueryData(queryKey, mergeMessages(recent, [message]));
+  } else {
+    refreshQueries(queryKey);
+  }
+}
+
+/** Makes the next fetch replace the cached messages, which bounds their number and drops erased ones. */
+export function resetFetchedSequence(jobId: string): void {
+  queryClient.setQueryData<RecentMessages>(
+    getMessagesKey(jobId),
+    (recent) => recent && { ...recent, fetchedSequence: null },
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+import { SECOND_MS } from "../utils/time";
+import { sendRequest } from "./client";
+import type { Conversation, Message, MessagePage } from "./generated";
+import {
+  fetchMessagePage,
+  fetchRecentMessages,
+  getMessagesKey,
+  resetFetchedSequence,
+  type RecentMessages,
+} from "./message-cache";
+import { refreshQueries } from "./query-client";
+import { queryKeys } from "./query-keys";
+import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
+
+/** Socket events can be lost, so an open chat is also polled. */
+const CHAT_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export function useConversations(): PagedQuery<Conversation> {
+  return usePagedQuery({ queryKey: queryKeys.conversations, path: "/conversations" });
+}
+
+export interface ChatHistory {
+  /** Oldest first. Undefined until the latest page has loaded. */
+  messages: Message[] | undefined;
+  recentQuery: UseQueryResult<RecentMessages>;
+  earlierQuery: PagedQuery<Message>;
+  loadEarlierMessages: () => void;
+}
+
+export function useChatHistory(jobId: string): ChatHistory {
+  const recentQuery = useQuery({
+    queryKey: getMessagesKey(jobId),
+    queryFn: () => fetchRecentMessages(jobId),
+    staleTime: 0,
+    refetchInterval: CHAT_POLL_INTERVAL_MS,
+    // It compares by index, so it would copy every message after one that arrives out of order.
+    structuralSharing: false,
+  });
+  const recentMessages = recentQuery.data?.messages;
+  const earlierCursor = recentQuery.data?.earlierCursor ?? null;
+
+  // Disabled, so that pages load only on request and a reconnect does not fetch them all again.
+  const earlierQuery = useInfiniteQuery({
+    queryKey: [...getMessagesKey(jobId), earlierCursor],
+    queryFn: ({ pageParam }) => fetchMessagePage(jobId, { cursor: pageParam }),
+    initialPageParam: earlierCursor,
+    getNextPageParam: (page: MessagePage) => page.nextCursor,
+    select: flattenPages<Message>,
+    enabled: false,
+    gcTime: 0,
+  });
+  const earlierMessages = earlierQuery.data;
+
+  useEffect(() => () => resetFetchedSequence(jobId), [jobId]);
+
+  const messages = useMemo(
+    () => recentMessages && [...(earlierMessages ?? [])].reverse().concat(recentMessages),
+    [earlierMessages, recentMessages],
+  );
+
+  function loadEarlierMessages(): void {
+    const hasEarlierPage = earlierMessages ? earlierQuery.hasNextPage : earlierCursor !== null;
+    if (hasEarlierPage) {
+      void earlierQuery.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return { messages, recentQuery, earlierQuery, loadEarlierMessages };
+}
+
+/** Takes the highest sequence that the user has seen. */
+export function useMarkChatRead(jobId: string): UseMutationResult<void, Error, number> {
+  return useMutation({
+    mutationFn: (sequence) => sendRequest("post", `/jobs/${jobId}/messages/read`, { data: { sequence } }),
+    onSuccess: () => refreshQueries(queryKeys.conversations, queryKeys.unreadCounts, queryKeys.notifications),
+  });
+}
