@@ -63,12 +63,19 @@ export async function enqueueEntry(
 
 export function updateEntry(
   clientId: string,
-  changes: { refusalMessage: string | null } | { photoKey: string },
+  changes: { refusalMessage: string } | { photoKey: string },
 ): Promise<void> {
   return saveEntries((entries) =>
     entries.map((entry) =>
       entry.clientId === clientId ? { ...entry, ...changes } : entry,
     ),
+  );
+}
+
+/** Queues refused entries again, in their original order. */
+export function requeueEntries(refusedEntries: OutboxEntry[]): Promise<void> {
+  return saveEntries((entries) =>
+    entries.map((entry) => (refusedEntries.includes(entry) ? { ...entry, refusalMessage: null } : entry)),
   );
 }
 

@@ -1,3 +1,48 @@
-export function ConversationsScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useConversations } from "../../../api/messages";
+import { useUnreadCounts } from "../../../api/unread-counts";
+import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
+import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
+import { Button, RowGroupItem, SkeletonRows, StateMessage } from "../../../components/ui";
+import { isQueued } from "../../../outbox/outbox-entry";
+import { useOutboxStore } from "../../../outbox/outbox-store";
+import { ConversationRow } from "./ConversationRow";
+
+export function ConversationsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const conversations = useConversations();
+  const unreadCounts = useUnreadCounts().data;
+
+  // Listed here too, because the job of a refused entry may no longer open.
+  const entries = useOutboxStore((state) => state.entries);
+
+  return (
+    <Screen
+      header={<DrawerHeader title="Messages" subtitle={unreadCounts && `${unreadCounts.messageCount || "None"} unread`} />}
+    >
+      <PagedList
+        query={conversations}
+        items={conversations.data}
+        layout="rows"
+        header={!entries.every(isQueued) && <RefusedEntryList entries={entries} />}
+        keyExtractor={(conversation) => conversation.jobId}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={item === conversations.data?.at(-1)}>
+            <ConversationRow conversation={item} />
+          </RowGroupItem>
+        )}
+        skeleton={<SkeletonRows rowCount={4} />}
+        emptyState={
+          <StateMessage
+            icon="chatbubbles-outline"
+            title="No messages yet"
+            message="Each job has its own chat, which opens as soon as the job is matched."
+          >
+            <Button label="Go to jobs" variant="secondary" onPress={() => navigation.navigate("Drawer", { screen: "Home" })} />
+          </StateMessage>
+        }
+      />
+    </Screen>
+  );
 }

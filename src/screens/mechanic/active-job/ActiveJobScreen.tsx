@@ -1,13 +1,25 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
-import { JobTimeline } from "../../../components/job/JobTimeline";
-import {
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-} from "../../../components/screen";
+import { useMechanicProfile } from "../../../api/mechanic-profile";
+import { IncidentReportList } from "../../../components/incident/IncidentReportList";
+import { CancellationNotice } from "../../../components/job/CancellationNotice";
+import { ProblemCard } from "../../../components/job/ProblemCard";
+import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
+import { LocationSharingCard } from "../../../components/location/LocationSharingCard";
+import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
+import { Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
+import { useJobEntries } from "../../../outbox/outbox-store";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
+import { ActiveJobFooter, findMainAction } from "./ActiveJobFooter";
+import { ActiveJobMenu } from "./ActiveJobMenu";
+import { ChangeRequestRows } from "./ChangeRequestRows";
+import { EarningsCard } from "./EarningsCard";
+import { LogbookCard } from "./LogbookCard";
+import { OperatorCard } from "./OperatorCard";
+import { StatusCard } from "./StatusCard";
+import { useWorkSummaryForm } from "./useWorkSummaryForm";
+import { WorkSummaryFields } from "./WorkSummaryFields";
 
 interface ActiveJobScreenProps {
   /** The job as the server sent it. This screen overlays its unsent status changes. */
@@ -15,24 +27,48 @@ interface ActiveJobScreenProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function ActiveJobScreen({
-  job: serverJob,
-  onRefresh,
-}: ActiveJobScreenProps): ReactElement {
-  const { job } = useOverlaidJob(serverJob);
+function ActiveJob({ job: serverJob, onRefresh }: ActiveJobScreenProps): ReactElement {
+  const { job, isStatusUnsent } = useOverlaidJob(serverJob);
+  const entries = useJobEntries(job.id).filter((entry) => entry.type !== "message");
+  const workSummaryForm = useWorkSummaryForm(job.id);
+
+  // Loaded from the start, so that it is cached by the time that the logbook draft needs it offline.
+  const profile = useMechanicProfile().data;
+
+  const isClosed = job.status === "paid" || job.status === "cancelled";
+  const mainAction = findMainAction(job);
 
   return (
     <Screen
       header={
         <ScreenHeader
-          title="Active Job"
+          title={isClosed ? "Past Job" : "Active Job"}
           subtitle={joinDetails(job.tailNumber, job.aircraftType)}
+          trailing={<ActiveJobMenu job={job} />}
         />
       }
+      footer={mainAction && <ActiveJobFooter jobId={job.id} action={mainAction} workSummaryForm={workSummaryForm} />}
     >
-      <ScrollContent onRefresh={onRefresh}>
-        <JobTimeline status={job.status} />
+      {/* A new status starts at the top, where its heading is. */}
+      <ScrollContent key={job.status} onRefresh={onRefresh}>
+        <RefusedEntryList entries={entries} />
+        <CancellationNotice job={job} />
+        <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
+        <LocationSharingCard job={job} />
+        {mainAction === "mark_done" && <WorkSummaryFields form={workSummaryForm} />}
+        <LogbookCard job={job} profile={profile} />
+        <OperatorCard job={job} />
+        <ChangeRequestRows job={job} entries={entries} />
+        <IncidentReportList jobId={job.id} />
+        <ProblemCard job={job} />
+        <WorkSummaryCard job={job} />
+        <EarningsCard job={job} />
       </ScrollContent>
     </Screen>
   );
+}
+
+/** Keyed by job, because a notification can change the route's job while its work summary is being written. */
+export function ActiveJobScreen(props: ActiveJobScreenProps): ReactElement {
+  return <ActiveJob key={props.job.id} {...props} />;
 }

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
+import { EarningsBreakdown } from "../../../components/job/PriceBreakdown";
+import { Button, Card, SectionLabel, Text } from "../../../components/ui";
+
+export function EarningsCard({ job }: { job: Job }): ReactElement | null {
+  const navigation = useNavigation();
+
+  if (job.price === null || job.status === "cancelled") {
+    return null;
+  }
+
+  return (
+    <Card>
+      <SectionLabel>Your pay</SectionLabel>
+      {job.paymentStatus === "refunded" ? (
+        <Text>The operator was refunded. Earnings shows whether this job is in a payout.</Text>
+      ) : (
+        <EarningsBreakdown price={job.price} />
+      )}
+      {job.status === "paid" && (
+        <Button
+          label="View earnings"
+          icon="wallet-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate("Drawer", { screen: "Earnings" }, { pop: true })}
+        />
+      )}
+    </Card>
+  );
+}

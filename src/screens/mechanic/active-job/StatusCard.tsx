@@ -1,0 +1,55 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useIsOffline } from "../../../api/connectivity";
+import type { Job } from "../../../api/generated";
+import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
+import { CardHeading } from "../../../components/job/CardHeading";
+import { JobTimeline } from "../../../components/job/JobTimeline";
+import { Button, FieldMessage, HighlightedCard } from "../../../components/ui";
+import { useDeviceAdapters } from "../../../device/device-adapters";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { describeStatus } from "./describe-status";
+import { InsetNote } from "./InsetNote";
+
+function DirectionsButton({ job }: { job: Job }): ReactElement {
+  const { externalApps } = useDeviceAdapters();
+  const openDirections = useMutation({
+    mutationFn: () => externalApps.openDirections({ lat: job.airportLat, lng: job.airportLng }),
+  });
+
+  return (
+    <>
+      <Button label="Directions" icon="navigate-outline" variant="secondary" onPress={openDirections.mutate} />
+      {openDirections.isError && <FieldMessage error={`Could not open a maps app. Head for ${job.airport.name}.`} />}
+    </>
+  );
+}
+
+export function StatusCard({ job, isStatusUnsent }: { job: Job; isStatusUnsent: boolean }): ReactElement | null {
+  const isOffline = useIsOffline();
+  const heading = describeStatus(job, useCurrentTime());
+
+  if (!heading) {
+    return null;
+  }
+
+  return (
+    <HighlightedCard>
+      <CardHeading
+        {...heading}
+        size="large"
+        badge={job.doneAt === null ? <UrgencyBadge urgency={job.urgency} /> : <JobStatusBadge job={job} />}
+      />
+      <JobTimeline status={job.status} />
+      {(job.status === "matched" || job.status === "en_route") && <DirectionsButton job={job} />}
+      {isStatusUnsent && (
+        <InsetNote icon="time-outline" color="emphasis">
+          {isOffline ? "Waiting to send. The operator is told when you are back online." : "Waiting to send"}
+        </InsetNote>
+      )}
+      {job.status === "done" && !isStatusUnsent && (
+        <InsetNote icon="card-outline">Waiting for the operator to pay.</InsetNote>
+      )}
+    </HighlightedCard>
+  );
+}

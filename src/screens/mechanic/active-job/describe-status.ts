@@ -1,0 +1,48 @@
+import type { Job } from "../../../api/generated";
+import { formatDriveTime, formatMiles, isLocationStale } from "../../../utils/location";
+import { formatCents } from "../../../utils/money";
+import { joinDetails, shortenAirportName } from "../../../utils/text";
+import { formatAirportDateTime } from "../../../utils/time";
+
+function describeTravel({ location, travelFromBase, airport }: Job, nowMs: number): string {
+  if (location && !isLocationStale(location, nowMs)) {
+    return joinDetails(formatMiles(location.distanceMiles), formatDriveTime(location.etaMinutes));
+  }
+
+  return travelFromBase
+    ? `${formatDriveTime(travelFromBase.driveMinutes)} from your base`
+    : shortenAirportName(airport.name);
+}
+
+/** Undefined for a status that has no status card, such as cancelled. */
+export function describeStatus(job: Job, nowMs: number): { title: string; subtitle: string } | undefined {
+  const { displayCode, timeZone } = job.airport;
+  const netCents = job.price?.mechanicNetCents;
+
+  function describeTime(prefix: string, timestamp: string | null): string {
+    return timestamp === null
+      ? describeTravel(job, nowMs)
+      : `${prefix} ${formatAirportDateTime(timestamp, timeZone)}`;
+  }
+
+  switch (job.status) {
+    case "matched":
+      return { title: `Head to ${displayCode}`, subtitle: describeTime("Arrive by", job.etaAt) };
+    case "en_route":
+      return { title: `On the way to ${displayCode}`, subtitle: describeTravel(job, nowMs) };
+    case "working":
+      return { title: `Working at ${displayCode}`, subtitle: describeTime("Since", job.workingAt) };
+    case "done":
+      return { title: "Work finished", subtitle: describeTime("Done", job.doneAt) };
+    case "paid":
+      return {
+        title:
+          job.paymentStatus === "refunded" || netCents === undefined
+            ? "Job closed"
+            : `You earned ${formatCents(netCents)}`,
+        subtitle: describeTime("Operator paid", job.paidAt),
+      };
+    default:
+      return undefined;
+  }
+}

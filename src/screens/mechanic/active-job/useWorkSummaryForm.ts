@@ -1,0 +1,44 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { z } from "zod";
+import { LIMITS } from "../../../api/generated/limits";
+import { useDeviceAdapters } from "../../../device/device-adapters";
+import {
+  findWorkSummaryDraft,
+  saveWorkSummaryDraft,
+  type WorkSummaryDraft,
+} from "../../../store/work-summary-drafts";
+import { createTextSchema } from "../../../utils/field-schemas";
+
+export const REPAIR_OUTCOMES = ["repaired", "needs_parts", "diagnosis_only"] as const;
+
+const workSummarySchema = z.object({
+  workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),
+  repairOutcome: z.enum(REPAIR_OUTCOMES),
+});
+
+const EMPTY_DRAFT: WorkSummaryDraft = { workSummary: "", repairOutcome: "repaired" };
+
+export type WorkSummaryForm = UseFormReturn<WorkSummaryDraft, unknown, WorkSummaryDraft>;
+
+/** Saves the draft on every change. The outbox deletes it once the server has accepted Done. */
+export function useWorkSummaryForm(jobId: string): WorkSummaryForm {
+  const { crashReporter } = useDeviceAdapters();
+  const form = useForm({
+    resolver: zodResolver(workSummarySchema),
+    defaultValues: findWorkSummaryDraft(jobId) ?? EMPTY_DRAFT,
+  });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void saveWorkSummaryDraft(jobId, { ...values }).catch(crashReporter.reportError),
+      }),
+    [subscribe, jobId, crashReporter],
+  );
+
+  return form;
+}
