@@ -6,6 +6,7 @@ import {
   resetPersistedStore,
   type PersistedStore,
 } from "../store/create-persisted-store";
+import { useMessageDraftStore } from "../store/message-drafts";
 import { usePostJobDraftStore } from "../store/post-job-draft";
 import { useWorkSummaryDraftStore } from "../store/work-summary-drafts";
 
@@ -14,6 +15,7 @@ async function applyToAccountStores(
 ): Promise<void> {
   await Promise.all([
     operation(useOutboxStore),
+    operation(useMessageDraftStore),
     operation(usePostJobDraftStore),
     operation(useWorkSummaryDraftStore),
     operation(useTrackingStore),

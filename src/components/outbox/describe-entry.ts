@@ -11,10 +11,6 @@ export function formatAddedWork({ addHours, addPartsCents }: ChangeRequestEntry)
   );
 }
 
-export function describeQueuedState(isOffline: boolean): string {
-  return isOffline ? "Sends when you are back online" : "Sending…";
-}
-
 /** `text` is what the user wrote, if anything. */
 export function describeEntry(entry: OutboxEntry): { label: string; text: string | null } {
   switch (entry.type) {

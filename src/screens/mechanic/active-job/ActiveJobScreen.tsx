@@ -27,7 +27,7 @@ interface ActiveJobScreenProps {
   onRefresh: () => Promise<unknown>;
 }
 
-function ActiveJob({ job: serverJob, onRefresh }: ActiveJobScreenProps): ReactElement {
+export function ActiveJobScreen({ job: serverJob, onRefresh }: ActiveJobScreenProps): ReactElement {
   const { job, isStatusUnsent } = useOverlaidJob(serverJob);
   const entries = useJobEntries(job.id).filter((entry) => entry.type !== "message");
   const workSummaryForm = useWorkSummaryForm(job.id);
@@ -66,9 +66,4 @@ function ActiveJob({ job: serverJob, onRefresh }: ActiveJobScreenProps): ReactEl
       </ScrollContent>
     </Screen>
   );
-}
-
-/** Keyed by job, because a notification can change the route's job while its work summary is being written. */
-export function ActiveJobScreen(props: ActiveJobScreenProps): ReactElement {
-  return <ActiveJob key={props.job.id} {...props} />;
 }

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import type { Job } from "../../../api/generated";
+import { PhotoSourceSheet } from "../../../components/photo/PhotoSourceSheet";
+import { Banner, FieldMessage, Icon, IconButton, Row, Touchable } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { colors, dimensions, MAX_FONT_SCALE, radii, spacing, textColors, textVariants } from "../../../theme";
+import { AttachedPhoto } from "./AttachedPhoto";
+import { useComposer } from "./useComposer";
+
+function describeReadOnlyState(job: Job): string {
+  if (job.mechanicId === null) {
+    return "The chat opens once a mechanic is matched.";
+  }
+
+  return job.status === "cancelled"
+    ? "This job was cancelled, so the chat is read-only."
+    : "This job is closed, so the chat is read-only.";
+}
+
+export function Composer({ job }: { job: Job }): ReactElement {
+  const { draft, isSendable, errorMessage, setText, setPhoto, sendDraft } = useComposer(job.id);
+  const photoSheet = useSheet();
+
+  if (!job.allowedActions.includes("send_message")) {
+    return (
+      <Banner tone="secondary" icon="lock-closed-outline">
+        {describeReadOnlyState(job)}
+      </Banner>
+    );
+  }
+
+  return (
+    <>
+      {draft.photoFileName !== null && <AttachedPhoto fileName={draft.photoFileName} onRemove={() => setPhoto(null)} />}
+      <Row gap="sm" align="flex-end" style={styles.controls}>
+        <IconButton icon="camera-outline" label="Add a photo" onPress={photoSheet.openSheet} />
+        <TextInput
+          aria-label="Message"
+          accessibilityHint={errorMessage}
+          value={draft.text}
+          onChangeText={setText}
+          placeholder={draft.photoFileName === null ? "Message" : "Add a caption"}
+          placeholderTextColor={textColors.secondary}
+          selectionColor={colors.accentFill}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          multiline
+          // An empty input is one line high. With text it grows up to `maxHeight`.
+          numberOfLines={draft.text === "" ? 1 : undefined}
+          style={styles.input}
+        />
+        <Touchable
+          aria-label="Send"
+          disabled={!isSendable}
+          onPress={sendDraft}
+          style={[styles.sendButton, isSendable && styles.enabledSendButton]}
+        >
+          <Icon name="arrow-up" size={22} color={isSendable ? "onFill" : "secondary"} />
+        </Touchable>
+      </Row>
+      <FieldMessage error={errorMessage} />
+      <PhotoSourceSheet {...photoSheet.sheetProps} onPicked={([fileName = null]) => setPhoto(fileName)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { marginLeft: -spacing.sm },
+  input: {
+    ...textVariants.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: dimensions.touchTarget,
+    maxHeight: 136,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.input,
+    color: textColors.primary,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  sendButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+    backgroundColor: colors.raised,
+  },
+  enabledSendButton: { backgroundColor: colors.accentFill },
+});

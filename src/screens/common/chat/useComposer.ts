@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { LIMITS } from "../../../api/generated/limits";
+import { useDeviceAdapters } from "../../../device/device-adapters";
+import { enqueueEntry } from "../../../outbox/outbox-store";
+import { EMPTY_MESSAGE_DRAFT, updateMessageDraft, useMessageDraft, type MessageDraft } from "../../../store/message-drafts";
+import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
+
+const messageTextSchema = allowBlank(createTextSchema(LIMITS.messageLength, "Write a message"));
+
+interface ComposerState {
+  draft: MessageDraft;
+  isSendable: boolean;
+  errorMessage: string | undefined;
+  setText: (text: string) => void;
+  setPhoto: (fileName: string | null) => void;
+  sendDraft: () => void;
+}
+
+export function useComposer(jobId: string): ComposerState {
+  const { photos, crashReporter } = useDeviceAdapters();
+  const draft = useMessageDraft(jobId);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { data: text = null, error: textError } = messageTextSchema.safeParse(draft.text);
+
+  function updateDraft(changes: Partial<MessageDraft>): void {
+    updateMessageDraft(jobId, changes).catch(crashReporter.reportError);
+  }
+
+  function setPhoto(photoFileName: string | null): void {
+    updateDraft({ photoFileName });
+    if (draft.photoFileName !== null) {
+      photos.deletePhoto(draft.photoFileName);
+    }
+  }
+
+  function sendDraft(): void {
+    setHasSaveFailed(false);
+    enqueueEntry(jobId, { type: "message", text, photoFileName: draft.photoFileName, photoKey: null }).catch(() => {
+      setHasSaveFailed(true);
+      updateDraft(draft);
+    });
+
+    // Cleared before the save completes, so that a second tap finds nothing to send.
+    updateDraft(EMPTY_MESSAGE_DRAFT);
+  }
+
+  return {
+    draft,
+    isSendable: !textError && (text !== null || draft.photoFileName !== null),
+    errorMessage: hasSaveFailed ? "Could not save the message. Free up some storage and send it again." : textError?.issues[0]?.message,
+    setText: (typedText) => updateDraft({ text: typedText }),
+    setPhoto,
+    sendDraft,
+  };
+}

@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { LIMITS } from "../../../api/generated/limits";
+import {
+  allowBlank,
+  createHoursSchema,
+  createMoneySchema,
+  createTextSchema,
+  type FieldSchema,
+} from "../../../utils/field-schemas";
+
+function parseBlankAsZero(schema: FieldSchema<number>): FieldSchema<number> {
+  return allowBlank(schema).transform((amount) => (amount === null ? 0 : amount));
+}
+
+export const changeAmountsSchema = z
+  .object({
+    addHours: parseBlankAsZero(createHoursSchema(LIMITS.addedHours)),
+    addPartsCents: parseBlankAsZero(createMoneySchema(LIMITS.partsCents)),
+  })
+  .refine(({ addHours, addPartsCents }) => addHours > 0 || addPartsCents > 0, {
+    path: ["addHours"],
+    error: "Add hours or parts",
+  });
+
+export const changeRequestSchema = z.object({
+  amounts: changeAmountsSchema,
+  reason: createTextSchema(LIMITS.noteLength, "Tell the operator what changed"),
+});
