@@ -30,22 +30,31 @@ export function fetchMessagePage(
   jobId: string,
   params: { cursor?: string | null; afterSequence?: number } = {},
 ): Promise<MessagePage> {
-  return sendRequest("get", `/jobs/${jobId}/messages`, { params: { ...params, limit: MESSAGE_PAGE_SIZE } });
+  return sendRequest("get", `/jobs/${jobId}/messages`, {
+    params: { ...params, limit: MESSAGE_PAGE_SIZE },
+  });
 }
 
 /** Messages that are already present keep their identity, so their rows do not re-render. */
-function mergeMessages(recent: RecentMessages, receivedMessages: Message[]): RecentMessages {
+function mergeMessages(
+  recent: RecentMessages,
+  receivedMessages: Message[],
+): RecentMessages {
   const knownIds = new Set(recent.messages.map(({ id }) => id));
-  const pageStart = recent.earlierCursor === null ? undefined : recent.messages[0];
+  const pageStart =
+    recent.earlierCursor === null ? undefined : recent.messages[0];
   const newMessages = receivedMessages.filter(
-    ({ id, sequence }) => !knownIds.has(id) && (!pageStart || sequence > pageStart.sequence),
+    ({ id, sequence }) =>
+      !knownIds.has(id) && (!pageStart || sequence > pageStart.sequence),
   );
 
   if (newMessages.length === 0) {
     return recent;
   }
 
-  const messages = [...recent.messages, ...newMessages].sort((left, right) => left.sequence - right.sequence);
+  const messages = [...recent.messages, ...newMessages].sort(
+    (left, right) => left.sequence - right.sequence,
+  );
   return { ...recent, messages };
 }
 
@@ -59,12 +68,17 @@ async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
   };
 }
 
-async function fetchMissedMessages(jobId: string, recent: RecentMessages | undefined): Promise<RecentMessages> {
+async function fetchMissedMessages(
+  jobId: string,
+  recent: RecentMessages | undefined,
+): Promise<RecentMessages> {
   if (!recent || recent.fetchedSequence === null) {
     return fetchLatestMessages(jobId);
   }
 
-  const { items, nextCursor } = await fetchMessagePage(jobId, { afterSequence: recent.fetchedSequence });
+  const { items, nextCursor } = await fetchMessagePage(jobId, {
+    afterSequence: recent.fetchedSequence,
+  });
   const merged = {
     ...mergeMessages(recent, items),
     fetchedSequence: items.at(-1)?.sequence ?? recent.fetchedSequence,
@@ -73,14 +87,19 @@ async function fetchMissedMessages(jobId: string, recent: RecentMessages | undef
   return nextCursor === null ? merged : fetchMissedMessages(jobId, merged);
 }
 
-export async function fetchRecentMessages(jobId: string): Promise<RecentMessages> {
+export async function fetchRecentMessages(
+  jobId: string,
+): Promise<RecentMessages> {
   const initial = findRecentMessages(jobId);
   const fetched = await fetchMissedMessages(jobId, initial);
 
   // The result replaces the cached value, so it must include what the socket delivered during the request.
   const initialMessages = new Set(initial?.messages);
   const currentMessages = findRecentMessages(jobId)?.messages ?? [];
-  return mergeMessages(fetched, currentMessages.filter((message) => !initialMessages.has(message)));
+  return mergeMessages(
+    fetched,
+    currentMessages.filter((message) => !initialMessages.has(message)),
+  );
 }
 
 export function storeMessage(message: Message): void {

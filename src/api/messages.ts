@@ -24,7 +24,10 @@ import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
 const CHAT_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export function useConversations(): PagedQuery<Conversation> {
-  return usePagedQuery({ queryKey: queryKeys.conversations, path: "/conversations" });
+  return usePagedQuery({
+    queryKey: queryKeys.conversations,
+    path: "/conversations",
+  });
 }
 
 export interface ChatHistory {
@@ -62,12 +65,16 @@ export function useChatHistory(jobId: string): ChatHistory {
   useEffect(() => () => resetFetchedSequence(jobId), [jobId]);
 
   const messages = useMemo(
-    () => recentMessages && [...(earlierMessages ?? [])].reverse().concat(recentMessages),
+    () =>
+      recentMessages &&
+      [...(earlierMessages ?? [])].reverse().concat(recentMessages),
     [earlierMessages, recentMessages],
   );
 
   function loadEarlierMessages(): void {
-    const hasEarlierPage = earlierMessages ? earlierQuery.hasNextPage : earlierCursor !== null;
+    const hasEarlierPage = earlierMessages
+      ? earlierQuery.hasNextPage
+      : earlierCursor !== null;
     if (hasEarlierPage) {
       void earlierQuery.fetchNextPage({ cancelRefetch: false });
     }
@@ -77,9 +84,19 @@ export function useChatHistory(jobId: string): ChatHistory {
 }
 
 /** Takes the highest sequence that the user has seen. */
-export function useMarkChatRead(jobId: string): UseMutationResult<void, Error, number> {
+export function useMarkChatRead(
+  jobId: string,
+): UseMutationResult<void, Error, number> {
   return useMutation({
-    mutationFn: (sequence) => sendRequest("post", `/jobs/${jobId}/messages/read`, { data: { sequence } }),
-    onSuccess: () => refreshQueries(queryKeys.conversations, queryKeys.unreadCounts, queryKeys.notifications),
+    mutationFn: (sequence) =>
+      sendRequest("post", `/jobs/${jobId}/messages/read`, {
+        data: { sequence },
+      }),
+    onSuccess: () =>
+      refreshQueries(
+        queryKeys.conversations,
+        queryKeys.unreadCounts,
+        queryKeys.notifications,
+      ),
   });
 }

@@ -5,7 +5,12 @@ import type { Unsubscribe } from "../device/interfaces";
 import { socket } from "../realtime/socket";
 import { SECOND_MS } from "../utils/time";
 import { isQueued, type OutboxEntry } from "./outbox-entry";
-import { flushOutbox, removeEntry, updateEntry, useOutboxStore } from "./outbox-store";
+import {
+  flushOutbox,
+  removeEntry,
+  updateEntry,
+  useOutboxStore,
+} from "./outbox-store";
 import { sendEntry } from "./send-entry";
 
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
@@ -21,7 +26,10 @@ function listQueuedEntries(): OutboxEntry[] {
 }
 
 /** Sends `entry` and saves the result. Resolves to false if the attempt must be repeated later. */
-async function processEntry(deviceAdapters: DeviceAdapters, entry: OutboxEntry): Promise<boolean> {
+async function processEntry(
+  deviceAdapters: DeviceAdapters,
+  entry: OutboxEntry,
+): Promise<boolean> {
   const result = await sendEntry(deviceAdapters, entry);
 
   switch (result.type) {
@@ -32,7 +40,9 @@ async function processEntry(deviceAdapters: DeviceAdapters, entry: OutboxEntry):
       await updateEntry(entry.clientId, { photoKey: result.photoKey });
       return true;
     case "refused":
-      await updateEntry(entry.clientId, { refusalMessage: result.refusalMessage });
+      await updateEntry(entry.clientId, {
+        refusalMessage: result.refusalMessage,
+      });
       refreshJob(entry.jobId);
       return true;
     case "retryable":
@@ -41,7 +51,9 @@ async function processEntry(deviceAdapters: DeviceAdapters, entry: OutboxEntry):
 }
 
 /** Sends each job's entries one at a time, oldest first. Jobs do not wait for each other. */
-export function startOutboxDelivery(deviceAdapters: DeviceAdapters): Unsubscribe {
+export function startOutboxDelivery(
+  deviceAdapters: DeviceAdapters,
+): Unsubscribe {
   const sendingJobIds = new Set<string>();
   const backoffsByJobId = new Map<string, Backoff>();
   let isStopped = false;
@@ -52,11 +64,18 @@ export function startOutboxDelivery(deviceAdapters: DeviceAdapters): Unsubscribe
     }
 
     const previous = backoffsByJobId.get(jobId);
-    const delayMs = previous ? Math.min(2 * previous.delayMs, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
-    backoffsByJobId.set(jobId, { delayMs, timer: setTimeout(() => void drainQueue(jobId), delayMs) });
+    const delayMs = previous
+      ? Math.min(2 * previous.delayMs, MAX_RETRY_DELAY_MS)
+      : FIRST_RETRY_DELAY_MS;
+    backoffsByJobId.set(jobId, {
+      delayMs,
+      timer: setTimeout(() => void drainQueue(jobId), delayMs),
+    });
   }
 
-  async function findSendableEntry(jobId: string): Promise<OutboxEntry | undefined> {
+  async function findSendableEntry(
+    jobId: string,
+  ): Promise<OutboxEntry | undefined> {
     await flushOutbox();
 
     return isStopped || !onlineManager.isOnline()

@@ -54,7 +54,10 @@ export async function enqueueEntry(
   };
 
   try {
-    await saveEntries((entries) => [...entries.filter((other) => !isSameStatusChange(other, entry)), entry]);
+    await saveEntries((entries) => [
+      ...entries.filter((other) => !isSameStatusChange(other, entry)),
+      entry,
+    ]);
   } catch (error) {
     await saveEntries((entries) => entries.filter((other) => other !== entry));
     throw error;
@@ -75,7 +78,11 @@ export function updateEntry(
 /** Queues refused entries again, in their original order. */
 export function requeueEntries(refusedEntries: OutboxEntry[]): Promise<void> {
   return saveEntries((entries) =>
-    entries.map((entry) => (refusedEntries.includes(entry) ? { ...entry, refusalMessage: null } : entry)),
+    entries.map((entry) =>
+      refusedEntries.includes(entry)
+        ? { ...entry, refusalMessage: null }
+        : entry,
+    ),
   );
 }
 

@@ -16,7 +16,12 @@ import type { PhotoAdapter } from "../device/interfaces";
 import { socket } from "../realtime/socket";
 import { deleteWorkSummaryDraft } from "../store/work-summary-drafts";
 import { SECOND_MS } from "../utils/time";
-import type { ChangeRequestEntry, MessageEntry, OutboxEntry, StatusEntry } from "./outbox-entry";
+import type {
+  ChangeRequestEntry,
+  MessageEntry,
+  OutboxEntry,
+  StatusEntry,
+} from "./outbox-entry";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -29,14 +34,26 @@ export type SendResult =
 
 function classifyFailure(problem: Problem | undefined): SendResult {
   // After an expired session, the entry is sent once the same account has signed in again.
-  if (!problem || !isRefusalProblem(problem) || problem.code === "unauthenticated") {
+  if (
+    !problem ||
+    !isRefusalProblem(problem) ||
+    problem.code === "unauthenticated"
+  ) {
     return { type: "retryable" };
   }
 
-  return { type: "refused", refusalMessage: problem.errors?.[0]?.message ?? problem.title };
+  return {
+    type: "refused",
+    refusalMessage: problem.errors?.[0]?.message ?? problem.title,
+  };
 }
 
-async function sendMessage({ jobId, clientId, text, photoKey }: MessageEntry): Promise<SendResult> {
+async function sendMessage({
+  jobId,
+  clientId,
+  text,
+  photoKey,
+}: MessageEntry): Promise<SendResult> {
   // Socket.IO would buffer the packet and send it on reconnect, outside the queue's control.
   if (!socket.connected) {
     return { type: "retryable" };
@@ -63,7 +80,11 @@ async function sendChangeRequest({
   reason,
 }: ChangeRequestEntry): Promise<SendResult> {
   const data: NewChangeRequest = { clientId, addHours, addPartsCents, reason };
-  const { id, status } = await sendRequest<ChangeRequest>("post", `/jobs/${jobId}/change-requests`, { data });
+  const { id, status } = await sendRequest<ChangeRequest>(
+    "post",
+    `/jobs/${jobId}/change-requests`,
+    { data },
+  );
 
   // The connection can drop before the job is refetched, and the request must not vanish from the screen.
   if (status === "pending") {
@@ -74,7 +95,11 @@ async function sendChangeRequest({
   return { type: "delivered" };
 }
 
-async function sendStatusChange({ jobId, change, createdAt }: StatusEntry): Promise<SendResult> {
+async function sendStatusChange({
+  jobId,
+  change,
+  createdAt,
+}: StatusEntry): Promise<SendResult> {
   const data: ChangeJobStatusRequest = { ...change, occurredAt: createdAt };
   const job = await sendRequest<Job>("post", `/jobs/${jobId}/status`, { data });
   storeJob(job);
@@ -85,14 +110,21 @@ async function sendStatusChange({ jobId, change, createdAt }: StatusEntry): Prom
 
   // If a dispatcher completed the job first, the server treats this request as a repeat and drops its text.
   if (job.workSummary !== change.workSummary) {
-    return { type: "refused", refusalMessage: "This job was already marked done, with a different summary" };
+    return {
+      type: "refused",
+      refusalMessage:
+        "This job was already marked done, with a different summary",
+    };
   }
 
   await deleteWorkSummaryDraft(jobId);
   return { type: "delivered" };
 }
 
-async function sendNextRequest(photos: PhotoAdapter, entry: OutboxEntry): Promise<SendResult> {
+async function sendNextRequest(
+  photos: PhotoAdapter,
+  entry: OutboxEntry,
+): Promise<SendResult> {
   switch (entry.type) {
     case "status":
       return sendStatusChange(entry);
@@ -100,7 +132,10 @@ async function sendNextRequest(photos: PhotoAdapter, entry: OutboxEntry): Promis
       return sendChangeRequest(entry);
     case "message":
       return entry.photoFileName !== null && entry.photoKey === null
-        ? { type: "photo_uploaded", photoKey: await uploadPhoto(photos, entry.photoFileName) }
+        ? {
+            type: "photo_uploaded",
+            photoKey: await uploadPhoto(photos, entry.photoFileName),
+          }
         : sendMessage(entry);
   }
 }
@@ -119,6 +154,9 @@ export async function sendEntry(
 
     // A local failure, such as an unreadable photo, would block the job's queue if it were retried.
     crashReporter.reportError(error);
-    return { type: "refused", refusalMessage: "Something went wrong on this phone" };
+    return {
+      type: "refused",
+      refusalMessage: "Something went wrong on this phone",
+    };
   }
 }

@@ -15,7 +15,9 @@ export function useEntryActions(entries: OutboxEntry[]): EntryActions {
       requeueEntries(entries).catch(crashReporter.reportError);
     },
     deleteEntries() {
-      Promise.all(entries.map((entry) => removeEntry(photos, entry))).catch(crashReporter.reportError);
+      Promise.all(entries.map((entry) => removeEntry(photos, entry))).catch(
+        crashReporter.reportError,
+      );
     },
   };
 }

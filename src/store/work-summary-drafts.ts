@@ -10,23 +10,31 @@ interface WorkSummaryDraftState {
   draftsByJobId: Record<string, WorkSummaryDraft>;
 }
 
-export const useWorkSummaryDraftStore = createPersistedStore<WorkSummaryDraftState>(
-  { draftsByJobId: {} },
-  { name: "rampside.workSummaryDrafts", version: 1 },
-);
+export const useWorkSummaryDraftStore =
+  createPersistedStore<WorkSummaryDraftState>(
+    { draftsByJobId: {} },
+    { name: "rampside.workSummaryDrafts", version: 1 },
+  );
 
-export function findWorkSummaryDraft(jobId: string): WorkSummaryDraft | undefined {
+export function findWorkSummaryDraft(
+  jobId: string,
+): WorkSummaryDraft | undefined {
   return useWorkSummaryDraftStore.getState().draftsByJobId[jobId];
 }
 
-export async function saveWorkSummaryDraft(jobId: string, draft: WorkSummaryDraft): Promise<void> {
+export async function saveWorkSummaryDraft(
+  jobId: string,
+  draft: WorkSummaryDraft,
+): Promise<void> {
   await useWorkSummaryDraftStore.setState(({ draftsByJobId }) => ({
     draftsByJobId: { ...draftsByJobId, [jobId]: draft },
   }));
 }
 
 export async function deleteWorkSummaryDraft(jobId: string): Promise<void> {
-  const draftsByJobId = { ...useWorkSummaryDraftStore.getState().draftsByJobId };
+  const draftsByJobId = {
+    ...useWorkSummaryDraftStore.getState().draftsByJobId,
+  };
   delete draftsByJobId[jobId];
 
   await useWorkSummaryDraftStore.setState({ draftsByJobId });

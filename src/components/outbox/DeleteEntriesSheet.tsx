@@ -10,7 +10,10 @@ interface DeleteEntriesSheetProps {
 }
 
 /** Render it outside the entries' rows, which unmount when they are deleted or recycled. */
-export function DeleteEntriesSheet({ entries, onClose }: DeleteEntriesSheetProps): ReactElement {
+export function DeleteEntriesSheet({
+  entries,
+  onClose,
+}: DeleteEntriesSheetProps): ReactElement {
   const { deleteEntries } = useEntryActions(entries);
 
   return (

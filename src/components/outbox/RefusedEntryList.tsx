@@ -20,7 +20,11 @@ function groupRefusedEntries(entries: OutboxEntry[]): RefusedGroup[] {
   for (const entry of entries) {
     if (entry.refusalMessage !== null) {
       const key = entry.type === "status" ? entry.jobId : entry.clientId;
-      const group = groups.get(key) ?? { key, refusalMessage: entry.refusalMessage, entries: [] };
+      const group = groups.get(key) ?? {
+        key,
+        refusalMessage: entry.refusalMessage,
+        entries: [],
+      };
       groups.set(key, { ...group, entries: [...group.entries, entry] });
     }
   }
@@ -28,7 +32,13 @@ function groupRefusedEntries(entries: OutboxEntry[]): RefusedGroup[] {
   return [...groups.values()];
 }
 
-function RefusedGroupCard({ group, onDelete }: { group: RefusedGroup; onDelete: () => void }): ReactElement {
+function RefusedGroupCard({
+  group,
+  onDelete,
+}: {
+  group: RefusedGroup;
+  onDelete: () => void;
+}): ReactElement {
   const { retryEntries } = useEntryActions(group.entries);
   const descriptions = group.entries.map(describeEntry);
   const title = `Not sent: ${descriptions.map(({ label }) => label).join(", ")}`;
@@ -37,30 +47,58 @@ function RefusedGroupCard({ group, onDelete }: { group: RefusedGroup; onDelete: 
 
   return (
     <Card style={{ borderColor: getToneStyle("danger").borderColor }}>
-      <ListRow icon="alert-circle" tone="danger" title={title} subtitle={group.refusalMessage} />
+      <ListRow
+        icon="alert-circle"
+        tone="danger"
+        title={title}
+        subtitle={group.refusalMessage}
+      />
       {writtenText ? (
         <CardInset>
           <Text selectable>{writtenText}</Text>
         </CardInset>
       ) : null}
       <ButtonRow>
-        <Button label="Retry" icon="refresh" variant="secondary" fill onPress={retryEntries} />
-        <Button label="Delete" icon="trash-outline" variant="destructive" fill onPress={onDelete} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="secondary"
+          fill
+          onPress={retryEntries}
+        />
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="destructive"
+          fill
+          onPress={onDelete}
+        />
       </ButtonRow>
     </Card>
   );
 }
 
 /** Explains those of `entries` that the server refused. */
-export function RefusedEntryList({ entries }: { entries: OutboxEntry[] }): ReactElement {
+export function RefusedEntryList({
+  entries,
+}: {
+  entries: OutboxEntry[];
+}): ReactElement {
   const [entriesToDelete, setEntriesToDelete] = useState<OutboxEntry[]>([]);
 
   return (
     <>
       {groupRefusedEntries(entries).map((group) => (
-        <RefusedGroupCard key={group.key} group={group} onDelete={() => setEntriesToDelete(group.entries)} />
+        <RefusedGroupCard
+          key={group.key}
+          group={group}
+          onDelete={() => setEntriesToDelete(group.entries)}
+        />
       ))}
-      <DeleteEntriesSheet entries={entriesToDelete} onClose={() => setEntriesToDelete([])} />
+      <DeleteEntriesSheet
+        entries={entriesToDelete}
+        onClose={() => setEntriesToDelete([])}
+      />
     </>
   );
 }

@@ -1,10 +1,16 @@
-import type { ChangeRequestEntry, OutboxEntry } from "../../outbox/outbox-entry";
+import type {
+  ChangeRequestEntry,
+  OutboxEntry,
+} from "../../outbox/outbox-entry";
 import { formatCents } from "../../utils/money";
 import { joinDetails } from "../../utils/text";
 import { JOB_STATUS_APPEARANCE } from "../job/job-labels";
 
 /** "+2 h · +$85.00 parts" */
-export function formatAddedWork({ addHours, addPartsCents }: ChangeRequestEntry): string {
+export function formatAddedWork({
+  addHours,
+  addPartsCents,
+}: ChangeRequestEntry): string {
   return joinDetails(
     addHours > 0 && `+${addHours} h`,
     addPartsCents > 0 && `+${formatCents(addPartsCents)} parts`,
@@ -12,12 +18,21 @@ export function formatAddedWork({ addHours, addPartsCents }: ChangeRequestEntry)
 }
 
 /** `text` is what the user wrote, if anything. */
-export function describeEntry(entry: OutboxEntry): { label: string; text: string | null } {
+export function describeEntry(entry: OutboxEntry): {
+  label: string;
+  text: string | null;
+} {
   switch (entry.type) {
     case "message":
-      return { label: entry.photoFileName === null ? "Message" : "Photo", text: entry.text };
+      return {
+        label: entry.photoFileName === null ? "Message" : "Photo",
+        text: entry.text,
+      };
     case "change_request":
-      return { label: "Change request", text: `${formatAddedWork(entry)}\n${entry.reason}` };
+      return {
+        label: "Change request",
+        text: `${formatAddedWork(entry)}\n${entry.reason}`,
+      };
     case "status":
       return {
         label: JOB_STATUS_APPEARANCE[entry.change.status].label,

@@ -6,9 +6,18 @@ import { useDeviceAdapters } from "../../device/device-adapters";
 /** A photo from the phone's storage that fills its parent. */
 export function StoredPhoto({ fileName }: { fileName: string }): ReactElement {
   const { photos } = useDeviceAdapters();
-  const source = useMemo(() => ({ uri: photos.getPhotoUri(fileName) }), [photos, fileName]);
+  const source = useMemo(
+    () => ({ uri: photos.getPhotoUri(fileName) }),
+    [photos, fileName],
+  );
 
   return (
-    <Image source={source} recyclingKey={fileName} cachePolicy="none" accessible={false} style={StyleSheet.absoluteFill} />
+    <Image
+      source={source}
+      recyclingKey={fileName}
+      cachePolicy="none"
+      accessible={false}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

@@ -4,7 +4,13 @@ import { StoredPhoto } from "../../../components/photo/StoredPhoto";
 import { IconButton, ListRow } from "../../../components/ui";
 import { colors, dimensions, radii } from "../../../theme";
 
-export function AttachedPhoto({ fileName, onRemove }: { fileName: string; onRemove: () => void }): ReactElement {
+export function AttachedPhoto({
+  fileName,
+  onRemove,
+}: {
+  fileName: string;
+  onRemove: () => void;
+}): ReactElement {
   return (
     <ListRow
       leading={
@@ -14,7 +20,14 @@ export function AttachedPhoto({ fileName, onRemove }: { fileName: string; onRemo
       }
       title="Photo attached"
       subtitle="A caption is optional"
-      trailing={<IconButton icon="close" label="Remove photo" color="secondary" onPress={onRemove} />}
+      trailing={
+        <IconButton
+          icon="close"
+          label="Remove photo"
+          color="secondary"
+          onPress={onRemove}
+        />
+      }
     />
   );
 }

@@ -3,8 +3,19 @@ import type { Job } from "../../../api/generated";
 import { useJob } from "../../../api/jobs";
 import { useChatHistory } from "../../../api/messages";
 import { getJobAppearance } from "../../../components/job/job-labels";
-import { QueryFallback, QueryFallbackScreen, Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
-import { Column, IconButton, SkeletonBlock, StateMessage } from "../../../components/ui";
+import {
+  QueryFallback,
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Column,
+  IconButton,
+  SkeletonBlock,
+  StateMessage,
+} from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { useCurrentUser } from "../../../session/current-user";
@@ -26,11 +37,20 @@ function ChatSkeleton(): ReactElement {
   );
 }
 
-function Chat({ job: serverJob, onOpenJob }: { job: Job; onOpenJob: () => void }): ReactElement {
+function Chat({
+  job: serverJob,
+  onOpenJob,
+}: {
+  job: Job;
+  onOpenJob: () => void;
+}): ReactElement {
   const { job } = useOverlaidJob(serverJob);
   const { role } = useCurrentUser();
   const history = useChatHistory(job.id);
-  const otherPartyName = role === "operator" && job.mechanic ? job.mechanic.displayName : job.operatorName;
+  const otherPartyName =
+    role === "operator" && job.mechanic
+      ? job.mechanic.displayName
+      : job.operatorName;
   const items = useChatItems(job, history.messages);
   useReadReceipts(job.id, history.messages);
 
@@ -43,7 +63,13 @@ function Chat({ job: serverJob, onOpenJob }: { job: Job; onOpenJob: () => void }
         <ScreenHeader
           title={otherPartyName}
           subtitle={joinDetails(job.tailNumber, getJobAppearance(job).label)}
-          trailing={<IconButton icon="information-circle-outline" label="Open job" onPress={onOpenJob} />}
+          trailing={
+            <IconButton
+              icon="information-circle-outline"
+              label="Open job"
+              onPress={onOpenJob}
+            />
+          }
         />
       }
       footer={<Composer job={job} />}
@@ -71,14 +97,29 @@ function Chat({ job: serverJob, onOpenJob }: { job: Job; onOpenJob: () => void }
   );
 }
 
-export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactElement {
+export function ChatScreen({
+  route,
+  navigation,
+}: ScreenProps<"Chat">): ReactElement {
   const { jobId } = route.params;
   const jobQuery = useJob(jobId);
 
   if (!jobQuery.data) {
-    return <QueryFallbackScreen header={<ScreenHeader title="Chat" />} query={jobQuery} skeleton={<ChatSkeleton />} />;
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Chat" />}
+        query={jobQuery}
+        skeleton={<ChatSkeleton />}
+      />
+    );
   }
 
   // A tapped notification can change `jobId` on the open screen.
-  return <Chat key={jobId} job={jobQuery.data} onOpenJob={() => navigation.navigate("Job", { jobId }, { pop: true })} />;
+  return (
+    <Chat
+      key={jobId}
+      job={jobQuery.data}
+      onOpenJob={() => navigation.navigate("Job", { jobId }, { pop: true })}
+    />
+  );
 }

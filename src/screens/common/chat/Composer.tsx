@@ -1,10 +1,25 @@
 import type { ReactElement } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions } from "react-native";
 import type { Job } from "../../../api/generated";
 import { PhotoSourceSheet } from "../../../components/photo/PhotoSourceSheet";
-import { Banner, FieldMessage, Icon, IconButton, Row, Touchable } from "../../../components/ui";
+import {
+  Banner,
+  FieldMessage,
+  Icon,
+  IconButton,
+  Row,
+  Touchable,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
-import { colors, dimensions, MAX_FONT_SCALE, radii, spacing, textColors, textVariants } from "../../../theme";
+import {
+  colors,
+  dimensions,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  textColors,
+  textVariants,
+} from "../../../theme";
 import { AttachedPhoto } from "./AttachedPhoto";
 import { useComposer } from "./useComposer";
 
@@ -19,8 +34,14 @@ function describeReadOnlyState(job: Job): string {
 }
 
 export function Composer({ job }: { job: Job }): ReactElement {
-  const { draft, isSendable, errorMessage, setText, setPhoto, sendDraft } = useComposer(job.id);
+  const { draft, isSendable, errorMessage, setText, setPhoto, sendDraft } =
+    useComposer(job.id);
   const photoSheet = useSheet();
+
+  // The input grows with its text, and returns to one line once that is sent.
+  const emptyInputHeight =
+    dimensions.touchTarget *
+    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   if (!job.allowedActions.includes("send_message")) {
     return (
@@ -32,23 +53,35 @@ export function Composer({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      {draft.photoFileName !== null && <AttachedPhoto fileName={draft.photoFileName} onRemove={() => setPhoto(null)} />}
+      {draft.photoFileName !== null && (
+        <AttachedPhoto
+          fileName={draft.photoFileName}
+          onRemove={() => setPhoto(null)}
+        />
+      )}
       <Row gap="sm" align="flex-end" style={styles.controls}>
-        <IconButton icon="camera-outline" label="Add a photo" onPress={photoSheet.openSheet} />
+        <IconButton
+          icon="camera-outline"
+          label="Add a photo"
+          onPress={photoSheet.openSheet}
+        />
         <TextInput
           aria-label="Message"
           accessibilityHint={errorMessage}
           value={draft.text}
           onChangeText={setText}
-          placeholder={draft.photoFileName === null ? "Message" : "Add a caption"}
+          placeholder={
+            draft.photoFileName === null ? "Message" : "Add a caption"
+          }
           placeholderTextColor={textColors.secondary}
           selectionColor={colors.accentFill}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
-          // An empty input is one line high. With text it grows up to `maxHeight`.
-          numberOfLines={draft.text === "" ? 1 : undefined}
-          style={styles.input}
+          style={[
+            styles.input,
+            draft.text === "" && { height: emptyInputHeight },
+          ]}
         />
         <Touchable
           aria-label="Send"
@@ -56,11 +89,18 @@ export function Composer({ job }: { job: Job }): ReactElement {
           onPress={sendDraft}
           style={[styles.sendButton, isSendable && styles.enabledSendButton]}
         >
-          <Icon name="arrow-up" size={22} color={isSendable ? "onFill" : "secondary"} />
+          <Icon
+            name="arrow-up"
+            size={22}
+            color={isSendable ? "onFill" : "secondary"}
+          />
         </Touchable>
       </Row>
       <FieldMessage error={errorMessage} />
-      <PhotoSourceSheet {...photoSheet.sheetProps} onPicked={([fileName = null]) => setPhoto(fileName)} />
+      <PhotoSourceSheet
+        {...photoSheet.sheetProps}
+        onPicked={([fileName = null]) => setPhoto(fileName)}
+      />
     </>
   );
 }

@@ -22,7 +22,12 @@ export function DaySeparator({ day }: { day: DateTime }): ReactElement {
   const now = DateTime.fromMillis(useCurrentTime(), { zone: day.zone });
 
   return (
-    <Text role="heading" variant="smallStrong" color="secondary" style={styles.separator}>
+    <Text
+      role="heading"
+      variant="smallStrong"
+      color="secondary"
+      style={styles.separator}
+    >
       {formatDay(day, now)}
     </Text>
   );

@@ -6,12 +6,22 @@ import { Banner } from "../../../components/ui";
 import { colors, radii, spacing, textColors } from "../../../theme";
 
 /** The state of the messages that have not loaded. It floats over the list, so that no row moves. */
-export function HistoryStatus({ history }: { history: ChatHistory }): ReactElement | null {
+export function HistoryStatus({
+  history,
+}: {
+  history: ChatHistory;
+}): ReactElement | null {
   const { messages, recentQuery, earlierQuery, loadEarlierMessages } = history;
   const query = messages ? earlierQuery : recentQuery;
 
   if (query.isFetching) {
-    return <ActivityIndicator aria-label="Loading earlier messages" color={textColors.accent} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label="Loading earlier messages"
+        color={textColors.accent}
+        style={styles.spinner}
+      />
+    );
   }
 
   if (query.isPaused) {
@@ -27,7 +37,10 @@ export function HistoryStatus({ history }: { history: ChatHistory }): ReactEleme
   return (
     query.error && (
       <View style={styles.banner}>
-        <RequestErrorBanner error={query.error} onRetry={messages ? loadEarlierMessages : recentQuery.refetch} />
+        <RequestErrorBanner
+          error={query.error}
+          onRetry={messages ? loadEarlierMessages : recentQuery.refetch}
+        />
       </View>
     )
   );

@@ -13,7 +13,12 @@ function SentPhoto({ photoKey }: { photoKey: string }): ReactElement {
   return (
     <Touchable
       aria-label="View photo"
-      onPress={() => navigation.navigate("PhotoViewer", { photoKeys: [photoKey], initialIndex: 0 })}
+      onPress={() =>
+        navigation.navigate("PhotoViewer", {
+          photoKeys: [photoKey],
+          initialIndex: 0,
+        })
+      }
       style={styles.photo}
     >
       <RemotePhoto photoKey={photoKey} size="thumbnail" />
@@ -23,7 +28,9 @@ function SentPhoto({ photoKey }: { photoKey: string }): ReactElement {
 
 function renderPhoto(message: ChatMessage): ReactElement | null {
   if (!isUnsent(message)) {
-    return message.photoKey === null ? null : <SentPhoto photoKey={message.photoKey} />;
+    return message.photoKey === null ? null : (
+      <SentPhoto photoKey={message.photoKey} />
+    );
   }
 
   return message.photoFileName === null ? null : (
@@ -33,11 +40,23 @@ function renderPhoto(message: ChatMessage): ReactElement | null {
   );
 }
 
-export function MessageBubble({ message, isOwn }: { message: ChatMessage; isOwn: boolean }): ReactElement {
+export function MessageBubble({
+  message,
+  isOwn,
+}: {
+  message: ChatMessage;
+  isOwn: boolean;
+}): ReactElement {
   const photo = renderPhoto(message);
 
   return (
-    <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.receivedBubble, photo && styles.photoBubble]}>
+    <View
+      style={[
+        styles.bubble,
+        isOwn ? styles.ownBubble : styles.receivedBubble,
+        photo && styles.photoBubble,
+      ]}
+    >
       {photo}
       {message.text !== null && (
         <Text
@@ -55,8 +74,14 @@ export function MessageBubble({ message, isOwn }: { message: ChatMessage; isOwn:
 
 const styles = StyleSheet.create({
   bubble: { maxWidth: "82%", padding: spacing.xs, borderRadius: radii.card },
-  ownBubble: { borderBottomRightRadius: spacing.xs, backgroundColor: textColors.accent },
-  receivedBubble: { borderBottomLeftRadius: spacing.xs, backgroundColor: colors.raised },
+  ownBubble: {
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: textColors.accent,
+  },
+  receivedBubble: {
+    borderBottomLeftRadius: spacing.xs,
+    backgroundColor: colors.raised,
+  },
   photoBubble: { width: 240 },
   photo: {
     aspectRatio: 4 / 3,

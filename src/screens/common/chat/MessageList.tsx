@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,13 +25,20 @@ const SCROLL_BEHAVIOR = {
   animateAutoScrollToBottom: false,
 };
 
-export function MessageList({ items, history }: { items: ChatItem[]; history: ChatHistory }): ReactElement {
+export function MessageList({
+  items,
+  history,
+}: {
+  items: ChatItem[];
+  history: ChatHistory;
+}): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ChatItem>>(null);
   const [entriesToDelete, setEntriesToDelete] = useState<OutboxEntry[]>([]);
 
   const lastMessage = items.at(-1)?.message;
-  const lastUnsentId = lastMessage && isUnsent(lastMessage) ? lastMessage.clientId : undefined;
+  const lastUnsentId =
+    lastMessage && isUnsent(lastMessage) ? lastMessage.clientId : undefined;
 
   // The user's own new message comes into view from any scroll position.
   useEffect(() => {
@@ -35,14 +48,19 @@ export function MessageList({ items, history }: { items: ChatItem[]; history: Ch
   }, [lastUnsentId]);
 
   const renderItem = useCallback(
-    ({ item }: { item: ChatItem }) => <MessageRow {...item} onDelete={setEntriesToDelete} />,
+    ({ item }: { item: ChatItem }) => (
+      <MessageRow {...item} onDelete={setEntriesToDelete} />
+    ),
     [],
   );
 
   return (
     <View style={styles.viewport}>
       {/* The list moves with the composer, so that the latest messages stay above the keyboard. */}
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.list}>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={styles.list}
+      >
         <FlashList
           ref={listRef}
           data={items}
@@ -56,7 +74,10 @@ export function MessageList({ items, history }: { items: ChatItem[]; history: Ch
         />
       </KeyboardStickyView>
       <HistoryStatus history={history} />
-      <DeleteEntriesSheet entries={entriesToDelete} onClose={() => setEntriesToDelete([])} />
+      <DeleteEntriesSheet
+        entries={entriesToDelete}
+        onClose={() => setEntriesToDelete([])}
+      />
     </View>
   );
 }

@@ -23,14 +23,24 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps): ReactElement {
   const time = getMessageTime(message);
   const dateTime = parseTimestamp(time, timeZone);
-  const isFirstOfDay = previousTime === undefined || !dateTime.hasSame(parseTimestamp(previousTime, timeZone), "day");
+  const isFirstOfDay =
+    previousTime === undefined ||
+    !dateTime.hasSame(parseTimestamp(previousTime, timeZone), "day");
 
   return (
-    <Column role="listitem" gap="xs" align={isOwn ? "flex-end" : "flex-start"} style={styles.row}>
+    <Column
+      role="listitem"
+      gap="xs"
+      align={isOwn ? "flex-end" : "flex-start"}
+      style={styles.row}
+    >
       {isFirstOfDay && <DaySeparator day={dateTime} />}
       <MessageBubble message={message} isOwn={isOwn} />
       {isUnsent(message) ? (
-        <UnsentMessageStatus entry={message} onDelete={() => onDelete([message])} />
+        <UnsentMessageStatus
+          entry={message}
+          onDelete={() => onDelete([message])}
+        />
       ) : (
         <Text variant="caption" color="secondary">
           {joinDetails(formatAirportTime(time, timeZone), isOwn && "Delivered")}

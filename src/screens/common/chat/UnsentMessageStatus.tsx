@@ -1,13 +1,28 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useIsOffline } from "../../../api/connectivity";
-import { Column, Icon, Row, Text, TextButton, type IconName } from "../../../components/ui";
+import {
+  Column,
+  Icon,
+  Row,
+  Text,
+  TextButton,
+  type IconName,
+} from "../../../components/ui";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import type { MessageEntry } from "../../../outbox/outbox-entry";
 import { useEntryActions } from "../../../outbox/useEntryActions";
 import type { Tone } from "../../../theme";
 
-function StatusLine({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
+function StatusLine({
+  icon,
+  tone,
+  text,
+}: {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+}): ReactElement {
   return (
     <Row gap="xs" style={styles.line}>
       <Icon name={icon} size={15} color={tone} />
@@ -18,13 +33,24 @@ function StatusLine({ icon, tone, text }: { icon: IconName; tone: Tone; text: st
   );
 }
 
-export function UnsentMessageStatus({ entry, onDelete }: { entry: MessageEntry; onDelete: () => void }): ReactElement {
+export function UnsentMessageStatus({
+  entry,
+  onDelete,
+}: {
+  entry: MessageEntry;
+  onDelete: () => void;
+}): ReactElement {
   const isOffline = useIsOffline();
   const { retryEntries } = useEntryActions([entry]);
-  const failureText = entry.refusalMessage === null ? undefined : `Not sent. ${entry.refusalMessage}`;
+  const failureText =
+    entry.refusalMessage === null
+      ? undefined
+      : `Not sent. ${entry.refusalMessage}`;
   useAnnouncement(failureText);
 
-  const deleteButton = <TextButton label="Delete" size="small" color="danger" onPress={onDelete} />;
+  const deleteButton = (
+    <TextButton label="Delete" size="small" color="danger" onPress={onDelete} />
+  );
 
   if (failureText !== undefined) {
     return (
@@ -39,11 +65,16 @@ export function UnsentMessageStatus({ entry, onDelete }: { entry: MessageEntry; 
   }
 
   // Until its photo is uploaded the message has not left the phone, and it delays everything queued after it.
-  const isAwaitingUpload = entry.photoFileName !== null && entry.photoKey === null;
+  const isAwaitingUpload =
+    entry.photoFileName !== null && entry.photoKey === null;
 
   return (
     <Row gap="sm" style={styles.line}>
-      <StatusLine icon="time-outline" tone="secondary" text={isOffline ? "Sends when you are back online" : "Sending…"} />
+      <StatusLine
+        icon="time-outline"
+        tone="secondary"
+        text={isOffline ? "Sends when you are back online" : "Sending…"}
+      />
       {isAwaitingUpload && deleteButton}
     </Row>
   );

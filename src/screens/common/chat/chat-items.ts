@@ -30,31 +30,41 @@ export function getItemKey({ message, isOwn }: ChatItem): string {
 }
 
 /** After a lost acknowledgement, a message is both stored and still in the outbox. */
-function appendUnsentMessages(messages: Message[], entries: OutboxEntry[]): ChatMessage[] {
+function appendUnsentMessages(
+  messages: Message[],
+  entries: OutboxEntry[],
+): ChatMessage[] {
   const unsentMessages = entries
     .filter((entry) => entry.type === "message")
-    .filter((entry) => !messages.some(({ clientId }) => clientId === entry.clientId));
+    .filter(
+      (entry) => !messages.some(({ clientId }) => clientId === entry.clientId),
+    );
 
   return [...messages, ...unsentMessages];
 }
 
-export function useChatItems(job: Job, messages: Message[] | undefined): ChatItem[] {
+export function useChatItems(
+  job: Job,
+  messages: Message[] | undefined,
+): ChatItem[] {
   const userId = useCurrentUser().id;
   const entries = useJobEntries(job.id);
   const { timeZone } = job.airport;
 
   return useMemo(
     () =>
-      appendUnsentMessages(messages ?? [], entries).map((message, index, chatMessages) => {
-        const previousMessage = chatMessages[index - 1];
+      appendUnsentMessages(messages ?? [], entries).map(
+        (message, index, chatMessages) => {
+          const previousMessage = chatMessages[index - 1];
 
-        return {
-          message,
-          isOwn: isUnsent(message) || message.senderId === userId,
-          previousTime: previousMessage && getMessageTime(previousMessage),
-          timeZone,
-        };
-      }),
+          return {
+            message,
+            isOwn: isUnsent(message) || message.senderId === userId,
+            previousTime: previousMessage && getMessageTime(previousMessage),
+            timeZone,
+          };
+        },
+      ),
     [messages, entries, userId, timeZone],
   );
 }

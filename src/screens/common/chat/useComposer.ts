@@ -2,10 +2,17 @@ import { useState } from "react";
 import { LIMITS } from "../../../api/generated/limits";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import { enqueueEntry } from "../../../outbox/outbox-store";
-import { EMPTY_MESSAGE_DRAFT, updateMessageDraft, useMessageDraft, type MessageDraft } from "../../../store/message-drafts";
+import {
+  EMPTY_MESSAGE_DRAFT,
+  updateMessageDraft,
+  useMessageDraft,
+  type MessageDraft,
+} from "../../../store/message-drafts";
 import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
 
-const messageTextSchema = allowBlank(createTextSchema(LIMITS.messageLength, "Write a message"));
+const messageTextSchema = allowBlank(
+  createTextSchema(LIMITS.messageLength, "Write a message"),
+);
 
 interface ComposerState {
   draft: MessageDraft;
@@ -20,7 +27,9 @@ export function useComposer(jobId: string): ComposerState {
   const { photos, crashReporter } = useDeviceAdapters();
   const draft = useMessageDraft(jobId);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const { data: text = null, error: textError } = messageTextSchema.safeParse(draft.text);
+  const { data: text = null, error: textError } = messageTextSchema.safeParse(
+    draft.text,
+  );
 
   function updateDraft(changes: Partial<MessageDraft>): void {
     updateMessageDraft(jobId, changes).catch(crashReporter.reportError);
@@ -35,7 +44,12 @@ export function useComposer(jobId: string): ComposerState {
 
   function sendDraft(): void {
     setHasSaveFailed(false);
-    enqueueEntry(jobId, { type: "message", text, photoFileName: draft.photoFileName, photoKey: null }).catch(() => {
+    enqueueEntry(jobId, {
+      type: "message",
+      text,
+      photoFileName: draft.photoFileName,
+      photoKey: null,
+    }).catch(() => {
       setHasSaveFailed(true);
       updateDraft(draft);
     });
@@ -47,7 +61,9 @@ export function useComposer(jobId: string): ComposerState {
   return {
     draft,
     isSendable: !textError && (text !== null || draft.photoFileName !== null),
-    errorMessage: hasSaveFailed ? "Could not save the message. Free up some storage and send it again." : textError?.issues[0]?.message,
+    errorMessage: hasSaveFailed
+      ? "Could not save the message. Free up some storage and send it again."
+      : textError?.issues[0]?.message,
     setText: (typedText) => updateDraft({ text: typedText }),
     setPhoto,
     sendDraft,

@@ -4,7 +4,13 @@ import { StyleSheet } from "react-native";
 import type { Conversation, Message } from "../../../api/generated";
 import { JOB_STATUS_APPEARANCE } from "../../../components/job/job-labels";
 import { ProfileAvatar } from "../../../components/photo/ProfileAvatar";
-import { Column, CountBadge, Row, Text, Touchable } from "../../../components/ui";
+import {
+  Column,
+  CountBadge,
+  Row,
+  Text,
+  Touchable,
+} from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { isQueued, type MessageEntry } from "../../../outbox/outbox-entry";
 import { useJobEntries } from "../../../outbox/outbox-store";
@@ -13,7 +19,11 @@ import { spacing } from "../../../theme";
 import { appendUnreadCount, joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
 
-function createPreview(lastMessage: Message, queuedMessage: MessageEntry | undefined, userId: string): string {
+function createPreview(
+  lastMessage: Message,
+  queuedMessage: MessageEntry | undefined,
+  userId: string,
+): string {
   const text = (queuedMessage ?? lastMessage).text ?? "Photo";
   if (queuedMessage) {
     return `Waiting to send: ${text}`;
@@ -27,22 +37,52 @@ export const ConversationRow = memo(function ConversationRow({
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const { jobId, tailNumber, airportCode, jobStatus, otherParty, lastMessage, unreadCount } = conversation;
+  const {
+    jobId,
+    tailNumber,
+    airportCode,
+    jobStatus,
+    otherParty,
+    lastMessage,
+    unreadCount,
+  } = conversation;
   const navigation = useNavigation();
-  const queuedMessage = useJobEntries(jobId).filter((entry) => entry.type === "message").filter(isQueued).at(-1);
+  const queuedMessage = useJobEntries(jobId)
+    .filter((entry) => entry.type === "message")
+    .filter(isQueued)
+    .at(-1);
 
-  const preview = createPreview(lastMessage, queuedMessage, useCurrentUser().id);
-  const timeAgo = formatTimeAgo(queuedMessage?.createdAt ?? lastMessage.sentAt, useCurrentTime());
-  const jobDetails = joinDetails(tailNumber, airportCode, JOB_STATUS_APPEARANCE[jobStatus].label);
+  const preview = createPreview(
+    lastMessage,
+    queuedMessage,
+    useCurrentUser().id,
+  );
+  const timeAgo = formatTimeAgo(
+    queuedMessage?.createdAt ?? lastMessage.sentAt,
+    useCurrentTime(),
+  );
+  const jobDetails = joinDetails(
+    tailNumber,
+    airportCode,
+    JOB_STATUS_APPEARANCE[jobStatus].label,
+  );
   const isUnread = unreadCount > 0;
 
   return (
     <Touchable
-      aria-label={[appendUnreadCount(otherParty.displayName, unreadCount), jobDetails, preview, timeAgo].join(". ")}
+      aria-label={[
+        appendUnreadCount(otherParty.displayName, unreadCount),
+        jobDetails,
+        preview,
+        timeAgo,
+      ].join(". ")}
       onPress={() => navigation.navigate("Chat", { jobId })}
       style={styles.row}
     >
-      <ProfileAvatar name={otherParty.displayName} photoKey={otherParty.profilePhotoKey} />
+      <ProfileAvatar
+        name={otherParty.displayName}
+        photoKey={otherParty.profilePhotoKey}
+      />
       <Column gap="xxs" fill>
         <Row gap="sm">
           <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
@@ -72,6 +112,11 @@ export const ConversationRow = memo(function ConversationRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   fill: { flex: 1 },
 });

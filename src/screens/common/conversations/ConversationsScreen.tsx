@@ -4,7 +4,12 @@ import { useConversations } from "../../../api/messages";
 import { useUnreadCounts } from "../../../api/unread-counts";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
-import { Button, RowGroupItem, SkeletonRows, StateMessage } from "../../../components/ui";
+import {
+  Button,
+  RowGroupItem,
+  SkeletonRows,
+  StateMessage,
+} from "../../../components/ui";
 import { isQueued } from "../../../outbox/outbox-entry";
 import { useOutboxStore } from "../../../outbox/outbox-store";
 import { ConversationRow } from "./ConversationRow";
@@ -19,16 +24,28 @@ export function ConversationsScreen(): ReactElement {
 
   return (
     <Screen
-      header={<DrawerHeader title="Messages" subtitle={unreadCounts && `${unreadCounts.messageCount || "None"} unread`} />}
+      header={
+        <DrawerHeader
+          title="Messages"
+          subtitle={
+            unreadCounts && `${unreadCounts.messageCount || "None"} unread`
+          }
+        />
+      }
     >
       <PagedList
         query={conversations}
         items={conversations.data}
         layout="rows"
-        header={!entries.every(isQueued) && <RefusedEntryList entries={entries} />}
+        header={
+          !entries.every(isQueued) && <RefusedEntryList entries={entries} />
+        }
         keyExtractor={(conversation) => conversation.jobId}
         renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={item === conversations.data?.at(-1)}>
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={item === conversations.data?.at(-1)}
+          >
             <ConversationRow conversation={item} />
           </RowGroupItem>
         )}
@@ -39,7 +56,11 @@ export function ConversationsScreen(): ReactElement {
             title="No messages yet"
             message="Each job has its own chat, which opens as soon as the job is matched."
           >
-            <Button label="Go to jobs" variant="secondary" onPress={() => navigation.navigate("Drawer", { screen: "Home" })} />
+            <Button
+              label="Go to jobs"
+              variant="secondary"
+              onPress={() => navigation.navigate("Drawer", { screen: "Home" })}
+            />
           </StateMessage>
         }
       />

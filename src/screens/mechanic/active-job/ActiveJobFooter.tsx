@@ -13,7 +13,12 @@ import type { WorkSummaryForm } from "./useWorkSummaryForm";
 /** The next status's button appears under the finger, and a status change cannot be undone. */
 const DOUBLE_TAP_GUARD_MS = 800;
 
-const MAIN_ACTIONS = ["mark_en_route", "mark_working", "mark_done", "view_summary"] as const;
+const MAIN_ACTIONS = [
+  "mark_en_route",
+  "mark_working",
+  "mark_done",
+  "view_summary",
+] as const;
 
 type MainAction = (typeof MAIN_ACTIONS)[number];
 
@@ -34,11 +39,25 @@ export function findMainAction(job: Job): MainAction | undefined {
   return MAIN_ACTIONS.find((action) => job.allowedActions.includes(action));
 }
 
-export function ActiveJobFooter({ jobId, action, workSummaryForm }: ActiveJobFooterProps): ReactElement {
+export function ActiveJobFooter({
+  jobId,
+  action,
+  workSummaryForm,
+}: ActiveJobFooterProps): ReactElement {
   const navigation = useNavigation();
-  const repairOutcome = useWatch({ control: workSummaryForm.control, name: "repairOutcome" });
-  const { mutate: changeStatus, reset, isPending, isSuccess, error } = useMutation({
-    mutationFn: (change: StatusChange) => enqueueEntry(jobId, { type: "status", change }),
+  const repairOutcome = useWatch({
+    control: workSummaryForm.control,
+    name: "repairOutcome",
+  });
+  const {
+    mutate: changeStatus,
+    reset,
+    isPending,
+    isSuccess,
+    error,
+  } = useMutation({
+    mutationFn: (change: StatusChange) =>
+      enqueueEntry(jobId, { type: "status", change }),
   });
 
   useEffect(() => {
@@ -65,7 +84,9 @@ export function ActiveJobFooter({ jobId, action, workSummaryForm }: ActiveJobFoo
       prompt: `Finished? Outcome: ${REPAIR_OUTCOME_APPEARANCE[repairOutcome].label}`,
       label: "Done",
       icon: "checkmark-circle",
-      onPress: workSummaryForm.handleSubmit((values) => changeStatus({ status: "done", ...values })),
+      onPress: workSummaryForm.handleSubmit((values) =>
+        changeStatus({ status: "done", ...values }),
+      ),
     },
     view_summary: {
       label: "Job Summary",

@@ -33,11 +33,17 @@ export function ActiveJobMenu({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={menuSheet.openSheet}
+      />
       <MenuSheet
         {...menuSheet.sheetProps}
         title={formatJobTitle(job)}
-        items={items.filter(({ action }) => job.allowedActions.includes(action))}
+        items={items.filter(({ action }) =>
+          job.allowedActions.includes(action),
+        )}
       />
       <ReportIncidentSheet {...reportSheet.sheetProps} jobId={job.id} />
       <ReasonSheet

@@ -7,7 +7,11 @@ import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { LocationSharingCard } from "../../../components/location/LocationSharingCard";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
-import { Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
+import {
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
 import { useJobEntries } from "../../../outbox/outbox-store";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
@@ -27,9 +31,14 @@ interface ActiveJobScreenProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function ActiveJobScreen({ job: serverJob, onRefresh }: ActiveJobScreenProps): ReactElement {
+export function ActiveJobScreen({
+  job: serverJob,
+  onRefresh,
+}: ActiveJobScreenProps): ReactElement {
   const { job, isStatusUnsent } = useOverlaidJob(serverJob);
-  const entries = useJobEntries(job.id).filter((entry) => entry.type !== "message");
+  const entries = useJobEntries(job.id).filter(
+    (entry) => entry.type !== "message",
+  );
   const workSummaryForm = useWorkSummaryForm(job.id);
 
   // Loaded from the start, so that it is cached by the time that the logbook draft needs it offline.
@@ -47,7 +56,15 @@ export function ActiveJobScreen({ job: serverJob, onRefresh }: ActiveJobScreenPr
           trailing={<ActiveJobMenu job={job} />}
         />
       }
-      footer={mainAction && <ActiveJobFooter jobId={job.id} action={mainAction} workSummaryForm={workSummaryForm} />}
+      footer={
+        mainAction && (
+          <ActiveJobFooter
+            jobId={job.id}
+            action={mainAction}
+            workSummaryForm={workSummaryForm}
+          />
+        )
+      }
     >
       {/* A new status starts at the top, where its heading is. */}
       <ScrollContent key={job.status} onRefresh={onRefresh}>
@@ -55,7 +72,9 @@ export function ActiveJobScreen({ job: serverJob, onRefresh }: ActiveJobScreenPr
         <CancellationNotice job={job} />
         <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
         <LocationSharingCard job={job} />
-        {mainAction === "mark_done" && <WorkSummaryFields form={workSummaryForm} />}
+        {mainAction === "mark_done" && (
+          <WorkSummaryFields form={workSummaryForm} />
+        )}
         <LogbookCard job={job} profile={profile} />
         <OperatorCard job={job} />
         <ChangeRequestRows job={job} entries={entries} />

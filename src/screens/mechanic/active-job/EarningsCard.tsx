@@ -15,7 +15,10 @@ export function EarningsCard({ job }: { job: Job }): ReactElement | null {
     <Card>
       <SectionLabel>Your pay</SectionLabel>
       {job.paymentStatus === "refunded" ? (
-        <Text>The operator was refunded. Earnings shows whether this job is in a payout.</Text>
+        <Text>
+          The operator was refunded. Earnings shows whether this job is in a
+          payout.
+        </Text>
       ) : (
         <EarningsBreakdown price={job.price} />
       )}
@@ -24,7 +27,9 @@ export function EarningsCard({ job }: { job: Job }): ReactElement | null {
           label="View earnings"
           icon="wallet-outline"
           variant="secondary"
-          onPress={() => navigation.navigate("Drawer", { screen: "Earnings" }, { pop: true })}
+          onPress={() =>
+            navigation.navigate("Drawer", { screen: "Earnings" }, { pop: true })
+          }
         />
       )}
     </Card>

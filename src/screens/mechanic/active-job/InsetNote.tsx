@@ -1,5 +1,12 @@
 import type { ReactElement } from "react";
-import { CardInset, Column, Icon, Row, Text, type IconName } from "../../../components/ui";
+import {
+  CardInset,
+  Column,
+  Icon,
+  Row,
+  Text,
+  type IconName,
+} from "../../../components/ui";
 import type { TextColor } from "../../../theme";
 
 interface InsetNoteProps {
@@ -8,7 +15,11 @@ interface InsetNoteProps {
   children: string;
 }
 
-export function InsetNote({ icon, color, children }: InsetNoteProps): ReactElement {
+export function InsetNote({
+  icon,
+  color,
+  children,
+}: InsetNoteProps): ReactElement {
   return (
     <CardInset>
       <Row gap="sm">

@@ -7,8 +7,14 @@ import { InsetNote } from "./InsetNote";
 export function OperatorCard({ job }: { job: Job }): ReactElement {
   return (
     <Card>
-      <ListRow leading={<Avatar name={job.operatorName} />} title={job.operatorName} subtitle="Operator" />
-      {job.accessNote !== null && <InsetNote icon="key-outline">{job.accessNote}</InsetNote>}
+      <ListRow
+        leading={<Avatar name={job.operatorName} />}
+        title={job.operatorName}
+        subtitle="Operator"
+      />
+      {job.accessNote !== null && (
+        <InsetNote icon="key-outline">{job.accessNote}</InsetNote>
+      )}
       <ContactButtons job={job} />
     </Card>
   );

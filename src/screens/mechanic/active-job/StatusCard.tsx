@@ -14,18 +14,34 @@ import { InsetNote } from "./InsetNote";
 function DirectionsButton({ job }: { job: Job }): ReactElement {
   const { externalApps } = useDeviceAdapters();
   const openDirections = useMutation({
-    mutationFn: () => externalApps.openDirections({ lat: job.airportLat, lng: job.airportLng }),
+    mutationFn: () =>
+      externalApps.openDirections({ lat: job.airportLat, lng: job.airportLng }),
   });
 
   return (
     <>
-      <Button label="Directions" icon="navigate-outline" variant="secondary" onPress={openDirections.mutate} />
-      {openDirections.isError && <FieldMessage error={`Could not open a maps app. Head for ${job.airport.name}.`} />}
+      <Button
+        label="Directions"
+        icon="navigate-outline"
+        variant="secondary"
+        onPress={openDirections.mutate}
+      />
+      {openDirections.isError && (
+        <FieldMessage
+          error={`Could not open a maps app. Head for ${job.airport.name}.`}
+        />
+      )}
     </>
   );
 }
 
-export function StatusCard({ job, isStatusUnsent }: { job: Job; isStatusUnsent: boolean }): ReactElement | null {
+export function StatusCard({
+  job,
+  isStatusUnsent,
+}: {
+  job: Job;
+  isStatusUnsent: boolean;
+}): ReactElement | null {
   const isOffline = useIsOffline();
   const heading = describeStatus(job, useCurrentTime());
 
@@ -38,17 +54,29 @@ export function StatusCard({ job, isStatusUnsent }: { job: Job; isStatusUnsent: 
       <CardHeading
         {...heading}
         size="large"
-        badge={job.doneAt === null ? <UrgencyBadge urgency={job.urgency} /> : <JobStatusBadge job={job} />}
+        badge={
+          job.doneAt === null ? (
+            <UrgencyBadge urgency={job.urgency} />
+          ) : (
+            <JobStatusBadge job={job} />
+          )
+        }
       />
       <JobTimeline status={job.status} />
-      {(job.status === "matched" || job.status === "en_route") && <DirectionsButton job={job} />}
+      {(job.status === "matched" || job.status === "en_route") && (
+        <DirectionsButton job={job} />
+      )}
       {isStatusUnsent && (
         <InsetNote icon="time-outline" color="emphasis">
-          {isOffline ? "Waiting to send. The operator is told when you are back online." : "Waiting to send"}
+          {isOffline
+            ? "Waiting to send. The operator is told when you are back online."
+            : "Waiting to send"}
         </InsetNote>
       )}
       {job.status === "done" && !isStatusUnsent && (
-        <InsetNote icon="card-outline">Waiting for the operator to pay.</InsetNote>
+        <InsetNote icon="card-outline">
+          Waiting for the operator to pay.
+        </InsetNote>
       )}
     </HighlightedCard>
   );

@@ -2,12 +2,24 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { REPAIR_OUTCOME_APPEARANCE } from "../../../components/job/job-labels";
-import { Card, ChoiceChips, Column, SectionLabel } from "../../../components/ui";
+import {
+  Card,
+  ChoiceChips,
+  Column,
+  SectionLabel,
+} from "../../../components/ui";
 import { REPAIR_OUTCOMES, type WorkSummaryForm } from "./useWorkSummaryForm";
 
-const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((value) => ({ value, label: REPAIR_OUTCOME_APPEARANCE[value].label }));
+const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((value) => ({
+  value,
+  label: REPAIR_OUTCOME_APPEARANCE[value].label,
+}));
 
-export function WorkSummaryFields({ form }: { form: WorkSummaryForm }): ReactElement {
+export function WorkSummaryFields({
+  form,
+}: {
+  form: WorkSummaryForm;
+}): ReactElement {
   const {
     field: { value, onChange },
   } = useController({ control: form.control, name: "repairOutcome" });
@@ -24,7 +36,12 @@ export function WorkSummaryFields({ form }: { form: WorkSummaryForm }): ReactEle
       />
       <Column gap="sm">
         <SectionLabel>Outcome</SectionLabel>
-        <ChoiceChips accessibilityLabel="Outcome" choices={OUTCOME_CHOICES} selectedValue={value} onSelect={onChange} />
+        <ChoiceChips
+          accessibilityLabel="Outcome"
+          choices={OUTCOME_CHOICES}
+          selectedValue={value}
+          onSelect={onChange}
+        />
       </Column>
     </Card>
   );

@@ -1,12 +1,22 @@
 import type { Job } from "../../../api/generated";
-import { formatDriveTime, formatMiles, isLocationStale } from "../../../utils/location";
+import {
+  formatDriveTime,
+  formatMiles,
+  isLocationStale,
+} from "../../../utils/location";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
 
-function describeTravel({ location, travelFromBase, airport }: Job, nowMs: number): string {
+function describeTravel(
+  { location, travelFromBase, airport }: Job,
+  nowMs: number,
+): string {
   if (location && !isLocationStale(location, nowMs)) {
-    return joinDetails(formatMiles(location.distanceMiles), formatDriveTime(location.etaMinutes));
+    return joinDetails(
+      formatMiles(location.distanceMiles),
+      formatDriveTime(location.etaMinutes),
+    );
   }
 
   return travelFromBase
@@ -15,7 +25,10 @@ function describeTravel({ location, travelFromBase, airport }: Job, nowMs: numbe
 }
 
 /** Undefined for a status that has no status card, such as cancelled. */
-export function describeStatus(job: Job, nowMs: number): { title: string; subtitle: string } | undefined {
+export function describeStatus(
+  job: Job,
+  nowMs: number,
+): { title: string; subtitle: string } | undefined {
   const { displayCode, timeZone } = job.airport;
   const netCents = job.price?.mechanicNetCents;
 
@@ -27,13 +40,25 @@ export function describeStatus(job: Job, nowMs: number): { title: string; subtit
 
   switch (job.status) {
     case "matched":
-      return { title: `Head to ${displayCode}`, subtitle: describeTime("Arrive by", job.etaAt) };
+      return {
+        title: `Head to ${displayCode}`,
+        subtitle: describeTime("Arrive by", job.etaAt),
+      };
     case "en_route":
-      return { title: `On the way to ${displayCode}`, subtitle: describeTravel(job, nowMs) };
+      return {
+        title: `On the way to ${displayCode}`,
+        subtitle: describeTravel(job, nowMs),
+      };
     case "working":
-      return { title: `Working at ${displayCode}`, subtitle: describeTime("Since", job.workingAt) };
+      return {
+        title: `Working at ${displayCode}`,
+        subtitle: describeTime("Since", job.workingAt),
+      };
     case "done":
-      return { title: "Work finished", subtitle: describeTime("Done", job.doneAt) };
+      return {
+        title: "Work finished",
+        subtitle: describeTime("Done", job.doneAt),
+      };
     case "paid":
       return {
         title:

@@ -16,7 +16,9 @@ export function createLogbookDraft(
     return undefined;
   }
 
-  const completionDate = parseTimestamp(doneAt, airport.timeZone).toFormat("LLLL d, yyyy");
+  const completionDate = parseTimestamp(doneAt, airport.timeZone).toFormat(
+    "LLLL d, yyyy",
+  );
 
   return [
     `Aircraft: ${aircraftType === null ? tailNumber : `${tailNumber}, ${aircraftType}`}`,

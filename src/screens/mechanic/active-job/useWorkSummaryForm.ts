@@ -11,16 +11,27 @@ import {
 } from "../../../store/work-summary-drafts";
 import { createTextSchema } from "../../../utils/field-schemas";
 
-export const REPAIR_OUTCOMES = ["repaired", "needs_parts", "diagnosis_only"] as const;
+export const REPAIR_OUTCOMES = [
+  "repaired",
+  "needs_parts",
+  "diagnosis_only",
+] as const;
 
 const workSummarySchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),
   repairOutcome: z.enum(REPAIR_OUTCOMES),
 });
 
-const EMPTY_DRAFT: WorkSummaryDraft = { workSummary: "", repairOutcome: "repaired" };
+const EMPTY_DRAFT: WorkSummaryDraft = {
+  workSummary: "",
+  repairOutcome: "repaired",
+};
 
-export type WorkSummaryForm = UseFormReturn<WorkSummaryDraft, unknown, WorkSummaryDraft>;
+export type WorkSummaryForm = UseFormReturn<
+  WorkSummaryDraft,
+  unknown,
+  WorkSummaryDraft
+>;
 
 /** Saves the draft on every change. The outbox deletes it once the server has accepted Done. */
 export function useWorkSummaryForm(jobId: string): WorkSummaryForm {
@@ -35,7 +46,10 @@ export function useWorkSummaryForm(jobId: string): WorkSummaryForm {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => void saveWorkSummaryDraft(jobId, { ...values }).catch(crashReporter.reportError),
+        callback: ({ values }) =>
+          void saveWorkSummaryDraft(jobId, { ...values }).catch(
+            crashReporter.reportError,
+          ),
       }),
     [subscribe, jobId, crashReporter],
   );

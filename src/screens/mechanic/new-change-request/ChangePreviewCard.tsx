@@ -3,11 +3,30 @@ import type { ReactElement } from "react";
 import { useChangeRequestPreview } from "../../../api/change-request-preview";
 import { useIsOffline } from "../../../api/connectivity";
 import { getErrorMessage } from "../../../api/errors";
-import type { Job, PreviewChangeRequest, PriceChange } from "../../../api/generated";
-import { Card, Divider, ListRow, Text, TextButton, TotalRow, ValueRow } from "../../../components/ui";
-import { formatCents, formatCentsCompact, formatDeduction } from "../../../utils/money";
+import type {
+  Job,
+  PreviewChangeRequest,
+  PriceChange,
+} from "../../../api/generated";
+import {
+  Card,
+  Divider,
+  ListRow,
+  Text,
+  TextButton,
+  TotalRow,
+  ValueRow,
+} from "../../../components/ui";
+import {
+  formatCents,
+  formatCentsCompact,
+  formatDeduction,
+} from "../../../utils/money";
 
-function describeMissingPreview({ error, isFetching }: UseQueryResult<PriceChange>, isOffline: boolean): string {
+function describeMissingPreview(
+  { error, isFetching }: UseQueryResult<PriceChange>,
+  isOffline: boolean,
+): string {
   if (isOffline) {
     return "Shown once you have a signal. You can still send the request now.";
   }
@@ -19,7 +38,13 @@ function describeMissingPreview({ error, isFetching }: UseQueryResult<PriceChang
   return isFetching ? "Working it out…" : "Enter hours or parts to see it.";
 }
 
-export function ChangePreviewCard({ job, amounts }: { job: Job; amounts: PreviewChangeRequest | null }): ReactElement {
+export function ChangePreviewCard({
+  job,
+  amounts,
+}: {
+  job: Job;
+  amounts: PreviewChangeRequest | null;
+}): ReactElement {
   const preview = useChangeRequestPreview(job, amounts);
   const isOffline = useIsOffline();
   const { data: change, isPlaceholderData } = preview;
@@ -32,7 +57,11 @@ export function ChangePreviewCard({ job, amounts }: { job: Job; amounts: Preview
           icon="calculator-outline"
           title="New total"
           subtitle={describeMissingPreview(preview, isOffline)}
-          trailing={preview.isError && <TextButton label="Retry" onPress={preview.refetch} />}
+          trailing={
+            preview.isError && (
+              <TextButton label="Retry" onPress={preview.refetch} />
+            )
+          }
         />
       </Card>
     );
@@ -41,23 +70,40 @@ export function ChangePreviewCard({ job, amounts }: { job: Job; amounts: Preview
   return (
     <Card>
       <ValueRow
-        label={change.rateCents === null ? "Labour" : `Labour at ${formatCentsCompact(change.rateCents)}/h`}
+        label={
+          change.rateCents === null
+            ? "Labour"
+            : `Labour at ${formatCentsCompact(change.rateCents)}/h`
+        }
         value={`+${formatCents(change.addedLabourCents)}`}
       />
-      <ValueRow label="Parts" value={`+${formatCents(change.addedPartsCents)}`} />
+      <ValueRow
+        label="Parts"
+        value={`+${formatCents(change.addedPartsCents)}`}
+      />
       {change.addedDiscountCents > 0 && (
-        <ValueRow label={`Repeat discount · ${change.discountPercent}%`} value={formatDeduction(change.addedDiscountCents)} />
+        <ValueRow
+          label={`Repeat discount · ${change.discountPercent}%`}
+          value={formatDeduction(change.addedDiscountCents)}
+        />
       )}
       <ValueRow label="New total" value={formatCents(change.newTotalCents)} />
-      {change.newNetCents !== undefined && change.addedNetCents !== undefined && (
-        <>
-          <Divider />
-          <TotalRow label="You earn" value={formatCents(change.newNetCents)} valueColor={isPlaceholderData ? "secondary" : "emphasis"} />
-          <Text variant="small" color="secondary">
-            {change.addedNetCents > 0 ? `${formatCents(change.addedNetCents)} more than now, if approved.` : "The same as now."}
-          </Text>
-        </>
-      )}
+      {change.newNetCents !== undefined &&
+        change.addedNetCents !== undefined && (
+          <>
+            <Divider />
+            <TotalRow
+              label="You earn"
+              value={formatCents(change.newNetCents)}
+              valueColor={isPlaceholderData ? "secondary" : "emphasis"}
+            />
+            <Text variant="small" color="secondary">
+              {change.addedNetCents > 0
+                ? `${formatCents(change.addedNetCents)} more than now, if approved.`
+                : "The same as now."}
+            </Text>
+          </>
+        )}
     </Card>
   );
 }

@@ -6,10 +6,17 @@ import { DiscardChangesSheet } from "../../../components/form/DiscardChangesShee
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
-import { RequestErrorBanner, Screen, ScrollContent } from "../../../components/screen";
+import {
+  RequestErrorBanner,
+  Screen,
+  ScrollContent,
+} from "../../../components/screen";
 import { Banner, Button, Column, Row } from "../../../components/ui";
 import { enqueueEntry } from "../../../outbox/outbox-store";
-import { changeAmountsSchema, changeRequestSchema } from "./change-request-schema";
+import {
+  changeAmountsSchema,
+  changeRequestSchema,
+} from "./change-request-schema";
 import { ChangePreviewCard } from "./ChangePreviewCard";
 
 interface ChangeRequestFormProps {
@@ -18,7 +25,11 @@ interface ChangeRequestFormProps {
   onQueued: () => void;
 }
 
-export function ChangeRequestForm({ job, header, onQueued }: ChangeRequestFormProps): ReactElement {
+export function ChangeRequestForm({
+  job,
+  header,
+  onQueued,
+}: ChangeRequestFormProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(changeRequestSchema),
     defaultValues: { amounts: { addHours: "", addPartsCents: "" }, reason: "" },
@@ -27,10 +38,17 @@ export function ChangeRequestForm({ job, header, onQueued }: ChangeRequestFormPr
   const amountTexts = useWatch({ control, name: "amounts" });
   const isAllowed = job.allowedActions.includes("request_change");
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(form, async ({ amounts, reason }) => {
-    await enqueueEntry(job.id, { type: "change_request", ...amounts, reason });
-    onQueued();
-  });
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async ({ amounts, reason }) => {
+      await enqueueEntry(job.id, {
+        type: "change_request",
+        ...amounts,
+        reason,
+      });
+      onQueued();
+    },
+  );
 
   /** "Add hours or parts" is shown under the hours, and typing parts also resolves it. */
   function setPartsText(text: string): void {
@@ -46,7 +64,12 @@ export function ChangeRequestForm({ job, header, onQueued }: ChangeRequestFormPr
       footer={
         <>
           <RequestErrorBanner error={submitError} onRetry={submitForm} />
-          <Button label="Send for approval" disabled={!isAllowed} isBusy={isSubmitting} onPress={submitForm} />
+          <Button
+            label="Send for approval"
+            disabled={!isAllowed}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >
@@ -87,7 +110,8 @@ export function ChangeRequestForm({ job, header, onQueued }: ChangeRequestFormPr
         </Row>
         {job.mode === "budget" && (
           <Banner tone="info" icon="information-circle-outline">
-            The budget covers all labour, so added hours are recorded and cost nothing. Parts are paid on top.
+            The budget covers all labour, so added hours are recorded and cost
+            nothing. Parts are paid on top.
           </Banner>
         )}
         <FormTextField
@@ -98,9 +122,14 @@ export function ChangeRequestForm({ job, header, onQueued }: ChangeRequestFormPr
           hint="The price changes only if the operator approves."
           multiline
         />
-        <ChangePreviewCard job={job} amounts={changeAmountsSchema.safeParse(amountTexts).data ?? null} />
+        <ChangePreviewCard
+          job={job}
+          amounts={changeAmountsSchema.safeParse(amountTexts).data ?? null}
+        />
       </ScrollContent>
-      <DiscardChangesSheet hasUnsavedChanges={formState.isDirty && !isSubmitting} />
+      <DiscardChangesSheet
+        hasUnsavedChanges={formState.isDirty && !isSubmitting}
+      />
     </Screen>
   );
 }

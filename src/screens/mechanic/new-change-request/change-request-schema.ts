@@ -9,7 +9,9 @@ import {
 } from "../../../utils/field-schemas";
 
 function parseBlankAsZero(schema: FieldSchema<number>): FieldSchema<number> {
-  return allowBlank(schema).transform((amount) => (amount === null ? 0 : amount));
+  return allowBlank(schema).transform((amount) =>
+    amount === null ? 0 : amount,
+  );
 }
 
 export const changeAmountsSchema = z

@@ -1,0 +1,251 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createMatchedJob } from "../../test/factories/jobs";
+import {
+  createNetworkError,
+  createProblemError,
+  mockRoute,
+} from "../../test/support/mock-api";
+import { createMockDeviceAdapters } from "../../test/support/mock-device-adapters";
+import {
+  enqueueMessage,
+  enqueueStatus,
+  listEntries,
+  mockMessageSend,
+  startDelivery,
+  stopDelivery,
+} from "../../test/support/outbox";
+import { socket } from "../realtime/socket";
+import {
+  findWorkSummaryDraft,
+  saveWorkSummaryDraft,
+} from "../store/work-summary-drafts";
+import { requeueEntries } from "./outbox-store";
+
+const CHAT_CLOSED = {
+  ok: false,
+  error: { status: 409, code: "chat_read_only", title: "This chat is closed" },
+};
+
+let messageSend;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  messageSend = mockMessageSend();
+});
+
+async function runDelivery({ durationMs = 0, deviceAdapters } = {}) {
+  startDelivery(deviceAdapters);
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+function listSentTexts() {
+  return messageSend.mock.calls.map(([{ text }]) => text);
+}
+
+describe("order", () => {
+  it("sends nothing before the entry is saved", async () => {
+    const pendingWrite = new Promise(() => {});
+    AsyncStorage.setItem
+      .mockReturnValueOnce(pendingWrite)
+      .mockReturnValueOnce(pendingWrite);
+
+    void enqueueMessage();
+    await runDelivery();
+
+    expect(messageSend).not.toHaveBeenCalled();
+  });
+
+  it("waits for an acknowledgement before sending the next message", async () => {
+    messageSend.mockReturnValueOnce(new Promise(() => {}));
+    await enqueueMessage({ text: "First" });
+    await enqueueMessage({ text: "Second" });
+
+    await runDelivery();
+
+    expect(listSentTexts()).toEqual(["First"]);
+  });
+
+  it("sends another job's message while an upload is pending", async () => {
+    mockRoute("POST /photos").mockReturnValue(new Promise(() => {}));
+    await enqueueMessage({ photoFileName: "brushes.jpg" });
+    await enqueueMessage({ jobId: "job-2", text: "Other job" });
+
+    await runDelivery();
+
+    expect(listSentTexts()).toEqual(["Other job"]);
+  });
+});
+
+describe("retries", () => {
+  it("does not emit on a disconnected socket", async () => {
+    socket.connected = false;
+    await enqueueMessage();
+
+    await runDelivery({ durationMs: 60_000 });
+
+    expect(messageSend).not.toHaveBeenCalled();
+  });
+
+  it("doubles the delay between attempts up to 30 seconds", async () => {
+    const startMs = Date.now();
+    const attemptSeconds = [];
+    messageSend.mockImplementation(async () => {
+      attemptSeconds.push((Date.now() - startMs) / 1_000);
+      throw new Error("operation has timed out");
+    });
+    await enqueueMessage();
+
+    await runDelivery({ durationMs: 100_000 });
+
+    expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+  });
+
+  it.each([
+    [401, "unauthenticated"],
+    [429, "rate_limited"],
+    [500, "internal_error"],
+  ])("keeps an entry queued after a %i", async (status, code) => {
+    messageSend.mockResolvedValue({
+      ok: false,
+      error: { status, code, title: "Failed" },
+    });
+    await enqueueMessage();
+
+    await runDelivery();
+
+    expect(listEntries()).toMatchObject([{ refusalMessage: null }]);
+  });
+
+  it("makes no attempt after delivery has stopped", async () => {
+    const statusRoute = mockRoute("POST /jobs/job-1/status").mockRejectedValue(
+      createNetworkError(),
+    );
+    await enqueueStatus("en_route");
+    await runDelivery();
+
+    stopDelivery();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(statusRoute).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("photos", () => {
+  it("uploads once when the message is resent", async () => {
+    const uploadRoute = mockRoute("POST /photos", { key: "photo-1" });
+    messageSend.mockRejectedValueOnce(new Error("operation has timed out"));
+    await enqueueMessage({ photoFileName: "brushes.jpg" });
+
+    await runDelivery({ durationMs: 1_000 });
+
+    expect(uploadRoute).toHaveBeenCalledTimes(1);
+    expect(messageSend.mock.calls).toMatchObject([
+      [{ photoKey: "photo-1" }],
+      [{ photoKey: "photo-1" }],
+    ]);
+  });
+
+  it("deletes the stored file after delivery", async () => {
+    const deviceAdapters = createMockDeviceAdapters();
+    mockRoute("POST /photos", { key: "photo-1" });
+    await enqueueMessage({ photoFileName: "brushes.jpg" });
+
+    await runDelivery({ deviceAdapters });
+
+    expect(deviceAdapters.photos.deletePhoto).toHaveBeenCalledWith(
+      "brushes.jpg",
+    );
+  });
+
+  it("continues past a file that cannot be read", async () => {
+    const deviceAdapters = createMockDeviceAdapters();
+    deviceAdapters.photos.createUploadPart.mockRejectedValue(
+      new Error("file not found"),
+    );
+    await enqueueMessage({ photoFileName: "brushes.jpg" });
+    await enqueueMessage({ text: "Next" });
+
+    await runDelivery({ deviceAdapters });
+
+    expect(listSentTexts()).toEqual(["Next"]);
+  });
+});
+
+describe("refusals", () => {
+  it("keeps a refused entry with its reason and sends the next", async () => {
+    messageSend.mockResolvedValueOnce(CHAT_CLOSED);
+    await enqueueMessage({ text: "First" });
+    await enqueueMessage({ text: "Second" });
+
+    await runDelivery({ durationMs: 60_000 });
+
+    expect(listEntries()).toMatchObject([
+      { text: "First", refusalMessage: "This chat is closed" },
+    ]);
+  });
+
+  it("sends a refused entry again on Retry", async () => {
+    messageSend.mockResolvedValueOnce(CHAT_CLOSED);
+    await enqueueMessage();
+    await runDelivery();
+
+    await requeueEntries(listEntries());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listEntries()).toEqual([]);
+  });
+
+  it("keeps a Done whose summary the server did not store", async () => {
+    mockRoute(
+      "POST /jobs/job-1/status",
+      createMatchedJob({
+        status: "done",
+        workSummary: "Completed by dispatch",
+      }),
+    );
+    await enqueueStatus("done");
+
+    await runDelivery();
+
+    expect(listEntries()).toMatchObject([
+      { refusalMessage: expect.stringContaining("already marked done") },
+    ]);
+  });
+});
+
+describe("work summary draft", () => {
+  const draft = {
+    workSummary: "Replaced the brushes",
+    repairOutcome: "repaired",
+  };
+
+  beforeEach(async () => {
+    await saveWorkSummaryDraft("job-1", draft);
+    await enqueueStatus("done");
+  });
+
+  it("is deleted once Done is delivered", async () => {
+    mockRoute(
+      "POST /jobs/job-1/status",
+      createMatchedJob({ status: "done", ...draft }),
+    );
+
+    await runDelivery();
+
+    expect(findWorkSummaryDraft("job-1")).toBeUndefined();
+  });
+
+  it("is kept when Done is refused", async () => {
+    mockRoute("POST /jobs/job-1/status").mockRejectedValue(
+      createProblemError({
+        status: 400,
+        code: "invalid_input",
+        title: "Invalid",
+      }),
+    );
+
+    await runDelivery();
+
+    expect(findWorkSummaryDraft("job-1")).toEqual(draft);
+  });
+});

@@ -1,0 +1,111 @@
+import { focusManager } from "@tanstack/react-query";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { createMatchedJob } from "../../../../test/factories/jobs";
+import { createMessage } from "../../../../test/factories/messages";
+import { mockRoute } from "../../../../test/support/mock-api";
+import { listEntries } from "../../../../test/support/outbox";
+import { renderWithProviders } from "../../../../test/support/render";
+import { storeMessage } from "../../../api/message-cache";
+import { ChatScreen } from "./ChatScreen";
+import { MessageBubble } from "./MessageBubble";
+
+jest.mock("./MessageBubble", () => ({
+  MessageBubble: jest.fn(jest.requireActual("./MessageBubble").MessageBubble),
+}));
+
+beforeEach(() => focusManager.setFocused(true));
+
+/** `messages` is oldest first. Resolves to the mock of the mark-read route. */
+async function renderChat(messages, jobValues = {}) {
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({
+      allowedActions: ["open_chat", "send_message"],
+      ...jobValues,
+    }),
+  );
+  mockRoute("GET /jobs/job-1/messages", {
+    items: messages.toReversed(),
+    nextCursor: null,
+  });
+  const markReadRoute = mockRoute("POST /jobs/job-1/messages/read");
+
+  renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
+  await screen.findByText(
+    messages.at(-1)?.text ?? /^No messages/,
+    {},
+    { timeout: 20_000 },
+  );
+  return markReadRoute;
+}
+
+it("renders only the new row when a message joins 5,000", async () => {
+  await renderChat(
+    Array.from({ length: 5_000 }, (_, index) => createMessage(index + 1)),
+  );
+  MessageBubble.mockClear();
+
+  storeMessage(createMessage(5_001));
+
+  await screen.findByText("Update 5001");
+  expect(
+    MessageBubble.mock.calls.map(([{ message }]) => message.sequence),
+  ).toEqual([5_001]);
+});
+
+it("separates days at midnight at the airport", async () => {
+  await renderChat([
+    createMessage(1, { sentAt: "2020-01-10T04:00:00.000Z" }),
+    createMessage(2, { sentAt: "2020-01-10T06:59:00.000Z" }),
+    createMessage(3, { sentAt: "2020-01-10T07:00:00.000Z" }),
+  ]);
+
+  expect(screen.getAllByText("Jan 9, 2020")).toHaveLength(1);
+  expect(screen.getAllByText("Jan 10, 2020")).toHaveLength(1);
+});
+
+it("marks the latest received message read", async () => {
+  const markReadRoute = await renderChat([createMessage(1), createMessage(4)]);
+
+  await waitFor(() =>
+    expect(markReadRoute.mock.calls).toMatchObject([
+      [{ body: { sequence: 4 } }],
+    ]),
+  );
+});
+
+it("marks nothing read while the app is in the background", async () => {
+  focusManager.setFocused(false);
+
+  const markReadRoute = await renderChat([createMessage(1)]);
+
+  expect(markReadRoute).not.toHaveBeenCalled();
+});
+
+it("queues one message on a double tap", async () => {
+  await renderChat([]);
+  await userEvent.paste(screen.getByLabelText("Message"), " Hangar 3 ");
+
+  await userEvent.press(screen.getByRole("button", { name: "Send" }));
+  await userEvent.press(screen.getByRole("button", { name: "Send" }));
+
+  expect(listEntries()).toMatchObject([{ text: "Hangar 3" }]);
+});
+
+it("states the limit for a message that is too long", async () => {
+  await renderChat([]);
+
+  await userEvent.paste(screen.getByLabelText("Message"), "a".repeat(4_001));
+
+  expect(screen.getByText("Use at most 4,000 characters")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+it("has no composer after cancellation", async () => {
+  await renderChat([], { status: "cancelled", allowedActions: ["open_chat"] });
+
+  expect(
+    screen.getByText("This job was cancelled, so the chat is read-only."),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+});

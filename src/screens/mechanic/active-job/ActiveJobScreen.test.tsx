@@ -1,0 +1,73 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { createMatchedJob } from "../../../../test/factories/jobs";
+import { createMechanicUser } from "../../../../test/factories/users";
+import { mockRoute } from "../../../../test/support/mock-api";
+import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
+import { listEntries } from "../../../../test/support/outbox";
+import { renderWithProviders } from "../../../../test/support/render";
+import { queryClient } from "../../../api/query-client";
+import { ActiveJobScreen } from "./ActiveJobScreen";
+
+async function renderActiveJob(values, deviceAdapters) {
+  mockRoute("GET /mechanic/profile", {
+    legalName: "Dana Ortiz",
+    certNumber: "3812457",
+  });
+  mockRoute("GET /jobs/job-1/incident-reports", {
+    items: [],
+    nextCursor: null,
+  });
+
+  renderWithProviders(
+    <ActiveJobScreen job={createMatchedJob(values)} onRefresh={jest.fn()} />,
+    {
+      user: createMechanicUser(),
+      deviceAdapters,
+    },
+  );
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
+it("shows a tapped status as waiting to send", async () => {
+  await renderActiveJob({ allowedActions: ["mark_en_route"] });
+
+  await userEvent.press(screen.getByRole("button", { name: "On the way" }));
+
+  expect(await screen.findByText("On the way to KDEN")).toBeOnTheScreen();
+  expect(screen.getByText("Waiting to send")).toBeOnTheScreen();
+});
+
+it("advances one status on a double tap", async () => {
+  jest.useFakeTimers();
+  await renderActiveJob({ allowedActions: ["mark_en_route"] });
+  const mainButton = screen.getByRole("button", { name: "On the way" });
+
+  await userEvent.press(mainButton);
+  await userEvent.press(mainButton);
+
+  expect(listEntries()).toMatchObject([{ change: { status: "en_route" } }]);
+});
+
+it("refuses a work summary of only spaces", async () => {
+  await renderActiveJob({ status: "working", allowedActions: ["mark_done"] });
+
+  await userEvent.paste(screen.getByLabelText("Work Summary"), "  \n ");
+  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+
+  expect(await screen.findByText("Summary required")).toBeOnTheScreen();
+  expect(listEntries()).toEqual([]);
+});
+
+it("names the airport when no maps app opens", async () => {
+  const deviceAdapters = createMockDeviceAdapters();
+  deviceAdapters.externalApps.openDirections.mockRejectedValue(
+    new Error("no activity found"),
+  );
+  await renderActiveJob({}, deviceAdapters);
+
+  await userEvent.press(screen.getByRole("button", { name: "Directions" }));
+
+  expect(
+    await screen.findByText(/Head for Denver International Airport/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,72 @@
+/** Importing this module gives each test an empty outbox, and stops its delivery afterwards. */
+import { startOutboxDelivery } from "../../src/outbox/outbox-delivery";
+import { enqueueEntry, useOutboxStore } from "../../src/outbox/outbox-store";
+import { socket } from "../../src/realtime/socket";
+import { resetPersistedStore } from "../../src/store/create-persisted-store";
+import { useMessageDraftStore } from "../../src/store/message-drafts";
+import { useWorkSummaryDraftStore } from "../../src/store/work-summary-drafts";
+import { createMessage } from "../factories/messages";
+import { createMockDeviceAdapters } from "./mock-device-adapters";
+import "./render";
+
+const stopFunctions = [];
+
+beforeEach(() =>
+  Promise.all(
+    [useOutboxStore, useMessageDraftStore, useWorkSummaryDraftStore].map(
+      resetPersistedStore,
+    ),
+  ),
+);
+
+afterEach(() => {
+  stopDelivery();
+  socket.connected = false;
+});
+
+export function startDelivery(deviceAdapters = createMockDeviceAdapters()) {
+  stopFunctions.push(startOutboxDelivery(deviceAdapters));
+}
+
+export function stopDelivery() {
+  stopFunctions.splice(0).forEach((stop) => stop());
+}
+
+/** Connects the socket. Returns a mock that receives each message:send payload and resolves to its acknowledgement. */
+export function mockMessageSend() {
+  const handlePacket = jest.fn(async (payload) => ({
+    ok: true,
+    data: createMessage(1, payload),
+  }));
+  socket.connected = true;
+  jest
+    .spyOn(socket, "emitWithAck")
+    .mockImplementation((_event, payload) => handlePacket(payload));
+  return handlePacket;
+}
+
+export function listEntries() {
+  return useOutboxStore.getState().entries;
+}
+
+export function enqueueMessage({ jobId = "job-1", ...values } = {}) {
+  return enqueueEntry(jobId, {
+    type: "message",
+    text: "Which hangar?",
+    photoFileName: null,
+    photoKey: null,
+    ...values,
+  });
+}
+
+export function enqueueStatus(status, jobId = "job-1") {
+  const change =
+    status === "done"
+      ? {
+          status,
+          workSummary: "Replaced the brushes",
+          repairOutcome: "repaired",
+        }
+      : { status };
+  return enqueueEntry(jobId, { type: "status", change });
+}
