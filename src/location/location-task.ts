@@ -1,5 +1,53 @@
 import type { DeviceAdapters } from "../device/device-adapters";
+import type { DevicePosition } from "../device/interfaces";
+import { loadPersistedStore } from "../store/create-persisted-store";
+import { SECOND_MS } from "../utils/time";
+import { sendPosition } from "./send-position";
+import { syncSharingChanges } from "./sync-sharing";
+import { removeTrackedJob } from "./tracking-commands";
+import { getJobTracking, useTrackingStore } from "./tracking-store";
 
-export function defineLocationTask({ location }: DeviceAdapters): void {
-  location.defineTask(location.stopTracking);
+const SEND_INTERVAL_MS = 10 * SECOND_MS;
+
+function isSharingActive(jobId: string): boolean {
+  const { isTracked, isSynced } = getJobTracking(jobId);
+  return isTracked && isSynced;
+}
+
+async function reportPosition(
+  { location, tokenStorage }: DeviceAdapters,
+  { lat, lng, recordedAtMs }: DevicePosition,
+): Promise<void> {
+  const [token] = await Promise.all([tokenStorage.readToken(), loadPersistedStore(useTrackingStore)]);
+  const { jobIds } = useTrackingStore.getState();
+  if (token === null || jobIds.length === 0) {
+    return location.stopTracking();
+  }
+
+  await syncSharingChanges(location, token);
+
+  const recordedAt = new Date(recordedAtMs).toISOString();
+  for (const jobId of jobIds.filter(isSharingActive)) {
+    const result = await sendPosition(token, { jobId, lat, lng, recordedAt });
+
+    // A refusal does not apply if sharing was switched on again during the request.
+    if (result === "refused" && isSharingActive(jobId)) {
+      await removeTrackedJob(location, jobId);
+    }
+  }
+}
+
+/** Call it at the entry's module scope. The system can run the task with no React tree, so it reads from storage. */
+export function defineLocationTask(deviceAdapters: DeviceAdapters): void {
+  let lastRecordedAtMs = -Infinity;
+
+  deviceAdapters.location.defineTask(async (position) => {
+    // The difference is negative after the phone's clock is set back.
+    if (Math.abs(position.recordedAtMs - lastRecordedAtMs) < SEND_INTERVAL_MS) {
+      return;
+    }
+
+    lastRecordedAtMs = position.recordedAtMs;
+    await reportPosition(deviceAdapters, position).catch(deviceAdapters.crashReporter.reportError);
+  });
 }

@@ -18,6 +18,15 @@ export async function disableSharing(
   await stopTrackingIfUnused(location);
 }
 
+export async function disableAllSharing(location: LocationAdapter): Promise<void> {
+  const { jobIds } = useTrackingStore.getState();
+
+  await Promise.all(
+    jobIds.map((jobId) => setJobTracking(jobId, { isTracked: false, isSynced: false })),
+  );
+  await location.stopTracking();
+}
+
 /** Does not wait for the server, because Android refuses to start tracking once another app is in front. */
 export async function enableSharing(
   location: LocationAdapter,
@@ -47,9 +56,9 @@ export async function resumeTracking(location: LocationAdapter): Promise<void> {
   const permission = await location.getPermission();
   const { jobIds } = useTrackingStore.getState();
 
-  if (permission !== "granted") {
-    await Promise.all(jobIds.map((jobId) => disableSharing(location, jobId)));
-  } else if (jobIds.length > 0) {
+  if (permission === "granted" && jobIds.length > 0) {
     await location.startTracking();
+  } else {
+    await disableAllSharing(location);
   }
 }

@@ -5,6 +5,7 @@ import type {
   NotificationEvent,
 } from "../api/generated";
 import { refreshJob, updateCachedJob } from "../api/job-cache";
+import { refreshInbox } from "../api/notifications";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
 import { socket } from "./socket";
@@ -24,9 +25,6 @@ function handleLocationUpdate({ jobId, ...location }: LocationEvent): void {
   });
 }
 
-function refreshInbox(): void {
-  refreshQueries(queryKeys.notifications, queryKeys.unreadCounts);
-}
 
 function handleNotification({ type, jobId }: NotificationEvent): void {
   if (type === "job_alert") {

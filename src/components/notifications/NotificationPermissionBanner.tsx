@@ -45,7 +45,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
         onPress: () => requestPermission().catch(crashReporter.reportError),
       }}
     >
-      Get alerts for {ALERT_TOPICS[role]}.
+      Do not miss alerts for {ALERT_TOPICS[role]}.
     </Banner>
   );
 }

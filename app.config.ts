@@ -1,0 +1,103 @@
+import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
+
+const APPLICATION_ID = "com.rampside.app";
+const BACKGROUND_COLOR = "#0A0E14";
+const ACCENT_COLOR = "#FF6B00";
+const NOTIFICATION_ICON = "./assets/notification-icon.png";
+
+const {
+  EXPO_PUBLIC_API_URL: apiUrl,
+  EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
+  GOOGLE_MAPS_API_KEY: googleMapsKey,
+} = process.env;
+
+function assertHttpsApiUrl(): void {
+  if (!apiUrl?.startsWith("https://") || !URL.canParse(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but it is ${apiUrl || "not set"}`,
+    );
+  }
+}
+
+/** expo-task-manager's plugin is applied automatically, and adds a background mode that the app does not use. */
+function removeBackgroundFetch(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = plistConfig.modResults.UIBackgroundModes?.filter(
+      (mode) => mode !== "fetch",
+    );
+    return plistConfig;
+  });
+}
+
+// Expo CLI sets this for every release bundle, including those that Xcode and Gradle request.
+if (process.env.NODE_ENV === "production") {
+  assertHttpsApiUrl();
+}
+
+export default removeBackgroundFetch({
+  name: "Rampside",
+  slug: "rampside",
+  version: "1.0.0",
+  scheme: "rampside",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: BACKGROUND_COLOR,
+  primaryColor: ACCENT_COLOR,
+  icon: "./assets/icon.png",
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
+    config: { usesNonExemptEncryption: false },
+  },
+
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    // A restored outbox or cache would be out of date, and holds other people's details.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    // The location task is scheduled as a persisted job, which needs RECEIVE_BOOT_COMPLETED.
+    permissions: ["ACCESS_NETWORK_STATE", "CAMERA", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+
+  plugins: [
+    "@react-native-community/datetimepicker",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Rampside uses the camera for photos of the aircraft, and for a mechanic's ID and selfie.",
+        photosPermission: "Rampside uses the photos you choose for jobs, messages and mechanic verification.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Rampside shows the operator how far out you are while you drive to a job. Sharing stops when you start work.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    ["expo-notifications", { icon: NOTIFICATION_ICON, color: ACCENT_COLOR, defaultChannel: "updates" }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 128, backgroundColor: BACKGROUND_COLOR }],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
+    // This plugin uploads source maps, which fails a build that has no Sentry project.
+    ...(sentryDsn ? ["@sentry/react-native/expo"] : []),
+  ],
+
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+});

@@ -1,0 +1,4 @@
+import { registerDevApp } from "../register-dev-app";
+import { createFakeDeviceAdapters } from "./fake-device-adapters";
+
+registerDevApp(createFakeDeviceAdapters());
