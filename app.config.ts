@@ -23,9 +23,10 @@ function assertHttpsApiUrl(): void {
 /** expo-task-manager's plugin is applied automatically, and adds a background mode that the app does not use. */
 function removeBackgroundFetch(config: ExpoConfig): ExpoConfig {
   return withInfoPlist(config, (plistConfig) => {
-    plistConfig.modResults.UIBackgroundModes = plistConfig.modResults.UIBackgroundModes?.filter(
-      (mode) => mode !== "fetch",
-    );
+    plistConfig.modResults.UIBackgroundModes =
+      plistConfig.modResults.UIBackgroundModes?.filter(
+        (mode) => mode !== "fetch",
+      );
     return plistConfig;
   });
 }
@@ -64,7 +65,12 @@ export default removeBackgroundFetch({
       backgroundColor: BACKGROUND_COLOR,
     },
     // The location task is scheduled as a persisted job, which needs RECEIVE_BOOT_COMPLETED.
-    permissions: ["ACCESS_NETWORK_STATE", "CAMERA", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      "ACCESS_NETWORK_STATE",
+      "CAMERA",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+    ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
 
@@ -73,8 +79,10 @@ export default removeBackgroundFetch({
     [
       "expo-image-picker",
       {
-        cameraPermission: "Rampside uses the camera for photos of the aircraft, and for a mechanic's ID and selfie.",
-        photosPermission: "Rampside uses the photos you choose for jobs, messages and mechanic verification.",
+        cameraPermission:
+          "Rampside uses the camera for photos of the aircraft, and for a mechanic's ID and selfie.",
+        photosPermission:
+          "Rampside uses the photos you choose for jobs, messages and mechanic verification.",
         microphonePermission: false,
       },
     ],
@@ -91,9 +99,23 @@ export default removeBackgroundFetch({
         androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
-    ["expo-notifications", { icon: NOTIFICATION_ICON, color: ACCENT_COLOR, defaultChannel: "updates" }],
+    [
+      "expo-notifications",
+      {
+        icon: NOTIFICATION_ICON,
+        color: ACCENT_COLOR,
+        defaultChannel: "updates",
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 128, backgroundColor: BACKGROUND_COLOR }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 128,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     // This plugin uploads source maps, which fails a build that has no Sentry project.
     ...(sentryDsn ? ["@sentry/react-native/expo"] : []),

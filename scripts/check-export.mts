@@ -14,7 +14,10 @@ const platformFilesSchema = z.object({
   assets: z.array(z.object({ path: z.string() })),
 });
 const metadataSchema = z.object({
-  fileMetadata: z.object({ ios: platformFilesSchema, android: platformFilesSchema }),
+  fileMetadata: z.object({
+    ios: platformFilesSchema,
+    android: platformFilesSchema,
+  }),
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
@@ -26,7 +29,10 @@ function readExportedJson(path: string): unknown {
 
 function measureMegabytes({ bundle, assets }: PlatformFiles): number {
   const paths = new Set([bundle, ...assets.map((asset) => asset.path)]);
-  const byteCount = [...paths].reduce((total, path) => total + statSync(join(EXPORT_DIRECTORY, path)).size, 0);
+  const byteCount = [...paths].reduce(
+    (total, path) => total + statSync(join(EXPORT_DIRECTORY, path)).size,
+    0,
+  );
 
   return byteCount / BYTES_PER_MEGABYTE;
 }
@@ -47,7 +53,9 @@ function reportFailure(message: string): void {
   process.exitCode = 1;
 }
 
-const { fileMetadata } = metadataSchema.parse(readExportedJson("metadata.json"));
+const { fileMetadata } = metadataSchema.parse(
+  readExportedJson("metadata.json"),
+);
 
 for (const [platform, files] of Object.entries(fileMetadata)) {
   const sizeMegabytes = measureMegabytes(files);

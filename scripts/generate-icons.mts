@@ -24,12 +24,18 @@ function centerLogo(svg: string, sizePercent: number): string {
 
 /** Android tints these icons by their alpha channel, so the aircraft is cut out of a white hexagon. */
 function createSilhouette(sizePercent: number): string {
-  const mask = logo.replaceAll("#FF6B00", "white").replaceAll("#0A0D12", "black");
+  const mask = logo
+    .replaceAll("#FF6B00", "white")
+    .replaceAll("#0A0D12", "black");
 
   return `<mask id="logo">${centerLogo(mask, sizePercent)}</mask><rect width="100" height="100" fill="white" mask="url(#logo)"/>`;
 }
 
-async function renderIcon(name: string, sizePixels: number, content: string): Promise<void> {
+async function renderIcon(
+  name: string,
+  sizePixels: number,
+  content: string,
+): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePixels}" height="${sizePixels}" viewBox="0 0 100 100">${content}</svg>`;
   await sharp(Buffer.from(svg)).toFile(`assets/${name}.png`);
 }
@@ -38,6 +44,14 @@ const background = `<rect width="100" height="100" fill="${BACKGROUND_COLOR}"/>`
 
 await renderIcon("icon", 1024, background + centerLogo(logo, 72));
 await renderIcon("splash-icon", 1024, centerLogo(logo, 100));
-await renderIcon("adaptive-icon", 1024, centerLogo(logo, ADAPTIVE_LOGO_PERCENT));
-await renderIcon("monochrome-icon", 1024, createSilhouette(ADAPTIVE_LOGO_PERCENT));
+await renderIcon(
+  "adaptive-icon",
+  1024,
+  centerLogo(logo, ADAPTIVE_LOGO_PERCENT),
+);
+await renderIcon(
+  "monochrome-icon",
+  1024,
+  createSilhouette(ADAPTIVE_LOGO_PERCENT),
+);
 await renderIcon("notification-icon", 96, createSilhouette(96));

@@ -10,7 +10,10 @@ if (existsSync(settingsPath)) {
   process.loadEnvFile(settingsPath);
 }
 
-const { name, slug, scheme, platforms, ios, android, extra } = getConfig(repositoryRoot, { skipPlugins: true }).exp;
+const { name, slug, scheme, platforms, ios, android, extra } = getConfig(
+  repositoryRoot,
+  { skipPlugins: true },
+).exp;
 
 module.exports = {
   name,

@@ -22,7 +22,9 @@ function findPin(page) {
 }
 
 async function expectTracking(page, isExpected) {
-  await expect.poll(async () => (await getDeviceState(page)).isTracking).toBe(isExpected);
+  await expect
+    .poll(async () => (await getDeviceState(page)).isTracking)
+    .toBe(isExpected);
 }
 
 /** Opens the job on both phones, and shares the mechanic's position at KAPA. */
@@ -36,7 +38,10 @@ async function openSharedJob(server, openApp) {
   return { operatorPage, mechanicPage };
 }
 
-test("shows the operator a pin and an ETA until the mechanic taps Working", async ({ server, openApp }) => {
+test("shows the operator a pin and an ETA until the mechanic taps Working", async ({
+  server,
+  openApp,
+}) => {
   const { operatorPage, mechanicPage } = await openSharedJob(server, openApp);
   await expect(findText(operatorPage, "about 33 min")).toBeVisible();
 
@@ -46,7 +51,10 @@ test("shows the operator a pin and an ETA until the mechanic taps Working", asyn
   await expectTracking(mechanicPage, false);
 });
 
-test("shows location paused two minutes after the last position", async ({ server, openApp }) => {
+test("shows location paused two minutes after the last position", async ({
+  server,
+  openApp,
+}) => {
   const { operatorPage, mechanicPage } = await openSharedJob(server, openApp);
 
   await setDeviceState(mechanicPage, { position: null });
@@ -55,7 +63,10 @@ test("shows location paused two minutes after the last position", async ({ serve
   await expect(findText(operatorPage, "location paused")).toBeVisible();
 });
 
-test("stops tracking when Working is tapped offline", async ({ server, openApp }) => {
+test("stops tracking when Working is tapped offline", async ({
+  server,
+  openApp,
+}) => {
   const { mechanicPage } = await openSharedJob(server, openApp);
   await disconnectNetwork(mechanicPage);
 
@@ -64,7 +75,10 @@ test("stops tracking when Working is tapped offline", async ({ server, openApp }
   await expectTracking(mechanicPage, false);
 });
 
-test("stops at once when switched off offline, and removes the pin after reconnecting", async ({ server, openApp }) => {
+test("stops at once when switched off offline, and removes the pin after reconnecting", async ({
+  server,
+  openApp,
+}) => {
   const { operatorPage, mechanicPage } = await openSharedJob(server, openApp);
   await disconnectNetwork(mechanicPage);
 
@@ -75,11 +89,16 @@ test("stops at once when switched off offline, and removes the pin after reconne
   await expect(findPin(operatorPage)).toBeHidden();
 });
 
-test("shares after reconnecting when On the way and the toggle were tapped offline", async ({ server, openApp }) => {
+test("shares after reconnecting when On the way and the toggle were tapped offline", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   const operatorPage = await openApp(operator, `/jobs/${job.id}`);
   const mechanicPage = await openApp(mechanic, `/jobs/${job.id}`);
-  await expect(mechanicPage.getByRole("button", { name: "On the way" })).toBeVisible();
+  await expect(
+    mechanicPage.getByRole("button", { name: "On the way" }),
+  ).toBeVisible();
   await disconnectNetwork(mechanicPage);
 
   await tapButton(mechanicPage, "On the way");
@@ -89,7 +108,10 @@ test("shares after reconnecting when On the way and the toggle were tapped offli
   await expect(findPin(operatorPage)).toBeVisible();
 });
 
-test("resumes tracking at launch after the system ended it", async ({ server, openApp }) => {
+test("resumes tracking at launch after the system ended it", async ({
+  server,
+  openApp,
+}) => {
   const { mechanicPage } = await openSharedJob(server, openApp);
   await setDeviceState(mechanicPage, { isTracking: false });
 
@@ -98,7 +120,10 @@ test("resumes tracking at launch after the system ended it", async ({ server, op
   await expectTracking(mechanicPage, true);
 });
 
-test("keeps sharing off, with an explanation, when the permission is denied", async ({ server, openApp }) => {
+test("keeps sharing off, with an explanation, when the permission is denied", async ({
+  server,
+  openApp,
+}) => {
   const { job, mechanic } = await createEnRouteJob(server);
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await expect(findToggle(page)).toBeVisible();

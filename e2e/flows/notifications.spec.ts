@@ -1,19 +1,39 @@
 import { createApprovedMechanic, createOperator } from "../factories/accounts";
-import { advanceJob, createMatchedBudgetJob, createPostedBudgetJob } from "../factories/jobs";
+import {
+  advanceJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
-import { findButton, findText, getDeviceState, setDeviceState, tapButton } from "../support/page-actions";
+import {
+  findButton,
+  findText,
+  getDeviceState,
+  setDeviceState,
+  tapButton,
+} from "../support/page-actions";
 import { openConnectedApp } from "../support/realtime";
 
 const PUSH_TOKEN = "test-push-token";
 const ALERT_TITLE = "King Air B200 N412KA at KDEN";
 
 async function listPushes(server) {
-  return (await server.createApiClient().get(`/dev/pushes?token=${PUSH_TOKEN}`)).items;
+  return (await server.createApiClient().get(`/dev/pushes?token=${PUSH_TOKEN}`))
+    .items;
 }
 
-test("alerts the on-duty mechanic in range, and not the off-duty one", async ({ server, openApp }) => {
-  const onDutyPage = await openConnectedApp(openApp, await createApprovedMechanic(server));
-  const offDutyPage = await openConnectedApp(openApp, await createApprovedMechanic(server, { onDuty: false }));
+test("alerts the on-duty mechanic in range, and not the off-duty one", async ({
+  server,
+  openApp,
+}) => {
+  const onDutyPage = await openConnectedApp(
+    openApp,
+    await createApprovedMechanic(server),
+  );
+  const offDutyPage = await openConnectedApp(
+    openApp,
+    await createApprovedMechanic(server, { onDuty: false }),
+  );
 
   await createPostedBudgetJob(server);
 
@@ -25,7 +45,10 @@ test("alerts the on-duty mechanic in range, and not the off-duty one", async ({ 
 });
 
 test("opens the job from its alert banner", async ({ server, openApp }) => {
-  const page = await openConnectedApp(openApp, await createApprovedMechanic(server));
+  const page = await openConnectedApp(
+    openApp,
+    await createApprovedMechanic(server),
+  );
   const { job } = await createPostedBudgetJob(server);
 
   await tapButton(page.getByRole("alert"), /N412KA/);
@@ -33,11 +56,20 @@ test("opens the job from its alert banner", async ({ server, openApp }) => {
   await expect(page).toHaveURL(`/jobs/${job.id}`);
 });
 
-test("shows no banner about the job that is on screen", async ({ server, openApp }) => {
+test("shows no banner about the job that is on screen", async ({
+  server,
+  openApp,
+}) => {
   const matched = await createMatchedBudgetJob(server);
-  const page = await openConnectedApp(openApp, matched.operator, `/jobs/${matched.job.id}`);
+  const page = await openConnectedApp(
+    openApp,
+    matched.operator,
+    `/jobs/${matched.job.id}`,
+  );
   const inboxRefresh = page.waitForResponse(
-    async (response) => response.url().endsWith("/me/unread-counts") && (await response.json()).notificationCount === 2,
+    async (response) =>
+      response.url().endsWith("/me/unread-counts") &&
+      (await response.json()).notificationCount === 2,
   );
 
   await advanceJob(matched, "en_route");
@@ -46,11 +78,23 @@ test("shows no banner about the job that is on screen", async ({ server, openApp
   expect(await page.getByRole("alert").count()).toBe(0);
 });
 
-test("registers the phone for pushes once the permission is granted", async ({ server, openApp }) => {
-  const page = await openApp(await createApprovedMechanic(server), "/notifications", {
-    device: { pushToken: PUSH_TOKEN, undeterminedPermissions: ["notifications"] },
-  });
-  const registration = page.waitForResponse((response) => response.request().postData()?.includes(PUSH_TOKEN));
+test("registers the phone for pushes once the permission is granted", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    "/notifications",
+    {
+      device: {
+        pushToken: PUSH_TOKEN,
+        undeterminedPermissions: ["notifications"],
+      },
+    },
+  );
+  const registration = page.waitForResponse((response) =>
+    response.request().postData()?.includes(PUSH_TOKEN),
+  );
 
   await tapButton(page, "Turn on");
   await registration;
@@ -59,19 +103,27 @@ test("registers the phone for pushes once the permission is granted", async ({ s
   expect(await listPushes(server)).toMatchObject([{ title: ALERT_TITLE }]);
 });
 
-test("opens the job when a tap on its push launches the app", async ({ server, openApp }) => {
+test("opens the job when a tap on its push launches the app", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createApprovedMechanic(server);
   await mechanic.api.put("/me/push-token", { token: PUSH_TOKEN });
   const { job } = await createPostedBudgetJob(server);
   const [push] = await listPushes(server);
 
-  const page = await openApp(mechanic, "/", { device: { tappedPush: push.data } });
+  const page = await openApp(mechanic, "/", {
+    device: { tappedPush: push.data },
+  });
 
   await expect(findButton(page, "Accept at $800")).toBeVisible();
   await expect(page).toHaveURL(`/jobs/${job.id}`);
 });
 
-test("opens the inbox for a push whose data it cannot read", async ({ server, openApp }) => {
+test("opens the inbox for a push whose data it cannot read", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await createOperator(server));
   await expect(findText(page, "No jobs yet")).toBeVisible();
 
@@ -80,9 +132,14 @@ test("opens the inbox for a push whose data it cannot read", async ({ server, op
   await expect(findText(page, "No notifications yet")).toBeVisible();
 });
 
-test("warns an operator with an active job that notifications are denied", async ({ server, openApp }) => {
+test("warns an operator with an active job that notifications are denied", async ({
+  server,
+  openApp,
+}) => {
   const { operator } = await createPostedBudgetJob(server);
-  const page = await openApp(operator, "/", { device: { deniedPermissions: ["notifications"] } });
+  const page = await openApp(operator, "/", {
+    device: { deniedPermissions: ["notifications"] },
+  });
 
   await expect(page.getByText("You will miss alerts")).toBeVisible();
   await tapButton(page, "Open Settings");
@@ -90,7 +147,10 @@ test("warns an operator with an active job that notifications are denied", async
   expect((await getDeviceState(page)).openedUrls).toEqual(["app-settings:"]);
 });
 
-test("opens an inbox row's job and marks the row read", async ({ server, openApp }) => {
+test("opens an inbox row's job and marks the row read", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createMatchedBudgetJob(server);
   const page = await openApp(operator, "/notifications");
 
@@ -101,8 +161,14 @@ test("opens an inbox row's job and marks the row read", async ({ server, openApp
   await expect(findButton(page, /^Matched/)).toBeVisible();
 });
 
-test("opens Home from the verification result in the inbox", async ({ server, openApp }) => {
-  const page = await openApp(await createApprovedMechanic(server), "/notifications");
+test("opens Home from the verification result in the inbox", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    "/notifications",
+  );
 
   await tapButton(page, /^Unread/);
 
@@ -110,7 +176,10 @@ test("opens Home from the verification result in the inbox", async ({ server, op
 });
 
 test("marks every notification read", async ({ server, openApp }) => {
-  const { operator } = await advanceJob(await createMatchedBudgetJob(server), "working");
+  const { operator } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "working",
+  );
   const page = await openApp(operator, "/notifications");
   await expect(findButton(page, /^Unread/)).toHaveCount(3);
 

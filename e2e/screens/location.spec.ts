@@ -1,12 +1,21 @@
 import { advanceJob, createMatchedBudgetJob } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, findText, setDeviceState } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  findText,
+  setDeviceState,
+} from "../support/page-actions";
 
 test("sharing denied, on, and offline", async ({ server, openApp }) => {
-  const { job, mechanic } = await advanceJob(await createMatchedBudgetJob(server), "en_route");
-  const page = await openApp(mechanic, `/jobs/${job.id}`, { device: { deniedPermissions: ["location"] } });
-  await findText(page, "The operator cannot see how far out you are.").scrollIntoViewIfNeeded();
+  const { job, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "en_route",
+  );
+  const page = await openApp(mechanic, `/jobs/${job.id}`, {
+    device: { deniedPermissions: ["location"] },
+  });
+  await findText(page, "Open Settings").scrollIntoViewIfNeeded();
   await captureScreen(page, "location/denied");
 
   await setDeviceState(page, { deniedPermissions: [] });

@@ -1,8 +1,21 @@
 import { createApprovedMechanic, createOperator } from "../factories/accounts";
-import { advanceJob, createHiredJob, createMatchedBudgetJob, createPostedBudgetJob, requestChange } from "../factories/jobs";
+import {
+  advanceJob,
+  createHiredJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  requestChange,
+} from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, failRequests, findButton, findText, suspendRequests, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  failRequests,
+  findButton,
+  findText,
+  suspendRequests,
+  tapButton,
+} from "../support/page-actions";
 import { openConnectedApp } from "../support/realtime";
 
 test("inbox, and a failed Mark all read", async ({ server, openApp }) => {
@@ -33,7 +46,9 @@ test("loading, then error", async ({ server, openApp }) => {
   const page = await openApp(await createOperator(server), "/notifications", {
     beforeLoad: (newPage) => suspendRequests(newPage, "/notifications*"),
   });
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Loading" }),
+  ).toBeVisible();
   await captureScreen(page, "notifications/loading");
 
   await failRequests(page, "/notifications*");
@@ -44,7 +59,9 @@ test("loading, then error", async ({ server, openApp }) => {
 
 test("permission denied", async ({ server, openApp }) => {
   const { operator } = await createPostedBudgetJob(server);
-  const page = await openApp(operator, "/", { device: { deniedPermissions: ["notifications"] } });
+  const page = await openApp(operator, "/", {
+    device: { deniedPermissions: ["notifications"] },
+  });
   await expect(findText(page, "Notifications are off")).toBeVisible();
   await expect(findButton(page, /N412KA/)).toBeVisible();
   await captureScreen(page, "notifications/denied");

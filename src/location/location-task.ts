@@ -18,7 +18,10 @@ async function reportPosition(
   { location, tokenStorage }: DeviceAdapters,
   { lat, lng, recordedAtMs }: DevicePosition,
 ): Promise<void> {
-  const [token] = await Promise.all([tokenStorage.readToken(), loadPersistedStore(useTrackingStore)]);
+  const [token] = await Promise.all([
+    tokenStorage.readToken(),
+    loadPersistedStore(useTrackingStore),
+  ]);
   const { jobIds } = useTrackingStore.getState();
   if (token === null || jobIds.length === 0) {
     return location.stopTracking();
@@ -48,6 +51,8 @@ export function defineLocationTask(deviceAdapters: DeviceAdapters): void {
     }
 
     lastRecordedAtMs = position.recordedAtMs;
-    await reportPosition(deviceAdapters, position).catch(deviceAdapters.crashReporter.reportError);
+    await reportPosition(deviceAdapters, position).catch(
+      deviceAdapters.crashReporter.reportError,
+    );
   });
 }

@@ -21,7 +21,10 @@ async function emitPosition(packet: LocationPacket): Promise<SendResult> {
   return isRefusalProblem(acknowledgement.error) ? "refused" : "failed";
 }
 
-function putPosition(token: string, packet: LocationPacket): Promise<SendResult> {
+function putPosition(
+  token: string,
+  packet: LocationPacket,
+): Promise<SendResult> {
   return putLocation(token, packet).then(
     () => "sent",
     (error: unknown) => (isRefusal(error) ? "refused" : "failed"),
@@ -29,7 +32,10 @@ function putPosition(token: string, packet: LocationPacket): Promise<SendResult>
 }
 
 /** A failed position is not retried, because the next one supersedes it. */
-export function sendPosition(token: string, packet: LocationPacket): Promise<SendResult> {
+export function sendPosition(
+  token: string,
+  packet: LocationPacket,
+): Promise<SendResult> {
   if (!socket.connected) {
     return putPosition(token, packet);
   }

@@ -3,7 +3,11 @@ import { getProblem, isRefusal } from "../api/errors";
 import { putLocationSharing } from "../api/locations";
 import type { LocationAdapter } from "../device/interfaces";
 import { removeTrackedJob } from "./tracking-commands";
-import { getJobTracking, setJobTracking, useTrackingStore } from "./tracking-store";
+import {
+  getJobTracking,
+  setJobTracking,
+  useTrackingStore,
+} from "./tracking-store";
 
 let activeSync: Promise<unknown> | null = null;
 
@@ -12,7 +16,11 @@ function isFinalRefusal(error: unknown): boolean {
   return isRefusal(error) && getProblem(error)?.code !== "job_matched";
 }
 
-async function syncJob(location: LocationAdapter, token: string, jobId: string): Promise<void> {
+async function syncJob(
+  location: LocationAdapter,
+  token: string,
+  jobId: string,
+): Promise<void> {
   const { isTracked } = getJobTracking(jobId);
 
   try {
@@ -35,7 +43,10 @@ async function syncJob(location: LocationAdapter, token: string, jobId: string):
 }
 
 /** Tells the server where sharing was switched on or off. Concurrent calls share one run, to keep requests in order. */
-export async function syncSharingChanges(location: LocationAdapter, token: string): Promise<void> {
+export async function syncSharingChanges(
+  location: LocationAdapter,
+  token: string,
+): Promise<void> {
   const { unsyncedJobIds } = useTrackingStore.getState();
 
   activeSync ??= Promise.all(

@@ -18,11 +18,15 @@ export async function disableSharing(
   await stopTrackingIfUnused(location);
 }
 
-export async function disableAllSharing(location: LocationAdapter): Promise<void> {
+export async function disableAllSharing(
+  location: LocationAdapter,
+): Promise<void> {
   const { jobIds } = useTrackingStore.getState();
 
   await Promise.all(
-    jobIds.map((jobId) => setJobTracking(jobId, { isTracked: false, isSynced: false })),
+    jobIds.map((jobId) =>
+      setJobTracking(jobId, { isTracked: false, isSynced: false }),
+    ),
   );
   await location.stopTracking();
 }

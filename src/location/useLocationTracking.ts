@@ -10,7 +10,11 @@ import { socket } from "../realtime/socket";
 import { useSessionStore } from "../store/session";
 import { SECOND_MS } from "../utils/time";
 import { syncSharingChanges } from "./sync-sharing";
-import { disableAllSharing, removeTrackedJob, resumeTracking } from "./tracking-commands";
+import {
+  disableAllSharing,
+  removeTrackedJob,
+  resumeTracking,
+} from "./tracking-commands";
 import { getJobTracking, useTrackingStore } from "./tracking-store";
 
 const SYNC_RETRY_INTERVAL_MS = 3 * SECOND_MS;
@@ -22,8 +26,14 @@ function useStopAfterEnRoute(): void {
   const { location, crashReporter } = useDeviceAdapters();
 
   useEffect(() => {
-    function handleStatus({ jobId, status }: Omit<JobStatusEvent, "version">): void {
-      if (getJobTracking(jobId).isTracked && !TRACKABLE_STATUSES.includes(status)) {
+    function handleStatus({
+      jobId,
+      status,
+    }: Omit<JobStatusEvent, "version">): void {
+      if (
+        getJobTracking(jobId).isTracked &&
+        !TRACKABLE_STATUSES.includes(status)
+      ) {
         removeTrackedJob(location, jobId).catch(crashReporter.reportError);
       }
     }
@@ -37,7 +47,8 @@ function useStopAfterEnRoute(): void {
     }
 
     handleQueuedStatuses();
-    const unsubscribeFromOutbox = useOutboxStore.subscribe(handleQueuedStatuses);
+    const unsubscribeFromOutbox =
+      useOutboxStore.subscribe(handleQueuedStatuses);
     socket.on("job:status", handleStatus);
 
     return () => {

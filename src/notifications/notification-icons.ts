@@ -2,7 +2,10 @@ import type { NotificationType } from "../api/generated";
 import type { IconName } from "../components/ui";
 import type { Tone } from "../theme";
 
-export const NOTIFICATION_ICONS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+export const NOTIFICATION_ICONS: Record<
+  NotificationType,
+  { icon: IconName; tone: Tone }
+> = {
   job_alert: { icon: "airplane", tone: "accent" },
   first_quote: { icon: "pricetag-outline", tone: "emphasis" },
   new_quote: { icon: "pricetag-outline", tone: "emphasis" },

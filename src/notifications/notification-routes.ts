@@ -16,7 +16,10 @@ function createDrawerRoute(screen: keyof DrawerParamList): StackRoute {
   return { name: "Drawer", params: { screen } };
 }
 
-function getJobRoute(type: NotificationSubject["type"], jobId: string): StackRoute {
+function getJobRoute(
+  type: NotificationSubject["type"],
+  jobId: string,
+): StackRoute {
   const params = { jobId };
 
   switch (type) {
@@ -36,8 +39,15 @@ function getJobRoute(type: NotificationSubject["type"], jobId: string): StackRou
 }
 
 /** The screen that a push, a banner or an inbox row opens. */
-export function getNotificationRoute({ type, jobId }: NotificationSubject, role: UserRole | null): StackRoute {
-  if (type === "job_paid" || type === "payout" || (type === "refund" && role === "mechanic")) {
+export function getNotificationRoute(
+  { type, jobId }: NotificationSubject,
+  role: UserRole | null,
+): StackRoute {
+  if (
+    type === "job_paid" ||
+    type === "payout" ||
+    (type === "refund" && role === "mechanic")
+  ) {
     return createDrawerRoute("Earnings");
   }
 
@@ -57,11 +67,16 @@ function getRouteJobId({ params }: OpenRoute): unknown {
 }
 
 export function isSameRoute(left: OpenRoute, right: OpenRoute): boolean {
-  return left.name === right.name && getRouteJobId(left) === getRouteJobId(right);
+  return (
+    left.name === right.name && getRouteJobId(left) === getRouteJobId(right)
+  );
 }
 
 /** A job's chat shows its messages. Its other screens show everything else about it. */
-export function isSubjectOnScreen({ type, jobId }: NotificationSubject, openRoute: OpenRoute): boolean {
+export function isSubjectOnScreen(
+  { type, jobId }: NotificationSubject,
+  openRoute: OpenRoute,
+): boolean {
   if (getRouteJobId(openRoute) !== jobId) {
     return false;
   }

@@ -10,8 +10,13 @@ const DEFAULT_DURATION_MS = 5 * SECOND_MS;
 const JOB_ALERT_DURATION_MS = 10 * SECOND_MS;
 
 /** Only another job alert replaces a job alert. */
-function selectNotification(shown: NotificationEvent | null, received: NotificationEvent): NotificationEvent {
-  return shown?.type === "job_alert" && received.type !== "job_alert" ? shown : received;
+function selectNotification(
+  shown: NotificationEvent | null,
+  received: NotificationEvent,
+): NotificationEvent {
+  return shown?.type === "job_alert" && received.type !== "job_alert"
+    ? shown
+    : received;
 }
 
 export function useBannerNotification(): {
@@ -19,7 +24,9 @@ export function useBannerNotification(): {
   dismissNotification: () => void;
 } {
   const navigation = useNavigation();
-  const [notification, setNotification] = useState<NotificationEvent | null>(null);
+  const [notification, setNotification] = useState<NotificationEvent | null>(
+    null,
+  );
 
   useEffect(() => {
     const receivedAlertKeys = new Set<string>();
@@ -52,7 +59,9 @@ export function useBannerNotification(): {
 
     const timer = setTimeout(
       () => setNotification(null),
-      notification.type === "job_alert" ? JOB_ALERT_DURATION_MS : DEFAULT_DURATION_MS,
+      notification.type === "job_alert"
+        ? JOB_ALERT_DURATION_MS
+        : DEFAULT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notification]);

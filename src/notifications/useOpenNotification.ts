@@ -1,10 +1,15 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useMarkNotificationRead, type NotificationReference } from "../api/notifications";
+import {
+  useMarkNotificationRead,
+  type NotificationReference,
+} from "../api/notifications";
 import { useCurrentUser } from "../session/current-user";
 import { getNotificationRoute, isSameRoute } from "./notification-routes";
 
 /** Opens a notification's screen and marks it read. With no signal it stays unread. */
-export function useOpenNotification(): (notification: NotificationReference) => void {
+export function useOpenNotification(): (
+  notification: NotificationReference,
+) => void {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const markRead = useMarkNotificationRead();

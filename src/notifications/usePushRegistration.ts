@@ -12,7 +12,8 @@ export function usePushRegistration(): void {
   useQuery({
     queryKey: [...queryKeys.device, "pushToken", status],
     async queryFn() {
-      const token = status === "granted" ? await notifications.getPushToken() : null;
+      const token =
+        status === "granted" ? await notifications.getPushToken() : null;
       await putPushToken(token);
       return token;
     },

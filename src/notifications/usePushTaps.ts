@@ -27,11 +27,20 @@ export function usePushTaps(): void {
     const push = pushDataSchema.safeParse(data).data;
 
     if (push) {
-      openNotification({ id: push.notificationId, type: push.type, jobId: push.jobId });
+      openNotification({
+        id: push.notificationId,
+        type: push.type,
+        jobId: push.jobId,
+      });
     } else {
-      navigation.dispatch(StackActions.popTo("Drawer", { screen: "Notifications" }));
+      navigation.dispatch(
+        StackActions.popTo("Drawer", { screen: "Notifications" }),
+      );
     }
   });
 
-  useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
+  useEffect(
+    () => notifications.subscribeToTaps((data) => handleTap(data)),
+    [notifications],
+  );
 }

@@ -25,7 +25,6 @@ function handleLocationUpdate({ jobId, ...location }: LocationEvent): void {
   });
 }
 
-
 function handleNotification({ type, jobId }: NotificationEvent): void {
   if (type === "job_alert") {
     setTimeout(refreshInbox, ALERT_STORAGE_DELAY_MS);

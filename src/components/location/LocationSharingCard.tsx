@@ -9,7 +9,7 @@ import {
   enableSharing,
 } from "../../location/tracking-commands";
 import { useTrackingStore } from "../../location/tracking-store";
-import { Banner, Card, ToggleRow } from "../ui";
+import { Banner, Button, Card, ToggleRow } from "../ui";
 
 function describeSharing(isOn: boolean, isOffline: boolean): string {
   if (!isOn) {
@@ -48,14 +48,21 @@ function SharingControls({ jobId }: { jobId: string }): ReactElement {
         onChange={setSharing.mutate}
       />
       {status === "denied" && (
-        <Banner
-          tone="emphasis"
-          icon="warning-outline"
-          title="Location access is off"
-          action={{ label: "Open Settings", onPress: openSettings }}
-        >
-          The operator cannot see how far out you are.
-        </Banner>
+        <>
+          <Banner
+            tone="emphasis"
+            icon="warning-outline"
+            title="Location access is off"
+          >
+            The operator cannot see how far out you are. Allow location for
+            Rampside in Settings.
+          </Banner>
+          <Button
+            label="Open Settings"
+            variant="secondary"
+            onPress={openSettings}
+          />
+        </>
       )}
       {setSharing.isError && (
         <Banner tone="danger" icon="alert-circle">

@@ -6,7 +6,15 @@ import type { NotificationEvent } from "../../api/generated";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { NOTIFICATION_ICONS } from "../../notifications/notification-icons";
 import { animation, colors, radii, spacing } from "../../theme";
-import { Column, Icon, IconButton, IconTile, Row, Text, Touchable } from "../ui";
+import {
+  Column,
+  Icon,
+  IconButton,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+} from "../ui";
 
 const SLIDE_IN_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: -40 }] } },
@@ -24,10 +32,16 @@ function JobAlertContent({ title, body }: NotificationEvent): ReactElement {
     <Column gap="xs">
       <Row gap="sm">
         <Icon name="airplane" size={16} color="onFill" />
-        <Text variant="label" color="onFill">Job alert</Text>
+        <Text variant="label" color="onFill">
+          Job alert
+        </Text>
       </Row>
-      <Text variant="subheading" color="onFill" numberOfLines={2}>{title}</Text>
-      <Text variant="smallStrong" color="onFill" numberOfLines={4}>{body}</Text>
+      <Text variant="subheading" color="onFill" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="smallStrong" color="onFill" numberOfLines={4}>
+        {body}
+      </Text>
     </Column>
   );
 }
@@ -37,15 +51,23 @@ function UpdateContent({ type, title, body }: NotificationEvent): ReactElement {
     <Row>
       <IconTile {...NOTIFICATION_ICONS[type]} />
       <Column gap="none" fill>
-        <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
-        <Text variant="small" color="secondary" numberOfLines={2}>{body}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={2}>
+          {body}
+        </Text>
       </Column>
     </Row>
   );
 }
 
 /** Floats over the top of every screen. */
-export function NotificationBanner({ notification, onOpen, onDismiss }: NotificationBannerProps): ReactElement {
+export function NotificationBanner({
+  notification,
+  onOpen,
+  onDismiss,
+}: NotificationBannerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isJobAlert = notification.type === "job_alert";
@@ -62,7 +84,11 @@ export function NotificationBanner({ notification, onOpen, onDismiss }: Notifica
       ]}
     >
       <Touchable onPress={onOpen} style={styles.content}>
-        {isJobAlert ? <JobAlertContent {...notification} /> : <UpdateContent {...notification} />}
+        {isJobAlert ? (
+          <JobAlertContent {...notification} />
+        ) : (
+          <UpdateContent {...notification} />
+        )}
       </Touchable>
       <IconButton
         icon="close"

@@ -5,7 +5,12 @@ import type { DateTimePickerProps } from "../interfaces";
 
 /** Android has one dialog for the date and one for the time. The second takes no bounds, so the form validates the result. */
 export function AndroidDateTimePicker({
-  initialDate, minimumDate, maximumDate, timeZone, onConfirm, onCancel,
+  initialDate,
+  minimumDate,
+  maximumDate,
+  timeZone,
+  onConfirm,
+  onCancel,
 }: DateTimePickerProps): null {
   const { crashReporter } = useDeviceAdapters();
 

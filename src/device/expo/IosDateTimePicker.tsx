@@ -4,7 +4,13 @@ import { Button, Column, Sheet } from "../../components/ui";
 import type { DateTimePickerProps } from "../interfaces";
 
 export function IosDateTimePicker({
-  title, initialDate, minimumDate, maximumDate, timeZone, onConfirm, onCancel,
+  title,
+  initialDate,
+  minimumDate,
+  maximumDate,
+  timeZone,
+  onConfirm,
+  onCancel,
 }: DateTimePickerProps): ReactElement {
   const [pickedDate, setPickedDate] = useState(initialDate);
 

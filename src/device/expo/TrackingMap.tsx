@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import MapView, { Marker, Polyline, type LatLng, type Region } from "react-native-maps";
+import MapView, {
+  Marker,
+  Polyline,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
 import { Text } from "../../components/ui";
 import { colors, radii, spacing, textColors } from "../../theme";
 import type { Coordinates, TrackingMapProps } from "../interfaces";
@@ -26,13 +31,23 @@ function calculateRegion(from: Coordinates, to: Coordinates): Region {
   return {
     latitude: from.lat + latSpan / 2,
     longitude: wrapLongitude(from.lng + lngSpan / 2),
-    latitudeDelta: Math.max(Math.abs(latSpan) * REGION_SCALE, MIN_REGION_DEGREES),
-    longitudeDelta: Math.max(Math.abs(lngSpan) * REGION_SCALE, MIN_REGION_DEGREES),
+    latitudeDelta: Math.max(
+      Math.abs(latSpan) * REGION_SCALE,
+      MIN_REGION_DEGREES,
+    ),
+    longitudeDelta: Math.max(
+      Math.abs(lngSpan) * REGION_SCALE,
+      MIN_REGION_DEGREES,
+    ),
   };
 }
 
 /** It takes no touches, so that the screen scrolls over it. */
-export function TrackingMap({ mechanicPosition, airportPosition, airportCode }: TrackingMapProps): ReactElement {
+export function TrackingMap({
+  mechanicPosition,
+  airportPosition,
+  airportCode,
+}: TrackingMapProps): ReactElement {
   const mechanic = convertToLatLng(mechanicPosition);
   const airport = convertToLatLng(airportPosition);
 
@@ -45,10 +60,21 @@ export function TrackingMap({ mechanicPosition, airportPosition, airportCode }: 
         toolbarEnabled={false}
         style={StyleSheet.absoluteFill}
       >
-        <Polyline coordinates={[mechanic, airport]} strokeColor={textColors.accent} strokeWidth={2} lineDashPattern={[2, 6]} />
+        <Polyline
+          coordinates={[mechanic, airport]}
+          strokeColor={textColors.accent}
+          strokeWidth={2}
+          lineDashPattern={[2, 6]}
+        />
         <Marker coordinate={airport} anchor={CENTER_ANCHOR}>
           <View style={styles.airportPin}>
-            <Text variant="captionStrong" color="onFill" allowFontScaling={false}>{airportCode}</Text>
+            <Text
+              variant="captionStrong"
+              color="onFill"
+              allowFontScaling={false}
+            >
+              {airportCode}
+            </Text>
           </View>
         </Marker>
         <Marker coordinate={mechanic} anchor={CENTER_ANCHOR} zIndex={1}>

@@ -17,7 +17,10 @@ export async function compressPhoto(uri: string): Promise<string> {
     }
 
     const resized = await context.renderAsync();
-    const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const result = await resized.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
 
     original.release();
     resized.release();

@@ -1,4 +1,8 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from "expo-network";
 import type { ConnectivityAdapter } from "../interfaces";
 
 /** `isInternetReachable` is ignored: the app's own requests show whether the server answers. */
@@ -10,7 +14,9 @@ export const connectivityAdapter: ConnectivityAdapter = {
   checkIsOnline: () => getNetworkStateAsync().then(isOnline, () => true),
 
   subscribeToChanges(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+    const subscription = addNetworkStateListener((state) =>
+      listener(isOnline(state)),
+    );
     return () => subscription.remove();
   },
 };

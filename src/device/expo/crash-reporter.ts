@@ -5,17 +5,30 @@ const URL_QUERY_PATTERN = /\?\S+/g;
 const EMAIL_ADDRESS_PATTERN = /[\w.+-]+@[\w-]+\.[\w.-]+/g;
 
 function redactMessage(message: string | undefined): string | undefined {
-  return message?.replace(URL_QUERY_PATTERN, "").replace(EMAIL_ADDRESS_PATTERN, "[email]");
+  return message
+    ?.replace(URL_QUERY_PATTERN, "")
+    .replace(EMAIL_ADDRESS_PATTERN, "[email]");
 }
 
 function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const { user, request, extra, breadcrumbs, message, exception, ...retainedFields } = event;
+  const {
+    user,
+    request,
+    extra,
+    breadcrumbs,
+    message,
+    exception,
+    ...retainedFields
+  } = event;
 
   return {
     ...retainedFields,
     message: redactMessage(message),
     exception: exception && {
-      values: exception.values?.map((entry) => ({ ...entry, value: redactMessage(entry.value) })),
+      values: exception.values?.map((entry) => ({
+        ...entry,
+        value: redactMessage(entry.value),
+      })),
     },
   };
 }

@@ -15,7 +15,10 @@ import { TrackingMap } from "./TrackingMap";
 
 /** Apple Maps needs no key. Google Maps crashes the app without one. */
 function isMapAvailable(): boolean {
-  return Platform.OS === "ios" || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+  return (
+    Platform.OS === "ios" ||
+    Constants.expoConfig?.extra?.hasGoogleMapsKey === true
+  );
 }
 
 export function createExpoDeviceAdapters(): DeviceAdapters {
@@ -29,6 +32,7 @@ export function createExpoDeviceAdapters(): DeviceAdapters {
     externalApps: externalAppAdapter,
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     TrackingMap: isMapAvailable() ? TrackingMap : null,
-    DateTimePicker: Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
+    DateTimePicker:
+      Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
   };
 }

@@ -11,6 +11,7 @@ function createDirectionsUrl({ lat, lng }: Coordinates): string {
 export const externalAppAdapter: ExternalAppAdapter = {
   openSettings: () => Linking.openSettings(),
   openWebPage: (url) => Linking.openURL(url),
-  openDirections: (destination) => Linking.openURL(createDirectionsUrl(destination)),
+  openDirections: (destination) =>
+    Linking.openURL(createDirectionsUrl(destination)),
   startCall: (phone) => Linking.openURL(`tel:${phone}`),
 };

@@ -11,6 +11,9 @@ export const fileSharingAdapter: FileSharingAdapter = {
     file.create({ overwrite: true });
     file.write(bytes);
 
-    await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
+    await shareAsync(file.uri, {
+      mimeType,
+      UTI: IOS_TYPE_IDENTIFIERS[mimeType],
+    });
   },
 };

@@ -20,25 +20,35 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   timeInterval: 2 * SECOND_MS,
   foregroundService: {
     notificationTitle: "Sharing your location",
-    notificationBody: "The operator sees how far out you are. Stops when you start work.",
+    notificationBody:
+      "The operator sees how far out you are. Stops when you start work.",
     notificationColor: colors.accentFill,
   },
 };
 
 export const locationAdapter: LocationAdapter = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: async () =>
+    (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () =>
+    (await Location.requestForegroundPermissionsAsync()).status,
 
   defineTask(handlePosition) {
-    TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
-      // iOS reports each loss of GPS signal as an error, and continues by itself.
-      const latestLocation = error ? undefined : data.locations.at(-1);
+    TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+      TASK_NAME,
+      async ({ data, error }) => {
+        // iOS reports each loss of GPS signal as an error, and continues by itself.
+        const latestLocation = error ? undefined : data.locations.at(-1);
 
-      if (latestLocation) {
-        const { coords, timestamp } = latestLocation;
-        await handlePosition({ lat: coords.latitude, lng: coords.longitude, recordedAtMs: timestamp });
-      }
-    });
+        if (latestLocation) {
+          const { coords, timestamp } = latestLocation;
+          await handlePosition({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            recordedAtMs: timestamp,
+          });
+        }
+      },
+    );
   },
 
   async startTracking() {

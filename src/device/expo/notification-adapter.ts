@@ -3,24 +3,27 @@ import { Platform } from "react-native";
 import type { NotificationAdapter } from "../interfaces";
 
 /** A push sender addresses these by id. app.config.ts makes "updates" the default. */
-const ANDROID_CHANNELS: Record<string, Notifications.NotificationChannelInput> = {
-  job_alerts: {
-    name: "Job alerts",
-    description: "Grounded aircraft near your base",
-    importance: Notifications.AndroidImportance.MAX,
-    vibrationPattern: [0, 400, 200, 400],
-  },
-  updates: {
-    name: "Updates",
-    description: "Quotes, messages, job progress and payments",
-    importance: Notifications.AndroidImportance.DEFAULT,
-  },
-};
+const ANDROID_CHANNELS: Record<string, Notifications.NotificationChannelInput> =
+  {
+    job_alerts: {
+      name: "Job alerts",
+      description: "Grounded aircraft near your base",
+      importance: Notifications.AndroidImportance.MAX,
+      vibrationPattern: [0, 400, 200, 400],
+    },
+    updates: {
+      name: "Updates",
+      description: "Quotes, messages, job progress and payments",
+      importance: Notifications.AndroidImportance.DEFAULT,
+    },
+  };
 
 async function createAndroidChannels(): Promise<void> {
   if (Platform.OS === "android") {
     await Promise.all(
-      Object.entries(ANDROID_CHANNELS).map(([id, channel]) => Notifications.setNotificationChannelAsync(id, channel)),
+      Object.entries(ANDROID_CHANNELS).map(([id, channel]) =>
+        Notifications.setNotificationChannelAsync(id, channel),
+      ),
     );
   }
 }
@@ -28,7 +31,8 @@ async function createAndroidChannels(): Promise<void> {
 /** No notification handler is set, so the system shows no push in the foreground, where the app has its banner. */
 export const notificationAdapter: NotificationAdapter = {
   async getPermission() {
-    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    const { status, granted, canAskAgain } =
+      await Notifications.getPermissionsAsync();
 
     // Android 13 reports "denied" before the user has been asked.
     return !granted && canAskAgain ? "undetermined" : status;
@@ -54,7 +58,9 @@ export const notificationAdapter: NotificationAdapter = {
     let handledIdentifier: string | undefined;
 
     // The tap that launched the app can arrive both as the last response and as an event.
-    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+    function handleResponse({
+      notification,
+    }: Notifications.NotificationResponse): void {
       const { identifier, content } = notification.request;
       Notifications.clearLastNotificationResponse();
 
@@ -64,7 +70,8 @@ export const notificationAdapter: NotificationAdapter = {
       }
     }
 
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(handleResponse);
     const lastResponse = Notifications.getLastNotificationResponse();
     if (lastResponse) {
       handleResponse(lastResponse);

@@ -20,13 +20,18 @@ function deleteIfExists(entry: File | Directory): void {
   }
 }
 
-function requestPermission({ source }: PhotoRequest): Promise<{ granted: boolean }> {
+function requestPermission({
+  source,
+}: PhotoRequest): Promise<{ granted: boolean }> {
   return source === "library"
     ? ImagePicker.requestMediaLibraryPermissionsAsync()
     : ImagePicker.requestCameraPermissionsAsync();
 }
 
-function launchPicker({ source, maxCount }: PhotoRequest): Promise<ImagePicker.ImagePickerResult> {
+function launchPicker({
+  source,
+  maxCount,
+}: PhotoRequest): Promise<ImagePicker.ImagePickerResult> {
   if (source === "library") {
     return ImagePicker.launchImageLibraryAsync({
       mediaTypes: "images",
@@ -37,7 +42,10 @@ function launchPicker({ source, maxCount }: PhotoRequest): Promise<ImagePicker.I
 
   return ImagePicker.launchCameraAsync({
     mediaTypes: "images",
-    cameraType: source === "front_camera" ? ImagePicker.CameraType.front : ImagePicker.CameraType.back,
+    cameraType:
+      source === "front_camera"
+        ? ImagePicker.CameraType.front
+        : ImagePicker.CameraType.back,
   });
 }
 
@@ -64,7 +72,9 @@ export const photoAdapter: PhotoAdapter = {
 
     // Android's older picker ignores `selectionLimit`.
     const result = await launchPicker(request);
-    const assets = result.canceled ? [] : result.assets.slice(0, request.maxCount);
+    const assets = result.canceled
+      ? []
+      : result.assets.slice(0, request.maxCount);
 
     // Sequential, because one decoded photo can take 200 MB.
     const fileNames: string[] = [];

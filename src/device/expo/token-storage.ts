@@ -10,6 +10,7 @@ const STORE_OPTIONS: SecureStore.SecureStoreOptions = {
 
 export const tokenStorage: TokenStorage = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
+  writeToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
 };

@@ -14,7 +14,11 @@ interface NotificationRowProps {
   onPress: () => void;
 }
 
-export function NotificationRow({ notification, nowMs, onPress }: NotificationRowProps): ReactElement {
+export function NotificationRow({
+  notification,
+  nowMs,
+  onPress,
+}: NotificationRowProps): ReactElement {
   const { type, title, body, createdAt, readAt } = notification;
   const isUnread = readAt === null;
   const timeAgo = formatTimeAgo(createdAt, nowMs);
@@ -29,11 +33,20 @@ export function NotificationRow({ notification, nowMs, onPress }: NotificationRo
         <IconTile {...NOTIFICATION_ICONS[type]} />
         <Column gap="xxs" fill>
           <Row gap="sm" align="flex-start">
-            <Text variant={isUnread ? "bodyStrong" : "body"} style={styles.title}>{title}</Text>
+            <Text
+              variant={isUnread ? "bodyStrong" : "body"}
+              style={styles.title}
+            >
+              {title}
+            </Text>
             {isUnread && <View style={styles.unreadMark} />}
           </Row>
-          <Text variant="small" color="secondary">{body}</Text>
-          <Text variant="caption" color={isUnread ? "accent" : "secondary"}>{timeAgo}</Text>
+          <Text variant="small" color="secondary">
+            {body}
+          </Text>
+          <Text variant="caption" color={isUnread ? "accent" : "secondary"}>
+            {timeAgo}
+          </Text>
         </Column>
       </Row>
     </Touchable>

@@ -1,10 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useMarkAllNotificationsRead, useNotifications } from "../../../api/notifications";
+import {
+  useMarkAllNotificationsRead,
+  useNotifications,
+} from "../../../api/notifications";
 import { useUnreadCounts } from "../../../api/unread-counts";
 import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
-import { DrawerHeader, PagedList, RequestErrorBanner, Screen } from "../../../components/screen";
-import { Button, RowGroupItem, SkeletonRows, StateMessage } from "../../../components/ui";
+import {
+  DrawerHeader,
+  PagedList,
+  RequestErrorBanner,
+  Screen,
+} from "../../../components/screen";
+import {
+  Button,
+  RowGroupItem,
+  SkeletonRows,
+  StateMessage,
+} from "../../../components/ui";
 import { usePermission } from "../../../device/usePermission";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOpenNotification } from "../../../notifications/useOpenNotification";
@@ -15,7 +28,10 @@ function MarkAllReadFooter(): ReactElement {
 
   return (
     <>
-      <RequestErrorBanner error={markAllRead.error} onRetry={markAllRead.mutate} />
+      <RequestErrorBanner
+        error={markAllRead.error}
+        onRetry={markAllRead.mutate}
+      />
       <Button
         label="Mark all read"
         icon="checkmark-done"
@@ -56,12 +72,22 @@ export function NotificationsScreen(): ReactElement {
   const openNotification = useOpenNotification();
   const nowMs = useCurrentTime();
 
-  const subtitle = unreadCounts.data && describeUnreadCount(unreadCounts.data.notificationCount);
-  const canMarkAllRead = Boolean(notifications.data && unreadCounts.data?.notificationCount);
+  const subtitle =
+    unreadCounts.data &&
+    describeUnreadCount(unreadCounts.data.notificationCount);
+  const canMarkAllRead = Boolean(
+    notifications.data && unreadCounts.data?.notificationCount,
+  );
 
   return (
     <Screen
-      header={<DrawerHeader title="Notifications" subtitle={subtitle} trailing={null} />}
+      header={
+        <DrawerHeader
+          title="Notifications"
+          subtitle={subtitle}
+          trailing={null}
+        />
+      }
       footer={canMarkAllRead && <MarkAllReadFooter />}
     >
       <PagedList
@@ -71,11 +97,20 @@ export function NotificationsScreen(): ReactElement {
         header={permission.isMissing && <NotificationPermissionBanner />}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={item === notifications.data?.at(-1)}>
-            <NotificationRow notification={item} nowMs={nowMs} onPress={() => openNotification(item)} />
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={item === notifications.data?.at(-1)}
+          >
+            <NotificationRow
+              notification={item}
+              nowMs={nowMs}
+              onPress={() => openNotification(item)}
+            />
           </RowGroupItem>
         )}
-        onRefresh={() => Promise.all([notifications.refetch(), unreadCounts.refetch()])}
+        onRefresh={() =>
+          Promise.all([notifications.refetch(), unreadCounts.refetch()])
+        }
         skeleton={<SkeletonRows rowCount={6} />}
         emptyState={<EmptyInbox />}
       />
