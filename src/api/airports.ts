@@ -42,6 +42,8 @@ export function useAirportCoverage(
   return useQuery({
     ...LIVE_QUERY_OPTIONS,
     queryKey: [...queryKeys.airports, icao, "coverage", requiredQualifications],
+    // The count stays on screen while the qualifications change, but not when the airport does.
+    placeholderData: (coverage, previousQuery) => (previousQuery?.queryKey.includes(icao) ? coverage : undefined),
     queryFn:
       icao === undefined
         ? skipToken

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { Modal, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Airport } from "../../api/generated";
@@ -16,6 +16,8 @@ import { AirportCard } from "./AirportCard";
 import { AirportSearch } from "./AirportSearch";
 
 interface AirportFieldProps {
+  /** Focusing the field, as a form does with its first invalid one, opens the search. */
+  ref?: Ref<{ focus: () => void }>;
   label?: string;
   value: Airport | null;
   onChange: (airport: Airport) => void;
@@ -27,6 +29,7 @@ interface AirportFieldProps {
 }
 
 export function AirportField({
+  ref,
   label = "Airport",
   value,
   onChange,
@@ -36,6 +39,8 @@ export function AirportField({
 }: AirportFieldProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  useImperativeHandle(ref, () => ({ focus: () => setIsSearchOpen(true) }));
 
   function selectAirport(airport: Airport): void {
     setIsSearchOpen(false);

@@ -1,3 +1,77 @@
-export function AircraftDetailScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useAircraft, useAircraftJobs } from "../../../api/aircraft";
+import type { Aircraft } from "../../../api/generated";
+import { PagedList, QueryFallbackScreen, Screen, ScreenHeader } from "../../../components/screen";
+import { Button, Column, HighlightedCard, SectionLabel, SkeletonCard, StateMessage, Text } from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/routes";
+import { formatCents } from "../../../utils/money";
+import { formatCount } from "../../../utils/text";
+import { AircraftJobCard } from "./AircraftJobCard";
+import { AircraftMenu } from "./AircraftMenu";
+
+const SKELETON = (
+  <>
+    <SkeletonCard />
+    <SkeletonCard />
+  </>
+);
+
+function SpendSummary({ aircraft }: { aircraft: Aircraft }): ReactElement {
+  return (
+    <>
+      <HighlightedCard>
+        <Column gap="xs">
+          <Text variant="label" color="secondary">
+            Total spent
+          </Text>
+          <Text variant="display" color="emphasis">
+            {formatCents(aircraft.spentCents)}
+          </Text>
+          <Text variant="small" color="secondary">
+            Paid through Rampside, after refunds
+          </Text>
+        </Column>
+      </HighlightedCard>
+      <SectionLabel>{formatCount(aircraft.jobCount, "job")}</SectionLabel>
+    </>
+  );
+}
+
+export function AircraftDetailScreen({ route, navigation }: ScreenProps<"AircraftDetail">): ReactElement {
+  const aircraftQuery = useAircraft(route.params.aircraftId);
+  const jobList = useAircraftJobs(route.params.aircraftId);
+  const aircraft = aircraftQuery.data;
+
+  if (!aircraft) {
+    return <QueryFallbackScreen header={<ScreenHeader title="Aircraft" />} query={aircraftQuery} skeleton={SKELETON} />;
+  }
+
+  const { tailNumber } = aircraft;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={tailNumber} subtitle={aircraft.aircraftType ?? undefined} trailing={<AircraftMenu aircraft={aircraft} />} />
+      }
+      footer={<Button label={`Post a job for ${tailNumber}`} icon="add" onPress={() => navigation.navigate("PostJob", { tailNumber })} />}
+    >
+      <PagedList
+        query={jobList}
+        items={jobList.data}
+        layout="cards"
+        header={aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
+        renderItem={({ item }) => <AircraftJobCard job={item} />}
+        keyExtractor={(job) => job.id}
+        onRefresh={() => Promise.all([aircraftQuery.refetch(), jobList.refetch()])}
+        skeleton={SKELETON}
+        emptyState={
+          <StateMessage
+            icon="construct-outline"
+            title="No jobs yet"
+            message={`Jobs that you post for ${tailNumber} are listed here, with what each one cost.`}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,44 @@
-export function AircraftListScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useAddAircraft, useAircraftList } from "../../../api/aircraft";
+import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
+import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { AircraftCard } from "./AircraftCard";
+import { AircraftFormSheet } from "./AircraftFormSheet";
+
+export function AircraftListScreen(): ReactElement {
+  const aircraftList = useAircraftList();
+  const addAircraft = useAddAircraft();
+  const { openSheet, sheetProps } = useSheet();
+
+  const subtitle = aircraftList.data && `${aircraftList.data.length || "None"}${aircraftList.hasNextPage ? "+" : ""} saved`;
+
+  return (
+    <Screen
+      header={<DrawerHeader title="Aircraft" subtitle={subtitle} />}
+      footer={<Button label="Add aircraft" icon="add" onPress={openSheet} />}
+    >
+      <PagedList
+        query={aircraftList}
+        items={aircraftList.data}
+        layout="cards"
+        renderItem={({ item }) => <AircraftCard aircraft={item} />}
+        keyExtractor={(aircraft) => aircraft.id}
+        skeleton={
+          <>
+            <SkeletonCard />
+            <SkeletonCard />
+          </>
+        }
+        emptyState={
+          <StateMessage
+            icon="airplane"
+            title="No aircraft yet"
+            message="Save your tail numbers now, and posting takes only a few taps when one is grounded."
+          />
+        }
+      />
+      <AircraftFormSheet {...sheetProps} onSubmit={addAircraft.mutateAsync} />
+    </Screen>
+  );
 }

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useRemoveAircraft, useUpdateAircraft } from "../../../api/aircraft";
+import type { Aircraft } from "../../../api/generated";
+import { RequestErrorBanner } from "../../../components/screen";
+import { ConfirmSheet, IconButton, MenuSheet } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { AircraftFormSheet } from "./AircraftFormSheet";
+
+export function AircraftMenu({ aircraft }: { aircraft: Aircraft }): ReactElement {
+  const navigation = useNavigation();
+  const updateAircraft = useUpdateAircraft(aircraft.id);
+  const removeAircraft = useRemoveAircraft(aircraft.id);
+  const menuSheet = useSheet();
+  const editSheet = useSheet();
+  const removeSheet = useSheet();
+
+  function confirmRemoval(): void {
+    removeAircraft.mutate(undefined, {
+      onSuccess() {
+        removeSheet.sheetProps.onClose();
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
+      <MenuSheet
+        {...menuSheet.sheetProps}
+        title={aircraft.tailNumber}
+        items={[
+          { title: "Edit aircraft", icon: "create-outline", onSelect: editSheet.openSheet },
+          { title: "Remove aircraft", icon: "trash-outline", tone: "danger", onSelect: removeSheet.openSheet },
+        ]}
+      />
+      <AircraftFormSheet {...editSheet.sheetProps} aircraft={aircraft} onSubmit={updateAircraft.mutateAsync} />
+      <ConfirmSheet
+        {...removeSheet.sheetProps}
+        title={`Remove ${aircraft.tailNumber}?`}
+        message="It leaves your saved aircraft. Its jobs and their summaries stay in your jobs."
+        confirmLabel="Remove"
+        isDestructive
+        isBusy={removeAircraft.isPending}
+        onConfirm={confirmRemoval}
+      >
+        <RequestErrorBanner error={removeAircraft.error} onRetry={confirmRemoval} />
+      </ConfirmSheet>
+    </>
+  );
+}
