@@ -7,10 +7,20 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { sendRequest } from "./client";
-import type { AddAircraftRequest, Aircraft, Job, UpdateAircraftRequest } from "./generated";
+import type {
+  AddAircraftRequest,
+  Aircraft,
+  Job,
+  UpdateAircraftRequest,
+} from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
-import { flattenPages, usePagedQuery, type Page, type PagedQuery } from "./usePagedQuery";
+import {
+  flattenPages,
+  usePagedQuery,
+  type Page,
+  type PagedQuery,
+} from "./usePagedQuery";
 
 const AIRCRAFT_LIST_KEY = [...queryKeys.aircraft, "list"];
 
@@ -23,8 +33,11 @@ function getAircraftJobsKey(aircraftId: string): QueryKey {
 }
 
 function findListedAircraft(aircraftId: string): Aircraft | undefined {
-  const pages = queryClient.getQueryData<InfiniteData<Page<Aircraft>>>(AIRCRAFT_LIST_KEY);
-  return pages && flattenPages(pages).find((aircraft) => aircraft.id === aircraftId);
+  const pages =
+    queryClient.getQueryData<InfiniteData<Page<Aircraft>>>(AIRCRAFT_LIST_KEY);
+  return (
+    pages && flattenPages(pages).find((aircraft) => aircraft.id === aircraftId)
+  );
 }
 
 function storeAircraft(aircraft: Aircraft): void {
@@ -46,24 +59,36 @@ export function useAircraft(aircraftId: string): UseQueryResult<Aircraft> {
 }
 
 export function useAircraftJobs(aircraftId: string): PagedQuery<Job> {
-  return usePagedQuery({ queryKey: getAircraftJobsKey(aircraftId), path: `/aircraft/${aircraftId}/jobs` });
+  return usePagedQuery({
+    queryKey: getAircraftJobsKey(aircraftId),
+    path: `/aircraft/${aircraftId}/jobs`,
+  });
 }
 
-export function useAddAircraft(): UseMutationResult<Aircraft, Error, AddAircraftRequest> {
+export function useAddAircraft(): UseMutationResult<
+  Aircraft,
+  Error,
+  AddAircraftRequest
+> {
   return useMutation({
     mutationFn: (data) => sendRequest<Aircraft>("post", "/aircraft", { data }),
     onSuccess: storeAircraft,
   });
 }
 
-export function useUpdateAircraft(aircraftId: string): UseMutationResult<Aircraft, Error, UpdateAircraftRequest> {
+export function useUpdateAircraft(
+  aircraftId: string,
+): UseMutationResult<Aircraft, Error, UpdateAircraftRequest> {
   return useMutation({
-    mutationFn: (data) => sendRequest<Aircraft>("patch", `/aircraft/${aircraftId}`, { data }),
+    mutationFn: (data) =>
+      sendRequest<Aircraft>("patch", `/aircraft/${aircraftId}`, { data }),
     onSuccess: storeAircraft,
   });
 }
 
-export function useRemoveAircraft(aircraftId: string): UseMutationResult<void, Error, void> {
+export function useRemoveAircraft(
+  aircraftId: string,
+): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => sendRequest("delete", `/aircraft/${aircraftId}`),
     onSuccess: () => refreshQueries(AIRCRAFT_LIST_KEY),

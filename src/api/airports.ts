@@ -43,7 +43,8 @@ export function useAirportCoverage(
     ...LIVE_QUERY_OPTIONS,
     queryKey: [...queryKeys.airports, icao, "coverage", requiredQualifications],
     // The count stays on screen while the qualifications change, but not when the airport does.
-    placeholderData: (coverage, previousQuery) => (previousQuery?.queryKey.includes(icao) ? coverage : undefined),
+    placeholderData: (coverage, previousQuery) =>
+      previousQuery?.queryKey.includes(icao) ? coverage : undefined,
     queryFn:
       icao === undefined
         ? skipToken

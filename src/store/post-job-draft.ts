@@ -1,6 +1,14 @@
-import type { Airport, HiringMode, Qualification, Urgency } from "../api/generated";
+import type {
+  Airport,
+  HiringMode,
+  Qualification,
+  Urgency,
+} from "../api/generated";
 import type { PhotoAdapter } from "../device/interfaces";
-import { createPersistedStore, resetPersistedStore } from "./create-persisted-store";
+import {
+  createPersistedStore,
+  resetPersistedStore,
+} from "./create-persisted-store";
 
 /** The form's fields, with text as it was typed. */
 export interface PostJobValues {
@@ -28,33 +36,46 @@ export interface PostJobDraft {
   photos: DraftPhoto[];
 }
 
-export const usePostJobDraftStore = createPersistedStore<{ draft: PostJobDraft | null }>(
-  { draft: null },
-  { name: "rampside.postJobDraft", version: 1 },
-);
+export const usePostJobDraftStore = createPersistedStore<{
+  draft: PostJobDraft | null;
+}>({ draft: null }, { name: "rampside.postJobDraft", version: 1 });
 
 export function getFileNames(photos: DraftPhoto[]): string[] {
-  return photos.flatMap((photo) => ("fileName" in photo ? [photo.fileName] : []));
+  return photos.flatMap((photo) =>
+    "fileName" in photo ? [photo.fileName] : [],
+  );
 }
 
 export function getPhotoKeys(photos: DraftPhoto[]): string[] {
-  return photos.flatMap((photo) => ("photoKey" in photo ? [photo.photoKey] : []));
+  return photos.flatMap((photo) =>
+    "photoKey" in photo ? [photo.photoKey] : [],
+  );
 }
 
 /** Applies `changes` to the saved draft or, on the first change, to `initialDraft`. */
-export async function saveDraft(initialDraft: PostJobDraft, changes: Partial<PostJobDraft>): Promise<void> {
-  await usePostJobDraftStore.setState(({ draft }) => ({ draft: { ...(draft ?? initialDraft), ...changes } }));
+export async function saveDraft(
+  initialDraft: PostJobDraft,
+  changes: Partial<PostJobDraft>,
+): Promise<void> {
+  await usePostJobDraftStore.setState(({ draft }) => ({
+    draft: { ...(draft ?? initialDraft), ...changes },
+  }));
 }
 
 /** An upload can finish after the screen has closed, or after its draft was discarded. */
-export async function saveUploadedPhoto(fileName: string, photoKey: string): Promise<void> {
+export async function saveUploadedPhoto(
+  fileName: string,
+  photoKey: string,
+): Promise<void> {
   const { draft } = usePostJobDraftStore.getState();
   if (!draft) {
     return;
   }
 
   await saveDraft(draft, {
-    photos: draft.photos.map((photo) => ("fileName" in photo && photo.fileName === fileName ? { photoKey } : photo)),
+    photos: draft.photos.map((photo) =>
+      "fileName" in photo && photo.fileName === fileName ? { photoKey } : photo,
+    ),
   });
 }
 
@@ -65,5 +86,7 @@ export async function deleteDraft(photoAdapter: PhotoAdapter): Promise<void> {
   }
 
   await resetPersistedStore(usePostJobDraftStore);
-  getFileNames(draft.photos).forEach((fileName) => photoAdapter.deletePhoto(fileName));
+  getFileNames(draft.photos).forEach((fileName) =>
+    photoAdapter.deletePhoto(fileName),
+  );
 }

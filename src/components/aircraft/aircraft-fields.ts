@@ -1,6 +1,10 @@
 import { z } from "zod";
 import { LIMITS } from "../../api/generated/limits";
-import { allowBlank, createTextSchema, type FieldSchema } from "../../utils/field-schemas";
+import {
+  allowBlank,
+  createTextSchema,
+  type FieldSchema,
+} from "../../utils/field-schemas";
 import { INPUT_PRESETS } from "../form/input-presets";
 import type { TextInputFieldProps } from "../ui";
 
@@ -16,9 +20,14 @@ export const tailNumberSchema: FieldSchema<string> = z
   .string()
   .transform(normalizeTailNumber)
   .pipe(createTextSchema(LIMITS.tailNumberLength, "Enter the tail number"))
-  .refine((text) => /^[A-Z0-9-]*$/.test(text), "Use only letters, digits and hyphens");
+  .refine(
+    (text) => /^[A-Z0-9-]*$/.test(text),
+    "Use only letters, digits and hyphens",
+  );
 
-export const aircraftTypeSchema = allowBlank(createTextSchema(LIMITS.aircraftTypeLength, "Enter the aircraft type"));
+export const aircraftTypeSchema = allowBlank(
+  createTextSchema(LIMITS.aircraftTypeLength, "Enter the aircraft type"),
+);
 
 export const TAIL_NUMBER_FIELD_PROPS = {
   ...INPUT_PRESETS.identifier,

@@ -1,4 +1,10 @@
-import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { Modal, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Airport } from "../../api/generated";

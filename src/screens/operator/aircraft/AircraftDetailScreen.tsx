@@ -1,8 +1,21 @@
 import type { ReactElement } from "react";
 import { useAircraft, useAircraftJobs } from "../../../api/aircraft";
 import type { Aircraft } from "../../../api/generated";
-import { PagedList, QueryFallbackScreen, Screen, ScreenHeader } from "../../../components/screen";
-import { Button, Column, HighlightedCard, SectionLabel, SkeletonCard, StateMessage, Text } from "../../../components/ui";
+import {
+  PagedList,
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+} from "../../../components/screen";
+import {
+  Button,
+  Column,
+  HighlightedCard,
+  SectionLabel,
+  SkeletonCard,
+  StateMessage,
+  Text,
+} from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { formatCents } from "../../../utils/money";
 import { formatCount } from "../../../utils/text";
@@ -37,13 +50,22 @@ function SpendSummary({ aircraft }: { aircraft: Aircraft }): ReactElement {
   );
 }
 
-export function AircraftDetailScreen({ route, navigation }: ScreenProps<"AircraftDetail">): ReactElement {
+export function AircraftDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<"AircraftDetail">): ReactElement {
   const aircraftQuery = useAircraft(route.params.aircraftId);
   const jobList = useAircraftJobs(route.params.aircraftId);
   const aircraft = aircraftQuery.data;
 
   if (!aircraft) {
-    return <QueryFallbackScreen header={<ScreenHeader title="Aircraft" />} query={aircraftQuery} skeleton={SKELETON} />;
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title="Aircraft" />}
+        query={aircraftQuery}
+        skeleton={SKELETON}
+      />
+    );
   }
 
   const { tailNumber } = aircraft;
@@ -51,9 +73,19 @@ export function AircraftDetailScreen({ route, navigation }: ScreenProps<"Aircraf
   return (
     <Screen
       header={
-        <ScreenHeader title={tailNumber} subtitle={aircraft.aircraftType ?? undefined} trailing={<AircraftMenu aircraft={aircraft} />} />
+        <ScreenHeader
+          title={tailNumber}
+          subtitle={aircraft.aircraftType ?? undefined}
+          trailing={<AircraftMenu aircraft={aircraft} />}
+        />
       }
-      footer={<Button label={`Post a job for ${tailNumber}`} icon="add" onPress={() => navigation.navigate("PostJob", { tailNumber })} />}
+      footer={
+        <Button
+          label={`Post a job for ${tailNumber}`}
+          icon="add"
+          onPress={() => navigation.navigate("PostJob", { tailNumber })}
+        />
+      }
     >
       <PagedList
         query={jobList}
@@ -62,7 +94,9 @@ export function AircraftDetailScreen({ route, navigation }: ScreenProps<"Aircraf
         header={aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
         renderItem={({ item }) => <AircraftJobCard job={item} />}
         keyExtractor={(job) => job.id}
-        onRefresh={() => Promise.all([aircraftQuery.refetch(), jobList.refetch()])}
+        onRefresh={() =>
+          Promise.all([aircraftQuery.refetch(), jobList.refetch()])
+        }
         skeleton={SKELETON}
         emptyState={
           <StateMessage

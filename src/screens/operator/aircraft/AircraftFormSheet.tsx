@@ -14,19 +14,32 @@ import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Button, Sheet, type SheetProps } from "../../../components/ui";
 
-const aircraftFormSchema = z.object({ tailNumber: tailNumberSchema, aircraftType: aircraftTypeSchema });
+const aircraftFormSchema = z.object({
+  tailNumber: tailNumberSchema,
+  aircraftType: aircraftTypeSchema,
+});
 
-interface AircraftFormSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
+interface AircraftFormSheetProps extends Pick<
+  SheetProps,
+  "isOpen" | "onClose"
+> {
   /** The aircraft to edit. Omit it to add one. */
   aircraft?: Aircraft;
   onSubmit: (values: AddAircraftRequest) => Promise<unknown>;
 }
 
 /** Closing the sheet keeps what was typed for the next time that it opens. */
-export function AircraftFormSheet({ aircraft, onSubmit, ...sheetProps }: AircraftFormSheetProps): ReactElement {
+export function AircraftFormSheet({
+  aircraft,
+  onSubmit,
+  ...sheetProps
+}: AircraftFormSheetProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(aircraftFormSchema),
-    values: { tailNumber: aircraft?.tailNumber ?? "", aircraftType: aircraft?.aircraftType ?? "" },
+    values: {
+      tailNumber: aircraft?.tailNumber ?? "",
+      aircraftType: aircraft?.aircraftType ?? "",
+    },
   });
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
@@ -46,10 +59,19 @@ export function AircraftFormSheet({ aircraft, onSubmit, ...sheetProps }: Aircraf
         {...TAIL_NUMBER_FIELD_PROPS}
         control={form.control}
         name="tailNumber"
-        hint={aircraft?.jobCount ? `Jobs already posted stay under ${aircraft.tailNumber}.` : undefined}
+        hint={
+          aircraft?.jobCount
+            ? `Jobs already posted stay under ${aircraft.tailNumber}.`
+            : undefined
+        }
         onSubmitEditing={() => form.setFocus("aircraftType")}
       />
-      <FormTextField {...AIRCRAFT_TYPE_FIELD_PROPS} control={form.control} name="aircraftType" onSubmitEditing={submitForm} />
+      <FormTextField
+        {...AIRCRAFT_TYPE_FIELD_PROPS}
+        control={form.control}
+        name="aircraftType"
+        onSubmitEditing={submitForm}
+      />
       <RequestErrorBanner error={submitError} onRetry={submitForm} />
       <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
     </Sheet>

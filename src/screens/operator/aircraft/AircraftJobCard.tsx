@@ -9,19 +9,28 @@ import { joinDetails } from "../../../utils/text";
 import { formatDate } from "../../../utils/time";
 
 /** Leads with the date and the problem, because every job in the list has the same tail number. */
-export const AircraftJobCard = memo(function AircraftJobCard({ job }: { job: Job }): ReactElement {
+export const AircraftJobCard = memo(function AircraftJobCard({
+  job,
+}: {
+  job: Job;
+}): ReactElement {
   const navigation = useNavigation();
 
   return (
     <Card onPress={() => navigation.navigate("Job", { jobId: job.id })}>
       <CardHeading
-        title={joinDetails(formatDate(job.createdAt, job.airport.timeZone), job.airport.displayCode)}
+        title={joinDetails(
+          formatDate(job.createdAt, job.airport.timeZone),
+          job.airport.displayCode,
+        )}
         subtitle={job.problem}
         badge={
           <Column gap="sm" align="flex-end">
             <JobStatusBadge job={job} />
             {job.price && job.paymentStatus === "captured" && (
-              <Text variant="bodyStrong">{formatCents(job.price.totalCents)}</Text>
+              <Text variant="bodyStrong">
+                {formatCents(job.price.totalCents)}
+              </Text>
             )}
           </Column>
         }

@@ -11,7 +11,9 @@ export function AircraftListScreen(): ReactElement {
   const addAircraft = useAddAircraft();
   const { openSheet, sheetProps } = useSheet();
 
-  const subtitle = aircraftList.data && `${aircraftList.data.length || "None"}${aircraftList.hasNextPage ? "+" : ""} saved`;
+  const subtitle =
+    aircraftList.data &&
+    `${aircraftList.data.length || "None"}${aircraftList.hasNextPage ? "+" : ""} saved`;
 
   return (
     <Screen

@@ -7,7 +7,11 @@ import { ConfirmSheet, IconButton, MenuSheet } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { AircraftFormSheet } from "./AircraftFormSheet";
 
-export function AircraftMenu({ aircraft }: { aircraft: Aircraft }): ReactElement {
+export function AircraftMenu({
+  aircraft,
+}: {
+  aircraft: Aircraft;
+}): ReactElement {
   const navigation = useNavigation();
   const updateAircraft = useUpdateAircraft(aircraft.id);
   const removeAircraft = useRemoveAircraft(aircraft.id);
@@ -26,16 +30,33 @@ export function AircraftMenu({ aircraft }: { aircraft: Aircraft }): ReactElement
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={menuSheet.openSheet}
+      />
       <MenuSheet
         {...menuSheet.sheetProps}
         title={aircraft.tailNumber}
         items={[
-          { title: "Edit aircraft", icon: "create-outline", onSelect: editSheet.openSheet },
-          { title: "Remove aircraft", icon: "trash-outline", tone: "danger", onSelect: removeSheet.openSheet },
+          {
+            title: "Edit aircraft",
+            icon: "create-outline",
+            onSelect: editSheet.openSheet,
+          },
+          {
+            title: "Remove aircraft",
+            icon: "trash-outline",
+            tone: "danger",
+            onSelect: removeSheet.openSheet,
+          },
         ]}
       />
-      <AircraftFormSheet {...editSheet.sheetProps} aircraft={aircraft} onSubmit={updateAircraft.mutateAsync} />
+      <AircraftFormSheet
+        {...editSheet.sheetProps}
+        aircraft={aircraft}
+        onSubmit={updateAircraft.mutateAsync}
+      />
       <ConfirmSheet
         {...removeSheet.sheetProps}
         title={`Remove ${aircraft.tailNumber}?`}
@@ -45,7 +66,10 @@ export function AircraftMenu({ aircraft }: { aircraft: Aircraft }): ReactElement
         isBusy={removeAircraft.isPending}
         onConfirm={confirmRemoval}
       >
-        <RequestErrorBanner error={removeAircraft.error} onRetry={confirmRemoval} />
+        <RequestErrorBanner
+          error={removeAircraft.error}
+          onRetry={confirmRemoval}
+        />
       </ConfirmSheet>
     </>
   );

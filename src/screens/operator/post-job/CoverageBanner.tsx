@@ -11,18 +11,31 @@ interface CoverageBannerProps {
 }
 
 /** Renders nothing while the count is unknown, because it never blocks posting. */
-export function CoverageBanner({ values, isWarningOnly = false }: CoverageBannerProps): ReactElement | null {
-  const { data, isError, isPaused } = useAirportCoverage(values.airport?.icao, values.requiredQualifications);
+export function CoverageBanner({
+  values,
+  isWarningOnly = false,
+}: CoverageBannerProps): ReactElement | null {
+  const { data, isError, isPaused } = useAirportCoverage(
+    values.airport?.icao,
+    values.requiredQualifications,
+  );
 
   if (!data || isError || isPaused) {
     return null;
   }
 
-  const mechanicNoun = values.requiredQualifications.length > 0 ? "qualified mechanic" : "mechanic";
+  const mechanicNoun =
+    values.requiredQualifications.length > 0
+      ? "qualified mechanic"
+      : "mechanic";
 
   if (data.mechanicCount === 0) {
     return (
-      <Banner tone="emphasis" icon="radio-outline" title={`No ${mechanicNoun} on duty covers this airport`}>
+      <Banner
+        tone="emphasis"
+        icon="radio-outline"
+        title={`No ${mechanicNoun} on duty covers this airport`}
+      >
         You can still post. Mechanics are alerted as they come on duty.
       </Banner>
     );
@@ -30,7 +43,9 @@ export function CoverageBanner({ values, isWarningOnly = false }: CoverageBanner
 
   return isWarningOnly ? null : (
     <Banner tone="success" icon="radio-outline">
-      <Text variant="smallStrong">{formatCount(data.mechanicCount, mechanicNoun)}</Text>
+      <Text variant="smallStrong">
+        {formatCount(data.mechanicCount, mechanicNoun)}
+      </Text>
       {` on duty ${data.mechanicCount === 1 ? "covers" : "cover"} this airport`}
     </Banner>
   );

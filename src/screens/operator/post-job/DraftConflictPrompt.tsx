@@ -1,7 +1,17 @@
 import type { ReactElement } from "react";
 import { CardHeading } from "../../../components/job/CardHeading";
-import { Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
-import { Button, Card, StateMessage, StatusBadge, Text } from "../../../components/ui";
+import {
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Button,
+  Card,
+  StateMessage,
+  StatusBadge,
+  Text,
+} from "../../../components/ui";
 import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import type { PostJobDraft } from "../../../store/post-job-draft";
 import { formatDraftTitle } from "./draft-labels";
@@ -14,7 +24,11 @@ interface DraftConflictPromptProps {
   onReplace: () => void;
 }
 
-export function DraftConflictPrompt({ draft, onContinue, onReplace }: DraftConflictPromptProps): ReactElement {
+export function DraftConflictPrompt({
+  draft,
+  onContinue,
+  onReplace,
+}: DraftConflictPromptProps): ReactElement {
   const isCompact = useIsCompactWidth();
 
   return (
@@ -23,7 +37,11 @@ export function DraftConflictPrompt({ draft, onContinue, onReplace }: DraftConfl
       footer={
         <>
           <Button label="Continue draft" onPress={onContinue} />
-          <Button label="Discard it and start new" variant="destructive" onPress={onReplace} />
+          <Button
+            label="Discard it and start new"
+            variant="destructive"
+            onPress={onReplace}
+          />
         </>
       }
     >

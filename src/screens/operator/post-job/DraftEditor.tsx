@@ -1,9 +1,23 @@
 import type { ReactElement } from "react";
 import { usePhotoUploads } from "../../../components/photo/usePhotoUploads";
-import { Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
-import { Banner, Button, ConfirmSheet, IconButton, StepProgress } from "../../../components/ui";
+import {
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  IconButton,
+  StepProgress,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
-import { getFileNames, saveUploadedPhoto, type PostJobDraft } from "../../../store/post-job-draft";
+import {
+  getFileNames,
+  saveUploadedPhoto,
+  type PostJobDraft,
+} from "../../../store/post-job-draft";
 import { AircraftStep } from "./aircraft-step/AircraftStep";
 import { formatStepSubtitle } from "./draft-labels";
 import { HiringStep } from "./hiring-step/HiringStep";
@@ -20,12 +34,19 @@ interface DraftEditorProps {
   onDiscard: () => void;
 }
 
-export function DraftEditor({ initialDraft, isRestored, onDiscard }: DraftEditorProps): ReactElement {
+export function DraftEditor({
+  initialDraft,
+  isRestored,
+  onDiscard,
+}: DraftEditorProps): ReactElement {
   const draftForm = useDraftForm(initialDraft);
   const { form, draft, isSaved, goToNextStep } = draftForm;
   const { stepIndex, values } = draft;
 
-  const uploads = usePhotoUploads(getFileNames(draft.photos), saveUploadedPhoto);
+  const uploads = usePhotoUploads(
+    getFileNames(draft.photos),
+    saveUploadedPhoto,
+  );
   const submission = useDraftSubmission(draftForm);
   const discardSheet = useSheet();
   useBackToPreviousStep(draftForm, submission.isSubmitting);
@@ -39,31 +60,55 @@ export function DraftEditor({ initialDraft, isRestored, onDiscard }: DraftEditor
           leading={stepIndex === STEP_INDEXES.aircraft ? "close" : "back"}
           trailing={
             isSaved && (
-              <IconButton icon="trash-outline" label="Discard draft" color="secondary" onPress={discardSheet.openSheet} />
+              <IconButton
+                icon="trash-outline"
+                label="Discard draft"
+                color="secondary"
+                onPress={discardSheet.openSheet}
+              />
             )
           }
         />
       }
       footer={
         stepIndex === STEP_INDEXES.hiring ? (
-          <PostFooter values={values} submission={submission} isUploading={uploads.isUploading} />
+          <PostFooter
+            values={values}
+            submission={submission}
+            isUploading={uploads.isUploading}
+          />
         ) : (
           <Button label="Next" onPress={goToNextStep} />
         )
       }
     >
       <ScrollContent key={stepIndex}>
-        <StepProgress labels={STEPS.map((step) => step.label)} currentIndex={stepIndex} />
+        <StepProgress
+          labels={STEPS.map((step) => step.label)}
+          currentIndex={stepIndex}
+        />
         {isRestored && stepIndex === initialDraft.stepIndex && (
-          <Banner tone="info" icon="document-text-outline" action={{ label: "Start over", onPress: discardSheet.openSheet }}>
+          <Banner
+            tone="info"
+            icon="document-text-outline"
+            action={{ label: "Start over", onPress: discardSheet.openSheet }}
+          >
             Draft restored
           </Banner>
         )}
-        {stepIndex === STEP_INDEXES.aircraft && <AircraftStep form={form} values={values} />}
-        {stepIndex === STEP_INDEXES.problem && (
-          <ProblemStep draftForm={draftForm} uploads={uploads} photoError={submission.photoError} />
+        {stepIndex === STEP_INDEXES.aircraft && (
+          <AircraftStep form={form} values={values} />
         )}
-        {stepIndex === STEP_INDEXES.hiring && <HiringStep form={form} values={values} />}
+        {stepIndex === STEP_INDEXES.problem && (
+          <ProblemStep
+            draftForm={draftForm}
+            uploads={uploads}
+            photoError={submission.photoError}
+          />
+        )}
+        {stepIndex === STEP_INDEXES.hiring && (
+          <HiringStep form={form} values={values} />
+        )}
       </ScrollContent>
 
       <ConfirmSheet

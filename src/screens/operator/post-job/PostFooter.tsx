@@ -5,7 +5,10 @@ import { RequestErrorBanner } from "../../../components/screen";
 import { Banner, Button } from "../../../components/ui";
 import type { PostJobValues } from "../../../store/post-job-draft";
 import { formatCount } from "../../../utils/text";
-import { isAlreadyPostedError, type DraftSubmission } from "./useDraftSubmission";
+import {
+  isAlreadyPostedError,
+  type DraftSubmission,
+} from "./useDraftSubmission";
 
 interface PostFooterProps {
   values: PostJobValues;
@@ -13,11 +16,20 @@ interface PostFooterProps {
   isUploading: boolean;
 }
 
-export function PostFooter({ values, submission, isUploading }: PostFooterProps): ReactElement {
+export function PostFooter({
+  values,
+  submission,
+  isUploading,
+}: PostFooterProps): ReactElement {
   const navigation = useNavigation();
   const { submitDraft, isSubmitting, submitError } = submission;
-  const mechanicCount = useAirportCoverage(values.airport?.icao, values.requiredQualifications).data?.mechanicCount;
-  const postLabel = mechanicCount ? `Post and alert ${formatCount(mechanicCount, "mechanic")}` : "Post Job";
+  const mechanicCount = useAirportCoverage(
+    values.airport?.icao,
+    values.requiredQualifications,
+  ).data?.mechanicCount;
+  const postLabel = mechanicCount
+    ? `Post and alert ${formatCount(mechanicCount, "mechanic")}`
+    : "Post Job";
 
   function openJobList(): void {
     navigation.dispatch(StackActions.popTo("Drawer", { screen: "Home" }));
@@ -26,13 +38,22 @@ export function PostFooter({ values, submission, isUploading }: PostFooterProps)
   return (
     <>
       {isAlreadyPostedError(submitError) ? (
-        <Banner tone="danger" icon="alert-circle" action={{ label: "See jobs", onPress: openJobList }}>
-          This job was already posted before your last edit. Posting again creates a second one.
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          action={{ label: "See jobs", onPress: openJobList }}
+        >
+          This job was already posted before your last edit. Posting again
+          creates a second one.
         </Banner>
       ) : (
         <RequestErrorBanner error={submitError} onRetry={submitDraft} />
       )}
-      <Button label={isUploading ? "Uploading photos" : postLabel} isBusy={isSubmitting || isUploading} onPress={submitDraft} />
+      <Button
+        label={isUploading ? "Uploading photos" : postLabel}
+        isBusy={isSubmitting || isUploading}
+        onPress={submitDraft}
+      />
     </>
   );
 }

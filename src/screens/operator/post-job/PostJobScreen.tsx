@@ -5,7 +5,11 @@ import { useJob } from "../../../api/jobs";
 import { QueryFallbackScreen, ScreenHeader } from "../../../components/screen";
 import { SkeletonCard, SkeletonRows } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { createFollowUpTemplate, createRepostTemplate, type DraftTemplate } from "./draft-templates";
+import {
+  createFollowUpTemplate,
+  createRepostTemplate,
+  type DraftTemplate,
+} from "./draft-templates";
 import { DraftSelector } from "./DraftSelector";
 
 const FALLBACK_PROPS = {
@@ -35,28 +39,53 @@ function PostJobFromJob({
 }
 
 /** The saved aircraft only supplies the optional type, so the form also opens when the list cannot load. */
-function PostJobForAircraft({ tailNumber }: { tailNumber: string }): ReactElement {
+function PostJobForAircraft({
+  tailNumber,
+}: {
+  tailNumber: string;
+}): ReactElement {
   const aircraftList = useAircraftList();
 
   if (aircraftList.isLoading && !aircraftList.isFetched) {
     return <QueryFallbackScreen {...FALLBACK_PROPS} query={aircraftList} />;
   }
 
-  const savedAircraft = aircraftList.data?.find((aircraft) => aircraft.tailNumber === tailNumber);
+  const savedAircraft = aircraftList.data?.find(
+    (aircraft) => aircraft.tailNumber === tailNumber,
+  );
 
-  return <DraftSelector key={tailNumber} template={{ tailNumber, aircraftType: savedAircraft?.aircraftType ?? "" }} />;
+  return (
+    <DraftSelector
+      key={tailNumber}
+      template={{ tailNumber, aircraftType: savedAircraft?.aircraftType ?? "" }}
+    />
+  );
 }
 
 export function PostJobScreen({ route }: ScreenProps<"PostJob">): ReactElement {
   const { repostJobId, followUpJobId, tailNumber } = route.params ?? {};
 
   if (repostJobId) {
-    return <PostJobFromJob jobId={repostJobId} createTemplate={createRepostTemplate} />;
+    return (
+      <PostJobFromJob
+        jobId={repostJobId}
+        createTemplate={createRepostTemplate}
+      />
+    );
   }
 
   if (followUpJobId) {
-    return <PostJobFromJob jobId={followUpJobId} createTemplate={createFollowUpTemplate} />;
+    return (
+      <PostJobFromJob
+        jobId={followUpJobId}
+        createTemplate={createFollowUpTemplate}
+      />
+    );
   }
 
-  return tailNumber ? <PostJobForAircraft tailNumber={tailNumber} /> : <DraftSelector />;
+  return tailNumber ? (
+    <PostJobForAircraft tailNumber={tailNumber} />
+  ) : (
+    <DraftSelector />
+  );
 }

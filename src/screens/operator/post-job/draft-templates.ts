@@ -1,7 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import type { Job, User } from "../../../api/generated";
+import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
-import type { PostJobDraft, PostJobValues } from "../../../store/post-job-draft";
+import type {
+  PostJobDraft,
+  PostJobValues,
+} from "../../../store/post-job-draft";
 import { formatCentsCompact } from "../../../utils/money";
 import { formatPhoneNumber } from "../../../utils/text";
 
@@ -10,7 +13,10 @@ export interface DraftTemplate extends Partial<PostJobValues> {
   photoKeys?: string[];
 }
 
-export function createDraft(user: User, { photoKeys = [], ...values }: DraftTemplate = {}): PostJobDraft {
+export function createDraft({
+  photoKeys = [],
+  ...values
+}: DraftTemplate = {}): PostJobDraft {
   return {
     clientId: randomUUID(),
     stepIndex: 0,
@@ -25,7 +31,7 @@ export function createDraft(user: User, { photoKeys = [], ...values }: DraftTemp
       mode: "budget",
       budget: "",
       accessNote: "",
-      contactPhone: formatPhoneNumber(user.phone ?? ""),
+      contactPhone: "",
       requiredQualifications: [],
       ...values,
     },
@@ -40,9 +46,15 @@ export function createRepostTemplate(job: Job): DraftTemplate {
     problem: job.problem,
     photoKeys: job.photoKeys,
     urgency: job.urgency,
-    dueAt: job.dueAt !== null && Date.parse(job.dueAt) > Date.now() ? job.dueAt : null,
+    dueAt:
+      job.dueAt !== null && Date.parse(job.dueAt) > Date.now()
+        ? job.dueAt
+        : null,
     mode: job.mode,
-    budget: job.budgetCents === null ? "" : formatCentsCompact(job.budgetCents).replace("$", ""),
+    budget:
+      job.budgetCents === null
+        ? ""
+        : formatCentsCompact(job.budgetCents).replace("$", ""),
     accessNote: job.accessNote ?? "",
     contactPhone: formatPhoneNumber(job.contactPhone ?? ""),
     requiredQualifications: job.requiredQualifications,
@@ -51,16 +63,22 @@ export function createRepostTemplate(job: Job): DraftTemplate {
 
 function truncateText(text: string, maxLength: number): string {
   const characters = [...text];
-  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join("")}…` : text;
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength - 1).join("")}…`
+    : text;
 }
 
 /** The remaining work has no known price, so the follow-up asks for quotes. */
 export function createFollowUpTemplate(job: Job): DraftTemplate {
-  const findings = job.workSummary === null ? "" : `Last visit: ${job.workSummary}\n\n`;
+  const findings =
+    job.workSummary === null ? "" : `Last visit: ${job.workSummary}\n\n`;
 
   return {
     ...createRepostTemplate(job),
-    problem: truncateText(`Follow-up. ${findings}Original problem: ${job.problem}`, LIMITS.problemLength.max),
+    problem: truncateText(
+      `Follow-up. ${findings}Original problem: ${job.problem}`,
+      LIMITS.problemLength.max,
+    ),
     mode: "open",
     budget: "",
   };

@@ -1,12 +1,28 @@
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import type { Airport, HiringMode, Qualification, Urgency } from "../../../api/generated";
+import type {
+  Airport,
+  HiringMode,
+  Qualification,
+  Urgency,
+} from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
-import { aircraftTypeSchema, tailNumberSchema } from "../../../components/aircraft/aircraft-fields";
+import {
+  aircraftTypeSchema,
+  tailNumberSchema,
+} from "../../../components/aircraft/aircraft-fields";
 import type { PostJobValues } from "../../../store/post-job-draft";
-import { allowBlank, createMoneySchema, createTextSchema, phoneSchema } from "../../../utils/field-schemas";
+import {
+  allowBlank,
+  createMoneySchema,
+  createTextSchema,
+  phoneSchema,
+} from "../../../utils/field-schemas";
 
-export const budgetSchema = createMoneySchema(LIMITS.budgetCents, "Enter a budget");
+export const budgetSchema = createMoneySchema(
+  LIMITS.budgetCents,
+  "Enter a budget",
+);
 
 const fieldsSchema = z.object({
   tailNumber: tailNumberSchema,
@@ -19,11 +35,16 @@ const fieldsSchema = z.object({
   urgency: z.custom<Urgency>(),
   dueAt: z
     .string()
-    .refine((dueAt) => Date.parse(dueAt) > Date.now(), "Pick a time in the future")
+    .refine(
+      (dueAt) => Date.parse(dueAt) > Date.now(),
+      "Pick a time in the future",
+    )
     .nullable(),
   mode: z.custom<HiringMode>(),
   budget: budgetSchema.nullable(),
-  accessNote: allowBlank(createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft")),
+  accessNote: allowBlank(
+    createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft"),
+  ),
   contactPhone: allowBlank(phoneSchema),
   requiredQualifications: z.custom<Qualification[]>(),
 });
@@ -37,7 +58,11 @@ export const postJobSchema = z
     dueAt: values.urgency === "scheduled" ? values.dueAt : null,
   }))
   .pipe(fieldsSchema)
-  .transform(({ airport, budget, ...fields }) => ({ ...fields, airportIcao: airport, budgetCents: budget }));
+  .transform(({ airport, budget, ...fields }) => ({
+    ...fields,
+    airportIcao: airport,
+    budgetCents: budget,
+  }));
 
 export type JobDetails = z.output<typeof postJobSchema>;
 

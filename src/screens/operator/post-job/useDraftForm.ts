@@ -30,8 +30,14 @@ export function useDraftForm(initialDraft: PostJobDraft): DraftForm {
   const savedDraft = usePostJobDraftStore((state) => state.draft);
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
 
-  const form = useForm({ resolver: zodResolver(postJobSchema), defaultValues: initialDraft.values });
-  const values = useWatch({ control: form.control, compute: (formValues: PostJobValues) => formValues });
+  const form = useForm({
+    resolver: zodResolver(postJobSchema),
+    defaultValues: initialDraft.values,
+  });
+  const values = useWatch({
+    control: form.control,
+    compute: (formValues: PostJobValues) => formValues,
+  });
   const { isDirty } = form.formState;
   const isSaved = savedDraft !== null;
 
@@ -49,7 +55,9 @@ export function useDraftForm(initialDraft: PostJobDraft): DraftForm {
     }
 
     // react-hook-form revalidates on change only after a submit, and Next is not one.
-    const invalidFieldNames = STEPS.flatMap((step) => step.fieldNames).filter(isFieldInvalid);
+    const invalidFieldNames = STEPS.flatMap((step) => step.fieldNames).filter(
+      isFieldInvalid,
+    );
     if (invalidFieldNames.length > 0) {
       void form.trigger(invalidFieldNames);
     }
@@ -64,13 +72,17 @@ export function useDraftForm(initialDraft: PostJobDraft): DraftForm {
   }
 
   async function goToNextStep(): Promise<void> {
-    if (await form.trigger(STEPS[stepIndex]?.fieldNames, { shouldFocus: true })) {
+    if (
+      await form.trigger(STEPS[stepIndex]?.fieldNames, { shouldFocus: true })
+    ) {
       goToStep(stepIndex + 1);
     }
   }
 
   function goToFirstInvalidStep(): void {
-    const invalidStepIndex = STEPS.findIndex((step) => step.fieldNames.some(isFieldInvalid));
+    const invalidStepIndex = STEPS.findIndex((step) =>
+      step.fieldNames.some(isFieldInvalid),
+    );
     if (invalidStepIndex !== -1 && invalidStepIndex !== stepIndex) {
       goToStep(invalidStepIndex);
     }

@@ -5,7 +5,12 @@ import { getProblem } from "../../../api/errors";
 import { usePostJob } from "../../../api/jobs";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { useDeviceAdapters } from "../../../device/device-adapters";
-import { deleteDraft, getFileNames, getPhotoKeys, type DraftPhoto } from "../../../store/post-job-draft";
+import {
+  deleteDraft,
+  getFileNames,
+  getPhotoKeys,
+  type DraftPhoto,
+} from "../../../store/post-job-draft";
 import type { JobDetails } from "./post-job-schema";
 import { FIELDS_BY_API_NAME, STEP_INDEXES } from "./steps";
 import type { DraftForm } from "./useDraftForm";
@@ -23,15 +28,28 @@ export function isAlreadyPostedError(error: unknown): boolean {
   return getProblem(error)?.code === "client_id_reused";
 }
 
-export function useDraftSubmission({ form, draft, updateDraft, goToStep, goToFirstInvalidStep }: DraftForm): DraftSubmission {
+export function useDraftSubmission({
+  form,
+  draft,
+  updateDraft,
+  goToStep,
+  goToFirstInvalidStep,
+}: DraftForm): DraftSubmission {
   const navigation = useNavigation();
   const { photos: photoAdapter, crashReporter } = useDeviceAdapters();
   const postJob = usePostJob();
-  const [photoRefusal, setPhotoRefusal] = useState<{ photos: DraftPhoto[]; message: string }>();
+  const [photoRefusal, setPhotoRefusal] = useState<{
+    photos: DraftPhoto[];
+    message: string;
+  }>();
 
   async function postDraft(details: JobDetails): Promise<void> {
     try {
-      const job = await postJob.mutateAsync({ ...details, clientId: draft.clientId, photoKeys: getPhotoKeys(draft.photos) });
+      const job = await postJob.mutateAsync({
+        ...details,
+        clientId: draft.clientId,
+        photoKeys: getPhotoKeys(draft.photos),
+      });
       await deleteDraft(photoAdapter).catch(crashReporter.reportError);
       navigation.dispatch(StackActions.replace("Job", { jobId: job.id }));
     } catch (error) {
@@ -39,17 +57,26 @@ export function useDraftSubmission({ form, draft, updateDraft, goToStep, goToFir
         await updateDraft({ clientId: randomUUID() });
       }
 
-      const photoFieldError = getProblem(error)?.errors?.find(({ field }) => field === "photoKeys");
+      const photoFieldError = getProblem(error)?.errors?.find(
+        ({ field }) => field === "photoKeys",
+      );
       if (!photoFieldError) {
         throw error;
       }
 
-      setPhotoRefusal({ photos: draft.photos, message: photoFieldError.message });
+      setPhotoRefusal({
+        photos: draft.photos,
+        message: photoFieldError.message,
+      });
       goToStep(STEP_INDEXES.problem);
     }
   }
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(form, postDraft, FIELDS_BY_API_NAME);
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    postDraft,
+    FIELDS_BY_API_NAME,
+  );
 
   async function submitDraft(): Promise<void> {
     if (getFileNames(draft.photos).length > 0) {
@@ -65,6 +92,7 @@ export function useDraftSubmission({ form, draft, updateDraft, goToStep, goToFir
     submitDraft,
     isSubmitting,
     submitError,
-    photoError: photoRefusal?.photos === draft.photos ? photoRefusal.message : undefined,
+    photoError:
+      photoRefusal?.photos === draft.photos ? photoRefusal.message : undefined,
   };
 }

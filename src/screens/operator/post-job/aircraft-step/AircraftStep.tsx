@@ -17,7 +17,13 @@ export function AircraftStep({ form, values }: FormSectionProps): ReactElement {
   return (
     <>
       <AircraftPicker form={form} values={values} />
-      <AirportField ref={ref} value={airport} onChange={onChange} recentAirports={recentAirports} error={fieldState.error?.message}>
+      <AirportField
+        ref={ref}
+        value={airport}
+        onChange={onChange}
+        recentAirports={recentAirports}
+        error={fieldState.error?.message}
+      >
         {airport && <WeatherLine icao={airport.icao} />}
       </AirportField>
       <CoverageBanner values={values} />

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from "react";
 import type { Aircraft } from "../../../../api/generated";
 import type { PagedQuery } from "../../../../api/usePagedQuery";
-import { Button, Column, OptionCard, SkeletonGroup, SkeletonRows } from "../../../../components/ui";
+import {
+  Button,
+  Column,
+  OptionCard,
+  SkeletonGroup,
+  SkeletonRows,
+} from "../../../../components/ui";
 
 /** Few enough to keep the airport in view. */
 const COLLAPSED_OPTION_COUNT = 3;
@@ -12,7 +18,11 @@ interface SavedAircraftOptionsProps {
   onSelect: (aircraft: Aircraft) => void;
 }
 
-export function SavedAircraftOptions({ query, selectedId, onSelect }: SavedAircraftOptionsProps): ReactElement {
+export function SavedAircraftOptions({
+  query,
+  selectedId,
+  onSelect,
+}: SavedAircraftOptionsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!query.data) {
@@ -24,7 +34,10 @@ export function SavedAircraftOptions({ query, selectedId, onSelect }: SavedAircr
   }
 
   const visibleAircraft = query.data.filter(
-    (aircraft, index) => isExpanded || index < COLLAPSED_OPTION_COUNT || aircraft.id === selectedId,
+    (aircraft, index) =>
+      isExpanded ||
+      index < COLLAPSED_OPTION_COUNT ||
+      aircraft.id === selectedId,
   );
 
   return (

@@ -2,9 +2,16 @@ import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { FormTextField } from "../../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../../components/form/input-presets";
-import { Button, FieldMessage, ListRow, Sheet, Text } from "../../../../components/ui";
+import {
+  Button,
+  FieldMessage,
+  ListRow,
+  Sheet,
+  Text,
+} from "../../../../components/ui";
 import { useSheet } from "../../../../hooks/useSheet";
-import { joinDetails } from "../../../../utils/text";
+import { useCurrentUser } from "../../../../session/current-user";
+import { formatPhoneNumber, joinDetails } from "../../../../utils/text";
 import type { FormSectionProps } from "../post-job-schema";
 
 const TITLE = "Access and contact";
@@ -12,9 +19,13 @@ const PRIVACY_NOTICE = "Shown only to the mechanic you hire";
 const FIELD_NAMES = ["accessNote", "contactPhone"] as const;
 
 export function AccessRow({ form, values }: FormSectionProps): ReactElement {
+  const { phone } = useCurrentUser();
   const { openSheet, sheetProps } = useSheet();
   const { errors } = useFormState({ control: form.control, name: FIELD_NAMES });
-  const summary = joinDetails(values.accessNote.trim() !== "" && "Access note", values.contactPhone.trim());
+  const summary = joinDetails(
+    values.accessNote.trim() !== "" && "Access note",
+    values.contactPhone.trim(),
+  );
 
   async function closeIfValid(): Promise<void> {
     if (await form.trigger(FIELD_NAMES, { shouldFocus: true })) {
@@ -24,8 +35,17 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
 
   return (
     <>
-      <ListRow icon="key-outline" title={TITLE} subtitle={summary || PRIVACY_NOTICE} onPress={openSheet} />
-      {!sheetProps.isOpen && <FieldMessage error={(errors.accessNote ?? errors.contactPhone)?.message} />}
+      <ListRow
+        icon="key-outline"
+        title={TITLE}
+        subtitle={summary || PRIVACY_NOTICE}
+        onPress={openSheet}
+      />
+      {!sheetProps.isOpen && (
+        <FieldMessage
+          error={(errors.accessNote ?? errors.contactPhone)?.message}
+        />
+      )}
 
       <Sheet {...sheetProps} title={TITLE}>
         <Text color="secondary">{PRIVACY_NOTICE}. Both are optional.</Text>
@@ -41,6 +61,11 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
           control={form.control}
           name="contactPhone"
           label="Contact phone"
+          hint={
+            phone === null
+              ? undefined
+              : `Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`
+          }
           onSubmitEditing={closeIfValid}
         />
         <Button label="Done" onPress={closeIfValid} />

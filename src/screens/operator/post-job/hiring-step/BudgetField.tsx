@@ -7,7 +7,9 @@ import { formatCents } from "../../../../utils/money";
 import { budgetSchema, type FormSectionProps } from "../post-job-schema";
 
 export function BudgetField({ form, values }: FormSectionProps): ReactElement {
-  const price = useBudgetPreview(budgetSchema.safeParse(values.budget).data).data;
+  const price = useBudgetPreview(
+    budgetSchema.safeParse(values.budget).data,
+  ).data;
 
   return (
     <>

@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { Column, OptionCard, RowGroup, SectionLabel } from "../../../../components/ui";
+import {
+  Column,
+  OptionCard,
+  RowGroup,
+  SectionLabel,
+} from "../../../../components/ui";
 import { CoverageBanner } from "../CoverageBanner";
 import type { FormSectionProps } from "../post-job-schema";
 import { AccessRow } from "./AccessRow";

@@ -7,7 +7,10 @@ import { useSheet } from "../../../../hooks/useSheet";
 import { CoverageBanner } from "../CoverageBanner";
 import type { FormSectionProps } from "../post-job-schema";
 
-export function RequirementsRow({ form, values }: FormSectionProps): ReactElement {
+export function RequirementsRow({
+  form,
+  values,
+}: FormSectionProps): ReactElement {
   const { openSheet, sheetProps } = useSheet();
   const {
     field: { value: qualifications, onChange },
@@ -23,7 +26,10 @@ export function RequirementsRow({ form, values }: FormSectionProps): ReactElemen
       />
 
       <Sheet {...sheetProps} title="Requirements">
-        <Text color="secondary">Every mechanic is a verified A&P. Each extra requirement narrows who is alerted.</Text>
+        <Text color="secondary">
+          Every mechanic is a verified A&P. Each extra requirement narrows who
+          is alerted.
+        </Text>
         <QualificationCheckboxes value={qualifications} onChange={onChange} />
         <CoverageBanner values={values} />
         <Button label="Done" onPress={sheetProps.onClose} />

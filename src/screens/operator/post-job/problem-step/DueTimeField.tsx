@@ -2,7 +2,13 @@ import { DateTime } from "luxon";
 import { useImperativeHandle, useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import type { Airport } from "../../../../api/generated";
-import { Button, Column, FieldMessage, IconButton, Row } from "../../../../components/ui";
+import {
+  Button,
+  Column,
+  FieldMessage,
+  IconButton,
+  Row,
+} from "../../../../components/ui";
 import { useDeviceAdapters } from "../../../../device/device-adapters";
 import { formatAirportDateTime } from "../../../../utils/time";
 import type { PostJobForm } from "../post-job-schema";
@@ -11,12 +17,26 @@ const DEFAULT_DUE_HOUR = 9;
 
 /** Tomorrow morning at the airport. */
 function getDefaultDueDate(timeZone: string): Date {
-  return DateTime.now().setZone(timeZone).plus({ days: 1 }).set({ hour: DEFAULT_DUE_HOUR }).startOf("hour").toJSDate();
+  return DateTime.now()
+    .setZone(timeZone)
+    .plus({ days: 1 })
+    .set({ hour: DEFAULT_DUE_HOUR })
+    .startOf("hour")
+    .toJSDate();
 }
 
-export function DueTimeField({ form, airport }: { form: PostJobForm; airport: Airport }): ReactElement {
+export function DueTimeField({
+  form,
+  airport,
+}: {
+  form: PostJobForm;
+  airport: Airport;
+}): ReactElement {
   const { DateTimePicker } = useDeviceAdapters();
-  const [pickerDates, setPickerDates] = useState<{ initialDate: Date; minimumDate: Date } | null>(null);
+  const [pickerDates, setPickerDates] = useState<{
+    initialDate: Date;
+    minimumDate: Date;
+  } | null>(null);
   const {
     field: { ref, value: dueAt, onChange },
     fieldState,
@@ -27,7 +47,9 @@ export function DueTimeField({ form, airport }: { form: PostJobForm; airport: Ai
     const isDueInFuture = dueAt !== null && new Date(dueAt) > now;
 
     setPickerDates({
-      initialDate: isDueInFuture ? new Date(dueAt) : getDefaultDueDate(airport.timeZone),
+      initialDate: isDueInFuture
+        ? new Date(dueAt)
+        : getDefaultDueDate(airport.timeZone),
       minimumDate: now,
     });
   }
@@ -45,16 +67,28 @@ export function DueTimeField({ form, airport }: { form: PostJobForm; airport: Ai
       <Row gap="xs">
         <Column fill>
           <Button
-            label={dueAt === null ? "Set date and time" : formatAirportDateTime(dueAt, airport.timeZone)}
+            label={
+              dueAt === null
+                ? "Set date and time"
+                : formatAirportDateTime(dueAt, airport.timeZone)
+            }
             variant="secondary"
             onPress={openPicker}
           />
         </Column>
         {dueAt !== null && (
-          <IconButton icon="close-circle-outline" label="Clear date and time" color="secondary" onPress={() => onChange(null)} />
+          <IconButton
+            icon="close-circle-outline"
+            label="Clear date and time"
+            color="secondary"
+            onPress={() => onChange(null)}
+          />
         )}
       </Row>
-      <FieldMessage error={fieldState.error?.message} hint={`Optional. Local time at ${airport.displayCode}.`} />
+      <FieldMessage
+        error={fieldState.error?.message}
+        hint={`Optional. Local time at ${airport.displayCode}.`}
+      />
       {pickerDates && (
         <DateTimePicker
           {...pickerDates}

@@ -1,10 +1,20 @@
 import type { ReactElement } from "react";
 import { LIMITS } from "../../../../api/generated/limits";
 import { describeUploadError } from "../../../../components/photo/describe-upload-error";
-import { EmptyPhotoTile, PendingPhotoTile, UploadedPhotoTile } from "../../../../components/photo/photo-tiles";
+import {
+  EmptyPhotoTile,
+  PendingPhotoTile,
+  UploadedPhotoTile,
+} from "../../../../components/photo/photo-tiles";
 import { PhotoSourceSheet } from "../../../../components/photo/PhotoSourceSheet";
 import type { PhotoUploads } from "../../../../components/photo/usePhotoUploads";
-import { Column, FieldMessage, Row, SectionLabel, Touchable } from "../../../../components/ui";
+import {
+  Column,
+  FieldMessage,
+  Row,
+  SectionLabel,
+  Touchable,
+} from "../../../../components/ui";
 import { useSheet } from "../../../../hooks/useSheet";
 import type { DraftPhoto } from "../../../../store/post-job-draft";
 
@@ -16,7 +26,13 @@ interface JobPhotosFieldProps {
   onBeforePick: () => Promise<void>;
 }
 
-export function JobPhotosField({ photos, uploads, error, onChange, onBeforePick }: JobPhotosFieldProps): ReactElement {
+export function JobPhotosField({
+  photos,
+  uploads,
+  error,
+  onChange,
+  onBeforePick,
+}: JobPhotosFieldProps): ReactElement {
   const { openSheet, sheetProps } = useSheet();
   const remainingCount = LIMITS.maxPhotosPerJob - photos.length;
 
@@ -27,16 +43,27 @@ export function JobPhotosField({ photos, uploads, error, onChange, onBeforePick 
     };
 
     return "photoKey" in photo ? (
-      <UploadedPhotoTile key={photo.photoKey} {...tileProps} photoKey={photo.photoKey} />
+      <UploadedPhotoTile
+        key={photo.photoKey}
+        {...tileProps}
+        photoKey={photo.photoKey}
+      />
     ) : (
-      <PendingPhotoTile key={photo.fileName} {...tileProps} fileName={photo.fileName} uploads={uploads} />
+      <PendingPhotoTile
+        key={photo.fileName}
+        {...tileProps}
+        fileName={photo.fileName}
+        uploads={uploads}
+      />
     );
   }
 
   return (
     <Column>
       <SectionLabel>
-        {photos.length === 0 ? "Photos (optional)" : `Photos · ${photos.length} of ${LIMITS.maxPhotosPerJob}`}
+        {photos.length === 0
+          ? "Photos (optional)"
+          : `Photos · ${photos.length} of ${LIMITS.maxPhotosPerJob}`}
       </SectionLabel>
       <Row wrap>
         {photos.map(renderTile)}
@@ -51,7 +78,9 @@ export function JobPhotosField({ photos, uploads, error, onChange, onBeforePick 
         {...sheetProps}
         maxCount={remainingCount}
         onBeforePick={onBeforePick}
-        onPicked={(fileNames) => onChange([...photos, ...fileNames.map((fileName) => ({ fileName }))])}
+        onPicked={(fileNames) =>
+          onChange([...photos, ...fileNames.map((fileName) => ({ fileName }))])
+        }
       />
     </Column>
   );

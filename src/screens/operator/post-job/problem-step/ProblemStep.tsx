@@ -11,7 +11,11 @@ interface ProblemStepProps {
   photoError: string | undefined;
 }
 
-export function ProblemStep({ draftForm, uploads, photoError }: ProblemStepProps): ReactElement {
+export function ProblemStep({
+  draftForm,
+  uploads,
+  photoError,
+}: ProblemStepProps): ReactElement {
   const { form, draft, updateDraft } = draftForm;
 
   return (

@@ -12,7 +12,13 @@ const URGENCY_OPTIONS: { urgency: Urgency; description: string }[] = [
   { urgency: "scheduled", description: "Pick a date and time" },
 ];
 
-export function UrgencyPicker({ form, airport }: { form: PostJobForm; airport: Airport | null }): ReactElement {
+export function UrgencyPicker({
+  form,
+  airport,
+}: {
+  form: PostJobForm;
+  airport: Airport | null;
+}): ReactElement {
   const {
     field: { value, onChange },
   } = useController({ control: form.control, name: "urgency" });
@@ -33,7 +39,9 @@ export function UrgencyPicker({ form, airport }: { form: PostJobForm; airport: A
             isSelected={value === urgency}
             onSelect={() => onChange(urgency)}
           >
-            {urgency === "scheduled" && airport && <DueTimeField form={form} airport={airport} />}
+            {urgency === "scheduled" && airport && (
+              <DueTimeField form={form} airport={airport} />
+            )}
           </OptionCard>
         );
       })}

@@ -1,0 +1,227 @@
+import { createApprovedMechanic, createOperator } from "../factories/accounts";
+import {
+  advanceJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs";
+import {
+  DENVER_WEATHER_SUMMARY,
+  importDenverWeather,
+} from "../factories/weather";
+import { expect, test } from "../support/fixtures";
+import {
+  fillField,
+  findButton,
+  findField,
+  findText,
+  tapButton,
+} from "../support/page-actions";
+import {
+  chooseAirport,
+  completeAircraftStep,
+  completeProblemStep,
+  fillBudgetJob,
+  findOption,
+  postJob,
+  PROBLEM,
+  tapPost,
+} from "../support/post-job-actions";
+
+function installTapCounter(page) {
+  return page.addInitScript(() => {
+    window.tapCount = 0;
+    window.addEventListener("pointerdown", () => (window.tapCount += 1), {
+      capture: true,
+    });
+  });
+}
+
+test("a new operator posts a job, sees it posted, and finds it on Home", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createOperator(server));
+
+  await tapButton(page, "Post Job");
+  await fillBudgetJob(page, { tailNumber: "N123AB", budget: "800" });
+  await tapPost(page);
+
+  await expect(
+    page.getByRole("heading", { name: "N123AB · KDEN" }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Step 1 of 5: Posted" }),
+  ).toBeVisible();
+
+  await tapButton(page, "Back");
+
+  await expect(findText(page, "1 active")).toBeVisible();
+  await expect(
+    findButton(page, /N123AB · KDEN.*AOG now.*\$800 budget/),
+  ).toBeVisible();
+});
+
+test("posting with a saved aircraft and a recent airport takes at most 8 taps", async ({
+  server,
+  openApp,
+}) => {
+  const { operator } = await createPostedBudgetJob(server);
+  const page = await openApp(operator, "/", { beforeLoad: installTapCounter });
+
+  await tapButton(page, "Post Job");
+  await findOption(page, "N412KA").click();
+  await findOption(page, "KDEN").click();
+  await tapButton(page, "Next");
+  await findField(page, "Problem").click();
+  await page.keyboard.insertText(PROBLEM);
+  await tapButton(page, "Next");
+  await findField(page, "Budget").click();
+  await page.keyboard.insertText("800");
+  const job = await postJob(page, operator);
+
+  expect(job).toMatchObject({
+    tailNumber: "N412KA",
+    aircraftType: "King Air B200",
+    airportIcao: "KDEN",
+  });
+  expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(8);
+});
+
+test("a job that asks for quotes ignores the typed budget", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  const page = await openApp(operator, "/post-job");
+  await fillBudgetJob(page, { budget: "5" });
+
+  await findOption(page, "Get quotes").click();
+  const job = await postJob(page, operator);
+
+  expect(job).toMatchObject({ mode: "open", budgetCents: null });
+});
+
+test("a due time is picked in the airport's time zone", async ({
+  server,
+  openApp,
+}) => {
+  const nextYear = new Date().getFullYear() + 1;
+  const operator = await createOperator(server);
+  const page = await openApp(operator, "/post-job");
+  await completeAircraftStep(page);
+
+  await findOption(page, "Scheduled").click();
+  await tapButton(page, "Set date and time");
+  await page
+    .getByLabel("Date and time", { exact: true })
+    .fill(`${nextYear}-01-15T08:30`);
+  await tapButton(page, "Set time");
+  await completeProblemStep(page);
+  await fillField(page, "Budget", "800");
+  const job = await postJob(page, operator);
+
+  expect(job).toMatchObject({
+    urgency: "scheduled",
+    dueAt: `${nextYear}-01-15T15:30:00.000Z`,
+  });
+});
+
+test("the access note, contact phone and requirements are posted", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  const page = await openApp(operator, "/post-job");
+  await fillBudgetJob(page);
+
+  await tapButton(page, /Access and contact/);
+  await fillField(page, "How to reach the aircraft", "Signature, hangar 4");
+  await fillField(page, "Contact phone", "(303) 555-0142");
+  await tapButton(page, "Done");
+  await tapButton(page, /Requirements/);
+  await page
+    .getByRole("checkbox", { name: "Inspection Authorization" })
+    .click();
+  await tapButton(page, "Done");
+  const job = await postJob(page, operator);
+
+  expect(job).toMatchObject({
+    accessNote: "Signature, hangar 4",
+    contactPhone: "3035550142",
+    requiredQualifications: ["inspection_authorization"],
+  });
+});
+
+test("the chosen airport shows its weather", async ({ server, openApp }) => {
+  await importDenverWeather(server);
+  const page = await openApp(await createOperator(server), "/post-job");
+
+  await chooseAirport(page, "KDEN");
+
+  await expect(findText(page, DENVER_WEATHER_SUMMARY)).toBeVisible();
+});
+
+test("an airport that only off-duty mechanics cover says so", async ({
+  server,
+  openApp,
+}) => {
+  await createApprovedMechanic(server, { onDuty: false });
+  const page = await openApp(await createOperator(server), "/post-job");
+
+  await chooseAirport(page, "KDEN");
+
+  await expect(
+    findText(page, "No mechanic on duty covers this airport"),
+  ).toBeVisible();
+});
+
+test("the coverage count follows the required qualifications", async ({
+  server,
+  openApp,
+}) => {
+  await createApprovedMechanic(server);
+  await createApprovedMechanic(server, {
+    qualifications: ["drug_testing_program"],
+  });
+  const page = await openApp(await createOperator(server), "/post-job");
+  await fillBudgetJob(page);
+  await expect(findButton(page, "Post and alert 2 mechanics")).toBeVisible();
+
+  await tapButton(page, /Requirements/);
+  await page
+    .getByRole("checkbox", { name: "Drug and alcohol program" })
+    .click();
+  await tapButton(page, "Done");
+
+  await expect(findButton(page, "Post and alert 1 mechanic")).toBeVisible();
+});
+
+test("a repeat operator sees the discounted total before posting", async ({
+  server,
+  openApp,
+}) => {
+  const { operator } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "paid",
+  );
+  const page = await openApp(operator, "/post-job");
+  await tapButton(page, "Another tail number");
+
+  await fillBudgetJob(page, { budget: "800" });
+
+  await expect(
+    findText(page, "You pay $760.00 with your repeat discount"),
+  ).toBeVisible();
+});
+
+test("Back returns to the previous step with its text", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createOperator(server), "/post-job");
+  await fillBudgetJob(page);
+
+  await tapButton(page, "Back");
+
+  await expect(findField(page, "Problem")).toHaveValue(PROBLEM);
+});

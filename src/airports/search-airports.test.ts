@@ -1,0 +1,75 @@
+import { loadAirportTable, parseAirportRow } from "./airport-table";
+import { searchAirports } from "./search-airports";
+
+function searchIcaoCodes(query) {
+  return searchAirports(query).map((airport) => airport.icao);
+}
+
+it.each([
+  ["den", "KDEN"],
+  ["KDEN ", "KDEN"],
+  ["denver", "KDEN"],
+  ["ANC", "PANC"],
+  ["1v6", "K1V6"],
+  ["C83", "KC83"],
+  ["LHR", "EGLL"],
+  ["PBI", "KDJT"],
+  ["KPBI", "KDJT"],
+  ["montreal", "CYUL"],
+  ["MONTRÉAL", "CYUL"],
+  ["tromso", "ENTC"],
+  ["o’hare", "KORD"],
+  ["ohare", "KORD"],
+  ["St. Louis", "KSTL"],
+  ["Denver Intl", "KDEN"],
+  ["metro rocky", "KBJC"],
+  ["denver cent", "KAPA"],
+  ["Springfield, Illinois", "KSPI"],
+])("lists for %j the airport %s first", (query, expectedIcao) => {
+  expect(searchIcaoCodes(query)[0]).toBe(expectedIcao);
+});
+
+it("lists an FAA code's airport before the one with the same IATA code", () => {
+  expect(searchIcaoCodes("HND")).toEqual(["KHND", "RJTT"]);
+});
+
+it.each([
+  ["K1V6", "1V6"],
+  ["KC83", "C83"],
+])("displays %s as %s", (icao, expectedDisplayCode) => {
+  expect(searchAirports(icao)[0].displayCode).toBe(expectedDisplayCode);
+});
+
+it("returns the same fields as the server", () => {
+  expect(searchAirports("KDEN")).toEqual([
+    {
+      icao: "KDEN",
+      displayCode: "KDEN",
+      name: "Denver International Airport",
+      city: "Denver",
+      region: "Colorado",
+      timeZone: "America/Denver",
+    },
+  ]);
+});
+
+it.each([
+  ["blank text", "  "],
+  ["punctuation", "|.*("],
+  ["an unknown word", "denver zzqx"],
+  ["the middle of a word", "entennial"],
+  ["a latitude", "39.8617"],
+])("finds nothing for %s", (_description, query) => {
+  expect(searchAirports(query)).toEqual([]);
+});
+
+it("returns at most 20 airports", () => {
+  expect(searchAirports("san")).toHaveLength(20);
+});
+
+it.each([0, -1])("finds the row at index %i of the table", (rowIndex) => {
+  const table = loadAirportTable();
+  const { airport } = parseAirportRow(table, table.rows.at(rowIndex));
+
+  expect(searchAirports(airport.icao)[0]).toEqual(airport);
+});

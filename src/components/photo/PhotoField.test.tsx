@@ -1,0 +1,122 @@
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { createNetworkError, mockRoute } from "../../../test/support/mock-api";
+import { createMockDeviceAdapters } from "../../../test/support/mock-device-adapters";
+import { renderWithProviders } from "../../../test/support/render";
+import { PhotoField } from "./PhotoField";
+
+function renderSelfieField(props = {}) {
+  const deviceAdapters = createMockDeviceAdapters();
+  const onChange = jest.fn();
+  const uploadPhoto = mockRoute("POST /photos", { key: "photo-key" });
+
+  renderWithProviders(
+    <PhotoField
+      label="Selfie"
+      hint="Face the camera"
+      camera="front_camera"
+      value={null}
+      onChange={onChange}
+      {...props}
+    />,
+    { deviceAdapters },
+  );
+  return { ...deviceAdapters, onChange, uploadPhoto };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function pickPhoto(source = "Take a photo") {
+  await pressButton(/Add photo/);
+  await pressButton(source);
+}
+
+it("opens the requested camera for one photo", async () => {
+  const { photos, onChange } = renderSelfieField();
+
+  await pickPhoto();
+  await waitFor(() => expect(onChange).toHaveBeenCalled());
+
+  expect(photos.pickPhotos).toHaveBeenCalledWith({
+    source: "front_camera",
+    maxCount: 1,
+  });
+});
+
+it("does not open the camera until onBeforePick has finished", async () => {
+  const onBeforePick = jest.fn(() => new Promise(() => {}));
+  const { photos } = renderSelfieField({ onBeforePick });
+
+  await pickPhoto();
+
+  expect(onBeforePick).toHaveBeenCalled();
+  expect(photos.pickPhotos).not.toHaveBeenCalled();
+});
+
+it("deletes the file once it is uploaded", async () => {
+  const { photos } = renderSelfieField();
+
+  await pickPhoto();
+
+  await waitFor(() =>
+    expect(photos.deletePhoto).toHaveBeenCalledWith("photo.jpg"),
+  );
+});
+
+it("reports the key when a failed upload is retried", async () => {
+  const { onChange, uploadPhoto } = renderSelfieField();
+  uploadPhoto.mockRejectedValueOnce(createNetworkError());
+  await pickPhoto();
+
+  await pressButton("Retry uploading Selfie");
+
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith("photo-key"));
+});
+
+it("deletes the file of a failed upload that is removed", async () => {
+  const { photos, uploadPhoto } = renderSelfieField();
+  uploadPhoto.mockRejectedValue(createNetworkError());
+  await pickPhoto();
+
+  await pressButton("Remove Selfie");
+
+  expect(photos.deletePhoto).toHaveBeenCalledWith("photo.jpg");
+});
+
+it("ignores an upload that finishes after its photo was removed", async () => {
+  const { onChange, uploadPhoto } = renderSelfieField();
+  let finishUpload;
+  uploadPhoto.mockReturnValue(
+    new Promise((resolve) => (finishUpload = resolve)),
+  );
+  await pickPhoto();
+
+  await pressButton("Remove Selfie");
+  await act(async () => finishUpload({ key: "photo-key" }));
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+it.each([
+  ["Take a photo", "Camera access is off"],
+  ["Choose from library", "Photo access is off"],
+])("offers Settings when %j is denied", async (source, expectedTitle) => {
+  const { photos, externalApps } = renderSelfieField();
+  photos.pickPhotos.mockResolvedValue({ status: "permission_denied" });
+  await pickPhoto(source);
+
+  await pressButton("Open Settings");
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(externalApps.openSettings).toHaveBeenCalled();
+});
+
+it("explains a picker that fails", async () => {
+  const { photos } = renderSelfieField();
+  photos.pickPhotos.mockRejectedValue(new Error("decoding failed"));
+
+  await pickPhoto();
+
+  expect(await screen.findByText(/could not be added/)).toBeOnTheScreen();
+});
