@@ -6,7 +6,9 @@ export const RELAXED_RATE_LIMITS: Record<RateLimitName, RateLimit> = {
   codesPerEmail: RELAXED_LIMIT,
   codesPerIpAddress: RELAXED_LIMIT,
   jobPostsPerUser: RELAXED_LIMIT,
+  budgetRaisesPerUser: RELAXED_LIMIT,
   declinedCardsPerUser: RELAXED_LIMIT,
   messagesPerUser: RELAXED_LIMIT,
   photosPerUser: RELAXED_LIMIT,
+  summaryPdfsPerUser: RELAXED_LIMIT,
 };

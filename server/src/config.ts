@@ -9,9 +9,11 @@ export const DEFAULT_RATE_LIMITS = {
   codesPerEmail: { maxCount: 5, windowSeconds: 3_600 },
   codesPerIpAddress: { maxCount: 60, windowSeconds: 3_600 },
   jobPostsPerUser: { maxCount: 30, windowSeconds: 3_600 },
+  budgetRaisesPerUser: { maxCount: 30, windowSeconds: 3_600 },
   declinedCardsPerUser: { maxCount: 10, windowSeconds: 3_600 },
   messagesPerUser: { maxCount: 120, windowSeconds: 60 },
   photosPerUser: { maxCount: 200, windowSeconds: 86_400 },
+  summaryPdfsPerUser: { maxCount: 60, windowSeconds: 3_600 },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

@@ -2,9 +2,12 @@ import { z } from "zod";
 import { LIMITS, type Range } from "../limits.ts";
 import { formatCentsCompact } from "../utils/format.ts";
 
-export const idSchema = z.uuid();
+/** Lower-cased, because ids are also compared and emitted as strings. */
+export const idSchema = z.uuid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+export const userIdParamsSchema = z.object({ userId: idSchema });
 
 export const clientIdSchema = z
   .string()
@@ -49,6 +52,17 @@ export function createLineSchema(
   return createTextSchema(range, emptyMessage).overwrite((text) =>
     text.replace(/\s+/g, " "),
   );
+}
+
+/** An optional text field. Empty and whitespace-only input become null. */
+export function allowBlank(
+  schema: z.ZodString,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(schema.nullable());
 }
 
 export const nameSchema = createLineSchema(LIMITS.nameLength, "Enter a name");

@@ -2,6 +2,9 @@ import type { Logger } from "pino";
 import { z } from "zod";
 import { ApiError, createValidationError } from "../errors.ts";
 
+/** An array of invalid items could otherwise make a response many times larger than its request. */
+const MAX_FIELD_ERROR_COUNT = 50;
+
 /** RFC 9457 problem details. */
 export const problemSchema = z
   .object({
@@ -69,7 +72,7 @@ export function parseInput<Output>(
   const result = schema.safeParse(input);
   if (!result.success) {
     throw createValidationError(
-      result.error.issues.map((issue) => ({
+      result.error.issues.slice(0, MAX_FIELD_ERROR_COUNT).map((issue) => ({
         field: issue.path.slice(fieldPathStart).join("."),
         message: issue.message,
       })),

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import { retainedCertificates } from "../../src/modules/mechanics/tables.ts";
 import {
   createDoneJob,
@@ -17,11 +17,6 @@ import { context } from "../support/test-server.ts";
 let dispatcher;
 beforeEach(async () => {
   dispatcher = await createDispatcher();
-});
-
-// No foreign key links this table to `users`, so the shared truncation does not reach it.
-afterEach(async () => {
-  await context.db.delete(retainedCertificates);
 });
 
 async function listMechanicIds(path, query = {}) {

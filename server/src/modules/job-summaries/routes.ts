@@ -1,8 +1,7 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
+import { downloadJobSummary } from "./download-job-summary.ts";
 import { getJobSummary } from "./get-job-summary.ts";
-import { formatFileName } from "./pdf/content.ts";
-import { renderSummaryPdf } from "./pdf/render-summary-pdf.ts";
 import { jobSummarySchema } from "./schemas.ts";
 
 export const jobSummaryRoutes = [
@@ -27,10 +26,13 @@ export const jobSummaryRoutes = [
     request: { params: idParamsSchema },
     downloadType: "application/pdf",
     async handle({ context, user, params, response }) {
-      const summary = await getJobSummary(context, user, params.id);
-      const pdf = await renderSummaryPdf(summary);
+      const { fileName, pdf } = await downloadJobSummary(
+        context,
+        user,
+        params.id,
+      );
 
-      response.attachment(formatFileName(summary)).send(pdf);
+      response.attachment(fileName).send(pdf);
     },
   }),
 ];

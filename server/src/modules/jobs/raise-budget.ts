@@ -2,13 +2,12 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError, createFieldError } from "../../errors.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
-import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { assertJobPosted } from "./job-access.ts";
 import { lockJobAsParty } from "./queries.ts";
 import { getJob } from "./view/get-job.ts";
 import type { Job } from "./view/job-schema.ts";
-import { updateJob } from "./writes/update-job.ts";
+import { startAlertRound } from "./writes/start-alert-round.ts";
 
 export async function raiseBudget(
   context: ServerContext,
@@ -16,6 +15,9 @@ export async function raiseBudget(
   jobId: string,
   budgetCents: number,
 ): Promise<Job> {
+  // Each raise alerts every eligible mechanic, as a new job does.
+  await context.rateLimiter.consumeQuota("budgetRaisesPerUser", operator.id);
+
   await runInTransaction(context, async (transaction) => {
     const job = await lockJobAsParty(transaction.db, jobId, operator);
     const isRepeatedRequest = job.budgetCents === budgetCents;
@@ -37,11 +39,7 @@ export async function raiseBudget(
       );
     }
 
-    const updatedJob = await updateJob(transaction, job, {
-      budgetCents,
-      alertRound: job.alertRound + 1,
-    });
-    await enqueueAlertRound(transaction.db, updatedJob);
+    await startAlertRound(transaction, job, { budgetCents });
   });
 
   return getJob(context, operator, jobId);

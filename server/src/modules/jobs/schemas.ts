@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../../db/pagination.ts";
 import {
+  allowBlank,
   clientIdSchema,
   createCentsSchema,
   createLineSchema,
@@ -43,19 +44,8 @@ export const tailNumberSchema = z
   .max(LIMITS.tailNumberLength.max, TAIL_NUMBER_LENGTH_MESSAGE)
   .regex(/^[A-Z0-9-]*$/, "Use only letters, digits and hyphens");
 
-/** A form submits an optional field that was left empty as "". */
-function allowEmpty(
-  schema: z.ZodString,
-): z.ZodType<string | null, string | null> {
-  return z
-    .string()
-    .nullable()
-    .transform((text) => (text === "" ? null : text))
-    .pipe(schema.nullable());
-}
-
-export const aircraftTypeSchema = allowEmpty(
-  createLineSchema(LIMITS.aircraftTypeLength, "Enter the aircraft type"),
+export const aircraftTypeSchema = allowBlank(
+  createLineSchema(LIMITS.aircraftTypeLength),
 );
 
 export const budgetCentsSchema = createCentsSchema(LIMITS.budgetCents);
@@ -85,10 +75,8 @@ export const postJobSchema = z
     mode: hiringModeSchema,
     budgetCents: budgetCentsSchema.nullable().default(null),
     requiredQualifications: qualificationListSchema.default([]),
-    accessNote: allowEmpty(
-      createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft"),
-    ).default(null),
-    contactPhone: allowEmpty(phoneSchema).default(null),
+    accessNote: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
+    contactPhone: allowBlank(phoneSchema).default(null),
   })
   .refine((job) => job.mode !== "budget" || job.budgetCents !== null, {
     path: ["budgetCents"],
@@ -125,8 +113,7 @@ export const changeJobStatusSchema = z
 
 export const cancelJobSchema = z
   .object({
-    reason: reasonSchema
-      .nullable()
+    reason: allowBlank(reasonSchema)
       .default(null)
       .describe("Required from a mechanic"),
   })

@@ -63,7 +63,7 @@ export const updateProfileSchema = z
     onDuty: z.boolean(),
     baseAirport: icaoSchema,
     radiusNm: radiusSchema,
-    profilePhotoKey: idSchema.toLowerCase().nullable(),
+    profilePhotoKey: idSchema.nullable(),
     qualifications: qualificationListSchema,
   })
   .partial()

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../db/pagination.ts";
 import {
+  allowBlank,
   clientIdSchema,
   createTextSchema,
   idSchema,
@@ -11,20 +12,16 @@ import { jobStatusSchema } from "../jobs/schemas.ts";
 /** The maximum of PostgreSQL's integer type. */
 export const MAX_SEQUENCE = 2 ** 31 - 1;
 
-const EMPTY_MESSAGE_ERROR = "Write a message or add a photo";
-
 export const sendMessageSchema = z
   .object({
     jobId: idSchema,
     clientId: clientIdSchema,
-    text: createTextSchema(LIMITS.messageLength, EMPTY_MESSAGE_ERROR)
-      .nullable()
-      .default(null),
+    text: allowBlank(createTextSchema(LIMITS.messageLength)).default(null),
     photoKey: idSchema.nullable().default(null),
   })
   .refine(({ text, photoKey }) => text !== null || photoKey !== null, {
     path: ["text"],
-    error: EMPTY_MESSAGE_ERROR,
+    error: "Write a message or add a photo",
   })
   .meta({ id: "SendMessageRequest", description: "Payload of message:send" });
 

@@ -1,9 +1,9 @@
 import { eq } from "drizzle-orm";
-import { DateTime } from "luxon";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
 import { formatCents } from "../../utils/format.ts";
+import { formatAirportTime } from "../airports/airport-time.ts";
 import { airports } from "../airports/tables.ts";
 import { formatJobLabel } from "../jobs/job-label.ts";
 import { jobs, type JobRow } from "../jobs/tables.ts";
@@ -15,9 +15,11 @@ function formatReceipt(
   job: JobRow,
   timeZone: string,
 ): string {
-  const paymentTime = DateTime.fromJSDate(payment.createdAt, {
-    zone: timeZone,
-  }).toFormat("MMM d, yyyy, h:mm a ZZZZ", { locale: "en-US" });
+  const paymentTime = formatAirportTime(
+    payment.createdAt,
+    { timeZone },
+    "dateTime",
+  );
   const discountLines =
     payment.discountCents > 0
       ? [`Repeat discount: −${formatCents(payment.discountCents)}`]

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import {
+  allowBlank,
   clientIdSchema,
   createCentsSchema,
   createLineSchema,
@@ -64,9 +65,7 @@ export const offerQuoteSchema = z
     etaAt: timestampInputSchema,
     ...previewQuoteSchema.shape,
     partsLines: createPartsLinesSchema(partsLineSchema),
-    note: createTextSchema(LIMITS.noteLength, "Write a note or leave it out")
-      .nullable()
-      .default(null),
+    note: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
   })
   .meta({ id: "OfferQuoteRequest" });
 

@@ -1,6 +1,9 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
-import { idParamsSchema } from "../../http/field-schemas.ts";
+import {
+  idParamsSchema,
+  userIdParamsSchema,
+} from "../../http/field-schemas.ts";
 import { LEVEL_TERMS, LEVELS } from "../mechanics/levels.ts";
 import { getPublicProfile, listMechanicReviews } from "./public-profile.ts";
 import { reviewJob } from "./review-job.ts";
@@ -10,7 +13,6 @@ import {
   reviewJobSchema,
   reviewPageSchema,
   reviewSchema,
-  userIdParamsSchema,
 } from "./schemas.ts";
 
 export const reviewRoutes = [

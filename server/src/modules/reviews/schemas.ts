@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import { createTextSchema, idSchema } from "../../http/field-schemas.ts";
+import { allowBlank, createTextSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { airportSchema } from "../airports/schemas.ts";
 import { levelTermsSchema } from "../mechanics/levels.ts";
@@ -13,17 +13,13 @@ export const MAX_STARS = 5;
 
 const STARS_MESSAGE = `Pick 1 to ${MAX_STARS} stars`;
 
-export const userIdParamsSchema = z.object({ userId: idSchema });
-
 export const reviewJobSchema = z
   .object({
     stars: z
       .int(STARS_MESSAGE)
       .min(1, STARS_MESSAGE)
       .max(MAX_STARS, STARS_MESSAGE),
-    text: createTextSchema(LIMITS.noteLength, "Write a review or leave it out")
-      .nullable()
-      .default(null),
+    text: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
   })
   .meta({ id: "ReviewJobRequest" });
 

@@ -1,5 +1,9 @@
 import { z } from "zod";
-import { nameSchema, phoneSchema } from "../../http/field-schemas.ts";
+import {
+  allowBlank,
+  nameSchema,
+  phoneSchema,
+} from "../../http/field-schemas.ts";
 import { userRole } from "./tables.ts";
 
 export const userRoleSchema = z
@@ -32,7 +36,9 @@ export const pickRoleSchema = z
 export const updateAccountSchema = z
   .object({
     displayName: nameSchema,
-    phone: phoneSchema.nullable().describe("Null removes the number"),
+    phone: allowBlank(phoneSchema).describe(
+      "Null or blank text removes the number",
+    ),
     notifyJobUpdates: z.boolean(),
     notifyMessages: z.boolean(),
     notifyMoney: z.boolean(),

@@ -67,7 +67,7 @@ function listBoardJobs(
   const { group, tailNumber, cursor, limit } = query;
   const parameters = { tailNumber, cursor: cursor?.position, limit };
 
-  if (tailNumber !== undefined) {
+  if (tailNumber) {
     return fetchJobPage(context, dispatcher, searchQuery, parameters);
   }
 

@@ -1,11 +1,10 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import { enqueueAlertRound } from "../../alerts/enqueue-alert-round.ts";
 import { recordAuditEvent } from "../../audit/record-audit-event.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { assertJobPosted } from "../../jobs/job-access.ts";
 import { lockJob } from "../../jobs/queries.ts";
-import { updateJob } from "../../jobs/writes/update-job.ts";
+import { startAlertRound } from "../../jobs/writes/start-alert-round.ts";
 import { getDispatchJob } from "./get-dispatch-job.ts";
 import type { DispatchJob } from "./schemas.ts";
 
@@ -18,10 +17,7 @@ export async function repeatJobAlert(
     const job = await lockJob(transaction.db, jobId);
     assertJobPosted(job, transaction.now);
 
-    const updatedJob = await updateJob(transaction, job, {
-      alertRound: job.alertRound + 1,
-    });
-    await enqueueAlertRound(transaction.db, updatedJob);
+    await startAlertRound(transaction, job);
     await recordAuditEvent(transaction, {
       dispatcherId: dispatcher.id,
       action: "alert_again",

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../../../db/pagination.ts";
-import { reasonSchema } from "../../../http/field-schemas.ts";
+import { allowBlank, reasonSchema } from "../../../http/field-schemas.ts";
 import { incidentReportSchema } from "../../incident-reports/schemas.ts";
 import {
   repairOutcomeSchema,
@@ -71,7 +71,7 @@ const boardCursorSchema = z
 export const boardQuerySchema = pageQuerySchema.extend({
   cursor: boardCursorSchema.optional(),
   group: z.enum(["attention", "unfilled", "in_progress"]).default("attention"),
-  tailNumber: tailNumberSchema
+  tailNumber: allowBlank(tailNumberSchema)
     .optional()
     .describe(
       "Overrides group. A whole tail number finds all of its jobs, and a part finds active jobs",

@@ -1,6 +1,9 @@
 import { pageQuerySchema } from "../../../db/pagination.ts";
 import { defineRoute } from "../../../http/define-route.ts";
-import { reasonBodySchema } from "../../../http/field-schemas.ts";
+import {
+  reasonBodySchema,
+  userIdParamsSchema,
+} from "../../../http/field-schemas.ts";
 import { approveMechanic } from "./approve-mechanic.ts";
 import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
 import { listMechanics, listReviewQueue } from "./list-mechanics.ts";
@@ -11,7 +14,6 @@ import {
   dispatchMechanicSchema,
   mechanicListQuerySchema,
   mechanicPageSchema,
-  mechanicParamsSchema,
   rejectMechanicSchema,
 } from "./schemas.ts";
 import { suspendMechanic } from "./suspend-mechanic.ts";
@@ -47,7 +49,7 @@ export const dispatchMechanicRoutes = [
     method: "get",
     path: "/dispatch/mechanics/{userId}",
     roles: ["dispatcher"],
-    request: { params: mechanicParamsSchema },
+    request: { params: userIdParamsSchema },
     response: dispatchMechanicSchema,
     handle: ({ context, params }) =>
       getDispatchMechanic(context.db, params.userId),
@@ -60,7 +62,7 @@ export const dispatchMechanicRoutes = [
     method: "post",
     path: "/dispatch/mechanics/{userId}/approve",
     roles: ["dispatcher"],
-    request: { params: mechanicParamsSchema, body: approveMechanicSchema },
+    request: { params: userIdParamsSchema, body: approveMechanicSchema },
     response: dispatchMechanicSchema,
     handle: ({ context, user, params, body }) =>
       approveMechanic(context, user, params.userId, body),
@@ -73,7 +75,7 @@ export const dispatchMechanicRoutes = [
     method: "post",
     path: "/dispatch/mechanics/{userId}/reject",
     roles: ["dispatcher"],
-    request: { params: mechanicParamsSchema, body: rejectMechanicSchema },
+    request: { params: userIdParamsSchema, body: rejectMechanicSchema },
     response: dispatchMechanicSchema,
     handle: ({ context, user, params, body }) =>
       rejectMechanic(context, user, params.userId, body),
@@ -86,7 +88,7 @@ export const dispatchMechanicRoutes = [
     method: "post",
     path: "/dispatch/mechanics/{userId}/suspend",
     roles: ["dispatcher"],
-    request: { params: mechanicParamsSchema, body: reasonBodySchema },
+    request: { params: userIdParamsSchema, body: reasonBodySchema },
     response: dispatchMechanicSchema,
     handle: ({ context, user, params, body }) =>
       suspendMechanic(context, user, params.userId, body.reason),
@@ -98,7 +100,7 @@ export const dispatchMechanicRoutes = [
     method: "post",
     path: "/dispatch/mechanics/{userId}/reinstate",
     roles: ["dispatcher"],
-    request: { params: mechanicParamsSchema },
+    request: { params: userIdParamsSchema },
     response: dispatchMechanicSchema,
     handle: ({ context, user, params }) =>
       reinstateMechanic(context, user, params.userId),

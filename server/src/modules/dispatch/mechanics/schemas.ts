@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../../db/pagination.ts";
-import { idSchema, reasonSchema } from "../../../http/field-schemas.ts";
+import { reasonSchema } from "../../../http/field-schemas.ts";
 import { LIMITS } from "../../../limits.ts";
 import { auditEventSchema } from "../../audit/schemas.ts";
 import { jobReferenceSchema } from "../../jobs/jobs-in-progress.ts";
@@ -9,8 +9,6 @@ import {
   mechanicProfileSchema,
   mechanicStatusSchema,
 } from "../../mechanics/schemas.ts";
-
-export const mechanicParamsSchema = z.object({ userId: idSchema });
 
 export const mechanicListQuerySchema = pageQuerySchema.extend({
   status: mechanicStatusSchema.optional(),

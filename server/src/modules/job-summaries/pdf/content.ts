@@ -1,5 +1,5 @@
-import { DateTime } from "luxon";
 import { formatCents, formatCentsCompact } from "../../../utils/format.ts";
+import { formatAirportTime } from "../../airports/airport-time.ts";
 import type { RepairOutcome } from "../../jobs/tables.ts";
 import type { Price } from "../../pricing/price-view.ts";
 import { MAX_STARS } from "../../reviews/schemas.ts";
@@ -16,20 +16,6 @@ const REPAIR_OUTCOME_LABELS: Record<RepairOutcome, string> = {
   diagnosis_only: "Diagnosis only",
 };
 
-const DATE_FORMAT = "MMM d, yyyy";
-const DATE_TIME_FORMAT = `${DATE_FORMAT}, h:mm a ZZZZ`;
-
-function formatAirportTime(
-  time: Date,
-  { airport }: JobSummary,
-  format: string,
-): string {
-  return DateTime.fromJSDate(time, { zone: airport.timeZone }).toFormat(
-    format,
-    { locale: "en-US" },
-  );
-}
-
 /** Omits the labels whose value is null. */
 function createRows(
   valuesByLabel: Record<string, string | null>,
@@ -40,7 +26,7 @@ function createRows(
 }
 
 export function formatFileName(summary: JobSummary): string {
-  const date = formatAirportTime(summary.doneAt, summary, "yyyy-MM-dd");
+  const date = formatAirportTime(summary.doneAt, summary.airport, "isoDate");
   return `Rampside-${summary.tailNumber}-${date}.pdf`;
 }
 
@@ -55,8 +41,8 @@ export function listDetailRows(summary: JobSummary): LabelledValue[] {
     Operator: summary.operatorName,
     Mechanic: summary.mechanicName,
     Certificate: summary.certNumber && `A&P ${summary.certNumber}`,
-    Posted: formatAirportTime(summary.createdAt, summary, DATE_TIME_FORMAT),
-    Completed: formatAirportTime(summary.doneAt, summary, DATE_TIME_FORMAT),
+    Posted: formatAirportTime(summary.createdAt, summary.airport, "dateTime"),
+    Completed: formatAirportTime(summary.doneAt, summary.airport, "dateTime"),
     Outcome:
       summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
   });
@@ -89,12 +75,16 @@ export function listPaymentNotes(summary: JobSummary): string[] {
     return ["Confirming payment"];
   }
 
-  const paymentNote = `Paid ${formatAirportTime(paidAt, summary, DATE_FORMAT)} with ${payment.cardBrand} ending ${payment.cardLast4}`;
+  const paymentNote = `Paid ${formatAirportTime(paidAt, summary.airport, "date")} with ${payment.cardBrand} ending ${payment.cardLast4}`;
   if (refund === null) {
     return [paymentNote];
   }
 
-  const refundDate = formatAirportTime(refund.createdAt, summary, DATE_FORMAT);
+  const refundDate = formatAirportTime(
+    refund.createdAt,
+    summary.airport,
+    "date",
+  );
   return [
     paymentNote,
     refund.status === "refunded"
