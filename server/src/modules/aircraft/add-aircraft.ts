@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
+import { lockActiveUser } from "../users/lock-user.ts";
 import { getAircraft, upsertAircraft } from "./queries.ts";
 import type { AddAircraftInput, Aircraft } from "./schemas.ts";
 
@@ -11,6 +12,7 @@ export function addAircraft(
   input: AddAircraftInput,
 ): Promise<Aircraft> {
   return runInTransaction(context, async ({ db, now }) => {
+    await lockActiveUser(db, operator.id);
     const aircraftId = await upsertAircraft(db, operator.id, input, now);
     return getAircraft(db, operator.id, aircraftId);
   });

@@ -8,6 +8,7 @@ import { formatJobLabel } from "../jobs/job-label.ts";
 import { lockJobAsParty } from "../jobs/queries.ts";
 import type { JobRow } from "../jobs/tables.ts";
 import { updateJob } from "../jobs/writes/update-job.ts";
+import { lockActiveUser } from "../users/lock-user.ts";
 import { notifyDispatchers } from "../users/notify-dispatchers.ts";
 import { getIncidentReport, isReportedBy } from "./queries.ts";
 import type { IncidentReport, ReportIncidentInput } from "./schemas.ts";
@@ -56,6 +57,7 @@ export async function reportIncident(
   input: ReportIncidentInput,
 ): Promise<IncidentReport> {
   const reportId = await runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction.db, reporter.id);
     const job = await lockJobAsParty(transaction.db, jobId, reporter);
 
     const [storedReport] = await transaction.db

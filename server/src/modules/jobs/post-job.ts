@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
@@ -9,8 +9,12 @@ import { addMilliseconds } from "../../utils/time.ts";
 import { upsertAircraft } from "../aircraft/queries.ts";
 import { resolveAirportField } from "../airports/queries.ts";
 import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
+import {
+  createUnauthenticatedError,
+  type Actor,
+} from "../auth/authenticate-user.ts";
 import { attachPhotos } from "../photos/attach-photos.ts";
+import { selectActiveUser } from "../users/queries.ts";
 import { POSTED_JOB_LIFETIME_MS } from "./lifecycle.ts";
 import type { PostJobInput } from "./schemas.ts";
 import { jobs, type JobRow } from "./tables.ts";
@@ -63,7 +67,11 @@ async function createJob(
         expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
       })
       .onConflictDoNothing()
-      .returning();
+      .returning({
+        ...getTableColumns(jobs),
+        // The lock waits for an account deletion in progress, and makes a later one wait for this job.
+        isOperatorActive: sql<boolean>`exists (${selectActiveUser(operatorId)} for share)`,
+      });
 
     // No row means that a concurrent request with the same clientId committed first.
     if (!job) {
@@ -73,6 +81,10 @@ async function createJob(
           clientId: input.clientId,
         }),
       );
+    }
+
+    if (!job.isOperatorActive) {
+      throw createUnauthenticatedError();
     }
 
     await attachPhotos(db, {

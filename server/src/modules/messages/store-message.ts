@@ -1,6 +1,8 @@
-import { sql } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
+import { selectActiveUser } from "../users/queries.ts";
 import { conversations, messages, type MessageRow } from "./tables.ts";
 
 const jobIdPlaceholder = sql.placeholder("jobId");
@@ -25,7 +27,11 @@ const insertMessageQuery = definePreparedQuery((db) =>
     .onConflictDoNothing({
       target: [messages.senderId, messages.jobId, messages.clientId],
     })
-    .returning()
+    .returning({
+      ...getTableColumns(messages),
+      // Account deletion updates each of the sender's jobs, so the job's lock serializes the two.
+      isSenderActive: sql<boolean>`exists (${selectActiveUser(sql.placeholder("senderId"))})`,
+    })
     .prepare("insert_message"),
 );
 
@@ -71,9 +77,14 @@ export async function storeMessage(
   recipientId: string,
 ): Promise<MessageRow | undefined> {
   const [message] = await insertMessageQuery(db).execute(values);
-  if (message) {
-    await upsertConversationsQuery(db).execute({ ...message, recipientId });
+  if (!message) {
+    return undefined;
   }
+  if (!message.isSenderActive) {
+    throw createUnauthenticatedError();
+  }
+
+  await upsertConversationsQuery(db).execute({ ...message, recipientId });
 
   return message;
 }

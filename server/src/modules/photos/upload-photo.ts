@@ -1,8 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
+import {
+  createUnauthenticatedError,
+  type Actor,
+} from "../auth/authenticate-user.ts";
+import { getUser } from "../users/queries.ts";
 import { encodePhoto } from "./encode-photo.ts";
-import { writePhotoFiles } from "./photo-files.ts";
+import { deletePhotoFiles, writePhotoFiles } from "./photo-files.ts";
 import type { UploadedPhoto } from "./schemas.ts";
 import { photos } from "./tables.ts";
 
@@ -17,15 +22,21 @@ export async function uploadPhoto(
   const key = randomUUID();
 
   // The row is inserted first, so that the purge of unattached photos finds the files of an interrupted write.
-  await db
-    .insert(photos)
-    .values({
-      key,
-      uploaderId: uploader.id,
-      bytes: photo.full.length,
-      createdAt: clock.now(),
-    });
+  await db.insert(photos).values({
+    key,
+    uploaderId: uploader.id,
+    bytes: photo.full.length,
+    createdAt: clock.now(),
+  });
   await writePhotoFiles(config.photoDirectory, key, photo);
+
+  // An account deletion that has already committed can have missed the row or the files.
+  const { deletedAt } = await getUser(db, uploader.id);
+  if (deletedAt !== null) {
+    await deletePhotoFiles(config.photoDirectory, [key]);
+    await db.delete(photos).where(eq(photos.key, key));
+    throw createUnauthenticatedError();
+  }
 
   return { key };
 }

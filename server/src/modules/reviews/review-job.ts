@@ -10,7 +10,7 @@ import { updateJob } from "../jobs/writes/update-job.ts";
 import { lockMechanicProfile } from "../mechanics/queries.ts";
 import { recalculateLevel } from "../mechanics/recalculate-level.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import { lockUser } from "../users/lock-user.ts";
+import { lockActiveUser } from "../users/lock-user.ts";
 import { findReview } from "./queries.ts";
 import type { Review, ReviewJobInput } from "./schemas.ts";
 import { reviews } from "./tables.ts";
@@ -55,7 +55,7 @@ export async function reviewJob(
 
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const { displayName: operatorName } = await lockUser(db, operator.id);
+    const { displayName: operatorName } = await lockActiveUser(db, operator.id);
     await lockMechanicProfile(db, mechanicId);
     const job = await lockJob(db, jobId);
 

@@ -4,6 +4,7 @@ import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createConflictError } from "../../../errors.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
+import { deleteSignInCode } from "../../auth/queries.ts";
 import { getEffectiveStatus } from "../../jobs/lifecycle.ts";
 import { jobs, type JobRow } from "../../jobs/tables.ts";
 import { markJobCancelled } from "../../jobs/writes/mark-job-cancelled.ts";
@@ -36,6 +37,9 @@ export async function deleteAccount(
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
+
+    // Sign-in locks the code before the user. The opposite order here could deadlock with it.
+    await deleteSignInCode(db, actor.id);
     const user = await lockActiveUser(db, actor.id);
     const profile = await lockMechanicProfile(db, actor.id);
     const activeJobs = await lockActiveOperatorJobs(db, actor.id);

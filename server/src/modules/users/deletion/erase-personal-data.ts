@@ -9,7 +9,7 @@ import { jobViewers } from "../../alerts/tables.ts";
 import { isDecisionOnMechanic } from "../../audit/queries.ts";
 import { auditEvents } from "../../audit/tables.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
-import { sessions, signInCodes } from "../../auth/tables.ts";
+import { sessions } from "../../auth/tables.ts";
 import { incidentReports } from "../../incident-reports/tables.ts";
 import { hasJobParty } from "../../jobs/jobs-in-progress.ts";
 import { jobs } from "../../jobs/tables.ts";
@@ -96,7 +96,6 @@ export async function erasePersonalData(
   user: Actor & { email: string },
 ): Promise<void> {
   await anonymizeJobs(db, user);
-  await db.delete(signInCodes).where(eq(signInCodes.email, user.email));
 
   // Changing a unique column waits for uncommitted rows that reference the user, so the next steps see them.
   await db
