@@ -23,6 +23,7 @@ export const LIMITS = {
   maxPhotosPerJob: 6,
   maxPhotoBytes: 10 * 1024 * 1024,
   maxPhotoPixels: 50_000_000,
+  maxUploadEdgePixels: 20_000,
   maxPhotoEdgePixels: 1_600,
   maxRequestBytes: 100_000,
   defaultPageSize: 20,

@@ -22,6 +22,12 @@ export function serializeError(error: unknown): object {
     return { type: "DatabaseError", code, table, column, constraint, routine };
   }
 
+  // Nodemailer appends the SMTP reply to `message`, and a reply can quote the recipient or the subject.
+  if (error instanceof Error && "responseCode" in error && "code" in error) {
+    const { code, responseCode } = error;
+    return { type: "SmtpError", code, responseCode };
+  }
+
   if (error instanceof Error) {
     const cause =
       error.cause === undefined ? undefined : serializeError(error.cause);

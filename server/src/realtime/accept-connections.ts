@@ -40,5 +40,14 @@ export function acceptConnections(
     }
 
     await socket.join(socket.data.userId);
+
+    // A sign-out during the handshake found no socket to close, so the session is checked again.
+    try {
+      await authenticateUser(context, socket.data.token, "any");
+    } catch (error) {
+      reportError(error, context.logger);
+      // Unlike `disconnect`, this lets the client reconnect if the cause was a database failure.
+      socket.conn.close();
+    }
   });
 }

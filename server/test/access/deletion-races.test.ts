@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { postIncidentReport } from "../factories/incident-reports.ts";
 import { createPostedBudgetJob, postJob } from "../factories/jobs.ts";
 import { createMessagePacket } from "../factories/messages.ts";
-import { createPaidJob } from "../factories/payments.ts";
+import { createPaidJob, refundJob } from "../factories/payments.ts";
 import { createImage, postPhoto } from "../factories/photos.ts";
 import { postReview } from "../factories/reviews.ts";
 import { createOperator } from "../factories/users.ts";
@@ -82,6 +82,7 @@ describe("a write during the account's deletion", () => {
     "stores no message from the %s",
     async (role) => {
       const { job, [role]: sender } = await createPaidJob();
+      await refundJob(job); // Unsent earnings would block the deletion.
       const packet = createMessagePacket(job, {
         text: PERSONAL_TEXT,
         photoKey: null,

@@ -6,10 +6,19 @@ export const locationSharingSchema = z
   .object({ enabled: z.boolean() })
   .meta({ id: "LocationSharingRequest" });
 
+/** Rounded to about 1 cm. PostgreSQL raises an underflow error when it squares a tiny difference. */
+function createCoordinateSchema(maxDegrees: number): z.ZodNumber {
+  return z
+    .number()
+    .min(-maxDegrees)
+    .max(maxDegrees)
+    .overwrite((degrees) => Number(degrees.toFixed(7)));
+}
+
 export const updateLocationSchema = z
   .object({
-    lat: z.number().min(-90).max(90),
-    lng: z.number().min(-180).max(180),
+    lat: createCoordinateSchema(90),
+    lng: createCoordinateSchema(180),
     recordedAt: timestampInputSchema.optional(),
   })
   .meta({ id: "UpdateLocationRequest" });

@@ -49,17 +49,30 @@ function encodeJpeg(image: Buffer, maxEdgePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
+export function createTooLargeError(limitText: string): ApiError {
+  return new ApiError({
+    status: 413,
+    code: "photo_too_large",
+    title: `Use a photo of at most ${limitText}`,
+  });
+}
+
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   // This reads the header only, so an oversized image is refused before any pixel is decoded.
   const { width, height } = await runDecoder(() =>
     sharp(upload, { limitInputPixels: false }).metadata(),
   );
   if (width * height > LIMITS.maxPhotoPixels) {
-    throw new ApiError({
-      status: 413,
-      code: "photo_too_large",
-      title: `Use a photo of at most ${LIMITS.maxPhotoPixels / 1_000_000} megapixels`,
-    });
+    throw createTooLargeError(
+      `${LIMITS.maxPhotoPixels / 1_000_000} megapixels`,
+    );
+  }
+
+  // The decoder buffers hundreds of whole rows, so its memory use grows with the width.
+  if (Math.max(width, height) > LIMITS.maxUploadEdgePixels) {
+    throw createTooLargeError(
+      `${LIMITS.maxUploadEdgePixels.toLocaleString("en-US")} pixels a side`,
+    );
   }
 
   const full = await runDecoder(() =>

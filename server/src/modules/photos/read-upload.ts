@@ -1,8 +1,9 @@
 import { promisify } from "node:util";
 import type { Request, Response } from "express";
 import multer from "multer";
-import { ApiError, createFieldError } from "../../errors.ts";
+import { createFieldError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
+import { createTooLargeError } from "./encode-photo.ts";
 
 export const UPLOAD_FIELD = "file";
 
@@ -30,11 +31,9 @@ export async function readUpload(
       error instanceof multer.MulterError &&
       error.code === "LIMIT_FILE_SIZE"
     ) {
-      throw new ApiError({
-        status: 413,
-        code: "photo_too_large",
-        title: `Use a photo of at most ${LIMITS.maxPhotoBytes / BYTES_PER_MEGABYTE} MB`,
-      });
+      throw createTooLargeError(
+        `${LIMITS.maxPhotoBytes / BYTES_PER_MEGABYTE} MB`,
+      );
     }
 
     // Memory storage does no I/O, so every other error is caused by the request.
