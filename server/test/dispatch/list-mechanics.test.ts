@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it } from "vitest";
-import { retainedCertificates } from "../../src/modules/mechanics/tables.ts";
 import {
   createDoneJob,
   createMatchedBudgetJob,
@@ -12,7 +11,6 @@ import {
   createMechanicWithStatus,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { context } from "../support/test-server.ts";
 
 let dispatcher;
 beforeEach(async () => {

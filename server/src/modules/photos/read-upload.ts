@@ -1,7 +1,7 @@
 import { promisify } from "node:util";
 import type { Request, Response } from "express";
 import multer from "multer";
-import { createFieldError } from "../../errors.ts";
+import { createFieldError, type ApiError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
 import { createTooLargeError } from "./encode-photo.ts";
 

@@ -1,0 +1,126 @@
+import { describe, expect, it } from "vitest";
+import { postIncidentReport } from "../factories/incident-reports.ts";
+import { createJobWithStatus, postJob } from "../factories/jobs.ts";
+import { putLocation, setLocationSharing } from "../factories/locations.ts";
+import { sendMessage } from "../factories/messages.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createMechanicWithStatus,
+  createOperator,
+  createUser,
+  updateMechanicProfile,
+} from "../factories/users.ts";
+import { connectSocket } from "../support/clients.ts";
+import { context, waitForIdleQueue } from "../support/test-server.ts";
+
+const BARRIER_EVENT = "test:barrier";
+
+async function createListeners() {
+  return {
+    operator: await createOperator(),
+    mechanic: await createApprovedMechanic(),
+    inRange: await createApprovedMechanic(),
+    dispatcher: await createDispatcher(),
+    otherOperator: await createOperator(),
+    outOfRange: await createApprovedMechanic({ baseAirport: "KJFK" }),
+    pending: await createMechanicWithStatus("pending"),
+    suspended: await createMechanicWithStatus("suspended"),
+    noRole: await createUser(),
+  };
+}
+
+async function createJob(status, { operator, mechanic }) {
+  const parties = status === "posted" ? { operator } : { operator, mechanic };
+
+  return { ...(await createJobWithStatus(status, parties)), mechanic };
+}
+
+/** Runs `runAction`, and returns a function that names the `listeners` who have received `eventName`. */
+async function recordRecipients(listeners, eventName, runAction) {
+  const users = Object.values(listeners);
+  const connections = await Promise.all(
+    users.map((user) => connectSocket(user)),
+  );
+
+  await runAction();
+  await waitForIdleQueue();
+
+  // A socket that has received the barrier has also received the events before it.
+  context.emitter.emitToUsers(
+    users.map((user) => user.id),
+    BARRIER_EVENT,
+    {},
+  );
+  await Promise.all(
+    connections.map(({ waitForEvent }) => waitForEvent(BARRIER_EVENT)),
+  );
+
+  return () =>
+    Object.keys(listeners).filter(
+      (_name, index) => connections[index].listEvents(eventName).length > 0,
+    );
+}
+
+const ACTIONS = {
+  post: ({ operator }) => postJob(operator),
+  accept: ({ mechanic, job }) => mechanic.client.post(`/jobs/${job.id}/accept`),
+  cancel: ({ operator, job }) => operator.client.post(`/jobs/${job.id}/cancel`),
+  message: ({ operator, job }) => sendMessage(operator, job),
+  report: ({ operator, job }) => postIncidentReport(operator, job),
+  async move({ mechanic, job }) {
+    await setLocationSharing(mechanic, job, true);
+    await putLocation(mechanic, job);
+  },
+};
+
+describe("with an approved mechanic", () => {
+  it.each([
+    ["notification:new", "post", "posted", ["mechanic", "inRange"]],
+    ["notification:new", "accept", "posted", ["operator"]],
+    ["notification:new", "cancel", "matched", ["mechanic"]],
+    ["notification:new", "message", "matched", ["mechanic"]],
+    ["notification:new", "report", "matched", ["dispatcher"]],
+    ["job:status", "accept", "posted", ["operator", "mechanic", "inRange"]],
+    ["job:status", "cancel", "matched", ["operator", "mechanic"]],
+    ["message:new", "message", "matched", ["operator", "mechanic"]],
+    ["location:update", "move", "en_route", ["operator", "mechanic"]],
+  ])(
+    "%s after action %s on a %s job reaches only %j",
+    async (eventName, actionName, status, expectedNames) => {
+      const listeners = await createListeners();
+      const scenario = await createJob(status, listeners);
+
+      const getRecipients = await recordRecipients(listeners, eventName, () =>
+        ACTIONS[actionName](scenario),
+      );
+
+      await expect.poll(getRecipients).toEqual(expectedNames);
+    },
+  );
+});
+
+describe("after the mechanic's suspension", () => {
+  it.each([
+    ["job:status", "cancel", "posted", ["operator", "inRange"]],
+    ["job:status", "report", "working", ["operator"]],
+    ["message:new", "message", "working", ["operator"]],
+    ["notification:new", "message", "working", []],
+  ])(
+    "%s after action %s on a %s job reaches only %j",
+    async (eventName, actionName, status, expectedNames) => {
+      const listeners = await createListeners();
+      const scenario = await createJob(status, listeners);
+      await updateMechanicProfile(listeners.mechanic, {
+        status: "suspended",
+        onDuty: false,
+      });
+
+      const getRecipients = await recordRecipients(listeners, eventName, () =>
+        ACTIONS[actionName](scenario),
+      );
+
+      await expect.poll(getRecipients).toEqual(expectedNames);
+    },
+  );
+});

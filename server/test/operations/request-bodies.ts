@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { createJobRequest, WORK_SUMMARY } from "../factories/jobs.ts";
+import { KAPA_POSITION } from "../factories/locations.ts";
+import { createMessagePacket } from "../factories/messages.ts";
+import { createBankAccount } from "../factories/payment-methods.ts";
+import { createPaymentRequest } from "../factories/payments.ts";
+import { createArrivalTime, createQuoteRequest } from "../factories/quotes.ts";
+import { createEmailAddress } from "../factories/users.ts";
+import { clock } from "../support/test-server.ts";
+
+const reason = "The aircraft was repaired elsewhere.";
+const qualifications = ["inspection_authorization"];
+const completion = { workSummary: WORK_SUMMARY, repairOutcome: "repaired" };
+const addition = { addHours: 2, addPartsCents: 8_500 };
+
+function createPosition() {
+  return { ...KAPA_POSITION, recordedAt: clock.now().toISOString() };
+}
+
+/** Builds an operation's valid body from its scenario. Optional fields are set, so that they are mutated too. */
+export const BODY_FACTORIES = {
+  requestCode: () => ({ email: createEmailAddress() }),
+  verifyCode: ({ email, code }) => ({ email, code }),
+  pickRole: () => ({ role: "operator", displayName: "Front Range Charter" }),
+  updateAccount: () => ({
+    displayName: "Pat Lee",
+    phone: "3035550142",
+    notifyJobUpdates: true,
+    notifyMessages: true,
+    notifyMoney: true,
+    notifyByEmail: true,
+  }),
+  setPushToken: () => ({ token: randomUUID() }),
+
+  addAircraft: () => ({ tailNumber: "N412KA", aircraftType: "King Air" }),
+  updateAircraft: () => ({ tailNumber: "N412KA", aircraftType: "King Air" }),
+
+  submitApplication: ({ mechanic }) => ({
+    ...mechanic.application,
+    qualifications,
+  }),
+  updateMechanicProfile: () => ({
+    onDuty: true,
+    baseAirport: "KAPA",
+    radiusNm: 60,
+    profilePhotoKey: null,
+    qualifications,
+  }),
+  connectPayoutAccount: () => createBankAccount(),
+
+  previewBudget: () => ({ budgetCents: 90_000 }),
+  postJob: () =>
+    createJobRequest({
+      aircraftType: "King Air",
+      photoKeys: [],
+      urgency: "scheduled",
+      dueAt: createArrivalTime(600),
+      requiredQualifications: qualifications,
+      accessNote: "Hangar 4",
+      contactPhone: "3035550142",
+    }),
+  raiseBudget: () => ({ budgetCents: 90_000 }),
+  changeJobStatus: () => ({
+    status: "done",
+    ...completion,
+    occurredAt: clock.now().toISOString(),
+  }),
+  cancelJob: () => ({ reason }),
+
+  previewQuote: () => createQuoteRequest(),
+  offerQuote: () => createQuoteRequest({ note: "I have the part in stock." }),
+  previewChange: () => addition,
+  requestChange: () => ({ clientId: randomUUID(), ...addition, reason }),
+
+  setLocationSharing: () => ({ enabled: true }),
+  updateLocation: createPosition,
+  "location:update": ({ job }) => ({ jobId: job.id, ...createPosition() }),
+  "message:send": ({ job }) => createMessagePacket(job, { photoKey: null }),
+  markChatRead: () => ({ sequence: 1 }),
+
+  payJob: () => createPaymentRequest(),
+  reviewJob: () => ({ stars: 5, text: "Quick and tidy." }),
+  reportIncident: () => ({ clientId: randomUUID(), description: reason }),
+
+  approveMechanic: () => ({ applicationVersion: 1, qualifications }),
+  rejectMechanic: () => ({ applicationVersion: 1, reason }),
+  suspendMechanic: () => ({ reason }),
+  completeJob: () => ({ reason, ...completion }),
+  closeJob: () => ({ reason }),
+  refundPayment: () => ({ reason }),
+  resolveIncidentReport: () => ({ note: reason }),
+};

@@ -1,0 +1,93 @@
+import { createJobWithPendingChange } from "../factories/change-requests.ts";
+import { createReportedJob } from "../factories/incident-reports.ts";
+import {
+  createDoneJob,
+  createEnRouteJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  createPostedOpenJob,
+  createWorkingJob,
+} from "../factories/jobs.ts";
+import { createJobWithLocationSharing } from "../factories/locations.ts";
+import { createPaidJob } from "../factories/payments.ts";
+import { createScheduledPayout } from "../factories/payouts.ts";
+import { createQuotedJob } from "../factories/quotes.ts";
+import { createReviewedJob } from "../factories/reviews.ts";
+import * as scenarios from "./scenarios.ts";
+
+/** The state in which each operation succeeds. An operation that needs only users has no entry. */
+export const SCENARIO_FACTORIES = {
+  verifyCode: scenarios.createSignInCode,
+  listNotifications: scenarios.createNotifications,
+  markNotificationRead: scenarios.createNotifications,
+
+  listAircraft: scenarios.createSavedAircraft,
+  getAircraft: scenarios.createSavedAircraft,
+  updateAircraft: scenarios.createSavedAircraft,
+  removeAircraft: scenarios.createSavedAircraft,
+  listAircraftJobs: scenarios.createSavedAircraft,
+  listRecentAirports: createPostedBudgetJob,
+
+  "getPhoto/unattached": scenarios.createUnattachedPhoto,
+  "getPhoto/postedJob": scenarios.createPostedJobPhoto,
+  "getPhoto/matchedJob": scenarios.createMatchedJobPhoto,
+  "getPhoto/message": scenarios.createChat,
+  "getPhoto/identity": scenarios.createIdImage,
+  "getPhoto/profile": scenarios.createProfilePhoto,
+
+  submitApplication: scenarios.createIdImage,
+  getMechanicPublicProfile: createQuotedJob,
+  listMechanicReviews: createReviewedJob,
+  listPayouts: createScheduledPayout,
+
+  listJobs: createMatchedBudgetJob,
+  listNearbyJobs: createPostedBudgetJob,
+  "getJob/posted": createPostedBudgetJob,
+  "getJob/matched": createMatchedBudgetJob,
+  recordJobView: createPostedBudgetJob,
+  raiseBudget: createPostedBudgetJob,
+  acceptJob: createPostedBudgetJob,
+  changeJobStatus: createWorkingJob,
+  cancelJob: createMatchedBudgetJob,
+
+  previewQuote: createPostedOpenJob,
+  offerQuote: createPostedOpenJob,
+  listJobQuotes: createQuotedJob,
+  listOpenQuotes: createQuotedJob,
+  withdrawQuote: createQuotedJob,
+  hireQuote: createQuotedJob,
+
+  previewChange: createMatchedBudgetJob,
+  requestChange: createMatchedBudgetJob,
+  listChangeRequests: createJobWithPendingChange,
+  approveChange: createJobWithPendingChange,
+  declineChange: createJobWithPendingChange,
+
+  setLocationSharing: createEnRouteJob,
+  updateLocation: createJobWithLocationSharing,
+  "location:update": createJobWithLocationSharing,
+  "message:send": createMatchedBudgetJob,
+  listMessages: scenarios.createChat,
+  markChatRead: scenarios.createChat,
+  listConversations: scenarios.createChat,
+
+  payJob: createDoneJob,
+  reviewJob: createPaidJob,
+  getJobSummary: createDoneJob,
+  downloadJobSummary: createDoneJob,
+  reportIncident: createMatchedBudgetJob,
+  listIncidentReports: createReportedJob,
+
+  getBoard: createReportedJob,
+  getDispatchJob: createMatchedBudgetJob,
+  repeatJobAlert: createPostedBudgetJob,
+  completeJob: createWorkingJob,
+  closeJob: createMatchedBudgetJob,
+  refundPayment: createPaidJob,
+  resolveIncidentReport: createReportedJob,
+  listReviewQueue: scenarios.createPendingMechanic,
+  approveMechanic: scenarios.createPendingMechanic,
+  rejectMechanic: scenarios.createPendingMechanic,
+  reinstateMechanic: scenarios.createSuspendedMechanic,
+  listAuditEvents: scenarios.createIdImage,
+};
