@@ -22,6 +22,11 @@ export async function fillField(scope, label, text) {
   await findField(scope, label).fill(text);
 }
 
+/** A row of a breakdown, whose text is its label and its value. */
+export function findValueRow(scope, label) {
+  return scope.getByRole("group", { name: `${label}: ` });
+}
+
 export function findSheet(page) {
   return page.getByRole("dialog");
 }

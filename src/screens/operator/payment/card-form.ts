@@ -11,11 +11,11 @@ function removeSeparators(text: string): string {
 
 /** Null when `text` is malformed or in the past. */
 function parseExpiry(text: string): { month: string; year: string } | null {
-  const { month, year } = cardValidator.expirationDate(
+  const { isValid, month, year } = cardValidator.expirationDate(
     text.trim().replace(/^(\d{1,2})\W+/, "$1/"),
   );
 
-  return month === null || year === null ? null : { month, year };
+  return isValid && month && year ? { month, year } : null;
 }
 
 /** Undefined until the first digits identify one brand. */

@@ -1,0 +1,68 @@
+import { createHiredJobInStatus, createRepeatCustomer } from "../factories/hiring";
+import { requestChange } from "../factories/jobs";
+import { captureScreen } from "../support/capture-screen";
+import { expect, test } from "../support/fixtures";
+import { disconnectNetwork, findButton, findSheet, findText, tapButton } from "../support/page-actions";
+import { DECLINED_CARD_NUMBER, enterCard, payByCard, submitCard } from "../support/payment-actions";
+
+test("not yet done, and blocked by a change request", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await createHiredJobInStatus(server, "working");
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await expect(findText(page, "Nothing is due yet")).toBeVisible();
+  await captureScreen(page, "payment/not-done");
+
+  await requestChange(mechanic, job);
+  await server.waitForIdleQueue();
+  await page.reload();
+  await expect(findButton(page, "Review")).toBeVisible();
+  await captureScreen(page, "payment/change-pending");
+});
+
+test("from the breakdown through confirming to paid", async ({ server, openApp }) => {
+  const { job, operator } = await createHiredJobInStatus(server, "done", await createRepeatCustomer(server));
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await expect(findButton(page, "Pay by card")).toBeEnabled();
+  await captureScreen(page, "payment/breakdown");
+
+  await enterCard(page);
+  await captureScreen(page, "payment/card");
+
+  await server.setPaymentProcessorMode("loses_charge_response");
+  await submitCard(page);
+  await expect(findSheet(page)).toBeHidden();
+  await captureScreen(page, "payment/confirming");
+
+  await server.advanceTime(60_000);
+  await server.runPeriodicTask("reconcile_payments");
+  await expect(findText(page, "Payment complete")).toBeVisible();
+  await captureScreen(page, "payment/paid");
+});
+
+test("each way that a payment fails", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await createHiredJobInStatus(server, "done");
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await tapButton(page, "Pay by card");
+  await submitCard(page);
+  await expect(findText(page, "Enter the card number")).toBeVisible();
+  await captureScreen(page, "payment/invalid");
+
+  await tapButton(findSheet(page), "Close");
+  await payByCard(page, DECLINED_CARD_NUMBER);
+  await expect(findText(page, /Your card was declined/)).toBeVisible();
+  await captureScreen(page, "payment/declined");
+
+  await createHiredJobInStatus(server, "paid", { operator, mechanic });
+  await submitCard(page);
+  await expect(findButton(page, "Pay $627.50")).toBeVisible();
+  await captureScreen(page, "payment/total-changed");
+
+  await server.setPaymentProcessorMode("not_connected");
+  await submitCard(page);
+  await expect(findText(page, "Card payments are not available")).toBeVisible();
+  await captureScreen(page, "payment/unavailable");
+
+  await disconnectNetwork(page);
+  await submitCard(page);
+  await expect(findText(page, /Cannot reach Rampside/)).toBeVisible();
+  await captureScreen(page, "payment/offline");
+});
