@@ -56,4 +56,4 @@ export function MechanicIdentity({
   );
 }
 
-const styles = StyleSheet.create({ shrinkableText: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinkableText: { flexShrink: 1, minWidth: 0 } });
