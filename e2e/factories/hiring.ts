@@ -8,7 +8,10 @@ import {
 
 /** A job hired for $650 before any discount, and advanced to `status`. */
 export async function createHiredJobInStatus(server, status, values = {}) {
-  const scenario = await advanceJob(await createHiredJob(server, values), status);
+  const scenario = await advanceJob(
+    await createHiredJob(server, values),
+    status,
+  );
 
   await server.waitForIdleQueue();
   return scenario;
@@ -33,5 +36,8 @@ export async function createQuotedJob(server) {
 /** Shares a position 12 miles southwest of KDEN. */
 export async function sharePosition(mechanic, job) {
   await mechanic.api.put(`/jobs/${job.id}/location-sharing`, { enabled: true });
-  await mechanic.api.put(`/jobs/${job.id}/location`, { lat: 39.78, lng: -104.873 });
+  await mechanic.api.put(`/jobs/${job.id}/location`, {
+    lat: 39.78,
+    lng: -104.873,
+  });
 }

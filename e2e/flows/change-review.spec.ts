@@ -1,7 +1,12 @@
 import { createHiredJobInStatus } from "../factories/hiring";
 import { createMatchedBudgetJob, requestChange } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
-import { findButton, findText, findValueRow, tapButton } from "../support/page-actions";
+import {
+  findButton,
+  findText,
+  findValueRow,
+  tapButton,
+} from "../support/page-actions";
 
 /** A working $650 job with a pending request for 2 more hours at $100. */
 async function createJobWithPendingChange(server) {
@@ -11,15 +16,23 @@ async function createJobWithPendingChange(server) {
   return scenario;
 }
 
-test("Pay is disabled with the reason while a change is pending", async ({ server, openApp }) => {
+test("Pay is disabled with the reason while a change is pending", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createJobWithPendingChange(server);
 
   const page = await openApp(operator, `/jobs/${job.id}`);
 
-  await expect(findButton(page, /^Pay Approve or decline the change first/)).toBeDisabled();
+  await expect(
+    findButton(page, /^Pay Decide on the change first/),
+  ).toBeDisabled();
 });
 
-test("declining a change keeps the total and enables Pay", async ({ server, openApp }) => {
+test("declining a change keeps the total and enables Pay", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createJobWithPendingChange(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
 
@@ -38,20 +51,30 @@ test("approving a change raises the total", async ({ server, openApp }) => {
   await expect(findButton(page, /^Pay .*\$850\.00/)).toBeEnabled();
 });
 
-test("added hours cost nothing on a budget job", async ({ server, openApp }) => {
+test("added hours cost nothing on a budget job", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   await requestChange(mechanic, job, { addPartsCents: 0 });
 
   const page = await openApp(operator, `/jobs/${job.id}/change-requests`);
 
-  await expect(findValueRow(page, "Added labour · 2 h")).toContainText("No charge");
+  await expect(findValueRow(page, "Added labour · 2 h")).toContainText(
+    "No charge",
+  );
   await expect(findText(page, "The same as now")).toBeVisible();
 });
 
-test("the mechanic sees what a change adds after the fee", async ({ server, openApp }) => {
+test("the mechanic sees what a change adds after the fee", async ({
+  server,
+  openApp,
+}) => {
   const { job, mechanic } = await createJobWithPendingChange(server);
 
   const page = await openApp(mechanic, `/jobs/${job.id}/change-requests`);
 
-  await expect(findValueRow(page, "Your earnings if approved")).toContainText("+$170.00");
+  await expect(findValueRow(page, "Net earnings if approved")).toContainText(
+    "+$170.00",
+  );
 });

@@ -1,4 +1,7 @@
-import { createApprovedMechanic, createDispatcher } from "../factories/accounts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+} from "../factories/accounts";
 import { createQuotedJob } from "../factories/hiring";
 import { createPostedOpenJob, offerQuote } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
@@ -21,9 +24,14 @@ async function submitQuoteForm(page, hourlyRate) {
   await findButton(page, "Revise").waitFor();
 }
 
-test("hiring one of two quotes matches the job and marks the other lost", async ({ server, openApp }) => {
+test("hiring one of two quotes matches the job and marks the other lost", async ({
+  server,
+  openApp,
+}) => {
   const dana = await createApprovedMechanic(server);
-  const sam = await createApprovedMechanic(server, { displayName: "Sam Becker" });
+  const sam = await createApprovedMechanic(server, {
+    displayName: "Sam Becker",
+  });
   const { job, operator } = await createPostedOpenJob(server);
   await submitQuoteForm(await openApp(dana, `/jobs/${job.id}/quote`), "100");
   await submitQuoteForm(await openApp(sam, `/jobs/${job.id}/quote`), "120");
@@ -32,7 +40,9 @@ test("hiring one of two quotes matches the job and marks the other lost", async 
   await tapButton(page, "Hire Dana Ortiz");
   await tapButton(page, "Hire for $450.00");
 
-  await expect(page.getByRole("progressbar", { name: "Matched" })).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Matched" }),
+  ).toBeVisible();
   expect((await operator.api.get(`/jobs/${job.id}/quotes`)).items).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ mechanicId: dana.id, status: "hired" }),
@@ -41,13 +51,20 @@ test("hiring one of two quotes matches the job and marks the other lost", async 
   );
 });
 
-test("a new quote with an earlier arrival appears first in the open list", async ({ server, openApp }) => {
+test("a new quote with an earlier arrival appears first in the open list", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createQuotedJob(server);
-  const sam = await createApprovedMechanic(server, { displayName: "Sam Becker" });
+  const sam = await createApprovedMechanic(server, {
+    displayName: "Sam Becker",
+  });
   const page = await openApp(operator, `/jobs/${job.id}`);
   await findButton(page, "Hire Dana Ortiz").waitFor();
 
-  await offerQuote(sam, job, { etaAt: new Date(Date.now() + 20 * 60_000).toISOString() });
+  await offerQuote(sam, job, {
+    etaAt: new Date(Date.now() + 20 * 60_000).toISOString(),
+  });
 
   await expect(findButton(page, /Sam Becker.*Soonest/)).toBeVisible();
   const samButton = await findButton(page, "Hire Sam Becker").boundingBox();
@@ -55,7 +72,10 @@ test("a new quote with an earlier arrival appears first in the open list", async
   expect(samButton.y).toBeLessThan(danaButton.y);
 });
 
-test("a quote that is revised during confirmation cannot be hired", async ({ server, openApp }) => {
+test("a quote that is revised during confirmation cannot be hired", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createQuotedJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
   await tapButton(page, "Hire Dana Ortiz");
@@ -66,18 +86,26 @@ test("a quote that is revised during confirmation cannot be hired", async ({ ser
   await expect(findButton(page, /^Hire for/)).toBeHidden();
 });
 
-test("a suspended mechanic's quote leaves the open list", async ({ server, openApp }) => {
+test("a suspended mechanic's quote leaves the open list", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createQuotedJob(server);
   const dispatcher = await createDispatcher(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
   await findButton(page, "Hire Dana Ortiz").waitFor();
 
-  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, { reason: "Certificate revoked" });
+  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, {
+    reason: "Certificate revoked",
+  });
 
   await expect(findButton(page, "Hire Dana Ortiz")).toBeHidden();
 });
 
-test("hiring offline is blocked until Retry is tapped", async ({ server, openApp }) => {
+test("hiring offline is blocked until Retry is tapped", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createQuotedJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
   await tapButton(page, "Hire Dana Ortiz");
@@ -88,7 +116,9 @@ test("hiring offline is blocked until Retry is tapped", async ({ server, openApp
   await reconnectNetwork(page);
   await tapButton(findSheet(page), "Retry");
 
-  await expect(page.getByRole("progressbar", { name: "Matched" })).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Matched" }),
+  ).toBeVisible();
 });
 
 test("a quote opens its mechanic's profile", async ({ server, openApp }) => {

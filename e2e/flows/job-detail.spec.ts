@@ -29,7 +29,10 @@ async function raiseBudget(page, amount) {
   await tapButton(page, "Raise and alert again");
 }
 
-test("the viewed count rises when a mechanic opens the alert", async ({ server, openApp }) => {
+test("the viewed count rises when a mechanic opens the alert", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createApprovedMechanic(server);
   const { job, operator } = await createPostedBudgetJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
@@ -40,14 +43,19 @@ test("the viewed count rises when a mechanic opens the alert", async ({ server, 
   await expect(findText(page, "1 alerted · 1 viewed")).toBeVisible();
 });
 
-test("the timeline follows the mechanic's status", async ({ server, openApp }) => {
+test("the timeline follows the mechanic's status", async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createHiredJob(server);
   const page = await openApp(scenario.operator, `/jobs/${scenario.job.id}`);
   await page.getByRole("progressbar", { name: "Matched" }).waitFor();
 
   await advanceJob(scenario, "working");
 
-  await expect(page.getByRole("progressbar", { name: "Working" })).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Working" }),
+  ).toBeVisible();
 });
 
 test("raising the budget shows the new amount", async ({ server, openApp }) => {
@@ -59,13 +67,18 @@ test("raising the budget shows the new amount", async ({ server, openApp }) => {
   await expect(findText(page, "$1,500")).toBeVisible();
 });
 
-test("a budget that is not higher is refused under its field", async ({ server, openApp }) => {
+test("a budget that is not higher is refused under its field", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createPostedBudgetJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
 
   await raiseBudget(page, "800");
 
-  await expect(findText(page, "Enter more than the current $800")).toBeVisible();
+  await expect(
+    findText(page, "Enter more than the current $800"),
+  ).toBeVisible();
 });
 
 test("the operator cancels a posted job", async ({ server, openApp }) => {
@@ -78,7 +91,10 @@ test("the operator cancels a posted job", async ({ server, openApp }) => {
   await expect(findText(page, "You cancelled this job")).toBeVisible();
 });
 
-test("the mechanic receives the reason for a cancellation", async ({ server, openApp }) => {
+test("the mechanic receives the reason for a cancellation", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
 
@@ -91,7 +107,10 @@ test("the mechanic receives the reason for a cancellation", async ({ server, ope
     .toMatchObject({ status: "cancelled", cancelReason: "The FBO fixed it" });
 });
 
-test("cancelling is refused once the mechanic is on the way", async ({ server, openApp }) => {
+test("cancelling is refused once the mechanic is on the way", async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createMatchedBudgetJob(server);
   const page = await openApp(scenario.operator, `/jobs/${scenario.job.id}`);
   await openCancelSheet(page);
@@ -102,7 +121,10 @@ test("cancelling is refused once the mechanic is on the way", async ({ server, o
   await expect(findSheet(page).getByRole("alert")).toBeVisible();
 });
 
-test("a job that expires while it is open offers Repost", async ({ server, openApp }) => {
+test("a job that expires while it is open offers Repost", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createPostedBudgetJob(server);
   const page = await openApp(operator, `/jobs/${job.id}`);
   await findButton(page, "Raise budget").waitFor();
@@ -114,8 +136,15 @@ test("a job that expires while it is open offers Repost", async ({ server, openA
   await expect(findButton(page, "Repost")).toBeVisible();
 });
 
-test("a job that needs parts offers a follow-up for the same aircraft", async ({ server, openApp }) => {
-  const { job, operator } = await advanceJob(await createHiredJob(server), "done", { repairOutcome: "needs_parts" });
+test("a job that needs parts offers a follow-up for the same aircraft", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator } = await advanceJob(
+    await createHiredJob(server),
+    "done",
+    { repairOutcome: "needs_parts" },
+  );
   const page = await openApp(operator, `/jobs/${job.id}`);
 
   await tapButton(page, "Post follow-up job");

@@ -2,7 +2,13 @@ import { readFile } from "node:fs/promises";
 import { createDispatcher } from "../factories/accounts";
 import { createHiredJobInStatus } from "../factories/hiring";
 import { expect, test } from "../support/fixtures";
-import { fillField, findButton, findText, findValueRow, tapButton } from "../support/page-actions";
+import {
+  fillField,
+  findButton,
+  findText,
+  findValueRow,
+  tapButton,
+} from "../support/page-actions";
 import { payByCard } from "../support/payment-actions";
 
 async function submitReview(page, starsLabel) {
@@ -10,7 +16,10 @@ async function submitReview(page, starsLabel) {
   await tapButton(page, "Submit review");
 }
 
-test("payment leads to the review, and the review to the summary", async ({ server, openApp }) => {
+test("payment leads to the review, and the review to the summary", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createHiredJobInStatus(server, "done");
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
 
@@ -19,7 +28,9 @@ test("payment leads to the review, and the review to the summary", async ({ serv
   await fillField(page, "Comment (optional)", "On time and tidy");
   await submitReview(page, "5 stars");
 
-  await expect(findText(page, /This is not the aircraft maintenance record/)).toBeVisible();
+  await expect(
+    findText(page, /This is not the aircraft maintenance record/),
+  ).toBeVisible();
   await expect(findText(page, "On time and tidy")).toBeVisible();
 });
 
@@ -44,7 +55,10 @@ test("a job cannot be reviewed twice", async ({ server, openApp }) => {
   await expect(findButton(page, "Submit review")).toBeHidden();
 });
 
-test("skipping a review asks before discarding its comment", async ({ server, openApp }) => {
+test("skipping a review asks before discarding its comment", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createHiredJobInStatus(server, "paid");
   const page = await openApp(operator, `/jobs/${job.id}/review`);
   await fillField(page, "Comment (optional)", "On time and tidy");
@@ -54,7 +68,10 @@ test("skipping a review asks before discarding its comment", async ({ server, op
   await expect(findButton(page, "Keep editing")).toBeVisible();
 });
 
-test("Share PDF shares the summary as a named PDF file", async ({ server, openApp }) => {
+test("Share PDF shares the summary as a named PDF file", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator } = await createHiredJobInStatus(server, "paid");
   const page = await openApp(operator, `/jobs/${job.id}/summary`);
   const downloadEvent = page.waitForEvent("download");
@@ -63,10 +80,15 @@ test("Share PDF shares the summary as a named PDF file", async ({ server, openAp
 
   const file = await downloadEvent;
   expect(file.suggestedFilename()).toMatch(/^Rampside-N412KA-[\d-]{10}\.pdf$/);
-  expect(await readFile(await file.path(), "latin1")).toMatch(/^%PDF-.*%%EOF\s*$/s);
+  expect(await readFile(await file.path(), "latin1")).toMatch(
+    /^%PDF-.*%%EOF\s*$/s,
+  );
 });
 
-test("the mechanic's summary shows their earnings", async ({ server, openApp }) => {
+test("the mechanic's summary shows their earnings", async ({
+  server,
+  openApp,
+}) => {
   const { job, mechanic } = await createHiredJobInStatus(server, "paid");
 
   const page = await openApp(mechanic, `/jobs/${job.id}/summary`);
@@ -77,9 +99,13 @@ test("the mechanic's summary shows their earnings", async ({ server, openApp }) 
 test("a dispatcher's summary shows a refund", async ({ server, openApp }) => {
   const { job } = await createHiredJobInStatus(server, "paid");
   const dispatcher = await createDispatcher(server);
-  await dispatcher.api.post(`/dispatch/jobs/${job.id}/refund`, { reason: "Fault came back" });
+  await dispatcher.api.post(`/dispatch/jobs/${job.id}/refund`, {
+    reason: "Fault came back",
+  });
 
   const page = await openApp(dispatcher, `/jobs/${job.id}/summary`);
 
-  await expect(findText(page, /Visa ending 4242\. Refunded in full/)).toBeVisible();
+  await expect(
+    findText(page, /Visa ending 4242\. Refunded in full/),
+  ).toBeVisible();
 });

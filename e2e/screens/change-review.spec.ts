@@ -1,13 +1,31 @@
-import { createHiredJobInStatus, createRepeatCustomer } from "../factories/hiring";
+import {
+  createHiredJobInStatus,
+  createRepeatCustomer,
+} from "../factories/hiring";
 import { createMatchedBudgetJob, requestChange } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, findButton, findText, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  findButton,
+  findText,
+  tapButton,
+} from "../support/page-actions";
 
-test("the operator's review, and both parties' history", async ({ server, openApp }) => {
-  const { job, operator, mechanic } = await createHiredJobInStatus(server, "working", await createRepeatCustomer(server));
+test("the operator's review, and both parties' history", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await createHiredJobInStatus(
+    server,
+    "working",
+    await createRepeatCustomer(server),
+  );
   const path = `/jobs/${job.id}/change-requests`;
-  const firstRequest = await requestChange(mechanic, job, { addHours: 0, reason: "The right side's brushes are half worn." });
+  const firstRequest = await requestChange(mechanic, job, {
+    addHours: 0,
+    reason: "The right side's brushes are half worn.",
+  });
   await operator.api.post(`/change-requests/${firstRequest.id}/decline`);
   await requestChange(mechanic, job);
   await server.waitForIdleQueue();
@@ -27,7 +45,10 @@ test("the operator's review, and both parties' history", async ({ server, openAp
   await captureScreen(mechanicPage, "change-review/mechanic-history");
 });
 
-test("a budget job: empty, in review and offline", async ({ server, openApp }) => {
+test("a budget job: empty, in review and offline", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   const path = `/jobs/${job.id}/change-requests`;
   const mechanicPage = await openApp(mechanic, path);

@@ -1,12 +1,32 @@
-import { createHiredJobInStatus, createRepeatCustomer } from "../factories/hiring";
+import {
+  createHiredJobInStatus,
+  createRepeatCustomer,
+} from "../factories/hiring";
 import { requestChange } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, findButton, findSheet, findText, tapButton } from "../support/page-actions";
-import { DECLINED_CARD_NUMBER, enterCard, payByCard, submitCard } from "../support/payment-actions";
+import {
+  disconnectNetwork,
+  findButton,
+  findSheet,
+  findText,
+  tapButton,
+} from "../support/page-actions";
+import {
+  DECLINED_CARD_NUMBER,
+  enterCard,
+  payByCard,
+  submitCard,
+} from "../support/payment-actions";
 
-test("not yet done, and blocked by a change request", async ({ server, openApp }) => {
-  const { job, operator, mechanic } = await createHiredJobInStatus(server, "working");
+test("not yet done, and blocked by a change request", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await createHiredJobInStatus(
+    server,
+    "working",
+  );
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
   await expect(findText(page, "Nothing is due yet")).toBeVisible();
   await captureScreen(page, "payment/not-done");
@@ -18,8 +38,15 @@ test("not yet done, and blocked by a change request", async ({ server, openApp }
   await captureScreen(page, "payment/change-pending");
 });
 
-test("from the breakdown through confirming to paid", async ({ server, openApp }) => {
-  const { job, operator } = await createHiredJobInStatus(server, "done", await createRepeatCustomer(server));
+test("from the breakdown through confirming to paid", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator } = await createHiredJobInStatus(
+    server,
+    "done",
+    await createRepeatCustomer(server),
+  );
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
   await expect(findButton(page, "Pay by card")).toBeEnabled();
   await captureScreen(page, "payment/breakdown");
@@ -39,7 +66,10 @@ test("from the breakdown through confirming to paid", async ({ server, openApp }
 });
 
 test("each way that a payment fails", async ({ server, openApp }) => {
-  const { job, operator, mechanic } = await createHiredJobInStatus(server, "done");
+  const { job, operator, mechanic } = await createHiredJobInStatus(
+    server,
+    "done",
+  );
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
   await tapButton(page, "Pay by card");
   await submitCard(page);

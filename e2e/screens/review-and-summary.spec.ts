@@ -1,13 +1,27 @@
 import { createApprovedMechanic } from "../factories/accounts";
-import { createHiredJobInStatus, createRepeatCustomer } from "../factories/hiring";
+import {
+  createHiredJobInStatus,
+  createRepeatCustomer,
+} from "../factories/hiring";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, fillField, findButton, findText, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  fillField,
+  findButton,
+  findText,
+  tapButton,
+} from "../support/page-actions";
 
-const COMMENT = "On the ramp in 40 minutes with the right part. We made our 3 PM departure.";
+const COMMENT =
+  "On the ramp in 40 minutes with the right part. We made our 3 PM departure.";
 
 test("Review, then both parties' Job Summary", async ({ server, openApp }) => {
-  const { job, operator, mechanic } = await createHiredJobInStatus(server, "paid", await createRepeatCustomer(server));
+  const { job, operator, mechanic } = await createHiredJobInStatus(
+    server,
+    "paid",
+    await createRepeatCustomer(server),
+  );
   const page = await openApp(operator, `/jobs/${job.id}/review`);
   await tapButton(page, "Submit review");
   await expect(findText(page, "Choose 1 to 5 stars")).toBeVisible();
@@ -35,14 +49,24 @@ test("Review, then both parties' Job Summary", async ({ server, openApp }) => {
   await captureScreen(mechanicPage, "job-summary/offline");
 });
 
-test("a mechanic's profile, without and with reviews", async ({ server, openApp }) => {
-  const mechanic = await createApprovedMechanic(server, { qualifications: ["drug_testing_program", "inspection_authorization"] });
-  const { job, operator } = await createHiredJobInStatus(server, "paid", { mechanic });
+test("a mechanic's profile, without and with reviews", async ({
+  server,
+  openApp,
+}) => {
+  const mechanic = await createApprovedMechanic(server, {
+    qualifications: ["drug_testing_program", "inspection_authorization"],
+  });
+  const { job, operator } = await createHiredJobInStatus(server, "paid", {
+    mechanic,
+  });
   const page = await openApp(operator, `/mechanics/${mechanic.id}`);
   await expect(findText(page, "No reviews yet")).toBeVisible();
   await captureScreen(page, "mechanic-profile/no-reviews");
 
-  await operator.api.post(`/jobs/${job.id}/review`, { stars: 5, text: COMMENT });
+  await operator.api.post(`/jobs/${job.id}/review`, {
+    stars: 5,
+    text: COMMENT,
+  });
   await page.reload();
   await expect(findText(page, COMMENT)).toBeVisible();
   await captureScreen(page, "mechanic-profile/reviews");

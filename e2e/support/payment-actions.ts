@@ -7,7 +7,11 @@ export const DECLINED_CARD_NUMBER = "4000-0000-0000-0002";
 export async function enterCard(page, number = TEST_CARD.number) {
   await tapButton(page, "Pay by card");
   await fillField(page, "Card number", number);
-  await fillField(page, "Expiry", `${TEST_CARD.expiryMonth}/${TEST_CARD.expiryYear}`);
+  await fillField(
+    page,
+    "Expiry",
+    `${TEST_CARD.expiryMonth}/${TEST_CARD.expiryYear}`,
+  );
   await fillField(page, "CVC", TEST_CARD.cvc);
   await fillField(page, "ZIP", TEST_CARD.postalCode);
 }

@@ -7,7 +7,11 @@ const Stack = createNativeStackNavigator();
 export function renderScreen(component, params, options) {
   return renderWithProviders(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Screen" component={component} initialParams={params} />
+      <Stack.Screen
+        name="Screen"
+        component={component}
+        initialParams={params}
+      />
     </Stack.Navigator>,
     options,
   );

@@ -14,18 +14,25 @@ const job = createMatchedJob({
 it.each([
   { user: createUser(), expectedPhone: job.mechanicPhone },
   { user: createMechanicUser(), expectedPhone: job.contactPhone },
-])("calls the other party for the $user.role", async ({ user, expectedPhone }) => {
-  const deviceAdapters = createMockDeviceAdapters();
-  renderWithProviders(<ContactButtons job={job} />, { user, deviceAdapters });
+])(
+  "calls the other party for the $user.role",
+  async ({ user, expectedPhone }) => {
+    const deviceAdapters = createMockDeviceAdapters();
+    renderWithProviders(<ContactButtons job={job} />, { user, deviceAdapters });
 
-  await userEvent.press(screen.getByRole("button", { name: "Call" }));
+    await userEvent.press(screen.getByRole("button", { name: "Call" }));
 
-  expect(deviceAdapters.externalApps.startCall).toHaveBeenCalledWith(expectedPhone);
-});
+    expect(deviceAdapters.externalApps.startCall).toHaveBeenCalledWith(
+      expectedPhone,
+    );
+  },
+);
 
 it("shows the number when the call cannot start", async () => {
   const deviceAdapters = createMockDeviceAdapters();
-  deviceAdapters.externalApps.startCall.mockRejectedValue(new Error("no app handles tel: URLs"));
+  deviceAdapters.externalApps.startCall.mockRejectedValue(
+    new Error("no app handles tel: URLs"),
+  );
   renderWithProviders(<ContactButtons job={job} />, { deviceAdapters });
 
   await userEvent.press(screen.getByRole("button", { name: "Call" }));

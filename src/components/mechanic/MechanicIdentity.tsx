@@ -56,4 +56,6 @@ export function MechanicIdentity({
   );
 }
 
-const styles = StyleSheet.create({ shrinkableText: { flexShrink: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  shrinkableText: { flexShrink: 1, minWidth: 0 },
+});

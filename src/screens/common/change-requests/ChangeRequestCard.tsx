@@ -26,7 +26,7 @@ const STATUS_BADGES: Record<ChangeRequestStatus, StatusBadgeProps> = {
 /** Shows an operator the effect on the total, and a mechanic the effect on their net. */
 function PriceEffectRow({ request }: { request: ChangeRequest }): ReactElement {
   const { addedTotalCents, addedNetCents } = request.priceChange;
-  const subject = addedNetCents === undefined ? "Total" : "Your earnings";
+  const subject = addedNetCents === undefined ? "Job total" : "Net earnings";
 
   if (request.status === "declined" || addedTotalCents === 0) {
     return <ValueRow label={subject} value="Unchanged" />;

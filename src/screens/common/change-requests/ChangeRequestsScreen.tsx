@@ -10,6 +10,8 @@ import {
 } from "../../../components/screen";
 import { Button, SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
+import { isQueued } from "../../../outbox/outbox-entry";
+import { useJobEntries } from "../../../outbox/outbox-store";
 import { ChangeHistory } from "./ChangeHistory";
 import { ChangeReview } from "./ChangeReview";
 import { DecisionButtons } from "./DecisionButtons";
@@ -21,6 +23,9 @@ export function ChangeRequestsScreen({
   const { jobId } = route.params;
   const jobQuery = useJob(jobId);
   const requestsQuery = useChangeRequests(jobId);
+  const hasQueuedRequest = useJobEntries(jobId).some(
+    (entry) => entry.type === "change_request" && isQueued(entry),
+  );
   const job = jobQuery.data;
   const requests = requestsQuery.data;
 
@@ -79,8 +84,13 @@ export function ChangeRequestsScreen({
       footer={
         job.allowedActions.includes("request_change") && (
           <Button
-            label="New Change Request"
-            icon="add"
+            label={
+              hasQueuedRequest
+                ? "A request is waiting to send"
+                : "New Change Request"
+            }
+            icon={hasQueuedRequest ? "time-outline" : "add"}
+            disabled={hasQueuedRequest}
             onPress={() => navigation.navigate("NewChangeRequest", { jobId })}
           />
         )

@@ -14,7 +14,11 @@ const payment = { cardBrand: "Visa", cardLast4: "1881" };
 async function renderSummary(values, deviceAdapters) {
   mockRoute("GET /jobs/job-1/summary.pdf", PDF_BYTES.buffer);
   mockRoute("GET /jobs/job-1/summary", {
-    ...createJob({ status: "done", workSummary: "Replaced the brushes.", doneAt: DONE_AT }),
+    ...createJob({
+      status: "done",
+      workSummary: "Replaced the brushes.",
+      doneAt: DONE_AT,
+    }),
     jobId: "job-1",
     notice: "This is not the aircraft maintenance record.",
     mechanicName: "Dana Ortiz",
@@ -34,7 +38,14 @@ it.each([
   [/^Closed without payment$/, { status: "cancelled" }],
   [/^Confirming payment$/, { payment }],
   [/^Paid Jan 9.* with Visa ending 1881$/, { payment, paidAt: DONE_AT }],
-  [/Refund started Jan 9/, { payment, paidAt: DONE_AT, refund: { status: "pending", createdAt: DONE_AT } }],
+  [
+    /Refund started Jan 9/,
+    {
+      payment,
+      paidAt: DONE_AT,
+      refund: { status: "pending", createdAt: DONE_AT },
+    },
+  ],
 ])("describes the payment as %s", async (expectedText, values) => {
   await renderSummary(values);
 
@@ -56,10 +67,14 @@ it("names the shared PDF by the completion date at the airport", async () => {
 
 it("offers Retry when the share sheet fails to open", async () => {
   const deviceAdapters = createMockDeviceAdapters();
-  deviceAdapters.fileSharing.shareFile.mockRejectedValue(new Error("writing the file failed"));
+  deviceAdapters.fileSharing.shareFile.mockRejectedValue(
+    new Error("writing the file failed"),
+  );
   await renderSummary({}, deviceAdapters);
 
   await userEvent.press(screen.getByRole("button", { name: "Share PDF" }));
 
-  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Retry" }),
+  ).toBeOnTheScreen();
 });

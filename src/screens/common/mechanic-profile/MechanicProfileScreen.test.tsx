@@ -1,18 +1,24 @@
 import { screen } from "@testing-library/react-native";
 import { createMechanicSummary } from "../../../../test/factories/jobs";
-import { createNetworkError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createNetworkError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderScreen } from "../../../../test/support/render-screen";
 import { MechanicProfileScreen } from "./MechanicProfileScreen";
 
 const REVIEWS_ROUTE = "GET /mechanics/mechanic-1/reviews";
 
 function renderProfile(values) {
-  mockRoute("GET /mechanics/mechanic-1", createMechanicSummary({
-    approvedQualifications: [],
-    baseAirport: null,
-    joinedAt: "2026-03-15T16:00:00.000Z",
-    ...values,
-  }));
+  mockRoute(
+    "GET /mechanics/mechanic-1",
+    createMechanicSummary({
+      approvedQualifications: [],
+      baseAirport: null,
+      joinedAt: "2026-03-15T16:00:00.000Z",
+      ...values,
+    }),
+  );
   renderScreen(MechanicProfileScreen, { mechanicId: "mechanic-1" });
 }
 

@@ -9,14 +9,27 @@ function createTrackedJob() {
   return createMatchedJob({
     status: "en_route",
     isLocationShared: true,
-    location: { lat: 39.78, lng: -104.873, recordedAt: new Date().toISOString(), distanceMiles: 12, etaMinutes: 18 },
+    location: {
+      lat: 39.78,
+      lng: -104.873,
+      recordedAt: new Date().toISOString(),
+      distanceMiles: 12,
+      etaMinutes: 18,
+    },
   });
 }
 
 async function renderJobDetail(job, TrackingMap = null) {
   mockRoute("GET /jobs/job-1", job);
-  mockRoute("GET /jobs/job-1/incident-reports", { items: [], nextCursor: null });
-  renderScreen(JobDetailScreen, { jobId: job.id }, { deviceAdapters: { ...createMockDeviceAdapters(), TrackingMap } });
+  mockRoute("GET /jobs/job-1/incident-reports", {
+    items: [],
+    nextCursor: null,
+  });
+  renderScreen(
+    JobDetailScreen,
+    { jobId: job.id },
+    { deviceAdapters: { ...createMockDeviceAdapters(), TrackingMap } },
+  );
 
   await screen.findByText("N412KA · KDEN");
 }
@@ -34,7 +47,9 @@ it("explains that nobody was alerted", async () => {
 });
 
 it("does not report zero alerts before the first round is sent", async () => {
-  await renderJobDetail(createJob({ alertedMechanicCount: 0, isAlertPending: true }));
+  await renderJobDetail(
+    createJob({ alertedMechanicCount: 0, isAlertPending: true }),
+  );
 
   expect(screen.queryByText("Nobody alerted yet")).toBeNull();
 });
@@ -42,7 +57,9 @@ it("does not report zero alerts before the first round is sent", async () => {
 it("draws the mechanic on the range chart when there is no map", async () => {
   await renderJobDetail(createTrackedJob());
 
-  expect(screen.getByRole("img", { name: "Mechanic's position" })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("img", { name: "Mechanic's position" }),
+  ).toBeOnTheScreen();
 });
 
 it("passes both positions to the map", async () => {
@@ -71,10 +88,13 @@ it("updates the position's age without re-rendering the map", async () => {
 it.each([
   [119, "about 18 min"],
   [121, "location paused"],
-])("after %d seconds with no position shows %s", async (seconds, expectedText) => {
-  await renderJobDetail(createTrackedJob());
+])(
+  "after %d seconds with no position shows %s",
+  async (seconds, expectedText) => {
+    await renderJobDetail(createTrackedJob());
 
-  await advanceTime(seconds * 1_000);
+    await advanceTime(seconds * 1_000);
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -17,7 +17,7 @@ function describeChangeRequests(job: Job): string {
 
 function describePayment(job: Job): string {
   if (job.pendingChangeRequestId !== null) {
-    return "Approve or decline the change first";
+    return "Decide on the change first";
   }
 
   if (job.paymentStatus === "pending") {

@@ -13,7 +13,7 @@ export function PaymentNotice({ job }: { job: Job }): ReactElement | null {
         icon="hourglass-outline"
         tone="emphasis"
         title="Confirming payment"
-        message="We are waiting for the card processor. There is no need to pay again, and you can leave this screen."
+        message="We are waiting for the card processor. There is no need to pay again or to wait here."
       />
     );
   }

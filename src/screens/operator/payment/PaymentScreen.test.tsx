@@ -1,20 +1,38 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../../test/factories/jobs";
-import { createNetworkError, createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createNetworkError,
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderScreen } from "../../../../test/support/render-screen";
 import { PaymentScreen } from "./PaymentScreen";
 
 async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
+  await userEvent.press(
+    await screen.findByRole("button", { name, disabled: false }),
+  );
 }
 
 async function renderFilledCardSheet() {
-  mockRoute("GET /jobs/job-1", createMatchedJob({ status: "done", allowedActions: ["pay", "charge_card"] }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({
+      status: "done",
+      allowedActions: ["pay", "charge_card"],
+    }),
+  );
   renderScreen(PaymentScreen, { jobId: "job-1" });
 
   await pressButton("Pay by card");
-  await userEvent.paste(screen.getByLabelText("Card number"), "4242424242424242");
-  await userEvent.paste(screen.getByLabelText("Expiry"), `8/${new Date().getFullYear() + 2}`);
+  await userEvent.paste(
+    screen.getByLabelText("Card number"),
+    "4242424242424242",
+  );
+  await userEvent.paste(
+    screen.getByLabelText("Expiry"),
+    `8/${new Date().getFullYear() + 2}`,
+  );
   await userEvent.paste(screen.getByLabelText("CVC"), "123");
   await userEvent.paste(screen.getByLabelText("ZIP"), "80112");
 }
@@ -24,7 +42,9 @@ function getClientIds(route) {
 }
 
 it("repeats the clientId on Retry after a lost response", async () => {
-  const payRoute = mockRoute("POST /jobs/job-1/payments").mockRejectedValue(createNetworkError());
+  const payRoute = mockRoute("POST /jobs/job-1/payments").mockRejectedValue(
+    createNetworkError(),
+  );
   await renderFilledCardSheet();
   await pressButton("Pay $800.00");
 
@@ -37,7 +57,11 @@ it("repeats the clientId on Retry after a lost response", async () => {
 
 it("renews the clientId after a declined card", async () => {
   const payRoute = mockRoute("POST /jobs/job-1/payments").mockRejectedValue(
-    createProblemError({ status: 402, code: "card_declined", title: "Declined" }),
+    createProblemError({
+      status: 402,
+      code: "card_declined",
+      title: "Declined",
+    }),
   );
   await renderFilledCardSheet();
   await pressButton("Pay $800.00");
@@ -55,5 +79,7 @@ it("keeps the card's details when the sheet is reopened", async () => {
   await pressButton("Close");
   await pressButton("Pay by card");
 
-  expect(screen.getByLabelText("Card number")).toHaveDisplayValue("4242 4242 4242 4242");
+  expect(screen.getByLabelText("Card number")).toHaveDisplayValue(
+    "4242 4242 4242 4242",
+  );
 });

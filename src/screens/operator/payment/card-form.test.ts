@@ -1,12 +1,22 @@
 import { cardFormSchema, formatCardNumber, formatExpiry } from "./card-form";
 
 function parseCard(values) {
-  return cardFormSchema.safeParse({ number: "4242424242424242", expiry: "08/29", cvc: "123", postalCode: "80112", ...values });
+  return cardFormSchema.safeParse({
+    number: "4242424242424242",
+    expiry: "08/29",
+    cvc: "123",
+    postalCode: "80112",
+    ...values,
+  });
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-03-09T16:00:00Z") }));
 
-it.each(["4242 4242 4242 4242", "4242-4242-4242-4242", " 4242–4242–4242–4242\u200b"])("accepts the number %j", (number) => {
+it.each([
+  "4242 4242 4242 4242",
+  "4242-4242-4242-4242",
+  " 4242–4242–4242–4242\u200b",
+])("accepts the number %j", (number) => {
   expect(parseCard({ number }).data.number).toBe("4242424242424242");
 });
 
@@ -31,7 +41,10 @@ it.each([
   ["cvc", "12", "Enter 3 or 4 digits"],
   ["postalCode", " ", "Enter the billing ZIP"],
 ])("refuses the %s %j", (field, text, message) => {
-  expect(parseCard({ [field]: text }).error.issues[0]).toMatchObject({ path: [field], message });
+  expect(parseCard({ [field]: text }).error.issues[0]).toMatchObject({
+    path: [field],
+    message,
+  });
 });
 
 it.each([

@@ -85,7 +85,7 @@ export function ReviewForm({
           name="text"
           label="Comment (optional)"
           placeholder="Arrival, workmanship, communication"
-          hint="Other operators see it with your name. You can review a job once."
+          hint="Other operators see your review with your name. It cannot be edited later."
           multiline
         />
       </ScrollContent>

@@ -1,11 +1,17 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../../test/factories/jobs";
-import { createNetworkError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createNetworkError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderScreen } from "../../../../test/support/render-screen";
 import { ReviewScreen } from "./ReviewScreen";
 
 async function renderReviewForm() {
-  mockRoute("GET /jobs/job-1", createMatchedJob({ status: "paid", allowedActions: ["review"] }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({ status: "paid", allowedActions: ["review"] }),
+  );
   renderScreen(ReviewScreen, { jobId: "job-1" });
 
   await screen.findByText("How did Dana Ortiz do?");
@@ -20,7 +26,9 @@ it("requires a rating", async () => {
 });
 
 it("sends the same review on Retry after a network failure", async () => {
-  const reviewRoute = mockRoute("POST /jobs/job-1/review").mockRejectedValue(createNetworkError());
+  const reviewRoute = mockRoute("POST /jobs/job-1/review").mockRejectedValue(
+    createNetworkError(),
+  );
   await renderReviewForm();
   await userEvent.press(screen.getByRole("radio", { name: "4 stars" }));
   await userEvent.paste(screen.getByLabelText("Comment (optional)"), "On time");
@@ -28,5 +36,7 @@ it("sends the same review on Retry after a network failure", async () => {
 
   await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
 
-  expect(reviewRoute).toHaveBeenNthCalledWith(2, { body: { stars: 4, text: "On time" } });
+  expect(reviewRoute).toHaveBeenNthCalledWith(2, {
+    body: { stars: 4, text: "On time" },
+  });
 });

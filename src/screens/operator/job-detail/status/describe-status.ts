@@ -1,5 +1,6 @@
 import type { Job } from "../../../../api/generated";
 import { formatDriveTime } from "../../../../utils/location";
+import { formatCents } from "../../../../utils/money";
 import { joinDetails } from "../../../../utils/text";
 import { formatAirportDateTime, formatTimeAgo } from "../../../../utils/time";
 
@@ -69,7 +70,13 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     default:
       return {
         headline: "Paid",
-        detail: formatEventTime("Card charged", job.paidAt, job),
+        detail:
+          job.price &&
+          formatEventTime(
+            `${formatCents(job.price.totalCents)} charged`,
+            job.paidAt,
+            job,
+          ),
       };
   }
 }
