@@ -18,6 +18,9 @@ import {
 
 const DEFAULT_ZOOM_SCALE = 2.5;
 
+/** Without a limit, two quick swipes count as a double tap. */
+const MAX_DOUBLE_TAP_DISTANCE = 32;
+
 export interface ZoomProps {
   viewport: Size;
   isZoomed: boolean;
@@ -80,6 +83,7 @@ export function ZoomableView({
   const doubleTap = Gesture.Tap()
     .withTestId("doubleTap")
     .numberOfTaps(2)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onStart(({ x, y }) => {
       isFollowingTouch.set(false);
       if (transform.get().scale > 1) {

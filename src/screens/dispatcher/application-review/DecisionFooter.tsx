@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { DecisionMutation } from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
+import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Banner, Button, ButtonRow, Text } from "../../../components/ui";
 import { SuccessBanner } from "../shared/SuccessBanner";
@@ -19,6 +20,25 @@ interface DecisionFooterProps {
   review: ReviewProgress;
   decision: DecisionMutation;
   onRequestConfirmation: (action: MechanicAction) => void;
+}
+
+/** The checklist can be off screen, so the footer says what is still unchecked. */
+function getApprovalHint(
+  mechanic: DispatchMechanic,
+  review: ReviewProgress,
+): string | null {
+  if (!review.isComplete) {
+    return mechanic.status === "pending"
+      ? "Complete the three checks to approve."
+      : "Check a qualification to approve it.";
+  }
+
+  const omittedQualifications = mechanic.pendingQualifications.filter(
+    (qualification) => !review.isConfirmed(qualification),
+  );
+  return omittedQualifications.length > 0
+    ? `Approving without: ${formatQualifications(omittedQualifications)}`
+    : null;
 }
 
 function ReviewButtons({
@@ -55,19 +75,21 @@ function ReviewButtons({
 
   // The other actions report their progress and errors in their own sheets.
   const isApproval = decision.variables?.action === "approve";
+  const hint = getApprovalHint(mechanic, review);
 
   return (
     <>
-      {review.isComplete ? (
-        <RequestErrorBanner
-          error={isApproval ? decision.error : null}
-          onRetry={approveMechanic}
-        />
-      ) : (
-        <Text variant="small" color="secondary" align="center">
-          {mechanic.status === "pending"
-            ? "Complete the three checks to approve."
-            : "Check a qualification to approve it."}
+      <RequestErrorBanner
+        error={isApproval && review.isComplete ? decision.error : null}
+        onRetry={approveMechanic}
+      />
+      {hint !== null && (
+        <Text
+          variant="small"
+          color={review.isComplete ? "emphasis" : "secondary"}
+          align="center"
+        >
+          {hint}
         </Text>
       )}
       <ButtonRow>

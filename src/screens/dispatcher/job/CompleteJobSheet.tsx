@@ -16,9 +16,9 @@ import {
   SectionLabel,
 } from "../../../components/ui";
 import { createTextSchema } from "../../../utils/field-schemas";
+import { REPAIR_OUTCOMES } from "../../mechanic/active-job/useWorkSummaryForm";
 
-const OUTCOMES: RepairOutcome[] = ["repaired", "needs_parts", "diagnosis_only"];
-const OUTCOME_CHOICES = OUTCOMES.map((outcome) => ({
+const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((outcome) => ({
   value: outcome,
   label: REPAIR_OUTCOME_APPEARANCE[outcome].label,
 }));

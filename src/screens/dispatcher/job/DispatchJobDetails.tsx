@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { DispatchJob } from "../../../api/generated";
 import { CancellationNotice } from "../../../components/job/CancellationNotice";
 import { JobTimeline } from "../../../components/job/JobTimeline";
 import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
-import { Banner, Button } from "../../../components/ui";
+import { Banner } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { ATTENTION_APPEARANCE, describeAttention } from "../shared/attention";
 import { JobHistoryCard } from "./JobHistoryCard";
@@ -18,7 +17,6 @@ export function DispatchJobDetails({
 }: {
   job: DispatchJob;
 }): ReactElement {
-  const navigation = useNavigation();
   const nowMs = useCurrentTime();
 
   return (
@@ -43,16 +41,7 @@ export function DispatchJobDetails({
       ))}
 
       <ProblemCard job={job} />
-      <WorkSummaryCard job={job}>
-        {job.allowedActions.includes("view_summary") && (
-          <Button
-            label="Job Summary"
-            icon="document-text-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate("JobSummary", { jobId: job.id })}
-          />
-        )}
-      </WorkSummaryCard>
+      <WorkSummaryCard job={job} />
 
       <OperatorContactCard job={job} />
       <MechanicContactCard job={job} />

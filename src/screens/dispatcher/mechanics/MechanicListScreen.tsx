@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useMechanicList } from "../../../api/dispatch-mechanics";
 import type { MechanicListItem, MechanicStatus } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
@@ -11,6 +12,7 @@ import {
   StateMessage,
 } from "../../../components/ui";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import { spacing } from "../../../theme";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { formatDate } from "../../../utils/time";
 import { MECHANIC_STATUS_APPEARANCE } from "../shared/mechanic-status";
@@ -102,12 +104,20 @@ export function MechanicListScreen(): ReactElement {
         items={mechanics.data}
         layout="cards"
         header={
-          <ChoiceChips
-            accessibilityLabel="Status"
-            choices={STATUS_CHOICES}
-            selectedValue={status}
-            onSelect={setStatus}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.filterScroller}
+            contentContainerStyle={styles.filters}
+          >
+            <ChoiceChips
+              accessibilityLabel="Status"
+              choices={STATUS_CHOICES}
+              selectedValue={status}
+              onSelect={setStatus}
+            />
+          </ScrollView>
         }
         renderItem={renderMechanic}
         keyExtractor={(mechanic) => mechanic.userId}
@@ -122,3 +132,8 @@ export function MechanicListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filterScroller: { marginHorizontal: -spacing.lg },
+  filters: { paddingHorizontal: spacing.lg },
+});

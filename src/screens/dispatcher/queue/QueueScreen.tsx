@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useBoard } from "../../../api/dispatch-jobs";
 import { useReviewQueue } from "../../../api/dispatch-mechanics";
 import type { MechanicListItem } from "../../../api/generated";
+import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -54,6 +55,7 @@ export function QueueScreen(): ReactElement {
             />
           ) : null
         }
+        footer={<NotificationPermissionBanner />}
         renderItem={({ item }) => <QueueCard mechanic={item} />}
         keyExtractor={(mechanic) => mechanic.userId}
         skeleton={

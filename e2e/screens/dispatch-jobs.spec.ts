@@ -1,0 +1,150 @@
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createOperator,
+  createPendingMechanic,
+} from "../factories/accounts";
+import { reportIncident } from "../factories/dispatch";
+import {
+  advanceJob,
+  createHiredJob,
+  createMatchedBudgetJob,
+  createPostedOpenJob,
+  requestChange,
+} from "../factories/jobs";
+import { captureScreen } from "../support/capture-screen";
+import { expect, test } from "../support/fixtures";
+import {
+  disconnectNetwork,
+  fillField,
+  findButton,
+  findSheet,
+  findText,
+  suspendRequests,
+  tapButton,
+} from "../support/page-actions";
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** One unpaid, one late and one unfilled job. */
+async function createStuckJobs(server) {
+  const operator = await createOperator(server);
+  const mechanic = await createApprovedMechanic(server);
+
+  await server.advanceTime(-2 * DAY_MS - 80 * MINUTE_MS);
+  const cessna = {
+    tailNumber: "N5521R",
+    aircraftType: "Cessna 182",
+    airportIcao: "KBJC",
+    budgetCents: 41_500,
+  };
+  await advanceJob(
+    await createMatchedBudgetJob(server, { operator, mechanic, ...cessna }),
+    "done",
+  );
+
+  await server.advanceTime(2 * DAY_MS);
+  await createHiredJob(server, {
+    operator,
+    mechanic,
+    tailNumber: "N27TB",
+    aircraftType: "TBM 850",
+  });
+
+  await server.advanceTime(38 * MINUTE_MS);
+  await createPostedOpenJob(server, {
+    operator,
+    tailNumber: "N731PC",
+    aircraftType: "Pilatus PC-12",
+    contactPhone: "3035550142",
+  });
+  await server.advanceTime(42 * MINUTE_MS);
+}
+
+test("the Board with stuck jobs", async ({ server, openApp }) => {
+  await createStuckJobs(server);
+  await createPendingMechanic(server);
+
+  const page = await openApp(await createDispatcher(server), "/board");
+  await expect(findText(page, "Unpaid")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board");
+
+  await tapButton(page, /N731PC/);
+  await tapButton(page, "Alert again");
+  await expect(findText(page, /^Sent again/)).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/job-posted");
+  await tapButton(page, "Back");
+
+  await page.getByRole("checkbox", { name: "In progress" }).click();
+  await expect(findText(page, "Jobs in progress")).toBeVisible();
+  await expect(findButton(page, /N27TB/)).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board-filtered");
+
+  await fillField(page, "Search by tail number", "N9");
+  await expect(findText(page, "No jobs found")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board-no-results");
+
+  await tapButton(page, "Clear search");
+  await disconnectNetwork(page);
+  await tapButton(page, "Alert again");
+  await expect(findButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board-offline");
+});
+
+test("the Board empty and loading", async ({ server, openApp }) => {
+  const page = await openApp(await createDispatcher(server), "/board");
+  await expect(findText(page, "All clear")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board-empty");
+
+  await suspendRequests(page, "/dispatch/jobs*");
+  await page.reload();
+  await expect(
+    page.getByRole("progressbar", { name: "Loading" }),
+  ).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/board-loading");
+});
+
+test("a reported job in progress", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await advanceJob(
+    await createHiredJob(server, {
+      contactPhone: "3035550142",
+      accessNote: "Signature FBO, hangar 4",
+    }),
+    "working",
+  );
+  await requestChange(mechanic, job);
+  await reportIncident(
+    operator,
+    job,
+    "The mechanic left and the job still shows as working.",
+  );
+
+  const page = await openApp(await createDispatcher(server), `/jobs/${job.id}`);
+  await expect(findButton(page, "Resolve")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/job-reported");
+
+  await findText(page, "Mechanic").scrollIntoViewIfNeeded();
+  await captureScreen(page, "dispatch-jobs/job-contacts");
+
+  await findText(page, "Problem reported").scrollIntoViewIfNeeded();
+  await captureScreen(page, "dispatch-jobs/job-history");
+
+  await tapButton(page, "Mark done");
+  await tapButton(findSheet(page), "Mark done");
+  await expect(findText(page, "Summary required")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/mark-done-invalid");
+});
+
+test("a refund", async ({ server, openApp }) => {
+  const { job } = await advanceJob(await createHiredJob(server), "paid");
+
+  const page = await openApp(await createDispatcher(server), `/jobs/${job.id}`);
+  await tapButton(page, "Refund");
+  await fillField(page, "Reason", "The fault came back on the first start.");
+  await captureScreen(page, "dispatch-jobs/refund");
+
+  await tapButton(findSheet(page), "Refund $650.00");
+  await findText(page, "Refunded in full").scrollIntoViewIfNeeded();
+  await captureScreen(page, "dispatch-jobs/job-refunded");
+});

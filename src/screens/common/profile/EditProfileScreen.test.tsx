@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { screen, userEvent } from "@testing-library/react-native";
+import { Button } from "react-native";
+import { createDispatchMechanic } from "../../../../test/factories/dispatch";
+import {
+  createMechanicUser,
+  createUser,
+} from "../../../../test/factories/users";
+import { mockRoute } from "../../../../test/support/mock-api";
+import { renderWithProviders } from "../../../../test/support/render";
+import { EditProfileScreen } from "./EditProfileScreen";
+
+const Stack = createNativeStackNavigator();
+
+/** Gives the form a screen to return to after saving. */
+function PreviousScreen({ navigation }) {
+  return <Button title="Edit" onPress={() => navigation.push("EditProfile")} />;
+}
+
+async function openForm(user) {
+  renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Previous" component={PreviousScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    </Stack.Navigator>,
+    { user },
+  );
+  await userEvent.press(screen.getByRole("button"));
+}
+
+it("removes the phone number when its field is cleared", async () => {
+  const updateRoute = mockRoute("PATCH /me", createUser());
+  await openForm(createUser({ phone: "3035550142" }));
+
+  await userEvent.clear(screen.getByLabelText("Phone"));
+  await userEvent.press(screen.getByText("Save"));
+
+  expect(updateRoute.mock.lastCall[0].body.phone).toBeNull();
+});
+
+it("omits qualifications that the mechanic did not change", async () => {
+  mockRoute(
+    "GET /mechanic/profile",
+    createDispatchMechanic({ qualifications: ["inspection_authorization"] }),
+  );
+  mockRoute("PATCH /me", createMechanicUser());
+  const updateRoute = mockRoute(
+    "PATCH /mechanic/profile",
+    createDispatchMechanic(),
+  );
+  await openForm(createMechanicUser());
+
+  await userEvent.press(await screen.findByText("100 nm"));
+  await userEvent.press(screen.getByText("Save"));
+
+  expect(updateRoute.mock.lastCall[0].body).toEqual({
+    baseAirport: "KDEN",
+    radiusNm: 100,
+    profilePhotoKey: null,
+  });
+});

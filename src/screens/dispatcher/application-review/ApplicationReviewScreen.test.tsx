@@ -1,0 +1,95 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { createDispatchMechanic } from "../../../../test/factories/dispatch";
+import { mockRoute } from "../../../../test/support/mock-api";
+import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
+import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
+import { refreshQueries } from "../../../api/query-client";
+import { queryKeys } from "../../../api/query-keys";
+import { ApplicationReviewScreen } from "./ApplicationReviewScreen";
+
+const MECHANIC_ROUTE = "GET /dispatch/mechanics/mechanic-1";
+
+async function renderReview(values, options) {
+  mockRoute(MECHANIC_ROUTE, createDispatchMechanic(values));
+  renderDispatcherScreen(
+    <ApplicationReviewScreen
+      route={{ params: { mechanicId: "mechanic-1" } }}
+    />,
+    options,
+  );
+  await screen.findByText("Dana Marie Ortiz");
+}
+
+async function confirmChecks(checkCount) {
+  for (const checkbox of screen.getAllByRole("checkbox").slice(0, checkCount)) {
+    await userEvent.press(checkbox);
+  }
+}
+
+it("disables Approve while one check is missing", async () => {
+  await renderReview();
+
+  await confirmChecks(2);
+
+  expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
+});
+
+it("names a declared qualification that the approval would omit", async () => {
+  await renderReview({ pendingQualifications: ["inspection_authorization"] });
+
+  await confirmChecks(3);
+
+  expect(
+    screen.getByText("Approving without: Inspection Authorization"),
+  ).toBeOnTheScreen();
+});
+
+it("clears the checks for a new application version", async () => {
+  await renderReview();
+  await confirmChecks(3);
+  mockRoute(MECHANIC_ROUTE, createDispatchMechanic({ applicationVersion: 2 }));
+
+  refreshQueries(queryKeys.dispatch);
+  await userEvent.press(await screen.findByText("Review again"));
+
+  expect(screen.getAllByRole("checkbox", { checked: false })).toHaveLength(3);
+});
+
+it("disables the cache for the ID and the selfie", async () => {
+  await renderReview();
+
+  const cachePolicies = screen
+    .UNSAFE_getAllByType(Image)
+    .map((image) => image.props.cachePolicy);
+
+  expect(cachePolicies).toEqual(["none", "none"]);
+});
+
+it("does not load an approved mechanic's ID images by default", async () => {
+  await renderReview({ status: "approved", allowedActions: ["suspend"] });
+
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+});
+
+it("warns of a certificate number retained from a deleted account", async () => {
+  await renderReview({
+    duplicateCertificate: { mechanics: [], isRetained: true },
+  });
+
+  expect(
+    screen.getByText(/deleted their account while suspended/),
+  ).toBeOnTheScreen();
+});
+
+it("shows the FAA URL when no browser can open it", async () => {
+  const deviceAdapters = createMockDeviceAdapters();
+  deviceAdapters.externalApps.openWebPage.mockRejectedValue(
+    new Error("no URL handler"),
+  );
+  await renderReview({}, { deviceAdapters });
+
+  await userEvent.press(screen.getByText("Open FAA airmen inquiry"));
+
+  expect(await screen.findByText(/registry\.faa\.gov/)).toBeOnTheScreen();
+});

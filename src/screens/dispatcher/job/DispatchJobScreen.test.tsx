@@ -1,0 +1,51 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { createDispatchJob } from "../../../../test/factories/dispatch";
+import {
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
+import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
+import { DispatchJobScreen } from "./DispatchJobScreen";
+
+const REFUND_ROUTE = "POST /dispatch/jobs/job-1/refund";
+
+async function submitRefund() {
+  mockRoute(
+    "GET /dispatch/jobs/job-1",
+    createDispatchJob({
+      status: "paid",
+      paymentStatus: "captured",
+      allowedActions: ["refund"],
+    }),
+  );
+  renderDispatcherScreen(
+    <DispatchJobScreen route={{ params: { jobId: "job-1" } }} />,
+  );
+
+  await userEvent.press(await screen.findByText("Refund"));
+  await userEvent.paste(screen.getByLabelText("Reason"), "Fault came back");
+  await userEvent.press(screen.getByText("Refund $800.00"));
+}
+
+it("shows a pending refund as unconfirmed", async () => {
+  mockRoute(REFUND_ROUTE, { status: "pending" });
+
+  await submitRefund();
+
+  expect(await screen.findByText("Confirming refund")).toBeOnTheScreen();
+});
+
+it("keeps the reason when the refund fails", async () => {
+  mockRoute(REFUND_ROUTE).mockRejectedValue(
+    createProblemError({
+      status: 409,
+      code: "refund_failed",
+      title: "Refund refused",
+    }),
+  );
+
+  await submitRefund();
+
+  expect(await screen.findByText("Refund refused")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Fault came back");
+});

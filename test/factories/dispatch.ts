@@ -1,0 +1,65 @@
+import { createJob } from "./jobs";
+import { createUser } from "./users";
+
+export function createDispatcherUser() {
+  return createUser({
+    id: "dispatcher-1",
+    role: "dispatcher",
+    displayName: "Morgan Hale",
+  });
+}
+
+/** A pending application. */
+export function createDispatchMechanic(values = {}) {
+  return {
+    userId: "mechanic-1",
+    displayName: "Dana Ortiz",
+    status: "pending",
+    appliedAt: "2027-01-09T16:00:00.000Z",
+    applicationVersion: 1,
+    legalName: "Dana Marie Ortiz",
+    certNumber: "3141592",
+    idDocKey: "id-photo",
+    selfieKey: "selfie-photo",
+    profilePhotoKey: null,
+    qualifications: [],
+    approvedQualifications: [],
+    pendingQualifications: [],
+    onDuty: false,
+    airport: createJob().airport,
+    radiusNm: 50,
+    level: "certified",
+    completedJobs: 0,
+    ratingAvg: null,
+    ratingCount: 0,
+    feePercent: 15,
+    hasPayoutAccount: false,
+    email: "dana@example.com",
+    phone: null,
+    allowedActions: ["approve", "reject"],
+    duplicateCertificate: null,
+    decisions: [],
+    affectedJobs: [],
+    offeredQuoteCount: 0,
+    ...values,
+  };
+}
+
+export function createDispatchJob(values = {}) {
+  return createJob({
+    attentionItems: [],
+    operatorContact: createUser(),
+    mechanicContact: null,
+    history: [],
+    incidentReports: [],
+    ...values,
+  });
+}
+
+export function createBoard(jobs = []) {
+  return {
+    items: jobs,
+    nextCursor: null,
+    counts: { attention: jobs.length, unfilled: 0, inProgress: 0, toReview: 0 },
+  };
+}
