@@ -1,9 +1,10 @@
 import { once } from "node:events";
-import { mkdir } from "node:fs/promises";
-import { createServer } from "node:http";
+import { access, constants, mkdir } from "node:fs/promises";
+import { createServer, type Server } from "node:http";
+import type { Socket } from "node:net";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
-import type { ServerConfig } from "./config.ts";
+import { ConfigError, type ServerConfig } from "./config.ts";
 import type { Clock, ServerContext } from "./context.ts";
 import { createDatabase, createPool } from "./db/database.ts";
 import { createApp } from "./http/create-app.ts";
@@ -12,11 +13,12 @@ import { createMailer } from "./mail/mailer.ts";
 import type { PushSender } from "./modules/notifications/push-sender.ts";
 import type { PaymentProcessor } from "./modules/payments/payment-processor.ts";
 import { routes, socketEvents, tasks } from "./modules/registry.ts";
-import { startWorker } from "./queue/start-worker.ts";
+import { startWorker, type Worker } from "./queue/start-worker.ts";
 import { createRateLimiter } from "./rate-limit/rate-limiter.ts";
 import { acceptConnections } from "./realtime/accept-connections.ts";
 import { createEmitter } from "./realtime/emitter.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
+import { createRequestDrain } from "./request-drain.ts";
 import { getListeningPort } from "./utils/network.ts";
 
 const MAX_DATABASE_CONNECTIONS = 12;
@@ -33,8 +35,41 @@ export interface ServerDependencies {
 export interface RunningServer {
   port: number;
   context: ServerContext;
-  /** Stops accepting work, waits for requests and tasks in progress, and closes every connection. */
+  /** Undefined when `workerMode` is "paused". */
+  worker?: Worker;
+  /** Stops accepting work, waits for requests, packets and tasks in progress, and closes every connection. */
   stop(): Promise<void>;
+}
+
+async function preparePhotoDirectory(photoDirectory: string): Promise<void> {
+  await mkdir(photoDirectory, { recursive: true })
+    .then(() => access(photoDirectory, constants.W_OK))
+    .catch((error: Error) => {
+      throw new ConfigError(
+        `Cannot write to PHOTO_DIRECTORY: ${error.message}`,
+      );
+    });
+}
+
+async function startListening(
+  httpServer: Server,
+  { host, port }: ServerConfig,
+): Promise<void> {
+  httpServer.listen(port, host);
+  await once(httpServer, "listening").catch((error: Error) => {
+    throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
+}
+
+/** Includes WebSocket connections, which `closeAllConnections` skips. */
+function trackConnections(httpServer: Server): Set<Socket> {
+  const connections = new Set<Socket>();
+  httpServer.on("connection", (connection) => {
+    connections.add(connection);
+    connection.once("close", () => connections.delete(connection));
+  });
+
+  return connections;
 }
 
 export async function startServer(
@@ -49,10 +84,10 @@ export async function startServer(
     middleware = [],
   } = dependencies;
 
-  await mkdir(config.photoDirectory, { recursive: true });
+  await preparePhotoDirectory(config.photoDirectory);
 
   const pool = createPool(config.databaseUrl, MAX_DATABASE_CONNECTIONS, logger);
-  const socketServer = createSocketServer(config.databaseUrl, logger);
+  const socketServer = await createSocketServer(config.databaseUrl, logger);
   const context: ServerContext = {
     config,
     clock,
@@ -66,22 +101,37 @@ export async function startServer(
     paymentProcessor,
   };
 
-  const worker =
-    config.workerMode === "paused"
-      ? undefined
-      : await startWorker(context, tasks);
-
-  const httpServer = createServer(createApp(context, routes, middleware));
-  acceptConnections(context, socketServer.io, socketEvents);
+  const { wrapRoute, wrapSocketEvent, drainRequests } = createRequestDrain();
+  const httpServer = createServer(
+    createApp(context, routes.map(wrapRoute), middleware),
+  );
+  const connections = trackConnections(httpServer);
+  acceptConnections(
+    context,
+    socketServer.io,
+    socketEvents.map(wrapSocketEvent),
+  );
   socketServer.io.attach(httpServer);
-  httpServer.listen(config.port, config.host);
-  await once(httpServer, "listening");
+  await startListening(httpServer, config);
+
+  // The worker starts last, so that a process that fails to start leaves no task locked.
+  const worker =
+    config.workerMode === "paused" ? undefined : startWorker(context, tasks);
 
   return {
     port: getListeningPort(httpServer),
     context,
+    worker,
     async stop() {
-      await worker?.stop();
+      httpServer.close();
+      await Promise.all([drainRequests(), worker?.stop()]);
+      await socketServer.flushEvents();
+
+      // A phone that has lost its signal would never complete a closing handshake.
+      for (const connection of connections) {
+        connection.destroySoon();
+      }
+
       await socketServer.close();
       await pool.end();
     },

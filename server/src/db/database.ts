@@ -1,8 +1,9 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
+import { ConfigError } from "../config.ts";
 
-const CONNECTION_TIMEOUT_MS = 15_000;
+export const CONNECTION_TIMEOUT_MS = 15_000;
 
 /** A query builder bound to the pool or, inside a transaction, to one connection. */
 export type Database = NodePgDatabase;
@@ -43,7 +44,12 @@ export async function runWithDatabase<Result>(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    // A host name with several addresses fails with an AggregateError, whose message is empty.
+    throw new ConfigError(
+      `Cannot connect to the database at DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
 
   try {
     return await callback(createDatabase(client));

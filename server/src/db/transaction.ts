@@ -28,6 +28,7 @@ export async function runInTransaction<Result>(
   databasesByClient.set(client, db);
 
   const events: Parameters<Emitter["emitToUsers"]>[] = [];
+  let isClientBroken = false;
   try {
     await client.query("begin");
     const result = await callback({
@@ -42,9 +43,12 @@ export async function runInTransaction<Result>(
     }
     return result;
   } catch (error) {
-    await client.query("rollback");
+    // A failed rollback must not replace `error`. Closing the connection also rolls back.
+    await client.query("rollback").catch(() => {
+      isClientBroken = true;
+    });
     throw error;
   } finally {
-    client.release();
+    client.release(isClientBroken);
   }
 }

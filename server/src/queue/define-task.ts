@@ -6,7 +6,8 @@ import {
 } from "./task-payloads.ts";
 
 export interface TaskAttempt {
-  isLastAttempt: boolean;
+  /** Counts from 1. An attempt that was interrupted by a crash also counts. */
+  attemptNumber: number;
 }
 
 /** A task can run more than once, so it must be idempotent, and it must finish within 30 seconds. */

@@ -1,18 +1,31 @@
 import {
   Logger,
   parseCronItems,
-  run,
+  type Job as GraphileJob,
+  type RunnerOptions,
   type Task as GraphileTask,
 } from "graphile-worker";
 import type { ServerContext } from "../context.ts";
+import { createOperationTracker } from "../utils/operation-tracker.ts";
+import { MINUTE_MS } from "../utils/time.ts";
 import { definePeriodicTask, EVERY_HOUR, type Task } from "./define-task.ts";
 import { purgeExhaustedTasks, releaseStaleLocks } from "./maintenance.ts";
+import { superviseRunner } from "./supervise-runner.ts";
 
 const WORKER_CONCURRENCY = 10;
 const STALE_LOCK_CHECK_INTERVAL_MS = 10_000;
 
+const PERIODIC_TASK_OPTIONS = {
+  // The next run repeats the same scan, so a failed run is not retried.
+  maxAttempts: 1,
+  // A run that was due during a restart is made up at once.
+  backfillPeriod: MINUTE_MS,
+  // Reconciliation must not wait behind a backlog of notifications.
+  priority: -1,
+};
+
 export interface Worker {
-  /** Waits for the tasks in progress. */
+  /** Stops taking tasks and waits for those in progress. */
   stop(): Promise<void>;
 }
 
@@ -22,50 +35,50 @@ const purgeTask = definePeriodicTask(
   ({ db }) => purgeExhaustedTasks(db),
 );
 
-function bindTask(context: ServerContext, task: Task): GraphileTask {
-  return async (payload, { job }) => {
-    try {
-      await task.run(context, payload, {
-        isLastAttempt: job.attempts >= job.max_attempts,
-      });
-    } catch (error) {
-      context.logger.warn(
-        { error, task: task.name, taskId: job.id, attempt: job.attempts },
-        "task failed",
-      );
+async function runTask(
+  context: ServerContext,
+  task: Task,
+  { id, payload, attempts }: GraphileJob,
+): Promise<void> {
+  try {
+    await task.run(context, payload, { attemptNumber: attempts });
+  } catch (error) {
+    context.logger.warn(
+      { error, task: task.name, taskId: id, attempt: attempts },
+      "task failed",
+    );
 
-      // graphile-worker stores the thrown message, and a query error's message quotes its parameters.
-      throw new Error(`task ${task.name} failed on attempt ${job.attempts}`);
-    }
-  };
+    // graphile-worker stores the thrown message, and a query error's message quotes its parameters.
+    throw new Error(`task ${task.name} failed on attempt ${attempts}`);
+  }
 }
 
-export async function startWorker(
+export function startWorker(
   context: ServerContext,
   moduleTasks: Task[],
-): Promise<Worker> {
+): Worker {
   const { logger } = context;
   const tasks = [...moduleTasks, purgeTask];
 
-  // A periodic task is not retried, because its next run repeats the same scan.
   const cronItems = tasks.flatMap(({ name, cronSchedule }) =>
     cronSchedule
-      ? [
-          {
-            task: name,
-            match: cronSchedule,
-            options: { maxAttempts: 1, backfillPeriod: 0 },
-          },
-        ]
+      ? [{ task: name, match: cronSchedule, options: PERIODIC_TASK_OPTIONS }]
       : [],
   );
 
-  const runner = await run({
+  // A replaced runner can still have tasks in progress, so they are tracked here.
+  const { trackOperation, waitUntilIdle } = createOperationTracker();
+  const bindTask =
+    (task: Task): GraphileTask =>
+    (_payload, { job }) =>
+      trackOperation(runTask(context, task, job));
+
+  const runnerOptions: RunnerOptions = {
     pgPool: context.pool,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      tasks.map((task) => [task.name, bindTask(context, task)]),
+      tasks.map((task) => [task.name, bindTask(task)]),
     ),
     parsedCronItems: parseCronItems(
       context.config.workerMode === "all_tasks" ? cronItems : [],
@@ -74,7 +87,13 @@ export async function startWorker(
       () => (level, message) =>
         level === "error" ? logger.warn(message) : logger.trace(message),
     ),
-  });
+  };
+  const stopController = new AbortController();
+  const supervision = superviseRunner(
+    runnerOptions,
+    stopController.signal,
+    logger,
+  );
 
   // This runs on a timer because a periodic task could itself be locked by a killed process.
   const staleLockTimer = setInterval(() => {
@@ -86,7 +105,9 @@ export async function startWorker(
   return {
     async stop() {
       clearInterval(staleLockTimer);
-      await runner.stop();
+      stopController.abort();
+      await supervision;
+      await waitUntilIdle();
     },
   };
 }

@@ -1,9 +1,11 @@
+import { EventEmitter, once } from "node:events";
 import { createAdapter } from "@socket.io/postgres-adapter";
-import type pg from "pg";
 import type { Logger } from "pino";
 import { Server, type DefaultEventsMap } from "socket.io";
-import { createPool } from "../db/database.ts";
+import { CONNECTION_TIMEOUT_MS, createPool } from "../db/database.ts";
 import { LIMITS } from "../limits.ts";
+import { awaitWithTimeout } from "../utils/timeout.ts";
+import { manageListenClients } from "./listen-clients.ts";
 
 const MAX_ADAPTER_CONNECTIONS = 3;
 
@@ -22,49 +24,58 @@ export type IoServer = Server<
 
 export interface SocketServer {
   io: IoServer;
-  /** Also closes the attached HTTP server, after its requests in progress complete. */
+  /** Waits until no emitted event is queued for a database connection. `close` discards queued events. */
+  flushEvents(): Promise<void>;
+  /** Also closes the attached HTTP server, and waits for its connections to end. */
   close(): Promise<void>;
 }
 
-function trackAcquiredClients(pool: pg.Pool): Set<pg.PoolClient> {
-  const acquiredClients = new Set<pg.PoolClient>();
-  pool.on("acquire", (client) => acquiredClients.add(client));
-  pool.on("release", (_error, client) => acquiredClients.delete(client));
-  return acquiredClients;
+/** A client whose transport closes connects again, which authenticates it and makes the app refetch. */
+function forceReconnection(io: IoServer): void {
+  for (const socket of io.sockets.sockets.values()) {
+    socket.conn.close();
+  }
 }
 
-export function createSocketServer(
+/** Resolves when this process receives the events of the other processes. */
+export async function createSocketServer(
   databaseUrl: string,
   logger: Logger,
-): SocketServer {
-  const pool = createPool(databaseUrl, MAX_ADAPTER_CONNECTIONS, logger);
+): Promise<SocketServer> {
+  const logQueryError = (error: unknown): void =>
+    logger.warn({ error }, "socket adapter query failed");
 
-  // After a lost connection the adapter acquires a new LISTEN client and never releases the old one.
-  const acquiredClients = trackAcquiredClients(pool);
-  pool.on("connect", (client) => {
-    client.once("end", () => {
-      if (
-        acquiredClients.has(client) &&
-        client.listenerCount("notification") > 0
-      ) {
-        client.release(true);
-      }
-    });
-  });
+  const pool = createPool(databaseUrl, MAX_ADAPTER_CONNECTIONS, logger);
+  const adapterEvents = new EventEmitter();
+  const listenClients = manageListenClients(pool, () =>
+    adapterEvents.emit("listening"),
+  );
 
   const io: IoServer = new Server({
     serveClient: false,
     maxHttpBufferSize: LIMITS.maxRequestBytes,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) =>
-        logger.warn({ error }, "socket adapter query failed"),
-    }),
+    adapter: createAdapter(pool, { errorHandler: logQueryError }),
   });
+  await awaitWithTimeout(
+    once(adapterEvents, "listening"),
+    CONNECTION_TIMEOUT_MS,
+    "socket adapter connection",
+  );
+
+  // While the adapter was reconnecting, the sockets missed other processes' events, sign-outs included.
+  adapterEvents.on("listening", () => forceReconnection(io));
 
   return {
     io,
+
+    async flushEvents() {
+      // The pool serves queries in order of arrival.
+      await pool.query("select").catch(logQueryError);
+    },
+
     async close() {
       await io.close();
+      listenClients.releaseAll();
       await pool.end();
     },
   };

@@ -73,6 +73,19 @@ describe("a failed push", () => {
     expect(pushSender.listPushes(workingToken)).toHaveLength(1);
   });
 
+  it("becomes an email when a crash interrupts its last retry", async () => {
+    const operator = await createOperator();
+    rejectPushesTo(await registerPushToken(operator));
+    await notifyUser(operator);
+    await context.pool.query(
+      "select graphile_worker.reschedule_jobs(array_agg(id), attempts => 3) from graphile_worker.jobs",
+    );
+
+    await runRetries();
+
+    expect(inbox.listEmails(operator.email)).toHaveLength(1);
+  });
+
   it("becomes one email when it is dropped on every device", async () => {
     const operator = await createOperator();
     rejectPushesTo(

@@ -3,8 +3,10 @@ import { reconcilePayouts } from "../../src/modules/payouts/reconcile-payouts.ts
 import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import { createDuePayout, fetchPayouts } from "../factories/payouts.ts";
+import { listNotifications } from "../factories/users.ts";
 import {
   dropNextReply,
+  dropNextRequest,
   listLedgerAmounts,
   runReconciliation,
   suspendProcessorCall,
@@ -21,6 +23,20 @@ it("marks a payout sent when its reply was lost", async () => {
 
   expect(listLedgerAmounts("payout")).toEqual([68_000]);
   expect(await fetchPayouts(mechanic)).toMatchObject([{ status: "sent" }]);
+});
+
+it("does not blame the payout account when the request was lost", async () => {
+  const { mechanic } = await createDuePayout();
+  dropNextRequest("sendPayout");
+  await sendDuePayouts(context);
+
+  await runReconciliation(reconcilePayouts);
+
+  expect(await listNotifications(mechanic, "payout")).toMatchObject([
+    {
+      body: "The problem was on our side, and your money is safe. We will try again on Fri, Jan 15.",
+    },
+  ]);
 });
 
 it("does not void a payout that is within the timeout", async () => {

@@ -49,7 +49,7 @@ const server = await startServer(config, {
   paymentProcessor,
 });
 
-export const { context } = server;
+export const { context, worker } = server;
 export const baseUrl = `http://127.0.0.1:${server.port}`;
 
 export function useProductionRateLimits() {

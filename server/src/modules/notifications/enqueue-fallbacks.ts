@@ -4,7 +4,6 @@ import type { TaskPayloads } from "../../queue/task-payloads.ts";
 
 /** A backlog of retries or emails runs after new job alerts. */
 const FALLBACK_PRIORITY = 10;
-const PUSH_RETRY_COUNT = 3;
 /** The queue's backoff spreads these over about 30 minutes. A later email would be out of date. */
 const MAX_EMAIL_ATTEMPTS = 8;
 
@@ -15,7 +14,6 @@ export function enqueuePushRetries(
   failedPushes: FailedPush[],
 ): Promise<void> {
   return enqueueTasks(db, "retry_push", failedPushes, {
-    maxAttempts: PUSH_RETRY_COUNT,
     priority: FALLBACK_PRIORITY,
   });
 }

@@ -11,6 +11,9 @@ import { findDeliveries } from "./find-deliveries.ts";
 import { sendPush } from "./send-push.ts";
 import { notifications } from "./tables.ts";
 
+/** The task has more attempts than this, so that a crash during the last retry does not lose the email. */
+const PUSH_RETRY_COUNT = 3;
+
 /** Returns true to the first caller only, so a user with several devices gets at most one email. */
 async function clearDeferredEmail(
   db: Database,
@@ -40,7 +43,7 @@ function enqueueDeferredEmail(
 export async function retryPush(
   context: ServerContext,
   { notificationId, sessionId }: FailedPush,
-  { isLastAttempt }: TaskAttempt,
+  { attemptNumber }: TaskAttempt,
 ): Promise<void> {
   const [delivery] = await findDeliveries(context, [notificationId]);
   if (!delivery) {
@@ -50,14 +53,14 @@ export async function retryPush(
   const target = delivery.pushTargets.find(
     (pushTarget) => pushTarget.sessionId === sessionId,
   );
-  if (!target || !context.pushSender) {
+  if (!target || !context.pushSender || attemptNumber > PUSH_RETRY_COUNT) {
     return enqueueDeferredEmail(context, notificationId);
   }
 
   try {
     await sendPush(context.pushSender, target.pushToken, delivery.notification);
   } catch (error) {
-    if (!isLastAttempt) {
+    if (attemptNumber < PUSH_RETRY_COUNT) {
       throw error;
     }
 

@@ -9,6 +9,11 @@ import { isPayoutScheduled, lockPayeeProfile } from "../queries.ts";
 import { payouts, type PayoutRow } from "../tables.ts";
 import { scheduleEarnings } from "./schedule-earnings.ts";
 
+const FAILURE_TEXTS = {
+  declined: "Check your payout account.",
+  voided: "The problem was on our side, and your money is safe.",
+};
+
 /** Applies the processor's result to a payout that is being sent. Does nothing if it was already settled. */
 export async function settlePayout(
   transaction: Transaction,
@@ -49,6 +54,6 @@ export async function settlePayout(
     type: "payout",
     jobId: null,
     title: `Payout failed: ${amount}`,
-    body: `Check your payout account. We will try again on ${formatPayoutDate(nextDate)}.`,
+    body: `${FAILURE_TEXTS[result.outcome]} We will try again on ${formatPayoutDate(nextDate)}.`,
   });
 }

@@ -1,0 +1,58 @@
+import { EventEmitter, once } from "node:events";
+import { setTimeout } from "node:timers/promises";
+import { run, type RunnerOptions, type WorkerEvents } from "graphile-worker";
+import type { Logger } from "pino";
+
+const RESTART_DELAY_MS = 1_000;
+
+/**
+ * Without batching, graphile-worker does not await the query that stores a task's result: shutdown
+ * does not wait for it, and its failure is an unhandled rejection, which ends the process.
+ */
+const BATCHING_PRESET = {
+  worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
+};
+
+/** Rejects when one of the runner's own queries fails. */
+async function runUntilStopped(
+  options: RunnerOptions,
+  stopRequest: Promise<unknown>,
+): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const failure = new Promise<{ error: unknown }>((resolve) => {
+    events.once("pool:fatalError", resolve);
+    events.once("worker:getJob:error", resolve);
+  });
+
+  const runner = await run({ ...options, events, preset: BATCHING_PRESET });
+  await Promise.race([failure, stopRequest]);
+
+  // A failed runner stops taking tasks, but the promise of its stop() may never settle.
+  const failureEvent = await Promise.race([failure, runner.stop()]);
+  if (failureEvent) {
+    throw failureEvent.error;
+  }
+}
+
+/**
+ * Keeps a runner going until `signal` aborts. A runner is replaced after any database error, because
+ * it does not recover from all of them: it shuts down if it cannot store a result, and it caches the
+ * failure of its first poll. The replacement has a new id, so releasing the old runner's stale locks
+ * unlocks no running task.
+ */
+export async function superviseRunner(
+  options: RunnerOptions,
+  signal: AbortSignal,
+  logger: Logger,
+): Promise<void> {
+  const stopRequest = once(signal, "abort");
+
+  while (!signal.aborted) {
+    try {
+      await runUntilStopped(options, stopRequest);
+    } catch (error) {
+      logger.warn({ error }, "task runner failed");
+      await setTimeout(RESTART_DELAY_MS);
+    }
+  }
+}

@@ -1,0 +1,13 @@
+/** The production entry point, with the test's configuration and the test process's fake services. */
+import { runCommand } from "../../../src/cli/run-command.ts";
+import { runServer } from "../../../src/run-server.ts";
+import { createRemoteService } from "./remote-services.ts";
+
+process.once("disconnect", () => process.exit(1));
+
+await runCommand(() =>
+  runServer(JSON.parse(process.env.SERVER_CONFIG), {
+    pushSender: createRemoteService("pushSender"),
+    paymentProcessor: createRemoteService("paymentProcessor"),
+  }),
+);
