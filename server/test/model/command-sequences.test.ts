@@ -1,0 +1,80 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+import { MONDAY_NOON } from "../factories/payouts.ts";
+import { deleteAllData } from "../support/database-state.ts";
+import { clock, context, paymentProcessor } from "../support/test-server.ts";
+import { createCommandArbitrary } from "./command-arbitrary.ts";
+import {
+  compareJobs,
+  compareListedEarnings,
+  listStoredStates,
+  trackEarnings,
+} from "./compare-state.ts";
+import { findInvariantViolations } from "./invariants.ts";
+import { createModel } from "./model.ts";
+
+const SEED = Number(process.env.MODEL_SEED ?? 1);
+const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 8);
+const MAX_COMMAND_COUNT = 400;
+const SEQUENCE_TIMEOUT_MS = 40_000;
+
+/** The test fails if the sequences stop reaching one of these, since the checks would then prove little. */
+const REQUIRED_STATES = [
+  ...["paid", "cancelled", "expired"].map((status) => `jobs:${status}`),
+  ...["hired", "withdrawn", "lost"].map((status) => `quotes:${status}`),
+  ...["approved", "declined"].map((status) => `change_requests:${status}`),
+  ...["pending", "failed", "refunded"].map((status) => `payments:${status}`),
+  ...["pending", "failed"].map((status) => `refunds:${status}`),
+  ...["held", "scheduled", "sending", "sent", "reversed"].map(
+    (state) => `earnings:${state}`,
+  ),
+  "payouts:failed",
+  "mechanic_profiles:suspended",
+];
+
+async function runSequence(commands) {
+  await deleteAllData(context.pool);
+  paymentProcessor.ledger.clear();
+  clock.setTime(MONDAY_NOON);
+  const model = await createModel();
+
+  await fc.asyncModelRun(() => ({ model, real: context }), commands);
+
+  for (const mechanic of model.mechanics) {
+    await compareListedEarnings(model, mechanic);
+  }
+}
+
+it(
+  "matches the model after every step of random command sequences",
+  { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
+  async () => {
+    const unreachedStates = new Set(REQUIRED_STATES);
+    const commandArbitrary = createCommandArbitrary(async (model) => {
+      expect(await findInvariantViolations()).toEqual([]);
+      await compareJobs(model);
+      await trackEarnings(model);
+
+      const earningStates = model.jobs.map(
+        (job) => `earnings:${job.earningState}`,
+      );
+      for (const state of [...earningStates, ...(await listStoredStates())]) {
+        unreachedStates.delete(state);
+      }
+    });
+    const sequenceArbitrary = fc.commands([commandArbitrary], {
+      maxCommands: MAX_COMMAND_COUNT,
+      size: "max",
+    });
+
+    // Shrinking would replay hundreds of sequences, so a failure reports its sequence as generated.
+    await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), {
+      seed: SEED,
+      numRuns: SEQUENCE_COUNT,
+      unbiased: true,
+      endOnFailure: true,
+    });
+
+    expect([...unreachedStates]).toEqual([]);
+  },
+);

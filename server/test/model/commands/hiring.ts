@@ -1,0 +1,122 @@
+import { postJob } from "../../factories/jobs.ts";
+import { postQuote } from "../../factories/quotes.ts";
+import { getSuccessBody } from "../../support/clients.ts";
+import {
+  createModelJob,
+  expectOutcome,
+  isActiveMechanic,
+  pickItem,
+  setJobStatus,
+  withdrawQuotes,
+} from "../model.ts";
+
+const isOpenToAccept = (job) =>
+  job.status === "posted" && job.mode === "budget";
+const isOpenToQuotes = (job) => job.status === "posted" && job.mode === "open";
+
+async function addJob(model, operator, values) {
+  const job = await getSuccessBody(postJob(operator, values));
+  model.jobs.push(createModelJob(job, operator));
+}
+
+export const hiringCommands = {
+  postBudgetJob: {
+    weight: 3,
+    run: ({ model, operator, amountCents }) =>
+      addJob(model, operator, { budgetCents: amountCents }),
+  },
+
+  postOpenJob: {
+    weight: 3,
+    run: ({ model, operator }) =>
+      addJob(model, operator, { mode: "open", budgetCents: null }),
+  },
+
+  raiseBudget: {
+    weight: 1,
+    isTarget: isOpenToAccept,
+    async run({ job, amountCents }) {
+      const budgetCents = job.serviceCents + amountCents;
+
+      const response = await job.operator.client
+        .patch(`/jobs/${job.id}`)
+        .send({ budgetCents });
+
+      expectOutcome(response, isOpenToAccept(job));
+      if (response.ok) {
+        job.serviceCents = budgetCents;
+      }
+    },
+  },
+
+  acceptJob: {
+    weight: 6,
+    isTarget: isOpenToAccept,
+    async run({ model, job, mechanic }) {
+      const isRepeat =
+        isActiveMechanic(model, job, mechanic) && job.status !== "cancelled";
+      const isMatch =
+        isOpenToAccept(job) && !model.suspendedMechanics.has(mechanic);
+
+      const response = await mechanic.client.post(`/jobs/${job.id}/accept`);
+
+      expectOutcome(response, isMatch || isRepeat);
+      if (isMatch) {
+        job.mechanic = mechanic;
+        setJobStatus(job, "matched");
+      }
+    },
+  },
+
+  offerQuote: {
+    weight: 6,
+    isTarget: isOpenToQuotes,
+    async run({ model, job, mechanic, amountCents }) {
+      const response = await postQuote(mechanic, job, {
+        hours: 2,
+        rateCents: amountCents,
+        calloutCents: 7_500,
+        partsLines: [{ description: "Tire", amountCents: 30_000 }],
+      });
+
+      expectOutcome(
+        response,
+        isOpenToQuotes(job) && !model.suspendedMechanics.has(mechanic),
+      );
+      if (response.ok) {
+        withdrawQuotes(job, mechanic);
+        job.quotes.push({
+          id: response.body.id,
+          status: "offered",
+          mechanic,
+          terms: {
+            rateCents: amountCents,
+            serviceCents: 2 * amountCents + 7_500,
+            partsCents: 30_000,
+          },
+        });
+      }
+    },
+  },
+
+  hireQuote: {
+    weight: 5,
+    isApplicable: (job) => job.quotes.length > 0,
+    isTarget: isOpenToQuotes,
+    async run({ job, optionIndex }) {
+      const quote = pickItem(job.quotes, optionIndex);
+      const isMatch = isOpenToQuotes(job) && quote.status === "offered";
+
+      const response = await job.operator.client.post(
+        `/quotes/${quote.id}/hire`,
+      );
+
+      expectOutcome(response, isMatch || quote.status === "hired");
+      if (isMatch) {
+        quote.status = "hired";
+        Object.assign(job, quote.terms, { mechanic: quote.mechanic });
+        setJobStatus(job, "matched");
+      }
+    },
+  },
+};

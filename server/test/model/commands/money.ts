@@ -1,0 +1,167 @@
+import { randomUUID } from "node:crypto";
+import { expect } from "vitest";
+import { tasks } from "../../../src/modules/registry.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/utils/time.ts";
+import { submitPayment, submitRefund } from "../../factories/payments.ts";
+import { submitPayoutAccount } from "../../factories/payouts.ts";
+import { createSession } from "../../factories/users.ts";
+import {
+  CAPTURED_CARD_NUMBER,
+  CLOSED_ACCOUNT_NUMBER,
+  DECLINED_CARD_NUMBER,
+} from "../../fakes/fake-payment-processor.ts";
+import { clock, context, paymentProcessor } from "../../support/test-server.ts";
+import {
+  calculateTotalCents,
+  expectOutcome,
+  hasPendingChange,
+  hasPendingPayment,
+  pickItem,
+  setJobStatus,
+} from "../model.ts";
+
+const CARD_NUMBERS = [
+  ...Array(3).fill(CAPTURED_CARD_NUMBER),
+  DECLINED_CARD_NUMBER,
+];
+const BANK_ACCOUNTS = [{}, {}, { accountNumber: CLOSED_ACCOUNT_NUMBER }];
+const DURATIONS_MS = [MINUTE_MS, 13 * HOUR_MS, 5 * DAY_MS];
+
+function hasProcessorSucceeded(idempotencyKey) {
+  return (
+    paymentProcessor.ledger.get(idempotencyKey)?.result.outcome === "succeeded"
+  );
+}
+
+function settlePayment(job, isCaptured) {
+  job.lastPayment.status = isCaptured ? "captured" : "failed";
+  if (isCaptured) {
+    setJobStatus(job, "paid");
+  }
+}
+
+function settleRefund(job) {
+  if (hasProcessorSucceeded(job.pendingRefundId)) {
+    job.lastPayment.status = "refunded";
+    if (["held", "scheduled"].includes(job.earningState)) {
+      job.earningState = "reversed";
+    }
+  }
+  job.pendingRefundId = null;
+}
+
+function expectPaymentResponse(response, { status }) {
+  if (status === "failed") {
+    expect(response.status).toBe(402);
+  } else {
+    expect(response.body).toMatchObject({ status });
+  }
+}
+
+export const moneyCommands = {
+  payJob: {
+    weight: 8,
+    isTarget: (job) => job.status === "done",
+    async run({ model, job, operator, optionIndex, faultName }) {
+      const request = {
+        clientId: randomUUID(),
+        expectedTotalCents: calculateTotalCents(model, job),
+        card: { number: pickItem(CARD_NUMBERS, optionIndex) },
+      };
+      const operatorJobs = model.jobs.filter(
+        (other) => other.operator === operator,
+      );
+      const isAllowed =
+        operator === job.operator &&
+        job.status === "done" &&
+        !hasPendingChange(job) &&
+        !operatorJobs.some(hasPendingPayment);
+
+      const response = await submitPayment({ job, operator }, request);
+
+      if (!isAllowed) {
+        return expectOutcome(response, false);
+      }
+      job.lastPayment = { id: response.body.id, status: "pending", request };
+      if (faultName === "none") {
+        settlePayment(job, request.card.number === CAPTURED_CARD_NUMBER);
+      }
+      expectPaymentResponse(response, job.lastPayment);
+    },
+  },
+
+  repeatPayment: {
+    weight: 3,
+    isApplicable: (job) => job.lastPayment !== null,
+    isTarget: hasPendingPayment,
+    async run({ job, faultName }) {
+      const { operator, lastPayment } = job;
+
+      const response = await submitPayment(
+        { job, operator },
+        lastPayment.request,
+      );
+
+      if (hasPendingPayment(job) && faultName === "none") {
+        settlePayment(job, hasProcessorSucceeded(lastPayment.id));
+      }
+      expectPaymentResponse(response, lastPayment);
+    },
+  },
+
+  refundPayment: {
+    weight: 2,
+    isTarget: (job) => job.status === "paid",
+    async run({ model, job, faultName }) {
+      const isVoided =
+        paymentProcessor.ledger.get(job.pendingRefundId)?.type === "void";
+      const isFailure = isVoided && faultName === "none";
+
+      const response = await submitRefund(model.dispatcher, job);
+
+      expectOutcome(response, job.status === "paid" && !isFailure);
+      if (job.lastPayment?.status === "captured") {
+        job.pendingRefundId ??= response.body.id;
+        if (faultName === "none") {
+          settleRefund(job);
+        }
+      }
+    },
+  },
+
+  connectPayoutAccount: {
+    weight: 3,
+    async run({ mechanic, optionIndex, faultName }) {
+      const response = await submitPayoutAccount(
+        mechanic,
+        pickItem(BANK_ACCOUNTS, optionIndex),
+      );
+
+      expect(response.status).toBe(faultName === "none" ? 200 : 503);
+    },
+  },
+
+  advanceTime: {
+    weight: 4,
+    async run({ model, optionIndex, faultName }) {
+      clock.advanceTime(pickItem(DURATIONS_MS, optionIndex));
+      model.dispatcher = await createSession(model.dispatcher);
+
+      for (const task of tasks.filter(({ cronSchedule }) => cronSchedule)) {
+        await task.run(context);
+      }
+
+      for (const job of model.jobs) {
+        if (job.status === "posted" && job.expiresAt <= clock.now()) {
+          setJobStatus(job, "expired");
+        }
+        if (faultName === "none" && hasPendingPayment(job)) {
+          settlePayment(job, hasProcessorSucceeded(job.lastPayment.id));
+        }
+        if (faultName === "none" && job.pendingRefundId) {
+          settleRefund(job);
+        }
+      }
+    },
+  },
+};

@@ -1,0 +1,91 @@
+import { expect } from "vitest";
+import { fetchEarnings, fetchPayouts } from "../factories/payouts.ts";
+import { context } from "../support/test-server.ts";
+import { listEarnings } from "./invariants.ts";
+import { calculateNetCents, hasPendingChange } from "./model.ts";
+
+/** The states that a net can have one command later. Only a refund reverses it, and the model applies that itself. */
+const NEXT_EARNING_STATES = {
+  unpaid: ["held", "scheduled"],
+  held: ["held", "scheduled"],
+  scheduled: ["scheduled", "sending", "sent"],
+  sending: ["sending", "sent", "scheduled"],
+  sent: ["sent"],
+  reversed: ["reversed"],
+};
+
+const JOBS_QUERY = `
+  select id, status, mechanic_id as "mechanicId", parts_cents as "partsCents",
+    coalesce(budget_cents, hours_tenths * rate_cents / 10 + callout_cents) as "serviceCents",
+    exists (select from change_requests where job_id = jobs.id and status = 'pending') as "hasPendingChange",
+    (select status from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentStatus"
+  from jobs order by created_at`;
+
+/** The model's price changes only by an operator's command, so this also detects an unapproved rise. */
+export async function compareJobs(model) {
+  const { rows } = await context.pool.query(JOBS_QUERY);
+
+  expect(rows).toEqual(
+    model.jobs.map((job) => ({
+      id: job.id,
+      status: job.status,
+      mechanicId: job.mechanic && job.mechanic.id,
+      serviceCents: job.serviceCents,
+      partsCents: job.partsCents,
+      hasPendingChange: hasPendingChange(job),
+      paymentStatus: job.lastPayment && job.lastPayment.status,
+    })),
+  );
+}
+
+/** Checks that each paid job has one net in an allowed state, and stores that state in the model. */
+export async function trackEarnings(model) {
+  const earnings = await listEarnings();
+
+  for (const job of model.jobs.filter(({ status }) => status === "paid")) {
+    const jobEarnings = earnings.filter(({ jobId }) => jobId === job.id);
+    expect(jobEarnings).toMatchObject([{ netCents: calculateNetCents(job) }]);
+
+    const [{ state }] = jobEarnings;
+    expect(state).toBeOneOf(NEXT_EARNING_STATES[job.earningState]);
+    job.earningState = state;
+  }
+}
+
+/** Checks that the API lists each of the mechanic's nets once, and omits a reversed one. */
+export async function compareListedEarnings(model, mechanic) {
+  const { heldJobs } = await fetchEarnings(mechanic);
+  const payouts = await fetchPayouts(mechanic);
+
+  const listedEarnings = [
+    ...heldJobs.map(({ jobId }) => `${jobId} held`),
+    ...payouts.flatMap(({ jobs, status, isSending }) =>
+      jobs.map(({ jobId }) => `${jobId} ${isSending ? "sending" : status}`),
+    ),
+  ];
+  const expectedEarnings = model.jobs
+    .filter((job) => job.mechanic === mechanic)
+    .filter((job) => !["unpaid", "reversed"].includes(job.earningState))
+    .map((job) => `${job.id} ${job.earningState}`);
+
+  expect(listedEarnings.sort()).toEqual(expectedEarnings.sort());
+}
+
+/** Every state that a stored row has now, such as "payouts:sent". */
+export async function listStoredStates() {
+  const tableNames = [
+    "jobs",
+    "quotes",
+    "change_requests",
+    "payments",
+    "refunds",
+    "payouts",
+    "mechanic_profiles",
+  ];
+  const { rows } = await context.pool.query(
+    tableNames
+      .map((name) => `select '${name}:' || status as state from ${name}`)
+      .join(" union "),
+  );
+  return rows.map((row) => row.state);
+}

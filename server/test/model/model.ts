@@ -1,0 +1,105 @@
+/** The expected state of the marketplace. It restates the product's rules and imports none of them. */
+import { expect } from "vitest";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createOperator,
+} from "../factories/users.ts";
+
+const DISCOUNT_PERCENT = 5;
+const FEE_PERCENT = 15;
+
+export async function createModel() {
+  return {
+    dispatcher: await createDispatcher(),
+    operators: await Promise.all([createOperator(), createOperator()]),
+    mechanics: await Promise.all([
+      createApprovedMechanic(),
+      createApprovedMechanic(),
+      createApprovedMechanic(),
+    ]),
+    suspendedMechanics: new Set(),
+    jobs: [],
+  };
+}
+
+export function createModelJob({ id, mode, budgetCents, expiresAt }, operator) {
+  return {
+    id,
+    mode,
+    operator,
+    expiresAt: new Date(expiresAt),
+    status: "posted",
+    statusHistory: [],
+    mechanic: null,
+    // Labour and call-out. Null until an open job is matched.
+    serviceCents: budgetCents,
+    partsCents: 0,
+    // Added hours cost nothing on a budget job.
+    rateCents: 0,
+    quotes: [],
+    lastChange: null,
+    lastPayment: null,
+    pendingRefundId: null,
+    earningState: "unpaid",
+  };
+}
+
+export function pickItem(items, index) {
+  return items[index % items.length];
+}
+
+export function isInProgress(job) {
+  return ["matched", "en_route", "working", "done"].includes(job.status);
+}
+
+export function hasPendingChange(job) {
+  return job.lastChange?.status === "pending";
+}
+
+export function hasPendingPayment(job) {
+  return job.lastPayment?.status === "pending";
+}
+
+export function isActiveMechanic(model, job, mechanic) {
+  return job.mechanic === mechanic && !model.suspendedMechanics.has(mechanic);
+}
+
+export function setJobStatus(job, status) {
+  job.status = status;
+  job.statusHistory.push(status);
+
+  if (status === "cancelled" && hasPendingChange(job)) {
+    job.lastChange.status = "declined";
+  }
+}
+
+export function withdrawQuotes(job, mechanic) {
+  for (const quote of job.quotes) {
+    if (quote.mechanic === mechanic && quote.status === "offered") {
+      quote.status = "withdrawn";
+    }
+  }
+}
+
+function deductPercent({ serviceCents, partsCents }, percent) {
+  return serviceCents + partsCents - Math.round((serviceCents * percent) / 100);
+}
+
+export function calculateTotalCents(model, job) {
+  const hasPaidJob = model.jobs.some(
+    ({ operator, status }) => operator === job.operator && status === "paid",
+  );
+  return deductPercent(job, hasPaidJob ? DISCOUNT_PERCENT : 0);
+}
+
+export function calculateNetCents(job) {
+  return deductPercent(job, FEE_PERCENT);
+}
+
+/** Asserts that the server accepted the request if `isAllowed`, and refused it otherwise. */
+export function expectOutcome(response, isAllowed) {
+  expect(response.status, response.text).toBeOneOf(
+    isAllowed ? [200, 201] : [404, 409],
+  );
+}
