@@ -1,0 +1,210 @@
+import { randomUUID } from "node:crypto";
+import { expect, vi } from "vitest";
+import { createJobRequest, WORK_SUMMARY } from "../factories/jobs.ts";
+import { KAPA_POSITION } from "../factories/locations.ts";
+import { createMessagePacket } from "../factories/messages.ts";
+import { createPaymentRequest } from "../factories/payments.ts";
+import { createQuoteRequest } from "../factories/quotes.ts";
+import { POLL_OPTIONS } from "./retrying-client.ts";
+
+function getBody(response) {
+  expect(response.ok, JSON.stringify(response.body)).toBe(true);
+  return response.body;
+}
+
+async function sendPost({ client }, user, path, body) {
+  return getBody(await client.sendRequest(user, "POST", path, body));
+}
+
+async function fetchCurrentJob({ client, operator }, job) {
+  return getBody(await client.sendRequest(operator, "GET", `/jobs/${job.id}`));
+}
+
+function waitForJob(scenario, job, predicate) {
+  return vi.waitUntil(async () => {
+    const currentJob = await fetchCurrentJob(scenario, job);
+    return predicate(currentJob) && currentJob;
+  }, POLL_OPTIONS);
+}
+
+/** Returns the winner. */
+async function raceToAccept({ client, mechanics }, job) {
+  const responses = await Promise.all(
+    mechanics.map((mechanic) =>
+      client.sendRequest(mechanic, "POST", `/jobs/${job.id}/accept`),
+    ),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  return mechanics[responses.findIndex(({ ok }) => ok)];
+}
+
+/** Returns the hired mechanic. */
+async function quoteAndHire(scenario, job) {
+  const { operator, mechanics, recordWrite } = scenario;
+
+  const quoteIds = [];
+  for (const mechanic of mechanics) {
+    const { id } = await sendPost(
+      scenario,
+      mechanic,
+      `/jobs/${job.id}/quotes`,
+      createQuoteRequest(),
+    );
+    recordWrite("quotes", { id, mechanic_id: mechanic.id });
+    quoteIds.push(id);
+  }
+
+  await sendPost(scenario, operator, `/quotes/${quoteIds[0]}/hire`);
+  return mechanics[0];
+}
+
+async function exchangeMessages(
+  { client, operator, recordWrite },
+  job,
+  mechanic,
+) {
+  for (const sender of [mechanic, operator]) {
+    const packet = createMessagePacket(job, { text: randomUUID() });
+    const { id, sequence } = getBody(
+      await client.sendPacket(sender, "message:send", packet),
+    );
+    recordWrite("messages", { id, sequence, text: packet.text });
+  }
+}
+
+async function changeStatus(scenario, job, mechanic, status) {
+  const updatedJob = await sendPost(
+    scenario,
+    mechanic,
+    `/jobs/${job.id}/status`,
+    {
+      status,
+      workSummary: WORK_SUMMARY,
+    },
+  );
+
+  const occurredAt =
+    updatedJob.doneAt ?? updatedJob.workingAt ?? updatedJob.enRouteAt;
+  scenario.recordWrite("jobs", {
+    id: job.id,
+    [`${status}_at`]: new Date(occurredAt),
+  });
+}
+
+async function shareLocation({ client }, job, mechanic) {
+  getBody(
+    await client.sendRequest(
+      mechanic,
+      "PUT",
+      `/jobs/${job.id}/location-sharing`,
+      { enabled: true },
+    ),
+  );
+  getBody(
+    await client.sendPacket(mechanic, "location:update", {
+      jobId: job.id,
+      ...KAPA_POSITION,
+    }),
+  );
+}
+
+async function addParts(scenario, job, mechanic) {
+  const { id } = await sendPost(
+    scenario,
+    mechanic,
+    `/jobs/${job.id}/change-requests`,
+    {
+      clientId: randomUUID(),
+      addPartsCents: 8_500,
+      reason: "The drive coupling is sheared too.",
+    },
+  );
+  await sendPost(scenario, scenario.operator, `/change-requests/${id}/approve`);
+
+  scenario.recordWrite("change_requests", { id, status: "approved" });
+  scenario.recordWrite("jobs", {
+    id: job.id,
+    parts_cents: job.mode === "budget" ? 8_500 : 28_500,
+  });
+}
+
+/** Leaves a pending payment to the server's reconciliation, and pays again only after a failure. */
+async function payUntilCaptured(scenario, job) {
+  const { client, operator, recordWrite } = scenario;
+
+  let currentJob = await fetchCurrentJob(scenario, job);
+  while (currentJob.status !== "paid") {
+    const { totalCents } = currentJob.price;
+    const response = await client.sendRequest(
+      operator,
+      "POST",
+      `/jobs/${job.id}/payments`,
+      createPaymentRequest({ expectedTotalCents: totalCents }),
+    );
+
+    if (response.body.code !== "payment_failed") {
+      const { id, processorOrderId } = getBody(response);
+      const capture = processorOrderId && {
+        processor_order_id: processorOrderId,
+      };
+      recordWrite("payments", { id, total_cents: totalCents, ...capture });
+    }
+    currentJob = await waitForJob(
+      scenario,
+      job,
+      ({ paymentStatus }) => paymentStatus !== "pending",
+    );
+  }
+}
+
+async function refundUntilConfirmed({ client, dispatcher, recordWrite }, job) {
+  const { id } = await vi.waitUntil(async () => {
+    const { body } = await client.sendRequest(
+      dispatcher,
+      "POST",
+      `/dispatch/jobs/${job.id}/refund`,
+      {
+        reason: "The fault came back.",
+      },
+    );
+    return body.status === "refunded" && body;
+  }, POLL_OPTIONS);
+
+  recordWrite("refunds", { id, status: "refunded" });
+}
+
+/**
+ * Takes one job from posting to review, and passes each acknowledged write to
+ * `scenario.recordWrite(tableName, columnValues)`.
+ */
+export async function runFullJob(scenario) {
+  const { operator, mode, isRefunded, recordWrite } = scenario;
+
+  const request = createJobRequest(
+    mode === "open" ? { mode, budgetCents: null } : {},
+  );
+  const job = await sendPost(scenario, operator, "/jobs", request);
+  recordWrite("jobs", { id: job.id, client_id: request.clientId });
+  await waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
+
+  const matchJob = mode === "open" ? quoteAndHire : raceToAccept;
+  const mechanic = await matchJob(scenario, job);
+  recordWrite("jobs", { id: job.id, mechanic_id: mechanic.id });
+
+  await exchangeMessages(scenario, job, mechanic);
+  await changeStatus(scenario, job, mechanic, "en_route");
+  await shareLocation(scenario, job, mechanic);
+  await changeStatus(scenario, job, mechanic, "working");
+  await addParts(scenario, job, mechanic);
+  await exchangeMessages(scenario, job, mechanic);
+  await changeStatus(scenario, job, mechanic, "done");
+
+  await payUntilCaptured(scenario, job);
+  await sendPost(scenario, operator, `/jobs/${job.id}/review`, { stars: 5 });
+  recordWrite("reviews", { job_id: job.id, stars: 5 });
+
+  if (isRefunded) {
+    await refundUntilConfirmed(scenario, job);
+  }
+}
