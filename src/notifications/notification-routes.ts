@@ -72,12 +72,12 @@ export function isSameRoute(left: OpenRoute, right: OpenRoute): boolean {
   );
 }
 
-/** A job's chat shows its messages. Its other screens show everything else about it. */
+/** A job's chat shows its messages. Its other screens show everything else, except a reply from dispatch. */
 export function isSubjectOnScreen(
   { type, jobId }: NotificationSubject,
   openRoute: OpenRoute,
 ): boolean {
-  if (getRouteJobId(openRoute) !== jobId) {
+  if (getRouteJobId(openRoute) !== jobId || type === "incident_resolved") {
     return false;
   }
 

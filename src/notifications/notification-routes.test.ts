@@ -1,0 +1,61 @@
+import { getNotificationRoute, isSubjectOnScreen } from "./notification-routes";
+
+it.each([
+  ["job_alert", "mechanic", "Job"],
+  ["message", "operator", "Chat"],
+  ["change_request", "operator", "ChangeRequests"],
+  ["payment_reminder", "operator", "Payment"],
+  ["review", "mechanic", "JobSummary"],
+  ["refund", "operator", "Job"],
+  ["incident_report", "dispatcher", "Job"],
+])(
+  "routes %s for the %s to the job's %s screen",
+  (type, role, expectedName) => {
+    expect(getNotificationRoute({ type, jobId: "job-1" }, role)).toEqual({
+      name: expectedName,
+      params: { jobId: "job-1" },
+    });
+  },
+);
+
+it.each([
+  ["job_paid", "Earnings", "job-1"],
+  ["refund", "Earnings", "job-1"],
+  ["payout", "Earnings", null],
+  ["quote_lost", "MyJobs", "job-1"],
+  ["verification_result", "Home", null],
+])(
+  "routes %s for the mechanic to the drawer's %s screen",
+  (type, expectedScreen, jobId) => {
+    expect(getNotificationRoute({ type, jobId }, "mechanic")).toEqual({
+      name: "Drawer",
+      params: { screen: expectedScreen },
+    });
+  },
+);
+
+it.each([
+  ["message", "Chat", "job-1", true],
+  ["message", "Chat", "job-2", false],
+  ["message", "Job", "job-1", false],
+  ["job_status", "Job", "job-1", true],
+  ["job_status", "Job", "job-2", false],
+  ["job_status", "Chat", "job-1", false],
+  ["incident_resolved", "Job", "job-1", false],
+])(
+  "counts %s of job-1 as shown on %s of %s: %s",
+  (type, name, openJobId, expected) => {
+    expect(
+      isSubjectOnScreen(
+        { type, jobId: "job-1" },
+        { name, params: { jobId: openJobId } },
+      ),
+    ).toBe(expected);
+  },
+);
+
+it("does not count a notification with no job as shown", () => {
+  expect(
+    isSubjectOnScreen({ type: "payout", jobId: null }, { name: "Drawer" }),
+  ).toBe(false);
+});
