@@ -3,7 +3,6 @@ import type { Earnings } from "../../../api/generated";
 import {
   Column,
   HighlightedCard,
-  IconButton,
   Row,
   SectionLabel,
   Text,
@@ -69,32 +68,18 @@ export function BalanceCard({
   const { label, amountCents, detail } = describeBalance(earnings);
 
   return (
-    <HighlightedCard>
+    <HighlightedCard onPress={onOpenAccount}>
       <Column gap="xs">
-        <Row gap="none" align="flex-start">
-          <Column gap="xs" fill>
-            <SectionLabel>{label}</SectionLabel>
-            <Text
-              variant="display"
-              color="accent"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatCents(amountCents)}
-            </Text>
-          </Column>
-          {onOpenAccount && (
-            <IconButton
-              icon="create-outline"
-              label="Change payout account"
-              color="secondary"
-              onPress={onOpenAccount}
-            />
-          )}
-        </Row>
-        <Text variant="small" color="secondary">
-          {detail}
+        <SectionLabel>{label}</SectionLabel>
+        <Text variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCents(amountCents)}
         </Text>
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="small" color="secondary">{detail}</Text>
+          </Column>
+          {onOpenAccount && <Text variant="smallStrong" color="emphasis">Change</Text>}
+        </Row>
       </Column>
       <JobEarningList jobs={earnings.heldJobs} />
     </HighlightedCard>

@@ -44,7 +44,7 @@ export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
               key={qualification}
               icon="shield-checkmark"
               tone="success"
-              label={`Needs ${QUALIFICATION_TEXTS[qualification].label}`}
+              label={`${QUALIFICATION_TEXTS[qualification].label} required`}
             />
           ))}
         </Row>

@@ -36,7 +36,7 @@ export function JobAlertScreen({
       header={
         <ScreenHeader
           title={hasQuoted ? "Quote sent" : "New job"}
-          subtitle={`Posted ${formatTimeAgo(job.createdAt, nowMs)}`}
+          subtitle={`Posted ${formatTimeAgo(job.createdAt, nowMs)} at ${job.airport.displayCode}`}
           leading="close"
         />
       }

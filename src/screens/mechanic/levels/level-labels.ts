@@ -14,12 +14,12 @@ export function describeLevelProgress({
   remainingJobCount,
   isRatingMet,
 }: LevelProgress): string {
-  const requirements = [
-    remainingJobCount === 1 && "One more job",
-    remainingJobCount > 1 && `${remainingJobCount} more jobs`,
-    !isRatingMet &&
-      `${remainingJobCount === 0 ? "A" : "a"} ${nextLevel.minRating} rating`,
-  ];
+  const levelLabel = LEVEL_LABELS[nextLevel.level];
+  const goal = `${levelLabel} and a ${nextLevel.feePercent}% fee`;
+  if (remainingJobCount === 0) {
+    return `Reach a ${nextLevel.minRating} rating for ${goal}`;
+  }
 
-  return `${requirements.filter(Boolean).join(" with ")} to ${LEVEL_LABELS[nextLevel.level]} and a ${nextLevel.feePercent}% fee`;
+  const jobs = remainingJobCount === 1 ? "One more job" : `${remainingJobCount} more jobs`;
+  return isRatingMet ? `${jobs} to ${goal}` : `${jobs} and a ${nextLevel.minRating} rating to ${levelLabel}`;
 }

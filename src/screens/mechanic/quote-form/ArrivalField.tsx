@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
-import type { Airport } from "../../../api/generated";
+import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import {
   ChoiceChips,
@@ -19,6 +19,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "../../../utils/time";
+import { describeTravel } from "../job-alert/travel-labels";
 import type { QuoteFormControl } from "./quote-form-schema";
 
 const DELAY_CHOICES = [30 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS].map(
@@ -31,10 +32,10 @@ function getDateFromNow(delayMs: number): Date {
 
 export function ArrivalField({
   control,
-  airport,
+  job: { airport, travelFromBase },
 }: {
   control: QuoteFormControl;
-  airport: Airport;
+  job: Job;
 }): ReactElement {
   const { DateTimePicker } = useDeviceAdapters();
   const nowMs = useCurrentTime();
@@ -77,7 +78,7 @@ export function ArrivalField({
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
-      <FieldMessage error={fieldState.error?.message} />
+      <FieldMessage error={fieldState.error?.message} hint={travelFromBase ? describeTravel(travelFromBase) : undefined} />
 
       {isPickerOpen && (
         <DateTimePicker

@@ -11,7 +11,8 @@ import {
   Screen,
   ScrollContent,
 } from "../../../components/screen";
-import { Button, Column } from "../../../components/ui";
+import { Button, Column, FieldMessage } from "../../../components/ui";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { ArrivalField } from "./ArrivalField";
 import { LabourFields } from "./LabourFields";
 import { PartsLinesField } from "./PartsLinesField";
@@ -43,7 +44,7 @@ export function QuoteForm({
     control: form.control,
     compute: parsePreviewTerms,
   });
-  const preview = useQuotePreview(job.id, previewTerms);
+  const preview = useQuotePreview(job.id, useDebouncedValue(previewTerms));
   const offerQuote = useOfferQuote(job.id);
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
@@ -55,11 +56,15 @@ export function QuoteForm({
     { etaAt: "etaAt", partsLines: "partsLines", note: "note" },
   );
 
+  // The arrival time cannot take the focus, so its message can be scrolled out of view.
+  const arrivalError = form.formState.errors.etaAt;
+
   return (
     <Screen
       header={header}
       footer={
         <>
+          <FieldMessage error={arrivalError && "Check the arrival time above"} />
           <RequestErrorBanner error={submitError} onRetry={submitForm} />
           <QuotePreviewLine preview={preview} />
           <Button
@@ -72,7 +77,7 @@ export function QuoteForm({
     >
       <ScrollContent>
         <Column gap="lg">
-          <ArrivalField control={form.control} airport={job.airport} />
+          <ArrivalField control={form.control} job={job} />
           <LabourFields control={form.control} onFocusField={form.setFocus} />
           <PartsLinesField control={form.control} />
           <FormTextField

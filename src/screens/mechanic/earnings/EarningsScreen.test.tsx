@@ -1,0 +1,65 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
+import { createMechanicUser } from "../../../../test/factories/users";
+import { createNetworkError, mockRoute } from "../../../../test/support/mock-api";
+import { renderWithProviders } from "../../../../test/support/render";
+import { EarningsScreen } from "./EarningsScreen";
+
+const EARNINGS = {
+  payoutSchedule: "weekly",
+  payoutAccountLast4: "6789",
+  nextPayoutDate: "2027-01-15",
+  nextPayoutCents: 126_250,
+  nextPayoutJobCount: 2,
+  heldCents: 0,
+  heldJobCount: 0,
+  heldJobs: [],
+  weeks: [{ startDate: "2027-01-04", netCents: 194_250 }],
+  weeksTotalCents: 194_250,
+};
+
+const SENT_PAYOUT = {
+  id: "payout-1",
+  status: "sent",
+  isSending: false,
+  amountCents: 68_000,
+  scheduledFor: "2027-01-08",
+  jobs: [{ jobId: "job-1", tailNumber: "N27TB", grossCents: 80_000, platformFeeCents: 12_000, mechanicNetCents: 68_000 }],
+};
+
+beforeEach(() => {
+  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
+  mockRoute("GET /mechanic/profile", createMechanicProfile());
+  mockRoute("GET /mechanic/earnings", EARNINGS);
+  mockRoute("GET /mechanic/payouts", { items: [SENT_PAYOUT], nextCursor: null });
+});
+
+function renderEarnings() {
+  renderWithProviders(<EarningsScreen />, { user: createMechanicUser() });
+}
+
+it("expands a sent payout into each job's gross, fee and net", async () => {
+  renderEarnings();
+
+  await userEvent.press(await screen.findByText("Sent"));
+
+  expect(screen.getByLabelText("N27TB · $800.00 less $120.00 fee: $680.00")).toBeOnTheScreen();
+});
+
+it("keeps the next payout when the payout list fails to load", async () => {
+  mockRoute("GET /mechanic/payouts").mockRejectedValue(createNetworkError());
+
+  renderEarnings();
+
+  expect(await screen.findByText("Could not load")).toBeOnTheScreen();
+  expect(screen.getByText("$1,262.50")).toBeOnTheScreen();
+});
+
+it("shows no amount when the earnings fail to load", async () => {
+  mockRoute("GET /mechanic/earnings").mockRejectedValue(createNetworkError());
+
+  renderEarnings();
+
+  expect(await screen.findByText("Could not load")).toBeOnTheScreen();
+  expect(screen.queryByText(/\$/)).toBeNull();
+});

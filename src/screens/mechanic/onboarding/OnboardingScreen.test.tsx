@@ -1,0 +1,36 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
+import { createMechanicUser } from "../../../../test/factories/users";
+import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import { renderWithProviders } from "../../../../test/support/render";
+import { OnboardingScreen } from "./OnboardingScreen";
+
+async function renderResubmission() {
+  mockRoute("GET /mechanic/profile", createMechanicProfile({ status: "rejected", rejectReason: "The selfie is too dark." }));
+  renderWithProviders(<OnboardingScreen navigation={{ popTo: jest.fn() }} />, { user: createMechanicUser() });
+  await screen.findByText("The selfie is too dark.");
+}
+
+it("asks to wait for a photo that is still uploading", async () => {
+  mockRoute("POST /photos").mockReturnValue(new Promise(() => {}));
+  await renderResubmission();
+  await userEvent.press(screen.getByLabelText("Remove Selfie"));
+  await userEvent.press(screen.getByText("Add photo"));
+  await userEvent.press(screen.getByText("Take a photo"));
+  await screen.findByText("Uploading");
+
+  await userEvent.press(screen.getByText("Resubmit application"));
+
+  expect(await screen.findByText("Wait for this photo to upload")).toBeOnTheScreen();
+});
+
+it("shows the server's message under the certificate number", async () => {
+  const errors = [{ field: "certNumber", message: "Use 4 to 12 letters or digits" }];
+  mockRoute("PUT /mechanic/application").mockRejectedValue(createProblemError({ status: 400, code: "invalid_input", title: "Invalid", errors }));
+  await renderResubmission();
+
+  await userEvent.paste(screen.getByLabelText("Certificate number"), "12");
+  await userEvent.press(screen.getByText("Resubmit application"));
+
+  expect(await screen.findByHintText("Use 4 to 12 letters or digits")).toHaveDisplayValue("12");
+});
