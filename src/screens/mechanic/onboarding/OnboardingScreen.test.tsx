@@ -2,12 +2,12 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
 import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
-import { renderWithProviders } from "../../../../test/support/render";
+import { renderScreen } from "../../../../test/support/render-screen";
 import { OnboardingScreen } from "./OnboardingScreen";
 
 async function renderResubmission() {
   mockRoute("GET /mechanic/profile", createMechanicProfile({ status: "rejected", rejectReason: "The selfie is too dark." }));
-  renderWithProviders(<OnboardingScreen navigation={{ popTo: jest.fn() }} />, { user: createMechanicUser() });
+  renderScreen(OnboardingScreen, undefined, { user: createMechanicUser() });
   await screen.findByText("The selfie is too dark.");
 }
 

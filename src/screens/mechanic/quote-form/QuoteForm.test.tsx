@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { createJob, createPrice } from "../../../../test/factories/jobs";
 import { createMechanicUser } from "../../../../test/factories/users";
 import { createNetworkError, createProblemError, mockRoute } from "../../../../test/support/mock-api";
-import { renderWithProviders } from "../../../../test/support/render";
+import { renderScreen } from "../../../../test/support/render-screen";
 import { QuoteForm } from "./QuoteForm";
 
 const VALID_VALUES = { etaAt: "2027-01-09T17:00:00.000Z", hours: "3", rateCents: "100", calloutCents: "150", partsLines: [], note: "" };
@@ -10,7 +10,7 @@ const VALID_VALUES = { etaAt: "2027-01-09T17:00:00.000Z", hours: "3", rateCents:
 /** Resolves to the mock of the preview route. */
 async function renderQuoteForm(values = {}) {
   const previewRoute = mockRoute("POST /jobs/job-1/quotes/preview", createPrice({ feePercent: 15, platformFeeCents: 12_000, mechanicNetCents: 68_000 }));
-  renderWithProviders(<QuoteForm job={createJob({ mode: "open" })} initialValues={{ ...VALID_VALUES, ...values }} onSent={jest.fn()} />, { user: createMechanicUser() });
+  renderScreen(() => <QuoteForm job={createJob({ mode: "open" })} initialValues={{ ...VALID_VALUES, ...values }} onSent={jest.fn()} />, undefined, { user: createMechanicUser() });
 
   await screen.findByText("You earn $680.00");
   return previewRoute;
