@@ -1,8 +1,17 @@
 import { DAY_MS } from "../../src/utils/time";
 import { createApprovedMechanic } from "../factories/accounts";
-import { createMatchedBudgetJob, createPostedBudgetJob } from "../factories/jobs";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs";
 import { API_ORIGIN, expect, test } from "../support/fixtures";
-import { disconnectNetwork, findButton, findText, reconnectNetwork, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  findButton,
+  findText,
+  reconnectNetwork,
+  tapButton,
+} from "../support/page-actions";
 
 async function openBudgetJob(server, openApp) {
   const mechanic = await createApprovedMechanic(server);
@@ -29,31 +38,48 @@ async function acceptWhileOffline(page) {
   await findButton(page, "Retry").waitFor();
 }
 
-test('of two mechanics who accept, one is assigned and the other sees "Job already taken"', async ({ server, openApp }) => {
-  const mechanics = [await createApprovedMechanic(server), await createApprovedMechanic(server, { displayName: "Sam Becker" })];
+test('of two mechanics who accept, one is assigned and the other sees "Job already taken"', async ({
+  server,
+  openApp,
+}) => {
+  const mechanics = [
+    await createApprovedMechanic(server),
+    await createApprovedMechanic(server, { displayName: "Sam Becker" }),
+  ];
   const { job, operator } = await createPostedBudgetJob(server);
-  const pages = await Promise.all(mechanics.map((mechanic) => openApp(mechanic, `/jobs/${job.id}`)));
+  const pages = await Promise.all(
+    mechanics.map((mechanic) => openApp(mechanic, `/jobs/${job.id}`)),
+  );
 
   const routes = await Promise.all(pages.map(holdAcceptRequest));
   await Promise.all(routes.map((route) => route.continue()));
   await Promise.all(routes.map((route) => route.request().response()));
 
   const { mechanicId } = await operator.api.get(`/jobs/${job.id}`);
-  const [winnerPage, loserPage] = mechanicId === mechanics[0].id ? pages : pages.toReversed();
+  const [winnerPage, loserPage] =
+    mechanicId === mechanics[0].id ? pages : pages.toReversed();
   await expect(findText(winnerPage, "Active Job")).toBeVisible();
-  await expect(loserPage.getByRole("heading", { name: "Job already taken" })).toBeVisible();
+  await expect(
+    loserPage.getByRole("heading", { name: "Job already taken" }),
+  ).toBeVisible();
 });
 
 test("a taken job leads on to the nearby jobs", async ({ server, openApp }) => {
   const { job } = await createMatchedBudgetJob(server);
-  const page = await openApp(await createApprovedMechanic(server), `/jobs/${job.id}`);
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    `/jobs/${job.id}`,
+  );
 
   await tapButton(page, "See nearby jobs");
 
   await expect(findText(page, "No open jobs nearby")).toBeVisible();
 });
 
-test("an open alert shows that the job was cancelled", async ({ server, openApp }) => {
+test("an open alert shows that the job was cancelled", async ({
+  server,
+  openApp,
+}) => {
   const { page, operator, jobPath } = await openBudgetJob(server, openApp);
 
   await operator.api.post(`${jobPath}/cancel`);
@@ -61,7 +87,10 @@ test("an open alert shows that the job was cancelled", async ({ server, openApp 
   await expect(findText(page, "Job cancelled")).toBeVisible();
 });
 
-test("an open alert shows that the job has expired", async ({ server, openApp }) => {
+test("an open alert shows that the job has expired", async ({
+  server,
+  openApp,
+}) => {
   const { page } = await openBudgetJob(server, openApp);
 
   await server.advanceTime(DAY_MS);
@@ -78,13 +107,21 @@ test("an open alert shows a raised budget", async ({ server, openApp }) => {
   await expect(findButton(page, "Accept at $950")).toBeVisible();
 });
 
-test("opening an alert counts as a view for the operator", async ({ server, openApp }) => {
+test("opening an alert counts as a view for the operator", async ({
+  server,
+  openApp,
+}) => {
   const { operator, jobPath } = await openBudgetJob(server, openApp);
 
-  await expect.poll(() => operator.api.get(jobPath)).toMatchObject({ viewedMechanicCount: 1 });
+  await expect
+    .poll(() => operator.api.get(jobPath))
+    .toMatchObject({ viewedMechanicCount: 1 });
 });
 
-test("an acceptance that was blocked offline is not sent after reconnecting", async ({ server, openApp }) => {
+test("an acceptance that was blocked offline is not sent after reconnecting", async ({
+  server,
+  openApp,
+}) => {
   const { page, operator, jobPath } = await openBudgetJob(server, openApp);
   await acceptWhileOffline(page);
 
@@ -96,7 +133,10 @@ test("an acceptance that was blocked offline is not sent after reconnecting", as
   expect(await operator.api.get(jobPath)).toMatchObject({ status: "posted" });
 });
 
-test("Retry sends an acceptance that was blocked offline", async ({ server, openApp }) => {
+test("Retry sends an acceptance that was blocked offline", async ({
+  server,
+  openApp,
+}) => {
   const { page } = await openBudgetJob(server, openApp);
   await acceptWhileOffline(page);
 
@@ -106,7 +146,10 @@ test("Retry sends an acceptance that was blocked offline", async ({ server, open
   await expect(findText(page, "Active Job")).toBeVisible();
 });
 
-test("coming on duty alerts the mechanic to a job that they missed", async ({ server, openApp }) => {
+test("coming on duty alerts the mechanic to a job that they missed", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createApprovedMechanic(server, { onDuty: false });
   await mechanic.api.post("/notifications/read");
   const { job } = await createPostedBudgetJob(server);
@@ -119,7 +162,10 @@ test("coming on duty alerts the mechanic to a job that they missed", async ({ se
   expect(items[0]).toMatchObject({ type: "job_alert", jobId: job.id });
 });
 
-test("a new job appears in the nearby list without a refresh", async ({ server, openApp }) => {
+test("a new job appears in the nearby list without a refresh", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await createApprovedMechanic(server));
   await findText(page, "No open jobs nearby").waitFor();
 
@@ -128,10 +174,21 @@ test("a new job appears in the nearby list without a refresh", async ({ server, 
   await expect(findText(page, "You earn $680.00")).toBeVisible();
 });
 
-test("a job is hidden from a mechanic who lacks its required qualification", async ({ server, openApp }) => {
-  const mechanic = await createApprovedMechanic(server, { qualifications: ["drug_testing_program"] });
-  await createPostedBudgetJob(server, { tailNumber: "N135CH", requiredQualifications: ["drug_testing_program"] });
-  await createPostedBudgetJob(server, { tailNumber: "N337MR", requiredQualifications: ["inspection_authorization"] });
+test("a job is hidden from a mechanic who lacks its required qualification", async ({
+  server,
+  openApp,
+}) => {
+  const mechanic = await createApprovedMechanic(server, {
+    qualifications: ["drug_testing_program"],
+  });
+  await createPostedBudgetJob(server, {
+    tailNumber: "N135CH",
+    requiredQualifications: ["drug_testing_program"],
+  });
+  await createPostedBudgetJob(server, {
+    tailNumber: "N337MR",
+    requiredQualifications: ["inspection_authorization"],
+  });
 
   const page = await openApp(mechanic);
 

@@ -1,9 +1,24 @@
-import { createApprovedMechanic, createNewMechanic, createPendingMechanic } from "../factories/accounts";
-import { createMatchedBudgetJob, createPostedBudgetJob } from "../factories/jobs";
-import { createPaidBudgetJob, decideOnMechanic } from "../factories/mechanic-history";
+import {
+  createApprovedMechanic,
+  createNewMechanic,
+  createPendingMechanic,
+} from "../factories/accounts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs";
+import {
+  createPaidBudgetJob,
+  decideOnMechanic,
+} from "../factories/mechanic-history";
 import { expect, test } from "../support/fixtures";
 import { addIdentityPhoto, fillApplication } from "../support/mechanic-actions";
-import { fillField, findSheet, findText, tapButton } from "../support/page-actions";
+import {
+  fillField,
+  findSheet,
+  findText,
+  tapButton,
+} from "../support/page-actions";
 
 test("a mechanic applies through the form", async ({ server, openApp }) => {
   const mechanic = await createNewMechanic(server);
@@ -24,7 +39,10 @@ test("a mechanic applies through the form", async ({ server, openApp }) => {
   });
 });
 
-test('a pending mechanic sees "Under review" and no jobs', async ({ server, openApp }) => {
+test('a pending mechanic sees "Under review" and no jobs', async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createPendingMechanic(server);
   await createPostedBudgetJob(server);
 
@@ -34,7 +52,10 @@ test('a pending mechanic sees "Under review" and no jobs', async ({ server, open
   await expect(page.getByText("N412KA")).toHaveCount(0);
 });
 
-test("approval opens Home, off duty, while the app is open", async ({ server, openApp }) => {
+test("approval opens Home, off duty, while the app is open", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createPendingMechanic(server);
   const page = await openApp(mechanic);
   await findText(page, "Under review").waitFor();
@@ -44,10 +65,14 @@ test("approval opens Home, off duty, while the app is open", async ({ server, op
   await expect(page.getByRole("switch", { name: "Off duty" })).toBeVisible();
 });
 
-test("a rejected mechanic replaces one photo and resubmits", async ({ server, openApp }) => {
+test("a rejected mechanic replaces one photo and resubmits", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createPendingMechanic(server);
   await decideOnMechanic(server, mechanic, "reject", "The ID is blurred.");
-  const { idDocKey, selfieKey, certNumber } = await mechanic.api.get("/mechanic/profile");
+  const { idDocKey, selfieKey, certNumber } =
+    await mechanic.api.get("/mechanic/profile");
   const page = await openApp(mechanic);
   await findText(page, "The ID is blurred.").waitFor();
 
@@ -62,8 +87,14 @@ test("a rejected mechanic replaces one photo and resubmits", async ({ server, op
   expect(profile.idDocKey).not.toBe(idDocKey);
 });
 
-test("an approved mechanic confirms that a new legal name returns them to review", async ({ server, openApp }) => {
-  const page = await openApp(await createApprovedMechanic(server), "/onboarding");
+test("an approved mechanic confirms that a new legal name returns them to review", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    "/onboarding",
+  );
 
   await fillField(page, "Legal name", "Dana Reyes");
   await tapButton(page, "Save changes");
@@ -72,8 +103,14 @@ test("an approved mechanic confirms that a new legal name returns them to review
   await expect(findText(page, "Under review")).toBeVisible();
 });
 
-test("an approved mechanic saves a new radius with no review", async ({ server, openApp }) => {
-  const page = await openApp(await createApprovedMechanic(server), "/onboarding");
+test("an approved mechanic saves a new radius with no review", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    "/onboarding",
+  );
 
   await fillField(page, "Alert radius", "64");
   await tapButton(page, "Save changes");
@@ -82,7 +119,10 @@ test("an approved mechanic saves a new radius with no review", async ({ server, 
   await expect(page.getByRole("switch", { name: "On duty" })).toBeVisible();
 });
 
-test("a new legal name is refused during a job, with the reason", async ({ server, openApp }) => {
+test("a new legal name is refused during a job, with the reason", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic } = await createMatchedBudgetJob(server);
   const page = await openApp(mechanic, "/onboarding");
 
@@ -90,15 +130,27 @@ test("a new legal name is refused during a job, with the reason", async ({ serve
   await tapButton(page, "Save changes");
   await tapButton(findSheet(page), "Send for review");
 
-  await expect(findText(page, /once your current jobs are paid or closed/)).toBeVisible();
+  await expect(
+    findText(page, /once your current jobs are paid or closed/),
+  ).toBeVisible();
 });
 
-test("a suspended mechanic can still open Earnings", async ({ server, openApp }) => {
+test("a suspended mechanic can still open Earnings", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic } = await createPaidBudgetJob(server);
-  await decideOnMechanic(server, mechanic, "suspend", "Certificate under review.");
+  await decideOnMechanic(
+    server,
+    mechanic,
+    "suspend",
+    "Certificate under review.",
+  );
   const page = await openApp(mechanic);
 
   await tapButton(page, "View earnings");
 
-  await expect(findText(page, "N412KA · $800.00 less $120.00 fee")).toBeVisible();
+  await expect(
+    findText(page, "N412KA · $800.00 less $120.00 fee"),
+  ).toBeVisible();
 });

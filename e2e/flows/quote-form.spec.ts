@@ -3,7 +3,16 @@ import { createApprovedMechanic } from "../factories/accounts";
 import { createPostedOpenJob, offerQuote } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
 import { fillQuote } from "../support/mechanic-actions";
-import { disconnectNetwork, fillField, findButton, findField, findSheet, findText, reconnectNetwork, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  fillField,
+  findButton,
+  findField,
+  findSheet,
+  findText,
+  reconnectNetwork,
+  tapButton,
+} from "../support/page-actions";
 
 async function createQuotableJob(server) {
   const mechanic = await createApprovedMechanic(server);
@@ -24,7 +33,9 @@ test("a mechanic quotes a nearby job", async ({ server, openApp }) => {
   await tapButton(page, "Send quote");
 
   await expect(findButton(page, "Revise")).toBeVisible();
-  expect(await listQuotes(operator, job)).toMatchObject([{ hours: 3, rateCents: 10_000, calloutCents: 15_000, partsCents: 20_000 }]);
+  expect(await listQuotes(operator, job)).toMatchObject([
+    { hours: 3, rateCents: 10_000, calloutCents: 15_000, partsCents: 20_000 },
+  ]);
 });
 
 test("the form previews the total and the net", async ({ server, openApp }) => {
@@ -37,23 +48,40 @@ test("the form previews the total and the net", async ({ server, openApp }) => {
   await expect(findText(page, "You earn $582.50")).toBeVisible();
 });
 
-test("a picked arrival time is read in the airport's time zone", async ({ server, openApp }) => {
+test("a picked arrival time is read in the airport's time zone", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, operator, job } = await createQuotableJob(server);
-  const expectedArrival = DateTime.now().setZone("America/Denver").plus({ days: 2 }).startOf("day").set({ hour: 9 });
+  const expectedArrival = DateTime.now()
+    .setZone("America/Denver")
+    .plus({ days: 2 })
+    .startOf("day")
+    .set({ hour: 9 });
   const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
   await fillQuote(page);
 
   await tapButton(page, /Arrival time at KDEN/);
-  await page.getByLabel("Date and time").fill(`${expectedArrival.toISODate()}T09:00`);
+  await page
+    .getByLabel("Date and time")
+    .fill(`${expectedArrival.toISODate()}T09:00`);
   await tapButton(page, "Set time");
   await tapButton(page, "Send quote");
 
-  await expect.poll(() => listQuotes(operator, job)).toMatchObject([{ etaAt: expectedArrival.toUTC().toISO() }]);
+  await expect
+    .poll(() => listQuotes(operator, job))
+    .toMatchObject([{ etaAt: expectedArrival.toUTC().toISO() }]);
 });
 
-test("the form remembers the last rate and call-out", async ({ server, openApp }) => {
+test("the form remembers the last rate and call-out", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, job: earlierJob } = await createQuotableJob(server);
-  await offerQuote(mechanic, earlierJob, { rateCents: 12_525, calloutCents: 150_000 });
+  await offerQuote(mechanic, earlierJob, {
+    rateCents: 12_525,
+    calloutCents: 150_000,
+  });
   const { job } = await createPostedOpenJob(server);
 
   const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
@@ -62,7 +90,10 @@ test("the form remembers the last rate and call-out", async ({ server, openApp }
   await expect(findField(page, "Call-out")).toHaveValue("1,500");
 });
 
-test("revising replaces the quote and keeps its other terms", async ({ server, openApp }) => {
+test("revising replaces the quote and keeps its other terms", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, operator, job } = await createQuotableJob(server);
   const { etaAt, partsLines } = await offerQuote(mechanic, job);
   const page = await openApp(mechanic, `/jobs/${job.id}`);
@@ -71,10 +102,15 @@ test("revising replaces the quote and keeps its other terms", async ({ server, o
   await fillField(page, "Hours", "2,5");
   await tapButton(page, "Send quote");
 
-  await expect.poll(() => listQuotes(operator, job)).toMatchObject([{ status: "offered", hours: 2.5, etaAt, partsLines }]);
+  await expect
+    .poll(() => listQuotes(operator, job))
+    .toMatchObject([{ status: "offered", hours: 2.5, etaAt, partsLines }]);
 });
 
-test("a mechanic withdraws a quote from My jobs", async ({ server, openApp }) => {
+test("a mechanic withdraws a quote from My jobs", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, operator, job } = await createQuotableJob(server);
   await offerQuote(mechanic, job);
   const page = await openApp(mechanic, "/my-jobs");
@@ -88,7 +124,10 @@ test("a mechanic withdraws a quote from My jobs", async ({ server, openApp }) =>
   expect(await listQuotes(operator, job)).toEqual([]);
 });
 
-test("a quote that failed offline is sent unchanged on Retry", async ({ server, openApp }) => {
+test("a quote that failed offline is sent unchanged on Retry", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, operator, job } = await createQuotableJob(server);
   const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
   await fillQuote(page);
@@ -99,10 +138,15 @@ test("a quote that failed offline is sent unchanged on Retry", async ({ server, 
   await reconnectNetwork(page);
   await tapButton(page.getByRole("alert"), "Retry");
 
-  await expect.poll(() => listQuotes(operator, job)).toMatchObject([{ price: { totalCents: 65_000 } }]);
+  await expect
+    .poll(() => listQuotes(operator, job))
+    .toMatchObject([{ price: { totalCents: 65_000 } }]);
 });
 
-test("a mechanic who is hired while revising is told so", async ({ server, openApp }) => {
+test("a mechanic who is hired while revising is told so", async ({
+  server,
+  openApp,
+}) => {
   const { mechanic, operator, job } = await createQuotableJob(server);
   const quote = await offerQuote(mechanic, job);
   const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
@@ -110,7 +154,21 @@ test("a mechanic who is hired while revising is told so", async ({ server, openA
 
   await operator.api.post(`/quotes/${quote.id}/hire`);
 
-  await expect(page.getByRole("heading", { name: "You were hired" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "You were hired" }),
+  ).toBeVisible();
+});
+
+test("an incomplete quote focuses its first invalid text field", async ({
+  server,
+  openApp,
+}) => {
+  const { mechanic, job } = await createQuotableJob(server);
+  const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
+
+  await tapButton(page, "Send quote");
+
+  await expect(findField(page, "Hours")).toBeFocused();
 });
 
 test("leaving a started quote asks first", async ({ server, openApp }) => {

@@ -1,7 +1,15 @@
 import { DAY_MS } from "../../src/utils/time";
-import { createApprovedMechanic, createNewMechanic, createOperator } from "../factories/accounts";
+import {
+  createApprovedMechanic,
+  createNewMechanic,
+  createOperator,
+} from "../factories/accounts";
 import { advanceJob, createHiredJob } from "../factories/jobs";
-import { CLOSED_ACCOUNT_NUMBER, connectPayoutAccount, createPaidBudgetJob } from "../factories/mechanic-history";
+import {
+  CLOSED_ACCOUNT_NUMBER,
+  connectPayoutAccount,
+  createPaidBudgetJob,
+} from "../factories/mechanic-history";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import { fillPayoutAccount } from "../support/mechanic-actions";
@@ -10,7 +18,11 @@ import { failRequests, findText, tapButton } from "../support/page-actions";
 const WEEK_MS = 7 * DAY_MS;
 
 /** A mechanic with one paid job in each past week, oldest first, whose payouts have fallen due. */
-async function createMechanicWithPayouts(server, weeklyBudgetsCents, bankAccount) {
+async function createMechanicWithPayouts(
+  server,
+  weeklyBudgetsCents,
+  bankAccount,
+) {
   await server.advanceTime(-weeklyBudgetsCents.length * WEEK_MS);
   const operator = await createOperator(server);
   const mechanic = await createApprovedMechanic(server);
@@ -26,7 +38,10 @@ async function createMechanicWithPayouts(server, weeklyBudgetsCents, bankAccount
 }
 
 test("scheduled and sent payouts", async ({ server, openApp }) => {
-  const mechanic = await createMechanicWithPayouts(server, [50_000, 102_000, 60_000, 86_000, 127_000]);
+  const mechanic = await createMechanicWithPayouts(
+    server,
+    [50_000, 102_000, 60_000, 86_000, 127_000],
+  );
   await createPaidBudgetJob(server, { mechanic, tailNumber: "N27TB" });
   await advanceJob(await createHiredJob(server, { mechanic }), "paid");
 
@@ -36,7 +51,9 @@ test("scheduled and sent payouts", async ({ server, openApp }) => {
 });
 
 test("a failed payout", async ({ server, openApp }) => {
-  const mechanic = await createMechanicWithPayouts(server, [5_000_000], { accountNumber: CLOSED_ACCOUNT_NUMBER });
+  const mechanic = await createMechanicWithPayouts(server, [5_000_000], {
+    accountNumber: CLOSED_ACCOUNT_NUMBER,
+  });
 
   const page = await openApp(mechanic, "/earnings");
   await findText(page, /^Not delivered/).scrollIntoViewIfNeeded();
@@ -77,9 +94,13 @@ test("before applying", async ({ server, openApp }) => {
 });
 
 test("error", async ({ server, openApp }) => {
-  const page = await openApp(await createApprovedMechanic(server), "/earnings", {
-    beforeLoad: (newPage) => failRequests(newPage, "/mechanic/earnings"),
-  });
+  const page = await openApp(
+    await createApprovedMechanic(server),
+    "/earnings",
+    {
+      beforeLoad: (newPage) => failRequests(newPage, "/mechanic/earnings"),
+    },
+  );
   await expect(findText(page, "Could not load")).toBeVisible();
   await captureScreen(page, "earnings/error");
 });

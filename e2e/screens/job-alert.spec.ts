@@ -2,18 +2,31 @@ import { DateTime } from "luxon";
 import { createApprovedMechanic, createOperator } from "../factories/accounts";
 import { createPostedBudgetJob, createPostedOpenJob } from "../factories/jobs";
 import { uploadPhoto } from "../factories/photos";
+import { importDenverWeather } from "../factories/weather";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import { fillQuote } from "../support/mechanic-actions";
-import { disconnectNetwork, fillField, findButton, findField, findSheet, findText, reconnectNetwork, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  fillField,
+  findButton,
+  findField,
+  findSheet,
+  findText,
+  reconnectNetwork,
+  tapButton,
+} from "../support/page-actions";
 
 test("a budget job, offline, and taken", async ({ server, openApp }) => {
   const operator = await createOperator(server);
   const mechanic = await createApprovedMechanic(server);
   const otherMechanic = await createApprovedMechanic(server);
-  const photoKeys = [await uploadPhoto(operator), await uploadPhoto(operator, "tire")];
+  const photoKeys = [
+    await uploadPhoto(operator),
+    await uploadPhoto(operator, "tire"),
+  ];
   const { job } = await createPostedBudgetJob(server, { operator, photoKeys });
-  await server.importWeather(`KDEN ${DateTime.utc().minus({ minutes: 10 }).toFormat("ddHHmm")}Z 28015KT 10SM FEW080 M03/M12 A3002`);
+  await importDenverWeather(server);
 
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await expect(findText(page, /^Wind 280°/)).toBeVisible();
@@ -34,9 +47,15 @@ test("large content", async ({ server, openApp }) => {
   const qualifications = ["drug_testing_program", "inspection_authorization"];
   const mechanic = await createApprovedMechanic(server, { qualifications });
   const { job } = await createPostedBudgetJob(server, {
-    operator: await createOperator(server, { displayName: "Rocky Mountain Executive Air Charter and Management Services" }),
+    operator: await createOperator(server, {
+      displayName:
+        "Rocky Mountain Executive Air Charter and Management Services",
+    }),
     aircraftType: "Bombardier Challenger 350 (BD-100-1A10)",
-    problem: "Hydraulic system 2 loses pressure after the gear is retracted. ".repeat(15),
+    problem:
+      "Hydraulic system 2 loses pressure after the gear is retracted. ".repeat(
+        15,
+      ),
     urgency: "scheduled",
     dueAt: DateTime.utc().plus({ days: 3 }).toISO(),
     budgetCents: 5_000_000,

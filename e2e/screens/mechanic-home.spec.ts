@@ -1,9 +1,27 @@
 import { createApprovedMechanic, createOperator } from "../factories/accounts";
-import { advanceJob, createHiredJob, createMatchedBudgetJob, createPostedBudgetJob, createPostedOpenJob, offerQuote } from "../factories/jobs";
-import { connectPayoutAccount, createPaidBudgetJob, createReviewedJobs } from "../factories/mechanic-history";
+import {
+  advanceJob,
+  createHiredJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  createPostedOpenJob,
+  offerQuote,
+} from "../factories/jobs";
+import {
+  connectPayoutAccount,
+  createPaidBudgetJob,
+  createReviewedJobs,
+} from "../factories/mechanic-history";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, failRequests, findButton, findText, suspendRequests, tapButton } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  failRequests,
+  findButton,
+  findText,
+  suspendRequests,
+  tapButton,
+} from "../support/page-actions";
 
 const CIRRUS_JOB = {
   tailNumber: "N88SR",
@@ -13,10 +31,17 @@ const CIRRUS_JOB = {
   urgency: "today",
 };
 
-test("nearby jobs, Levels, and the duty toggle offline", async ({ server, openApp }) => {
+test("nearby jobs, Levels, and the duty toggle offline", async ({
+  server,
+  openApp,
+}) => {
   const operator = await createOperator(server);
   const mechanic = await createApprovedMechanic(server);
-  await createReviewedJobs(server, { operator, mechanic, reviewStars: [5, 5, 5, 4] });
+  await createReviewedJobs(server, {
+    operator,
+    mechanic,
+    reviewStars: [5, 5, 5, 4],
+  });
   await createPostedOpenJob(server, { operator, ...CIRRUS_JOB });
   await createPostedBudgetJob(server, { operator });
 
@@ -39,11 +64,24 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
   const { operator, mechanic } = await createPaidBudgetJob(server);
   const parties = { operator, mechanic };
   await connectPayoutAccount(mechanic);
-  const { job: cancelledJob } = await createMatchedBudgetJob(server, { ...parties, ...CIRRUS_JOB });
+  const { job: cancelledJob } = await createMatchedBudgetJob(server, {
+    ...parties,
+    ...CIRRUS_JOB,
+  });
   await operator.api.post(`/jobs/${cancelledJob.id}/cancel`);
   await advanceJob(await createHiredJob(server, parties), "en_route");
-  await advanceJob(await createMatchedBudgetJob(server, { ...parties, tailNumber: "N27TB", aircraftType: "TBM 850" }), "done");
-  await offerQuote(mechanic, (await createPostedOpenJob(server, CIRRUS_JOB)).job);
+  await advanceJob(
+    await createMatchedBudgetJob(server, {
+      ...parties,
+      tailNumber: "N27TB",
+      aircraftType: "TBM 850",
+    }),
+    "done",
+  );
+  await offerQuote(
+    mechanic,
+    (await createPostedOpenJob(server, CIRRUS_JOB)).job,
+  );
 
   const page = await openApp(mechanic);
   await expect(findText(page, "Awaiting payment")).toBeVisible();
@@ -64,7 +102,9 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
 
 test("off duty with no jobs", async ({ server, openApp }) => {
   const mechanic = await createApprovedMechanic(server, { onDuty: false });
-  const page = await openApp(mechanic, "/", { device: { deniedPermissions: ["notifications"] } });
+  const page = await openApp(mechanic, "/", {
+    device: { deniedPermissions: ["notifications"] },
+  });
   await expect(findText(page, "No open jobs nearby")).toBeVisible();
   await captureScreen(page, "mechanic-home/empty");
 
@@ -77,7 +117,9 @@ test("loading and error", async ({ server, openApp }) => {
   const page = await openApp(await createApprovedMechanic(server), "/", {
     beforeLoad: (newPage) => suspendRequests(newPage, "/mechanic/profile"),
   });
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(
+    page.getByRole("progressbar", { name: "Loading" }),
+  ).toBeVisible();
   await captureScreen(page, "mechanic-home/loading");
 
   await failRequests(page, "/mechanic/profile");

@@ -1,9 +1,17 @@
-import { createApprovedMechanic, createNewMechanic } from "../factories/accounts";
+import {
+  createApprovedMechanic,
+  createNewMechanic,
+} from "../factories/accounts";
 import { decideOnMechanic } from "../factories/mechanic-history";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import { fillApplication } from "../support/mechanic-actions";
-import { fillField, findSheet, findText, tapButton } from "../support/page-actions";
+import {
+  fillField,
+  findSheet,
+  findText,
+  tapButton,
+} from "../support/page-actions";
 
 test("from a new account to a rejection", async ({ server, openApp }) => {
   const mechanic = await createNewMechanic(server);
@@ -26,7 +34,12 @@ test("from a new account to a rejection", async ({ server, openApp }) => {
   await expect(findText(page, "Under review")).toBeVisible();
   await captureScreen(page, "mechanic-onboarding/pending");
 
-  await decideOnMechanic(server, mechanic, "reject", "Glare hides the expiry date on your ID. Take the photo again without the flash.");
+  await decideOnMechanic(
+    server,
+    mechanic,
+    "reject",
+    "Glare hides the expiry date on your ID. Take the photo again without the flash.",
+  );
   await page.goto("/");
   await expect(findText(page, "Not approved")).toBeVisible();
   await captureScreen(page, "mechanic-onboarding/rejected");
@@ -36,7 +49,10 @@ test("from a new account to a rejection", async ({ server, openApp }) => {
   await captureScreen(page, "mechanic-onboarding/resubmission");
 });
 
-test("an approved mechanic's change, and a suspension", async ({ server, openApp }) => {
+test("an approved mechanic's change, and a suspension", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createApprovedMechanic(server);
   const page = await openApp(mechanic, "/onboarding");
   await fillField(page, "Legal name", "Dana Reyes");
@@ -44,7 +60,12 @@ test("an approved mechanic's change, and a suspension", async ({ server, openApp
   await expect(findSheet(page)).toBeVisible();
   await captureScreen(page, "mechanic-onboarding/review-warning");
 
-  await decideOnMechanic(server, mechanic, "suspend", "Two operators reported that you did not arrive.");
+  await decideOnMechanic(
+    server,
+    mechanic,
+    "suspend",
+    "Two operators reported that you did not arrive.",
+  );
   await page.reload();
   await expect(findText(page, "Application locked")).toBeVisible();
   await captureScreen(page, "mechanic-onboarding/suspended-form");

@@ -1,12 +1,10 @@
 import { TEST_BANK_ACCOUNT } from "../factories/mechanic-history";
-import { getPhotoPath } from "../factories/photos";
-import { fillField, findSheet, tapButton } from "./page-actions";
+import { fillField, tapButton } from "./page-actions";
+import { chooseAirport, chooseLibraryPhotos } from "./post-job-actions";
 
 export async function addIdentityPhoto(page, label, photoName) {
   await tapButton(page, new RegExp(`^${label}`));
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(findSheet(page), "Choose from library");
-  await (await fileChooser).setFiles(getPhotoPath(photoName));
+  await chooseLibraryPhotos(page, [photoName]);
   await page.getByRole("img", { name: `Uploaded ${label}` }).waitFor();
 }
 
@@ -16,12 +14,11 @@ export async function fillApplication(page) {
   await fillField(page, "Legal name", "Dana Marie Ortiz");
   await fillField(page, "Certificate number", "a&p 351-2877");
 
-  await tapButton(page, /Choose an airport/);
-  await fillField(page, "Search airports", "kapa");
-  await tapButton(page, /^KAPA/);
-
+  await chooseAirport(page, "KAPA");
   await page.getByRole("radio", { name: "100 nm" }).click();
-  await page.getByRole("checkbox", { name: "Inspection Authorization" }).click();
+  await page
+    .getByRole("checkbox", { name: "Inspection Authorization" })
+    .click();
 }
 
 /** 3 h × $100, a $150 call-out and $200 of parts, arriving in an hour. */

@@ -1,6 +1,12 @@
 export function createLevelProgress(values = {}) {
   return {
-    nextLevel: { level: "top_rated", minCompletedJobs: 10, minRating: 4.7, feePercent: 12, payoutSchedule: "twice_weekly" },
+    nextLevel: {
+      level: "top_rated",
+      minCompletedJobs: 10,
+      minRating: 4.7,
+      feePercent: 12,
+      payoutSchedule: "twice_weekly",
+    },
     remainingJobCount: 1,
     jobProgress: 0.9,
     ratingProgress: 1,
@@ -29,7 +35,14 @@ export function createMechanicProfile(values = {}) {
     pendingQualifications: [],
     onDuty: true,
     baseAirport: "KAPA",
-    airport: { icao: "KAPA", displayCode: "KAPA", name: "Centennial Airport", city: "Denver", region: "Colorado", timeZone: "America/Denver" },
+    airport: {
+      icao: "KAPA",
+      displayCode: "KAPA",
+      name: "Centennial Airport",
+      city: "Denver",
+      region: "Colorado",
+      timeZone: "America/Denver",
+    },
     radiusNm: 50,
     level: "certified",
     levelProgress: createLevelProgress(),

@@ -9,7 +9,7 @@ import { ChoiceChips, Column, Text } from "../ui";
 const { min, max } = LIMITS.radiusNm;
 const RADIUS_MESSAGE = `Enter a whole number from ${min} to ${max} nm`;
 
-const RADIUS_CHOICES = [25, 50, 100, 200].map((radiusNm) => ({
+const RADIUS_CHOICES = [50, 100, 200].map((radiusNm) => ({
   value: radiusNm,
   label: `${radiusNm} nm`,
 }));

@@ -2,18 +2,37 @@ import { screen } from "@testing-library/react-native";
 import { createJob, createPrice } from "../../../test/factories/jobs";
 import { createMechanicProfile } from "../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../test/factories/users";
-import { createNetworkError, createProblemError, mockRoute } from "../../../test/support/mock-api";
+import {
+  createNetworkError,
+  createProblemError,
+  mockRoute,
+} from "../../../test/support/mock-api";
 import { renderWithProviders } from "../../../test/support/render";
 import { MechanicJobScreen } from "./MechanicJobScreen";
 
 function renderJob() {
-  renderWithProviders(<MechanicJobScreen route={{ params: { jobId: "job-1" } }} />, { user: createMechanicUser() });
+  renderWithProviders(
+    <MechanicJobScreen route={{ params: { jobId: "job-1" } }} />,
+    { user: createMechanicUser() },
+  );
 }
 
 it("shows a budget job's net although the weather and view requests fail", async () => {
-  mockRoute("GET /jobs/job-1", createJob({ allowedActions: ["accept"], price: createPrice({ feePercent: 15, platformFeeCents: 12_000, mechanicNetCents: 68_000 }) }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createJob({
+      allowedActions: ["accept"],
+      price: createPrice({
+        feePercent: 15,
+        platformFeeCents: 12_000,
+        mechanicNetCents: 68_000,
+      }),
+    }),
+  );
   mockRoute("GET /mechanic/profile", createMechanicProfile());
-  mockRoute("GET /airports/KDEN/weather").mockRejectedValue(createNetworkError());
+  mockRoute("GET /airports/KDEN/weather").mockRejectedValue(
+    createNetworkError(),
+  );
   mockRoute("POST /jobs/job-1/view").mockRejectedValue(createNetworkError());
 
   renderJob();
@@ -28,7 +47,9 @@ it.each([
   [409, "job_expired", "Job expired"],
   [404, "not_found", "Job not available"],
 ])("explains a %i %s as %j", async (status, code, expectedTitle) => {
-  mockRoute("GET /jobs/job-1").mockRejectedValue(createProblemError({ status, code, title: "Refused" }));
+  mockRoute("GET /jobs/job-1").mockRejectedValue(
+    createProblemError({ status, code, title: "Refused" }),
+  );
 
   renderJob();
 

@@ -71,14 +71,25 @@ export function BalanceCard({
     <HighlightedCard onPress={onOpenAccount}>
       <Column gap="xs">
         <SectionLabel>{label}</SectionLabel>
-        <Text variant="display" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="display"
+          color="accent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatCents(amountCents)}
         </Text>
         <Row gap="sm">
           <Column fill>
-            <Text variant="small" color="secondary">{detail}</Text>
+            <Text variant="small" color="secondary">
+              {detail}
+            </Text>
           </Column>
-          {onOpenAccount && <Text variant="smallStrong" color="emphasis">Change</Text>}
+          {onOpenAccount && (
+            <Text variant="smallStrong" color="emphasis">
+              Change
+            </Text>
+          )}
         </Row>
       </Column>
       <JobEarningList jobs={earnings.heldJobs} />

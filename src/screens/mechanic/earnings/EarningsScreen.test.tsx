@@ -1,7 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
-import { createNetworkError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createNetworkError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderWithProviders } from "../../../../test/support/render";
 import { EarningsScreen } from "./EarningsScreen";
 
@@ -24,14 +27,28 @@ const SENT_PAYOUT = {
   isSending: false,
   amountCents: 68_000,
   scheduledFor: "2027-01-08",
-  jobs: [{ jobId: "job-1", tailNumber: "N27TB", grossCents: 80_000, platformFeeCents: 12_000, mechanicNetCents: 68_000 }],
+  jobs: [
+    {
+      jobId: "job-1",
+      tailNumber: "N27TB",
+      grossCents: 80_000,
+      platformFeeCents: 12_000,
+      mechanicNetCents: 68_000,
+    },
+  ],
 };
 
 beforeEach(() => {
+  // FlashList sets state on an animation frame, which must not fire outside act().
+  jest.useFakeTimers();
+
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
   mockRoute("GET /mechanic/earnings", EARNINGS);
-  mockRoute("GET /mechanic/payouts", { items: [SENT_PAYOUT], nextCursor: null });
+  mockRoute("GET /mechanic/payouts", {
+    items: [SENT_PAYOUT],
+    nextCursor: null,
+  });
 });
 
 function renderEarnings() {
@@ -43,7 +60,9 @@ it("expands a sent payout into each job's gross, fee and net", async () => {
 
   await userEvent.press(await screen.findByText("Sent"));
 
-  expect(screen.getByLabelText("N27TB · $800.00 less $120.00 fee: $680.00")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("N27TB · $800.00 less $120.00 fee: $680.00"),
+  ).toBeOnTheScreen();
 });
 
 it("keeps the next payout when the payout list fails to load", async () => {

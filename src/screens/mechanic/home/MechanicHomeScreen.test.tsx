@@ -2,12 +2,19 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { createJob, createMatchedJob } from "../../../../test/factories/jobs";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
-import { createNetworkError, createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createNetworkError,
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { enqueueStatus } from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
 import { MechanicHomeScreen } from "./MechanicHomeScreen";
 
 beforeEach(() => {
+  // FlashList sets state on an animation frame, which must not fire outside act().
+  jest.useFakeTimers();
+
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
   mockRoute("GET /jobs", { items: [], nextCursor: null });
@@ -19,7 +26,13 @@ function renderHome() {
 }
 
 it("offers the application when the profile is not found", async () => {
-  mockRoute("GET /mechanic/profile").mockRejectedValue(createProblemError({ status: 404, code: "not_found", title: "Mechanic profile not found" }));
+  mockRoute("GET /mechanic/profile").mockRejectedValue(
+    createProblemError({
+      status: 404,
+      code: "not_found",
+      title: "Mechanic profile not found",
+    }),
+  );
 
   renderHome();
 
@@ -27,7 +40,10 @@ it("offers the application when the profile is not found", async () => {
 });
 
 it("titles a nearby job by its tail number when it has no aircraft type", async () => {
-  mockRoute("GET /mechanic/nearby-jobs", { items: [createJob({ aircraftType: null })], nextCursor: null });
+  mockRoute("GET /mechanic/nearby-jobs", {
+    items: [createJob({ aircraftType: null })],
+    nextCursor: null,
+  });
 
   renderHome();
 
@@ -35,7 +51,10 @@ it("titles a nearby job by its tail number when it has no aircraft type", async 
 });
 
 it("shows an active job's unsent status", async () => {
-  mockRoute("GET /jobs", { items: [createMatchedJob({ allowedActions: ["mark_en_route"] })], nextCursor: null });
+  mockRoute("GET /jobs", {
+    items: [createMatchedJob({ allowedActions: ["mark_en_route"] })],
+    nextCursor: null,
+  });
   await enqueueStatus("en_route");
 
   renderHome();

@@ -20,6 +20,9 @@ export function describeLevelProgress({
     return `Reach a ${nextLevel.minRating} rating for ${goal}`;
   }
 
-  const jobs = remainingJobCount === 1 ? "One more job" : `${remainingJobCount} more jobs`;
-  return isRatingMet ? `${jobs} to ${goal}` : `${jobs} and a ${nextLevel.minRating} rating to ${levelLabel}`;
+  const jobs =
+    remainingJobCount === 1 ? "One more job" : `${remainingJobCount} more jobs`;
+  return isRatingMet
+    ? `${jobs} to ${goal}`
+    : `${jobs} and a ${nextLevel.minRating} rating to ${levelLabel}`;
 }

@@ -14,7 +14,7 @@ export function CardSummaryRow({
   children,
 }: CardSummaryRowProps): ReactElement {
   return (
-    <Row gap="xs" justify="space-between" wrap>
+    <Row gap="sm" justify="space-between" wrap>
       <Text variant="small" color="secondary" style={styles.detail}>
         {detail}
       </Text>

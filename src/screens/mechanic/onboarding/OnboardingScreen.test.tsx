@@ -1,12 +1,21 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
-import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderScreen } from "../../../../test/support/render-screen";
 import { OnboardingScreen } from "./OnboardingScreen";
 
 async function renderResubmission() {
-  mockRoute("GET /mechanic/profile", createMechanicProfile({ status: "rejected", rejectReason: "The selfie is too dark." }));
+  mockRoute(
+    "GET /mechanic/profile",
+    createMechanicProfile({
+      status: "rejected",
+      rejectReason: "The selfie is too dark.",
+    }),
+  );
   renderScreen(OnboardingScreen, undefined, { user: createMechanicUser() });
   await screen.findByText("The selfie is too dark.");
 }
@@ -21,16 +30,29 @@ it("asks to wait for a photo that is still uploading", async () => {
 
   await userEvent.press(screen.getByText("Resubmit application"));
 
-  expect(await screen.findByText("Wait for this photo to upload")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Wait for this photo to upload"),
+  ).toBeOnTheScreen();
 });
 
 it("shows the server's message under the certificate number", async () => {
-  const errors = [{ field: "certNumber", message: "Use 4 to 12 letters or digits" }];
-  mockRoute("PUT /mechanic/application").mockRejectedValue(createProblemError({ status: 400, code: "invalid_input", title: "Invalid", errors }));
+  const errors = [
+    { field: "certNumber", message: "Use 4 to 12 letters or digits" },
+  ];
+  mockRoute("PUT /mechanic/application").mockRejectedValue(
+    createProblemError({
+      status: 400,
+      code: "invalid_input",
+      title: "Invalid",
+      errors,
+    }),
+  );
   await renderResubmission();
 
   await userEvent.paste(screen.getByLabelText("Certificate number"), "12");
   await userEvent.press(screen.getByText("Resubmit application"));
 
-  expect(await screen.findByHintText("Use 4 to 12 letters or digits")).toHaveDisplayValue("12");
+  expect(
+    await screen.findByHintText("Use 4 to 12 letters or digits"),
+  ).toHaveDisplayValue("12");
 });

@@ -78,7 +78,10 @@ export function ArrivalField({
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
-      <FieldMessage error={fieldState.error?.message} hint={travelFromBase ? describeTravel(travelFromBase) : undefined} />
+      <FieldMessage
+        error={fieldState.error?.message}
+        hint={travelFromBase ? describeTravel(travelFromBase) : undefined}
+      />
 
       {isPickerOpen && (
         <DateTimePicker

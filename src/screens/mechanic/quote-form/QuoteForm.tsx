@@ -64,7 +64,9 @@ export function QuoteForm({
       header={header}
       footer={
         <>
-          <FieldMessage error={arrivalError && "Check the arrival time above"} />
+          <FieldMessage
+            error={arrivalError && "Check the arrival time above"}
+          />
           <RequestErrorBanner error={submitError} onRetry={submitForm} />
           <QuotePreviewLine preview={preview} />
           <Button
