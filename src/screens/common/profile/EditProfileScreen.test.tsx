@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen, userEvent } from "@testing-library/react-native";
-import { Button } from "react-native";
 import { createDispatchMechanic } from "../../../../test/factories/dispatch";
 import {
   createMechanicUser,
@@ -8,13 +7,14 @@ import {
 } from "../../../../test/factories/users";
 import { mockRoute } from "../../../../test/support/mock-api";
 import { renderWithProviders } from "../../../../test/support/render";
+import { Button } from "../../../components/ui";
 import { EditProfileScreen } from "./EditProfileScreen";
 
 const Stack = createNativeStackNavigator();
 
 /** Gives the form a screen to return to after saving. */
 function PreviousScreen({ navigation }) {
-  return <Button title="Edit" onPress={() => navigation.push("EditProfile")} />;
+  return <Button label="Edit" onPress={() => navigation.push("EditProfile")} />;
 }
 
 async function openForm(user) {
