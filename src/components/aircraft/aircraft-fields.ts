@@ -32,14 +32,14 @@ export const aircraftTypeSchema = allowBlank(
 export const TAIL_NUMBER_FIELD_PROPS = {
   ...INPUT_PRESETS.identifier,
   label: "Tail number",
-  placeholder: "N123AB",
+  placeholder: "e.g. N123AB",
   returnKeyType: "next",
   submitBehavior: "submit",
 } satisfies TextInputFieldProps;
 
 export const AIRCRAFT_TYPE_FIELD_PROPS = {
   label: "Aircraft type (optional)",
-  placeholder: "King Air B200",
+  placeholder: "e.g. King Air B200",
   autoCapitalize: "words",
   autoComplete: "off",
   autoCorrect: false,

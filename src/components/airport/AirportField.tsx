@@ -17,6 +17,7 @@ import {
   Icon,
   ListRow,
   SectionLabel,
+  Text,
 } from "../ui";
 import { AirportCard } from "./AirportCard";
 import { AirportSearch } from "./AirportSearch";
@@ -81,15 +82,20 @@ export function AirportField({
       )}
       <FieldMessage error={error} />
       {!value && recentAirports.length > 0 && (
-        <ChoiceChips
-          accessibilityLabel="Recent airports"
-          choices={recentAirports.map((airport) => ({
-            value: airport,
-            label: airport.displayCode,
-          }))}
-          selectedValue={undefined}
-          onSelect={onChange}
-        />
+        <>
+          <Text variant="small" color="secondary" aria-hidden>
+            Or a recent one
+          </Text>
+          <ChoiceChips
+            accessibilityLabel="Recent airports"
+            choices={recentAirports.map((airport) => ({
+              value: airport,
+              label: airport.displayCode,
+            }))}
+            selectedValue={undefined}
+            onSelect={onChange}
+          />
+        </>
       )}
 
       <Modal

@@ -1,7 +1,14 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
 import { createNetworkError, mockRoute } from "../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../test/support/mock-device-adapters";
 import { renderWithProviders } from "../../../test/support/render";
+import { queryClient } from "../../api/query-client";
 import { PhotoField } from "./PhotoField";
 
 function renderSelfieField(props = {}) {
@@ -29,7 +36,8 @@ async function pressButton(name) {
 
 async function pickPhoto(source = "Take a photo") {
   await pressButton(/Add photo/);
-  await pressButton(source);
+  fireEvent.press(screen.getByRole("button", { name: source }));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 }
 
 it("opens the requested camera for one photo", async () => {
@@ -48,7 +56,8 @@ it("does not open the camera until onBeforePick has finished", async () => {
   const onBeforePick = jest.fn(() => new Promise(() => {}));
   const { photos } = renderSelfieField({ onBeforePick });
 
-  await pickPhoto();
+  await pressButton(/Add photo/);
+  await pressButton("Take a photo");
 
   expect(onBeforePick).toHaveBeenCalled();
   expect(photos.pickPhotos).not.toHaveBeenCalled();

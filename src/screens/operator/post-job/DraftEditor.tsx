@@ -59,7 +59,8 @@ export function DraftEditor({
           subtitle={formatStepSubtitle(stepIndex, values)}
           leading={stepIndex === STEP_INDEXES.aircraft ? "close" : "back"}
           trailing={
-            isSaved && (
+            isSaved &&
+            !submission.isSubmitting && (
               <IconButton
                 icon="trash-outline"
                 label="Discard draft"

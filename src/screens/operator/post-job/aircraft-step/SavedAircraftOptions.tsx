@@ -2,11 +2,12 @@ import { useState, type ReactElement } from "react";
 import type { Aircraft } from "../../../../api/generated";
 import type { PagedQuery } from "../../../../api/usePagedQuery";
 import {
-  Button,
   Column,
   OptionCard,
+  Row,
   SkeletonGroup,
   SkeletonRows,
+  TextButton,
 } from "../../../../components/ui";
 
 /** Few enough to keep the airport in view. */
@@ -56,12 +57,16 @@ export function SavedAircraftOptions({
         ))}
       </Column>
       {(visibleAircraft.length < query.data.length || query.hasNextPage) && (
-        <Button
-          label="Show more aircraft"
-          variant="secondary"
-          isBusy={query.isFetchingNextPage}
-          onPress={isExpanded ? query.fetchNextPage : () => setIsExpanded(true)}
-        />
+        <Row>
+          <TextButton
+            icon="chevron-down"
+            label="Show more aircraft"
+            disabled={query.isFetchingNextPage}
+            onPress={
+              isExpanded ? query.fetchNextPage : () => setIsExpanded(true)
+            }
+          />
+        </Row>
       )}
     </>
   );

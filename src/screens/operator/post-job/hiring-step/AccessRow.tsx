@@ -23,8 +23,8 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
   const { openSheet, sheetProps } = useSheet();
   const { errors } = useFormState({ control: form.control, name: FIELD_NAMES });
   const summary = joinDetails(
-    values.accessNote.trim() !== "" && "Access note",
-    values.contactPhone.trim(),
+    values.accessNote.trim() !== "" && "Note added",
+    values.contactPhone.trim() !== "" && "Phone added",
   );
 
   async function closeIfValid(): Promise<void> {
