@@ -50,6 +50,7 @@ export function createDispatchJob(values = {}) {
     attentionItems: [],
     operatorContact: createUser(),
     mechanicContact: null,
+    isRefundPending: false,
     history: [],
     incidentReports: [],
     ...values,

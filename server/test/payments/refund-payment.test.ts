@@ -122,6 +122,17 @@ describe("an unconfirmed refund", () => {
     expect(await refundJob(job)).toMatchObject({ status: "pending" });
   });
 
+  it("is shown as pending on the dispatcher's job", async () => {
+    const { job } = await createPaidJob();
+    const dispatcher = await createDispatcher();
+    dropNextReply("refundCharge");
+    await refundJob(job);
+
+    const response = await dispatcher.client.get(`/dispatch/jobs/${job.id}`);
+
+    expect(response.body.isRefundPending).toBe(true);
+  });
+
   it("is settled by reconciliation when its reply was lost", async () => {
     const { job, operator } = await createPaidJob();
     dropNextReply("refundCharge");

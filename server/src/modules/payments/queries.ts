@@ -1,6 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
-import { payments, type PaymentRow } from "./tables.ts";
+import { payments, refunds, type PaymentRow } from "./tables.ts";
 
 /** A literal, so that the partial indexes also serve prepared queries. */
 export const isPaymentPending = sql`${payments.status} = 'pending'`;
@@ -24,4 +24,14 @@ export async function findJobPayment(
     .from(payments)
     .where(and(eq(payments.jobId, jobId), sql`${payments.status} <> 'failed'`));
   return payment;
+}
+
+export async function hasPendingRefund(db: Database, jobId: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: refunds.id })
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .where(and(eq(payments.jobId, jobId), eq(refunds.status, "pending")));
+
+  return rows.length > 0;
 }

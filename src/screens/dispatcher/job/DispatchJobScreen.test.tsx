@@ -9,28 +9,29 @@ import { DispatchJobScreen } from "./DispatchJobScreen";
 
 const REFUND_ROUTE = "POST /dispatch/jobs/job-1/refund";
 
-async function submitRefund() {
+function renderPaidJob(values = {}) {
   mockRoute(
     "GET /dispatch/jobs/job-1",
     createDispatchJob({
       status: "paid",
       paymentStatus: "captured",
       allowedActions: ["refund"],
+      ...values,
     }),
   );
   renderDispatcherScreen(
     <DispatchJobScreen route={{ params: { jobId: "job-1" } }} />,
   );
+}
 
+async function submitRefund() {
   await userEvent.press(await screen.findByText("Refund"));
   await userEvent.paste(screen.getByLabelText("Reason"), "Fault came back");
   await userEvent.press(screen.getByText("Refund $800.00"));
 }
 
 it("shows a pending refund as unconfirmed", async () => {
-  mockRoute(REFUND_ROUTE, { status: "pending" });
-
-  await submitRefund();
+  renderPaidJob({ isRefundPending: true });
 
   expect(await screen.findByText("Confirming refund")).toBeOnTheScreen();
 });
@@ -43,6 +44,7 @@ it("keeps the reason when the refund fails", async () => {
       title: "Refund refused",
     }),
   );
+  renderPaidJob();
 
   await submitRefund();
 

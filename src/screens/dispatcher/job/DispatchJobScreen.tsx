@@ -83,7 +83,6 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
         hasFooterAction(job) && (
           <JobActionFooter
             job={job}
-            isRefundPending={refundPayment.data?.status === "pending"}
             onRequestConfirmation={setActionToConfirm}
           />
         )

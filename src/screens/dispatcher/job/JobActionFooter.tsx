@@ -20,13 +20,11 @@ export function hasFooterAction({ allowedActions }: DispatchJob): boolean {
 
 interface JobActionFooterProps {
   job: DispatchJob;
-  isRefundPending: boolean;
   onRequestConfirmation: (action: JobAction) => void;
 }
 
 export function JobActionFooter({
   job,
-  isRefundPending,
   onRequestConfirmation,
 }: JobActionFooterProps): ReactElement {
   const repeatAlert = useRepeatJobAlert(job.id);
@@ -34,7 +32,7 @@ export function JobActionFooter({
 
   return (
     <>
-      {isRefundPending && (
+      {job.isRefundPending && (
         <Banner
           tone="emphasis"
           icon="hourglass-outline"

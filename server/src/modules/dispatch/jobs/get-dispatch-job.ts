@@ -3,6 +3,7 @@ import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { listJobIncidentReports } from "../../incident-reports/queries.ts";
 import { getJob } from "../../jobs/view/get-job.ts";
+import { hasPendingRefund } from "../../payments/queries.ts";
 import { getUser } from "../../users/queries.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
@@ -22,6 +23,7 @@ export async function getDispatchJob(
     operatorContact: await getUser(db, job.operatorId),
     mechanicContact:
       job.mechanicId === null ? null : await getUser(db, job.mechanicId),
+    isRefundPending: await hasPendingRefund(db, jobId),
     history: await getJobHistory(db, job, incidentReports),
     incidentReports,
   };

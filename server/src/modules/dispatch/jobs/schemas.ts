@@ -126,6 +126,7 @@ export const dispatchJobSchema = z
     ...boardJobSchema.shape,
     operatorContact: contactSchema,
     mechanicContact: contactSchema.or(z.null()),
+    isRefundPending: z.boolean(),
     history: z.array(jobHistoryEventSchema).describe("Oldest first"),
     incidentReports: z.array(incidentReportSchema).describe("Newest first"),
   })
