@@ -19,6 +19,7 @@ interface PagedQueryOptions {
   path: string;
   params?: Record<string, unknown>;
   enabled?: boolean;
+  staleTime?: number;
   refetchInterval?: number;
 }
 

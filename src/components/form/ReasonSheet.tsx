@@ -43,7 +43,7 @@ export function ReasonSheet({
       sheetProps.onClose();
       form.resetField("reason");
     },
-    { reason: "reason" },
+    { reason: "reason", description: "reason", note: "reason" },
   );
 
   return (

@@ -1,11 +1,10 @@
 import { Image } from "expo-image";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { createAuthorizationHeader } from "../../api/client";
 import { useIsOffline } from "../../api/connectivity";
-import { getPhotoUrl, type PhotoSize } from "../../api/photos";
-import { useSessionStore } from "../../store/session";
+import type { PhotoSize } from "../../api/photos";
 import { Icon } from "../ui";
+import { usePhotoSource } from "./usePhotoSource";
 
 interface RemotePhotoProps {
   photoKey: string;
@@ -22,17 +21,8 @@ export function RemotePhoto({
   contentFit = "cover",
   isIdentityDocument = false,
 }: RemotePhotoProps): ReactElement {
-  const token = useSessionStore((state) => state.token);
   const isOffline = useIsOffline();
-
-  // expo-image fetches again whenever `source` is a new object.
-  const source = useMemo(
-    () => ({
-      uri: getPhotoUrl(photoKey, size),
-      headers: createAuthorizationHeader(token),
-    }),
-    [photoKey, size, token],
-  );
+  const source = usePhotoSource(photoKey, size);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import type { TextColor } from "../../theme";
-import { Row } from "./layout";
+import { StyleSheet, View } from "react-native";
+import { spacing, type TextColor } from "../../theme";
 import { Text } from "./Text";
 
 interface ValueRowProps {
@@ -16,11 +15,10 @@ export function ValueRow({
   valueColor,
 }: ValueRowProps): ReactElement {
   return (
-    <Row
+    <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      wrap
       style={styles.row}
     >
       <Text color="secondary" style={styles.label}>
@@ -34,7 +32,7 @@ export function ValueRow({
       >
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -45,11 +43,10 @@ export function TotalRow({
   valueColor = "emphasis",
 }: ValueRowProps): ReactElement {
   return (
-    <Row
+    <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      wrap
       style={styles.row}
     >
       <Text variant="subheading" style={styles.label}>
@@ -63,12 +60,17 @@ export function TotalRow({
       >
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1 },
 });

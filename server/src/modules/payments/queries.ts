@@ -26,7 +26,10 @@ export async function findJobPayment(
   return payment;
 }
 
-export async function hasPendingRefund(db: Database, jobId: string): Promise<boolean> {
+export async function hasPendingRefund(
+  db: Database,
+  jobId: string,
+): Promise<boolean> {
   const rows = await db
     .select({ id: refunds.id })
     .from(refunds)

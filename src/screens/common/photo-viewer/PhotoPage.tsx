@@ -1,10 +1,8 @@
 import { Image } from "expo-image";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { createAuthorizationHeader } from "../../../api/client";
-import { getPhotoUrl } from "../../../api/photos";
+import { usePhotoSource } from "../../../components/photo/usePhotoSource";
 import { Button, Column, StateMessage } from "../../../components/ui";
-import { useSessionStore } from "../../../store/session";
 import { textColors } from "../../../theme";
 import type { Size } from "./zoom-geometry";
 import { ZoomableView, type ZoomProps } from "./ZoomableView";
@@ -19,17 +17,9 @@ export function PhotoPage({
   isIdentityDocument,
   ...zoomProps
 }: PhotoPageProps): ReactElement {
-  const token = useSessionStore((state) => state.token);
   const [photoSize, setPhotoSize] = useState<Size | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
-
-  const source = useMemo(
-    () => ({
-      uri: getPhotoUrl(photoKey, "full"),
-      headers: createAuthorizationHeader(token),
-    }),
-    [photoKey, token],
-  );
+  const source = usePhotoSource(photoKey, "full");
 
   if (hasFailed) {
     return (
