@@ -80,7 +80,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         <HireSheet
           key={selectedQuote.id}
           quote={listedQuote ?? selectedQuote}
-          isWithdrawn={listedQuote === undefined}
+          isWithdrawn={listedQuote === undefined && !quotes.hasNextPage}
           timeZone={job.airport.timeZone}
           {...hireSheet.sheetProps}
         />
