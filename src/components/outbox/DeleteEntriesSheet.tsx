@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import type { OutboxEntry } from "../../outbox/outbox-entry";
+import { useOutboxStore } from "../../outbox/outbox-store";
 import { useEntryActions } from "../../outbox/useEntryActions";
 import { ConfirmSheet } from "../ui";
 
 interface DeleteEntriesSheetProps {
-  /** The sheet is open while this is not empty. */
+  /** The sheet is open while one of these is in the outbox, so it closes if they are sent meanwhile. */
   entries: OutboxEntry[];
   onClose: () => void;
 }
@@ -15,10 +16,11 @@ export function DeleteEntriesSheet({
   onClose,
 }: DeleteEntriesSheetProps): ReactElement {
   const { deleteEntries } = useEntryActions(entries);
+  const isOpen = useOutboxStore((outbox) => entries.some((entry) => outbox.entries.includes(entry)));
 
   return (
     <ConfirmSheet
-      isOpen={entries.length > 0}
+      isOpen={isOpen}
       onClose={onClose}
       title="Delete without sending?"
       message="It is saved only on this phone, so it cannot be recovered."

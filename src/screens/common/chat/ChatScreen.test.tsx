@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../../test/factories/jobs";
 import { createMessage } from "../../../../test/factories/messages";
 import { mockRoute } from "../../../../test/support/mock-api";
-import { listEntries } from "../../../../test/support/outbox";
+import { enqueueMessage, listEntries } from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
 import { storeMessage } from "../../../api/message-cache";
 import { ChatScreen } from "./ChatScreen";
@@ -13,7 +13,11 @@ jest.mock("./MessageBubble", () => ({
   MessageBubble: jest.fn(jest.requireActual("./MessageBubble").MessageBubble),
 }));
 
-beforeEach(() => focusManager.setFocused(true));
+beforeEach(() => {
+  // FlashList sets state from animation frames, which fake timers keep inside act().
+  jest.useFakeTimers();
+  focusManager.setFocused(true);
+});
 
 /** `messages` is oldest first. Resolves to the mock of the mark-read route. */
 async function renderChat(messages, jobValues = {}) {
@@ -33,8 +37,7 @@ async function renderChat(messages, jobValues = {}) {
   renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
   await screen.findByText(
     messages.at(-1)?.text ?? /^No messages/,
-    {},
-    { timeout: 20_000 },
+
   );
   return markReadRoute;
 }
@@ -90,6 +93,16 @@ it("queues one message on a double tap", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Send" }));
 
   expect(listEntries()).toMatchObject([{ text: "Hangar 3" }]);
+});
+
+it("shows a queued message while the history is still loading", async () => {
+  mockRoute("GET /jobs/job-1", createMatchedJob());
+  mockRoute("GET /jobs/job-1/messages").mockReturnValue(new Promise(() => {}));
+  await enqueueMessage({ text: "Hangar 3" });
+
+  renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
+
+  expect(await screen.findByText("Hangar 3")).toBeOnTheScreen();
 });
 
 it("states the limit for a message that is too long", async () => {

@@ -54,7 +54,6 @@ function Chat({
   const items = useChatItems(job, history.messages);
   useReadReceipts(job.id, history.messages);
 
-  const { recentQuery } = history;
   const isWritable = job.allowedActions.includes("send_message");
 
   return (
@@ -74,8 +73,9 @@ function Chat({
       }
       footer={<Composer job={job} />}
     >
-      {items.length > 0 && !recentQuery.isLoading ? (
-        <MessageList items={items} history={history} />
+      {items.length > 0 ? (
+        // Queued messages show before the history has loaded. The list then starts again from the bottom.
+        <MessageList key={history.messages ? "loaded" : "loading"} items={items} history={history} />
       ) : (
         <ScrollContent>
           {history.messages ? (
@@ -89,7 +89,7 @@ function Chat({
               }
             />
           ) : (
-            <QueryFallback query={recentQuery} skeleton={<ChatSkeleton />} />
+            <QueryFallback query={history.recentQuery} skeleton={<ChatSkeleton />} />
           )}
         </ScrollContent>
       )}

@@ -29,7 +29,6 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <Column
-      role="listitem"
       gap="xs"
       align={isOwn ? "flex-end" : "flex-start"}
       style={styles.row}

@@ -68,8 +68,8 @@ export function ActiveJobScreen({
     >
       {/* A new status starts at the top, where its heading is. */}
       <ScrollContent key={job.status} onRefresh={onRefresh}>
-        <RefusedEntryList entries={entries} />
         <CancellationNotice job={job} />
+        <RefusedEntryList entries={entries} />
         <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
         <LocationSharingCard job={job} />
         {mainAction === "mark_done" && (

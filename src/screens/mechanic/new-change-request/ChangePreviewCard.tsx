@@ -69,6 +69,7 @@ export function ChangePreviewCard({
 
   return (
     <Card>
+      <ValueRow label="Current total" value={formatCents(change.oldTotalCents)} />
       <ValueRow
         label={
           change.rateCents === null
@@ -99,7 +100,7 @@ export function ChangePreviewCard({
             />
             <Text variant="small" color="secondary">
               {change.addedNetCents > 0
-                ? `${formatCents(change.addedNetCents)} more than now, if approved.`
+                ? `${formatCents(change.addedNetCents)} more than now, after the fee.`
                 : "The same as now."}
             </Text>
           </>

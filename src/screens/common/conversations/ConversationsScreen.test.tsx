@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+import { createMessage } from "../../../../test/factories/messages";
+import { mockRoute } from "../../../../test/support/mock-api";
+import { enqueueMessage, enqueueStatus, listEntries } from "../../../../test/support/outbox";
+import { renderWithProviders } from "../../../../test/support/render";
+import { updateEntry } from "../../../outbox/outbox-store";
+import { ConversationsScreen } from "./ConversationsScreen";
+
+const conversation = {
+  jobId: "job-1",
+  tailNumber: "N412KA",
+  airportCode: "KDEN",
+  jobStatus: "working",
+  otherParty: { id: "mechanic-1", displayName: "Dana Ortiz", profilePhotoKey: null },
+  lastMessage: createMessage(1, { text: null, photoKey: "photo-1" }),
+  unreadCount: 2,
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+function renderInbox(conversations) {
+  mockRoute("GET /conversations", { items: conversations, nextCursor: null });
+  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 2 });
+  renderWithProviders(<ConversationsScreen />);
+}
+
+it("labels a conversation with its unread count, job and last message", async () => {
+  renderInbox([conversation]);
+
+  expect(await screen.findByLabelText(/^Dana Ortiz, 2 unread\. N412KA · KDEN · Working\. Photo/)).toBeOnTheScreen();
+});
+
+it("previews a queued message", async () => {
+  await enqueueMessage({ text: "Hangar 3" });
+
+  renderInbox([conversation]);
+
+  expect(await screen.findByText("Waiting to send: Hangar 3")).toBeOnTheScreen();
+});
+
+it("shows the text of a refused entry whose job is no longer listed", async () => {
+  await enqueueStatus("done");
+  await updateEntry(listEntries()[0].clientId, { refusalMessage: "Job not found" });
+
+  renderInbox([]);
+
+  await screen.findByText("No messages yet");
+  expect(screen.getByText("Replaced the brushes")).toBeOnTheScreen();
+});
