@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../api/connectivity";
 import type { PhotoSize } from "../../api/photos";
@@ -23,13 +23,16 @@ export function RemotePhoto({
 }: RemotePhotoProps): ReactElement {
   const isOffline = useIsOffline();
   const source = usePhotoSource(photoKey, size);
+  const [hasFailed, setHasFailed] = useState(false);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
       <Icon name="image-outline" size={24} color="secondary" />
       <Image
         // Remounting retries a download that failed while offline.
-        key={String(isOffline)}
+        key={String(hasFailed && isOffline)}
+        onError={() => setHasFailed(true)}
+        onLoad={() => setHasFailed(false)}
         source={source}
         recyclingKey={photoKey}
         contentFit={contentFit}
