@@ -77,16 +77,16 @@ export function updateEntry(
 
 /** A photo is uploaded again, because the server purges one that no message uses. */
 function clearRefusal(entry: OutboxEntry): OutboxEntry {
-  return entry.type === "message" ? { ...entry, refusalMessage: null, photoKey: null } : { ...entry, refusalMessage: null };
+  return entry.type === "message"
+    ? { ...entry, refusalMessage: null, photoKey: null }
+    : { ...entry, refusalMessage: null };
 }
 
 /** Queues refused entries again, in their original order. */
 export function requeueEntries(refusedEntries: OutboxEntry[]): Promise<void> {
   return saveEntries((entries) =>
     entries.map((entry) =>
-      refusedEntries.includes(entry)
-        ? clearRefusal(entry)
-        : entry,
+      refusedEntries.includes(entry) ? clearRefusal(entry) : entry,
     ),
   );
 }

@@ -70,3 +70,9 @@ export function enqueueStatus(status, jobId = "job-1") {
       : { status };
   return enqueueEntry(jobId, { type: "status", change });
 }
+
+/** Needs fake timers, which it advances by `durationMs`. */
+export async function runDelivery({ durationMs = 0, deviceAdapters } = {}) {
+  startDelivery(deviceAdapters);
+  await jest.advanceTimersByTimeAsync(durationMs);
+}

@@ -16,7 +16,9 @@ export function DeleteEntriesSheet({
   onClose,
 }: DeleteEntriesSheetProps): ReactElement {
   const { deleteEntries } = useEntryActions(entries);
-  const isOpen = useOutboxStore((outbox) => entries.some((entry) => outbox.entries.includes(entry)));
+  const isOpen = useOutboxStore((outbox) =>
+    entries.some((entry) => outbox.entries.includes(entry)),
+  );
 
   return (
     <ConfirmSheet

@@ -1,8 +1,9 @@
 import { focusManager } from "@tanstack/react-query";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../../test/factories/jobs";
 import { createMessage } from "../../../../test/factories/messages";
 import { mockRoute } from "../../../../test/support/mock-api";
+import { mockListLayout } from "../../../../test/support/mock-list-layout";
 import { enqueueMessage, listEntries } from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
 import { storeMessage } from "../../../api/message-cache";
@@ -16,6 +17,7 @@ jest.mock("./MessageBubble", () => ({
 beforeEach(() => {
   // FlashList sets state from animation frames, which fake timers keep inside act().
   jest.useFakeTimers();
+  mockListLayout();
   focusManager.setFocused(true);
 });
 
@@ -35,10 +37,8 @@ async function renderChat(messages, jobValues = {}) {
   const markReadRoute = mockRoute("POST /jobs/job-1/messages/read");
 
   renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
-  await screen.findByText(
-    messages.at(-1)?.text ?? /^No messages/,
-
-  );
+  await screen.findByText(messages.at(-1)?.text ?? /^No messages/);
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
   return markReadRoute;
 }
 

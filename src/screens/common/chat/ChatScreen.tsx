@@ -75,7 +75,11 @@ function Chat({
     >
       {items.length > 0 ? (
         // Queued messages show before the history has loaded. The list then starts again from the bottom.
-        <MessageList key={history.messages ? "loaded" : "loading"} items={items} history={history} />
+        <MessageList
+          key={history.messages ? "loaded" : "loading"}
+          items={items}
+          history={history}
+        />
       ) : (
         <ScrollContent>
           {history.messages ? (
@@ -89,7 +93,10 @@ function Chat({
               }
             />
           ) : (
-            <QueryFallback query={history.recentQuery} skeleton={<ChatSkeleton />} />
+            <QueryFallback
+              query={history.recentQuery}
+              skeleton={<ChatSkeleton />}
+            />
           )}
         </ScrollContent>
       )}

@@ -1,7 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { createMessage } from "../../../../test/factories/messages";
 import { mockRoute } from "../../../../test/support/mock-api";
-import { enqueueMessage, enqueueStatus, listEntries } from "../../../../test/support/outbox";
+import {
+  enqueueMessage,
+  enqueueStatus,
+  listEntries,
+} from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
 import { updateEntry } from "../../../outbox/outbox-store";
 import { ConversationsScreen } from "./ConversationsScreen";
@@ -11,7 +15,11 @@ const conversation = {
   tailNumber: "N412KA",
   airportCode: "KDEN",
   jobStatus: "working",
-  otherParty: { id: "mechanic-1", displayName: "Dana Ortiz", profilePhotoKey: null },
+  otherParty: {
+    id: "mechanic-1",
+    displayName: "Dana Ortiz",
+    profilePhotoKey: null,
+  },
   lastMessage: createMessage(1, { text: null, photoKey: "photo-1" }),
   unreadCount: 2,
 };
@@ -29,7 +37,11 @@ function renderInbox(conversations) {
 it("labels a conversation with its unread count, job and last message", async () => {
   renderInbox([conversation]);
 
-  expect(await screen.findByLabelText(/^Dana Ortiz, 2 unread\. N412KA · KDEN · Working\. Photo/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(
+      /^Dana Ortiz, 2 unread\. N412KA · KDEN · Working\. Photo/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 it("previews a queued message", async () => {
@@ -37,12 +49,16 @@ it("previews a queued message", async () => {
 
   renderInbox([conversation]);
 
-  expect(await screen.findByText("Waiting to send: Hangar 3")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Waiting to send: Hangar 3"),
+  ).toBeOnTheScreen();
 });
 
 it("shows the text of a refused entry whose job is no longer listed", async () => {
   await enqueueStatus("done");
-  await updateEntry(listEntries()[0].clientId, { refusalMessage: "Job not found" });
+  await updateEntry(listEntries()[0].clientId, {
+    refusalMessage: "Job not found",
+  });
 
   renderInbox([]);
 

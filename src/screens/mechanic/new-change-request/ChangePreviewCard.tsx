@@ -69,7 +69,10 @@ export function ChangePreviewCard({
 
   return (
     <Card>
-      <ValueRow label="Current total" value={formatCents(change.oldTotalCents)} />
+      <ValueRow
+        label="Current total"
+        value={formatCents(change.oldTotalCents)}
+      />
       <ValueRow
         label={
           change.rateCents === null
