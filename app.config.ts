@@ -6,37 +6,7 @@ const BACKGROUND_COLOR = "#0A0E14";
 const ACCENT_COLOR = "#FF6B00";
 const NOTIFICATION_ICON = "./assets/notification-icon.png";
 
-const {
-  EXPO_PUBLIC_API_URL: apiUrl,
-  EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
-  GOOGLE_MAPS_API_KEY: googleMapsKey,
-} = process.env;
-
-function assertHttpsApiUrl(): void {
-  if (!apiUrl?.startsWith("https://") || !URL.canParse(apiUrl)) {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but it is ${apiUrl || "not set"}`,
-    );
-  }
-}
-
-/** expo-task-manager's plugin is applied automatically, and adds a background mode that the app does not use. */
-function removeBackgroundFetch(config: ExpoConfig): ExpoConfig {
-  return withInfoPlist(config, (plistConfig) => {
-    plistConfig.modResults.UIBackgroundModes =
-      plistConfig.modResults.UIBackgroundModes?.filter(
-        (mode) => mode !== "fetch",
-      );
-    return plistConfig;
-  });
-}
-
-// Expo CLI sets this for every release bundle, including those that Xcode and Gradle request.
-if (process.env.NODE_ENV === "production") {
-  assertHttpsApiUrl();
-}
-
-export default removeBackgroundFetch({
+const STATIC_CONFIG: ExpoConfig = {
   name: "Rampside",
   slug: "rampside",
   version: "1.0.0",
@@ -73,8 +43,13 @@ export default removeBackgroundFetch({
     ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
+};
 
-  plugins: [
+function createPlugins(
+  googleMapsKey: string | undefined,
+  sentryDsn: string | undefined,
+): ExpoConfig["plugins"] {
+  return [
     "@react-native-community/datetimepicker",
     [
       "expo-image-picker",
@@ -119,7 +94,42 @@ export default removeBackgroundFetch({
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     // This plugin uploads source maps, which fails a build that has no Sentry project.
     ...(sentryDsn ? ["@sentry/react-native/expo"] : []),
-  ],
+  ];
+}
 
-  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
-});
+function assertHttpsApiUrl(apiUrl: string | undefined): void {
+  if (!apiUrl?.startsWith("https://") || !URL.canParse(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but it is ${apiUrl || "not set"}`,
+    );
+  }
+}
+
+/** expo-task-manager's plugin is applied automatically, and adds a background mode that the app does not use. */
+function removeBackgroundFetch(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes =
+      plistConfig.modResults.UIBackgroundModes?.filter(
+        (mode) => mode !== "fetch",
+      );
+    return plistConfig;
+  });
+}
+
+/** Reads the settings on each call, because Expo CLI loads this module before it loads .env and sets NODE_ENV. */
+export default function createConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+  // Expo CLI sets this for every release bundle, including those that Xcode and Gradle request.
+  if (process.env.NODE_ENV === "production") {
+    assertHttpsApiUrl(apiUrl);
+  }
+
+  return removeBackgroundFetch({
+    ...STATIC_CONFIG,
+    plugins: createPlugins(googleMapsKey, sentryDsn),
+    extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  });
+}

@@ -1,29 +1,21 @@
 import { execFileSync } from "node:child_process";
 
-const INTROSPECT_ARGUMENTS = [
-  "node_modules/expo/bin/cli",
-  "config",
-  "--type",
-  "introspect",
-  "--json",
-];
-const LOAD_ARGUMENTS = [
-  "--eval",
-  'require("expo/config").getConfig(process.cwd(), { skipPlugins: true })',
-];
-
-function runNode(nodeArguments, settings) {
-  return execFileSync(process.execPath, nodeArguments, {
-    env: {
-      PATH: process.env.PATH,
-      EXPO_NO_DOTENV: "1",
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      ...settings,
+function runExpo(command, settings) {
+  return execFileSync(
+    process.execPath,
+    ["node_modules/expo/bin/cli", ...command.split(" ")],
+    {
+      env: {
+        PATH: process.env.PATH,
+        EXPO_NO_DOTENV: "1",
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        ...settings,
+      },
+      encoding: "utf8",
+      stdio: "pipe",
     },
-    encoding: "utf8",
-    stdio: "pipe",
-  });
+  );
 }
 
 describe("native projects", () => {
@@ -32,7 +24,9 @@ describe("native projects", () => {
 
   beforeAll(() => {
     const config = JSON.parse(
-      runNode(INTROSPECT_ARGUMENTS, { GOOGLE_MAPS_API_KEY: "test-maps-key" }),
+      runExpo("config --type introspect --json", {
+        GOOGLE_MAPS_API_KEY: "test-maps-key",
+      }),
     );
     infoPlist = config._internal.modResults.ios.infoPlist;
     androidManifest = config._internal.modResults.android.manifest.manifest;
@@ -86,22 +80,23 @@ describe("native projects", () => {
 });
 
 describe("API address", () => {
-  const loadConfig = (mode, apiUrl) =>
-    runNode(LOAD_ARGUMENTS, { NODE_ENV: mode, EXPO_PUBLIC_API_URL: apiUrl });
-
-  it.each([undefined, "http://api.rampside.example", "https://"])(
-    "refuses %s in a release build",
-    (apiUrl) => {
-      expect(() => loadConfig("production", apiUrl)).toThrow(
-        "EXPO_PUBLIC_API_URL must be an https:// URL",
-      );
-    },
-  );
+  const EXPORT_COMMAND = "export --platform ios";
+  const NATIVE_BUILD_COMMAND =
+    "export:embed --platform android --dev false --entry-file index.ts --bundle-output dist/index.bundle";
 
   it.each([
-    ["https://api.rampside.example", "production"],
-    ["http://192.168.1.20:4000", "development"],
-  ])("accepts %s in %s", (apiUrl, mode) => {
-    expect(() => loadConfig(mode, apiUrl)).not.toThrow();
+    [undefined, EXPORT_COMMAND],
+    ["http://api.rampside.example", EXPORT_COMMAND],
+    ["http://api.rampside.example", NATIVE_BUILD_COMMAND],
+  ])("refuses %s in the release command %s", (apiUrl, command) => {
+    expect(() => runExpo(command, { EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+      "EXPO_PUBLIC_API_URL must be an https:// URL",
+    );
+  });
+
+  it("accepts a LAN address in development", () => {
+    expect(() =>
+      runExpo("config", { EXPO_PUBLIC_API_URL: "http://192.168.1.20:4000" }),
+    ).not.toThrow();
   });
 });

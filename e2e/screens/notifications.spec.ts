@@ -1,4 +1,4 @@
-import { createApprovedMechanic, createOperator } from "../factories/accounts";
+import { createOperator } from "../factories/accounts";
 import {
   advanceJob,
   createHiredJob,

@@ -5,6 +5,7 @@ import { createExpoDeviceAdapters } from "./expo-device-adapters";
 import { IosDateTimePicker } from "./IosDateTimePicker";
 import { TrackingMap } from "./TrackingMap";
 
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@sentry/react-native", () => ({}));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("expo-notifications", () => ({ AndroidImportance: {} }));
