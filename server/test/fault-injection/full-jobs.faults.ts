@@ -1,4 +1,4 @@
-/** Run with `npm run test:faults`. It takes several minutes; FAULT_JOB_COUNT sets a smaller run. */
+/** Run with `npm run test:faults`. It takes several minutes; FAULT_JOB_COUNT sets a smaller run, of 100 jobs or more. */
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "../../src/utils/time.ts";
 import { auditRun } from "./audit-run.ts";
@@ -21,9 +21,9 @@ function printFigures() {
     "Seconds of faults": Math.round(run.faultDurationMs / SECOND_MS),
     "Processes killed": run.faults.killCount,
     "Database connections dropped": run.faults.droppedConnectionCount,
-    "SMTP connections failed or hung": smtp.affectedCallCount,
-    "Pushes failed or hung": push.affectedCallCount,
-    "Processor calls failed or hung": processor.affectedCallCount,
+    "SMTP connections failed or hung": smtp.faultCount,
+    "Pushes failed or hung": push.faultCount,
+    "Processor calls failed or hung": processor.faultCount,
     "Requests and packets": requestCount,
     "Client retries": attemptCount - requestCount,
     "Acknowledged writes": run.writes.length,
@@ -49,6 +49,18 @@ beforeAll(async () => {
 }, RUN_TIMEOUT_MS);
 
 afterAll(() => cluster.stop());
+
+it("injects every kind of fault", () => {
+  const faultCounts = [
+    run.faults.killCount,
+    run.faults.droppedConnectionCount,
+    ...Object.values(cluster.faultSchedules).map(
+      ({ faultCount }) => faultCount,
+    ),
+  ];
+
+  expect(Math.min(...faultCounts)).toBeGreaterThan(0);
+});
 
 it("loses no acknowledged write", () => {
   expect(audit.lostWrites).toEqual([]);
