@@ -13,6 +13,11 @@ export function formatCentsCompact(cents: number): string {
   return formatCents(cents).replace(/\.00$/, "");
 }
 
+/** The text of an amount field, which shows the "$" as a prefix: 80000 → "800" */
+export function formatCentsForInput(cents: number): string {
+  return formatCentsCompact(cents).replace("$", "");
+}
+
 /** 2250 → "−$22.50" */
 export function formatDeduction(cents: number): string {
   return `−${formatCents(cents)}`;
