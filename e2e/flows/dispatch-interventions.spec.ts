@@ -43,7 +43,7 @@ test("a no-show is reported, closed and reposted", async ({
     "/board",
   );
 
-  await tapButton(operatorPage, "Job options");
+  await tapButton(operatorPage, "More actions");
   await tapButton(operatorPage, /Report a problem/);
   await fillField(operatorPage, "What went wrong", NO_SHOW_REPORT);
   await tapButton(operatorPage, "Send to dispatch");

@@ -18,7 +18,7 @@ import {
 const DAY_MS = 24 * 60 * 60_000;
 
 async function openCancelSheet(page) {
-  await tapButton(page, "Job options");
+  await tapButton(page, "More actions");
   await tapButton(page, /^Cancel job/);
   await findText(page, "Cancel this job?").waitFor();
 }

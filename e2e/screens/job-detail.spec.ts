@@ -119,7 +119,7 @@ test("matched, with the menu, then cancelled", async ({ server, openApp }) => {
   await expect(findText(page, "Getting ready")).toBeVisible();
   await captureScreen(page, "job-detail/matched");
 
-  await tapButton(page, "Job options");
+  await tapButton(page, "More actions");
   await expect(findText(page, "Report a problem")).toBeVisible();
   await captureScreen(page, "job-detail/menu");
 

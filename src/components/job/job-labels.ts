@@ -7,6 +7,7 @@ import type {
 } from "../../api/generated";
 import type { Tone } from "../../theme";
 import { joinDetails, shortenAirportName } from "../../utils/text";
+import { formatAirportDateTime } from "../../utils/time";
 import type { IconName } from "../ui";
 
 interface Appearance {
@@ -36,6 +37,12 @@ export const URGENCY_APPEARANCE: Record<Urgency, Appearance> = {
   scheduled: { label: "Scheduled", tone: "info", icon: "calendar-outline" },
 };
 
+export const REPAIR_OUTCOMES: readonly RepairOutcome[] = [
+  "repaired",
+  "needs_parts",
+  "diagnosis_only",
+];
+
 export const REPAIR_OUTCOME_APPEARANCE: Record<RepairOutcome, Appearance> = {
   repaired: { label: "Repaired", tone: "success", icon: "checkmark" },
   needs_parts: { label: "Needs parts", tone: "emphasis", icon: "cube-outline" },
@@ -62,6 +69,18 @@ export function formatJobTitle(
   job: Pick<Job, "tailNumber" | "airport">,
 ): string {
   return joinDetails(job.tailNumber, job.airport.displayCode);
+}
+
+/** "Due Jan 9, 1:34 PM MST", in the airport's time zone. Null with no `timestamp`. */
+export function formatJobEventTime(
+  label: string,
+  timestamp: string | null,
+  { airport }: Pick<Job, "airport">,
+): string | null {
+  return (
+    timestamp &&
+    `${label} ${formatAirportDateTime(timestamp, airport.timeZone)}`
+  );
 }
 
 /** "KDEN · Denver Intl" */

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { ChangeRequest, Job, Price } from "../../../api/generated";
+import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import {
   Card,
   SectionLabel,
@@ -8,7 +9,6 @@ import {
 } from "../../../components/ui";
 import { useCurrentUser } from "../../../session/current-user";
 import { formatCents } from "../../../utils/money";
-import { BudgetHoursNote } from "./BudgetHoursNote";
 import { ChangeRequestCard } from "./ChangeRequestCard";
 
 function AgreedPriceCard({ price }: { price: Price }): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { ChangeRequest, Job } from "../../../api/generated";
+import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import { MechanicIdentity } from "../../../components/mechanic/MechanicIdentity";
 import {
   Banner,
@@ -14,7 +15,6 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCents } from "../../../utils/money";
 import { formatTimeAgo } from "../../../utils/time";
 import { AddedAmountRows } from "./AddedAmountRows";
-import { BudgetHoursNote } from "./BudgetHoursNote";
 import { ChangeRequestCard } from "./ChangeRequestCard";
 
 interface ChangeReviewProps {

@@ -12,7 +12,7 @@ import {
 import { SkeletonCard, SkeletonRows } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { joinDetails } from "../../../utils/text";
-import { JobMenu } from "./JobMenu";
+import { JobDetailMenu } from "./JobDetailMenu";
 import { JobOverview } from "./JobOverview";
 import { findMainAction, MainActionButton } from "./MainActionButton";
 import { QuoteList } from "./quotes/QuoteList";
@@ -50,7 +50,7 @@ export function JobDetailScreen({ route }: ScreenProps<"Job">): ReactElement {
             job.aircraftType,
             URGENCY_APPEARANCE[job.urgency].label,
           )}
-          trailing={<JobMenu job={job} />}
+          trailing={<JobDetailMenu job={job} />}
         />
       }
       footer={mainAction && <MainActionButton job={job} action={mainAction} />}

@@ -6,7 +6,7 @@ import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { ScrollContent } from "../../../components/screen";
 import { Card } from "../../../components/ui";
-import { AirportCard } from "./AirportCard";
+import { AirportAccessCard } from "./AirportAccessCard";
 import { FollowUpOffer } from "./FollowUpOffer";
 import { JobLinks } from "./JobLinks";
 import { MechanicProfileLink } from "./MechanicProfileLink";
@@ -40,7 +40,7 @@ export function JobOverview({
         </>
       )}
       <ProblemCard job={job} />
-      <AirportCard job={job} />
+      <AirportAccessCard job={job} />
     </ScrollContent>
   );
 }

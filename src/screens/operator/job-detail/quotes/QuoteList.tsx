@@ -10,7 +10,7 @@ import {
   SkeletonCard,
 } from "../../../../components/ui";
 import { useSheet } from "../../../../hooks/useSheet";
-import { AirportCard } from "../AirportCard";
+import { AirportAccessCard } from "../AirportAccessCard";
 import { PostedCard } from "../status/PostedCard";
 import { HireSheet } from "./HireSheet";
 import { QuoteCard } from "./QuoteCard";
@@ -61,7 +61,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         footer={
           <>
             <ProblemCard job={job} />
-            <AirportCard job={job} />
+            <AirportAccessCard job={job} />
           </>
         }
         skeleton={<SkeletonCard lineCount={4} />}

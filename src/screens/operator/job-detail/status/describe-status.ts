@@ -1,24 +1,13 @@
 import type { Job } from "../../../../api/generated";
+import { formatJobEventTime } from "../../../../components/job/job-labels";
 import { formatDriveTime } from "../../../../utils/location";
 import { formatCents } from "../../../../utils/money";
 import { joinDetails } from "../../../../utils/text";
-import { formatAirportDateTime, formatTimeAgo } from "../../../../utils/time";
+import { formatTimeAgo } from "../../../../utils/time";
 
 interface StatusText {
   headline: string;
   detail: string | null;
-}
-
-/** "Due Jan 9, 1:34 PM MST", or null with no `timestamp`. */
-function formatEventTime(
-  label: string,
-  timestamp: string | null,
-  { airport }: Job,
-): string | null {
-  return (
-    timestamp &&
-    `${label} ${formatAirportDateTime(timestamp, airport.timeZone)}`
-  );
 }
 
 /** A budget job has no quoted arrival time, so the drive from the mechanic's base is shown. */
@@ -27,7 +16,7 @@ function describeArrival(job: Job): string | null {
     return `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`;
   }
 
-  return formatEventTime("Due", job.etaAt, job);
+  return formatJobEventTime("Due", job.etaAt, job);
 }
 
 /** For a job from matched to paid that has no position to show. */
@@ -60,19 +49,19 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     case "working":
       return {
         headline: "At the aircraft",
-        detail: formatEventTime("Work started", job.workingAt, job),
+        detail: formatJobEventTime("Work started", job.workingAt, job),
       };
     case "done":
       return {
         headline: "Work finished",
-        detail: formatEventTime("Completed", job.doneAt, job),
+        detail: formatJobEventTime("Completed", job.doneAt, job),
       };
     default:
       return {
         headline: "Paid",
         detail:
           job.price &&
-          formatEventTime(
+          formatJobEventTime(
             `${formatCents(job.price.totalCents)} charged`,
             job.paidAt,
             job,

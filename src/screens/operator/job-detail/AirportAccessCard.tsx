@@ -6,7 +6,7 @@ import { formatPhoneNumber } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
 
 /** Where the aircraft is, and how the hired mechanic reaches it. */
-export function AirportCard({ job }: { job: Job }): ReactElement {
+export function AirportAccessCard({ job }: { job: Job }): ReactElement {
   return (
     <RowGroup>
       <ListRow

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import type { RepairOutcome } from "../../api/generated";
+import { ChoiceChips, Column, SectionLabel } from "../ui";
+import { REPAIR_OUTCOME_APPEARANCE, REPAIR_OUTCOMES } from "./job-labels";
+
+const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((outcome) => ({
+  value: outcome,
+  label: REPAIR_OUTCOME_APPEARANCE[outcome].label,
+}));
+
+interface RepairOutcomeChipsProps {
+  label: string;
+  selectedOutcome: RepairOutcome | undefined;
+  onSelect: (outcome: RepairOutcome) => void;
+}
+
+export function RepairOutcomeChips({
+  label,
+  selectedOutcome,
+  onSelect,
+}: RepairOutcomeChipsProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel>{label}</SectionLabel>
+      <ChoiceChips
+        accessibilityLabel="Outcome"
+        choices={OUTCOME_CHOICES}
+        selectedValue={selectedOutcome}
+        onSelect={onSelect}
+      />
+    </Column>
+  );
+}
