@@ -12,8 +12,10 @@ import { ConfirmSheet } from "../ui";
  */
 export function DiscardChangesSheet({
   hasUnsavedChanges,
+  onDiscard,
 }: {
   hasUnsavedChanges: boolean;
+  onDiscard?: () => void;
 }): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -25,6 +27,7 @@ export function DiscardChangesSheet({
   );
 
   function discardChanges(): void {
+    onDiscard?.();
     setBlockedAction(null);
     if (blockedAction) {
       navigation.dispatch(blockedAction);
