@@ -6,7 +6,7 @@ import { airportSelection } from "../airports/queries.ts";
 import { airports } from "../airports/tables.ts";
 import { users } from "../users/tables.ts";
 import { getLevelProgress, LEVEL_TERMS } from "./levels.ts";
-import type { MechanicProfile } from "./schemas.ts";
+import { IDENTITY_FIELDS, type MechanicProfile } from "./schemas.ts";
 import {
   mechanicProfiles,
   type MechanicProfileRow,
@@ -51,6 +51,8 @@ export async function getMechanicProfile(
     ...profile,
     displayName,
     airport,
+    fieldsRequiringReview:
+      profile.status === "approved" ? [...IDENTITY_FIELDS] : [],
     qualifications: profile.declaredQualifications,
     pendingQualifications: getPendingQualifications(profile),
     levelProgress: getLevelProgress(profile),

@@ -13,6 +13,13 @@ import { mechanicStatus } from "./tables.ts";
 const CERT_NUMBER_MESSAGE = `Use ${LIMITS.certNumberLength.min} to ${LIMITS.certNumberLength.max} letters or digits`;
 const RADIUS_MESSAGE = `Enter a whole number from ${LIMITS.radiusNm.min} to ${LIMITS.radiusNm.max} nm`;
 
+export const ID_IMAGE_FIELDS = ["idDocKey", "selfieKey"] as const;
+export const IDENTITY_FIELDS = [
+  "legalName",
+  "certNumber",
+  ...ID_IMAGE_FIELDS,
+] as const;
+
 export const mechanicStatusSchema = z
   .enum(mechanicStatus.enumValues)
   .meta({ id: "MechanicStatus" });
@@ -82,6 +89,11 @@ export const mechanicProfileSchema = z
         "When an application or a qualification was last submitted for review",
       ),
     applicationVersion: z.int(),
+    fieldsRequiringReview: z
+      .array(z.enum(IDENTITY_FIELDS))
+      .describe(
+        "The application fields whose change ends the approval. Empty unless the mechanic is approved",
+      ),
 
     legalName: z.string(),
     certNumber: z.string(),

@@ -13,17 +13,15 @@ import {
 } from "./profile-changes.ts";
 import { getMechanicProfile } from "./profile-view.ts";
 import { lockMechanicProfile } from "./queries.ts";
-import type { ApplicationInput, MechanicProfile } from "./schemas.ts";
+import {
+  ID_IMAGE_FIELDS,
+  IDENTITY_FIELDS,
+  type ApplicationInput,
+  type MechanicProfile,
+} from "./schemas.ts";
 import { mechanicProfiles, type MechanicProfileRow } from "./tables.ts";
 import { notifyReviewers, requestReview } from "./writes/request-review.ts";
 import { updateProfile, type ProfileChanges } from "./writes/update-profile.ts";
-
-const ID_IMAGE_FIELDS = ["idDocKey", "selfieKey"] as const;
-const IDENTITY_FIELDS = [
-  "legalName",
-  "certNumber",
-  ...ID_IMAGE_FIELDS,
-] as const;
 
 async function returnToPending(
   transaction: Transaction,
@@ -106,15 +104,13 @@ export async function submitApplication(
       });
     }
 
-    await db
-      .insert(mechanicProfiles)
-      .values({
-        ...columns,
-        userId: mechanic.id,
-        status: "pending",
-        declaredQualifications: qualifications,
-        appliedAt: now,
-      });
+    await db.insert(mechanicProfiles).values({
+      ...columns,
+      userId: mechanic.id,
+      status: "pending",
+      declaredQualifications: qualifications,
+      appliedAt: now,
+    });
     await notifyReviewers(transaction, mechanic.id, "New application");
   });
 
