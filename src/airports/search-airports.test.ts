@@ -1,4 +1,6 @@
 import { loadAirportTable, parseAirportRow } from "./airport-table";
+import { foldText } from "./fold-text";
+import { REGIONS_BY_CODE } from "./region-codes";
 import { searchAirports } from "./search-airports";
 
 function searchIcaoCodes(query) {
@@ -25,6 +27,15 @@ it.each([
   ["metro rocky", "KBJC"],
   ["denver cent", "KAPA"],
   ["Springfield, Illinois", "KSPI"],
+  ["austin tx", "KAUS"],
+  ["Denver, CO", "KDEN"],
+  ["Portland, ME", "KPWM"],
+  ["portland or", "KPDX"],
+  ["bozeman mt", "KBZN"],
+  ["Calgary, AB", "CYYC"],
+  ["denver in", "KDEN"],
+  ["Ft. Lauderdale FL", "KFLL"],
+  ["saint louis", "KSTL"],
 ])("lists for %j the airport %s first", (query, expectedIcao) => {
   expect(searchIcaoCodes(query)[0]).toBe(expectedIcao);
 });
@@ -61,6 +72,14 @@ it.each([
   ["a latitude", "39.8617"],
 ])("finds nothing for %s", (_description, query) => {
   expect(searchAirports(query)).toEqual([]);
+});
+
+it("maps each postal abbreviation to a region of the table", () => {
+  const regions = loadAirportTable().areas.map(([region]) => foldText(region));
+
+  expect(regions).toEqual(
+    expect.arrayContaining([...REGIONS_BY_CODE.values()]),
+  );
 });
 
 it("returns at most 20 airports", () => {

@@ -1,18 +1,11 @@
 import type { Airport } from "../api/generated";
 import { loadAirportTable, parseAirportRow } from "./airport-table";
-import { foldText } from "./fold-text";
+import { listQueryVariants, splitWords } from "./parse-query";
 import { createSearchIndex, findRows, type SearchIndex } from "./search-index";
 
 export const MAX_RESULT_COUNT = 20;
 
 const CODE_PATTERN = /^[a-z0-9]{3,4}$/;
-
-/** The table spells these out. */
-const WORDS_BY_ABBREVIATION = new Map([
-  ["intl", "international"],
-  ["rgnl", "regional"],
-  ["fld", "field"],
-]);
 
 let searchIndex: SearchIndex | undefined;
 
@@ -20,13 +13,6 @@ let searchIndex: SearchIndex | undefined;
 export function loadSearchIndex(): SearchIndex {
   searchIndex ??= createSearchIndex(loadAirportTable());
   return searchIndex;
-}
-
-function parseQuery(query: string): string[] {
-  const words = foldText(query).match(/[a-z0-9]+/g) ?? [];
-  return [...new Set(words)].map(
-    (word) => WORDS_BY_ABBREVIATION.get(word) ?? word,
-  );
 }
 
 /** Airports can share a code, so the rows are ordered by the kind of code, as `AirportRecord.codes` is. */
@@ -53,14 +39,16 @@ function findRowsByCode(code: string): string[] {
  * `query` starts a code or a word of the name, city or region.
  */
 export function searchAirports(query: string): Airport[] {
-  const words = parseQuery(query);
+  const words = splitWords(query);
   if (words.length === 0) {
     return [];
   }
 
   const rows = new Set([
     ...findRowsByCode(words.join(" ")),
-    ...findRows(loadSearchIndex(), words, MAX_RESULT_COUNT),
+    ...listQueryVariants(words).flatMap((prefixes) =>
+      findRows(loadSearchIndex(), prefixes, MAX_RESULT_COUNT),
+    ),
   ]);
 
   return [...rows]
