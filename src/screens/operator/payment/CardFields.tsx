@@ -10,6 +10,7 @@ import {
   formatExpiry,
   type CardFormValues,
 } from "./card-form";
+import { FormattedCardField } from "./FormattedCardField";
 
 interface CardFieldsProps {
   form: UseFormReturn<CardFormValues, unknown, Card>;
@@ -17,7 +18,7 @@ interface CardFieldsProps {
 }
 
 export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
-  const { control, getValues, setFocus, setValue } = form;
+  const { control, setFocus } = form;
   const isCompact = useIsCompactWidth();
   const brand = findCardBrand(useWatch({ control, name: "number" }));
 
@@ -37,7 +38,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
 
   return (
     <>
-      <FormTextField
+      <FormattedCardField
         control={control}
         name="number"
         label="Card number"
@@ -48,11 +49,11 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("expiry")}
-        onBlur={() => setValue("number", formatCardNumber(getValues("number")))}
+        formatText={formatCardNumber}
       />
       <Row gap="sm" align="flex-start">
         <Column fill>
-          <FormTextField
+          <FormattedCardField
             control={control}
             name="expiry"
             label="Expiry"
@@ -62,7 +63,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus("cvc")}
-            onBlur={() => setValue("expiry", formatExpiry(getValues("expiry")))}
+            formatText={formatExpiry}
           />
         </Column>
         <Column fill>

@@ -58,6 +58,10 @@ it.each([
 it.each([
   ["829", "08/29"],
   ["08/2029", "08/29"],
+  ["2029-08", "08/29"],
+  ["8", "08/"],
+  ["1", "1"],
+  ["13", "01/3"],
   ["13/2", "13/2"],
 ])("formats the expiry %j as %j", (text, expectedText) => {
   expect(formatExpiry(text)).toBe(expectedText);

@@ -5,6 +5,9 @@ import type { Card } from "../../../api/generated";
 /** The server checks which of these the card's brand has. */
 const CVC_LENGTHS = [3, 4];
 
+/** A complete month and the start of a year. "1" is complete once the next character rules out 10 to 12. */
+const PARTIAL_EXPIRY_PATTERN = /^(0[1-9]|1[0-2]|[2-9]|1(?=[^0-2]))\W*(\d*)$/;
+
 function removeSeparators(text: string): string {
   return text.replace(/[\s\p{Dash}\p{Cf}]/gu, "");
 }
@@ -36,13 +39,16 @@ export function formatCardNumber(text: string): string {
     .join("");
 }
 
-/** "829" → "08/29". An invalid date is returned as typed. */
+/** "829" → "08/29", and "8" → "08/". Text that cannot become a date is returned as typed. */
 export function formatExpiry(text: string): string {
   const expiry = parseExpiry(text);
 
-  return expiry
-    ? `${expiry.month.padStart(2, "0")}/${expiry.year.slice(-2)}`
-    : text;
+  if (expiry) {
+    return `${expiry.month.padStart(2, "0")}/${expiry.year.slice(-2)}`;
+  }
+
+  const [, month, yearDigits] = PARTIAL_EXPIRY_PATTERN.exec(text) ?? [];
+  return month ? `${month.padStart(2, "0")}/${yearDigits}` : text;
 }
 
 const expirySchema = z.string().transform((text, context) => {
