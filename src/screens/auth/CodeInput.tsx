@@ -10,6 +10,18 @@ interface CodeInputProps {
   isInvalid: boolean;
 }
 
+/** Digits that are typed or pasted after a complete code start a new one. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, "");
+  const isAppendedToCompleteCode =
+    previousCode.length === LIMITS.signInCodeLength &&
+    digits.length > previousCode.length;
+
+  return digits
+    .slice(isAppendedToCompleteCode ? previousCode.length : 0)
+    .slice(0, LIMITS.signInCodeLength);
+}
+
 /** One input drawn as six cells, because autofill and paste fill a single input only. */
 export function CodeInput({
   code,
@@ -38,9 +50,7 @@ export function CodeInput({
         aria-label="Sign-in code"
         value={code}
         // `maxLength` would cut a pasted "012 345" before the space is removed.
-        onChangeText={(text) =>
-          onChange(text.replace(/\D/g, "").slice(0, LIMITS.signInCodeLength))
-        }
+        onChangeText={(text) => onChange(extractCode(text, code))}
         inputMode="numeric"
         autoComplete="one-time-code"
         keyboardAppearance="dark"

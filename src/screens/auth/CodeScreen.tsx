@@ -29,11 +29,18 @@ export function CodeScreen({
   const requestCode = useRequestCode();
   const [code, setCode] = useState("");
   const [resendCount, setResendCount] = useState(0);
+  const [lengthError, setLengthError] = useState<string>();
 
-  const isCodeRefused = isRefusal(verifyCode.error);
+  const codeError = isRefusal(verifyCode.error)
+    ? getErrorMessage(verifyCode.error)
+    : lengthError;
 
   function submitCode(): void {
-    verifyCode.mutate({ email, code });
+    if (code.length === LIMITS.signInCodeLength) {
+      verifyCode.mutate({ email, code });
+    } else {
+      setLengthError(`Enter all ${LIMITS.signInCodeLength} digits`);
+    }
   }
 
   function changeCode(nextCode: string): void {
@@ -42,6 +49,7 @@ export function CodeScreen({
     }
 
     setCode(nextCode);
+    setLengthError(undefined);
     verifyCode.reset();
     if (nextCode.length === LIMITS.signInCodeLength) {
       verifyCode.mutate({ email, code: nextCode });
@@ -67,10 +75,10 @@ export function CodeScreen({
         <CodeInput
           code={code}
           onChange={changeCode}
-          isInvalid={isCodeRefused}
+          isInvalid={codeError !== undefined}
         />
-        {isCodeRefused ? (
-          <FieldMessage error={getErrorMessage(verifyCode.error)} />
+        {codeError ? (
+          <FieldMessage error={codeError} />
         ) : (
           <RequestErrorBanner error={verifyCode.error} onRetry={submitCode} />
         )}
