@@ -1,8 +1,4 @@
-import {
-  createEmailAddress,
-  createOperator,
-  readSignInCode,
-} from "../factories/accounts";
+import { createEmailAddress, createOperator } from "../factories/accounts";
 import { createPostedBudgetJob } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
 import {
@@ -15,22 +11,7 @@ import {
   reconnectNetwork,
   tapButton,
 } from "../support/page-actions";
-
-async function requestCode(page, email) {
-  await tapButton(page, "Continue with email");
-  await fillField(page, "Email", email);
-  await tapButton(page, "Send code");
-}
-
-async function signIn(server, page, typedEmail) {
-  await requestCode(page, typedEmail);
-  await findText(page, "Check your email").waitFor();
-  await fillField(
-    page,
-    "Sign-in code",
-    await readSignInCode(server, typedEmail),
-  );
-}
+import { requestCode, signIn, signUp } from "../support/sign-in-actions";
 
 function readStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -42,10 +23,10 @@ test("a new user signs in, picks a role and reaches Home", async ({
 }) => {
   const page = await openApp(null);
 
-  await signIn(server, page, createEmailAddress());
-  await page.getByRole("radio", { name: "Operator" }).click();
-  await fillField(page, "Your name or company", "Front Range Charter");
-  await tapButton(page, "Continue");
+  await signUp(server, page, {
+    roleLabel: "Operator",
+    displayName: "Front Range Charter",
+  });
 
   await expect(findText(page, "No jobs yet")).toBeVisible();
 });
