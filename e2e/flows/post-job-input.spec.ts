@@ -105,7 +105,7 @@ test("an error disappears when its field is corrected", async ({
   ).toBeHidden();
 });
 
-test("a field that the server refuses is shown on its step", async ({
+test("a field that the server refuses is focused on its step", async ({
   server,
   openApp,
 }) => {
@@ -115,6 +115,7 @@ test("a field that the server refuses is shown on its step", async ({
   await tapPost(page);
 
   await expect(findField(page, "Problem")).toHaveValue(/^Flat left main/);
+  await expect(findField(page, "Problem")).toBeFocused();
   await expect(page.getByRole("alert")).toContainText("character");
 });
 

@@ -65,6 +65,16 @@ export function useDraftForm(initialDraft: PostJobDraft): DraftForm {
 
   useEffect(() => handleValuesChange(values), [values]);
 
+  const focusFirstInvalidField = useEffectEvent((shownStepIndex: number) => {
+    const name = STEPS[shownStepIndex]?.fieldNames.find(isFieldInvalid);
+    if (name) {
+      form.setFocus(name);
+    }
+  });
+
+  // A submit cannot focus a field of another step, because that field is not mounted yet.
+  useEffect(() => focusFirstInvalidField(stepIndex), [stepIndex]);
+
   function goToStep(nextStepIndex: number): void {
     Keyboard.dismiss();
     setStepIndex(nextStepIndex);
