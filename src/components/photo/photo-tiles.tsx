@@ -1,10 +1,9 @@
-import { Image } from "expo-image";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDeviceAdapters } from "../../device/device-adapters";
 import { colors, getToneStyle, radii, spacing, textColors } from "../../theme";
 import { Icon, ProgressBar, Text, Touchable, type IconName } from "../ui";
 import { RemotePhoto } from "./RemotePhoto";
+import { StoredPhoto } from "./StoredPhoto";
 import type { PhotoUploads } from "./usePhotoUploads";
 
 const TILE_SIZE = 80;
@@ -72,11 +71,6 @@ export function PendingPhotoTile({
   fileName: string;
   uploads: PhotoUploads;
 }): ReactElement {
-  const { photos } = useDeviceAdapters();
-  const source = useMemo(
-    () => ({ uri: photos.getPhotoUri(fileName) }),
-    [photos, fileName],
-  );
   const { progress, error } = uploads.getUploadState(fileName);
   const percent = Math.round(progress * 100);
 
@@ -110,12 +104,7 @@ export function PendingPhotoTile({
           aria-valuenow={percent}
           style={styles.tile}
         >
-          <Image
-            source={source}
-            cachePolicy="none"
-            accessible={false}
-            style={StyleSheet.absoluteFill}
-          />
+          <StoredPhoto fileName={fileName} />
           <View style={[StyleSheet.absoluteFill, styles.progressOverlay]}>
             <Text
               variant="smallStrong"

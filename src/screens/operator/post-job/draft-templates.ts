@@ -5,7 +5,7 @@ import type {
   PostJobDraft,
   PostJobValues,
 } from "../../../store/post-job-draft";
-import { formatCentsCompact } from "../../../utils/money";
+import { formatCentsForInput } from "../../../utils/money";
 import { formatPhoneNumber } from "../../../utils/text";
 
 /** What a new draft starts with, in place of the defaults. */
@@ -52,9 +52,7 @@ export function createRepostTemplate(job: Job): DraftTemplate {
         : null,
     mode: job.mode,
     budget:
-      job.budgetCents === null
-        ? ""
-        : formatCentsCompact(job.budgetCents).replace("$", ""),
+      job.budgetCents === null ? "" : formatCentsForInput(job.budgetCents),
     accessNote: job.accessNote ?? "",
     contactPhone: formatPhoneNumber(job.contactPhone ?? ""),
     requiredQualifications: job.requiredQualifications,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import type { Job, Price } from "../../../../api/generated";
+import { DiscountedTotalNote } from "../../../../components/job/DiscountedTotalNote";
 import { JobTimeline } from "../../../../components/job/JobTimeline";
 import {
   Banner,
@@ -9,7 +9,7 @@ import {
   Row,
   Text,
 } from "../../../../components/ui";
-import { formatCents, formatCentsCompact } from "../../../../utils/money";
+import { formatCentsCompact } from "../../../../utils/money";
 import { formatCount } from "../../../../utils/text";
 import { formatAirportDateTime } from "../../../../utils/time";
 
@@ -32,11 +32,7 @@ function BudgetSummary({ price }: { price: Price }): ReactElement {
       <Text variant="small" color="secondary">
         The first qualified mechanic to accept takes it.
       </Text>
-      {price.discountCents > 0 && (
-        <Text variant="smallStrong" color="success">
-          You pay {formatCents(price.totalCents)} with your repeat discount
-        </Text>
-      )}
+      <DiscountedTotalNote price={price} />
     </Column>
   );
 }
@@ -62,7 +58,7 @@ export function PostedCard({ job }: { job: Job }): ReactElement {
   return (
     <>
       <HighlightedCard>
-        <Row gap="sm" justify="space-between" wrap style={styles.heading}>
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="subheading">{formatTitle(job)}</Text>
           <Text variant="small" color="secondary">
             {job.isAlertPending
@@ -83,5 +79,3 @@ export function PostedCard({ job }: { job: Job }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { rowGap: 0 } });

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useBudgetPreview } from "../../../../api/budget-preview";
 import { FormTextField } from "../../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../../components/form/input-presets";
-import { Text } from "../../../../components/ui";
-import { formatCents } from "../../../../utils/money";
+import { DiscountedTotalNote } from "../../../../components/job/DiscountedTotalNote";
 import { budgetSchema, type FormSectionProps } from "../post-job-schema";
 
 export function BudgetField({ form, values }: FormSectionProps): ReactElement {
@@ -22,11 +21,7 @@ export function BudgetField({ form, values }: FormSectionProps): ReactElement {
         textVariant="title"
         hint="Covers labour and call-out. Parts need your approval."
       />
-      {price && price.discountCents > 0 && (
-        <Text variant="smallStrong" color="success">
-          You pay {formatCents(price.totalCents)} with your repeat discount
-        </Text>
-      )}
+      {price && <DiscountedTotalNote price={price} />}
     </>
   );
 }
