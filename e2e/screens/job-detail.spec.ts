@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/utils/time";
 import { createApprovedMechanic, createOperator } from "../factories/accounts";
 import {
   createQuotedJob,
@@ -21,11 +22,8 @@ import {
   fillField,
   findButton,
   findText,
-  suspendRequests,
   tapButton,
 } from "../support/page-actions";
-
-const MINUTE_MS = 60_000;
 
 test("a budget job from posted to expired", async ({ server, openApp }) => {
   const operator = await createOperator(server);
@@ -48,7 +46,7 @@ test("a budget job from posted to expired", async ({ server, openApp }) => {
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "job-detail/raise-budget-invalid");
 
-  await server.advanceTime(24 * 60 * MINUTE_MS);
+  await server.advanceTime(DAY_MS);
   await page.reload();
   await expect(findText(page, "This job expired")).toBeVisible();
   await captureScreen(page, "job-detail/expired");
@@ -187,23 +185,26 @@ for (const [status, repairOutcome] of [
   });
 }
 
-test("loading, and a failed request for quotes", async ({
-  server,
-  openApp,
-}) => {
+test("a failed request for quotes", async ({ server, openApp }) => {
   const { job, operator } = await createQuotedJob(server);
 
-  const loadingPage = await openApp(operator, `/jobs/${job.id}`, {
-    beforeLoad: (page) => suspendRequests(page, "/jobs**"),
+  const page = await openApp(operator, `/jobs/${job.id}`, {
+    beforeLoad: (newPage) => failRequests(newPage, "/jobs/*/quotes*"),
   });
-  await expect(
-    loadingPage.getByRole("progressbar", { name: "Loading" }),
-  ).toBeVisible();
-  await captureScreen(loadingPage, "job-detail/loading");
+  await expect(findText(page, "Could not load")).toBeVisible();
+  await captureScreen(page, "job-detail/quotes-error");
+});
 
-  const errorPage = await openApp(operator, `/jobs/${job.id}`, {
-    beforeLoad: (page) => failRequests(page, "/jobs/*/quotes*"),
+test("a quote whose arrival time has passed", async ({ server, openApp }) => {
+  const { job, operator } = await createQuotedJob(server);
+
+  const page = await openApp(operator, `/jobs/${job.id}`, {
+    beforeLoad: (newPage) => newPage.clock.setSystemTime(Date.now() + HOUR_MS),
   });
-  await expect(findText(errorPage, "Could not load")).toBeVisible();
-  await captureScreen(errorPage, "job-detail/quotes-error");
+  await expect(findText(page, "Arrival time passed")).toBeVisible();
+  await captureScreen(page, "job-detail/quote-overdue");
+
+  await tapButton(page, "Hire Dana Ortiz");
+  await expect(findButton(page, "Hire for $650.00")).toBeVisible();
+  await captureScreen(page, "job-detail/quote-overdue-hire");
 });

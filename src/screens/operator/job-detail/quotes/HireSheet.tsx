@@ -17,6 +17,7 @@ import { formatAirportDateTime } from "../../../../utils/time";
 
 interface HireSheetProps {
   quote: JobQuote;
+  isOverdue: boolean;
   isWithdrawn: boolean;
   timeZone: string;
   isOpen: boolean;
@@ -25,6 +26,7 @@ interface HireSheetProps {
 
 export function HireSheet({
   quote,
+  isOverdue,
   isWithdrawn,
   timeZone,
   ...sheetProps
@@ -52,9 +54,14 @@ export function HireSheet({
     <Sheet title="Hire this mechanic?" {...sheetProps}>
       <MechanicIdentity mechanic={quote.mechanic} />
       <ValueRow
-        label="Arrives"
+        label={isOverdue ? "Quoted arrival" : "Arrives"}
         value={formatAirportDateTime(quote.etaAt, timeZone)}
       />
+      {isOverdue && (
+        <Banner tone="emphasis" icon="time-outline">
+          That time has passed. After you hire, agree on a new one in Chat.
+        </Banner>
+      )}
       <Divider />
       <PriceBreakdown price={quote.price} />
       <RequestErrorBanner error={hireQuote.error} onRetry={submitHire} />

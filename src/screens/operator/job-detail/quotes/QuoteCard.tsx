@@ -1,34 +1,46 @@
 import type { ReactElement } from "react";
 import type { JobQuote } from "../../../../api/generated";
+import {
+  formatArrivalTime,
+  formatTimeUntilArrival,
+  hasArrivalPassed,
+} from "../../../../components/job/arrival-time";
 import { Button, Card, Column, Row, Text } from "../../../../components/ui";
-import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { formatCents } from "../../../../utils/money";
-import { formatArrivalTime, formatTimeUntilArrival } from "./format-arrival";
 import { QuoteBreakdown } from "./QuoteBreakdown";
 import { QuoteHeader } from "./QuoteHeader";
 
 interface QuoteCardProps {
   quote: JobQuote;
   timeZone: string;
-  /** Only the first card has the filled button. */
-  isFirst: boolean;
+  nowMs: number;
+  /** Only one card of the list has the filled button. */
+  isPrimary: boolean;
   onHire: () => void;
 }
 
 export function QuoteCard({
   quote,
   timeZone,
-  isFirst,
+  nowMs,
+  isPrimary,
   onHire,
 }: QuoteCardProps): ReactElement {
-  const nowMs = useCurrentTime();
+  const isOverdue = hasArrivalPassed(quote.etaAt, nowMs);
 
   return (
     <Card>
-      <QuoteHeader quote={quote} />
+      <QuoteHeader
+        mechanic={quote.mechanic}
+        isSoonest={quote.isSoonest && !isOverdue}
+        isLowest={quote.isLowest}
+      />
       <Row gap="sm" justify="space-between" wrap>
         <Column gap="none">
-          <Text variant="subheading">
+          <Text
+            variant="subheading"
+            color={isOverdue ? "secondary" : "primary"}
+          >
             {formatTimeUntilArrival(quote.etaAt, nowMs)}
           </Text>
           <Text variant="small" color="secondary">
@@ -50,7 +62,7 @@ export function QuoteCard({
         <Button
           label="Hire"
           accessibilityLabel={`Hire ${quote.mechanic.displayName}`}
-          variant={isFirst ? "primary" : "secondary"}
+          variant={isPrimary ? "primary" : "secondary"}
           onPress={onHire}
         />
       ) : (

@@ -5,24 +5,28 @@ import { useIsCompactWidth } from "../../../../hooks/useIsCompactWidth";
 import { MechanicProfileLink } from "../MechanicProfileLink";
 
 /** The mechanic, with the quote's tags beside them or, where that does not fit, under them. */
-export function QuoteHeader({ quote }: { quote: JobQuote }): ReactElement {
+export function QuoteHeader({
+  mechanic,
+  isSoonest,
+  isLowest,
+}: Pick<JobQuote, "mechanic" | "isSoonest" | "isLowest">): ReactElement {
   const isCompact = useIsCompactWidth();
 
-  if (!quote.isSoonest && !quote.isLowest) {
-    return <MechanicProfileLink mechanic={quote.mechanic} />;
+  if (!isSoonest && !isLowest) {
+    return <MechanicProfileLink mechanic={mechanic} />;
   }
 
   const tags = (
     <>
-      {quote.isSoonest && <StatusBadge label="Soonest" tone="info" />}
-      {quote.isLowest && <StatusBadge label="Lowest" tone="success" />}
+      {isSoonest && <StatusBadge label="Soonest" tone="info" />}
+      {isLowest && <StatusBadge label="Lowest" tone="success" />}
     </>
   );
 
   if (isCompact) {
     return (
       <Column gap="sm">
-        <MechanicProfileLink mechanic={quote.mechanic} />
+        <MechanicProfileLink mechanic={mechanic} />
         <Row gap="sm">{tags}</Row>
       </Column>
     );
@@ -30,7 +34,7 @@ export function QuoteHeader({ quote }: { quote: JobQuote }): ReactElement {
 
   return (
     <MechanicProfileLink
-      mechanic={quote.mechanic}
+      mechanic={mechanic}
       trailing={
         <Column gap="xs" align="flex-end">
           {tags}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import type { Job, JobQuote } from "../../../../api/generated";
 import { useJobQuotes } from "../../../../api/job-quotes";
+import { hasArrivalPassed } from "../../../../components/job/arrival-time";
 import { ProblemCard } from "../../../../components/job/ProblemCard";
 import { PagedList } from "../../../../components/screen";
 import {
@@ -9,6 +10,7 @@ import {
   SectionLabel,
   SkeletonCard,
 } from "../../../../components/ui";
+import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { useSheet } from "../../../../hooks/useSheet";
 import { AirportAccessCard } from "../AirportAccessCard";
 import { PostedCard } from "../status/PostedCard";
@@ -23,8 +25,13 @@ interface QuoteListProps {
 /** The body of Job Detail while the job is open for quotes. */
 export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
   const quotes = useJobQuotes(job.id);
+  const nowMs = useCurrentTime();
   const hireSheet = useSheet();
   const [selectedQuote, setSelectedQuote] = useState<JobQuote | null>(null);
+
+  const primaryQuote = quotes.data?.find(
+    ({ isHireable, etaAt }) => isHireable && !hasArrivalPassed(etaAt, nowMs),
+  );
 
   // The list's copy has the current discount. A withdrawn quote leaves the list.
   const listedQuote = quotes.data?.find(({ id }) => id === selectedQuote?.id);
@@ -41,11 +48,12 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         items={quotes.data}
         layout="cards"
         keyExtractor={(quote) => quote.id}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <QuoteCard
             quote={item}
             timeZone={job.airport.timeZone}
-            isFirst={index === 0}
+            nowMs={nowMs}
+            isPrimary={item === primaryQuote}
             onHire={() => selectQuote(item)}
           />
         )}
@@ -80,6 +88,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         <HireSheet
           key={selectedQuote.id}
           quote={listedQuote ?? selectedQuote}
+          isOverdue={hasArrivalPassed(selectedQuote.etaAt, nowMs)}
           isWithdrawn={listedQuote === undefined && !quotes.hasNextPage}
           timeZone={job.airport.timeZone}
           {...hireSheet.sheetProps}

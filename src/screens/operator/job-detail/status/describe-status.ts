@@ -1,4 +1,5 @@
 import type { Job } from "../../../../api/generated";
+import { hasArrivalPassed } from "../../../../components/job/arrival-time";
 import { formatJobEventTime } from "../../../../components/job/job-labels";
 import { formatDriveTime } from "../../../../utils/location";
 import { formatCents } from "../../../../utils/money";
@@ -11,12 +12,15 @@ interface StatusText {
 }
 
 /** A budget job has no quoted arrival time, so the drive from the mechanic's base is shown. */
-function describeArrival(job: Job): string | null {
-  if (job.etaAt === null && job.travelFromBase) {
-    return `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`;
+function describeArrival(job: Job, nowMs: number): string | null {
+  if (job.etaAt !== null) {
+    const label = hasArrivalPassed(job.etaAt, nowMs) ? "Was due" : "Due";
+    return formatJobEventTime(label, job.etaAt, job);
   }
 
-  return formatJobEventTime("Due", job.etaAt, job);
+  return job.travelFromBase
+    ? `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`
+    : null;
 }
 
 /** For a job from matched to paid that has no position to show. */
@@ -37,12 +41,12 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
 
   switch (job.status) {
     case "matched":
-      return { headline: "Getting ready", detail: describeArrival(job) };
+      return { headline: "Getting ready", detail: describeArrival(job, nowMs) };
     case "en_route":
       return {
         headline: `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
         detail: joinDetails(
-          describeArrival(job),
+          describeArrival(job, nowMs),
           job.isLocationShared ? "Waiting for GPS" : "Location not shared",
         ),
       };

@@ -5,15 +5,17 @@ import {
   formatDuration,
   MINUTE_MS,
   parseTimestamp,
-} from "../../../../utils/time";
+} from "../../utils/time";
+
+export function hasArrivalPassed(etaAt: string, nowMs: number): boolean {
+  return Date.parse(etaAt) <= nowMs;
+}
 
 /** "In 45 min" */
 export function formatTimeUntilArrival(etaAt: string, nowMs: number): string {
-  const remainingMs = Date.parse(etaAt) - nowMs;
-
-  return remainingMs > 0
-    ? `In ${formatDuration(Math.max(remainingMs, MINUTE_MS))}`
-    : "Arrival time passed";
+  return hasArrivalPassed(etaAt, nowMs)
+    ? "Arrival time passed"
+    : `In ${formatDuration(Math.max(Date.parse(etaAt) - nowMs, MINUTE_MS))}`;
 }
 
 /** Omits the date when it is today at the airport. */

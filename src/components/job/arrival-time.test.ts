@@ -1,4 +1,4 @@
-import { formatArrivalTime, formatTimeUntilArrival } from "./format-arrival";
+import { formatArrivalTime, formatTimeUntilArrival } from "./arrival-time";
 
 const NOW_MS = Date.parse("2027-01-09T16:00:00Z");
 
