@@ -4,19 +4,26 @@ import { StyleSheet, View } from "react-native";
 import { useJobList } from "../../../api/jobs";
 import { PastJobRow } from "../../../components/job/PastJobRow";
 import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
-import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
+import {
+  DrawerHeader,
+  PagedList,
+  QueryFallback,
+  Screen,
+} from "../../../components/screen";
 import {
   Button,
   RowGroupItem,
   SectionLabel,
   SkeletonCard,
   SkeletonRows,
-  StateMessage,
 } from "../../../components/ui";
 import { usePermission } from "../../../device/usePermission";
+import { usePostJobDraftStore } from "../../../store/post-job-draft";
 import { spacing } from "../../../theme";
 import { ActiveJobCard } from "./ActiveJobCard";
+import { DraftBanner } from "./DraftBanner";
 import { createHomeItems, type HomeItem } from "./home-items";
+import { NoJobsMessage } from "./NoJobsMessage";
 
 function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
   switch (item.type) {
@@ -49,13 +56,16 @@ export function OperatorHomeScreen(): ReactElement {
   const activeJobs = useJobList("active");
   const pastJobs = useJobList("past");
   const notificationPermission = usePermission("notifications");
+  const hasDraft = usePostJobDraftStore((state) => state.draft !== null);
+
+  const hasActiveJobs = Boolean(activeJobs.data?.length);
+  const needsNotifications = hasActiveJobs && notificationPermission.isMissing;
 
   // Past jobs follow once every page of active jobs has loaded.
   const areActiveJobsLoaded =
     activeJobs.data !== undefined && !activeJobs.hasNextPage;
   const items =
     activeJobs.data &&
-    pastJobs.data &&
     createHomeItems(activeJobs.data, areActiveJobsLoaded ? pastJobs.data : []);
   const subtitle =
     activeJobs.data &&
@@ -77,8 +87,21 @@ export function OperatorHomeScreen(): ReactElement {
         items={items}
         layout="rows"
         header={
-          notificationPermission.isMissing &&
-          Boolean(activeJobs.data?.length) && <NotificationPermissionBanner />
+          (hasDraft || needsNotifications) && (
+            <>
+              {hasDraft && <DraftBanner />}
+              {needsNotifications && <NotificationPermissionBanner />}
+            </>
+          )
+        }
+        footer={
+          areActiveJobsLoaded &&
+          !pastJobs.data && (
+            <QueryFallback
+              query={pastJobs}
+              skeleton={<SkeletonRows rowCount={2} />}
+            />
+          )
         }
         renderItem={renderHomeItem}
         keyExtractor={(item) => item.key}
@@ -93,13 +116,7 @@ export function OperatorHomeScreen(): ReactElement {
             <SkeletonRows rowCount={2} />
           </>
         }
-        emptyState={
-          <StateMessage
-            icon="airplane"
-            title="No jobs yet"
-            message="Post a grounded aircraft, and verified mechanics near the field are alerted at once."
-          />
-        }
+        emptyState={<>{pastJobs.data && <NoJobsMessage />}</>}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { Job } from "../../../api/generated";
+import { hasArrivalPassed } from "../../../components/job/arrival-time";
 import { formatEta } from "../../../utils/location";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
@@ -32,6 +33,16 @@ function describePostedJob(job: Job, nowMs: number): ProgressText {
   };
 }
 
+/** Completes a sentence that starts with the mechanic's name. */
+function describeMatch({ etaAt, airport }: Job, nowMs: number): string {
+  if (etaAt === null) {
+    return "took the job";
+  }
+
+  const verb = hasArrivalPassed(etaAt, nowMs) ? "was" : "is";
+  return `${verb} due ${formatAirportDateTime(etaAt, airport.timeZone)}`;
+}
+
 export function describeProgress(job: Job, nowMs: number): ProgressText {
   if (!job.mechanic || !job.price) {
     return describePostedJob(job, nowMs);
@@ -49,9 +60,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
   switch (job.status) {
     case "matched":
       return {
-        detail: job.etaAt
-          ? `${name} is due ${formatAirportDateTime(job.etaAt, job.airport.timeZone)}`
-          : `${name} took the job`,
+        detail: `${name} ${describeMatch(job, nowMs)}`,
         headline: "Getting ready",
       };
     case "en_route":

@@ -28,7 +28,7 @@ function createSection(text: string, items: HomeItem[]): HomeItem[] {
 
 export function createHomeItems(
   activeJobs: Job[],
-  pastJobs: Job[],
+  pastJobs: Job[] = [],
 ): HomeItem[] {
   // The two lists are refetched separately, so a job that has just ended can be in both.
   const pastJobIds = new Set(pastJobs.map((job) => job.id));

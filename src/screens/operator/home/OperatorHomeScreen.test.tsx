@@ -1,0 +1,59 @@
+import { screen } from "@testing-library/react-native";
+import { createJob, createMatchedJob } from "../../../../test/factories/jobs";
+import {
+  createNetworkError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
+import { renderScreen } from "../../../../test/support/render-screen";
+import { usePostJobDraftStore } from "../../../store/post-job-draft";
+import { createDraft } from "../post-job/draft-templates";
+import { OperatorHomeScreen } from "./OperatorHomeScreen";
+
+/** The request for a group that is missing from `jobsByGroup` fails. */
+function renderHome(jobsByGroup) {
+  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
+  mockRoute("GET /jobs").mockImplementation(async ({ params }) => {
+    if (!jobsByGroup[params.group]) {
+      throw createNetworkError();
+    }
+
+    return { items: jobsByGroup[params.group], nextCursor: null };
+  });
+
+  renderScreen(OperatorHomeScreen);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await usePostJobDraftStore.setState({ draft: null });
+});
+
+it('shows "No jobs yet" with a Post Job button', async () => {
+  renderHome({ active: [], past: [] });
+
+  expect(await screen.findByText("No jobs yet")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Post Job" })).toBeEnabled();
+});
+
+it("lists the active jobs when the past jobs fail to load", async () => {
+  renderHome({ active: [createJob()] });
+
+  expect(await screen.findByText("N412KA · KDEN")).toBeOnTheScreen();
+});
+
+it("says that a mechanic past their arrival time was due", async () => {
+  const job = createMatchedJob({ etaAt: "2020-01-09T16:00:00Z" });
+
+  renderHome({ active: [job], past: [] });
+
+  expect(await screen.findByText(/was due Jan 9/)).toBeOnTheScreen();
+});
+
+it("offers to resume a saved draft", async () => {
+  await usePostJobDraftStore.setState({ draft: createDraft() });
+
+  renderHome({ active: [], past: [] });
+  await screen.findByText("No jobs yet");
+
+  expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
+});
