@@ -1,8 +1,21 @@
-import { createApprovedMechanic, createDispatcher } from "../factories/accounts";
-import { advanceJob, createHiredJob, createPostedOpenJob } from "../factories/jobs";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+} from "../factories/accounts";
+import {
+  advanceJob,
+  createHiredJob,
+  createPostedOpenJob,
+} from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { disconnectNetwork, failRequests, findText, setDeviceState, suspendRequests } from "../support/page-actions";
+import {
+  disconnectNetwork,
+  failRequests,
+  findText,
+  setDeviceState,
+  suspendRequests,
+} from "../support/page-actions";
 
 /** Every screen that waits for data, as `[role, name, path]`. `createScenario` supplies the path's parameters. */
 const SCREENS = [
@@ -40,23 +53,44 @@ const SCREENS = [
 async function createScenario(server) {
   const dispatcher = await createDispatcher(server);
   const mechanic = await createApprovedMechanic(server, { dispatcher });
-  const { job, operator } = await advanceJob(await createHiredJob(server, { mechanic }), "done");
+  const { job, operator } = await advanceJob(
+    await createHiredJob(server, { mechanic }),
+    "done",
+  );
   const { job: postedJob } = await createPostedOpenJob(server, { operator });
-  const { items: [aircraft] } = await operator.api.get("/aircraft");
+  const {
+    items: [aircraft],
+  } = await operator.api.get("/aircraft");
 
   return {
     accounts: { operator, mechanic, dispatcher },
-    parameters: { jobId: job.id, postedJobId: postedJob.id, mechanicId: mechanic.id, aircraftId: aircraft.id },
+    parameters: {
+      jobId: job.id,
+      postedJobId: postedJob.id,
+      mechanicId: mechanic.id,
+      aircraftId: aircraft.id,
+    },
   };
 }
 
 for (const [role, name, pathPattern] of SCREENS) {
-  test(`${role} ${name} while loading, offline and failing`, async ({ server, openApp }) => {
+  test(`${role} ${name} while loading, offline and failing`, async ({
+    server,
+    openApp,
+  }) => {
     const { accounts, parameters } = await createScenario(server);
-    const path = pathPattern.replace(/:(\w+)/, (_match, parameterName) => parameters[parameterName]);
+    const path = pathPattern.replace(
+      /:(\w+)/,
+      (_match, parameterName) => parameters[parameterName],
+    );
 
-    const page = await openApp(accounts[role], path, { beforeLoad: (newPage) => suspendRequests(newPage, "/**") });
-    const skeleton = page.getByRole("progressbar", { name: "Loading", exact: true });
+    const page = await openApp(accounts[role], path, {
+      beforeLoad: (newPage) => suspendRequests(newPage, "/**"),
+    });
+    const skeleton = page.getByRole("progressbar", {
+      name: "Loading",
+      exact: true,
+    });
     await expect(skeleton).toBeVisible();
     await captureScreen(page, `loading/${role}-${name}`);
 
