@@ -15,6 +15,11 @@ notifyManager.setNotifyFunction((notifyObserver) =>
   act(() => void notifyObserver()),
 );
 
+// FlashList sets state from animation frames, which also run outside any act().
+const scheduleAnimationFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  scheduleAnimationFrame((timeMs) => act(() => void callback(timeMs)));
+
 // A finite gcTime would leave a timer running after the test.
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({

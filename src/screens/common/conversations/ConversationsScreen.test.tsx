@@ -24,10 +24,6 @@ const conversation = {
   unreadCount: 2,
 };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 function renderInbox(conversations) {
   mockRoute("GET /conversations", { items: conversations, nextCursor: null });
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 2 });

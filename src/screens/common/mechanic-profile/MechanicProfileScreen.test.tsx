@@ -22,8 +22,6 @@ function renderProfile(values) {
   renderScreen(MechanicProfileScreen, { mechanicId: "mechanic-1" });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it("lists the approved qualifications", async () => {
   mockRoute(REVIEWS_ROUTE, { items: [], nextCursor: null });
 

@@ -17,9 +17,6 @@ const UNREAD_NOTIFICATION = {
 };
 
 function renderInbox(items) {
-  // FlashList updates its state from a timer, which must run inside act().
-  jest.useFakeTimers();
-
   mockRoute("GET /notifications", { items, nextCursor: null });
   mockRoute("GET /me/unread-counts", {
     notificationCount: items.length,

@@ -3,9 +3,6 @@ import { mockRoute } from "../../../../test/support/mock-api";
 import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
 import { AuditLogScreen } from "./AuditLogScreen";
 
-// FlashList updates its state in an animation frame, which fake timers run inside act().
-jest.useFakeTimers();
-
 it("shows who acted, when and why", async () => {
   const event = {
     id: "event-1",

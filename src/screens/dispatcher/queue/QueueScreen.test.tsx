@@ -8,9 +8,6 @@ import { mockRoute } from "../../../../test/support/mock-api";
 import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
 import { QueueScreen } from "./QueueScreen";
 
-// FlashList updates its state in an animation frame, which fake timers run inside act().
-jest.useFakeTimers();
-
 it("lists an application without loading its ID images", async () => {
   mockRoute("GET /dispatch/jobs", createBoard());
   mockRoute("GET /dispatch/review-queue", {

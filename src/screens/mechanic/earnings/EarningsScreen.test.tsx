@@ -39,9 +39,6 @@ const SENT_PAYOUT = {
 };
 
 beforeEach(() => {
-  // FlashList sets state on an animation frame, which must not fire outside act().
-  jest.useFakeTimers();
-
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
   mockRoute("GET /mechanic/earnings", EARNINGS);

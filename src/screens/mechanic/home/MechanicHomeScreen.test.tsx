@@ -12,9 +12,6 @@ import { renderWithProviders } from "../../../../test/support/render";
 import { MechanicHomeScreen } from "./MechanicHomeScreen";
 
 beforeEach(() => {
-  // FlashList sets state on an animation frame, which must not fire outside act().
-  jest.useFakeTimers();
-
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
   mockRoute("GET /jobs", { items: [], nextCursor: null });

@@ -5,11 +5,6 @@ import { mockRoute } from "../../../../test/support/mock-api";
 import { renderWithProviders } from "../../../../test/support/render";
 import { MyJobsScreen } from "./MyJobsScreen";
 
-// FlashList sets state on an animation frame, which must not fire outside act().
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 it("lists work in progress before a newer job that awaits payment", async () => {
   const items = [
     createMatchedJob({ id: "job-2", status: "done", tailNumber: "N27TB" }),

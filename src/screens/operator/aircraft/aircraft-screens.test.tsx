@@ -27,11 +27,6 @@ function renderDetailScreen() {
   );
 }
 
-// FlashList updates its state in an animation frame, which real timers run outside act().
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 it("lists an aircraft with its job count and spend", async () => {
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /aircraft", { items: [KING_AIR], nextCursor: null });
