@@ -35,6 +35,14 @@ export function createProblemError(problem) {
   );
 }
 
+export function createServerError() {
+  return createProblemError({
+    status: 500,
+    code: "internal_error",
+    title: "Something went wrong",
+  });
+}
+
 export function createNetworkError() {
   return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
 }

@@ -7,7 +7,7 @@ import { useSessionStore } from "../../store/session";
 import { animation, colors, spacing } from "../../theme";
 import { RadialGlow } from "../ui";
 import { FooterHeightContext } from "./footer-height";
-import { OfflineBar } from "./OfflineBar";
+import { StaleDataBar } from "./StaleDataBar";
 
 const FADE_IN_ANIMATION = {
   animationName: { from: { opacity: 0 } },
@@ -46,7 +46,7 @@ export function Screen({
         radius={60}
       />
       {header}
-      <OfflineBar />
+      <StaleDataBar />
 
       <FooterHeightContext value={footer ? footerHeight : 0}>
         <Animated.View
