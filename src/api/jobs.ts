@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { playSuccessHaptic } from "../utils/haptics";
 import { SECOND_MS } from "../utils/time";
 import { sendRequest } from "./client";
@@ -21,27 +22,50 @@ import {
   selectNewerJob,
   storeJob,
 } from "./job-cache";
+import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
-import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+import {
+  createPagedQueryOptions,
+  usePagedQuery,
+  type PagedQuery,
+  type PagedQueryOptions,
+} from "./usePagedQuery";
 
 /** Socket events can be lost, so an open job is also polled. */
 const ACTIVE_JOB_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 const FINAL_STATUSES: JobStatus[] = ["paid", "cancelled", "expired"];
 
-export function useJobList(group: "active" | "past"): PagedQuery<Job> {
-  return usePagedQuery({
+const NEARBY_JOBS_OPTIONS: PagedQueryOptions = {
+  queryKey: [...queryKeys.jobLists, "nearby"],
+  path: "/mechanic/nearby-jobs",
+};
+
+type JobGroup = "active" | "past";
+
+function getJobListOptions(group: JobGroup): PagedQueryOptions {
+  return {
     queryKey: [...queryKeys.jobLists, group],
     path: "/jobs",
     params: { group },
-  });
+  };
+}
+
+export function useJobList(group: JobGroup): PagedQuery<Job> {
+  return usePagedQuery(getJobListOptions(group));
 }
 
 export function useNearbyJobs(): PagedQuery<Job> {
-  return usePagedQuery({
-    queryKey: [...queryKeys.jobLists, "nearby"],
-    path: "/mechanic/nearby-jobs",
-  });
+  return usePagedQuery(NEARBY_JOBS_OPTIONS);
+}
+
+/** A mechanic's Home mounts these lists once the profile has loaded, which would be a second round trip. */
+export function prefetchMechanicJobs(): void {
+  for (const options of [getJobListOptions("active"), NEARBY_JOBS_OPTIONS]) {
+    void queryClient.prefetchInfiniteQuery(
+      createPagedQueryOptions<Job>(options),
+    );
+  }
 }
 
 export type JobQuery = Pick<
@@ -71,6 +95,13 @@ export function useJob(jobId: string): JobQuery {
 
   const listedJob = findListedJob(jobId);
   const job = fetchedJob ? selectNewerJob(listedJob, fetchedJob) : listedJob;
+
+  const isListedJobRefused = listedJob !== undefined && isRefusal(error);
+  useEffect(() => {
+    if (isListedJobRefused) {
+      refreshQueries(queryKeys.jobLists);
+    }
+  }, [isListedJobRefused]);
 
   return { data: isRefusal(error) ? undefined : job, error, isPaused, refetch };
 }

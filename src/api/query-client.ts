@@ -1,20 +1,16 @@
-import { QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { QueryClient, type Query, type QueryKey } from "@tanstack/react-query";
 import { DAY_MS, SECOND_MS } from "../utils/time";
 import { isRefusal } from "./errors";
+import { isPagedData } from "./paged-data";
+import { retainRefusals } from "./retain-refusals";
 
 export const CACHE_LIFETIME_MS = 14 * DAY_MS;
 
 const MAX_RETRY_COUNT = 1;
+const THROTTLE_PER_PAGE_MS = 250;
+const MAX_THROTTLE_MS = 5 * SECOND_MS;
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({
-    // Data that the server now refuses, such as a job that another mechanic took, must leave the screen.
-    onError(error, query) {
-      if (isRefusal(error)) {
-        query.setState({ data: undefined });
-      }
-    },
-  }),
   defaultOptions: {
     queries: {
       staleTime: 30 * SECOND_MS,
@@ -28,22 +24,56 @@ export const queryClient = new QueryClient({
   },
 });
 
-async function refreshQueryKey(queryKey: QueryKey): Promise<void> {
-  const queriesInProgress = queryClient
-    .getQueryCache()
-    .findAll({ queryKey, fetchStatus: "fetching" });
-  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+retainRefusals(queryClient.getQueryCache());
 
-  // A request that was already in progress may have been answered before the change.
-  await queryClient.invalidateQueries(
-    { predicate: (query) => queriesInProgress.includes(query) },
-    { cancelRefetch: false },
-  );
+const outdatedQueries = new WeakSet<Query>();
+const refreshingQueries = new WeakSet<Query>();
+
+/** A refetch requests every loaded page again, so a longer list is refetched less often. */
+async function waitForThrottle({ state: { data } }: Query): Promise<void> {
+  if (isPagedData(data) && data.pages.length > 1) {
+    const delayMs = Math.min(
+      data.pages.length * THROTTLE_PER_PAGE_MS,
+      MAX_THROTTLE_MS,
+    );
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+  }
 }
 
-/** Refetches, in the background, every query whose key starts with one of `queryKeys`. */
+/** All the calls that arrive during a refetch or its throttle interval share one further refetch. */
+async function refreshQuery(query: Query): Promise<void> {
+  outdatedQueries.add(query);
+  if (refreshingQueries.has(query)) {
+    return;
+  }
+  refreshingQueries.add(query);
+
+  while (outdatedQueries.has(query)) {
+    // A request that is already in progress may have been answered before the change.
+    if (query.state.fetchStatus === "fetching") {
+      await Promise.allSettled([query.promise]);
+    }
+
+    outdatedQueries.delete(query);
+    await queryClient.invalidateQueries(
+      { predicate: (candidate) => candidate === query },
+      { cancelRefetch: false },
+    );
+    await waitForThrottle(query);
+  }
+
+  refreshingQueries.delete(query);
+}
+
+/** Refetches every query whose key starts with one of `queryKeys`: now if it is mounted, else when it next is. */
 export function refreshQueries(...queryKeys: QueryKey[]): void {
   for (const queryKey of queryKeys) {
-    void refreshQueryKey(queryKey);
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+      if (query.isActive() || query.state.fetchStatus === "fetching") {
+        void refreshQuery(query);
+      } else {
+        query.invalidate();
+      }
+    }
   }
 }

@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { sendRequest } from "./client";
@@ -14,7 +15,7 @@ export interface Page<Item> {
 /** `data` is the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-interface PagedQueryOptions {
+export interface PagedQueryOptions {
   queryKey: QueryKey;
   path: string;
   params?: Record<string, unknown>;
@@ -27,17 +28,29 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<Item>({
+export function createPagedQueryOptions<Item>({
   path,
   params,
   ...queryOptions
-}: PagedQueryOptions): PagedQuery<Item> {
-  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+}: PagedQueryOptions): UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  Item[],
+  QueryKey,
+  string | null
+> {
+  return {
     ...queryOptions,
     queryFn: ({ pageParam }) =>
       sendRequest("get", path, { params: { ...params, cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
-  });
+  };
+}
+
+export function usePagedQuery<Item>(
+  options: PagedQueryOptions,
+): PagedQuery<Item> {
+  return useInfiniteQuery(createPagedQueryOptions<Item>(options));
 }

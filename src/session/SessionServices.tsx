@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useCurrentUserRefresh } from "../api/auth";
+import { prefetchMechanicJobs } from "../api/jobs";
 import { useQueryCachePersistence } from "../api/query-persistence";
 import { useLocationTracking } from "../location/useLocationTracking";
 import { NotificationServices } from "../notifications/NotificationServices";
@@ -11,7 +12,15 @@ import { useCurrentUser } from "./current-user";
 
 /** Everything that runs for as long as a user with a role is signed in. */
 export function SessionServices(): ReactElement {
-  useQueryCachePersistence(useCurrentUser().id);
+  const { id: userId, role } = useCurrentUser();
+
+  useEffect(() => {
+    if (role === "mechanic") {
+      prefetchMechanicJobs();
+    }
+  }, [role]);
+
+  useQueryCachePersistence(userId);
   useCurrentUserRefresh();
   useSocketConnection();
   useCacheUpdates();
