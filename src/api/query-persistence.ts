@@ -4,11 +4,12 @@ import { matchQuery, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
+  type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { useEffect } from "react";
-import { z } from "zod";
 import { useSessionStore } from "../store/session";
+import { SECOND_MS } from "../utils/time";
+import { isPagedData } from "./paged-data";
 import { CACHE_LIFETIME_MS, queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
 
@@ -25,14 +26,29 @@ const MEMORY_ONLY_KEYS = [
   queryKeys.device,
 ];
 
-const pagedDataSchema = z.object({
-  pages: z.array(z.unknown()),
-  pageParams: z.array(z.unknown()),
-});
+const SAVE_INTERVAL_MS = SECOND_MS;
+
+/** A request's error holds its headers, and so the session token, which belongs in `TokenStorage` only. */
+function serializeWithoutErrors(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: {
+      ...query.state,
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+    },
+  }));
+
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: "rampside.queryCache",
+  serialize: serializeWithoutErrors,
+  // This would throttle only the write. `useQueryCachePersistence` throttles the dehydration too.
+  throttleTime: 0,
 });
 
 /** A cache saved for another account or format is discarded. */
@@ -41,23 +57,36 @@ function createCacheBuster(userId: string): string {
 }
 
 // The default would omit a query whose latest refetch failed, although it still has data.
+// gcTime restarts at each launch, so only the age limit here keeps the saved cache from growing.
 function shouldPersistQuery(query: Query): boolean {
   return (
     query.state.data !== undefined &&
+    Date.now() - query.state.dataUpdatedAt < CACHE_LIFETIME_MS &&
     !MEMORY_ONLY_KEYS.some((queryKey) => matchQuery({ queryKey }, query))
   );
 }
 
 function truncatePages(data: unknown): unknown {
-  const pagedData = pagedDataSchema.safeParse(data).data;
-  if (!pagedData) {
+  if (!isPagedData(data)) {
     return data;
   }
 
   return {
-    pages: pagedData.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: pagedData.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
   };
+}
+
+function saveQueryCache(userId: string): Promise<void> {
+  return persistQueryClientSave({
+    queryClient,
+    persister,
+    buster: createCacheBuster(userId),
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      serializeData: truncatePages,
+    },
+  });
 }
 
 export function restoreQueryCache(userId: string): Promise<void> {
@@ -72,7 +101,7 @@ export function restoreQueryCache(userId: string): Promise<void> {
 export async function clearQueryCache(): Promise<void> {
   queryClient.clear();
 
-  // Saving the empty cache supersedes a throttled write that is still waiting.
+  // Saving the empty cache supersedes a write that is still waiting.
   void persistQueryClientSave({ queryClient, persister });
   await persister.removeClient();
 }
@@ -80,19 +109,20 @@ export async function clearQueryCache(): Promise<void> {
 /** Saves the cache while `userId` is signed in, and erases it when that session ends. */
 export function useQueryCachePersistence(userId: string): void {
   useEffect(() => {
-    const unsubscribe = persistQueryClientSubscribe({
-      queryClient,
-      persister,
-      buster: createCacheBuster(userId),
-      dehydrateOptions: {
-        shouldDehydrateQuery: shouldPersistQuery,
-        shouldDehydrateMutation: () => false,
-        serializeData: truncatePages,
-      },
+    let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+    const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type === "updated" || type === "removed") {
+        saveTimer ??= setTimeout(() => {
+          saveTimer = undefined;
+          void saveQueryCache(userId);
+        }, SAVE_INTERVAL_MS);
+      }
     });
 
     return () => {
       unsubscribe();
+      clearTimeout(saveTimer);
       if (useSessionStore.getState().user?.id !== userId) {
         void clearQueryCache();
       }
