@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 import { useIsFocused } from "@react-navigation/native";
 import { useDeviceAdapters } from "../device/device-adapters";
-import { endSession } from "../session/session-lifecycle";
+import { endRevokedSession } from "../session/session-lifecycle";
 import { updateSessionUser } from "../store/session";
 import { sendRequest } from "./client";
 import type { DeletionPreview, UpdateAccountRequest, User } from "./generated";
@@ -44,7 +44,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
 
   return useMutation({
     mutationFn: () => sendRequest("delete", "/me"),
-    onSuccess: () => endSession(deviceAdapters),
+    onSuccess: () => endRevokedSession(deviceAdapters),
     onError: () => refreshQueries(DELETION_PREVIEW_KEY),
   });
 }

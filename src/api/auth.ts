@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { useDeviceAdapters } from "../device/device-adapters";
-import { endSession, startSession } from "../session/session-lifecycle";
+import { endRevokedSession, startSession } from "../session/session-lifecycle";
 import { updateSessionUser } from "../store/session";
 import { sendRequest } from "./client";
 import type {
@@ -62,7 +62,7 @@ export function useSignOut(
         "post",
         scope === "everywhere" ? "/auth/sign-out-everywhere" : "/auth/sign-out",
       ),
-    onSuccess: () => endSession(deviceAdapters),
+    onSuccess: () => endRevokedSession(deviceAdapters),
   });
 }
 

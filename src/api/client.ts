@@ -20,14 +20,17 @@ export function createAuthorizationHeader(
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
-/** Sends a request with the session's token, and resolves to the response body. */
+interface RequestOptions extends AxiosRequestConfig {
+  /** Defaults to the session's token. */
+  token?: string | null;
+}
+
+/** Resolves to the response body. */
 export async function sendRequest<Body = void>(
   method: "get" | "post" | "put" | "patch" | "delete",
   url: string,
-  config: AxiosRequestConfig = {},
+  { token = useSessionStore.getState().token, ...config }: RequestOptions = {},
 ): Promise<Body> {
-  const { token } = useSessionStore.getState();
-
   try {
     const headers = { ...createAuthorizationHeader(token), ...config.headers };
     const response = await httpClient.request<Body>({

@@ -1,4 +1,4 @@
-import { createAuthorizationHeader, sendRequest } from "./client";
+import { sendRequest } from "./client";
 import type { LocationPacket } from "./generated";
 
 // These take `token` because the background task can run before the session is restored.
@@ -10,7 +10,7 @@ export async function putLocationSharing(
 ): Promise<void> {
   await sendRequest("put", `/jobs/${jobId}/location-sharing`, {
     data: { enabled },
-    headers: createAuthorizationHeader(token),
+    token,
   });
 }
 
@@ -20,6 +20,6 @@ export function putLocation(
 ): Promise<void> {
   return sendRequest("put", `/jobs/${jobId}/location`, {
     data,
-    headers: createAuthorizationHeader(token),
+    token,
   });
 }

@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { CurrentUserContext } from "../session/current-user";
 import { SessionServices } from "../session/SessionServices";
+import { useSessionRevocation } from "../session/useSessionRevocation";
 import { useSessionStore } from "../store/session";
 import { colors } from "../theme";
 import { linking } from "./linking";
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
   const user = useSessionStore((state) => state.user);
   const isMotionReduced = useReducedMotion();
   const hasRole = Boolean(user?.role);
+  useSessionRevocation();
 
   return (
     <CurrentUserContext value={user}>

@@ -40,7 +40,7 @@ export async function startSession(
   await useSessionStore.setState({ token, user, localDataOwnerId: user.id });
 }
 
-/** Removes the account from this phone, after sign-out or deletion. */
+/** Removes the account from this phone. Its token stays stored until `useSessionRevocation` has reached the server. */
 export async function endSession(
   deviceAdapters: DeviceAdapters,
 ): Promise<void> {
@@ -49,8 +49,15 @@ export async function endSession(
     user: null,
     localDataOwnerId: null,
   });
+  await clearLocalData(deviceAdapters);
+}
+
+/** For a session that the server has already ended, by sign-out or deletion. */
+export async function endRevokedSession(
+  deviceAdapters: DeviceAdapters,
+): Promise<void> {
   await Promise.all([
     deviceAdapters.tokenStorage.deleteToken(),
-    clearLocalData(deviceAdapters),
+    endSession(deviceAdapters),
   ]);
 }
