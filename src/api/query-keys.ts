@@ -6,6 +6,8 @@ export const queryKeys = {
   job: ["job"],
   /** Paged lists whose items are jobs. */
   jobLists: ["jobLists"],
+  /** Positions from the socket. They are never fetched. */
+  jobLocations: ["jobLocations"],
   /** The mechanic's own profile, quotes, earnings and payouts. */
   mechanic: ["mechanic"],
   publicMechanic: ["publicMechanic"],

@@ -1,10 +1,7 @@
 import { useEffect } from "react";
-import type {
-  JobStatusEvent,
-  LocationEvent,
-  NotificationEvent,
-} from "../api/generated";
-import { refreshJob, updateCachedJob } from "../api/job-cache";
+import type { JobStatusEvent, NotificationEvent } from "../api/generated";
+import { refreshJob } from "../api/job-cache";
+import { storeJobLocation } from "../api/job-location";
 import { refreshInbox } from "../api/notifications";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
@@ -15,14 +12,6 @@ const ALERT_STORAGE_DELAY_MS = 1_500;
 
 function handleJobStatus({ jobId }: JobStatusEvent): void {
   refreshJob(jobId);
-}
-
-function handleLocationUpdate({ jobId, ...location }: LocationEvent): void {
-  updateCachedJob(jobId, (job) => {
-    const isOutdated =
-      job.location !== null && job.location.recordedAt > location.recordedAt;
-    return job.isLocationShared && !isOutdated ? { ...job, location } : job;
-  });
 }
 
 function handleNotification({ type, jobId }: NotificationEvent): void {
@@ -45,13 +34,13 @@ export function useCacheUpdates(): void {
   useEffect(() => {
     socket
       .on("job:status", handleJobStatus)
-      .on("location:update", handleLocationUpdate)
+      .on("location:update", storeJobLocation)
       .on("notification:new", handleNotification);
 
     return () => {
       socket
         .off("job:status", handleJobStatus)
-        .off("location:update", handleLocationUpdate)
+        .off("location:update", storeJobLocation)
         .off("notification:new", handleNotification);
     };
   }, []);

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useIsOffline } from "../../../api/connectivity";
 import type { Job } from "../../../api/generated";
+import { useJobLocation } from "../../../api/job-location";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { JobTimeline } from "../../../components/job/JobTimeline";
@@ -43,7 +44,8 @@ export function StatusCard({
   isStatusUnsent: boolean;
 }): ReactElement | null {
   const isOffline = useIsOffline();
-  const heading = describeStatus(job, useCurrentTime());
+  const location = useJobLocation(job);
+  const heading = describeStatus({ ...job, location }, useCurrentTime());
 
   if (!heading) {
     return null;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Job } from "../../../api/generated";
+import { useJobLocation } from "../../../api/job-location";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { formatJobTitle } from "../../../components/job/job-labels";
@@ -25,7 +26,11 @@ export const ActiveJobCard = memo(function ActiveJobCard({
   isHighlighted: boolean;
 }): ReactElement {
   const navigation = useNavigation();
-  const { detail, headline } = describeProgress(job, useCurrentTime());
+  const location = useJobLocation(job);
+  const { detail, headline } = describeProgress(
+    { ...job, location },
+    useCurrentTime(),
+  );
 
   function openJob(): void {
     navigation.navigate("Job", { jobId: job.id });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../../api/generated";
+import { useJobLocation } from "../../../../api/job-location";
 import { CancellationNotice } from "../../../../components/job/CancellationNotice";
 import { ExpiryNotice } from "./ExpiryNotice";
 import { PostedCard } from "./PostedCard";
@@ -7,6 +8,8 @@ import { ProgressCard } from "./ProgressCard";
 import { TrackingCard } from "./TrackingCard";
 
 export function StatusCard({ job }: { job: Job }): ReactElement {
+  const location = useJobLocation(job);
+
   switch (job.status) {
     case "posted":
       return <PostedCard job={job} />;
@@ -15,8 +18,8 @@ export function StatusCard({ job }: { job: Job }): ReactElement {
     case "expired":
       return <ExpiryNotice job={job} />;
     default:
-      return job.location ? (
-        <TrackingCard job={job} location={job.location} />
+      return location ? (
+        <TrackingCard job={job} location={location} />
       ) : (
         <ProgressCard job={job} />
       );

@@ -1,0 +1,41 @@
+import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
+import type { Job, JobLocation, LocationEvent } from "./generated";
+import { updateCachedJob } from "./job-cache";
+import { queryClient } from "./query-client";
+import { queryKeys } from "./query-keys";
+
+function getLocationKey(jobId: string): QueryKey {
+  return [...queryKeys.jobLocations, jobId];
+}
+
+function selectNewerLocation(
+  location: JobLocation,
+  otherLocation: JobLocation | undefined,
+): JobLocation {
+  return otherLocation && otherLocation.recordedAt > location.recordedAt
+    ? otherLocation
+    : location;
+}
+
+/** A position is cached apart from its job, so that it re-renders only the callers of `useJobLocation`. */
+export function storeJobLocation({ jobId, ...location }: LocationEvent): void {
+  queryClient.setQueryData<JobLocation>(
+    getLocationKey(jobId),
+    (cachedLocation) => selectNewerLocation(location, cachedLocation),
+  );
+
+  // Only the job says whether there is a position to show, so the first one is stored there too.
+  updateCachedJob(jobId, (job) =>
+    job.isLocationShared && job.location === null ? { ...job, location } : job,
+  );
+}
+
+/** The newer of the job's position and the latest one from the socket. */
+export function useJobLocation(job: Job): JobLocation | null {
+  const { data: receivedLocation } = useQuery<JobLocation>({
+    queryKey: getLocationKey(job.id),
+    queryFn: skipToken,
+  });
+
+  return job.location && selectNewerLocation(job.location, receivedLocation);
+}
