@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { HttpStatusCode } from "axios";
 import type { ReactElement, ReactNode } from "react";
-import { getErrorMessage, isRefusal } from "../../api/errors";
+import { getErrorMessage, getProblem, isRefusal } from "../../api/errors";
 import { useRefetchWhenOnline } from "../../hooks/useRefetchWhenOnline";
 import { Button, SkeletonGroup, StateMessage } from "../ui";
 import { Screen } from "./Screen";
@@ -28,6 +29,18 @@ export function QueryFallback({
       onPress={() => refetchWhenOnline(query.refetch)}
     />
   );
+
+  // The resource exists, but not in the state that the request needs.
+  if (getProblem(query.error)?.status === HttpStatusCode.Conflict) {
+    return (
+      <StateMessage
+        icon="time-outline"
+        tone="secondary"
+        title="Not available"
+        message={getErrorMessage(query.error)}
+      />
+    );
+  }
 
   if (isRefusal(query.error)) {
     return (
