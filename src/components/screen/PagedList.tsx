@@ -7,6 +7,7 @@ import { Column } from "../ui";
 import { useContentBottomPadding } from "./footer-height";
 import { QueryFallback } from "./QueryFallback";
 import { RequestErrorBanner } from "./RequestErrorBanner";
+import { useNextPageLoader } from "./useNextPageLoader";
 import { useRefreshControl } from "./useRefreshControl";
 
 interface PagedListProps<Item> extends Pick<
@@ -68,12 +69,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
+  const loadNextPage = useNextPageLoader(query);
 
   return (
     <FlashList
@@ -95,6 +91,8 @@ export function PagedList<Item>({
       onEndReached={loadNextPage}
       // New items are inserted at the top, where they must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
+      // The list does not shrink for the keyboard, which would cover its last rows.
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{
