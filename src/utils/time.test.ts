@@ -6,9 +6,13 @@ import {
   MINUTE_MS,
 } from "./time";
 
-it("formats a time in the airport's zone with its abbreviation", () => {
-  expect(formatAirportTime("2027-01-09T17:26:00Z", "America/Denver")).toBe(
-    "10:26 AM MST",
+it.each([
+  ["America/Denver", "10:26 AM MST"],
+  ["Asia/Tokyo", "2:26 AM GMT+9"],
+  ["America/St_Johns", "1:56 PM GMT-3:30"],
+])("formats a time in %s as %j", (timeZone, expectedText) => {
+  expect(formatAirportTime("2027-01-09T17:26:00Z", timeZone)).toBe(
+    expectedText,
   );
 });
 

@@ -5,6 +5,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Only some ICU versions put it before "AM". */
+const NARROW_NO_BREAK_SPACE = "\u202f";
+
 /** With no `timeZone`, the result is in the phone's. */
 export function parseTimestamp(timestamp: string, timeZone?: string): DateTime {
   return DateTime.fromISO(timestamp, { zone: timeZone, locale: "en-US" });
@@ -12,7 +15,10 @@ export function parseTimestamp(timestamp: string, timeZone?: string): DateTime {
 
 /** "10:26 AM MST" */
 export function formatAirportTime(timestamp: string, timeZone: string): string {
-  return parseTimestamp(timestamp, timeZone).toFormat("h:mm a ZZZZ");
+  // Luxon's "ZZZZ" token reads `formatToParts`, in which Hermes on iOS cuts "GMT+9" to "GMT".
+  return parseTimestamp(timestamp, timeZone)
+    .toLocaleString({ ...DateTime.TIME_SIMPLE, timeZoneName: "short" })
+    .replace(NARROW_NO_BREAK_SPACE, " ");
 }
 
 /** "Dec 28", with the year once the date is more than 11 months away. */
