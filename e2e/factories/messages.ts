@@ -1,13 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { io } from "socket.io-client";
+import { connectSocket } from "../support/realtime";
 
 /** Sends each of `contents` as `account`: a text, or `{ text, photoKey }`. */
 export async function sendMessages(server, account, job, contents) {
-  const socket = io(server.apiUrl, {
-    transports: ["websocket"],
-    auth: { token: account.token },
-    forceNew: true,
-  });
+  const socket = await connectSocket(server, account);
 
   try {
     for (const content of contents) {

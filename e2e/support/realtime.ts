@@ -1,3 +1,5 @@
+import { io } from "socket.io-client";
+
 /** Socket.IO's packet that confirms an authenticated connection. */
 const CONNECT_PACKET_PREFIX = "40";
 
@@ -11,6 +13,17 @@ function waitForSocketConnection(page) {
       });
     });
   });
+}
+
+/** A Socket.IO client with no app. The caller disconnects it. */
+export function connectSocket(server, account) {
+  const socket = io(server.apiUrl, {
+    transports: ["websocket"],
+    auth: { token: account.token },
+    forceNew: true,
+  });
+
+  return new Promise((resolve) => socket.once("connect", () => resolve(socket)));
 }
 
 /** Opens the app and waits for its socket, for tests of an event that is not fetched again later. */
