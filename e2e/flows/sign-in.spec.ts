@@ -100,6 +100,25 @@ test("signing out erases the account's data from the phone", async ({
     .not.toMatch(new RegExp(`N412KA|${operator.email}|${operator.token}`));
 });
 
+test("a sign-out with no signal ends the server's session when the signal returns", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  const page = await openApp(operator);
+  await openDrawerItem(page, "Sign out");
+  await disconnectNetwork(page);
+  await tapButton(findSheet(page), "Sign out");
+  await tapButton(page, "Remove account from this phone");
+  await findButton(page, "Continue with email").waitFor();
+  await page.reload();
+
+  await reconnectNetwork(page);
+
+  await expect.poll(() => readStorage(page)).not.toContain(operator.token);
+  await expect(operator.api.get("/me")).rejects.toThrow("responded 401");
+});
+
 test("a session that is ended elsewhere returns to Welcome", async ({
   server,
   openApp,

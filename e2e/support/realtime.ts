@@ -23,7 +23,9 @@ export function connectSocket(server, account) {
     forceNew: true,
   });
 
-  return new Promise((resolve) => socket.once("connect", () => resolve(socket)));
+  return new Promise((resolve) =>
+    socket.once("connect", () => resolve(socket)),
+  );
 }
 
 /** Opens the app and waits for its socket, for tests of an event that is not fetched again later. */

@@ -19,9 +19,6 @@ async function startSessionWithUnsentEntries() {
   return deviceAdapters;
 }
 
-// The query cache is saved on a throttle timer.
-beforeEach(() => jest.useFakeTimers());
-
 it("keeps the user signed in when the token cannot be read", async () => {
   const deviceAdapters = await startSessionWithUnsentEntries();
   deviceAdapters.tokenStorage.readToken.mockRejectedValue(
