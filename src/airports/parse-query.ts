@@ -26,13 +26,15 @@ function listRegionVariants(words: string[]): string[][] {
   return [[...words.slice(0, -1), `${region}\n`], words];
 }
 
-function listSpellingVariants(words: string[]): string[][] {
-  return words.some((word) => TABLE_SPELLINGS.has(word))
-    ? [words.map((word) => TABLE_SPELLINGS.get(word) ?? word), words]
-    : [words];
+function applyTableSpellings(words: string[]): string[] {
+  return words.map((word) => TABLE_SPELLINGS.get(word) ?? word);
 }
 
 /** The lists of word prefixes to search for, with the most likely meaning of `words` first. */
 export function listQueryVariants(words: string[]): string[][] {
-  return listRegionVariants(words).flatMap(listSpellingVariants);
+  const variants = listRegionVariants(words).map(applyTableSpellings);
+
+  return words.some((word) => TABLE_SPELLINGS.has(word))
+    ? [...variants, words]
+    : variants;
 }

@@ -21,7 +21,7 @@ function findRowsByCode(code: string): string[] {
     return [];
   }
 
-  return findRows(loadSearchIndex(), [`${code}|`], Infinity)
+  return findRows(loadSearchIndex(), [`${code} `], Infinity)
     .filter((row) => row.includes(code.toUpperCase()))
     .map((row) => ({
       row,

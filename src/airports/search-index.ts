@@ -3,17 +3,18 @@ import { foldText } from "./fold-text";
 
 /** Hermes has no JIT, so a native `indexOf` over one string is much faster than a loop over the rows. */
 export interface SearchIndex {
-  /** One line of folded text per row. A line break precedes and follows each line. */
+  /** One line of folded text per row. A line break precedes and follows each line, and a space precedes each word. */
   text: string;
   /** Keyed by the offset of the line break that precedes the row's line. */
   rowsByLineOffset: Map<number, string>;
 }
 
 const NOT_FOUND = -1;
+const PUNCTUATION_PATTERN = /[^a-z0-9 \n]+/g;
 
 export function createSearchIndex(table: AirportTable): SearchIndex {
   const lines = table.rows.map((row) => getSearchableText(table, row));
-  const text = foldText(`\n${lines.join("\n")}\n`);
+  const text = foldText(`\n ${lines.join("\n ")}\n`).replace(PUNCTUATION_PATTERN, " ");
 
   const rowsByLineOffset = new Map<number, string>();
   let lineOffset = 0;
@@ -23,26 +24,6 @@ export function createSearchIndex(table: AirportTable): SearchIndex {
   }
 
   return { text, rowsByLineOffset };
-}
-
-/** The offset of the next occurrence of `prefix` that does not follow a letter. */
-function findWordOffset(
-  text: string,
-  prefix: string,
-  startOffset: number,
-): number {
-  let offset = text.indexOf(prefix, startOffset);
-
-  while (offset !== NOT_FOUND) {
-    const previousCharacter = text.charAt(offset - 1);
-    if (previousCharacter < "a" || previousCharacter > "z") {
-      break;
-    }
-
-    offset = text.indexOf(prefix, offset + 1);
-  }
-
-  return offset;
 }
 
 /** Each prefix in turn skips to its next matching line, until all of them stop on the same line. */
@@ -58,7 +39,7 @@ function findLineOffset(
     previousLineOffset = lineOffset;
 
     for (const prefix of prefixes) {
-      const wordOffset = findWordOffset(text, prefix, lineOffset);
+      const wordOffset = text.indexOf(` ${prefix}`, lineOffset);
       if (wordOffset === NOT_FOUND) {
         return NOT_FOUND;
       }
