@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../src/utils/time";
 import { createApprovedMechanic } from "../factories/accounts";
 import {
   advanceJob,
@@ -15,7 +16,6 @@ import {
   tapButton,
 } from "../support/page-actions";
 
-const DAY_MS = 24 * 60 * 60_000;
 
 async function openCancelSheet(page) {
   await tapButton(page, "More actions");

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { uploadPhoto } from "../../api/photos";
 import { useDeviceAdapters } from "../../device/device-adapters";
 
-export interface UploadState {
+interface UploadState {
   /** From 0 to 1. */
   progress: number;
   error: Error | null;

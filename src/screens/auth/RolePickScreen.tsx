@@ -95,7 +95,7 @@ export function RolePickScreen(): ReactElement {
               ? "Your name or company"
               : "Your name"
           }
-          hint="Shown to the other side of your jobs."
+          hint="The people you work with see this name."
           {...INPUT_PRESETS.name}
           returnKeyType="done"
           onSubmitEditing={submitForm}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { ChangeRequest } from "../../../api/generated";
 import { ValueRow } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import {
   formatAddition,
   formatCentsCompact,
@@ -9,7 +10,8 @@ import {
 
 function AddedLabourRow({ request }: { request: ChangeRequest }): ReactElement {
   const { rateCents, addedLabourCents } = request.priceChange;
-  const label = `Added labour · ${request.addHours} h`;
+  const isCompact = useIsCompactWidth();
+  const label = `${isCompact ? "Added" : "Added labour ·"} ${request.addHours} h`;
 
   return rateCents === null ? (
     <ValueRow label={label} value="No charge" />

@@ -3,7 +3,7 @@ import type { JobSummary } from "../../../api/generated";
 import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
 import { Card, Divider, Text, ValueRow } from "../../../components/ui";
 import { useCurrentUser } from "../../../session/current-user";
-import { formatCents } from "../../../utils/money";
+import { formatAddition, formatCents, formatDeduction } from "../../../utils/money";
 import { describeSettlement } from "./describe-settlement";
 
 export function CostCard({ summary }: { summary: JobSummary }): ReactElement {
@@ -20,21 +20,23 @@ export function CostCard({ summary }: { summary: JobSummary }): ReactElement {
       {platformFeeCents !== undefined && mechanicNetCents !== undefined && (
         <>
           <Divider />
+          {discountCents > 0 && (
+            <ValueRow
+              label="Discount, paid by us"
+              value={formatAddition(discountCents)}
+            />
+          )}
           <ValueRow
             label={`Fee · ${feePercent}%`}
-            value={formatCents(platformFeeCents)}
+            value={formatDeduction(platformFeeCents)}
           />
           <ValueRow
             label={
               role === "mechanic" ? "Your earnings" : "Mechanic's earnings"
             }
             value={formatCents(mechanicNetCents)}
+            valueColor="emphasis"
           />
-          {discountCents > 0 && (
-            <Text variant="small" color="secondary">
-              Rampside funds the discount, so it does not lower the earnings.
-            </Text>
-          )}
         </>
       )}
     </Card>

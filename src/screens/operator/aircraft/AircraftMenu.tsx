@@ -60,7 +60,7 @@ export function AircraftMenu({
       <ConfirmSheet
         {...removeSheet.sheetProps}
         title={`Remove ${aircraft.tailNumber}?`}
-        message="It leaves your saved aircraft. Its jobs and their summaries stay in your jobs."
+        message="It is no longer offered when you post. You keep its jobs and their summaries."
         confirmLabel="Remove"
         isDestructive
         isBusy={removeAircraft.isPending}

@@ -26,7 +26,7 @@ function describePayment(job: Job): string {
 
   return job.allowedActions.includes("charge_card")
     ? "Due now"
-    : "Due when the work is done";
+    : "Due after the work";
 }
 
 /** The rows that open a matched job's change requests, payment and summary. */
