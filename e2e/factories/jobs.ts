@@ -83,7 +83,7 @@ export async function createHiredJob(
   return { job: await operator.api.get(`/jobs/${job.id}`), operator, mechanic };
 }
 
-async function payJob(operator, job) {
+export async function payJob(operator, job) {
   const { price } = await operator.api.get(`/jobs/${job.id}`);
   await operator.api.post(`/jobs/${job.id}/payments`, {
     clientId: randomUUID(),

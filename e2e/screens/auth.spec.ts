@@ -2,6 +2,7 @@ import { createAccount } from "../factories/accounts";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import {
+  disconnectNetwork,
   fillField,
   findButton,
   findText,
@@ -31,10 +32,20 @@ test("Email and Code", async ({ openApp }) => {
   await fillField(page, "Sign-in code", "482 913");
   await expect(findText(page, "Invalid code")).toBeVisible();
   await captureScreen(page, "auth/code-invalid");
+
+  await disconnectNetwork(page);
+  await tapButton(page, "Sign in");
+  await expect(findButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "auth/code-offline");
 });
 
 test("Role pick", async ({ server, openApp }) => {
   const page = await openApp(await createAccount(server));
+  await tapButton(page, "Continue");
+  await expect(findText(page, "Pick operator or mechanic")).toBeVisible();
+  await captureScreen(page, "auth/role-pick-invalid");
+
   await page.getByRole("radio", { name: "Operator" }).click();
+  await fillField(page, "Your name or company", "Front Range Charter");
   await captureScreen(page, "auth/role-pick");
 });

@@ -1,8 +1,9 @@
+import { createDispatcher } from "../factories/accounts";
 import {
   createHiredJobInStatus,
   createRepeatCustomer,
 } from "../factories/hiring";
-import { requestChange } from "../factories/jobs";
+import { createHiredJob, payJob, requestChange } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import {
@@ -10,6 +11,7 @@ import {
   findButton,
   findSheet,
   findText,
+  suspendRequests,
   tapButton,
 } from "../support/page-actions";
 import {
@@ -70,6 +72,7 @@ test("each way that a payment fails", async ({ server, openApp }) => {
     server,
     "done",
   );
+  const { job: otherJob } = await createHiredJobInStatus(server, "done", { operator, mechanic });
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
   await tapButton(page, "Pay by card");
   await submitCard(page);
@@ -81,7 +84,7 @@ test("each way that a payment fails", async ({ server, openApp }) => {
   await expect(findText(page, /Your card was declined/)).toBeVisible();
   await captureScreen(page, "payment/declined");
 
-  await createHiredJobInStatus(server, "paid", { operator, mechanic });
+  await payJob(operator, otherJob);
   await submitCard(page);
   await expect(findButton(page, "Pay $627.50")).toBeVisible();
   await captureScreen(page, "payment/total-changed");
@@ -95,4 +98,40 @@ test("each way that a payment fails", async ({ server, openApp }) => {
   await submitCard(page);
   await expect(findText(page, /Cannot reach Rampside/)).toBeVisible();
   await captureScreen(page, "payment/offline");
+});
+
+test("submitting", async ({ server, openApp }) => {
+  const { job, operator } = await createHiredJobInStatus(server, "done");
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await suspendRequests(page, "/jobs/*/payments");
+
+  await payByCard(page);
+  await expect(findButton(page, "Pay $650.00")).toBeDisabled();
+  await captureScreen(page, "payment/submitting");
+});
+
+test("a cancelled job", async ({ server, openApp }) => {
+  const { job, operator } = await createHiredJob(server);
+  await operator.api.post(`/jobs/${job.id}/cancel`);
+
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await expect(findText(page, "Nothing to pay")).toBeVisible();
+  await captureScreen(page, "payment/cancelled");
+});
+
+test("a refunded job", async ({ server, openApp }) => {
+  const { job, operator } = await createHiredJobInStatus(server, "paid");
+  const dispatcher = await createDispatcher(server);
+  await dispatcher.api.post(`/dispatch/jobs/${job.id}/refund`, {
+    reason: "Fault came back",
+  });
+  await server.waitForIdleQueue();
+
+  const page = await openApp(operator, `/jobs/${job.id}/payment`);
+  await expect(findText(page, "Payment refunded")).toBeVisible();
+  await captureScreen(page, "payment/refunded");
+
+  await page.goto(`/jobs/${job.id}`);
+  await expect(findText(page, "Refunded")).toBeVisible();
+  await captureScreen(page, "job-detail/refunded");
 });

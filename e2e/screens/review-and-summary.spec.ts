@@ -71,3 +71,23 @@ test("a mechanic's profile, without and with reviews", async ({
   await expect(findText(page, COMMENT)).toBeVisible();
   await captureScreen(page, "mechanic-profile/reviews");
 });
+
+test("a mechanic with a long name", async ({ server, openApp }) => {
+  const mechanic = await createApprovedMechanic(server, {
+    displayName: "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz",
+  });
+  const { job, operator } = await createHiredJobInStatus(server, "paid", {
+    mechanic,
+  });
+  const page = await openApp(operator, `/jobs/${job.id}/review`);
+  await expect(findButton(page, "Submit review")).toBeVisible();
+  await captureScreen(page, "review/large-content");
+
+  await tapButton(page, "Skip");
+  await expect(findButton(page, "Share PDF")).toBeVisible();
+  await captureScreen(page, "job-summary/large-content");
+
+  await page.goto(`/mechanics/${mechanic.id}`);
+  await expect(findText(page, "No reviews yet")).toBeVisible();
+  await captureScreen(page, "mechanic-profile/large-content");
+});
