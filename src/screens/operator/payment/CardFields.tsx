@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import type { Card } from "../../../api/generated";
 import { FormTextField } from "../../../components/form/FormTextField";
-import { Column, Row, StatusBadge } from "../../../components/ui";
+import { Column, Icon, Row, StatusBadge } from "../../../components/ui";
 import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import {
   findCardBrand,
@@ -15,6 +15,14 @@ import { FormattedCardField } from "./FormattedCardField";
 interface CardFieldsProps {
   form: UseFormReturn<CardFormValues, unknown, Card>;
   onSubmit: () => void;
+}
+
+function BrandBadge({ brand }: { brand: string | undefined }): ReactElement {
+  return brand ? (
+    <StatusBadge label={brand} tone="info" />
+  ) : (
+    <Icon name="card-outline" color="secondary" />
+  );
 }
 
 export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
@@ -42,8 +50,9 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
         control={control}
         name="number"
         label="Card number"
-        icon={isCompact ? undefined : "card-outline"}
-        trailing={brand && <StatusBadge label={brand} tone="info" />}
+        // A long brand name would hide digits of a narrow field.
+        trailing={!isCompact && <BrandBadge brand={brand} />}
+        hint={isCompact ? brand : undefined}
         inputMode="numeric"
         autoComplete="cc-number"
         returnKeyType="next"
