@@ -97,10 +97,13 @@ export function OperatorHomeScreen(): ReactElement {
         footer={
           areActiveJobsLoaded &&
           !pastJobs.data && (
-            <QueryFallback
-              query={pastJobs}
-              skeleton={<SkeletonRows rowCount={2} />}
-            />
+            <>
+              <SectionLabel>Past</SectionLabel>
+              <QueryFallback
+                query={pastJobs}
+                skeleton={<SkeletonRows rowCount={2} />}
+              />
+            </>
           )
         }
         renderItem={renderHomeItem}
