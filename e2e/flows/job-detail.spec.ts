@@ -16,7 +16,6 @@ import {
   tapButton,
 } from "../support/page-actions";
 
-
 async function openCancelSheet(page) {
   await tapButton(page, "More actions");
   await tapButton(page, /^Cancel job/);

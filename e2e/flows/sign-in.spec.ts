@@ -3,7 +3,6 @@ import { createPostedBudgetJob } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
 import {
   disconnectNetwork,
-  fillField,
   findButton,
   findSheet,
   findText,

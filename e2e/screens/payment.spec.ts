@@ -72,7 +72,10 @@ test("each way that a payment fails", async ({ server, openApp }) => {
     server,
     "done",
   );
-  const { job: otherJob } = await createHiredJobInStatus(server, "done", { operator, mechanic });
+  const { job: otherJob } = await createHiredJobInStatus(server, "done", {
+    operator,
+    mechanic,
+  });
   const page = await openApp(operator, `/jobs/${job.id}/payment`);
   await tapButton(page, "Pay by card");
   await submitCard(page);

@@ -14,7 +14,10 @@ const PUNCTUATION_PATTERN = /[^a-z0-9 \n]+/g;
 
 export function createSearchIndex(table: AirportTable): SearchIndex {
   const lines = table.rows.map((row) => getSearchableText(table, row));
-  const text = foldText(`\n ${lines.join("\n ")}\n`).replace(PUNCTUATION_PATTERN, " ");
+  const text = foldText(`\n ${lines.join("\n ")}\n`).replace(
+    PUNCTUATION_PATTERN,
+    " ",
+  );
 
   const rowsByLineOffset = new Map<number, string>();
   let lineOffset = 0;

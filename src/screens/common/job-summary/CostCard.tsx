@@ -3,7 +3,11 @@ import type { JobSummary } from "../../../api/generated";
 import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
 import { Card, Divider, Text, ValueRow } from "../../../components/ui";
 import { useCurrentUser } from "../../../session/current-user";
-import { formatAddition, formatCents, formatDeduction } from "../../../utils/money";
+import {
+  formatAddition,
+  formatCents,
+  formatDeduction,
+} from "../../../utils/money";
 import { describeSettlement } from "./describe-settlement";
 
 export function CostCard({ summary }: { summary: JobSummary }): ReactElement {
