@@ -28,7 +28,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** One unpaid, one late and one unfilled job. */
-async function createStuckJobs(server) {
+async function createJobsNeedingAttention(server) {
   const operator = await createOperator(server);
   const mechanic = await createApprovedMechanic(server);
 
@@ -62,8 +62,8 @@ async function createStuckJobs(server) {
   await server.advanceTime(42 * MINUTE_MS);
 }
 
-test("the Board with stuck jobs", async ({ server, openApp }) => {
-  await createStuckJobs(server);
+test("the Board with jobs that need attention", async ({ server, openApp }) => {
+  await createJobsNeedingAttention(server);
   await createPendingMechanic(server);
 
   const page = await openApp(await createDispatcher(server), "/board");

@@ -33,14 +33,14 @@ const EMPTY_STATES = {
 
 interface BoardEmptyStateProps {
   listName: BoardGroup | "search";
-  hasWorstJob: boolean;
+  hasTopPriorityJob: boolean;
 }
 
 export function BoardEmptyState({
   listName,
-  hasWorstJob,
+  hasTopPriorityJob,
 }: BoardEmptyStateProps): ReactElement {
-  if (listName === "attention" && hasWorstJob) {
+  if (listName === "attention" && hasTopPriorityJob) {
     return (
       <Banner tone="secondary" icon="checkmark-done">
         Nothing else right now.

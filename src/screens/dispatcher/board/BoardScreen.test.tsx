@@ -13,7 +13,7 @@ const PHONES = { operator: "3035550142", mechanic: "3035550177" };
 it.each([
   ["mechanic", "mechanic_late"],
   ["operator", "unpaid"],
-])("calls the %s when the worst job's reason is %s", async (party, reason) => {
+])("calls the %s when the top-priority job's reason is %s", async (party, reason) => {
   const job = createDispatchJob({
     contactPhone: PHONES.operator,
     mechanicPhone: PHONES.mechanic,

@@ -11,7 +11,7 @@ import { BoardCountTiles } from "./BoardCountTiles";
 import { BoardEmptyState } from "./BoardEmptyState";
 import { BoardJobCard } from "./BoardJobCard";
 import { GroupHeading } from "./GroupHeading";
-import { WorstJobCard } from "./WorstJobCard";
+import { TopPriorityJobCard } from "./TopPriorityJobCard";
 
 export function BoardScreen(): ReactElement {
   const [group, setGroup] = useState<BoardGroup>("attention");
@@ -19,12 +19,12 @@ export function BoardScreen(): ReactElement {
   const tailNumber = useDebouncedValue(searchText.trim());
   const isSearching = tailNumber.length >= LIMITS.tailNumberLength.min;
 
-  // The worst job and the counts stay on screen whichever group is listed under them.
+  // The top-priority job and the counts stay on screen whichever group is listed under them.
   const overview = useBoard({ group: "attention" });
   const list = useBoard(isSearching ? { tailNumber } : { group });
 
   const counts = overview.data?.counts;
-  const worstJob = overview.data?.jobs[0];
+  const topPriorityJob = overview.data?.jobs[0];
   const listName = isSearching ? "search" : group;
   const jobs =
     listName === "attention" ? list.data?.jobs.slice(1) : list.data?.jobs;
@@ -32,9 +32,9 @@ export function BoardScreen(): ReactElement {
 
   const listHeader = !isSearching && counts && (
     <>
-      {worstJob && <WorstJobCard key={worstJob.id} job={worstJob} />}
+      {topPriorityJob && <TopPriorityJobCard key={topPriorityJob.id} job={topPriorityJob} />}
       <BoardCountTiles counts={counts} group={group} onSelectGroup={setGroup} />
-      {(worstJob || group !== "attention") && (
+      {(topPriorityJob || group !== "attention") && (
         <GroupHeading group={group} onClear={() => setGroup("attention")} />
       )}
     </>
@@ -81,7 +81,7 @@ export function BoardScreen(): ReactElement {
           emptyState={
             <BoardEmptyState
               listName={listName}
-              hasWorstJob={worstJob !== undefined}
+              hasTopPriorityJob={topPriorityJob !== undefined}
             />
           }
         />

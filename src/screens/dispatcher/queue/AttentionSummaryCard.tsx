@@ -7,7 +7,7 @@ interface AttentionSummaryCardProps {
   onPress: () => void;
 }
 
-/** The Queue opens at launch, so it also points to stuck jobs. */
+/** The Queue opens at launch, so it also links to the jobs that need attention. */
 export function AttentionSummaryCard({
   jobCount,
   onPress,

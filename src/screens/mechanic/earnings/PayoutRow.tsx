@@ -14,7 +14,7 @@ import {
 } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { JobEarningList } from "./JobEarningList";
-import { formatPayoutDate, getPayoutBadge } from "./payout-labels";
+import { formatPayoutDate, getPayoutBadge } from "../shared/payout-labels";
 
 function PayoutHeading({
   payout,

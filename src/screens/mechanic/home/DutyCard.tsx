@@ -16,8 +16,8 @@ import {
   ToggleRow,
   Touchable,
 } from "../../../components/ui";
-import { LEVEL_ICONS } from "../levels/level-labels";
-import { LevelProgressMeters } from "../levels/LevelProgressMeters";
+import { LEVEL_ICONS } from "../shared/level-labels";
+import { LevelProgressMeters } from "../shared/LevelProgressMeters";
 
 const ON_DUTY_CONTENT = {
   icon: "radio-outline",

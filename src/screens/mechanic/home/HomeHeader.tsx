@@ -25,11 +25,11 @@ export function HomeHeader({
   const isCompact = useIsCompactWidth();
 
   const greeting = isCompact ? "Hello" : getGreeting(nowMs);
-  const isNewcomer = !profile || profile.status === "pending";
+  const isApplicant = !profile || profile.status === "pending";
 
   return (
     <DrawerHeader
-      title={`${isNewcomer ? "Welcome" : greeting}, ${firstName}`}
+      title={`${isApplicant ? "Welcome" : greeting}, ${firstName}`}
       subtitle={
         profile &&
         joinDetails(

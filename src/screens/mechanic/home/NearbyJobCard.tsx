@@ -8,9 +8,9 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCentsCompact } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
-import { describeNet } from "../earnings/payout-labels";
-import { formatDistanceFromBase } from "../job-alert/travel-labels";
-import { CardSummaryRow } from "../my-jobs/CardSummaryRow";
+import { describeNet } from "../shared/payout-labels";
+import { formatDistanceFromBase } from "../shared/travel-labels";
+import { CardSummaryRow } from "../shared/CardSummaryRow";
 
 function HiringTermsRow({ job }: { job: Job }): ReactElement {
   if (job.budgetCents !== null) {

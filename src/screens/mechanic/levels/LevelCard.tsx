@@ -9,9 +9,9 @@ import {
   StatusBadge,
   ValueRow,
 } from "../../../components/ui";
-import { PAYOUT_SCHEDULE_TEXTS } from "../earnings/payout-labels";
-import { LEVEL_ICONS } from "./level-labels";
-import { LevelProgressMeters } from "./LevelProgressMeters";
+import { PAYOUT_SCHEDULE_TEXTS } from "../shared/payout-labels";
+import { LEVEL_ICONS } from "../shared/level-labels";
+import { LevelProgressMeters } from "../shared/LevelProgressMeters";
 
 interface LevelCardProps {
   terms: LevelTerms;

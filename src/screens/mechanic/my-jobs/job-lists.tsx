@@ -11,9 +11,9 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
-import { AssignedJobCard } from "./AssignedJobCard";
+import { AssignedJobCard } from "../shared/AssignedJobCard";
 import { OpenQuoteCard } from "./OpenQuoteCard";
-import { sortAssignedJobs } from "./sort-assigned-jobs";
+import { sortAssignedJobs } from "../shared/sort-assigned-jobs";
 
 const cardSkeletons = (
   <>

@@ -14,7 +14,7 @@ import {
   StateMessage,
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { JobFallbackScreen } from "../job-alert/JobFallbackScreen";
+import { JobFallbackScreen } from "../shared/JobFallbackScreen";
 import {
   createNewQuoteValues,
   createRevisionValues,

@@ -40,7 +40,7 @@ function CallPartyButton({ job }: { job: BoardJob }): ReactElement | null {
   );
 }
 
-export function WorstJobCard({ job }: { job: BoardJob }): ReactElement {
+export function TopPriorityJobCard({ job }: { job: BoardJob }): ReactElement {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const repeatAlert = useRepeatJobAlert(job.id);

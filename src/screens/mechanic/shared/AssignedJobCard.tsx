@@ -9,7 +9,7 @@ import { Card, HighlightedCard, Text } from "../../../components/ui";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
-import { describeNet } from "../earnings/payout-labels";
+import { describeNet } from "./payout-labels";
 import { CardSummaryRow } from "./CardSummaryRow";
 
 function describeNextStep(job: Job): string {
