@@ -1,6 +1,6 @@
-import { getPhotoPath } from "../factories/photos";
 import { expect } from "./fixtures";
 import { fillField, findText, tapButton } from "./page-actions";
+import { chooseLibraryPhotos } from "./post-job-actions";
 
 export async function sendChatMessage(page, text) {
   await fillField(page, "Message", text);
@@ -9,9 +9,7 @@ export async function sendChatMessage(page, text) {
 
 export async function attachChatPhoto(page) {
   await tapButton(page, "Add a photo");
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(page, "Choose from library");
-  await (await fileChooser).setFiles(getPhotoPath("engine"));
+  await chooseLibraryPhotos(page, ["engine"]);
   await expect(findText(page, "Photo attached")).toBeVisible();
 }
 

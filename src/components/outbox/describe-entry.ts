@@ -2,7 +2,7 @@ import type {
   ChangeRequestEntry,
   OutboxEntry,
 } from "../../outbox/outbox-entry";
-import { formatCents } from "../../utils/money";
+import { formatAddition } from "../../utils/money";
 import { joinDetails } from "../../utils/text";
 import { JOB_STATUS_APPEARANCE } from "../job/job-labels";
 
@@ -13,7 +13,7 @@ export function formatAddedWork({
 }: ChangeRequestEntry): string {
   return joinDetails(
     addHours > 0 && `+${addHours} h`,
-    addPartsCents > 0 && `+${formatCents(addPartsCents)} parts`,
+    addPartsCents > 0 && `${formatAddition(addPartsCents)} parts`,
   );
 }
 

@@ -7,21 +7,10 @@ import type { RepairOutcome } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
-import { REPAIR_OUTCOME_APPEARANCE } from "../../../components/job/job-labels";
+import { RepairOutcomeChips } from "../../../components/job/RepairOutcomeChips";
 import { RequestErrorBanner } from "../../../components/screen";
-import {
-  ChoiceChips,
-  Column,
-  ConfirmSheet,
-  SectionLabel,
-} from "../../../components/ui";
+import { ConfirmSheet } from "../../../components/ui";
 import { createTextSchema } from "../../../utils/field-schemas";
-import { REPAIR_OUTCOMES } from "../../mechanic/active-job/useWorkSummaryForm";
-
-const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((outcome) => ({
-  value: outcome,
-  label: REPAIR_OUTCOME_APPEARANCE[outcome].label,
-}));
 
 const completionSchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),
@@ -73,17 +62,7 @@ export function CompleteJobSheet({
         placeholder="Shown on the Job Summary"
         multiline
       />
-      <Column gap="sm">
-        <SectionLabel>Outcome, if known</SectionLabel>
-        <ChoiceChips
-          accessibilityLabel="Outcome"
-          choices={OUTCOME_CHOICES}
-          selectedValue={repairOutcome}
-          onSelect={(outcome) =>
-            setRepairOutcome(outcome === repairOutcome ? undefined : outcome)
-          }
-        />
-      </Column>
+      <RepairOutcomeChips label="Outcome, if known" selectedOutcome={repairOutcome} onSelect={(outcome) => setRepairOutcome(outcome === repairOutcome ? undefined : outcome)} />
       <FormTextField
         control={form.control}
         name="reason"

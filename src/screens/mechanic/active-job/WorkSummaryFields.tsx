@@ -1,19 +1,9 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { FormTextField } from "../../../components/form/FormTextField";
-import { REPAIR_OUTCOME_APPEARANCE } from "../../../components/job/job-labels";
-import {
-  Card,
-  ChoiceChips,
-  Column,
-  SectionLabel,
-} from "../../../components/ui";
-import { REPAIR_OUTCOMES, type WorkSummaryForm } from "./useWorkSummaryForm";
-
-const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((value) => ({
-  value,
-  label: REPAIR_OUTCOME_APPEARANCE[value].label,
-}));
+import { RepairOutcomeChips } from "../../../components/job/RepairOutcomeChips";
+import { Card } from "../../../components/ui";
+import type { WorkSummaryForm } from "./useWorkSummaryForm";
 
 export function WorkSummaryFields({
   form,
@@ -34,15 +24,7 @@ export function WorkSummaryFields({
         hint="Saved on this phone as you type."
         multiline
       />
-      <Column gap="sm">
-        <SectionLabel>Outcome</SectionLabel>
-        <ChoiceChips
-          accessibilityLabel="Outcome"
-          choices={OUTCOME_CHOICES}
-          selectedValue={value}
-          onSelect={onChange}
-        />
-      </Column>
+      <RepairOutcomeChips label="Outcome" selectedOutcome={value} onSelect={onChange} />
     </Card>
   );
 }

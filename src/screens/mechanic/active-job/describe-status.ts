@@ -1,4 +1,5 @@
 import type { Job } from "../../../api/generated";
+import { formatJobEventTime } from "../../../components/job/job-labels";
 import {
   formatDriveTime,
   formatMiles,
@@ -6,9 +7,8 @@ import {
 } from "../../../utils/location";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
-import { formatAirportDateTime } from "../../../utils/time";
 
-function describeTravel(
+function describeRemainingTravel(
   { location, travelFromBase, airport }: Job,
   nowMs: number,
 ): string {
@@ -29,13 +29,11 @@ export function describeStatus(
   job: Job,
   nowMs: number,
 ): { title: string; subtitle: string } | undefined {
-  const { displayCode, timeZone } = job.airport;
+  const { displayCode } = job.airport;
   const netCents = job.price?.mechanicNetCents;
 
-  function describeTime(prefix: string, timestamp: string | null): string {
-    return timestamp === null
-      ? describeTravel(job, nowMs)
-      : `${prefix} ${formatAirportDateTime(timestamp, timeZone)}`;
+  function describeTime(label: string, timestamp: string | null): string {
+    return formatJobEventTime(label, timestamp, job) ?? describeRemainingTravel(job, nowMs);
   }
 
   switch (job.status) {
@@ -47,7 +45,7 @@ export function describeStatus(
     case "en_route":
       return {
         title: `On the way to ${displayCode}`,
-        subtitle: describeTravel(job, nowMs),
+        subtitle: describeRemainingTravel(job, nowMs),
       };
     case "working":
       return {

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import { LIMITS } from "../../../api/generated/limits";
+import { REPAIR_OUTCOMES } from "../../../components/job/job-labels";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import {
   findWorkSummaryDraft,
@@ -10,12 +11,6 @@ import {
   type WorkSummaryDraft,
 } from "../../../store/work-summary-drafts";
 import { createTextSchema } from "../../../utils/field-schemas";
-
-export const REPAIR_OUTCOMES = [
-  "repaired",
-  "needs_parts",
-  "diagnosis_only",
-] as const;
 
 const workSummarySchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),

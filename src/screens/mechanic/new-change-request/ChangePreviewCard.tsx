@@ -18,6 +18,7 @@ import {
   ValueRow,
 } from "../../../components/ui";
 import {
+  formatAddition,
   formatCents,
   formatCentsCompact,
   formatDeduction,
@@ -79,11 +80,11 @@ export function ChangePreviewCard({
             ? "Labour"
             : `Labour at ${formatCentsCompact(change.rateCents)}/h`
         }
-        value={`+${formatCents(change.addedLabourCents)}`}
+        value={formatAddition(change.addedLabourCents)}
       />
       <ValueRow
         label="Parts"
-        value={`+${formatCents(change.addedPartsCents)}`}
+        value={formatAddition(change.addedPartsCents)}
       />
       {change.addedDiscountCents > 0 && (
         <ValueRow

@@ -6,6 +6,7 @@ import { DiscardChangesSheet } from "../../../components/form/DiscardChangesShee
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import {
   RequestErrorBanner,
   Screen,
@@ -108,12 +109,7 @@ export function ChangeRequestForm({
             />
           </Column>
         </Row>
-        {job.mode === "budget" && (
-          <Banner tone="info" icon="information-circle-outline">
-            The budget covers all labour, so added hours are recorded and cost
-            nothing. Parts are paid on top.
-          </Banner>
-        )}
+        {job.mode === "budget" && <BudgetHoursNote />}
         <FormTextField
           control={control}
           name="reason"

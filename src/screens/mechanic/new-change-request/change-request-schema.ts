@@ -1,18 +1,11 @@
 import { z } from "zod";
 import { LIMITS } from "../../../api/generated/limits";
 import {
-  allowBlank,
   createHoursSchema,
   createMoneySchema,
   createTextSchema,
-  type FieldSchema,
 } from "../../../utils/field-schemas";
-
-function parseBlankAsZero(schema: FieldSchema<number>): FieldSchema<number> {
-  return allowBlank(schema).transform((amount) =>
-    amount === null ? 0 : amount,
-  );
-}
+import { parseBlankAsZero } from "../shared/parse-blank-as-zero";
 
 export const changeAmountsSchema = z
   .object({

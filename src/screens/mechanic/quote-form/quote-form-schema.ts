@@ -12,7 +12,8 @@ import {
   createMoneySchema,
   createTextSchema,
 } from "../../../utils/field-schemas";
-import { formatCentsCompact } from "../../../utils/money";
+import { formatCentsForInput } from "../../../utils/money";
+import { parseBlankAsZero } from "../shared/parse-blank-as-zero";
 
 const partsLineSchema = z.object({
   description: createTextSchema(LIMITS.partDescriptionLength, "Name the part"),
@@ -23,11 +24,7 @@ export const quoteFormSchema = z.object({
   etaAt: z.string().min(1, "Pick when you can arrive"),
   hours: createHoursSchema(LIMITS.quoteHours),
   rateCents: createMoneySchema(LIMITS.rateCents, "Enter your rate"),
-  // A blank call-out means that there is none.
-  calloutCents: z
-    .string()
-    .transform((text) => text.trim() || "0")
-    .pipe(createMoneySchema(LIMITS.calloutCents)),
+  calloutCents: parseBlankAsZero(createMoneySchema(LIMITS.calloutCents)),
   partsLines: z.array(partsLineSchema),
   note: allowBlank(createTextSchema(LIMITS.noteLength, "Write a note")),
 });
@@ -55,8 +52,8 @@ export function parsePreviewTerms(
   return previewTermsSchema.safeParse({ ...values, partsLines }).data ?? null;
 }
 
-function formatAmountText(cents: number | null = null): string {
-  return cents === null ? "" : formatCentsCompact(cents).replace("$", "");
+function formatOptionalAmount(cents: number | null = null): string {
+  return cents === null ? "" : formatCentsForInput(cents);
 }
 
 export function createNewQuoteValues(
@@ -65,8 +62,8 @@ export function createNewQuoteValues(
   return {
     etaAt: "",
     hours: "",
-    rateCents: formatAmountText(defaults?.rateCents),
-    calloutCents: formatAmountText(defaults?.calloutCents),
+    rateCents: formatOptionalAmount(defaults?.rateCents),
+    calloutCents: formatOptionalAmount(defaults?.calloutCents),
     partsLines: [],
     note: "",
   };
@@ -79,7 +76,7 @@ export function createRevisionValues(quote: Quote): QuoteFormValues {
     hours: String(quote.hours),
     partsLines: quote.partsLines.map(({ description, amountCents }) => ({
       description,
-      amountCents: formatAmountText(amountCents),
+      amountCents: formatCentsForInput(amountCents),
     })),
     note: quote.note ?? "",
   };
