@@ -22,6 +22,10 @@ export function findWorkSummaryDraft(
   return useWorkSummaryDraftStore.getState().draftsByJobId[jobId];
 }
 
+export function useWorkSummaryDraft(jobId: string): WorkSummaryDraft | undefined {
+  return useWorkSummaryDraftStore((state) => state.draftsByJobId[jobId]);
+}
+
 export async function saveWorkSummaryDraft(
   jobId: string,
   draft: WorkSummaryDraft,

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
+import { useDeviceAdapters } from "../../device/device-adapters";
 import type { OutboxEntry } from "../../outbox/outbox-entry";
 import { useOutboxStore } from "../../outbox/outbox-store";
 import { useEntryActions } from "../../outbox/useEntryActions";
-import { ConfirmSheet } from "../ui";
+import { deleteWorkSummaryDraft, findWorkSummaryDraft } from "../../store/work-summary-drafts";
+import { DeleteUnsentSheet } from "./DeleteUnsentSheet";
+import { getEntryWorkSummary } from "./describe-entry";
 
 interface DeleteEntriesSheetProps {
   /** The sheet is open while one of these is in the outbox, so it closes if they are sent meanwhile. */
@@ -10,29 +13,27 @@ interface DeleteEntriesSheetProps {
   onClose: () => void;
 }
 
+/** False for a draft that was edited after Done, since it holds text that the entry does not. */
+function hasIdenticalDraft(entry: OutboxEntry): boolean {
+  return findWorkSummaryDraft(entry.jobId)?.workSummary.trim() === getEntryWorkSummary(entry);
+}
+
 /** Render it outside the entries' rows, which unmount when they are deleted or recycled. */
-export function DeleteEntriesSheet({
-  entries,
-  onClose,
-}: DeleteEntriesSheetProps): ReactElement {
+export function DeleteEntriesSheet({ entries, onClose }: DeleteEntriesSheetProps): ReactElement {
+  const { crashReporter } = useDeviceAdapters();
   const { deleteEntries } = useEntryActions(entries);
   const isOpen = useOutboxStore((outbox) =>
     entries.some((entry) => outbox.entries.includes(entry)),
   );
 
-  return (
-    <ConfirmSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title="Delete without sending?"
-      message="It is saved only on this phone, so it cannot be recovered."
-      confirmLabel="Delete"
-      dismissLabel="Keep it"
-      isDestructive
-      onConfirm={() => {
-        deleteEntries();
-        onClose();
-      }}
-    />
-  );
+  function confirmDeletion(): void {
+    for (const { jobId } of entries.filter(hasIdenticalDraft)) {
+      deleteWorkSummaryDraft(jobId).catch(crashReporter.reportError);
+    }
+
+    deleteEntries();
+    onClose();
+  }
+
+  return <DeleteUnsentSheet isOpen={isOpen} onClose={onClose} onConfirm={confirmDeletion} />;
 }

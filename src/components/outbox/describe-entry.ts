@@ -17,6 +17,11 @@ export function formatAddedWork({
   );
 }
 
+/** Null for any entry but a Done. */
+export function getEntryWorkSummary(entry: OutboxEntry): string | null {
+  return entry.type === "status" && entry.change.status === "done" ? entry.change.workSummary : null;
+}
+
 /** `text` is what the user wrote, if anything. */
 export function describeEntry(entry: OutboxEntry): {
   label: string;
@@ -36,7 +41,7 @@ export function describeEntry(entry: OutboxEntry): {
     case "status":
       return {
         label: JOB_STATUS_APPEARANCE[entry.change.status].label,
-        text: entry.change.status === "done" ? entry.change.workSummary : null,
+        text: getEntryWorkSummary(entry),
       };
   }
 }

@@ -7,12 +7,13 @@ import { JobAlertScreen } from "./job-alert/JobAlertScreen";
 import { JobFallbackScreen } from "./shared/JobFallbackScreen";
 
 export function MechanicJobScreen({ route }: ScreenProps<"Job">): ReactElement {
+  const { jobId } = route.params;
   const user = useCurrentUser();
-  const jobQuery = useJob(route.params.jobId);
+  const jobQuery = useJob(jobId);
   const job = jobQuery.data;
 
   if (!job) {
-    return <JobFallbackScreen query={jobQuery} />;
+    return <JobFallbackScreen jobId={jobId} query={jobQuery} />;
   }
 
   // A tapped alert can change `jobId` on the open screen, and the key then resets its state.

@@ -7,6 +7,7 @@ import { mockListLayout } from "../../../../test/support/mock-list-layout";
 import { enqueueMessage, listEntries } from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
 import { storeMessage } from "../../../api/message-cache";
+import { updateMessageDraft } from "../../../store/message-drafts";
 import { ChatScreen } from "./ChatScreen";
 import { MessageBubble } from "./MessageBubble";
 
@@ -121,4 +122,13 @@ it("has no composer after cancellation", async () => {
     screen.getByText("This job was cancelled, so the chat is read-only."),
   ).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+});
+
+it("keeps a draft readable after cancellation", async () => {
+  await updateMessageDraft("job-1", { text: "The part number is 23048" });
+  await renderChat([], { status: "cancelled", allowedActions: ["open_chat"] });
+
+  await userEvent.press(screen.getByText("View draft"));
+
+  expect(screen.getByText("The part number is 23048")).toBeOnTheScreen();
 });

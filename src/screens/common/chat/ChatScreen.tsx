@@ -23,6 +23,7 @@ import { joinDetails } from "../../../utils/text";
 import { useChatItems } from "./chat-items";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
+import { ReadOnlyNotice } from "./ReadOnlyNotice";
 import { useReadReceipts } from "./useReadReceipts";
 
 function ChatSkeleton(): ReactElement {
@@ -71,7 +72,7 @@ function Chat({
           }
         />
       }
-      footer={<Composer job={job} />}
+      footer={isWritable ? <Composer jobId={job.id} /> : <ReadOnlyNotice job={job} />}
     >
       {items.length > 0 ? (
         // Queued messages show before the history has loaded. The list then starts again from the bottom.

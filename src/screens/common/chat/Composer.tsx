@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, useWindowDimensions } from "react-native";
-import type { Job } from "../../../api/generated";
 import { PhotoSourceSheet } from "../../../components/photo/PhotoSourceSheet";
 import {
-  Banner,
   FieldMessage,
   Icon,
   IconButton,
@@ -23,33 +21,15 @@ import {
 import { AttachedPhoto } from "./AttachedPhoto";
 import { useComposer } from "./useComposer";
 
-function describeReadOnlyState(job: Job): string {
-  if (job.mechanicId === null) {
-    return "The chat opens once a mechanic is matched.";
-  }
-
-  return job.status === "cancelled"
-    ? "This job was cancelled, so the chat is read-only."
-    : "This job is closed, so the chat is read-only.";
-}
-
-export function Composer({ job }: { job: Job }): ReactElement {
+export function Composer({ jobId }: { jobId: string }): ReactElement {
   const { draft, isSendable, errorMessage, setText, setPhoto, sendDraft } =
-    useComposer(job.id);
+    useComposer(jobId);
   const photoSheet = useSheet();
 
   // The input grows with its text, and returns to one line once that is sent.
   const emptyInputHeight =
     dimensions.touchTarget *
     Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-
-  if (!job.allowedActions.includes("send_message")) {
-    return (
-      <Banner tone="secondary" icon="lock-closed-outline">
-        {describeReadOnlyState(job)}
-      </Banner>
-    );
-  }
 
   return (
     <>

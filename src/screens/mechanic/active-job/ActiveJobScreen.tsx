@@ -15,6 +15,7 @@ import {
 import { useJobEntries } from "../../../outbox/outbox-store";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
+import { UnsentWorkSummaryCard } from "../shared/UnsentWorkSummaryCard";
 import { ActiveJobFooter, findMainAction } from "./ActiveJobFooter";
 import { ActiveJobMenu } from "./ActiveJobMenu";
 import { ChangeRequestRows } from "./ChangeRequestRows";
@@ -72,9 +73,7 @@ export function ActiveJobScreen({
         <RefusedEntryList entries={entries} />
         <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
         <LocationSharingCard job={job} />
-        {mainAction === "mark_done" && (
-          <WorkSummaryFields form={workSummaryForm} />
-        )}
+        {mainAction === "mark_done" ? <WorkSummaryFields form={workSummaryForm} /> : <UnsentWorkSummaryCard jobId={job.id} />}
         <LogbookCard job={job} profile={profile} />
         <OperatorCard job={job} />
         <ChangeRequestRows job={job} entries={entries} />

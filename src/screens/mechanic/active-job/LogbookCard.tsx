@@ -1,41 +1,16 @@
-import { useMutation } from "@tanstack/react-query";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import type { Job, MechanicProfile } from "../../../api/generated";
+import { CopyButton } from "../../../components/outbox/CopyButton";
 import {
   Button,
   Card,
   CardInset,
-  FieldMessage,
   ListRow,
   Sheet,
   Text,
 } from "../../../components/ui";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useSheet } from "../../../hooks/useSheet";
 import { createLogbookDraft } from "./logbook-draft";
-
-function CopyButton({ text }: { text: string }): ReactElement {
-  const {
-    mutate: copyText,
-    data: isCopied,
-    isError,
-  } = useMutation({ mutationFn: () => setStringAsync(text) });
-  useAnnouncement(isCopied ? "Copied" : undefined);
-
-  return (
-    <>
-      {(isError || isCopied === false) && (
-        <FieldMessage error="Could not copy. Press and hold the text to select it." />
-      )}
-      <Button
-        label={isCopied ? "Copied" : "Copy draft"}
-        icon={isCopied ? "checkmark" : "copy-outline"}
-        onPress={copyText}
-      />
-    </>
-  );
-}
 
 interface LogbookCardProps {
   job: Job;
@@ -78,7 +53,7 @@ export function LogbookCard({
             {draft}
           </Text>
         </CardInset>
-        <CopyButton text={draft} />
+        <CopyButton label="Copy draft" text={draft} />
       </Sheet>
     </Card>
   );

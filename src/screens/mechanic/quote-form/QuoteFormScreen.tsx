@@ -36,7 +36,7 @@ export function QuoteFormScreen({
   }
 
   if (!job) {
-    return <JobFallbackScreen query={jobQuery} />;
+    return <JobFallbackScreen jobId={jobId} query={jobQuery} />;
   }
 
   const header = (

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { getProblem } from "../../../api/errors";
 import type { JobQuery } from "../../../api/jobs";
+import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
 import {
   QueryFallbackScreen,
   Screen,
@@ -15,6 +16,8 @@ import {
   type IconName,
 } from "../../../components/ui";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { useJobEntries } from "../../../outbox/outbox-store";
+import { UnsentWorkSummaryCard } from "./UnsentWorkSummaryCard";
 
 const NOTICES_BY_PROBLEM_CODE: Record<
   string,
@@ -46,13 +49,16 @@ const NOTICES_BY_PROBLEM_CODE: Record<
   },
 };
 
-/** Takes the place of a job that is loading, failed to load, or is no longer open to the mechanic. */
+/** Shown for a job that is loading, failed to load, or is no longer open to the mechanic. */
 export function JobFallbackScreen({
+  jobId,
   query,
 }: {
+  jobId: string;
   query: JobQuery;
 }): ReactElement {
   const navigation = useNavigation();
+  const entries = useJobEntries(jobId);
   const problem = getProblem(query.error);
   const notice = problem && NOTICES_BY_PROBLEM_CODE[problem.code];
   useAnnouncement(notice?.title);
@@ -91,6 +97,8 @@ export function JobFallbackScreen({
     >
       <ScrollContent>
         <StateMessage tone="secondary" {...notice} />
+<RefusedEntryList entries={entries} />
+<UnsentWorkSummaryCard jobId={jobId} />
       </ScrollContent>
     </Screen>
   );
