@@ -7,16 +7,15 @@ import {
   type ReactElement,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ChatHistory } from "../../../api/messages";
 import { DeleteEntriesSheet } from "../../../components/outbox/DeleteEntriesSheet";
 import type { OutboxEntry } from "../../../outbox/outbox-entry";
 import { getItemKey, isUnsent, type ChatItem } from "./chat-items";
+import { ChatScrollView } from "./ChatScrollView";
 import { HistoryStatus } from "./HistoryStatus";
 import { MessageRow } from "./MessageRow";
 
-/** A received message scrolls into view only if the user is within this share of a screen from the end. */
+/** A received message scrolls into view only if the user is within this fraction of the viewport from the end. */
 const AUTOSCROLL_THRESHOLD = 0.3;
 
 const SCROLL_BEHAVIOR = {
@@ -32,7 +31,6 @@ export function MessageList({
   items: ChatItem[];
   history: ChatHistory;
 }): ReactElement {
-  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ChatItem>>(null);
   const [entriesToDelete, setEntriesToDelete] = useState<OutboxEntry[]>([]);
 
@@ -56,23 +54,18 @@ export function MessageList({
 
   return (
     <View style={styles.viewport}>
-      {/* The list moves with the composer, so that the latest messages stay above the keyboard. */}
-      <KeyboardStickyView
-        offset={{ opened: insets.bottom }}
-        style={styles.list}
-      >
         <FlashList
           ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={getItemKey}
+renderScrollComponent={ChatScrollView}
           maintainVisibleContentPosition={SCROLL_BEHAVIOR}
           onStartReached={history.loadEarlierMessages}
           onStartReachedThreshold={1}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
         />
-      </KeyboardStickyView>
       <HistoryStatus history={history} />
       <DeleteEntriesSheet
         entries={entriesToDelete}
@@ -82,7 +75,4 @@ export function MessageList({
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: "hidden" },
-  list: { flex: 1 },
-});
+const styles = StyleSheet.create({ viewport: { flex: 1 } });
