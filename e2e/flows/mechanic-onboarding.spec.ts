@@ -15,6 +15,7 @@ import { expect, test } from "../support/fixtures";
 import { addIdentityPhoto, fillApplication } from "../support/mechanic-actions";
 import {
   fillField,
+  findField,
   findSheet,
   findText,
   tapButton,
@@ -37,6 +38,29 @@ test("a mechanic applies through the form", async ({ server, openApp }) => {
     radiusNm: 100,
     qualifications: ["inspection_authorization"],
   });
+});
+
+test("an unfinished application survives a restart", async ({ server, openApp }) => {
+  const page = await openApp(await createNewMechanic(server), "/onboarding");
+  await fillApplication(page);
+
+  await page.reload();
+  await tapButton(page, "Submit application");
+
+  await expect(findText(page, "Under review")).toBeVisible();
+  await expect(findText(page, "KAPA · 100 nm radius")).toBeVisible();
+});
+
+test("a discarded application is not restored", async ({ server, openApp }) => {
+  const page = await openApp(await createNewMechanic(server));
+  await tapButton(page, "Start application");
+  await fillField(page, "Legal name", "Dana Reyes");
+
+  await tapButton(page, "Back");
+  await tapButton(findSheet(page), "Discard");
+  await tapButton(page, "Start application");
+
+  await expect(findField(page, "Legal name")).toHaveValue("");
 });
 
 test('a pending mechanic sees "Under review" and no jobs', async ({

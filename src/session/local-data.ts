@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from "../device/device-adapters";
 import { useTrackingStore } from "../location/tracking-store";
 import { useOutboxStore } from "../outbox/outbox-store";
+import { useApplicationDraftStore } from "../store/application-draft";
 import {
   loadPersistedStore,
   resetPersistedStore,
@@ -15,6 +16,7 @@ async function applyToAccountStores(
 ): Promise<void> {
   await Promise.all([
     operation(useOutboxStore),
+    operation(useApplicationDraftStore),
     operation(useMessageDraftStore),
     operation(usePostJobDraftStore),
     operation(useWorkSummaryDraftStore),

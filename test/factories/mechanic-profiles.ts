@@ -25,6 +25,7 @@ export function createMechanicProfile(values = {}) {
     suspendReason: null,
     appliedAt: "2027-01-02T16:32:00.000Z",
     applicationVersion: 1,
+    fieldsRequiringReview: ["legalName", "certNumber", "idDocKey", "selfieKey"],
     legalName: "Dana Marie Ortiz",
     certNumber: "3512877",
     idDocKey: "id-photo-1",

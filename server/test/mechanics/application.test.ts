@@ -194,3 +194,17 @@ describe("a later application", () => {
     });
   });
 });
+
+describe("fieldsRequiringReview", () => {
+  it("lists the identity fields of an approved mechanic", async () => {
+    const profile = await fetchProfile(await createApprovedApplicant());
+
+    expect(profile.fieldsRequiringReview).toEqual(["legalName", "certNumber", "idDocKey", "selfieKey"]);
+  });
+
+  it("is empty for a pending mechanic", async () => {
+    const profile = await fetchProfile(await createPendingApplicant());
+
+    expect(profile.fieldsRequiringReview).toEqual([]);
+  });
+});

@@ -1,6 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import type { MechanicProfile } from "../../../api/generated";
 import { useSubmitApplication } from "../../../api/mechanic-profile";
 import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
@@ -17,13 +15,10 @@ import {
   FieldMessage,
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
-import {
-  applicationSchema,
-  createApplicationValues,
-} from "./application-schema";
 import { ApplicationStatusBanner } from "./ApplicationStatusBanner";
 import { CoverageFields } from "./CoverageFields";
-import { IDENTITY_FIELD_NAMES, IdentityFields } from "./IdentityFields";
+import { IdentityFields } from "./IdentityFields";
+import { useApplicationForm } from "./useApplicationForm";
 
 function getSubmitLabel(profile: MechanicProfile | null): string {
   if (!profile) {
@@ -49,16 +44,14 @@ export function ApplicationForm({
 }: ApplicationFormProps): ReactElement {
   const submitApplication = useSubmitApplication();
   const reviewWarning = useSheet();
-  const form = useForm({
-    resolver: zodResolver(applicationSchema),
-    defaultValues: createApplicationValues(profile),
-  });
-  const { dirtyFields, errors, isDirty } = form.formState;
+  const { form, values, hasUnsavedChanges, deleteDraft } = useApplicationForm(profile);
+  const { errors } = form.formState;
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
     form,
     async (application) => {
       await submitApplication.mutateAsync(application);
+      deleteDraft();
       onSubmitted();
     },
     {
@@ -70,9 +63,7 @@ export function ApplicationForm({
     },
   );
 
-  const returnsToReview =
-    profile?.status === "approved" &&
-    IDENTITY_FIELD_NAMES.some((name) => dirtyFields[name]);
+  const requiresReview = profile?.fieldsRequiringReview.some((name) => values[name] !== profile[name]);
 
   // These fields cannot take the focus, so their message can be scrolled out of view.
   const unfocusableFieldError =
@@ -96,7 +87,7 @@ export function ApplicationForm({
             label={getSubmitLabel(profile)}
             isBusy={isSubmitting}
             onPress={
-              returnsToReview
+              requiresReview
                 ? form.handleSubmit(reviewWarning.openSheet)
                 : submitForm
             }
@@ -120,7 +111,7 @@ export function ApplicationForm({
         isDestructive
         onConfirm={confirmReturnToReview}
       />
-      <DiscardChangesSheet hasUnsavedChanges={isDirty && !isSubmitting} />
+      <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges && !isSubmitting} onDiscard={deleteDraft} />
     </Screen>
   );
 }

@@ -6,13 +6,6 @@ import { PhotoField } from "../../../components/photo/PhotoField";
 import { Column, FieldMessage, SectionLabel } from "../../../components/ui";
 import type { ApplicationControl } from "./application-schema";
 
-export const IDENTITY_FIELD_NAMES = [
-  "idDocKey",
-  "selfieKey",
-  "legalName",
-  "certNumber",
-] as const;
-
 const PHOTO_FIELD_PROPS = {
   idDocKey: {
     label: "Government ID",
@@ -61,7 +54,6 @@ interface IdentityFieldsProps {
   onFocusField: (name: "certNumber") => void;
 }
 
-/** The photos come before any typed field, because Android can end the app behind the camera. */
 export function IdentityFields({
   control,
   onFocusField,

@@ -6,13 +6,17 @@ import {
   mockRoute,
 } from "../../../../test/support/mock-api";
 import { renderScreen } from "../../../../test/support/render-screen";
+import { setApplicationDraft } from "../../../store/application-draft";
 import { OnboardingScreen } from "./OnboardingScreen";
+
+beforeEach(() => setApplicationDraft(null));
 
 async function renderResubmission() {
   mockRoute(
     "GET /mechanic/profile",
     createMechanicProfile({
       status: "rejected",
+      fieldsRequiringReview: [],
       rejectReason: "The selfie is too dark.",
     }),
   );

@@ -1,9 +1,10 @@
-import type { Control } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import type { Airport, MechanicProfile } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
 import { radiusSchema } from "../../../components/mechanic/RadiusField";
+import type { ApplicationValues } from "../../../store/application-draft";
 import { createTextSchema } from "../../../utils/field-schemas";
 
 const DEFAULT_RADIUS_NM = 50;
@@ -33,13 +34,9 @@ export const applicationSchema = z.object({
   qualifications: z.array(z.enum(QUALIFICATIONS)),
 });
 
-type ApplicationValues = z.input<typeof applicationSchema>;
+export type ApplicationFormMethods = UseFormReturn<ApplicationValues, unknown, z.output<typeof applicationSchema>>;
 
-export type ApplicationControl = Control<
-  ApplicationValues,
-  unknown,
-  z.output<typeof applicationSchema>
->;
+export type ApplicationControl = ApplicationFormMethods["control"];
 
 export function createApplicationValues(
   profile: MechanicProfile | null,
