@@ -72,6 +72,17 @@ test("a mechanic changes their base and radius", async ({
     .toMatchObject({ baseAirport: "KBJC", radiusNm: 120 });
 });
 
+test("opening the application asks about unsaved profile changes first", async ({ server, openApp }) => {
+  const page = await openApp(await createApprovedMechanic(server), "/profile");
+  await tapButton(page, "Edit profile");
+  await fillField(page, "Alert radius", "64");
+
+  await tapButton(page, /A&P/);
+  await tapButton(findSheet(page), "Discard");
+
+  await expect(findText(page, "Your application")).toBeVisible();
+});
+
 test("a qualification that a mechanic adds awaits approval", async ({
   server,
   openApp,

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { MechanicProfile } from "../../../../api/generated";
 import {
@@ -16,6 +16,11 @@ export function CertificateLink({
 }): ReactElement {
   const navigation = useNavigation();
 
+  // Both forms edit the base and the radius, so Edit profile must not stay mounted with stale values.
+  function openApplication(): void {
+    navigation.dispatch(StackActions.replace("Onboarding"));
+  }
+
   return (
     <Column gap="sm">
       <SectionLabel>Legal name and certificate</SectionLabel>
@@ -24,7 +29,7 @@ export function CertificateLink({
           icon="id-card-outline"
           title={profile.legalName}
           subtitle={`A&P ${profile.certNumber}`}
-          onPress={() => navigation.navigate("Onboarding")}
+          onPress={openApplication}
         />
       </RowGroup>
       <FieldMessage hint="If you change either, dispatch verifies you again." />
