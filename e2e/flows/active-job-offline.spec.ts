@@ -1,3 +1,4 @@
+import { HOUR_MS } from "../../src/utils/time";
 import { createApprovedMechanic } from "../factories/accounts";
 import {
   advanceJob,
@@ -14,8 +15,6 @@ import {
   reconnectNetwork,
   tapButton,
 } from "../support/page-actions";
-
-const HOUR_MS = 3_600_000;
 
 async function openJobAndDisconnect(openApp, { job, mechanic }) {
   const page = await openApp(mechanic, `/jobs/${job.id}`);

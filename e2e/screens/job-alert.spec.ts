@@ -14,6 +14,7 @@ import {
   findSheet,
   findText,
   reconnectNetwork,
+  suspendRequests,
   tapButton,
 } from "../support/page-actions";
 
@@ -41,6 +42,20 @@ test("a budget job, offline, and taken", async ({ server, openApp }) => {
   await reconnectNetwork(page);
   await expect(findText(page, "Job already taken")).toBeVisible();
   await captureScreen(page, "job-alert/taken");
+});
+
+test("accepting, then cancelled", async ({ server, openApp }) => {
+  const mechanic = await createApprovedMechanic(server);
+  const { job, operator } = await createPostedBudgetJob(server);
+  const page = await openApp(mechanic, `/jobs/${job.id}`);
+  await suspendRequests(page, "/jobs/*/accept");
+  await tapButton(page, "Accept at $800");
+  await expect(findButton(page, "Accept at $800")).toBeDisabled();
+  await captureScreen(page, "job-alert/accepting");
+
+  await operator.api.post(`/jobs/${job.id}/cancel`);
+  await expect(findText(page, /^This job was called off/)).toBeVisible();
+  await captureScreen(page, "job-alert/cancelled");
 });
 
 test("large content", async ({ server, openApp }) => {

@@ -31,6 +31,10 @@ test("an operator's profile, form and deletion", async ({
   await expect(findButton(page, "Edit profile")).toBeVisible();
   await captureScreen(page, "profile/operator");
 
+  await tapButton(page, /^Sign out everywhere/);
+  await captureScreen(page, "profile/sign-out-everywhere");
+  await tapButton(findSheet(page), "Not now");
+
   await tapButton(page, "Edit profile");
   await fillField(page, "Phone", "555-0142");
   await tapButton(page, "Save");

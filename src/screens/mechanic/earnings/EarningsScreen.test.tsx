@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { createEarnings } from "../../../../test/factories/earnings";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
 import {
@@ -7,19 +8,6 @@ import {
 } from "../../../../test/support/mock-api";
 import { renderWithProviders } from "../../../../test/support/render";
 import { EarningsScreen } from "./EarningsScreen";
-
-const EARNINGS = {
-  payoutSchedule: "weekly",
-  payoutAccountLast4: "6789",
-  nextPayoutDate: "2027-01-15",
-  nextPayoutCents: 126_250,
-  nextPayoutJobCount: 2,
-  heldCents: 0,
-  heldJobCount: 0,
-  heldJobs: [],
-  weeks: [{ startDate: "2027-01-04", netCents: 194_250 }],
-  weeksTotalCents: 194_250,
-};
 
 const SENT_PAYOUT = {
   id: "payout-1",
@@ -41,7 +29,7 @@ const SENT_PAYOUT = {
 beforeEach(() => {
   mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
-  mockRoute("GET /mechanic/earnings", EARNINGS);
+  mockRoute("GET /mechanic/earnings", createEarnings());
   mockRoute("GET /mechanic/payouts", {
     items: [SENT_PAYOUT],
     nextCursor: null,
