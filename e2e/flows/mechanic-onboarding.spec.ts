@@ -40,7 +40,10 @@ test("a mechanic applies through the form", async ({ server, openApp }) => {
   });
 });
 
-test("an unfinished application survives a restart", async ({ server, openApp }) => {
+test("an unfinished application survives a restart", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await createNewMechanic(server), "/onboarding");
   await fillApplication(page);
 

@@ -72,7 +72,10 @@ test("a mechanic changes their base and radius", async ({
     .toMatchObject({ baseAirport: "KBJC", radiusNm: 120 });
 });
 
-test("opening the application asks about unsaved profile changes first", async ({ server, openApp }) => {
+test("opening the application asks about unsaved profile changes first", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await createApprovedMechanic(server), "/profile");
   await tapButton(page, "Edit profile");
   await fillField(page, "Alert radius", "64");

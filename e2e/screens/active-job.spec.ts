@@ -97,26 +97,40 @@ test("queued, then refused", async ({ server, openApp }) => {
   await captureScreen(page, "active-job/refused");
 });
 
-test("a report, then closed by dispatch before Done", async ({ server, openApp }) => {
+test("a report, then closed by dispatch before Done", async ({
+  server,
+  openApp,
+}) => {
   const dispatcher = await createDispatcher(server);
-  const { job, mechanic } = await advanceJob(await createHiredJob(server), "working");
+  const { job, mechanic } = await advanceJob(
+    await createHiredJob(server),
+    "working",
+  );
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await fillField(page, "Work Summary", WORK_SUMMARY);
 
   await tapButton(page, "More actions");
   await tapButton(page, /^Report a problem/);
-  await fillField(page, "What went wrong", "The operator towed the aircraft away.");
+  await fillField(
+    page,
+    "What went wrong",
+    "The operator towed the aircraft away.",
+  );
   await captureScreen(page, "active-job/report");
 
   await tapButton(page, "Send to dispatch");
   await findText(page, /^Dispatch is looking into it/).scrollIntoViewIfNeeded();
   await captureScreen(page, "active-job/reported");
 
-  await dispatcher.api.post(`/dispatch/jobs/${job.id}/close`, { reason: "The aircraft has left the airport." });
+  await dispatcher.api.post(`/dispatch/jobs/${job.id}/close`, {
+    reason: "The aircraft has left the airport.",
+  });
   await expect(findText(page, "Your unsent work summary")).toBeVisible();
   await captureScreen(page, "active-job/closed");
 
-  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, { reason: "Certificate under review." });
+  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, {
+    reason: "Certificate under review.",
+  });
   await page.reload();
   await expect(findText(page, "Job not available")).toBeVisible();
   await captureScreen(page, "active-job/suspended");

@@ -3,7 +3,10 @@ import savedDraft from "../../test/fixtures/application-draft-v1.json";
 import { findDraftValues, useApplicationDraftStore } from "./application-draft";
 
 async function loadFirstApplicationDraft() {
-  await AsyncStorage.setItem("rampside.applicationDraft", JSON.stringify(savedDraft));
+  await AsyncStorage.setItem(
+    "rampside.applicationDraft",
+    JSON.stringify(savedDraft),
+  );
   await useApplicationDraftStore.persist.rehydrate();
 }
 

@@ -23,12 +23,18 @@ export const useApplicationDraftStore = createPersistedStore<{
 }>({ draft: null }, { name: "rampside.applicationDraft", version: 1 });
 
 /** Ignores a draft that a later submission has superseded. */
-export function findDraftValues(applicationVersion: number | null): ApplicationValues | undefined {
+export function findDraftValues(
+  applicationVersion: number | null,
+): ApplicationValues | undefined {
   const { draft } = useApplicationDraftStore.getState();
-  return draft?.applicationVersion === applicationVersion ? draft.values : undefined;
+  return draft?.applicationVersion === applicationVersion
+    ? draft.values
+    : undefined;
 }
 
 /** Null deletes the draft. */
-export async function setApplicationDraft(draft: ApplicationDraft | null): Promise<void> {
+export async function setApplicationDraft(
+  draft: ApplicationDraft | null,
+): Promise<void> {
   await useApplicationDraftStore.setState({ draft });
 }

@@ -22,7 +22,9 @@ export function findWorkSummaryDraft(
   return useWorkSummaryDraftStore.getState().draftsByJobId[jobId];
 }
 
-export function useWorkSummaryDraft(jobId: string): WorkSummaryDraft | undefined {
+export function useWorkSummaryDraft(
+  jobId: string,
+): WorkSummaryDraft | undefined {
   return useWorkSummaryDraftStore((state) => state.draftsByJobId[jobId]);
 }
 

@@ -199,7 +199,12 @@ describe("fieldsRequiringReview", () => {
   it("lists the identity fields of an approved mechanic", async () => {
     const profile = await fetchProfile(await createApprovedApplicant());
 
-    expect(profile.fieldsRequiringReview).toEqual(["legalName", "certNumber", "idDocKey", "selfieKey"]);
+    expect(profile.fieldsRequiringReview).toEqual([
+      "legalName",
+      "certNumber",
+      "idDocKey",
+      "selfieKey",
+    ]);
   });
 
   it("is empty for a pending mechanic", async () => {

@@ -4,12 +4,19 @@ import type { ComponentProps, ReactElement } from "react";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Button, FieldMessage } from "../ui";
 
-interface CopyButtonProps extends Pick<ComponentProps<typeof Button>, "label" | "variant"> {
+interface CopyButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  "label" | "variant"
+> {
   /** Also show it as selectable text, which the error message refers to. */
   text: string;
 }
 
-export function CopyButton({ text, label, variant }: CopyButtonProps): ReactElement {
+export function CopyButton({
+  text,
+  label,
+  variant,
+}: CopyButtonProps): ReactElement {
   const {
     mutate: copyText,
     data: isCopied,

@@ -3,7 +3,10 @@ import { useDeviceAdapters } from "../../device/device-adapters";
 import type { OutboxEntry } from "../../outbox/outbox-entry";
 import { useOutboxStore } from "../../outbox/outbox-store";
 import { useEntryActions } from "../../outbox/useEntryActions";
-import { deleteWorkSummaryDraft, findWorkSummaryDraft } from "../../store/work-summary-drafts";
+import {
+  deleteWorkSummaryDraft,
+  findWorkSummaryDraft,
+} from "../../store/work-summary-drafts";
 import { DeleteUnsentSheet } from "./DeleteUnsentSheet";
 import { getEntryWorkSummary } from "./describe-entry";
 
@@ -15,11 +18,17 @@ interface DeleteEntriesSheetProps {
 
 /** False for a draft that was edited after Done, since it holds text that the entry does not. */
 function hasIdenticalDraft(entry: OutboxEntry): boolean {
-  return findWorkSummaryDraft(entry.jobId)?.workSummary.trim() === getEntryWorkSummary(entry);
+  return (
+    findWorkSummaryDraft(entry.jobId)?.workSummary.trim() ===
+    getEntryWorkSummary(entry)
+  );
 }
 
 /** Render it outside the entries' rows, which unmount when they are deleted or recycled. */
-export function DeleteEntriesSheet({ entries, onClose }: DeleteEntriesSheetProps): ReactElement {
+export function DeleteEntriesSheet({
+  entries,
+  onClose,
+}: DeleteEntriesSheetProps): ReactElement {
   const { crashReporter } = useDeviceAdapters();
   const { deleteEntries } = useEntryActions(entries);
   const isOpen = useOutboxStore((outbox) =>
@@ -35,5 +44,11 @@ export function DeleteEntriesSheet({ entries, onClose }: DeleteEntriesSheetProps
     onClose();
   }
 
-  return <DeleteUnsentSheet isOpen={isOpen} onClose={onClose} onConfirm={confirmDeletion} />;
+  return (
+    <DeleteUnsentSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onConfirm={confirmDeletion}
+    />
+  );
 }

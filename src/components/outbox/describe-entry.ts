@@ -19,7 +19,9 @@ export function formatAddedWork({
 
 /** Null for any entry but a Done. */
 export function getEntryWorkSummary(entry: OutboxEntry): string | null {
-  return entry.type === "status" && entry.change.status === "done" ? entry.change.workSummary : null;
+  return entry.type === "status" && entry.change.status === "done"
+    ? entry.change.workSummary
+    : null;
 }
 
 /** `text` is what the user wrote, if anything. */

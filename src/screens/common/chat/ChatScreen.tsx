@@ -72,7 +72,9 @@ function Chat({
           }
         />
       }
-      footer={isWritable ? <Composer jobId={job.id} /> : <ReadOnlyNotice job={job} />}
+      footer={
+        isWritable ? <Composer jobId={job.id} /> : <ReadOnlyNotice job={job} />
+      }
     >
       {items.length > 0 ? (
         // Queued messages show before the history has loaded. The list then starts again from the bottom.

@@ -54,18 +54,18 @@ export function MessageList({
 
   return (
     <View style={styles.viewport}>
-        <FlashList
-          ref={listRef}
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-renderScrollComponent={ChatScrollView}
-          maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-          onStartReached={history.loadEarlierMessages}
-          onStartReachedThreshold={1}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-        />
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        renderScrollComponent={ChatScrollView}
+        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        onStartReached={history.loadEarlierMessages}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
       <HistoryStatus history={history} />
       <DeleteEntriesSheet
         entries={entriesToDelete}

@@ -25,7 +25,11 @@ export function ReadOnlyNotice({ job }: { job: Job }): ReactElement {
       <Banner
         tone="secondary"
         icon="lock-closed-outline"
-        action={draftText === "" ? undefined : { label: "View draft", onPress: draftSheet.openSheet }}
+        action={
+          draftText === ""
+            ? undefined
+            : { label: "View draft", onPress: draftSheet.openSheet }
+        }
       >
         {describeReadOnlyState(job)}
       </Banner>

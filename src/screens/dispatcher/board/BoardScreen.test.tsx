@@ -13,19 +13,22 @@ const PHONES = { operator: "3035550142", mechanic: "3035550177" };
 it.each([
   ["mechanic", "mechanic_late"],
   ["operator", "unpaid"],
-])("calls the %s when the top-priority job's reason is %s", async (party, reason) => {
-  const job = createDispatchJob({
-    contactPhone: PHONES.operator,
-    mechanicPhone: PHONES.mechanic,
-    attentionItems: [{ reason, since: "2027-01-09T16:00:00.000Z" }],
-  });
-  const deviceAdapters = createMockDeviceAdapters();
-  mockRoute("GET /dispatch/jobs", createBoard([job]));
-  renderDispatcherScreen(<BoardScreen />, { deviceAdapters });
+])(
+  "calls the %s when the top-priority job's reason is %s",
+  async (party, reason) => {
+    const job = createDispatchJob({
+      contactPhone: PHONES.operator,
+      mechanicPhone: PHONES.mechanic,
+      attentionItems: [{ reason, since: "2027-01-09T16:00:00.000Z" }],
+    });
+    const deviceAdapters = createMockDeviceAdapters();
+    mockRoute("GET /dispatch/jobs", createBoard([job]));
+    renderDispatcherScreen(<BoardScreen />, { deviceAdapters });
 
-  await userEvent.press(await screen.findByText(`Call ${party}`));
+    await userEvent.press(await screen.findByText(`Call ${party}`));
 
-  expect(deviceAdapters.externalApps.startCall).toHaveBeenCalledWith(
-    PHONES[party],
-  );
-});
+    expect(deviceAdapters.externalApps.startCall).toHaveBeenCalledWith(
+      PHONES[party],
+    );
+  },
+);

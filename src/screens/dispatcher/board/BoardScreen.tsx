@@ -32,7 +32,9 @@ export function BoardScreen(): ReactElement {
 
   const listHeader = !isSearching && counts && (
     <>
-      {topPriorityJob && <TopPriorityJobCard key={topPriorityJob.id} job={topPriorityJob} />}
+      {topPriorityJob && (
+        <TopPriorityJobCard key={topPriorityJob.id} job={topPriorityJob} />
+      )}
       <BoardCountTiles counts={counts} group={group} onSelectGroup={setGroup} />
       {(topPriorityJob || group !== "attention") && (
         <GroupHeading group={group} onClear={() => setGroup("attention")} />

@@ -62,7 +62,13 @@ export function CompleteJobSheet({
         placeholder="Shown on the Job Summary"
         multiline
       />
-      <RepairOutcomeChips label="Outcome, if known" selectedOutcome={repairOutcome} onSelect={(outcome) => setRepairOutcome(outcome === repairOutcome ? undefined : outcome)} />
+      <RepairOutcomeChips
+        label="Outcome, if known"
+        selectedOutcome={repairOutcome}
+        onSelect={(outcome) =>
+          setRepairOutcome(outcome === repairOutcome ? undefined : outcome)
+        }
+      />
       <FormTextField
         control={form.control}
         name="reason"

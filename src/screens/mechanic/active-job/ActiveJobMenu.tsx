@@ -11,7 +11,11 @@ export function ActiveJobMenu({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-<JobMenu job={job} cancelSubtitle="Possible until you are on the way" onCancelSelect={cancelSheet.openSheet} />
+      <JobMenu
+        job={job}
+        cancelSubtitle="Possible until you are on the way"
+        onCancelSelect={cancelSheet.openSheet}
+      />
       <ReasonSheet
         {...cancelSheet.sheetProps}
         title="Cancel this job?"

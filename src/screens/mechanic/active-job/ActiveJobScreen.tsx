@@ -73,7 +73,11 @@ export function ActiveJobScreen({
         <RefusedEntryList entries={entries} />
         <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
         <LocationSharingCard job={job} />
-        {mainAction === "mark_done" ? <WorkSummaryFields form={workSummaryForm} /> : <UnsentWorkSummaryCard jobId={job.id} />}
+        {mainAction === "mark_done" ? (
+          <WorkSummaryFields form={workSummaryForm} />
+        ) : (
+          <UnsentWorkSummaryCard jobId={job.id} />
+        )}
         <LogbookCard job={job} profile={profile} />
         <OperatorCard job={job} />
         <ChangeRequestRows job={job} entries={entries} />

@@ -24,7 +24,11 @@ export function WorkSummaryFields({
         hint="Saved on this phone as you type."
         multiline
       />
-      <RepairOutcomeChips label="Outcome" selectedOutcome={value} onSelect={onChange} />
+      <RepairOutcomeChips
+        label="Outcome"
+        selectedOutcome={value}
+        onSelect={onChange}
+      />
     </Card>
   );
 }

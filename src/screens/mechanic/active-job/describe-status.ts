@@ -33,7 +33,10 @@ export function describeStatus(
   const netCents = job.price?.mechanicNetCents;
 
   function describeTime(label: string, timestamp: string | null): string {
-    return formatJobEventTime(label, timestamp, job) ?? describeRemainingTravel(job, nowMs);
+    return (
+      formatJobEventTime(label, timestamp, job) ??
+      describeRemainingTravel(job, nowMs)
+    );
   }
 
   switch (job.status) {

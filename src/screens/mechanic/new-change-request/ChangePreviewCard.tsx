@@ -82,10 +82,7 @@ export function ChangePreviewCard({
         }
         value={formatAddition(change.addedLabourCents)}
       />
-      <ValueRow
-        label="Parts"
-        value={formatAddition(change.addedPartsCents)}
-      />
+      <ValueRow label="Parts" value={formatAddition(change.addedPartsCents)} />
       {change.addedDiscountCents > 0 && (
         <ValueRow
           label={`Repeat discount · ${change.discountPercent}%`}

@@ -44,7 +44,8 @@ export function ApplicationForm({
 }: ApplicationFormProps): ReactElement {
   const submitApplication = useSubmitApplication();
   const reviewWarning = useSheet();
-  const { form, values, hasUnsavedChanges, deleteDraft } = useApplicationForm(profile);
+  const { form, values, hasUnsavedChanges, deleteDraft } =
+    useApplicationForm(profile);
   const { errors } = form.formState;
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
@@ -63,7 +64,9 @@ export function ApplicationForm({
     },
   );
 
-  const requiresReview = profile?.fieldsRequiringReview.some((name) => values[name] !== profile[name]);
+  const requiresReview = profile?.fieldsRequiringReview.some(
+    (name) => values[name] !== profile[name],
+  );
 
   // These fields cannot take the focus, so their message can be scrolled out of view.
   const unfocusableFieldError =
@@ -111,7 +114,10 @@ export function ApplicationForm({
         isDestructive
         onConfirm={confirmReturnToReview}
       />
-      <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges && !isSubmitting} onDiscard={deleteDraft} />
+      <DiscardChangesSheet
+        hasUnsavedChanges={hasUnsavedChanges && !isSubmitting}
+        onDiscard={deleteDraft}
+      />
     </Screen>
   );
 }

@@ -34,7 +34,11 @@ export const applicationSchema = z.object({
   qualifications: z.array(z.enum(QUALIFICATIONS)),
 });
 
-export type ApplicationFormMethods = UseFormReturn<ApplicationValues, unknown, z.output<typeof applicationSchema>>;
+export type ApplicationFormMethods = UseFormReturn<
+  ApplicationValues,
+  unknown,
+  z.output<typeof applicationSchema>
+>;
 
 export type ApplicationControl = ApplicationFormMethods["control"];
 

@@ -97,8 +97,8 @@ export function JobFallbackScreen({
     >
       <ScrollContent>
         <StateMessage tone="secondary" {...notice} />
-<RefusedEntryList entries={entries} />
-<UnsentWorkSummaryCard jobId={jobId} />
+        <RefusedEntryList entries={entries} />
+        <UnsentWorkSummaryCard jobId={jobId} />
       </ScrollContent>
     </Screen>
   );

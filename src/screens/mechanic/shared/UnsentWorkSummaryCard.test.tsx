@@ -3,22 +3,36 @@ import { setStringAsync } from "expo-clipboard";
 import { createMatchedJob } from "../../../../test/factories/jobs";
 import { createMechanicProfile } from "../../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../../test/factories/users";
-import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { enqueueStatus, listEntries } from "../../../../test/support/outbox";
 import { renderScreen } from "../../../../test/support/render-screen";
 import { queryClient } from "../../../api/query-client";
 import { updateEntry } from "../../../outbox/outbox-store";
-import { findWorkSummaryDraft, saveWorkSummaryDraft } from "../../../store/work-summary-drafts";
+import {
+  findWorkSummaryDraft,
+  saveWorkSummaryDraft,
+} from "../../../store/work-summary-drafts";
 import { MechanicJobScreen } from "../MechanicJobScreen";
 
-jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
 
 const WORK_SUMMARY = "Replaced the brushes";
 
 beforeEach(() => {
-  mockRoute("GET /jobs/job-1", createMatchedJob({ status: "cancelled", cancelledBy: "dispatcher" }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({ status: "cancelled", cancelledBy: "dispatcher" }),
+  );
   mockRoute("GET /mechanic/profile", createMechanicProfile());
-  mockRoute("GET /jobs/job-1/incident-reports", { items: [], nextCursor: null });
+  mockRoute("GET /jobs/job-1/incident-reports", {
+    items: [],
+    nextCursor: null,
+  });
 });
 
 function mockHiddenJob() {
@@ -33,8 +47,15 @@ async function addRefusedDone() {
 }
 
 async function renderJobWithDraft(workSummary = WORK_SUMMARY) {
-  await saveWorkSummaryDraft("job-1", { workSummary, repairOutcome: "repaired" });
-  renderScreen(MechanicJobScreen, { jobId: "job-1" }, { user: createMechanicUser() });
+  await saveWorkSummaryDraft("job-1", {
+    workSummary,
+    repairOutcome: "repaired",
+  });
+  renderScreen(
+    MechanicJobScreen,
+    { jobId: "job-1" },
+    { user: createMechanicUser() },
+  );
   await screen.findByText(/^(Past Job|Active Job|Job not available)$/);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
@@ -51,7 +72,10 @@ it("shows the draft of a job that dispatch closed", async () => {
 });
 
 it("shows the draft of a job that dispatch completed", async () => {
-  mockRoute("GET /jobs/job-1", createMatchedJob({ status: "done", workSummary: "Reported by phone" }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({ status: "done", workSummary: "Reported by phone" }),
+  );
 
   await renderJobWithDraft();
 
