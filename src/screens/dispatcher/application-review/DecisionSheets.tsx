@@ -61,6 +61,7 @@ export function DecisionSheets({
         onClose={onClose}
         title="Suspend this mechanic?"
         message={`${mechanic.displayName} loses access to all jobs at once and sees your reason. Earnings are still paid.`}
+        placeholder="What happened, in words they will read"
         confirmLabel="Suspend mechanic"
         isDestructive
         onSubmit={(reason) =>

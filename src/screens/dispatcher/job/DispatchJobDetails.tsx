@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import type { DispatchJob } from "../../../api/generated";
 import { CancellationNotice } from "../../../components/job/CancellationNotice";
-import { JobTimeline } from "../../../components/job/JobTimeline";
 import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { Banner } from "../../../components/ui";
@@ -9,6 +8,7 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { ATTENTION_APPEARANCE, describeAttention } from "../shared/attention";
 import { JobHistoryCard } from "./JobHistoryCard";
 import { JobPriceCard } from "./JobPriceCard";
+import { JobProgressCard } from "./JobProgressCard";
 import { MechanicContactCard, OperatorContactCard } from "./contact-cards";
 import { ResolvableReport } from "./ResolvableReport";
 
@@ -21,7 +21,7 @@ export function DispatchJobDetails({
 
   return (
     <>
-      <JobTimeline status={job.status} />
+      <JobProgressCard job={job} />
       {job.attentionItems.map((item) => (
         <Banner
           key={item.reason}

@@ -102,6 +102,7 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
         onClose={closeSheet}
         title="Close this job?"
         message="The job is cancelled and nobody is charged or paid. Both parties see your reason, and the operator can repost."
+        placeholder="Why the job cannot go on"
         confirmLabel="Close job"
         isDestructive
         onSubmit={(reason) => closeJob.mutateAsync({ reason })}
@@ -112,6 +113,7 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
           onClose={closeSheet}
           title="Refund in full?"
           message="The money goes back to the operator's card. The mechanic loses their share, unless it is already on its way to them."
+          placeholder="Why the operator is refunded"
           confirmLabel={`Refund ${formatCents(job.price.totalCents)}`}
           isDestructive
           onSubmit={(reason) => refundPayment.mutateAsync({ reason })}

@@ -11,6 +11,15 @@ import { formatTimeAgo } from "../../../utils/time";
 import { MechanicCard } from "../shared/MechanicCard";
 import { AttentionSummaryCard } from "./AttentionSummaryCard";
 
+function describeQueueLength(
+  loadedCount: number,
+  hasNextPage: boolean,
+): string {
+  return loadedCount === 0
+    ? "All caught up"
+    : `${loadedCount}${hasNextPage ? "+" : ""} to review`;
+}
+
 function QueueCard({ mechanic }: { mechanic: MechanicListItem }): ReactElement {
   const nowMs = useCurrentTime();
 
@@ -34,8 +43,7 @@ export function QueueScreen(): ReactElement {
     ?.attention;
 
   const subtitle =
-    queue.data &&
-    `${queue.data.length || "None"}${queue.hasNextPage ? "+" : ""} to review`;
+    queue.data && describeQueueLength(queue.data.length, queue.hasNextPage);
 
   function openBoard(): void {
     navigation.navigate("Drawer", { screen: "Board" });

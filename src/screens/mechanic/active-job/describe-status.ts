@@ -7,6 +7,7 @@ import {
 } from "../../../utils/location";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
+import { describeTravel } from "../shared/travel-labels";
 
 function describeRemainingTravel(
   { location, travelFromBase, airport }: Job,
@@ -20,7 +21,7 @@ function describeRemainingTravel(
   }
 
   return travelFromBase
-    ? `${formatDriveTime(travelFromBase.driveMinutes)} from your base`
+    ? describeTravel(travelFromBase, "base")
     : shortenAirportName(airport.name);
 }
 

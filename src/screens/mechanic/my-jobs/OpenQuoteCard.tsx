@@ -23,9 +23,10 @@ export const OpenQuoteCard = memo(function OpenQuoteCard({
     <Card onPress={() => navigation.navigate("Job", { jobId: job.id })}>
       <CardHeading
         title={formatJobTitle(job)}
-        subtitle={joinDetails(job.aircraftType, job.problem)}
+        subtitle={joinDetails(job.aircraftType, job.airport.city)}
         badge={<UrgencyBadge urgency={job.urgency} />}
       />
+      <Text numberOfLines={2}>{job.problem}</Text>
       <CardInset>
         <Text variant="small">
           Arriving {formatAirportDateTime(quote.etaAt, job.airport.timeZone)}

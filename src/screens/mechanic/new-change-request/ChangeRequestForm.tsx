@@ -75,53 +75,55 @@ export function ChangeRequestForm({
       }
     >
       <ScrollContent>
-        {!isAllowed && (
-          <Banner tone="emphasis" icon="lock-closed-outline">
-            {job.pendingChangeRequestId === null
-              ? "This job no longer takes change requests."
-              : "The operator has not answered your last change request yet."}
-          </Banner>
-        )}
-        <Row align="flex-start">
-          <Column fill>
-            <FormTextField
-              control={control}
-              name="amounts.addHours"
-              label="Added hours"
-              placeholder="0"
-              {...INPUT_PRESETS.hours}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus("amounts.addPartsCents")}
-            />
-          </Column>
-          <Column fill>
-            <FormTextField
-              control={control}
-              name="amounts.addPartsCents"
-              label="Added parts"
-              placeholder="0"
-              {...INPUT_PRESETS.money}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onChangeText={setPartsText}
-              onSubmitEditing={() => form.setFocus("reason")}
-            />
-          </Column>
-        </Row>
-        {job.mode === "budget" && <BudgetHoursNote />}
-        <FormTextField
-          control={control}
-          name="reason"
-          label="Reason"
-          placeholder="What you found, and why it takes more time or parts"
-          hint="The price changes only if the operator approves."
-          multiline
-        />
-        <ChangePreviewCard
-          job={job}
-          amounts={changeAmountsSchema.safeParse(amountTexts).data ?? null}
-        />
+        <Column gap="lg">
+          {!isAllowed && (
+            <Banner tone="emphasis" icon="lock-closed-outline">
+              {job.pendingChangeRequestId === null
+                ? "This job no longer takes change requests."
+                : "The operator has not answered your last change request yet."}
+            </Banner>
+          )}
+          <Row align="flex-start">
+            <Column fill>
+              <FormTextField
+                control={control}
+                name="amounts.addHours"
+                label="Added hours"
+                placeholder="0"
+                {...INPUT_PRESETS.hours}
+                returnKeyType="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => form.setFocus("amounts.addPartsCents")}
+              />
+            </Column>
+            <Column fill>
+              <FormTextField
+                control={control}
+                name="amounts.addPartsCents"
+                label="Added parts"
+                placeholder="0"
+                {...INPUT_PRESETS.money}
+                returnKeyType="next"
+                submitBehavior="submit"
+                onChangeText={setPartsText}
+                onSubmitEditing={() => form.setFocus("reason")}
+              />
+            </Column>
+          </Row>
+          {job.mode === "budget" && <BudgetHoursNote />}
+          <FormTextField
+            control={control}
+            name="reason"
+            label="Reason"
+            placeholder="What you found, and why it takes more time or parts"
+            hint="The price changes only if the operator approves."
+            multiline
+          />
+          <ChangePreviewCard
+            job={job}
+            amounts={changeAmountsSchema.safeParse(amountTexts).data ?? null}
+          />
+        </Column>
       </ScrollContent>
       <DiscardChangesSheet
         hasUnsavedChanges={formState.isDirty && !isSubmitting}

@@ -107,7 +107,7 @@ export function ApplicationForm({
       </ScrollContent>
       <ConfirmSheet
         {...reviewWarning.sheetProps}
-        title="Go back to review?"
+        title="Get verified again?"
         message="You go off duty, your open quotes are withdrawn, and you see no jobs until dispatch approves the change."
         confirmLabel="Send for review"
         dismissLabel="Keep editing"

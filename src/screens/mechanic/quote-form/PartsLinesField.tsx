@@ -14,8 +14,12 @@ import {
 } from "../../../components/ui";
 import type { QuoteFormControl } from "./quote-form-schema";
 
-interface PartsLineCardProps {
+interface PartsLinesFieldProps {
   control: QuoteFormControl;
+  onFocusField: (name: `partsLines.${number}.amountCents`) => void;
+}
+
+interface PartsLineCardProps extends PartsLinesFieldProps {
   index: number;
   onRemove: () => void;
 }
@@ -23,6 +27,7 @@ interface PartsLineCardProps {
 function PartsLineCard({
   control,
   index,
+  onFocusField,
   onRemove,
 }: PartsLineCardProps): ReactElement {
   const lineNumber = index + 1;
@@ -36,7 +41,9 @@ function PartsLineCard({
         isLabelHidden
         placeholder="Part name or number"
         autoCorrect={false}
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => onFocusField(`partsLines.${index}.amountCents`)}
       />
       <Row gap="xs" align="flex-start">
         <Column fill>
@@ -63,9 +70,8 @@ function PartsLineCard({
 
 export function PartsLinesField({
   control,
-}: {
-  control: QuoteFormControl;
-}): ReactElement {
+  onFocusField,
+}: PartsLinesFieldProps): ReactElement {
   const { fields, append, remove } = useFieldArray({
     control,
     name: "partsLines",
@@ -80,6 +86,7 @@ export function PartsLinesField({
           key={line.id}
           control={control}
           index={index}
+          onFocusField={onFocusField}
           onRemove={() => remove(index)}
         />
       ))}

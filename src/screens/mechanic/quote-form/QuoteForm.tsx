@@ -81,7 +81,10 @@ export function QuoteForm({
         <Column gap="lg">
           <ArrivalField control={form.control} job={job} />
           <LabourFields control={form.control} onFocusField={form.setFocus} />
-          <PartsLinesField control={form.control} />
+          <PartsLinesField
+            control={form.control}
+            onFocusField={form.setFocus}
+          />
           <FormTextField
             control={form.control}
             name="note"
