@@ -78,7 +78,7 @@ test("reading a chat clears its unread count in Messages", async ({
   await expect(findText(page, "At the FBO")).toBeVisible();
   await tapButton(page, "Back");
 
-  await expect(findText(page, "None unread")).toBeVisible();
+  await expect(findText(page, "All caught up")).toBeVisible();
   await expect(findButton(page, /^Dana Ortiz\. N412KA/)).toBeVisible();
 });
 

@@ -40,3 +40,8 @@ export function shortenAirportName(name: string): string {
 export function formatPhoneNumber(phone: string): string {
   return phone.replace(/^(?:\+?1)?([2-9]\d{2})(\d{3})(\d{4})$/, "($1) $2-$3");
 }
+
+/** The subtitle of an inbox. */
+export function describeUnreadCount(unreadCount: number): string {
+  return unreadCount === 0 ? "All caught up" : `${unreadCount} unread`;
+}

@@ -12,6 +12,7 @@ import {
 } from "../../../components/ui";
 import { isQueued } from "../../../outbox/outbox-entry";
 import { useOutboxStore } from "../../../outbox/outbox-store";
+import { describeUnreadCount } from "../../../utils/text";
 import { ConversationRow } from "./ConversationRow";
 
 export function ConversationsScreen(): ReactElement {
@@ -28,7 +29,7 @@ export function ConversationsScreen(): ReactElement {
         <DrawerHeader
           title="Messages"
           subtitle={
-            unreadCounts && `${unreadCounts.messageCount || "None"} unread`
+            unreadCounts && describeUnreadCount(unreadCounts.messageCount)
           }
         />
       }

@@ -18,6 +18,11 @@ const VALID_VALUES = {
   note: "",
 };
 
+// The preview's debounce timer must not fire outside act().
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 /** Resolves to the mock of the preview route. */
 async function renderQuoteForm(values = {}) {
   const previewRoute = mockRoute(
