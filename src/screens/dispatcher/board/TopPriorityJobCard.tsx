@@ -26,7 +26,7 @@ import {
 } from "../shared/attention";
 import { RepeatAlertResult } from "../shared/RepeatAlertResult";
 
-/** Calls whoever can move the job on: a late mechanic, or else the operator. */
+/** Calls the party that blocks the job: a late mechanic, or else the operator. */
 function CallPartyButton({ job }: { job: BoardJob }): ReactElement | null {
   if (
     job.attentionItems[0]?.reason === "mechanic_late" &&

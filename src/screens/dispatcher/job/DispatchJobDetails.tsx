@@ -21,7 +21,6 @@ export function DispatchJobDetails({
 
   return (
     <>
-      <JobProgressCard job={job} />
       {job.attentionItems.map((item) => (
         <Banner
           key={item.reason}
@@ -40,6 +39,7 @@ export function DispatchJobDetails({
         />
       ))}
 
+      <JobProgressCard job={job} />
       <ProblemCard job={job} />
       <WorkSummaryCard job={job} />
 

@@ -9,6 +9,7 @@ import {
   Icon,
   ListRow,
   StatusBadge,
+  TextButton,
   Touchable,
   type IconName,
 } from "../../../components/ui";
@@ -52,16 +53,13 @@ export const PayoutRow = memo(function PayoutRow({
     return (
       <Column gap="sm">
         <PayoutHeading payout={payout} />
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          action={{
-            label: "Check account",
-            onPress: () => navigation.navigate("PayoutAccount"),
-          }}
-        >
+        <Banner tone="danger" icon="alert-circle">
           Not delivered. The money moved to a later payout.
         </Banner>
+        <TextButton
+          label="Check account"
+          onPress={() => navigation.navigate("PayoutAccount")}
+        />
       </Column>
     );
   }

@@ -1,21 +1,31 @@
 import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
 import { useAcceptJob } from "../../../api/jobs";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Button } from "../../../components/ui";
+import { Button, Text } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import { formatCentsCompact } from "../../../utils/money";
+import { describeNet } from "../shared/payout-labels";
 
 export function AcceptFooter({
-  jobId,
+  job,
   budgetCents,
 }: {
-  jobId: string;
+  job: Job;
   budgetCents: number;
 }): ReactElement {
-  const acceptJob = useAcceptJob(jobId);
+  const acceptJob = useAcceptJob(job.id);
+  const isCompact = useIsCompactWidth();
 
   return (
     <>
       <RequestErrorBanner error={acceptJob.error} onRetry={acceptJob.mutate} />
+      {/* A compact screen shows the breakdown only after scrolling. */}
+      {isCompact && (
+        <Text variant="smallStrong" color="emphasis" align="center">
+          {describeNet(job.price)}
+        </Text>
+      )}
       <Button
         label={`Accept at ${formatCentsCompact(budgetCents)}`}
         isBusy={acceptJob.isPending}

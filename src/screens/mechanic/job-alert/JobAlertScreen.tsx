@@ -44,7 +44,7 @@ export function JobAlertScreen({
         <>
           {job.allowedActions.includes("accept") &&
             job.budgetCents !== null && (
-              <AcceptFooter jobId={job.id} budgetCents={job.budgetCents} />
+              <AcceptFooter job={job} budgetCents={job.budgetCents} />
             )}
           {job.allowedActions.includes("quote") && <QuoteFooter job={job} />}
         </>

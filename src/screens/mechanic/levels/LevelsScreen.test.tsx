@@ -46,7 +46,7 @@ it.each([
   },
 );
 
-it("shows totals in place of progress at the highest level", async () => {
+it("shows totals instead of progress at the highest level", async () => {
   renderLevels({
     level: "elite",
     levelProgress: null,
