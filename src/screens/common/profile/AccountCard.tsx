@@ -12,6 +12,7 @@ import {
   ValueRow,
   type StatusBadgeProps,
 } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import { useCurrentUser } from "../../../session/current-user";
 import { formatPhoneNumber } from "../../../utils/text";
 
@@ -28,6 +29,7 @@ export function AccountCard({
 }: AccountCardProps): ReactElement {
   const navigation = useNavigation();
   const { displayName, role, email, phone } = useCurrentUser();
+  const isCompact = useIsCompactWidth();
 
   return (
     <HighlightedCard tone={role === "dispatcher" ? "danger" : "accent"}>
@@ -38,7 +40,7 @@ export function AccountCard({
           size={AVATAR_SIZE}
         />
         <Column gap="xs" fill>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isCompact ? "subheading" : "heading"}>
             {displayName}
           </Text>
           <Row gap="sm" wrap>
