@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { access, constants, mkdir } from "node:fs/promises";
-import { createServer, type Server } from "node:http";
+import type { Server } from "node:http";
 import type { Socket } from "node:net";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
@@ -8,6 +8,7 @@ import { ConfigError, type ServerConfig } from "./config.ts";
 import type { Clock, ServerContext } from "./context.ts";
 import { createDatabase, createPool } from "./db/database.ts";
 import { createApp } from "./http/create-app.ts";
+import { createHttpServer } from "./http/create-http-server.ts";
 import { createLogger } from "./logger.ts";
 import { createMailer } from "./mail/mailer.ts";
 import type { PushSender } from "./modules/notifications/push-sender.ts";
@@ -102,7 +103,7 @@ export async function startServer(
   };
 
   const { wrapRoute, wrapSocketEvent, drainRequests } = createRequestDrain();
-  const httpServer = createServer(
+  const httpServer = createHttpServer(
     createApp(context, routes.map(wrapRoute), middleware),
   );
   const connections = trackConnections(httpServer);

@@ -74,18 +74,19 @@ function parseRequest<Output>(
   return parseInput(schema, input, { fieldPathStart: 1 });
 }
 
-function sendResult(
+function createResultSender(
   contract: RouteContract,
-  response: Response,
-  result: unknown,
-): void {
-  if (contract.response) {
-    response
-      .status(getSuccessStatus(contract))
-      .json(contract.response.parse(result));
-  } else if (!contract.downloadType) {
-    response.status(getSuccessStatus(contract)).end();
-  }
+): (response: Response, result: unknown) => void {
+  const status = getSuccessStatus(contract);
+  const responseSchema = contract.response && z.compile(contract.response);
+
+  return (response, result) => {
+    if (responseSchema) {
+      response.status(status).json(responseSchema.parse(result));
+    } else if (!contract.downloadType) {
+      response.status(status).end();
+    }
+  };
 }
 
 /** Declares a route's authentication, validation, handler types, response filter and OpenAPI entry. */
@@ -97,7 +98,8 @@ export function defineRoute<Shape extends RequestShape, Result = void>(
     ): Promise<NoInfer<Result>>;
   },
 ): Route {
-  const requestSchema = z.object(definition.request);
+  const requestSchema = z.compile(z.object(definition.request));
+  const sendResult = createResultSender(definition);
 
   return {
     ...definition,
@@ -108,7 +110,6 @@ export function defineRoute<Shape extends RequestShape, Result = void>(
 
       const input = parseRequest(requestSchema, request);
       sendResult(
-        definition,
         response,
         await definition.handle({ context, request, response, user, ...input }),
       );
@@ -124,7 +125,8 @@ export function definePublicRoute<Shape extends RequestShape, Result = void>(
     ): Promise<NoInfer<Result>>;
   },
 ): Route {
-  const requestSchema = z.object(definition.request);
+  const requestSchema = z.compile(z.object(definition.request));
+  const sendResult = createResultSender(definition);
 
   return {
     ...definition,
@@ -132,7 +134,6 @@ export function definePublicRoute<Shape extends RequestShape, Result = void>(
     async handleRequest(context, request, response) {
       const input = parseRequest(requestSchema, request);
       sendResult(
-        definition,
         response,
         await definition.handle({ context, request, response, ...input }),
       );
