@@ -1,6 +1,7 @@
 import type { IoServer } from "./socket-server.ts";
 
 const DISCONNECT_SESSION_EVENT = "session:disconnect";
+const RELAY_BATCH_EVENT = "batch:relay";
 
 export type ServerEventName =
   "job:status" | "message:new" | "location:update" | "notification:new";
@@ -16,7 +17,25 @@ export interface Emitter {
   disconnectSession(userId: string, sessionId: string): void;
 }
 
+type UserEvent = Parameters<Emitter["emitToUsers"]>;
+
 export function createEmitter(io: IoServer): Emitter {
+  const unrelayedEvents: UserEvent[] = [];
+
+  function emitToLocalSockets([userIds, eventName, payload]: UserEvent): void {
+    io.local.to(userIds).emit(eventName, payload);
+  }
+
+  /** The events of one event loop iteration reach the other processes in one NOTIFY. */
+  function relayEvent(event: UserEvent): void {
+    if (unrelayedEvents.length === 0) {
+      setImmediate(() =>
+        io.serverSideEmit(RELAY_BATCH_EVENT, unrelayedEvents.splice(0)),
+      );
+    }
+    unrelayedEvents.push(event);
+  }
+
   function disconnectLocalSockets(userId: string, sessionId: string): void {
     for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
       const socket = io.sockets.sockets.get(socketId);
@@ -26,17 +45,25 @@ export function createEmitter(io: IoServer): Emitter {
     }
   }
 
+  io.on(RELAY_BATCH_EVENT, (events: UserEvent[]) =>
+    events.forEach(emitToLocalSockets),
+  );
   io.on(DISCONNECT_SESSION_EVENT, disconnectLocalSockets);
 
   return {
-    emitToUsers(userIds, eventName, payload) {
+    emitToUsers(...event) {
+      const [userIds] = event;
+
       // Socket.IO treats an empty room list as a broadcast to every socket.
       if (userIds.length > 0) {
-        io.to(userIds).emit(eventName, payload);
+        emitToLocalSockets(event);
+        relayEvent(event);
       }
     },
 
     disconnectUser(userId) {
+      // The adapter disconnects only after its NOTIFY, by which time a local event could have been sent.
+      io.local.in(userId).disconnectSockets(true);
       io.in(userId).disconnectSockets(true);
     },
 

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+import { setImmediate } from "node:timers/promises";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Logger } from "pino";
 import { Server, type DefaultEventsMap } from "socket.io";
@@ -69,7 +70,8 @@ export async function createSocketServer(
     io,
 
     async flushEvents() {
-      // The pool serves queries in order of arrival.
+      // The emitter relays its batch in an immediate, and the pool serves queries in order of arrival.
+      await setImmediate();
       await pool.query("select").catch(logQueryError);
     },
 
