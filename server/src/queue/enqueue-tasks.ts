@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database.ts";
 import { definePreparedQuery } from "../db/prepared-query.ts";
 import type { TaskName, TaskPayloads } from "./task-payloads.ts";
@@ -11,13 +11,25 @@ interface EnqueueOptions {
   priority?: number;
 }
 
+/** An expression that adds one task, for a statement that computes the payload itself. */
+export function createEnqueueExpression(
+  name: TaskName | Placeholder,
+  payload: SQL,
+  maxAttempts: number | Placeholder = DEFAULT_MAX_ATTEMPTS,
+  priority: number | Placeholder = 0,
+): SQL {
+  return sql`(graphile_worker.add_job(${name}, ${payload}, max_attempts => ${maxAttempts}, priority => ${priority})).id`;
+}
+
 const addJobsQuery = definePreparedQuery((db) =>
   db
     .select({
-      id: sql`(graphile_worker.add_job(
-        ${sql.placeholder("name")}, payload,
-        max_attempts => ${sql.placeholder("maxAttempts")}, priority => ${sql.placeholder("priority")}
-      )).id`,
+      id: createEnqueueExpression(
+        sql.placeholder("name"),
+        sql`payload`,
+        sql.placeholder("maxAttempts"),
+        sql.placeholder("priority"),
+      ),
     })
     .from(
       sql`json_array_elements(${sql.placeholder("payloads")}::json) as payload`,

@@ -6,7 +6,7 @@ const ALERT_TASK_PRIORITY = -1;
 
 export async function enqueueAlertRound(
   db: Database,
-  job: JobRow,
+  job: Pick<JobRow, "id" | "alertRound">,
 ): Promise<void> {
   await enqueueTasks(
     db,

@@ -1,54 +1,65 @@
-import { and, eq, exists, gt, sql } from "drizzle-orm";
+import { and, eq, exists, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
+import { definePreparedUpdate } from "../../db/prepared-query.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { lockMechanicProfile } from "../mechanics/queries.ts";
-import {
-  mechanicProfiles,
-  type MechanicProfileRow,
-} from "../mechanics/tables.ts";
+import { mechanicProfiles } from "../mechanics/tables.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import { getUser } from "../users/queries.ts";
+import { users } from "../users/tables.ts";
 import { assertOpenToCandidate } from "./job-access.ts";
 import { formatJobLabel } from "./job-label.ts";
 import { createMatchChanges } from "./match-changes.ts";
-import { checkEligibility, getJobRow, isEligibleForJob } from "./queries.ts";
-import { jobs, type JobRow } from "./tables.ts";
+import {
+  checkEligibility,
+  getJobRow,
+  isEligibleForJob,
+  isUnexpired,
+} from "./queries.ts";
+import { jobs } from "./tables.ts";
 import { getJob } from "./view/get-job.ts";
 import type { Job } from "./view/job-schema.ts";
 import { publishJobChange } from "./writes/publish-job-change.ts";
 
 /** One conditional update decides the race: only the first mechanic finds the job still posted. */
-async function claimJob(
-  { db, now }: Transaction,
-  jobId: string,
-  profile: MechanicProfileRow,
-): Promise<JobRow | undefined> {
+const claimJobQuery = definePreparedUpdate("claim_job", (db, assignments) => {
   const eligibleProfile = db
     .select({ userId: mechanicProfiles.userId })
     .from(mechanicProfiles)
-    .where(and(eq(mechanicProfiles.userId, profile.userId), isEligibleForJob));
-
-  const [job] = await db
-    .update(jobs)
-    .set({
-      ...createMatchChanges(profile, now),
-      version: sql`${jobs.version} + 1`,
-    })
     .where(
       and(
-        eq(jobs.id, jobId),
+        eq(mechanicProfiles.userId, sql.placeholder("mechanicId")),
+        isEligibleForJob,
+      ),
+    );
+
+  return db
+    .update(jobs)
+    .set({ ...assignments, version: sql`${jobs.version} + 1` })
+    .from(users)
+    .where(
+      and(
+        eq(users.id, sql.placeholder("mechanicId")),
+        eq(jobs.id, sql.placeholder("jobId")),
         eq(jobs.status, "posted"),
         eq(jobs.mode, "budget"),
-        gt(jobs.expiresAt, now),
+        isUnexpired,
         exists(eligibleProfile),
       ),
     )
-    .returning();
-
-  return job;
-}
+    .returning({
+      id: jobs.id,
+      status: jobs.status,
+      version: jobs.version,
+      expiresAt: jobs.expiresAt,
+      operatorId: jobs.operatorId,
+      mechanicId: jobs.mechanicId,
+      tailNumber: jobs.tailNumber,
+      airportCode: jobs.airportCode,
+      mechanicName: users.displayName,
+    });
+});
 
 /** Throws the reason why the claim matched no row, unless the mechanic had already won the job. */
 async function assertRepeatedAcceptance(
@@ -79,24 +90,30 @@ export async function acceptJob(
   jobId: string,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
-    const profile = await lockMechanicProfile(transaction.db, mechanic.id);
+    const { db, now } = transaction;
+
+    const profile = await lockMechanicProfile(db, mechanic.id);
     if (!profile) {
       throw createNotFoundError("Job");
     }
 
-    const job = await claimJob(transaction, jobId, profile);
+    const changes = createMatchChanges(profile, now);
+    const [job] = await claimJobQuery(db, changes).execute({
+      jobId,
+      now,
+      ...changes,
+    });
     if (!job) {
       return assertRepeatedAcceptance(transaction, jobId, mechanic.id);
     }
 
-    const { displayName } = await getUser(transaction.db, mechanic.id);
     await publishJobChange(transaction, job, { includeCandidates: true });
     await notifyUsers(transaction, [job.operatorId], {
       type: "job_matched",
       jobId,
       sourceUserId: mechanic.id,
       title: `Matched: ${formatJobLabel(job)}`,
-      body: `${displayName} accepted your job.`,
+      body: `${job.mechanicName} accepted your job.`,
     });
   });
 

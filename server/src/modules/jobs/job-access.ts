@@ -10,7 +10,7 @@ export type JobRelation =
 
 /** `mechanicStatus` is that of the job's mechanic, who loses access while not approved. */
 export function isJobParty(
-  job: JobRow,
+  job: Pick<JobRow, "operatorId" | "mechanicId">,
   mechanicStatus: MechanicStatus | null,
   actor: Actor,
 ): boolean {

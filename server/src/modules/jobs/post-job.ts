@@ -1,7 +1,10 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  createRawPlaceholder,
+  definePreparedQuery,
+} from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
 import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
@@ -36,6 +39,42 @@ const storedRequestQuery = definePreparedQuery((db) =>
     .prepare("find_job_by_client_id"),
 );
 
+const insertJobQuery = definePreparedQuery((db) =>
+  db
+    .insert(jobs)
+    .values({
+      operatorId: sql.placeholder("operatorId"),
+      clientId: sql.placeholder("clientId"),
+      requestHash: sql.placeholder("requestHash"),
+      tailNumber: sql.placeholder("tailNumber"),
+      aircraftType: sql.placeholder("aircraftType"),
+      airportIcao: sql.placeholder("icao"),
+      airportCode: sql.placeholder("displayCode"),
+      airportLat: sql.placeholder("lat"),
+      airportLng: sql.placeholder("lng"),
+      problem: sql.placeholder("problem"),
+      photoKeys: sql.placeholder("photoKeys"),
+      urgency: sql.placeholder("urgency"),
+      dueAt: createRawPlaceholder("dueAt"),
+      requiredQualifications: sql.placeholder("requiredQualifications"),
+      accessNote: sql.placeholder("accessNote"),
+      contactPhone: sql.placeholder("contactPhone"),
+      mode: sql.placeholder("mode"),
+      budgetCents: sql.placeholder("budgetCents"),
+      createdAt: sql.placeholder("createdAt"),
+      expiresAt: sql.placeholder("expiresAt"),
+    })
+    .onConflictDoNothing({ target: [jobs.operatorId, jobs.clientId] })
+    .returning({
+      id: jobs.id,
+      requestHash: jobs.requestHash,
+      alertRound: jobs.alertRound,
+      // The lock waits for an account deletion in progress, and makes a later one wait for this job.
+      isOperatorActive: sql<boolean>`exists (${selectActiveUser(sql.placeholder("operatorId"))} for share)`,
+    })
+    .prepare("insert_job"),
+);
+
 async function createJob(
   context: ServerContext,
   operatorId: string,
@@ -53,25 +92,14 @@ async function createJob(
   await context.rateLimiter.consumeQuota("jobPostsPerUser", operatorId);
 
   return runInTransaction(context, async ({ db, now }) => {
-    const [job] = await db
-      .insert(jobs)
-      .values({
-        ...input,
-        operatorId,
-        requestHash: hashRequest(input),
-        airportIcao: airport.icao,
-        airportCode: airport.displayCode,
-        airportLat: airport.lat,
-        airportLng: airport.lng,
-        createdAt: now,
-        expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
-      })
-      .onConflictDoNothing()
-      .returning({
-        ...getTableColumns(jobs),
-        // The lock waits for an account deletion in progress, and makes a later one wait for this job.
-        isOperatorActive: sql<boolean>`exists (${selectActiveUser(operatorId)} for share)`,
-      });
+    const [job] = await insertJobQuery(db).execute({
+      operatorId,
+      requestHash: hashRequest(input),
+      createdAt: now,
+      expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
+      ...input,
+      ...airport,
+    });
 
     // No row means that a concurrent request with the same clientId committed first.
     if (!job) {

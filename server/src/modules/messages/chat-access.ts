@@ -9,8 +9,18 @@ import { jobs, type JobRow } from "../jobs/tables.ts";
 import { mechanicProfiles, type MechanicStatus } from "../mechanics/tables.ts";
 import { users } from "../users/tables.ts";
 
+const chatJobSelection = {
+  id: jobs.id,
+  status: jobs.status,
+  operatorId: jobs.operatorId,
+  mechanicId: jobs.mechanicId,
+  tailNumber: jobs.tailNumber,
+  airportCode: jobs.airportCode,
+  paidAt: jobs.paidAt,
+};
+
 interface ChatRow {
-  job: JobRow;
+  job: Pick<JobRow, keyof typeof chatJobSelection>;
   mechanicStatus: MechanicStatus | null;
   actorName: string;
 }
@@ -23,7 +33,7 @@ export interface Chat extends ChatRow {
 function selectChat(db: Database) {
   return db
     .select({
-      job: jobs,
+      job: chatJobSelection,
       mechanicStatus: mechanicProfiles.status,
       actorName: users.displayName,
     })

@@ -5,7 +5,8 @@ import { sessions } from "../auth/tables.ts";
 import { users } from "../users/tables.ts";
 import { DELIVERY_POLICIES } from "./notification-types.ts";
 import { isVisibleToRecipient } from "./queries.ts";
-import { notifications, type NotificationRow } from "./tables.ts";
+import type { OutgoingNotification } from "./send-push.ts";
+import { notifications } from "./tables.ts";
 
 interface PushTarget {
   sessionId: string;
@@ -14,7 +15,7 @@ interface PushTarget {
 
 /** A notification and the channels through which it may be sent now. */
 export interface Delivery {
-  notification: NotificationRow;
+  notification: OutgoingNotification;
   pushTargets: PushTarget[];
   /** Null unless the notification is urgent and the user allows email. */
   emailAddress: string | null;
@@ -23,8 +24,20 @@ export interface Delivery {
 const deliveriesQuery = definePreparedQuery((db) =>
   db
     .select({
-      notification: notifications,
-      user: users,
+      notification: {
+        id: notifications.id,
+        type: notifications.type,
+        jobId: notifications.jobId,
+        title: notifications.title,
+        body: notifications.body,
+      },
+      user: {
+        email: users.email,
+        notifyJobUpdates: users.notifyJobUpdates,
+        notifyMessages: users.notifyMessages,
+        notifyMoney: users.notifyMoney,
+        notifyByEmail: users.notifyByEmail,
+      },
       pushTargets: sql<PushTarget[]>`to_json(array(
         select json_build_object('sessionId', ${sessions.id}, 'pushToken', ${sessions.pushToken})
         from ${sessions}
@@ -37,7 +50,8 @@ const deliveriesQuery = definePreparedQuery((db) =>
     .innerJoin(users, eq(users.id, notifications.userId))
     .where(
       and(
-        sql`${notifications.id} = any(${sql.placeholder("notificationIds")})`,
+        // The subquery hides the array's length, for which PostgreSQL would plan each execution again.
+        sql`${notifications.id} = any((select ${sql.placeholder("notificationIds")}::uuid[])::uuid[])`,
         isVisibleToRecipient,
       ),
     )

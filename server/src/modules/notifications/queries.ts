@@ -1,7 +1,10 @@
 import { and, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import {
+  createRawPlaceholder,
+  definePreparedQuery,
+} from "../../db/prepared-query.ts";
+import { createEnqueueExpression } from "../../queue/enqueue-tasks.ts";
 import { hasJobAccess } from "../mechanics/has-job-access.ts";
 import { users } from "../users/tables.ts";
 import { TYPES_VISIBLE_WITHOUT_JOB_ACCESS } from "./notification-types.ts";
@@ -21,12 +24,12 @@ export const isVisibleToRecipient = sql`(
 )`;
 
 function selectPlaceholder(name: string): SQL.Aliased {
-  return sql`${sql.placeholder(name)}`.as(name);
+  return createRawPlaceholder(name).as(name);
 }
 
 // Drizzle throws unless the selected keys are the table's columns, in the table's order.
-const insertNotificationsQuery = definePreparedQuery((db) =>
-  db
+function insertNotifications(db: Database) {
+  return db
     .insert(notifications)
     .select(
       db
@@ -55,10 +58,27 @@ const insertNotificationsQuery = definePreparedQuery((db) =>
     .returning({
       id: notifications.id,
       userId: notifications.userId,
-      isVisible: sql<boolean>`${isVisibleToRecipient}`,
+      isVisible: sql<boolean>`${isVisibleToRecipient}`.as("is_visible"),
+    });
+}
+
+const storeNotificationsQuery = definePreparedQuery((db) => {
+  const inserted = db.$with("inserted").as(insertNotifications(db));
+
+  return db
+    .with(inserted)
+    .select({
+      recipientIds: sql<string[]>`json_agg(${inserted.userId})`,
+      taskId: createEnqueueExpression(
+        "deliver_notifications",
+        sql`json_build_object('notificationIds', json_agg(${inserted.id}))`,
+      ),
     })
-    .prepare("insert_notifications"),
-);
+    .from(inserted)
+    .where(sql`${inserted.isVisible}`)
+    .having(sql`count(*) > 0`)
+    .prepare("store_notifications");
+});
 
 /**
  * Adds a row to each user's inbox and enqueues its delivery. An alert that is already stored is skipped.
@@ -70,7 +90,7 @@ export async function storeNotifications(
   content: NotificationContent,
   now: Date,
 ): Promise<string[]> {
-  const rows = await insertNotificationsQuery(db).execute({
+  const [row] = await storeNotificationsQuery(db).execute({
     sourceUserId: null,
     alertRound: null,
     ...content,
@@ -78,12 +98,5 @@ export async function storeNotifications(
     createdAt: now,
   });
 
-  const visibleRows = rows.filter((row) => row.isVisible);
-  if (visibleRows.length > 0) {
-    await enqueueTasks(db, "deliver_notifications", [
-      { notificationIds: visibleRows.map((row) => row.id) },
-    ]);
-  }
-
-  return visibleRows.map((row) => row.userId);
+  return row ? row.recipientIds : [];
 }

@@ -4,10 +4,15 @@ import type { NotificationRow } from "./tables.ts";
 
 const PUSH_TIMEOUT_MS = 5_000;
 
+export type OutgoingNotification = Pick<
+  NotificationRow,
+  "id" | "type" | "jobId" | "title" | "body"
+>;
+
 export async function sendPush(
   pushSender: PushSender,
   pushToken: string,
-  { id, type, jobId, title, body }: NotificationRow,
+  { id, type, jobId, title, body }: OutgoingNotification,
 ): Promise<void> {
   await awaitWithTimeout(
     pushSender.send(pushToken, title, body, {

@@ -12,7 +12,7 @@ const userQuery = definePreparedQuery((db) =>
 );
 
 /** A subquery with no row once the account is deleted. In a RETURNING clause it costs no round trip. */
-export function selectActiveUser(userId: string | SQLWrapper): SQL {
+export function selectActiveUser(userId: SQLWrapper): SQL {
   return sql`select from ${users} where ${users.id} = ${userId} and ${users.deletedAt} is null`;
 }
 

@@ -34,7 +34,10 @@ const recipientMechanicsQuery = definePreparedQuery((db) => {
  */
 export async function publishJobChange(
   transaction: Transaction,
-  job: JobRow,
+  job: Pick<
+    JobRow,
+    "id" | "status" | "version" | "expiresAt" | "operatorId" | "mechanicId"
+  >,
   { includeCandidates }: { includeCandidates: boolean },
 ): Promise<void> {
   const mechanics =

@@ -1,10 +1,18 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { definePreparedUpdate } from "../../../db/prepared-query.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { jobLocations } from "../../locations/tables.ts";
 import { jobs, type JobRow } from "../tables.ts";
 import { publishJobChange } from "./publish-job-change.ts";
 
 export type JobChanges = Partial<Omit<JobRow, "id" | "version">>;
+
+const updateJobQuery = definePreparedUpdate("update_job", (db, assignments) =>
+  db
+    .update(jobs)
+    .set(assignments)
+    .where(eq(jobs.id, sql.placeholder("jobId"))),
+);
 
 /**
  * Writes `changes` to a job that the caller has locked, increments its version and emits `job:status`.
@@ -16,7 +24,10 @@ export async function updateJob(
   changes: JobChanges = {},
 ): Promise<JobRow> {
   const values = { ...changes, version: job.version + 1 };
-  await transaction.db.update(jobs).set(values).where(eq(jobs.id, job.id));
+  await updateJobQuery(transaction.db, values).execute({
+    jobId: job.id,
+    ...values,
+  });
 
   const updatedJob = { ...job, ...values };
   const hasStatusChanged = updatedJob.status !== job.status;
