@@ -61,8 +61,8 @@ export function createMechanicSummary(
     id: user.id,
     displayName: user.displayName,
     profile: profile && {
-      ...profile,
       isVerified: profile.status === "approved",
+      ...profile,
     },
   };
 }

@@ -45,18 +45,18 @@ export function createPriceView(
   const hourlyLabour = "rateCents" in terms.labour ? terms.labour : null;
 
   const operatorView = {
-    ...operatorAmounts,
     hours: hourlyLabour && convertTenthsToHours(hourlyLabour.hoursTenths),
     rateCents: hourlyLabour && hourlyLabour.rateCents,
     discountPercent: rates.discountPercent,
+    ...operatorAmounts,
   };
 
   return canViewFeeAndNet(viewerRole)
     ? {
-        ...operatorView,
         feePercent: rates.feePercent,
         platformFeeCents,
         mechanicNetCents,
+        ...operatorView,
       }
     : operatorView;
 }

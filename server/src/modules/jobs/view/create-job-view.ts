@@ -10,7 +10,7 @@ import { getEffectiveStatus } from "../lifecycle.ts";
 import type { Job } from "./job-schema.ts";
 import type { JobViewRow } from "./select-job-views.ts";
 
-/** The job as `viewer` may see it. `jobSchema` removes the remaining columns from the response. */
+/** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
 export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const { job, operator, mechanic, profile, baseDistanceNm } = row;
   const relation = getJobRelation(job, viewer);
@@ -20,14 +20,28 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const rates = getPriceRates(job, operator, profile?.level);
 
   return {
-    ...job,
+    id: job.id,
+    version: job.version,
     status,
-    allowedActions: getAllowedActions({ ...row, status, now }, relation),
+    allowedActions: getAllowedActions({ status, now, ...row }, relation),
+
+    tailNumber: job.tailNumber,
+    aircraftType: job.aircraftType,
+    airportIcao: job.airportIcao,
+    airportLat: job.airportLat,
+    airportLng: job.airportLng,
     airport: row.airport,
+    problem: job.problem,
+    photoKeys: job.photoKeys,
+    urgency: job.urgency,
+    dueAt: job.dueAt,
+    requiredQualifications: job.requiredQualifications,
     accessNote: isCandidate ? null : job.accessNote,
     contactPhone: isCandidate ? null : (job.contactPhone ?? operator.phone),
 
+    operatorId: job.operatorId,
     operatorName: operator.displayName,
+    mechanicId: job.mechanicId,
     mechanic: mechanic && createMechanicSummary(mechanic, profile),
     mechanicPhone: mechanic && mechanic.phone,
 
@@ -37,6 +51,8 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     viewedMechanicCount: row.viewedMechanicCount,
     quoteCount: viewer.role === "mechanic" ? null : row.quoteCount,
     ownQuoteId: row.ownQuoteId,
+    acceptedQuoteId: job.acceptedQuoteId,
+    etaAt: job.etaAt,
     travelFromBase: profile && {
       distanceNm: baseDistanceNm,
       driveMinutes: estimateDriveMinutes(baseDistanceNm),
@@ -45,11 +61,27 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     location:
       row.location && createLocationView(row.location, row.locationDistanceNm),
 
+    mode: job.mode,
+    budgetCents: job.budgetCents,
     repeatDiscount: rates.discountPercent > 0,
     price: terms && createPriceView(terms, rates, viewer.role),
     changeRequestCount: row.changeRequestCount,
     pendingChangeRequestId: row.pendingChangeRequestId,
     paymentStatus: row.paymentStatus,
     reviewStars: row.reviewStars,
+
+    workSummary: job.workSummary,
+    repairOutcome: job.repairOutcome,
+    cancelledBy: job.cancelledBy,
+    cancelReason: job.cancelReason,
+
+    createdAt: job.createdAt,
+    expiresAt: job.expiresAt,
+    matchedAt: job.matchedAt,
+    enRouteAt: job.enRouteAt,
+    workingAt: job.workingAt,
+    doneAt: job.doneAt,
+    paidAt: job.paidAt,
+    cancelledAt: job.cancelledAt,
   };
 }
