@@ -382,7 +382,6 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_mechanic_id_users_id_fk" FOREIGN K
 ALTER TABLE "weather_observations" ADD CONSTRAINT "weather_observations_airport_icao_airports_icao_fk" FOREIGN KEY ("airport_icao") REFERENCES "public"."airports"("icao") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "aircraft_tail_number_key" ON "aircraft" USING btree ("operator_id","tail_number");--> statement-breakpoint
 CREATE INDEX "aircraft_last_used_index" ON "aircraft" USING btree ("operator_id","last_used_at","id");--> statement-breakpoint
-CREATE INDEX "airports_position_index" ON "airports" USING btree ("lat","lng","icao");--> statement-breakpoint
 CREATE INDEX "job_viewers_mechanic_index" ON "job_viewers" USING btree ("mechanic_id");--> statement-breakpoint
 CREATE INDEX "audit_events_created_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_job_index" ON "audit_events" USING btree ("job_id");--> statement-breakpoint
@@ -400,8 +399,10 @@ CREATE INDEX "jobs_operator_active_index" ON "jobs" USING btree ("operator_id","
 CREATE INDEX "jobs_mechanic_index" ON "jobs" USING btree ("mechanic_id","created_at","id") WHERE "jobs"."mechanic_id" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_mechanic_active_index" ON "jobs" USING btree ("mechanic_id","created_at","id") WHERE "jobs"."mechanic_id" is not null and "jobs"."status" <= 'done';--> statement-breakpoint
 CREATE INDEX "jobs_tail_number_index" ON "jobs" USING btree ("tail_number","created_at","id");--> statement-breakpoint
-CREATE INDEX "jobs_posted_position_index" ON "jobs" USING btree ("airport_lat","airport_lng") WHERE "jobs"."status" = 'posted';--> statement-breakpoint
-CREATE INDEX "jobs_posted_expiry_index" ON "jobs" USING btree ("expires_at") WHERE "jobs"."status" = 'posted';--> statement-breakpoint
+CREATE INDEX "jobs_in_progress_index" ON "jobs" USING btree ("created_at","id","tail_number") WHERE "jobs"."status" in ('matched', 'en_route', 'working', 'done');--> statement-breakpoint
+CREATE INDEX "jobs_arrival_index" ON "jobs" USING btree ("eta_at") WHERE "jobs"."status" in ('matched', 'en_route') and "jobs"."eta_at" is not null;--> statement-breakpoint
+CREATE INDEX "jobs_posted_aog_index" ON "jobs" USING btree ("alerted_mechanic_count","created_at","expires_at","id") WHERE "jobs"."status" = 'posted' and "jobs"."urgency" = 'aog_now';--> statement-breakpoint
+CREATE INDEX "jobs_posted_index" ON "jobs" USING btree ("created_at","id","airport_lat","expires_at","tail_number") WHERE "jobs"."status" = 'posted';--> statement-breakpoint
 CREATE INDEX "jobs_unpaid_index" ON "jobs" USING btree ("done_at") WHERE "jobs"."status" = 'done';--> statement-breakpoint
 CREATE INDEX "jobs_photo_keys_index" ON "jobs" USING gin ("photo_keys") WHERE "jobs"."photo_keys" <> '{}';--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_applied_index" ON "mechanic_profiles" USING btree ("applied_at","user_id");--> statement-breakpoint
@@ -409,7 +410,7 @@ CREATE INDEX "mechanic_profiles_status_index" ON "mechanic_profiles" USING btree
 CREATE INDEX "mechanic_profiles_review_queue_index" ON "mechanic_profiles" USING btree ("applied_at","user_id") WHERE "mechanic_profiles"."is_awaiting_review";--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_cert_number_index" ON "mechanic_profiles" USING btree ("cert_number");--> statement-breakpoint
 CREATE INDEX "mechanic_profiles_search_index" ON "mechanic_profiles" USING gin (to_tsvector('simple', regexp_replace(regexp_replace(normalize(coalesce("legal_name", '') || ' ' || coalesce("cert_number", '') || ' ' || coalesce("base_airport", ''), nfd), '[\u0300-\u036f]', '', 'g'), '[[:punct:]]', ' ', 'g')));--> statement-breakpoint
-CREATE INDEX "mechanic_profiles_on_duty_index" ON "mechanic_profiles" USING btree ("base_airport","radius_nm") WHERE "mechanic_profiles"."on_duty";--> statement-breakpoint
+CREATE INDEX "mechanic_profiles_coverage_index" ON "mechanic_profiles" USING gist (circle(point(3440.065 * cosd("base_lat") * cosd("base_lng"), 3440.065 * cosd("base_lat") * sind("base_lng")), "radius_nm")) WHERE "mechanic_profiles"."on_duty";--> statement-breakpoint
 CREATE INDEX "conversations_inbox_index" ON "conversations" USING btree ("user_id","last_message_at","job_id");--> statement-breakpoint
 CREATE INDEX "conversations_unread_index" ON "conversations" USING btree ("user_id") WHERE "conversations"."last_read_sequence" < "conversations"."last_sequence";--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sequence_key" ON "messages" USING btree ("job_id","sequence");--> statement-breakpoint

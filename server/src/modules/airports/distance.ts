@@ -30,6 +30,18 @@ export function isWithinLatitudeBand(
   return sql`${position.lat} between ${center.lat} - ${bandDegrees} and ${center.lat} + ${bandDegrees}`;
 }
 
+/**
+ * A circle around `center`, projected onto the equatorial plane for a GiST index. The projection
+ * lengthens no distance, so the circle contains every position within `radiusNm`, across 180° too.
+ */
+export function createProjectedCircle(
+  center: SqlPosition,
+  radiusNm: SQLWrapper,
+): SQL {
+  const axisDistanceNm = sql`${sql.raw(String(EARTH_RADIUS_NM))} * cosd(${center.lat})`;
+  return sql`circle(point(${axisDistanceNm} * cosd(${center.lng}), ${axisDistanceNm} * sind(${center.lng})), ${radiusNm})`;
+}
+
 export function convertToStatuteMiles(distanceNm: number): number {
   return distanceNm * STATUTE_MILES_PER_NM;
 }

@@ -1,22 +1,16 @@
-import { doublePrecision, index, pgTable, text } from "drizzle-orm/pg-core";
+import { doublePrecision, pgTable, text } from "drizzle-orm/pg-core";
 
-export const airports = pgTable(
-  "airports",
-  {
-    icao: text().primaryKey(),
-    formerIcao: text().unique("airports_former_icao_key"),
-    /** The code that pilots use: the FAA code where the ICAO form is unofficial (1V6 for K1V6). */
-    displayCode: text().notNull(),
-    name: text().notNull(),
-    city: text().notNull(),
-    region: text().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
-    timeZone: text().notNull(),
-  },
-  (table) => [
-    index("airports_position_index").on(table.lat, table.lng, table.icao),
-  ],
-);
+export const airports = pgTable("airports", {
+  icao: text().primaryKey(),
+  formerIcao: text().unique("airports_former_icao_key"),
+  /** The code that pilots use: the FAA code where the ICAO form is unofficial (1V6 for K1V6). */
+  displayCode: text().notNull(),
+  name: text().notNull(),
+  city: text().notNull(),
+  region: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  timeZone: text().notNull(),
+});
 
 export type AirportRow = typeof airports.$inferSelect;

@@ -128,11 +128,33 @@ export const jobs = pgTable(
       table.createdAt,
       table.id,
     ),
-    index("jobs_posted_position_index")
-      .on(table.airportLat, table.airportLng)
-      .where(sql`${table.status} = 'posted'`),
-    index("jobs_posted_expiry_index")
-      .on(table.expiresAt)
+    // Trailing columns let the nearby list and the Board filter active jobs without reading the table.
+    index("jobs_in_progress_index")
+      .on(table.createdAt, table.id, table.tailNumber)
+      .where(
+        sql`${table.status} in ('matched', 'en_route', 'working', 'done')`,
+      ),
+    index("jobs_arrival_index")
+      .on(table.etaAt)
+      .where(
+        sql`${table.status} in ('matched', 'en_route') and ${table.etaAt} is not null`,
+      ),
+    index("jobs_posted_aog_index")
+      .on(
+        table.alertedMechanicCount,
+        table.createdAt,
+        table.expiresAt,
+        table.id,
+      )
+      .where(sql`${table.status} = 'posted' and ${table.urgency} = 'aog_now'`),
+    index("jobs_posted_index")
+      .on(
+        table.createdAt,
+        table.id,
+        table.airportLat,
+        table.expiresAt,
+        table.tailNumber,
+      )
       .where(sql`${table.status} = 'posted'`),
     index("jobs_unpaid_index")
       .on(table.doneAt)

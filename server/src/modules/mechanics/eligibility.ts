@@ -1,13 +1,11 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { LIMITS } from "../../limits.ts";
 import {
   calculateDistanceNm,
-  isWithinLatitudeBand,
+  createProjectedCircle,
   type SqlPosition,
 } from "../airports/distance.ts";
-import { airports } from "../airports/tables.ts";
 import { mechanicProfiles, type Qualification } from "./tables.ts";
 
 export const basePosition: SqlPosition = {
@@ -32,18 +30,17 @@ const onDutyMechanicsQuery = definePreparedQuery((db) => {
     lat: sql`${sql.placeholder("lat")}::float`,
     lng: sql`${sql.placeholder("lng")}::float`,
   };
+  const coverageArea = createProjectedCircle(
+    basePosition,
+    mechanicProfiles.radiusNm,
+  );
 
   return db
     .select({ userId: mechanicProfiles.userId })
     .from(mechanicProfiles)
-    .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
     .where(
       and(
-        isWithinLatitudeBand(
-          airports,
-          position,
-          sql.raw(String(LIMITS.radiusNm.max)),
-        ),
+        sql`${coverageArea} && ${createProjectedCircle(position, sql`0`)}`,
         mechanicProfiles.onDuty,
         isMechanicEligible(position, sql.placeholder("requiredQualifications")),
       ),

@@ -13,6 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../../db/columns.ts";
 import { createSearchVector } from "../../db/text-search.ts";
+import { createProjectedCircle } from "../airports/distance.ts";
 import { airports } from "../airports/tables.ts";
 import { users } from "../users/tables.ts";
 
@@ -100,8 +101,14 @@ export const mechanicProfiles = pgTable(
         table.baseAirport,
       ]),
     ),
-    index("mechanic_profiles_on_duty_index")
-      .on(table.baseAirport, table.radiusNm)
+    index("mechanic_profiles_coverage_index")
+      .using(
+        "gist",
+        createProjectedCircle(
+          { lat: table.baseLat, lng: table.baseLng },
+          table.radiusNm,
+        ),
+      )
       .where(sql`${table.onDuty}`),
     check(
       "mechanic_profiles_duty_check",

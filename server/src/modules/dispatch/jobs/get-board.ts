@@ -1,4 +1,4 @@
-import { and, count, eq, or, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, sql, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
 import { getFirstRow, type Database } from "../../../db/database.ts";
 import type { Page } from "../../../db/pagination.ts";
@@ -7,7 +7,11 @@ import { isJobInProgress } from "../../jobs/jobs-in-progress.ts";
 import { isUnexpired } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
-import { defineJobListQuery, fetchJobPage } from "../../jobs/view/list-jobs.ts";
+import {
+  defineJobListQuery,
+  fetchJobPage,
+  selectJobPageIds,
+} from "../../jobs/view/list-jobs.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
 import {
   addAttentionItems,
@@ -24,14 +28,14 @@ const groupQueries = {
 };
 
 const tailNumberPlaceholder = sql.placeholder("tailNumber");
+const hasTailNumberPart = sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`;
+
 const searchQuery = defineJobListQuery("search_jobs_by_tail_number", [
-  or(
-    eq(jobs.tailNumber, tailNumberPlaceholder),
-    and(
-      or(isUnfilled, isJobInProgress),
-      sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`,
-    ),
-  ),
+  sql`${jobs.id} = any(array(
+    ${selectJobPageIds(eq(jobs.tailNumber, tailNumberPlaceholder))}
+    union all ${selectJobPageIds(and(isUnfilled, hasTailNumberPart))}
+    union all ${selectJobPageIds(and(isJobInProgress, hasTailNumberPart))}
+  ))`,
 ]);
 
 const jobsByIdQuery = defineJobListQuery("list_board_jobs_by_id", [
@@ -95,20 +99,19 @@ export async function getBoard(
   query: BoardQuery,
 ): Promise<Board> {
   const { db, clock } = context;
-  const { items, nextCursor } = await listBoardJobs(context, dispatcher, query);
   const now = clock.now();
 
+  const [page, attention, unfilled, inProgress, toReview] = await Promise.all([
+    listBoardJobs(context, dispatcher, query),
+    countAttentionJobs(db, now),
+    countJobs(db, now, isUnfilled),
+    countJobs(db, now, isJobInProgress),
+    db.$count(mechanicProfiles, eq(mechanicProfiles.isAwaitingReview, true)),
+  ]);
+
   return {
-    items: await addAttentionItems(db, now, items),
-    nextCursor,
-    counts: {
-      attention: await countAttentionJobs(db, now),
-      unfilled: await countJobs(db, now, isUnfilled),
-      inProgress: await countJobs(db, now, isJobInProgress),
-      toReview: await db.$count(
-        mechanicProfiles,
-        eq(mechanicProfiles.isAwaitingReview, true),
-      ),
-    },
+    items: await addAttentionItems(db, now, page.items),
+    nextCursor: page.nextCursor,
+    counts: { attention, unfilled, inProgress, toReview },
   };
 }

@@ -5,6 +5,7 @@ import {
   getCreationCursor,
   getPageParameters,
   isBeforeCursor,
+  rowLimitPlaceholder,
   type Page,
   type PageQuery,
 } from "../../../db/pagination.ts";
@@ -17,6 +18,7 @@ import { createJobView } from "./create-job-view.ts";
 import type { Job } from "./job-schema.ts";
 import {
   defineJobViewQuery,
+  newestJobFirst,
   viewerIdPlaceholder,
   type JobViewQuery,
 } from "./select-job-views.ts";
@@ -41,6 +43,14 @@ export function defineJobListQuery(
   );
 }
 
+/** A subquery for the ids of one page. It stops scanning its index as soon as the page is full. */
+export function selectJobPageIds(condition: SQL | undefined): SQL {
+  return sql`(
+    select ${jobs.id} from ${jobs} where ${and(condition, isBeforeCursor(jobs.createdAt, jobs.id))}
+    order by ${newestJobFirst} limit ${rowLimitPlaceholder}
+  )`;
+}
+
 const operatorQueries = {
   active: defineJobListQuery("list_active_operator_jobs", [
     isOwnedByViewer,
@@ -63,10 +73,14 @@ const mechanicQueries = {
   ]),
 };
 
-const nearbyJobsQuery = defineJobListQuery("list_nearby_jobs", [
-  eq(mechanicProfiles.userId, viewerIdPlaceholder),
-  isAvailableToMechanic,
-]);
+// A plain join would read and sort every job within the radius.
+const nearbyJobsQuery = defineJobViewQuery(
+  "list_nearby_jobs",
+  sql`${jobs.id} = any(array(
+    select page.id from ${mechanicProfiles}, lateral ${selectJobPageIds(isAvailableToMechanic)} as page
+    where ${mechanicProfiles.userId} = ${viewerIdPlaceholder}
+  ))`,
+);
 
 /** Every property of `parameters` is also available to `query` as a placeholder. */
 export async function fetchJobPage(

@@ -20,6 +20,7 @@ import { jobPosition } from "../queries.ts";
 import { jobs } from "../tables.ts";
 
 export const viewerIdPlaceholder = sql.placeholder("viewerId");
+export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
 
 const operators = alias(users, "operators");
 const mechanics = alias(users, "mechanics");
@@ -80,7 +81,7 @@ function prepareJobViewQuery(
     )
     .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id))
     .where(condition)
-    .orderBy(sql`${jobs.createdAt} desc, ${jobs.id} desc`)
+    .orderBy(newestJobFirst)
     .limit(rowLimitPlaceholder)
     .prepare(statementName);
 }
