@@ -28,8 +28,13 @@ export function isRefusal(error: unknown): boolean {
   return problem !== undefined && isRefusalProblem(problem);
 }
 
+/** True when the request got no response. */
+export function isNetworkError(error: unknown): boolean {
+  return isAxiosError(error) && !error.response;
+}
+
 export function getErrorMessage(error: unknown): string {
-  if (isAxiosError(error) && !error.response) {
+  if (isNetworkError(error)) {
     return "Cannot reach Rampside. Check your connection and retry.";
   }
 

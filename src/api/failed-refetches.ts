@@ -1,14 +1,17 @@
 import { notifyManager, type Query } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
+import { isNetworkError } from "./errors";
 import { queryClient } from "./query-client";
 
 /** True for a mounted query that still shows the data from before its latest, failed request. */
 function hasFailedRefetch(query: Query): boolean {
-  const { status, data, fetchMeta } = query.state;
+  const { status, data, error, fetchStatus, fetchMeta } = query.state;
+  const isReconnecting = isNetworkError(error) && fetchStatus === "fetching";
 
   return (
     status === "error" &&
     data !== undefined &&
+    !isReconnecting &&
     !fetchMeta?.fetchMore &&
     query.isActive()
   );

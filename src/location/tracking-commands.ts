@@ -1,7 +1,7 @@
 import type { LocationAdapter } from "../device/interfaces";
 import { setJobTracking, useTrackingStore } from "./tracking-store";
 
-export async function stopTrackingIfUnused(
+async function stopTrackingIfUnused(
   location: LocationAdapter,
 ): Promise<void> {
   if (useTrackingStore.getState().jobIds.length === 0) {

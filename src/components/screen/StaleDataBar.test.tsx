@@ -6,6 +6,7 @@ import {
   mockRoute,
 } from "../../../test/support/mock-api";
 import { renderWithProviders } from "../../../test/support/render";
+import { setServerReachable } from "../../api/connectivity";
 import { refreshJob } from "../../api/job-cache";
 import { useJob } from "../../api/jobs";
 import { Text } from "../ui";
@@ -45,6 +46,19 @@ it("hides the warning after Refresh succeeds", async () => {
   await waitFor(() =>
     expect(screen.queryByText("May be out of date")).not.toBeOnTheScreen(),
   );
+});
+
+it("does not warn during the refetch that follows a reconnect", async () => {
+  await renderWithFailedRefetch(createNetworkError());
+  await screen.findByText("Offline");
+  mockRoute("GET /jobs/job-1").mockReturnValue(new Promise(() => {}));
+
+  await act(async () => {
+    setServerReachable(true);
+    refreshJob("job-1");
+  });
+
+  expect(screen.queryByText("May be out of date")).not.toBeOnTheScreen();
 });
 
 it("says Offline when a refetch gets no response", async () => {
