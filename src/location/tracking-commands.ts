@@ -1,9 +1,7 @@
 import type { LocationAdapter } from "../device/interfaces";
 import { setJobTracking, useTrackingStore } from "./tracking-store";
 
-async function stopTrackingIfUnused(
-  location: LocationAdapter,
-): Promise<void> {
+async function stopTrackingIfUnused(location: LocationAdapter): Promise<void> {
   if (useTrackingStore.getState().jobIds.length === 0) {
     await location.stopTracking();
   }

@@ -1,5 +1,5 @@
 import { useTransition, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../api/connectivity";
 import {
   retryFailedRefetches,
@@ -33,7 +33,7 @@ function WarningBar({
       <Text variant="smallStrong" color="emphasis" style={styles.message}>
         {message}
       </Text>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Row>
   );
 }
@@ -44,6 +44,7 @@ function RefreshButton(): ReactElement {
   return (
     <TextButton
       label={isRefreshing ? "Refreshing…" : "Refresh"}
+      icon="refresh"
       color="primary"
       size="small"
       disabled={isRefreshing}
@@ -75,4 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   message: { flexShrink: 1 },
+  action: { marginLeft: "auto" },
 });
