@@ -5,6 +5,7 @@ import {
   createPendingPayment,
   refundJob,
 } from "../factories/payments.ts";
+import { createReviewedJob } from "../factories/reviews.ts";
 import { createApprovedMechanic, createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { extractPageTexts } from "../support/pdf.ts";
@@ -103,6 +104,9 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     "<b> '; -- =1+1 (a\\b)",
     "−3 °C, 25 ± 2 in-lb, ⅜″",
     "Fixed 🔧 and tested 👍🏽 #2",
+    "Заменены щётки → 28 В",
+    "Αλλαγή ψηκτρών, 12 Ω",
+    "Hawaiʻi, ⅕ turn",
   ])("draws %s as typed", async (workSummary) => {
     const { job, operator } = await createJobWithWorkSummary(workSummary);
 
@@ -111,10 +115,32 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     expect(text).toContain(workSummary);
   });
 
+  it("draws a replacement character for each character that no font has", async () => {
+    const { job, operator } = await createJobWithWorkSummary("Tire 交換 done");
+
+    const [text] = await downloadPageTexts(operator, job);
+
+    expect(text).toContain("Tire \uFFFD\uFFFD done");
+  });
+
+  it.each([
+    [{ problem: "起動発電機がオフラインです。" }, true],
+    [{ aircraftType: "طائرة" }, true],
+    [{ text: "תודה רבה" }, true],
+    [{ problem: "Стартер не работает.\n✓ 🔧" }, false],
+  ])("with %j refers to the app for the full text: %s", async (values, isWarningExpected) => {
+    const { job, operator } = await createReviewedJob(values);
+
+    const [text] = await downloadPageTexts(operator, job);
+
+    expect(text.includes("Open this Job Summary in the Rampside app")).toBe(isWarningExpected);
+  });
+
   it.each([
     ["prose", "Replaced the brushes 🔧 and cleaned the commutator. "],
     ["capitals", "REMOVED AND REPLACED LH MAIN WHEEL ASSEMBLY. "],
     ["checklist lines", "Checked and torqued the fastener ✅\n"],
+    ["Cyrillic", "Заменены щётки и очищен коллектор. "],
     ["one word", "0123456789abcdef"],
   ])(
     "fits all of a 4,000-character summary of %s on one page",

@@ -1,3 +1,4 @@
+import { splitRuns } from "./text-runs.ts";
 import {
   COLUMN_GAP,
   CONTENT_WIDTH,
@@ -14,13 +15,6 @@ export interface Column {
 
 export const FULL_WIDTH: Column = { x: PAGE.margin, width: CONTENT_WIDTH };
 
-// Digits, # and * have the Emoji property, but are emoji only as part of a keycap.
-const EMOJI_RUN_PATTERN =
-  /((?:[#*\d]\uFE0F?\u20E3|(?![#*\d])[\p{Emoji}\p{Emoji_Component}])+)/u;
-
-// PDFKit takes quadratic time to wrap a word that is wider than a line, so long words are split first.
-const LONG_WORD_CHUNK_PATTERN = /(\S{24})/u;
-
 export function getColumn(index: number, columnCount: number): Column {
   const width = (CONTENT_WIDTH - COLUMN_GAP * (columnCount - 1)) / columnCount;
   return { x: PAGE.margin + index * (width + COLUMN_GAP), width };
@@ -30,23 +24,6 @@ export function splitLines(text: string): string[] {
   return text.split(/\r\n|[\n\r\u2028\u2029]/);
 }
 
-/** Replaces characters that no embedded font has with equivalents that one does. */
-function substituteCharacters(text: string): string {
-  return text
-    .normalize()
-    .replaceAll("\t", "    ")
-    .replace(/\s/g, " ")
-    .replaceAll("✓", "✔");
-}
-
-function splitRuns(line: string): string[] {
-  return line
-    .split(EMOJI_RUN_PATTERN)
-    .flatMap((run) => run.split(LONG_WORD_CHUNK_PATTERN))
-    .filter((run) => run !== "");
-}
-
-/** PDFKit has no font fallback, so each run of emoji is drawn as a continuation in the emoji font. */
 function drawLine(
   document: PDFKit.PDFDocument,
   line: string,
@@ -54,19 +31,19 @@ function drawLine(
   column: Column,
 ): void {
   const lineHeight = style.fontSize * LINE_HEIGHT_RATIO;
-  const runs = splitRuns(substituteCharacters(line));
+  const runs = splitRuns(line, style.font);
   if (runs.length === 0) {
     document.y += lineHeight;
   }
 
   document.x = column.x;
   for (const [index, run] of runs.entries()) {
-    document.font(EMOJI_RUN_PATTERN.test(run) ? "emoji" : style.font);
-    document.text(run, {
+    document.font(run.font);
+    document.text(run.text, {
       width: column.width,
       align: column.align,
       continued: index < runs.length - 1,
-      // The fonts' own metrics differ, so both are given the same baseline and line height.
+      // The fonts' own metrics differ, so all are given the same baseline and line height.
       baseline: -style.fontSize,
       lineGap: lineHeight - document.currentLineHeight(true),
     });

@@ -2,6 +2,7 @@ import { buffer } from "node:stream/consumers";
 import { setImmediate } from "node:timers/promises";
 import PDFDocument from "pdfkit";
 import type { JobSummary } from "../schemas.ts";
+import { drawCharacterWarning } from "./draw-character-warning.ts";
 import { drawHeader } from "./draw-header.ts";
 import { drawOverview } from "./draw-overview.ts";
 import { drawTextSections, type TextLayout } from "./draw-text-sections.ts";
@@ -36,6 +37,7 @@ function createDocument(
   }
 
   drawHeader(document, summary);
+  drawCharacterWarning(document, summary);
   drawOverview(document, summary);
   drawTextSections(document, summary, layout);
   return document;

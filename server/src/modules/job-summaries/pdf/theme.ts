@@ -12,8 +12,11 @@ export const FONTS = {
     "plus-jakarta-sans/400Regular/PlusJakartaSans_400Regular.ttf",
   ),
   bold: readFont("plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf"),
+  fallback: readFont("noto-sans/400Regular/NotoSans_400Regular.ttf"),
   emoji: readFont("noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
 };
+
+export type FontName = keyof typeof FONTS;
 
 export const COLORS = {
   text: "#0A0D12",
@@ -45,5 +48,6 @@ export const TEXT_STYLES = {
   heading: { font: "bold", fontSize: 8, color: COLORS.accentText },
   body: { font: "regular", fontSize: 9, color: COLORS.text },
   label: { font: "regular", fontSize: 9, color: COLORS.textSecondary },
+  warning: { font: "regular", fontSize: 8, color: COLORS.accentText },
   caption: { font: "regular", fontSize: 8, color: COLORS.textSecondary },
 } satisfies Record<string, TextStyle>;
