@@ -1,7 +1,7 @@
 import { readServerConfig, type ServerConfig } from "../src/config.ts";
 import { RELAXED_RATE_LIMITS } from "./rate-limits.ts";
 
-/** The production settings with defaults for development, and rate limits that stay out of the way. */
+/** The production settings with defaults for development, and relaxed rate limits. */
 export function createDevConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   const defaults = {
     MAIL_FROM: "Rampside <no-reply@rampside.example>",

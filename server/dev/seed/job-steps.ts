@@ -1,12 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import type { z } from "zod";
+import { recordJobView } from "../../src/modules/alerts/record-job-view.ts";
 import type { Actor } from "../../src/modules/auth/authenticate-user.ts";
 import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";
 import { postJob } from "../../src/modules/jobs/post-job.ts";
 import { postJobSchema } from "../../src/modules/jobs/schemas.ts";
 import { getJob } from "../../src/modules/jobs/view/get-job.ts";
-import { MINUTE_MS } from "../../src/utils/time.ts";
+import { sendMessageSchema } from "../../src/modules/messages/schemas.ts";
+import { sendMessage } from "../../src/modules/messages/send-message.ts";
+import { offerQuote } from "../../src/modules/quotes/offer-quote.ts";
+import { offerQuoteSchema } from "../../src/modules/quotes/schemas.ts";
+import { addMilliseconds, MINUTE_MS } from "../../src/utils/time.ts";
 import type { SeedContext } from "./seed-context.ts";
 
 const ALERT_POLL_INTERVAL_MS = 5;
@@ -63,3 +68,46 @@ export async function advanceToDone(
     repairOutcome: "repaired",
   });
 }
+
+type QuoteValues = Omit<
+  z.input<typeof offerQuoteSchema>,
+  "clientId" | "etaAt"
+> & { arrivalMinutes: number };
+
+/** Resolves to the quote's id. */
+export async function offerSampleQuote(
+  context: SeedContext,
+  mechanic: Actor,
+  jobId: string,
+  { arrivalMinutes, ...values }: QuoteValues,
+): Promise<string> {
+  await recordJobView(context, mechanic, jobId);
+
+  const etaAt = addMilliseconds(
+    context.clock.now(),
+    arrivalMinutes * MINUTE_MS,
+  ).toISOString();
+  return (
+    await offerQuote(
+      context,
+      mechanic,
+      jobId,
+      offerQuoteSchema.parse({ clientId: randomUUID(), etaAt, ...values }),
+    )
+  ).id;
+}
+
+export async function sendSampleMessage(
+  context: SeedContext,
+  sender: Actor,
+  message: { jobId: string; text: string; photoKey?: string },
+): Promise<void> {
+  context.clock.advanceTime(MINUTE_MS);
+  await sendMessage(
+    context,
+    sender,
+    sendMessageSchema.parse({ clientId: randomUUID(), ...message }),
+  );
+}
+
+

@@ -1,7 +1,4 @@
 import { randomUUID } from "node:crypto";
-import type { z } from "zod";
-import { recordJobView } from "../../src/modules/alerts/record-job-view.ts";
-import type { Actor } from "../../src/modules/auth/authenticate-user.ts";
 import { requestChange } from "../../src/modules/change-requests/request-change.ts";
 import { requestChangeSchema } from "../../src/modules/change-requests/schemas.ts";
 import { reportIncident } from "../../src/modules/incident-reports/report-incident.ts";
@@ -9,13 +6,9 @@ import { acceptJob } from "../../src/modules/jobs/accept-job.ts";
 import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";
 import { setLocationSharing } from "../../src/modules/locations/set-location-sharing.ts";
 import { updateLocation } from "../../src/modules/locations/update-location.ts";
-import { sendMessageSchema } from "../../src/modules/messages/schemas.ts";
-import { sendMessage } from "../../src/modules/messages/send-message.ts";
 import { hireQuote } from "../../src/modules/quotes/hire-quote.ts";
-import { offerQuote } from "../../src/modules/quotes/offer-quote.ts";
-import { offerQuoteSchema } from "../../src/modules/quotes/schemas.ts";
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../src/utils/time.ts";
-import { advanceToDone, advanceToWorking, postSampleJob } from "./job-steps.ts";
+import { HOUR_MS, MINUTE_MS } from "../../src/utils/time.ts";
+import { advanceToDone, advanceToWorking, offerSampleQuote, postSampleJob, sendSampleMessage } from "./job-steps.ts";
 import { AIRCRAFT } from "./sample-jobs.ts";
 import type { Members } from "./seed-accounts.ts";
 import {
@@ -23,47 +16,6 @@ import {
   uploadSamplePhoto,
   type SeedContext,
 } from "./seed-context.ts";
-
-type QuoteValues = Omit<
-  z.input<typeof offerQuoteSchema>,
-  "clientId" | "etaAt"
-> & { arrivalMinutes: number };
-
-/** Resolves to the quote's id. */
-async function offerSampleQuote(
-  context: SeedContext,
-  mechanic: Actor,
-  jobId: string,
-  { arrivalMinutes, ...values }: QuoteValues,
-): Promise<string> {
-  await recordJobView(context, mechanic, jobId);
-
-  const etaAt = addMilliseconds(
-    context.clock.now(),
-    arrivalMinutes * MINUTE_MS,
-  ).toISOString();
-  return (
-    await offerQuote(
-      context,
-      mechanic,
-      jobId,
-      offerQuoteSchema.parse({ clientId: randomUUID(), etaAt, ...values }),
-    )
-  ).id;
-}
-
-async function sendSampleMessage(
-  context: SeedContext,
-  sender: Actor,
-  message: { jobId: string; text: string; photoKey?: string },
-): Promise<void> {
-  context.clock.advanceTime(MINUTE_MS);
-  await sendMessage(
-    context,
-    sender,
-    sendMessageSchema.parse({ clientId: randomUUID(), ...message }),
-  );
-}
 
 async function seedDoneJob(
   context: SeedContext,
@@ -250,7 +202,7 @@ async function seedPostedBudgetJobs(
   });
 }
 
-/** One job in each active status, and enough trouble to fill the dispatchers' Board. */
+/** One job in each active status, including several that need attention on the dispatchers' Board. */
 export async function seedCurrentJobs(
   context: SeedContext,
   members: Members,

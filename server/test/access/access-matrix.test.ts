@@ -1,11 +1,5 @@
 import { expect, it } from "vitest";
-import {
-  createApprovedMechanic,
-  createOperator,
-  createSession,
-  createUser,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createOperator, createSession, createUser, setMechanicStatus } from "../factories/users.ts";
 import {
   createScenario,
   OPERATIONS,
@@ -14,10 +8,7 @@ import {
 import { anonymousClient, getSuccessBody } from "../support/clients.ts";
 import { ACCESS_MATRIX } from "./access-matrix.ts";
 
-async function setMechanicStatus(mechanic, status) {
-  await updateMechanicProfile(mechanic, { status, onDuty: false });
-  return mechanic;
-}
+
 
 async function createSignedOutSession(user) {
   const session = await createSession(user);

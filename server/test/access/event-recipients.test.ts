@@ -1,16 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import { createJobWithStatus, postJob } from "../factories/jobs.ts";
+import { createJobWithStatus, postAcceptance, postCancellation, postJob } from "../factories/jobs.ts";
 import { putLocation, setLocationSharing } from "../factories/locations.ts";
 import { sendMessage } from "../factories/messages.ts";
-import {
-  createApprovedMechanic,
-  createDispatcher,
-  createMechanicWithStatus,
-  createOperator,
-  createUser,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, createUser, setMechanicStatus } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { context, waitForIdleQueue } from "../support/test-server.ts";
 
@@ -64,8 +57,8 @@ async function recordRecipients(listeners, eventName, runAction) {
 
 const ACTIONS = {
   post: ({ operator }) => postJob(operator),
-  accept: ({ mechanic, job }) => mechanic.client.post(`/jobs/${job.id}/accept`),
-  cancel: ({ operator, job }) => operator.client.post(`/jobs/${job.id}/cancel`),
+  accept: ({ mechanic, job }) => postAcceptance(mechanic, job),
+  cancel: ({ operator, job }) => postCancellation(operator, job),
   message: ({ operator, job }) => sendMessage(operator, job),
   report: ({ operator, job }) => postIncidentReport(operator, job),
   async move({ mechanic, job }) {
@@ -111,10 +104,7 @@ describe("after the mechanic's suspension", () => {
     async (eventName, actionName, status, expectedNames) => {
       const listeners = await createListeners();
       const scenario = await createJob(status, listeners);
-      await updateMechanicProfile(listeners.mechanic, {
-        status: "suspended",
-        onDuty: false,
-      });
+      await setMechanicStatus(listeners.mechanic, "suspended");
 
       const getRecipients = await recordRecipients(listeners, eventName, () =>
         ACTIONS[actionName](scenario),

@@ -12,7 +12,7 @@ import {
   createPostedBudgetJob,
   createWorkingJob,
 } from "../factories/jobs.ts";
-import { createPaidJob, submitPayment } from "../factories/payments.ts";
+import { createPaidJob, createPendingPayment } from "../factories/payments.ts";
 import { createHiredJob } from "../factories/quotes.ts";
 import {
   createApprovedMechanic,
@@ -20,7 +20,6 @@ import {
   createMechanicWithStatus,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { dropNextReply } from "../support/processor.ts";
 import { clock } from "../support/test-server.ts";
 
 let dispatcher;
@@ -97,9 +96,7 @@ describe("a job needs attention", () => {
   });
 
   it("when its payment is unconfirmed after a minute", async () => {
-    const doneJob = await createDoneJob();
-    dropNextReply("chargeCard");
-    await submitPayment(doneJob);
+    await createPendingPayment();
 
     clock.advanceTime(MINUTE_MS);
 

@@ -14,14 +14,13 @@ import {
   createWorkingJob,
   WORK_SUMMARY,
 } from "../factories/jobs.ts";
-import { createPaidJob, payJob, submitPayment } from "../factories/payments.ts";
+import { createPaidJob, createPendingPayment, payJob } from "../factories/payments.ts";
 import {
   createApprovedMechanic,
   createDispatcher,
   listNotifications,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { dropNextReply } from "../support/processor.ts";
 import { waitForIdleQueue } from "../support/test-server.ts";
 
 const reason = "Confirmed with the operator by phone.";
@@ -166,11 +165,9 @@ describe("POST /dispatch/jobs/{id}/close", () => {
   });
 
   it("refuses a job whose payment is pending", async () => {
-    const doneJob = await createDoneJob();
-    dropNextReply("chargeCard");
-    await submitPayment(doneJob);
+    const { job } = await createPendingPayment();
 
-    const response = await postJobAction(doneJob.job, "close", { reason });
+    const response = await postJobAction(job, "close", { reason });
 
     expect(response.body).toMatchObject({
       status: 409,

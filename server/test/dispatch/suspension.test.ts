@@ -1,16 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { applyDecision } from "../factories/applications.ts";
-import {
-  createDoneJob,
-  createEnRouteJob,
-  createMatchedBudgetJob,
-  createWorkingJob,
-  fetchJob,
-} from "../factories/jobs.ts";
+import { createDoneJob, createMatchedBudgetJob, createWorkingJob, fetchJob } from "../factories/jobs.ts";
+import { createJobWithLocationSharing } from "../factories/locations.ts";
 import { payJob } from "../factories/payments.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
 import { listNotifications } from "../factories/users.ts";
-import { connectSocket, getSuccessBody } from "../support/clients.ts";
+import { connectSocket } from "../support/clients.ts";
 
 describe("a suspension", () => {
   it("withdraws offered quotes", async () => {
@@ -44,12 +39,7 @@ describe("a suspension", () => {
   });
 
   it("stops location sharing", async () => {
-    const { job, operator, mechanic } = await createEnRouteJob();
-    await getSuccessBody(
-      mechanic.client
-        .put(`/jobs/${job.id}/location-sharing`)
-        .send({ enabled: true }),
-    );
+    const { job, operator, mechanic } = await createJobWithLocationSharing();
 
     await applyDecision(mechanic, "suspend");
 

@@ -24,6 +24,18 @@ export function postJob(operator, values) {
   return operator.client.post("/jobs").send(createJobRequest(values));
 }
 
+export function postAcceptance(mechanic, job) {
+  return mechanic.client.post(`/jobs/${job.id}/accept`);
+}
+
+export function postStatus(user, job, body) {
+  return user.client.post(`/jobs/${job.id}/status`).send(body);
+}
+
+export function postCancellation(user, job, reason) {
+  return user.client.post(`/jobs/${job.id}/cancel`).send({ reason });
+}
+
 export function fetchJob(user, job) {
   return getSuccessBody(user.client.get(`/jobs/${job.id}`));
 }
@@ -55,7 +67,7 @@ export async function createMatchedBudgetJob({
   const { job: postedJob, operator } = await createPostedBudgetJob(values);
   const mechanic = existingMechanic ?? (await createApprovedMechanic());
   const job = await getSuccessBody(
-    mechanic.client.post(`/jobs/${postedJob.id}/accept`),
+    postAcceptance(mechanic, postedJob),
   );
 
   return { job, operator, mechanic };
@@ -75,7 +87,7 @@ export async function advanceJob(
         ? { status, workSummary: WORK_SUMMARY, repairOutcome: "repaired" }
         : { status };
     job = await getSuccessBody(
-      mechanic.client.post(`/jobs/${job.id}/status`).send(body),
+      postStatus(mechanic, job, body),
     );
   }
 
@@ -97,7 +109,7 @@ export async function createDoneJob(values) {
 export async function createCancelledJob(values) {
   const { job: postedJob, operator } = await createPostedBudgetJob(values);
   const job = await getSuccessBody(
-    operator.client.post(`/jobs/${postedJob.id}/cancel`),
+    postCancellation(operator, postedJob),
   );
 
   return { job, operator };

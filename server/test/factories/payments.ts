@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { getSuccessBody } from "../support/clients.ts";
 import { dropNextReply } from "../support/processor.ts";
-import { createDoneJob, fetchJob } from "./jobs.ts";
+import { advanceJob, createDoneJob, fetchJob } from "./jobs.ts";
 import { createCard } from "./payment-methods.ts";
+import { createHiredJob } from "./quotes.ts";
 import { createDispatcher } from "./users.ts";
 
 /** Expects the $800 total of the job factories, unless the values say otherwise. */
@@ -34,6 +35,12 @@ export async function payJob(doneJob) {
 
 export async function createPaidJob(values) {
   return payJob(await createDoneJob(values));
+}
+
+/** An operator's second job: 3 h at $100, a $150 call-out and $200 of parts. */
+export async function createDoneRepeatJob() {
+  const { operator } = await createPaidJob();
+  return advanceJob(await createHiredJob({ operator }), "done");
 }
 
 /** A done job whose charge reached the processor, but whose reply was lost. */

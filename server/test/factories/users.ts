@@ -85,6 +85,12 @@ export async function updateMechanicProfile(mechanic, values) {
     .where(eq(mechanicProfiles.userId, mechanic.id));
 }
 
+/** Writes the status directly, without the side effects of a dispatcher's decision. Returns `mechanic`. */
+export async function setMechanicStatus(mechanic, status) {
+  await updateMechanicProfile(mechanic, { status, onDuty: false });
+  return mechanic;
+}
+
 /** The user's stored notifications of one type, oldest first. */
 export async function listNotifications(user, type) {
   const rows = await context.db

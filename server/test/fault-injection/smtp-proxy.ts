@@ -3,7 +3,7 @@ import { connect, createServer } from "node:net";
 import { pipeline } from "node:stream";
 import { getListeningPort } from "../../src/utils/network.ts";
 
-/** Listens in front of the SMTP server at `smtpUrl`. `getFaultName` decides each connection's fate. */
+/** Listens in front of the SMTP server at `smtpUrl`. `getFaultName` selects each connection's fault. */
 export async function startSmtpProxy(smtpUrl, getFaultName) {
   const { hostname, port } = new URL(smtpUrl);
 

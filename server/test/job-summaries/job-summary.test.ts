@@ -1,12 +1,6 @@
 import { describe, expect, it } from "vitest";
-import {
-  advanceJob,
-  createDoneJob,
-  createWorkingJob,
-  WORK_SUMMARY,
-} from "../factories/jobs.ts";
-import { createPaidJob, payJob, refundJob } from "../factories/payments.ts";
-import { createHiredJob } from "../factories/quotes.ts";
+import { createDoneJob, createWorkingJob, WORK_SUMMARY } from "../factories/jobs.ts";
+import { createDoneRepeatJob, createPaidJob, payJob, refundJob } from "../factories/payments.ts";
 import { createReviewedJob } from "../factories/reviews.ts";
 import {
   createApprovedMechanic,
@@ -20,11 +14,7 @@ function fetchSummary(user, job) {
   return getSuccessBody(user.client.get(`/jobs/${job.id}/summary`));
 }
 
-/** An operator's second paid job: 3 h at $100, a $150 call-out and $200 of parts. */
-async function createPaidRepeatJob() {
-  const { operator } = await createPaidJob();
-  return payJob(await advanceJob(await createHiredJob({ operator }), "done"));
-}
+
 
 describe("GET /jobs/{id}/summary", () => {
   it("describes a done job before payment", async () => {
@@ -61,7 +51,7 @@ describe("GET /jobs/{id}/summary", () => {
   });
 
   it("shows the operator the discounted total and the card that paid it", async () => {
-    const { job, operator } = await createPaidRepeatJob();
+    const { job, operator } = await payJob(await createDoneRepeatJob());
 
     const summary = await fetchSummary(operator, job);
 
@@ -72,7 +62,7 @@ describe("GET /jobs/{id}/summary", () => {
   });
 
   it("shows the mechanic the fee and the net", async () => {
-    const { job, mechanic } = await createPaidRepeatJob();
+    const { job, mechanic } = await payJob(await createDoneRepeatJob());
 
     const { price } = await fetchSummary(mechanic, job);
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createDoneJob, createWorkingJob } from "../factories/jobs.ts";
+import { createDoneJob, createWorkingJob, postStatus } from "../factories/jobs.ts";
 import {
   createPaidJob,
   createPendingPayment,
@@ -20,9 +20,7 @@ async function downloadPageTexts(user, job) {
 async function createJobWithWorkSummary(workSummary) {
   const { job, operator, mechanic } = await createWorkingJob();
   await getSuccessBody(
-    mechanic.client
-      .post(`/jobs/${job.id}/status`)
-      .send({ status: "done", workSummary }),
+    postStatus(mechanic, job, { status: "done", workSummary }),
   );
 
   return { job, operator };

@@ -1,10 +1,5 @@
 import { describe, expect, it } from "vitest";
-import {
-  createCancelledJob,
-  createJobWithStatus,
-  createMatchedBudgetJob,
-  createPostedBudgetJob,
-} from "../factories/jobs.ts";
+import { createCancelledJob, createJobWithStatus, createMatchedBudgetJob, createPostedBudgetJob, postCancellation, postStatus } from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   createOperator,
@@ -12,9 +7,7 @@ import {
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 
-function cancelJob(user, job, reason) {
-  return user.client.post(`/jobs/${job.id}/cancel`).send({ reason });
-}
+
 
 describe("POST /jobs/{id}/cancel", () => {
   it.each(["posted", "matched"])(
@@ -22,7 +15,7 @@ describe("POST /jobs/{id}/cancel", () => {
     async (status) => {
       const { job, operator } = await createJobWithStatus(status);
 
-      const response = await cancelJob(operator, job);
+      const response = await postCancellation(operator, job);
 
       expect(response.body).toMatchObject({
         status: "cancelled",
@@ -35,7 +28,7 @@ describe("POST /jobs/{id}/cancel", () => {
   it("lets the mechanic cancel a matched job with a reason", async () => {
     const { job, mechanic } = await createMatchedBudgetJob();
 
-    const response = await cancelJob(mechanic, job, "Truck broke down");
+    const response = await postCancellation(mechanic, job, "Truck broke down");
 
     expect(response.body).toMatchObject({
       status: "cancelled",
@@ -47,7 +40,7 @@ describe("POST /jobs/{id}/cancel", () => {
   it("requires a reason from the mechanic", async () => {
     const { job, mechanic } = await createMatchedBudgetJob();
 
-    const response = await cancelJob(mechanic, job);
+    const response = await postCancellation(mechanic, job);
 
     expect(response.body.errors).toEqual([
       { field: "reason", message: "Give a reason" },
@@ -62,7 +55,7 @@ describe("POST /jobs/{id}/cancel", () => {
   ])("rejects the %s once the job is %s", async (role, status) => {
     const { job, ...parties } = await createJobWithStatus(status);
 
-    const response = await cancelJob(parties[role], job, "Plans changed");
+    const response = await postCancellation(parties[role], job, "Plans changed");
 
     expect(response.body).toMatchObject({ status: 409, code: `job_${status}` });
   });
@@ -73,7 +66,7 @@ describe("POST /jobs/{id}/cancel", () => {
   ])("responds to %s with 404", async (_description, createCaller) => {
     const { job } = await createPostedBudgetJob();
 
-    const response = await cancelJob(
+    const response = await postCancellation(
       await createCaller(),
       job,
       "Plans changed",
@@ -85,7 +78,7 @@ describe("POST /jobs/{id}/cancel", () => {
   it("changes nothing when it is repeated", async () => {
     const { job, operator } = await createCancelledJob();
 
-    const response = await cancelJob(operator, job, "Plans changed");
+    const response = await postCancellation(operator, job, "Plans changed");
 
     expect(response.body).toEqual(job);
   });
@@ -94,10 +87,8 @@ describe("POST /jobs/{id}/cancel", () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
 
     const responses = await Promise.all([
-      cancelJob(operator, job),
-      mechanic.client
-        .post(`/jobs/${job.id}/status`)
-        .send({ status: "en_route" }),
+      postCancellation(operator, job),
+      postStatus(mechanic, job, { status: "en_route" }),
     ]);
 
     expect(responses.map((response) => response.status).sort()).toEqual([
@@ -108,7 +99,7 @@ describe("POST /jobs/{id}/cancel", () => {
   it("notifies only the other party", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
 
-    await cancelJob(mechanic, job, "Truck broke down");
+    await postCancellation(mechanic, job, "Truck broke down");
 
     expect(await listNotifications(operator, "job_cancelled")).toMatchObject([
       { body: "The mechanic cancelled this job: Truck broke down" },

@@ -1,13 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "../../src/utils/time.ts";
-import {
-  createDoneJob,
-  createJobWithStatus,
-  createMatchedBudgetJob,
-  createWorkingJob,
-  fetchJob,
-  WORK_SUMMARY,
-} from "../factories/jobs.ts";
+import { createDoneJob, createJobWithStatus, createMatchedBudgetJob, createWorkingJob, fetchJob, postStatus, WORK_SUMMARY } from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   listNotifications,
@@ -15,9 +8,7 @@ import {
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 
-function postStatus(user, job, body) {
-  return user.client.post(`/jobs/${job.id}/status`).send(body);
-}
+
 
 describe("POST /jobs/{id}/status", () => {
   it.each([

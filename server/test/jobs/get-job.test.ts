@@ -7,14 +7,7 @@ import {
   createPostedOpenJob,
   fetchJob,
 } from "../factories/jobs.ts";
-import {
-  createApprovedMechanic,
-  createDispatcher,
-  createMechanicWithStatus,
-  createOperator,
-  createUser,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, createUser, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
 
 describe("visibility", () => {
   it.each([
@@ -97,10 +90,7 @@ describe("visibility", () => {
 
   it("hides a job from its mechanic after suspension", async () => {
     const { job, mechanic } = await createMatchedBudgetJob();
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     const response = await mechanic.client.get(`/jobs/${job.id}`);
 

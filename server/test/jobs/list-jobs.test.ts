@@ -5,12 +5,7 @@ import {
   createMatchedBudgetJob,
   createPostedBudgetJob,
 } from "../factories/jobs.ts";
-import {
-  createApprovedMechanic,
-  createMechanicWithStatus,
-  createOperator,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createMechanicWithStatus, createOperator, setMechanicStatus } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 
@@ -46,10 +41,7 @@ describe("GET /jobs", () => {
   it("lists nothing for a suspended mechanic", async () => {
     const { mechanic } = await createDoneJob();
 
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     expect(await listJobIds(mechanic, "/jobs?group=active")).toEqual([]);
   });

@@ -6,10 +6,7 @@ import {
   KAPA_POSITION,
   putLocation,
 } from "../factories/locations.ts";
-import {
-  createApprovedMechanic,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, setMechanicStatus } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 
@@ -76,10 +73,7 @@ describe("PUT /jobs/{id}/location", () => {
 
   it("answers a suspended mechanic with 404", async () => {
     const { job, mechanic } = await createJobWithLocationSharing();
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     const response = await putLocation(mechanic, job);
 

@@ -5,7 +5,7 @@ import {
   patchProfile,
   postDecision,
 } from "../factories/applications.ts";
-import { createPostedBudgetJob } from "../factories/jobs.ts";
+import { createPostedBudgetJob, postAcceptance } from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   createDispatcher,
@@ -74,9 +74,9 @@ describe("a qualification declared later", () => {
       requiredQualifications: qualifications,
     });
 
-    const responseBefore = await mechanic.client.post(`/jobs/${job.id}/accept`);
+    const responseBefore = await postAcceptance(mechanic, job);
     await applyDecision(mechanic, "approve");
-    const responseAfter = await mechanic.client.post(`/jobs/${job.id}/accept`);
+    const responseAfter = await postAcceptance(mechanic, job);
 
     expect([responseBefore.status, responseAfter.status]).toEqual([404, 200]);
   });

@@ -1,30 +1,19 @@
 import { describe, expect, it } from "vitest";
 import { DAY_MS } from "../../src/utils/time.ts";
-import {
-  createMatchedBudgetJob,
-  createPostedBudgetJob,
-} from "../factories/jobs.ts";
+import { createMatchedBudgetJob, createPostedBudgetJob, postCancellation } from "../factories/jobs.ts";
 import { emitMessage, sendMessage } from "../factories/messages.ts";
 import { fetchUnreadCounts, notifyUser } from "../factories/notifications.ts";
 import { createPaidJob } from "../factories/payments.ts";
-import {
-  createApprovedMechanic,
-  createDispatcher,
-  createOperator,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createDispatcher, createOperator, setMechanicStatus } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 
-async function markSuspended(mechanic) {
-  await updateMechanicProfile(mechanic, { status: "suspended", onDuty: false });
-  return mechanic;
-}
+
 
 describe.each([
   ["another operator", 404, () => createOperator()],
   ["an unassigned mechanic", 404, () => createApprovedMechanic()],
-  ["the suspended mechanic", 404, markSuspended],
+  ["the suspended mechanic", 404, (mechanic) => setMechanicStatus(mechanic, "suspended")],
   ["a dispatcher", 403, () => createDispatcher()],
 ])("%s", (_name, expectedStatus, getUser) => {
   it("cannot send a message", async () => {
@@ -52,7 +41,7 @@ describe("a suspension", () => {
   it("stops message:new for the mechanic", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     const { listEvents, waitForEvent } = await connectSocket(mechanic);
-    await markSuspended(mechanic);
+    await setMechanicStatus(mechanic, "suspended");
 
     await sendMessage(operator, job);
 
@@ -64,7 +53,7 @@ describe("a suspension", () => {
   it("hides the mechanic's conversations", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     await sendMessage(operator, job);
-    await markSuspended(mechanic);
+    await setMechanicStatus(mechanic, "suspended");
 
     const response = await mechanic.client.get("/conversations");
 
@@ -75,7 +64,7 @@ describe("a suspension", () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     await sendMessage(operator, job);
 
-    await markSuspended(mechanic);
+    await setMechanicStatus(mechanic, "suspended");
 
     expect(await fetchUnreadCounts(mechanic)).toEqual({
       notificationCount: 0,
@@ -95,7 +84,7 @@ describe("the chat", () => {
 
   it("is read-only after cancellation", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
-    await operator.client.post(`/jobs/${job.id}/cancel`);
+    await postCancellation(operator, job);
 
     const { error } = await emitMessage(mechanic, job);
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createMatchedBudgetJob, postCancellation } from "../factories/jobs.ts";
 import {
   fetchMessagePage,
   sendMessage,
@@ -59,7 +59,7 @@ describe("GET /jobs/{id}/messages", () => {
   it("lists the messages of a cancelled job", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     const message = await sendMessage(operator, job);
-    await operator.client.post(`/jobs/${job.id}/cancel`).expect(200);
+    await postCancellation(operator, job).expect(200);
 
     const page = await fetchMessagePage(mechanic, job);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { messages } from "../../src/modules/messages/tables.ts";
-import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createMatchedBudgetJob, postCancellation } from "../factories/jobs.ts";
 import {
   createMessagePacket,
   emitMessage,
@@ -160,7 +160,7 @@ describe("a repeated clientId", () => {
   it("is acknowledged after the chat has closed", async () => {
     const { job, operator } = await createMatchedBudgetJob();
     const message = await sendMessage(operator, job);
-    await operator.client.post(`/jobs/${job.id}/cancel`).expect(200);
+    await postCancellation(operator, job).expect(200);
 
     const acknowledgement = await emitMessage(operator, job, {
       clientId: message.clientId,

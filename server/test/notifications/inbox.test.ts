@@ -5,7 +5,7 @@ import {
   fetchUnreadCounts,
   notifyUser,
 } from "../factories/notifications.ts";
-import { createOperator, updateMechanicProfile } from "../factories/users.ts";
+import { createOperator, setMechanicStatus } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 
 async function createOperatorWithNotifications() {
@@ -20,7 +20,7 @@ async function createOperatorWithNotifications() {
 
 async function createJobWithSuspendedMechanic() {
   const { job, operator, mechanic } = await createMatchedBudgetJob();
-  await updateMechanicProfile(mechanic, { status: "suspended", onDuty: false });
+  await setMechanicStatus(mechanic, "suspended");
   return { job, operator, mechanic };
 }
 

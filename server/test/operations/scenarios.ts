@@ -10,7 +10,7 @@ import {
 } from "../factories/jobs.ts";
 import { sendMessage } from "../factories/messages.ts";
 import { fetchNotificationPage } from "../factories/notifications.ts";
-import { uploadPhoto } from "../factories/photos.ts";
+import { createJobPhoto, uploadPhoto } from "../factories/photos.ts";
 import {
   createApprovedMechanic,
   createEmailAddress,
@@ -68,14 +68,7 @@ export async function createUnattachedPhoto() {
   return { operator, photoKey: await uploadPhoto(operator) };
 }
 
-async function createJobPhoto(createJob) {
-  const { operator, photoKey } = await createUnattachedPhoto();
 
-  return {
-    ...(await createJob({ operator, photoKeys: [photoKey] })),
-    photoKey,
-  };
-}
 
 export function createPostedJobPhoto() {
   return createJobPhoto(createPostedBudgetJob);

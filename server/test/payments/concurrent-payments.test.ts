@@ -103,7 +103,7 @@ describe("a payment and a change request", () => {
     });
   });
 
-  it("lets exactly one win a race", async () => {
+  it("lets exactly one win a race", { repeats: 4 }, async () => {
     const doneJob = await createDoneJob();
 
     const responses = await Promise.all([

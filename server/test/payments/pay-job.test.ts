@@ -6,11 +6,7 @@ import {
   fetchJob,
 } from "../factories/jobs.ts";
 import { createPaidJob, payJob, submitPayment } from "../factories/payments.ts";
-import {
-  createOperator,
-  listNotifications,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createOperator, listNotifications, setMechanicStatus } from "../factories/users.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { connectSocket } from "../support/clients.ts";
 import {
@@ -113,10 +109,7 @@ describe("a captured payment", () => {
 
   it("is possible after the mechanic was suspended", async () => {
     const doneJob = await createDoneJob();
-    await updateMechanicProfile(doneJob.mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(doneJob.mechanic, "suspended");
 
     const { job } = await payJob(doneJob);
 

@@ -4,15 +4,11 @@ import {
   createJobWithPendingChange,
 } from "../factories/change-requests.ts";
 import { advanceJob } from "../factories/jobs.ts";
-import { createPaidJob, payJob } from "../factories/payments.ts";
+import { createDoneRepeatJob, payJob } from "../factories/payments.ts";
 import { fetchEarnings } from "../factories/payouts.ts";
-import { createHiredJob } from "../factories/quotes.ts";
 import { listLedgerAmounts } from "../support/processor.ts";
 
-async function createDoneRepeatJob() {
-  const { operator } = await createPaidJob();
-  return advanceJob(await createHiredJob({ operator }), "done");
-}
+
 
 it("discounts the labour and call-out of a repeat job", async () => {
   const { payment } = await payJob(await createDoneRepeatJob());

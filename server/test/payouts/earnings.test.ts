@@ -10,11 +10,7 @@ import {
   MONDAY_NOON,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
-import {
-  createApprovedMechanic,
-  createOperator,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createOperator, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
 import { clock, context } from "../support/test-server.ts";
 
 describe("GET /mechanic/earnings", () => {
@@ -90,10 +86,7 @@ describe("GET /mechanic/earnings", () => {
 
   it("stays visible to a suspended mechanic", async () => {
     const { mechanic } = await createPaidJob();
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     expect(await fetchEarnings(mechanic)).toMatchObject({ heldCents: 68_000 });
   });

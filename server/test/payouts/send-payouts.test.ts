@@ -8,10 +8,7 @@ import {
   fetchPayouts,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
-import {
-  listNotifications,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { listNotifications, setMechanicStatus } from "../factories/users.ts";
 import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payment-processor.ts";
 import {
   listLedgerAmounts,
@@ -54,10 +51,7 @@ describe("sendDuePayouts", () => {
 
   it("pays a suspended mechanic", async () => {
     const { mechanic } = await createDuePayout();
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     await sendDuePayouts(context);
 

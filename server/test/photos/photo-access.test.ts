@@ -8,45 +8,35 @@ import {
   createPostedBudgetJob,
 } from "../factories/jobs.ts";
 import { sendMessage } from "../factories/messages.ts";
-import { uploadPhoto } from "../factories/photos.ts";
-import {
-  createApprovedMechanic,
-  createDispatcher,
-  createMechanicWithStatus,
-  createOperator,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createJobPhoto, uploadPhoto } from "../factories/photos.ts";
+import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, setMechanicStatus } from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
 import { clock, context } from "../support/test-server.ts";
 
-async function getPhotoStatus(user, key) {
-  const response = await user.client.get(`/photos/${key}`);
+async function getPhotoStatus(user, photoKey) {
+  const response = await user.client.get(`/photos/${photoKey}`);
   return response.status;
 }
 
-async function createJobPhoto(createJob) {
-  const operator = await createOperator();
-  const key = await uploadPhoto(operator);
-  return { key, ...(await createJob({ operator, photoKeys: [key] })) };
-}
+
 
 async function createMessagePhoto(senderRole) {
   const parties = await createMatchedBudgetJob();
-  const key = await uploadPhoto(parties[senderRole]);
-  await sendMessage(parties[senderRole], parties.job, { photoKey: key });
-  return { key, ...parties };
+  const photoKey = await uploadPhoto(parties[senderRole]);
+  await sendMessage(parties[senderRole], parties.job, { photoKey: photoKey });
+  return { photoKey, ...parties };
 }
 
 async function createMechanicPhoto(purpose) {
   const mechanic = await createApprovedMechanic();
-  const key = await uploadPhoto(mechanic);
+  const photoKey = await uploadPhoto(mechanic);
   await attachPhotos(context.db, {
     uploaderId: mechanic.id,
-    photoKeys: [key],
+    photoKeys: [photoKey],
     purpose,
     field: "key",
   });
-  return { key, mechanic };
+  return { photoKey, mechanic };
 }
 
 it("answers an unknown photo key with 404", async () => {
@@ -68,9 +58,9 @@ describe("an unattached photo", () => {
   });
 
   it("is hidden from a dispatcher", async () => {
-    const key = await uploadPhoto(await createOperator());
+    const photoKey = await uploadPhoto(await createOperator());
 
-    expect(await getPhotoStatus(await createDispatcher(), key)).toBe(404);
+    expect(await getPhotoStatus(await createDispatcher(), photoKey)).toBe(404);
   });
 });
 
@@ -88,54 +78,51 @@ describe("a job photo", () => {
   ])(
     "answers %s with %i while the job is posted",
     async (_name, expectedStatus, createViewer) => {
-      const { key } = await createJobPhoto(createPostedBudgetJob);
+      const { photoKey } = await createJobPhoto(createPostedBudgetJob);
 
-      expect(await getPhotoStatus(await createViewer(), key)).toBe(
+      expect(await getPhotoStatus(await createViewer(), photoKey)).toBe(
         expectedStatus,
       );
     },
   );
 
   it("is served to the assigned mechanic and is privately cacheable", async () => {
-    const { key, mechanic } = await createJobPhoto(createMatchedBudgetJob);
+    const { photoKey, mechanic } = await createJobPhoto(createMatchedBudgetJob);
 
-    const response = await mechanic.client.get(`/photos/${key}`);
+    const response = await mechanic.client.get(`/photos/${photoKey}`);
 
     expect(response.headers["cache-control"]).toMatch(/^private, max-age/);
   });
 
   it("is hidden from other mechanics after the match", async () => {
-    const { key } = await createJobPhoto(createMatchedBudgetJob);
+    const { photoKey } = await createJobPhoto(createMatchedBudgetJob);
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(404);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(404);
   });
 
   it("is hidden from the assigned mechanic after a suspension", async () => {
-    const { key, mechanic } = await createJobPhoto(createMatchedBudgetJob);
+    const { photoKey, mechanic } = await createJobPhoto(createMatchedBudgetJob);
 
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
-    expect(await getPhotoStatus(mechanic, key)).toBe(404);
+    expect(await getPhotoStatus(mechanic, photoKey)).toBe(404);
   });
 
   it("is hidden from mechanics after the job expires", async () => {
-    const { key } = await createJobPhoto(createPostedBudgetJob);
+    const { photoKey } = await createJobPhoto(createPostedBudgetJob);
 
     clock.advanceTime(DAY_MS);
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(404);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(404);
   });
 
   it("is served again through a repost", async () => {
-    const { key, operator } = await createJobPhoto(createPostedBudgetJob);
+    const { photoKey, operator } = await createJobPhoto(createPostedBudgetJob);
     clock.advanceTime(DAY_MS);
 
-    await createPostedBudgetJob({ operator, photoKeys: [key] });
+    await createPostedBudgetJob({ operator, photoKeys: [photoKey] });
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), key)).toBe(200);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(200);
   });
 });
 
@@ -144,9 +131,9 @@ describe("a message photo", () => {
     ["operator", "mechanic"],
     ["mechanic", "operator"],
   ])("from the %s is served to the %s", async (senderRole, recipientRole) => {
-    const { key, ...parties } = await createMessagePhoto(senderRole);
+    const { photoKey, ...parties } = await createMessagePhoto(senderRole);
 
-    expect(await getPhotoStatus(parties[recipientRole], key)).toBe(200);
+    expect(await getPhotoStatus(parties[recipientRole], photoKey)).toBe(200);
   });
 
   it.each([
@@ -154,18 +141,18 @@ describe("a message photo", () => {
     ["another mechanic", createApprovedMechanic],
     ["another operator", createOperator],
   ])("is hidden from %s", async (_name, createViewer) => {
-    const { key } = await createMessagePhoto("mechanic");
+    const { photoKey } = await createMessagePhoto("mechanic");
 
-    expect(await getPhotoStatus(await createViewer(), key)).toBe(404);
+    expect(await getPhotoStatus(await createViewer(), photoKey)).toBe(404);
   });
 });
 
 describe("an ID image", () => {
   it("is served to a dispatcher and is not cacheable", async () => {
-    const { key } = await createMechanicPhoto("identity");
+    const { photoKey } = await createMechanicPhoto("identity");
     const dispatcher = await createDispatcher();
 
-    const response = await dispatcher.client.get(`/photos/${key}`);
+    const response = await dispatcher.client.get(`/photos/${photoKey}`);
 
     expect(response.headers).toMatchObject({
       "content-type": "image/jpeg",
@@ -174,11 +161,11 @@ describe("an ID image", () => {
   });
 
   it("records each view by a dispatcher, thumbnails included", async () => {
-    const { key, mechanic } = await createMechanicPhoto("identity");
+    const { photoKey, mechanic } = await createMechanicPhoto("identity");
     const dispatcher = await createDispatcher();
 
-    await dispatcher.client.get(`/photos/${key}`);
-    await dispatcher.client.get(`/photos/${key}?size=thumbnail`);
+    await dispatcher.client.get(`/photos/${photoKey}`);
+    await dispatcher.client.get(`/photos/${photoKey}?size=thumbnail`);
 
     const expectedEvent = {
       action: "view_id_image",
@@ -192,30 +179,30 @@ describe("an ID image", () => {
   });
 
   it("is served to its owner with no audit event", async () => {
-    const { key, mechanic } = await createMechanicPhoto("identity");
+    const { photoKey, mechanic } = await createMechanicPhoto("identity");
 
-    expect(await getPhotoStatus(mechanic, key)).toBe(200);
+    expect(await getPhotoStatus(mechanic, photoKey)).toBe(200);
     expect(await context.db.$count(auditEvents)).toBe(0);
   });
 
   it("is hidden from the operator who hired its owner", async () => {
-    const { key, mechanic } = await createMechanicPhoto("identity");
+    const { photoKey, mechanic } = await createMechanicPhoto("identity");
     const { operator } = await createMatchedBudgetJob({ mechanic });
 
-    expect(await getPhotoStatus(operator, key)).toBe(404);
+    expect(await getPhotoStatus(operator, photoKey)).toBe(404);
   });
 });
 
 describe("a profile photo", () => {
   it("is served to any signed-in user", async () => {
-    const { key } = await createMechanicPhoto("profile");
+    const { photoKey } = await createMechanicPhoto("profile");
 
-    expect(await getPhotoStatus(await createOperator(), key)).toBe(200);
+    expect(await getPhotoStatus(await createOperator(), photoKey)).toBe(200);
   });
 
   it("requires a session", async () => {
-    const { key } = await createMechanicPhoto("profile");
+    const { photoKey } = await createMechanicPhoto("profile");
 
-    expect(await getPhotoStatus({ client: anonymousClient }, key)).toBe(401);
+    expect(await getPhotoStatus({ client: anonymousClient }, photoKey)).toBe(401);
   });
 });

@@ -16,7 +16,7 @@ import {
   patchProfile,
   postDecision,
 } from "../factories/applications.ts";
-import { advanceJob, createDoneJob, postJob } from "../factories/jobs.ts";
+import { advanceJob, createDoneJob, postAcceptance, postJob } from "../factories/jobs.ts";
 import { submitPayment } from "../factories/payments.ts";
 import { createHttpClient, getSuccessBody } from "../support/clients.ts";
 import { baseUrl, config, inbox } from "../support/test-server.ts";
@@ -131,7 +131,7 @@ describe("npm start", () => {
         inbox.listEmails(mechanic.email).map((email) => email.subject),
       )
       .toContain("N123AB at KDEN");
-    await getSuccessBody(mechanic.client.post(`/jobs/${job.id}/accept`));
+    await getSuccessBody(postAcceptance(mechanic, job));
     const { job: doneJob } = await advanceJob({ job, mechanic }, "done");
 
     expect(doneJob).toMatchObject({ status: "done", mechanicId: mechanic.id });

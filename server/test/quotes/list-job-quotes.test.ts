@@ -7,11 +7,7 @@ import {
   hireQuote,
   listQuotes,
 } from "../factories/quotes.ts";
-import {
-  createApprovedMechanic,
-  createOperator,
-  updateMechanicProfile,
-} from "../factories/users.ts";
+import { createApprovedMechanic, createOperator, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
 import { clock } from "../support/test-server.ts";
 
 /** The first quote is the cheaper one, and the competitor's arrives sooner. */
@@ -147,10 +143,7 @@ describe("GET /jobs/{id}/quotes as a mechanic", () => {
 
   it("responds with 404 after suspension", async () => {
     const { job, mechanic } = await createQuotedJob();
-    await updateMechanicProfile(mechanic, {
-      status: "suspended",
-      onDuty: false,
-    });
+    await setMechanicStatus(mechanic, "suspended");
 
     const response = await mechanic.client.get(`/jobs/${job.id}/quotes`);
 

@@ -1,11 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { applyDecision } from "../factories/applications.ts";
-import {
-  createMatchedBudgetJob,
-  createPostedBudgetJob,
-  createWorkingJob,
-  fetchJob,
-} from "../factories/jobs.ts";
+import { createMatchedBudgetJob, createPostedBudgetJob, createWorkingJob, fetchJob, postAcceptance } from "../factories/jobs.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
 import {
@@ -76,7 +71,7 @@ describe("DELETE /me", () => {
 
       const responses = await Promise.all([
         parties[role].client.delete("/me"),
-        parties.mechanic.client.post(`/jobs/${job.id}/accept`),
+        postAcceptance(parties.mechanic, job),
       ]);
 
       expect(responses.filter((response) => response.ok)).toHaveLength(1);

@@ -9,11 +9,7 @@ import {
   resubmitApplication,
 } from "../factories/applications.ts";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import {
-  advanceJob,
-  createMatchedBudgetJob,
-  fetchJob,
-} from "../factories/jobs.ts";
+import { advanceJob, createMatchedBudgetJob, fetchJob, postCancellation } from "../factories/jobs.ts";
 import { fetchMessagePage, sendMessage } from "../factories/messages.ts";
 import { payJob } from "../factories/payments.ts";
 import { submitPayoutAccount } from "../factories/payouts.ts";
@@ -82,9 +78,7 @@ async function addActivity(user, data, { job, operator, mechanic }) {
     mechanic,
   });
   await getSuccessBody(
-    user.client
-      .post(`/jobs/${otherJob.id}/cancel`)
-      .send({ reason: data.cancelReason }),
+    postCancellation(user, otherJob, data.cancelReason),
   );
   await requestSignInCode(user.email);
 }

@@ -1,4 +1,4 @@
-import { postJob } from "../../factories/jobs.ts";
+import { postAcceptance, postJob } from "../../factories/jobs.ts";
 import { postQuote } from "../../factories/quotes.ts";
 import { getSuccessBody } from "../../support/clients.ts";
 import {
@@ -58,7 +58,7 @@ export const hiringCommands = {
       const isMatch =
         isOpenToAccept(job) && !model.suspendedMechanics.has(mechanic);
 
-      const response = await mechanic.client.post(`/jobs/${job.id}/accept`);
+      const response = await postAcceptance(mechanic, job);
 
       expectOutcome(response, isMatch || isRepeat);
       if (isMatch) {

@@ -2,7 +2,7 @@ import {
   postChangeDecision,
   postChangeRequest,
 } from "../../factories/change-requests.ts";
-import { WORK_SUMMARY } from "../../factories/jobs.ts";
+import { postCancellation, postStatus, WORK_SUMMARY } from "../../factories/jobs.ts";
 import {
   expectOutcome,
   hasPendingChange,
@@ -34,9 +34,7 @@ export const workCommands = {
         : pickItem(Object.values(NEXT_STATUSES), optionIndex);
       const isRepeat = job.statusHistory.includes(status);
 
-      const response = await mechanic.client
-        .post(`/jobs/${job.id}/status`)
-        .send({ status, workSummary: WORK_SUMMARY });
+      const response = await postStatus(mechanic, job, { status, workSummary: WORK_SUMMARY });
 
       expectOutcome(
         response,
@@ -57,9 +55,7 @@ export const workCommands = {
       const isParty =
         user === job.operator || isActiveMechanic(model, job, user);
 
-      const response = await user.client
-        .post(`/jobs/${job.id}/cancel`)
-        .send({ reason: "Plans changed." });
+      const response = await postCancellation(user, job, "Plans changed.");
 
       expectOutcome(
         response,
