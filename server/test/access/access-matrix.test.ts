@@ -74,7 +74,7 @@ it("has a row for every operation and socket event, and no other", () => {
 });
 
 it.each(OPERATIONS)(
-  "answers each caller of $name as its row states",
+  "responds to each caller of $name as its row states",
   async (operation) => {
     expect(await collectOutcomes(operation)).toEqual(
       ACCESS_MATRIX[operation.name],

@@ -29,7 +29,7 @@ describe("session", () => {
     ["dispatcher", 6, 200],
     ["dispatcher", 7, 401],
   ])(
-    "of role %s after %i days gives %i",
+    "of role %s after %i days responds with %i",
     async (role, dayCount, expectedStatus) => {
       const user = await createUser({ role });
       clock.advanceTime(dayCount * DAY_MS);

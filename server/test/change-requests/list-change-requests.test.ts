@@ -66,7 +66,7 @@ describe("GET /jobs/{id}/change-requests", () => {
     ["a dispatcher", 200, createDispatcher],
     ["another operator", 404, createOperator],
     ["another mechanic", 404, createApprovedMechanic],
-  ])("responds to %s with %i", async (_, expectedStatus, createViewer) => {
+  ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
     const { job } = await createJobWithPendingChange();
     const viewer = await createViewer();
 

@@ -185,17 +185,20 @@ describe("GET /dispatch/jobs", () => {
     });
   });
 
-  it("lists the unfilled and in-progress groups, newest first", async () => {
-    const matched = await createMatchedBudgetJob();
-    const working = await createWorkingJob();
-    const posted = await createPostedBudgetJob();
+it("lists only posted jobs in the unfilled group", async () => {
+await createMatchedBudgetJob();
+const { job } = await createPostedBudgetJob();
 
-    expect(await listJobIds({ group: "unfilled" })).toEqual([posted.job.id]);
-    expect(await listJobIds({ group: "in_progress", limit: 1 })).toEqual([
-      working.job.id,
-      matched.job.id,
-    ]);
-  });
+expect(await listJobIds({ group: "unfilled" })).toEqual([job.id]);
+});
+
+it("pages through the in-progress group, newest first", async () => {
+const { job: matchedJob } = await createMatchedBudgetJob();
+const { job: workingJob } = await createWorkingJob();
+await createPostedBudgetJob();
+
+expect(await listJobIds({ group: "in_progress", limit: 1 })).toEqual([workingJob.id, matchedJob.id]);
+});
 
   it("finds a past job by its whole tail number", async () => {
     const { job } = await createPaidJob({ tailNumber: "N731PC" });

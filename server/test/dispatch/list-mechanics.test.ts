@@ -104,7 +104,7 @@ describe("GET /dispatch/review-queue", () => {
 });
 
 describe("GET /dispatch/mechanics/{userId}", () => {
-  it("returns what a review needs", async () => {
+  it("returns a pending mechanic's documents, email address and allowed actions", async () => {
     const mechanic = await createMechanicWithStatus("pending");
     const { idDocKey, selfieKey, certNumber } = mechanic.profile;
 

@@ -36,19 +36,23 @@ describe.each([
     expect(response.body).toMatchObject({ status: to, onDuty: false });
   });
 
-  it("is recorded and notified once when repeated", async () => {
-    const mechanic = await createMechanicWithStatus(from);
-    await postDecision(dispatcher, mechanic, action, body);
+it("is recorded once when repeated", async () => {
+const mechanic = await createMechanicWithStatus(from);
+await postDecision(dispatcher, mechanic, action, body);
 
-    const response = await postDecision(dispatcher, mechanic, action, body);
+const response = await postDecision(dispatcher, mechanic, action, body);
 
-    expect(response.body.decisions).toMatchObject([
-      { action: `${action}_mechanic`, dispatcherName: "Morgan Hale", ...body },
-    ]);
-    expect(
-      await listNotifications(mechanic, "verification_result"),
-    ).toHaveLength(1);
-  });
+expect(response.body.decisions).toMatchObject([{ action: `${action}_mechanic`, dispatcherName: "Morgan Hale", ...body }]);
+});
+
+it("notifies the mechanic once when repeated", async () => {
+const mechanic = await createMechanicWithStatus(from);
+await postDecision(dispatcher, mechanic, action, body);
+
+await postDecision(dispatcher, mechanic, action, body);
+
+expect(await listNotifications(mechanic, "verification_result")).toHaveLength(1);
+});
 });
 
 it.each([
@@ -110,7 +114,7 @@ it("shows a rejected mechanic the reason", async () => {
   expect(await fetchProfile(mechanic)).toMatchObject({ rejectReason: reason });
 });
 
-it("responds 404 for a user who is not a mechanic", async () => {
+it("responds with 404 for a user who is not a mechanic", async () => {
   const response = await postDecision(
     dispatcher,
     await createOperator(),

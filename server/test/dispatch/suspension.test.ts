@@ -70,16 +70,20 @@ describe("a suspension", () => {
     });
   });
 
-  it("hides a working job from the mechanic until they are reinstated", async () => {
-    const { job, mechanic } = await createWorkingJob();
+it("hides a working job from the mechanic", async () => {
+const { job, mechanic } = await createWorkingJob();
 
-    await applyDecision(mechanic, "suspend");
-    const suspendedResponse = await mechanic.client.get(`/jobs/${job.id}`);
-    await applyDecision(mechanic, "reinstate");
-    const reinstatedResponse = await mechanic.client.get(`/jobs/${job.id}`);
+await applyDecision(mechanic, "suspend");
 
-    expect([suspendedResponse.status, reinstatedResponse.status]).toEqual([
-      404, 200,
-    ]);
-  });
+expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(404);
+});
+
+it("no longer hides the job after reinstatement", async () => {
+const { job, mechanic } = await createWorkingJob();
+await applyDecision(mechanic, "suspend");
+
+await applyDecision(mechanic, "reinstate");
+
+expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(200);
+});
 });

@@ -62,7 +62,7 @@ describe("POST /jobs/{id}/incident-reports", () => {
     });
   });
 
-  it("responds 404 to a user who is not a party", async () => {
+  it("responds with 404 to a user who is not a party", async () => {
     const { job } = await createMatchedBudgetJob();
 
     const response = await postIncidentReport(await createOperator(), job);

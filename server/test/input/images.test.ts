@@ -68,7 +68,7 @@ it("refuses a 500 MB upload without buffering it", async () => {
 });
 
 it.each(["jpeg", "png", "webp"])(
-  "answers no corrupted %s file with a server error",
+  "responds to no corrupted %s file with a server error",
   async (format) => {
     const operator = await createOperator();
     const file = await createImage().toFormat(format).toBuffer();

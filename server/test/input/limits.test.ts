@@ -63,7 +63,7 @@ describe("a value just past its limit", () => {
 it.each([
   [100, 200],
   [101, 400],
-])("answers a page size of %i with %i", async (limit, expectedStatus) => {
+])("responds to a page size of %i with %i", async (limit, expectedStatus) => {
   const operator = await createOperator();
 
   const response = await operator.client.get("/jobs").query({ limit });
@@ -74,7 +74,7 @@ it.each([
 it.each([
   ["downloadJobSummary", "summaryPdfsPerUser"],
   ["raiseBudget", "budgetRaisesPerUser"],
-])("refuses %s once %s is used up", async (operationName, limitName) => {
+])("refuses %s once %s is exhausted", async (operationName, limitName) => {
   const operation = getOperation(operationName);
   const scenario = await createScenario(operation);
   await exhaustQuota(limitName, scenario.operator.id);

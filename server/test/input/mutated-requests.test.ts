@@ -64,7 +64,7 @@ async function sendMutatedRequests(operation) {
 }
 
 it.each(OPERATIONS)(
-  "answers no mutation of a valid $name request with a server error",
+  "responds to no mutation of a valid $name request with a server error",
   async (operation) => {
     const results = await sendMutatedRequests(operation);
 

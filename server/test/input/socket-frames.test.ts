@@ -47,7 +47,7 @@ describe("a socket", () => {
       `2["message:send",${"[".repeat(40_000)}${"]".repeat(40_000)}]`,
     ],
     ["the largest allowed size", createFrame(LIMITS.maxRequestBytes)],
-  ])("keeps working after a packet with %s", async (_name, frame) => {
+  ])("stays connected after a packet with %s", async (_name, frame) => {
     expect(await sendRawFrame(frame)).toBe("invalid_input");
   });
 

@@ -30,7 +30,7 @@ describe.each(["", " \n "])("the optional text %j", (blankText) => {
     ["cancelJob", "reason", "operator", "cancelReason"],
     ["reviewJob", "text", "operator", "text"],
   ])(
-    "means none in %s's %s",
+    "is stored as null in %s's %s",
     async (operationName, field, role, responseField) => {
       const response = await sendWithField(
         operationName,
@@ -43,7 +43,7 @@ describe.each(["", " \n "])("the optional text %j", (blankText) => {
     },
   );
 
-  it("means none in a photo message", async () => {
+  it("is stored as null in a photo message", async () => {
     const { job, operator } = await createMatchedBudgetJob();
 
     const message = await sendMessage(operator, job, {
@@ -54,7 +54,7 @@ describe.each(["", " \n "])("the optional text %j", (blankText) => {
     expect(message.text).toBeNull();
   });
 
-  it("means no search on the Board", async () => {
+  it("applies no search filter on the Board", async () => {
     const { job } = await createPostedBudgetJob();
     const dispatcher = await createDispatcher();
 

@@ -150,7 +150,7 @@ describe.each(["summary", "summary.pdf"])(
       ["a dispatcher", 200, createDispatcher],
       ["another operator", 404, createOperator],
       ["another mechanic", 404, createApprovedMechanic],
-    ])("responds to %s with %i", async (_, expectedStatus, createViewer) => {
+    ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
       const { job } = await createDoneJob();
       const viewer = await createViewer();
 

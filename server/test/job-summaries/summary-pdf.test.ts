@@ -142,7 +142,7 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     ["one word", "0123456789abcdef"],
   ])(
     "fits all of a 4,000-character summary of %s on one page",
-    async (_, pattern) => {
+    async (_description, pattern) => {
       const workSummary = "".padEnd(3_996, pattern) + "END.";
       const { job, operator } = await createJobWithWorkSummary(workSummary);
 

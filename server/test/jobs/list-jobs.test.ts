@@ -5,6 +5,7 @@ import {
   createMatchedBudgetJob,
   createPostedBudgetJob,
 } from "../factories/jobs.ts";
+import { createPaidJob } from "../factories/payments.ts";
 import { createApprovedMechanic, createMechanicWithStatus, createOperator, setMechanicStatus } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
@@ -22,12 +23,17 @@ describe("GET /jobs", () => {
     expect(await listJobIds(operator, "/jobs?group=active")).toEqual([job.id]);
   });
 
-  it("keeps a done job active for both parties until it is paid", async () => {
-    const { job, operator, mechanic } = await createDoneJob();
+it.each(["operator", "mechanic"])("lists a done job as active for the %s", async (role) => {
+const { job, [role]: user } = await createDoneJob();
 
-    expect(await listJobIds(operator, "/jobs?group=active")).toEqual([job.id]);
-    expect(await listJobIds(mechanic, "/jobs?group=active")).toEqual([job.id]);
-  });
+expect(await listJobIds(user, "/jobs?group=active")).toEqual([job.id]);
+});
+
+it.each(["operator", "mechanic"])("lists a paid job as past for the %s", async (role) => {
+const { job, [role]: user } = await createPaidJob();
+
+expect(await listJobIds(user, "/jobs?group=past")).toEqual([job.id]);
+});
 
   it("moves a job to past 24 hours after posting, before the expiry task has run", async () => {
     const { job, operator } = await createPostedBudgetJob();
@@ -83,7 +89,7 @@ describe("GET /jobs", () => {
 });
 
 describe("GET /mechanic/nearby-jobs", () => {
-  it("gives the distance and drive time from the mechanic's base", async () => {
+  it("returns the distance and drive time from the mechanic's base", async () => {
     await createPostedBudgetJob({ airportIcao: "KDEN" });
     const mechanic = await createApprovedMechanic({ baseAirport: "KAPA" });
 
@@ -101,7 +107,7 @@ describe("GET /mechanic/nearby-jobs", () => {
     ]);
   });
 
-  it("gives the net at the mechanic's own level", async () => {
+  it("returns the net at the mechanic's own level", async () => {
     await createPostedBudgetJob({ budgetCents: 80_000 });
     const mechanic = await createApprovedMechanic({ level: "top_rated" });
 

@@ -36,7 +36,7 @@ describe("POST /jobs", () => {
     });
   });
 
-  it("gives a job that is open for quotes no price", async () => {
+  it("returns a null price for a job that is open for quotes", async () => {
     const response = await postJob(await createOperator(), {
       mode: "open",
       budgetCents: null,

@@ -81,7 +81,7 @@ describe("PUT /jobs/{id}/location-sharing", () => {
     expect(response.status).toBe(200);
   });
 
-  it("answers another mechanic with 404", async () => {
+  it("responds to another mechanic with 404", async () => {
     const { job } = await createEnRouteJob();
 
     const response = await setLocationSharing(

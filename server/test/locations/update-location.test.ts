@@ -63,7 +63,7 @@ describe("PUT /jobs/{id}/location", () => {
     });
   });
 
-  it("answers another mechanic with 404", async () => {
+  it("responds to another mechanic with 404", async () => {
     const { job } = await createJobWithLocationSharing();
 
     const response = await putLocation(await createApprovedMechanic(), job);
@@ -71,7 +71,7 @@ describe("PUT /jobs/{id}/location", () => {
     expect(response.status).toBe(404);
   });
 
-  it("answers a suspended mechanic with 404", async () => {
+  it("responds to a suspended mechanic with 404", async () => {
     const { job, mechanic } = await createJobWithLocationSharing();
     await setMechanicStatus(mechanic, "suspended");
 

@@ -152,7 +152,7 @@ describe("the log", () => {
 });
 
 describe("a request id", () => {
-  it("is unique, whatever the client sends", async () => {
+  it("is unique and ignores the client's X-Request-Id", async () => {
     const responses = await Promise.all(
       ["/health", "/me", "/unknown"].map((path) =>
         anonymousClient.get(path).set("X-Request-Id", "forged"),

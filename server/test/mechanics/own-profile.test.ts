@@ -18,7 +18,7 @@ import {
 import { waitForIdleQueue } from "../support/test-server.ts";
 
 describe("GET /mechanic/profile", () => {
-  it("responds 404 before the mechanic has applied", async () => {
+  it("responds with 404 before the mechanic has applied", async () => {
     const mechanic = await createApplicant();
 
     const response = await mechanic.client.get("/mechanic/profile");
@@ -93,7 +93,7 @@ describe("PATCH /mechanic/profile", () => {
     ]);
   });
 
-  it("shows the profile photo to the operator", async () => {
+  it("returns the profile photo's key on the operator's job", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     const profilePhotoKey = await uploadPhoto(mechanic);
 

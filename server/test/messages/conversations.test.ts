@@ -85,7 +85,7 @@ describe("GET /conversations", () => {
 });
 
 describe("the unread message count", () => {
-  it("adds up the user's chats", async () => {
+  it("is summed over the user's chats", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     const { job: otherJob } = await createMatchedBudgetJob({
       operator,

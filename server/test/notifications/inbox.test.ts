@@ -132,7 +132,7 @@ describe("POST /notifications/{id}/read", () => {
     expect(response.status).toBe(204);
   });
 
-  it("answers another user with 404", async () => {
+  it("responds to another user with 404", async () => {
     const { latestNotification } = await createOperatorWithNotifications();
     const otherOperator = await createOperator();
 

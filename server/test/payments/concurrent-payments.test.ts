@@ -9,7 +9,7 @@ import { createSession, listNotifications } from "../factories/users.ts";
 import { listLedgerAmounts } from "../support/processor.ts";
 
 describe("a repeated payment request", () => {
-  it("charges and settles once on a double tap", async () => {
+  it("charges and settles once for two simultaneous copies", async () => {
     const doneJob = await createDoneJob();
 
     const [firstResponse, secondResponse] = await Promise.all([
@@ -27,7 +27,7 @@ describe("a repeated payment request", () => {
     );
   });
 
-  it("charges once from two phones", async () => {
+  it("charges once for simultaneous requests from two sessions", async () => {
     const { job, operator } = await createDoneJob();
     const secondSession = await createSession(operator);
 
@@ -41,7 +41,7 @@ describe("a repeated payment request", () => {
     expect(await fetchJob(operator, job)).toMatchObject({ status: "paid" });
   });
 
-  it("responds 409 when its card differs", async () => {
+  it("responds with 409 when its card differs", async () => {
     const doneJob = await createDoneJob();
     await submitPayment(doneJob, { clientId: "first" });
 

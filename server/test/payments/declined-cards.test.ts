@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createDoneJob } from "../factories/jobs.ts";
 import { payJob, submitPayment } from "../factories/payments.ts";
 import { DECLINED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
@@ -16,7 +16,7 @@ async function submitPayments(doneJob, requestCount, values) {
 }
 
 describe("a declined card", () => {
-  it("responds 402", async () => {
+  it("responds with 402", async () => {
     const response = await submitPayment(await createDoneJob(), { card });
 
     expect(response.body).toMatchObject({ status: 402, code: "card_declined" });
@@ -31,15 +31,16 @@ describe("a declined card", () => {
     expect(job.status).toBe("paid");
   });
 
-  it("is not tried again when the request is repeated", async () => {
-    const doneJob = await createDoneJob();
-    await submitPayment(doneJob, { clientId: "first", card });
+it("is not sent to the processor again when the request is repeated", async () => {
+const doneJob = await createDoneJob();
+await submitPayment(doneJob, { clientId: "first", card });
+const chargeCard = vi.spyOn(paymentProcessor, "chargeCard");
 
-    const response = await submitPayment(doneJob, { clientId: "first", card });
+const response = await submitPayment(doneJob, { clientId: "first", card });
 
-    expect(response.status).toBe(402);
-    expect(paymentProcessor.ledger.size).toBe(1);
-  });
+expect(response.status).toBe(402);
+expect(chargeCard).not.toHaveBeenCalled();
+});
 });
 
 describe("the declined-card limit", () => {
@@ -49,7 +50,7 @@ describe("the declined-card limit", () => {
     [201, 10, "copies of one declined request", { card, clientId: "first" }],
     [201, 10, "requests with a wrong total", { expectedTotalCents: 1 }],
   ])(
-    "responds %i after %i %s",
+    "responds with %i after %i %s",
     async (expectedStatus, requestCount, _description, values) => {
       const doneJob = await createDoneJob();
       useProductionRateLimits();

@@ -69,7 +69,7 @@ describe("POST /dispatch/jobs/{id}/refund", () => {
   it.each([
     ["no payment", createDoneJob],
     ["a pending payment", createPendingPayment],
-  ])("responds 409 for a job with %s", async (_description, createJob) => {
+  ])("responds with 409 for a job with %s", async (_description, createJob) => {
     const { job } = await createJob();
 
     const response = await submitRefund(await createDispatcher(), job);
@@ -91,7 +91,7 @@ describe("POST /dispatch/jobs/{id}/refund", () => {
     });
   });
 
-  it.each(["operator", "mechanic"])("responds 403 to the %s", async (role) => {
+  it.each(["operator", "mechanic"])("responds with 403 to the %s", async (role) => {
     const paidJob = await createPaidJob();
 
     const response = await submitRefund(paidJob[role], paidJob.job);
@@ -99,7 +99,7 @@ describe("POST /dispatch/jobs/{id}/refund", () => {
     expect(response.status).toBe(403);
   });
 
-  it("responds 409 and keeps the payment when the processor declines", async () => {
+  it("responds with 409 and keeps the payment when the processor declines", async () => {
     const { job, operator } = await createPaidJob();
     vi.spyOn(paymentProcessor, "refundCharge").mockResolvedValueOnce({
       outcome: "declined",

@@ -27,7 +27,7 @@ describe("GET /mechanic/earnings", () => {
     });
   });
 
-  it("leaves out a pending payment", async () => {
+  it("excludes a pending payment", async () => {
     const { mechanic } = await createPendingPayment();
 
     expect(await fetchEarnings(mechanic)).toMatchObject({
@@ -36,7 +36,7 @@ describe("GET /mechanic/earnings", () => {
     });
   });
 
-  it("gathers the jobs of one date in the next payout", async () => {
+  it("sums the jobs of one date in the next payout", async () => {
     const { mechanic } = await createScheduledPayout();
     await createPaidJob({ mechanic, budgetCents: 20_000 });
 
@@ -93,7 +93,7 @@ describe("GET /mechanic/earnings", () => {
 });
 
 describe("GET /mechanic/payouts", () => {
-  it("gives a discounted job's gross, fee and net before the discount", async () => {
+  it("returns a discounted job's gross, fee and net before the discount", async () => {
     const { mechanic } = await createPaidJob({
       operator: await createOperator({ firstJobPaid: true }),
     });
@@ -135,7 +135,7 @@ describe("GET /mechanic/payouts", () => {
     ]);
   });
 
-  it("leaves out another mechanic's payouts", async () => {
+  it("omits another mechanic's payouts", async () => {
     await createScheduledPayout();
 
     expect(await fetchPayouts(await createApprovedMechanic())).toEqual([]);

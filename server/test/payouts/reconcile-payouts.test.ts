@@ -25,7 +25,7 @@ it("marks a payout sent when its reply was lost", async () => {
   expect(await fetchPayouts(mechanic)).toMatchObject([{ status: "sent" }]);
 });
 
-it("does not blame the payout account when the request was lost", async () => {
+it("reports a lost request as a platform failure", async () => {
   const { mechanic } = await createDuePayout();
   dropNextRequest("sendPayout");
   await sendDuePayouts(context);

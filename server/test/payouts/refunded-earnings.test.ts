@@ -57,7 +57,7 @@ describe("a refund before sending starts", () => {
     expect(await fetchPayouts(mechanic)).toEqual([]);
   });
 
-  it("tells the mechanic the amount that was removed", async () => {
+  it("notifies the mechanic of the removed amount", async () => {
     const { job, mechanic } = await createScheduledPayout();
 
     await refundJob(job);
@@ -77,7 +77,7 @@ describe("a refund after sending starts", () => {
     await deliverPayout();
   }
 
-  it("leaves the payout whole", async () => {
+  it("leaves the payout unchanged", async () => {
     const { job, mechanic } = await createDuePayout();
 
     await refundDuringSending(job);

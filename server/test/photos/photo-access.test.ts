@@ -39,7 +39,7 @@ async function createMechanicPhoto(purpose) {
   return { photoKey, mechanic };
 }
 
-it("answers an unknown photo key with 404", async () => {
+it("responds to an unknown photo key with 404", async () => {
   expect(await getPhotoStatus(await createOperator(), randomUUID())).toBe(404);
 });
 
@@ -76,7 +76,7 @@ describe("a job photo", () => {
     ["a pending mechanic", 404, () => createMechanicWithStatus("pending")],
     ["another operator", 404, () => createOperator()],
   ])(
-    "answers %s with %i while the job is posted",
+    "responds to %s with %i while the job is posted",
     async (_name, expectedStatus, createViewer) => {
       const { photoKey } = await createJobPhoto(createPostedBudgetJob);
 

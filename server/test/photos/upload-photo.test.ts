@@ -87,7 +87,7 @@ describe("POST /photos", () => {
     [LIMITS.maxPhotoBytes, 201],
     [LIMITS.maxPhotoBytes + 1, 413],
   ])(
-    "answers a file of %i bytes with %i",
+    "responds to a file of %i bytes with %i",
     async (byteCount, expectedStatus) => {
       const response = await postPhoto(
         await createOperator(),

@@ -13,7 +13,7 @@ function createLabourTerms(labour) {
 }
 
 describe("calculatePrice", () => {
-  it("takes the repeat discount off labour and call-out", () => {
+  it("deducts the repeat discount from labour and call-out", () => {
     const price = calculatePrice(QUOTED_TERMS, REPEAT_RATES);
 
     expect(price).toMatchObject({ discountCents: 2_250, totalCents: 62_750 });

@@ -137,7 +137,7 @@ describe("npm start", () => {
     expect(doneJob).toMatchObject({ status: "done", mechanicId: mechanic.id });
   });
 
-  it("answers a payment with 503", async () => {
+  it("responds to a payment with 503", async () => {
     const { job, operator } = await createDoneJob();
     const serverUrl = await release.startServer(SETTINGS).waitForUrl();
     const client = createHttpClient(operator.token, serverUrl);

@@ -142,7 +142,7 @@ describe("sign-in", () => {
     expect(countStatuses(responses)).toEqual({ 204: 5, 429: 7 });
   });
 
-  it("sends 60 codes for an IP address in total, whatever X-Forwarded-For says", async () => {
+  it("sends 60 codes for an IP address in total, regardless of X-Forwarded-For", async () => {
     const responses = await runOnBothServers(64, (server, index) =>
       supertest(server.url)
         .post("/auth/request-code")

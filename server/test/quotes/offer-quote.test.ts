@@ -171,7 +171,7 @@ describe("POST /jobs/{id}/quotes", () => {
     [404, "declaredQualifications"],
     [201, "approvedQualifications"],
   ])(
-    "responds %i when the required qualification is only in %s",
+    "responds with %i when the required qualification is only in %s",
     async (expectedStatus, column) => {
       const requiredQualifications = ["inspection_authorization"];
       const { job } = await createPostedOpenJob({ requiredQualifications });

@@ -50,7 +50,7 @@ describe("GET /mechanics/{userId}", () => {
     ["a dispatcher", 200, createDispatcher],
     ["an unrelated operator", 404, createOperator],
     ["another mechanic", 404, createApprovedMechanic],
-  ])("responds to %s with %i", async (_, expectedStatus, createViewer) => {
+  ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
     const { mechanic } = await createQuotedJob();
     const viewer = await createViewer();
 

@@ -1,6 +1,6 @@
 import { config, context, useProductionRateLimits } from "./test-server.ts";
 
-/** Uses up the production quota of `subject`, so that its next use is refused. */
+/** Exhausts the production quota of `subject`, so that its next use is refused. */
 export async function exhaustQuota(limitName, subject) {
   useProductionRateLimits();
 

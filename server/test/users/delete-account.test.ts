@@ -144,20 +144,19 @@ describe("GET /me/deletion-preview", () => {
     expect(blockers[0].title).toContain("Set up payouts");
   });
 
-  it("counts what deletion would cancel or withdraw", async () => {
-    const { operator, mechanic } = await createQuotedJob();
+it("counts the posted jobs that deletion would cancel", async () => {
+const { operator } = await createQuotedJob();
 
-    expect(await fetchDeletionPreview(operator)).toMatchObject({
-      blockers: [],
-      postedJobCount: 1,
-    });
-    expect(await fetchDeletionPreview(mechanic)).toMatchObject({
-      blockers: [],
-      offeredQuoteCount: 1,
-    });
-  });
+expect(await fetchDeletionPreview(operator)).toMatchObject({ blockers: [], postedJobCount: 1 });
+});
 
-  it("says that a suspended mechanic's certificate number is kept", async () => {
+it("counts the offered quotes that deletion would withdraw", async () => {
+const { mechanic } = await createQuotedJob();
+
+expect(await fetchDeletionPreview(mechanic)).toMatchObject({ blockers: [], offeredQuoteCount: 1 });
+});
+
+  it("reports that a suspended mechanic's certificate number is retained", async () => {
     const mechanic = await createMechanicWithStatus("suspended");
 
     expect(await fetchDeletionPreview(mechanic)).toMatchObject({

@@ -14,7 +14,7 @@ describe("PATCH /me", () => {
       { role: "dispatcher", firstJobPaid: true },
       { role: "operator", firstJobPaid: false },
     ],
-  ])("turns %j into %j", async (body, expected) => {
+  ])("applies %j as %j", async (body, expected) => {
     const operator = await createOperator({ phone: "3035550142" });
 
     const response = await operator.client.patch("/me").send(body);
