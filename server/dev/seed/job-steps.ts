@@ -109,5 +109,3 @@ export async function sendSampleMessage(
     sendMessageSchema.parse({ clientId: randomUUID(), ...message }),
   );
 }
-
-

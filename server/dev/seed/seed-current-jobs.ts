@@ -8,7 +8,13 @@ import { setLocationSharing } from "../../src/modules/locations/set-location-sha
 import { updateLocation } from "../../src/modules/locations/update-location.ts";
 import { hireQuote } from "../../src/modules/quotes/hire-quote.ts";
 import { HOUR_MS, MINUTE_MS } from "../../src/utils/time.ts";
-import { advanceToDone, advanceToWorking, offerSampleQuote, postSampleJob, sendSampleMessage } from "./job-steps.ts";
+import {
+  advanceToDone,
+  advanceToWorking,
+  offerSampleQuote,
+  postSampleJob,
+  sendSampleMessage,
+} from "./job-steps.ts";
 import { AIRCRAFT } from "./sample-jobs.ts";
 import type { Members } from "./seed-accounts.ts";
 import {

@@ -1,5 +1,11 @@
 import { expect, it } from "vitest";
-import { createApprovedMechanic, createOperator, createSession, createUser, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createOperator,
+  createSession,
+  createUser,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import {
   createScenario,
   OPERATIONS,
@@ -7,8 +13,6 @@ import {
 } from "../operations/operations.ts";
 import { anonymousClient, getSuccessBody } from "../support/clients.ts";
 import { ACCESS_MATRIX } from "./access-matrix.ts";
-
-
 
 async function createSignedOutSession(user) {
   const session = await createSession(user);

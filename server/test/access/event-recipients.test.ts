@@ -1,9 +1,21 @@
 import { describe, expect, it } from "vitest";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import { createJobWithStatus, postAcceptance, postCancellation, postJob } from "../factories/jobs.ts";
+import {
+  createJobWithStatus,
+  postAcceptance,
+  postCancellation,
+  postJob,
+} from "../factories/jobs.ts";
 import { putLocation, setLocationSharing } from "../factories/locations.ts";
 import { sendMessage } from "../factories/messages.ts";
-import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, createUser, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createMechanicWithStatus,
+  createOperator,
+  createUser,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { context, waitForIdleQueue } from "../support/test-server.ts";
 

@@ -1,10 +1,11 @@
 import supertest from "supertest";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { signInCodes } from "../../src/modules/auth/tables.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createEmailAddress, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
 import { exhaustQuota } from "../support/rate-limits.ts";
+import { interceptNextSessionQuery } from "../support/session-query.ts";
 import {
   createWrongCode,
   requestSignInCode,
@@ -32,18 +33,6 @@ async function startServerBehindProxies(trustProxyHops) {
   onTestFinished(() => server.stop());
 
   return supertest(`http://127.0.0.1:${server.port}`);
-}
-
-/** Runs `callback` after the next query has read its rows, and before its caller receives them. */
-function runAfterNextQuery(callback) {
-  const runQuery = context.pool.query.bind(context.pool);
-  vi.spyOn(context.pool, "query").mockImplementationOnce(
-    async (...queryArguments) => {
-      const result = await runQuery(...queryArguments);
-      await callback();
-      return result;
-    },
-  );
 }
 
 describe("50 parallel submissions", () => {
@@ -93,9 +82,11 @@ describe("the code limit per IP address", () => {
 
 it("closes a socket whose session ended during its handshake", async () => {
   const operator = await createOperator();
-  runAfterNextQuery(() =>
-    getSuccessBody(operator.client.post("/auth/sign-out")),
-  );
+  interceptNextSessionQuery(async (runQuery) => {
+    const staleResult = await runQuery();
+    await getSuccessBody(operator.client.post("/auth/sign-out"));
+    return staleResult;
+  });
 
   const { socket } = await connectSocket(operator);
 

@@ -66,12 +66,17 @@ describe("GET /jobs/{id}/change-requests", () => {
     ["a dispatcher", 200, createDispatcher],
     ["another operator", 404, createOperator],
     ["another mechanic", 404, createApprovedMechanic],
-  ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
-    const { job } = await createJobWithPendingChange();
-    const viewer = await createViewer();
+  ])(
+    "responds to %s with %i",
+    async (_description, expectedStatus, createViewer) => {
+      const { job } = await createJobWithPendingChange();
+      const viewer = await createViewer();
 
-    const response = await viewer.client.get(`/jobs/${job.id}/change-requests`);
+      const response = await viewer.client.get(
+        `/jobs/${job.id}/change-requests`,
+      );
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });

@@ -142,8 +142,6 @@ describe("POST /jobs/{id}/change-requests", () => {
     expect(response.status).toBe(201);
   });
 
-
-
   it("rejects a paid job", async () => {
     const { job, mechanic } = await createPaidJob();
 
@@ -151,8 +149,6 @@ describe("POST /jobs/{id}/change-requests", () => {
 
     expect(response.body).toMatchObject({ status: 409, code: "job_paid" });
   });
-
-
 
   it("responds to an unassigned mechanic with 404", async () => {
     const { job } = await createHiredJob();

@@ -185,20 +185,23 @@ describe("GET /dispatch/jobs", () => {
     });
   });
 
-it("lists only posted jobs in the unfilled group", async () => {
-await createMatchedBudgetJob();
-const { job } = await createPostedBudgetJob();
+  it("lists only posted jobs in the unfilled group", async () => {
+    await createMatchedBudgetJob();
+    const { job } = await createPostedBudgetJob();
 
-expect(await listJobIds({ group: "unfilled" })).toEqual([job.id]);
-});
+    expect(await listJobIds({ group: "unfilled" })).toEqual([job.id]);
+  });
 
-it("pages through the in-progress group, newest first", async () => {
-const { job: matchedJob } = await createMatchedBudgetJob();
-const { job: workingJob } = await createWorkingJob();
-await createPostedBudgetJob();
+  it("pages through the in-progress group, newest first", async () => {
+    const { job: matchedJob } = await createMatchedBudgetJob();
+    const { job: workingJob } = await createWorkingJob();
+    await createPostedBudgetJob();
 
-expect(await listJobIds({ group: "in_progress", limit: 1 })).toEqual([workingJob.id, matchedJob.id]);
-});
+    expect(await listJobIds({ group: "in_progress", limit: 1 })).toEqual([
+      workingJob.id,
+      matchedJob.id,
+    ]);
+  });
 
   it("finds a past job by its whole tail number", async () => {
     const { job } = await createPaidJob({ tailNumber: "N731PC" });

@@ -14,7 +14,11 @@ import {
   createWorkingJob,
   WORK_SUMMARY,
 } from "../factories/jobs.ts";
-import { createPaidJob, createPendingPayment, payJob } from "../factories/payments.ts";
+import {
+  createPaidJob,
+  createPendingPayment,
+  payJob,
+} from "../factories/payments.ts";
 import {
   createApprovedMechanic,
   createDispatcher,

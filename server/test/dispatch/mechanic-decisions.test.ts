@@ -36,23 +36,27 @@ describe.each([
     expect(response.body).toMatchObject({ status: to, onDuty: false });
   });
 
-it("is recorded once when repeated", async () => {
-const mechanic = await createMechanicWithStatus(from);
-await postDecision(dispatcher, mechanic, action, body);
+  it("is recorded once when repeated", async () => {
+    const mechanic = await createMechanicWithStatus(from);
+    await postDecision(dispatcher, mechanic, action, body);
 
-const response = await postDecision(dispatcher, mechanic, action, body);
+    const response = await postDecision(dispatcher, mechanic, action, body);
 
-expect(response.body.decisions).toMatchObject([{ action: `${action}_mechanic`, dispatcherName: "Morgan Hale", ...body }]);
-});
+    expect(response.body.decisions).toMatchObject([
+      { action: `${action}_mechanic`, dispatcherName: "Morgan Hale", ...body },
+    ]);
+  });
 
-it("notifies the mechanic once when repeated", async () => {
-const mechanic = await createMechanicWithStatus(from);
-await postDecision(dispatcher, mechanic, action, body);
+  it("notifies the mechanic once when repeated", async () => {
+    const mechanic = await createMechanicWithStatus(from);
+    await postDecision(dispatcher, mechanic, action, body);
 
-await postDecision(dispatcher, mechanic, action, body);
+    await postDecision(dispatcher, mechanic, action, body);
 
-expect(await listNotifications(mechanic, "verification_result")).toHaveLength(1);
-});
+    expect(
+      await listNotifications(mechanic, "verification_result"),
+    ).toHaveLength(1);
+  });
 });
 
 it.each([

@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { applyDecision } from "../factories/applications.ts";
-import { createDoneJob, createMatchedBudgetJob, createWorkingJob, fetchJob } from "../factories/jobs.ts";
+import {
+  createDoneJob,
+  createMatchedBudgetJob,
+  createWorkingJob,
+  fetchJob,
+} from "../factories/jobs.ts";
 import { createJobWithLocationSharing } from "../factories/locations.ts";
 import { payJob } from "../factories/payments.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
@@ -70,20 +75,20 @@ describe("a suspension", () => {
     });
   });
 
-it("hides a working job from the mechanic", async () => {
-const { job, mechanic } = await createWorkingJob();
+  it("hides a working job from the mechanic", async () => {
+    const { job, mechanic } = await createWorkingJob();
 
-await applyDecision(mechanic, "suspend");
+    await applyDecision(mechanic, "suspend");
 
-expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(404);
-});
+    expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(404);
+  });
 
-it("no longer hides the job after reinstatement", async () => {
-const { job, mechanic } = await createWorkingJob();
-await applyDecision(mechanic, "suspend");
+  it("no longer hides the job after reinstatement", async () => {
+    const { job, mechanic } = await createWorkingJob();
+    await applyDecision(mechanic, "suspend");
 
-await applyDecision(mechanic, "reinstate");
+    await applyDecision(mechanic, "reinstate");
 
-expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(200);
-});
+    expect((await mechanic.client.get(`/jobs/${job.id}`)).status).toBe(200);
+  });
 });

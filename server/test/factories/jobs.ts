@@ -66,9 +66,7 @@ export async function createMatchedBudgetJob({
 } = {}) {
   const { job: postedJob, operator } = await createPostedBudgetJob(values);
   const mechanic = existingMechanic ?? (await createApprovedMechanic());
-  const job = await getSuccessBody(
-    postAcceptance(mechanic, postedJob),
-  );
+  const job = await getSuccessBody(postAcceptance(mechanic, postedJob));
 
   return { job, operator, mechanic };
 }
@@ -86,9 +84,7 @@ export async function advanceJob(
       status === "done"
         ? { status, workSummary: WORK_SUMMARY, repairOutcome: "repaired" }
         : { status };
-    job = await getSuccessBody(
-      postStatus(mechanic, job, body),
-    );
+    job = await getSuccessBody(postStatus(mechanic, job, body));
   }
 
   return { job, operator, mechanic };
@@ -108,9 +104,7 @@ export async function createDoneJob(values) {
 
 export async function createCancelledJob(values) {
   const { job: postedJob, operator } = await createPostedBudgetJob(values);
-  const job = await getSuccessBody(
-    postCancellation(operator, postedJob),
-  );
+  const job = await getSuccessBody(postCancellation(operator, postedJob));
 
   return { job, operator };
 }

@@ -31,5 +31,8 @@ export async function createJobPhoto(createJob) {
   const operator = await createOperator();
   const photoKey = await uploadPhoto(operator);
 
-  return { ...(await createJob({ operator, photoKeys: [photoKey] })), photoKey };
+  return {
+    ...(await createJob({ operator, photoKeys: [photoKey] })),
+    photoKey,
+  };
 }

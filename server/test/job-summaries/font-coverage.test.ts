@@ -30,7 +30,9 @@ function renderRuns(runs) {
 it.each(["regular", "bold"])(
   "has a glyph for every supported character in %s text",
   async (brandFont) => {
-    const runs = listSupportedCharacters().flatMap((character) => splitRuns(character, brandFont));
+    const runs = listSupportedCharacters().flatMap((character) =>
+      splitRuns(character, brandFont),
+    );
 
     const pageTexts = extractPageTexts(await renderRuns(runs));
 

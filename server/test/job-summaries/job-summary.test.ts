@@ -1,6 +1,15 @@
 import { describe, expect, it } from "vitest";
-import { createDoneJob, createWorkingJob, WORK_SUMMARY } from "../factories/jobs.ts";
-import { createDoneRepeatJob, createPaidJob, payJob, refundJob } from "../factories/payments.ts";
+import {
+  createDoneJob,
+  createWorkingJob,
+  WORK_SUMMARY,
+} from "../factories/jobs.ts";
+import {
+  createDoneRepeatJob,
+  createPaidJob,
+  payJob,
+  refundJob,
+} from "../factories/payments.ts";
 import { createReviewedJob } from "../factories/reviews.ts";
 import {
   createApprovedMechanic,
@@ -13,8 +22,6 @@ import { getSuccessBody } from "../support/clients.ts";
 function fetchSummary(user, job) {
   return getSuccessBody(user.client.get(`/jobs/${job.id}/summary`));
 }
-
-
 
 describe("GET /jobs/{id}/summary", () => {
   it("describes a done job before payment", async () => {
@@ -150,13 +157,16 @@ describe.each(["summary", "summary.pdf"])(
       ["a dispatcher", 200, createDispatcher],
       ["another operator", 404, createOperator],
       ["another mechanic", 404, createApprovedMechanic],
-    ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
-      const { job } = await createDoneJob();
-      const viewer = await createViewer();
+    ])(
+      "responds to %s with %i",
+      async (_description, expectedStatus, createViewer) => {
+        const { job } = await createDoneJob();
+        const viewer = await createViewer();
 
-      const response = await viewer.client.get(`/jobs/${job.id}/${resource}`);
+        const response = await viewer.client.get(`/jobs/${job.id}/${resource}`);
 
-      expect(response.status).toBe(expectedStatus);
-    });
+        expect(response.status).toBe(expectedStatus);
+      },
+    );
   },
 );

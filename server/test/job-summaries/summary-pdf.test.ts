@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { createDoneJob, createWorkingJob, postStatus } from "../factories/jobs.ts";
+import {
+  createDoneJob,
+  createWorkingJob,
+  postStatus,
+} from "../factories/jobs.ts";
 import {
   createPaidJob,
   createPendingPayment,
@@ -126,13 +130,18 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     [{ aircraftType: "طائرة" }, true],
     [{ text: "תודה רבה" }, true],
     [{ problem: "Стартер не работает.\n✓ 🔧" }, false],
-  ])("with %j refers to the app for the full text: %s", async (values, isWarningExpected) => {
-    const { job, operator } = await createReviewedJob(values);
+  ])(
+    "with %j refers to the app for the full text: %s",
+    async (values, isWarningExpected) => {
+      const { job, operator } = await createReviewedJob(values);
 
-    const [text] = await downloadPageTexts(operator, job);
+      const [text] = await downloadPageTexts(operator, job);
 
-    expect(text.includes("Open this Job Summary in the Rampside app")).toBe(isWarningExpected);
-  });
+      expect(text.includes("Open this Job Summary in the Rampside app")).toBe(
+        isWarningExpected,
+      );
+    },
+  );
 
   it.each([
     ["prose", "Replaced the brushes 🔧 and cleaned the commutator. "],

@@ -1,6 +1,12 @@
 import { describe, expect, it } from "vitest";
 import { DAY_MS } from "../../src/utils/time.ts";
-import { createMatchedBudgetJob, createPostedBudgetJob, createPostedOpenJob, fetchJob, postAcceptance } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  createPostedOpenJob,
+  fetchJob,
+  postAcceptance,
+} from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   createMechanicWithStatus,
@@ -29,9 +35,7 @@ describe("POST /jobs/{id}/accept", () => {
     );
 
     const responses = await Promise.all(
-      mechanics.map((mechanic) =>
-        postAcceptance(mechanic, job),
-      ),
+      mechanics.map((mechanic) => postAcceptance(mechanic, job)),
     );
 
     expect(responses.map((response) => response.status).sort()).toEqual([

@@ -1,13 +1,18 @@
 import { describe, expect, it } from "vitest";
-import { createCancelledJob, createJobWithStatus, createMatchedBudgetJob, createPostedBudgetJob, postCancellation, postStatus } from "../factories/jobs.ts";
+import {
+  createCancelledJob,
+  createJobWithStatus,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  postCancellation,
+  postStatus,
+} from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   createOperator,
   listNotifications,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
-
-
 
 describe("POST /jobs/{id}/cancel", () => {
   it.each(["posted", "matched"])(
@@ -55,7 +60,11 @@ describe("POST /jobs/{id}/cancel", () => {
   ])("rejects the %s once the job is %s", async (role, status) => {
     const { job, ...parties } = await createJobWithStatus(status);
 
-    const response = await postCancellation(parties[role], job, "Plans changed");
+    const response = await postCancellation(
+      parties[role],
+      job,
+      "Plans changed",
+    );
 
     expect(response.body).toMatchObject({ status: 409, code: `job_${status}` });
   });

@@ -1,14 +1,20 @@
 import { describe, expect, it } from "vitest";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "../../src/utils/time.ts";
-import { createDoneJob, createJobWithStatus, createMatchedBudgetJob, createWorkingJob, fetchJob, postStatus, WORK_SUMMARY } from "../factories/jobs.ts";
+import {
+  createDoneJob,
+  createJobWithStatus,
+  createMatchedBudgetJob,
+  createWorkingJob,
+  fetchJob,
+  postStatus,
+  WORK_SUMMARY,
+} from "../factories/jobs.ts";
 import {
   createApprovedMechanic,
   listNotifications,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
-
-
 
 describe("POST /jobs/{id}/status", () => {
   it.each([
@@ -127,7 +133,12 @@ describe("POST /jobs/{id}/status", () => {
 
     await postStatus(mechanic, job, { status: "en_route" });
 
-    expect(await connection.waitForEvent("job:status")).toEqual({
+    expect(
+      await connection.waitForEvent(
+        "job:status",
+        ({ version }) => version > job.version,
+      ),
+    ).toEqual({
       jobId: job.id,
       status: "en_route",
       version: job.version + 1,

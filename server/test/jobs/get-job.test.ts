@@ -7,7 +7,15 @@ import {
   createPostedOpenJob,
   fetchJob,
 } from "../factories/jobs.ts";
-import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, createUser, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createMechanicWithStatus,
+  createOperator,
+  createUser,
+  setMechanicStatus,
+  updateMechanicProfile,
+} from "../factories/users.ts";
 
 describe("visibility", () => {
   it.each([

@@ -6,7 +6,12 @@ import {
   createPostedBudgetJob,
 } from "../factories/jobs.ts";
 import { createPaidJob } from "../factories/payments.ts";
-import { createApprovedMechanic, createMechanicWithStatus, createOperator, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createMechanicWithStatus,
+  createOperator,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 
@@ -23,17 +28,23 @@ describe("GET /jobs", () => {
     expect(await listJobIds(operator, "/jobs?group=active")).toEqual([job.id]);
   });
 
-it.each(["operator", "mechanic"])("lists a done job as active for the %s", async (role) => {
-const { job, [role]: user } = await createDoneJob();
+  it.each(["operator", "mechanic"])(
+    "lists a done job as active for the %s",
+    async (role) => {
+      const { job, [role]: user } = await createDoneJob();
 
-expect(await listJobIds(user, "/jobs?group=active")).toEqual([job.id]);
-});
+      expect(await listJobIds(user, "/jobs?group=active")).toEqual([job.id]);
+    },
+  );
 
-it.each(["operator", "mechanic"])("lists a paid job as past for the %s", async (role) => {
-const { job, [role]: user } = await createPaidJob();
+  it.each(["operator", "mechanic"])(
+    "lists a paid job as past for the %s",
+    async (role) => {
+      const { job, [role]: user } = await createPaidJob();
 
-expect(await listJobIds(user, "/jobs?group=past")).toEqual([job.id]);
-});
+      expect(await listJobIds(user, "/jobs?group=past")).toEqual([job.id]);
+    },
+  );
 
   it("moves a job to past 24 hours after posting, before the expiry task has run", async () => {
     const { job, operator } = await createPostedBudgetJob();

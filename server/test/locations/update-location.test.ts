@@ -6,7 +6,10 @@ import {
   KAPA_POSITION,
   putLocation,
 } from "../factories/locations.ts";
-import { createApprovedMechanic, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
 

@@ -11,6 +11,7 @@ import {
   sendOperation,
 } from "../operations/operations.ts";
 import { anonymousClient, connectSocket } from "../support/clients.ts";
+import { interceptNextSessionQuery } from "../support/session-query.ts";
 import { context, logLines, waitForIdleQueue } from "../support/test-server.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "../support/wait-until.ts";
@@ -120,8 +121,8 @@ describe("the log", () => {
 
   it("omits the token of a socket whose authentication query failed", async () => {
     const operator = await createOperator();
-    vi.spyOn(context.pool, "query").mockRejectedValueOnce(
-      new Error("read ECONNRESET"),
+    interceptNextSessionQuery(() =>
+      Promise.reject(new Error("read ECONNRESET")),
     );
 
     await expect(connectSocket(operator)).rejects.toThrow();

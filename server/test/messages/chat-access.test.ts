@@ -1,19 +1,30 @@
 import { describe, expect, it } from "vitest";
 import { DAY_MS } from "../../src/utils/time.ts";
-import { createMatchedBudgetJob, createPostedBudgetJob, postCancellation } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  postCancellation,
+} from "../factories/jobs.ts";
 import { emitMessage, sendMessage } from "../factories/messages.ts";
 import { fetchUnreadCounts, notifyUser } from "../factories/notifications.ts";
 import { createPaidJob } from "../factories/payments.ts";
-import { createApprovedMechanic, createDispatcher, createOperator, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createOperator,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 import { clock } from "../support/test-server.ts";
-
-
 
 describe.each([
   ["another operator", 404, () => createOperator()],
   ["an unassigned mechanic", 404, () => createApprovedMechanic()],
-  ["the suspended mechanic", 404, (mechanic) => setMechanicStatus(mechanic, "suspended")],
+  [
+    "the suspended mechanic",
+    404,
+    (mechanic) => setMechanicStatus(mechanic, "suspended"),
+  ],
   ["a dispatcher", 403, () => createDispatcher()],
 ])("%s", (_name, expectedStatus, getUser) => {
   it("cannot send a message", async () => {

@@ -103,9 +103,12 @@ describe("a suspended mechanic", () => {
 
     await notifyUser(operator, { type: "job_status", jobId: job.id });
 
-    expect(await waitForEvent("notification:new")).toMatchObject({
-      type: "job_status",
-    });
+    expect(
+      await waitForEvent(
+        "notification:new",
+        ({ type }) => type === "job_status",
+      ),
+    ).toMatchObject({ jobId: job.id });
   });
 });
 

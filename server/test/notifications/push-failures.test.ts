@@ -115,6 +115,7 @@ describe("a failed push", () => {
     const sendSpy = rejectPushesTo(await registerPushToken(operator));
     await notifyUser(operator);
     await operator.client.post("/auth/sign-out");
+    await waitForIdleQueue();
     sendSpy.mockClear();
 
     await runRetries();

@@ -68,8 +68,6 @@ export async function createUnattachedPhoto() {
   return { operator, photoKey: await uploadPhoto(operator) };
 }
 
-
-
 export function createPostedJobPhoto() {
   return createJobPhoto(createPostedBudgetJob);
 }

@@ -31,16 +31,16 @@ describe("a declined card", () => {
     expect(job.status).toBe("paid");
   });
 
-it("is not sent to the processor again when the request is repeated", async () => {
-const doneJob = await createDoneJob();
-await submitPayment(doneJob, { clientId: "first", card });
-const chargeCard = vi.spyOn(paymentProcessor, "chargeCard");
+  it("is not sent to the processor again when the request is repeated", async () => {
+    const doneJob = await createDoneJob();
+    await submitPayment(doneJob, { clientId: "first", card });
+    const chargeCard = vi.spyOn(paymentProcessor, "chargeCard");
 
-const response = await submitPayment(doneJob, { clientId: "first", card });
+    const response = await submitPayment(doneJob, { clientId: "first", card });
 
-expect(response.status).toBe(402);
-expect(chargeCard).not.toHaveBeenCalled();
-});
+    expect(response.status).toBe(402);
+    expect(chargeCard).not.toHaveBeenCalled();
+  });
 });
 
 describe("the declined-card limit", () => {

@@ -1,12 +1,15 @@
 import { describe, expect, it } from "vitest";
-import { payments } from "../../src/modules/payments/tables.ts";
 import {
   createDoneJob,
   createWorkingJob,
   fetchJob,
 } from "../factories/jobs.ts";
 import { createPaidJob, payJob, submitPayment } from "../factories/payments.ts";
-import { createOperator, listNotifications, setMechanicStatus } from "../factories/users.ts";
+import {
+  createOperator,
+  listNotifications,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { connectSocket } from "../support/clients.ts";
 import { findStoredValues } from "../support/database-dump.ts";
@@ -93,17 +96,17 @@ describe("a captured payment", () => {
     expect(receipt.text).toMatch(/M[SD]T with Visa ending 4242/);
   });
 
-it("stores the card number in no table", async () => {
-await createPaidJob();
+  it("stores the card number in no table", async () => {
+    await createPaidJob();
 
-expect(await findStoredValues([CAPTURED_CARD_NUMBER])).toEqual({});
-});
+    expect(await findStoredValues([CAPTURED_CARD_NUMBER])).toEqual({});
+  });
 
-it("does not log the card number", async () => {
-await createPaidJob();
+  it("does not log the card number", async () => {
+    await createPaidJob();
 
-expect(logLines.join("")).not.toContain(CAPTURED_CARD_NUMBER);
-});
+    expect(logLines.join("")).not.toContain(CAPTURED_CARD_NUMBER);
+  });
 
   it("is possible after the mechanic was suspended", async () => {
     const doneJob = await createDoneJob();

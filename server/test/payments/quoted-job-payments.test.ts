@@ -8,8 +8,6 @@ import { createDoneRepeatJob, payJob } from "../factories/payments.ts";
 import { fetchEarnings } from "../factories/payouts.ts";
 import { listLedgerAmounts } from "../support/processor.ts";
 
-
-
 it("discounts the labour and call-out of a repeat job", async () => {
   const { payment } = await payJob(await createDoneRepeatJob());
 

@@ -91,13 +91,16 @@ describe("POST /dispatch/jobs/{id}/refund", () => {
     });
   });
 
-  it.each(["operator", "mechanic"])("responds with 403 to the %s", async (role) => {
-    const paidJob = await createPaidJob();
+  it.each(["operator", "mechanic"])(
+    "responds with 403 to the %s",
+    async (role) => {
+      const paidJob = await createPaidJob();
 
-    const response = await submitRefund(paidJob[role], paidJob.job);
+      const response = await submitRefund(paidJob[role], paidJob.job);
 
-    expect(response.status).toBe(403);
-  });
+      expect(response.status).toBe(403);
+    },
+  );
 
   it("responds with 409 and keeps the payment when the processor declines", async () => {
     const { job, operator } = await createPaidJob();

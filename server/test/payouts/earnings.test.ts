@@ -10,7 +10,12 @@ import {
   MONDAY_NOON,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
-import { createApprovedMechanic, createOperator, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createOperator,
+  setMechanicStatus,
+  updateMechanicProfile,
+} from "../factories/users.ts";
 import { clock, context } from "../support/test-server.ts";
 
 describe("GET /mechanic/earnings", () => {
@@ -60,6 +65,7 @@ describe("GET /mechanic/earnings", () => {
   });
 
   it("sums the net of each of the last six weeks", async () => {
+    clock.setTime(MONDAY_NOON);
     const mechanic = await createApprovedMechanic();
     for (const paidAt of [
       "2026-11-29T23:00Z",

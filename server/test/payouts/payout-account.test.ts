@@ -58,19 +58,22 @@ describe("PUT /mechanic/payout-account", () => {
     expect(response.body).toMatchObject({ status: 400, errors: [{ field }] });
   });
 
-it("stores the routing and account numbers in no table", async () => {
-const { routingNumber, accountNumber } = createBankAccount();
+  it("stores the routing and account numbers in no table", async () => {
+    const { routingNumber, accountNumber } = createBankAccount();
 
-await createMechanicWithPayoutAccount();
+    await createMechanicWithPayoutAccount();
 
-expect(await findStoredValues([routingNumber, accountNumber])).toEqual({});
-});
+    expect(await findStoredValues([routingNumber, accountNumber])).toEqual({});
+  });
 
-it.each(["routingNumber", "accountNumber"])("does not log %s", async (field) => {
-await createMechanicWithPayoutAccount();
+  it.each(["routingNumber", "accountNumber"])(
+    "does not log %s",
+    async (field) => {
+      await createMechanicWithPayoutAccount();
 
-expect(logLines.join("")).not.toContain(createBankAccount()[field]);
-});
+      expect(logLines.join("")).not.toContain(createBankAccount()[field]);
+    },
+  );
 
   it("schedules held funds for the first payout date after connecting", async () => {
     clock.setTime(MONDAY_NOON);

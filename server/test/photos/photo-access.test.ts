@@ -9,7 +9,13 @@ import {
 } from "../factories/jobs.ts";
 import { sendMessage } from "../factories/messages.ts";
 import { createJobPhoto, uploadPhoto } from "../factories/photos.ts";
-import { createApprovedMechanic, createDispatcher, createMechanicWithStatus, createOperator, setMechanicStatus } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createMechanicWithStatus,
+  createOperator,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
 import { clock, context } from "../support/test-server.ts";
 
@@ -17,8 +23,6 @@ async function getPhotoStatus(user, photoKey) {
   const response = await user.client.get(`/photos/${photoKey}`);
   return response.status;
 }
-
-
 
 async function createMessagePhoto(senderRole) {
   const parties = await createMatchedBudgetJob();
@@ -97,7 +101,9 @@ describe("a job photo", () => {
   it("is hidden from other mechanics after the match", async () => {
     const { photoKey } = await createJobPhoto(createMatchedBudgetJob);
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(404);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(
+      404,
+    );
   });
 
   it("is hidden from the assigned mechanic after a suspension", async () => {
@@ -113,7 +119,9 @@ describe("a job photo", () => {
 
     clock.advanceTime(DAY_MS);
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(404);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(
+      404,
+    );
   });
 
   it("is served again through a repost", async () => {
@@ -122,7 +130,9 @@ describe("a job photo", () => {
 
     await createPostedBudgetJob({ operator, photoKeys: [photoKey] });
 
-    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(200);
+    expect(await getPhotoStatus(await createApprovedMechanic(), photoKey)).toBe(
+      200,
+    );
   });
 });
 
@@ -203,6 +213,8 @@ describe("a profile photo", () => {
   it("requires a session", async () => {
     const { photoKey } = await createMechanicPhoto("profile");
 
-    expect(await getPhotoStatus({ client: anonymousClient }, photoKey)).toBe(401);
+    expect(await getPhotoStatus({ client: anonymousClient }, photoKey)).toBe(
+      401,
+    );
   });
 });

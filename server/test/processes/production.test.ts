@@ -16,7 +16,12 @@ import {
   patchProfile,
   postDecision,
 } from "../factories/applications.ts";
-import { advanceJob, createDoneJob, postAcceptance, postJob } from "../factories/jobs.ts";
+import {
+  advanceJob,
+  createDoneJob,
+  postAcceptance,
+  postJob,
+} from "../factories/jobs.ts";
 import { submitPayment } from "../factories/payments.ts";
 import { createHttpClient, getSuccessBody } from "../support/clients.ts";
 import { baseUrl, config, inbox } from "../support/test-server.ts";

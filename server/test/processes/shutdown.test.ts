@@ -84,23 +84,27 @@ it("acknowledges and relays a socket packet in progress", async () => {
 });
 
 it("refuses new packets while it drains", async () => {
-const server = await startTemporaryServerProcess();
-const { job, operator } = await startSuspendedPayment(server);
-const { socket } = await connectSocket(operator, server.url);
+  const server = await startTemporaryServerProcess();
+  const { job, operator } = await startSuspendedPayment(server);
+  const { socket } = await connectSocket(operator, server.url);
 
-await server.sendSigterm();
+  await server.sendSigterm();
 
-expect(await socket.emitWithAck("message:send", createMessagePacket(job))).toMatchObject({ error: { status: 503, code: "server_stopping" } });
+  expect(
+    await socket.emitWithAck("message:send", createMessagePacket(job)),
+  ).toMatchObject({ error: { status: 503, code: "server_stopping" } });
 });
 
 it("refuses new connections while it drains", async () => {
-const server = await startTemporaryServerProcess();
-await startSuspendedPayment(server);
+  const server = await startTemporaryServerProcess();
+  await startSuspendedPayment(server);
 
-await server.sendSigterm();
+  await server.sendSigterm();
 
-// The process logs the signal before it closes its listener.
-await expect.poll(() => fetch(`${server.url}/health`).catch(({ cause }) => cause.code)).toBe("ECONNREFUSED");
+  // The process logs the signal before it closes its listener.
+  await expect
+    .poll(() => fetch(`${server.url}/health`).catch(({ cause }) => cause.code))
+    .toBe("ECONNREFUSED");
 });
 
 it("completes a task in progress and starts no other", async () => {

@@ -44,22 +44,24 @@ describe("POST /quotes/{id}/hire", () => {
     ]);
   });
 
-it("notifies the hired mechanic", async () => {
-const { operator, mechanic, quote } = await createQuotedJob();
+  it("notifies the hired mechanic", async () => {
+    const { operator, mechanic, quote } = await createQuotedJob();
 
-await hireQuote(operator, quote);
+    await hireQuote(operator, quote);
 
-expect(await listNotifications(mechanic, "job_matched")).toHaveLength(1);
-});
+    expect(await listNotifications(mechanic, "job_matched")).toHaveLength(1);
+  });
 
-it("notifies a mechanic whose quote is lost", async () => {
-const { job, operator, quote } = await createQuotedJob();
-const competitor = await createCompetingQuote(job);
+  it("notifies a mechanic whose quote is lost", async () => {
+    const { job, operator, quote } = await createQuotedJob();
+    const competitor = await createCompetingQuote(job);
 
-await hireQuote(operator, quote);
+    await hireQuote(operator, quote);
 
-expect(await listNotifications(competitor.mechanic, "quote_lost")).toHaveLength(1);
-});
+    expect(
+      await listNotifications(competitor.mechanic, "quote_lost"),
+    ).toHaveLength(1);
+  });
 
   it("takes the fee rate from the mechanic's level at the hire", async () => {
     const { job, operator, mechanic, quote } = await createQuotedJob();

@@ -7,7 +7,12 @@ import {
   hireQuote,
   listQuotes,
 } from "../factories/quotes.ts";
-import { createApprovedMechanic, createOperator, setMechanicStatus, updateMechanicProfile } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createOperator,
+  setMechanicStatus,
+  updateMechanicProfile,
+} from "../factories/users.ts";
 import { clock } from "../support/test-server.ts";
 
 /** The first quote is the cheaper one, and the competitor's arrives sooner. */

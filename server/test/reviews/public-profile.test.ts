@@ -50,14 +50,17 @@ describe("GET /mechanics/{userId}", () => {
     ["a dispatcher", 200, createDispatcher],
     ["an unrelated operator", 404, createOperator],
     ["another mechanic", 404, createApprovedMechanic],
-  ])("responds to %s with %i", async (_description, expectedStatus, createViewer) => {
-    const { mechanic } = await createQuotedJob();
-    const viewer = await createViewer();
+  ])(
+    "responds to %s with %i",
+    async (_description, expectedStatus, createViewer) => {
+      const { mechanic } = await createQuotedJob();
+      const viewer = await createViewer();
 
-    const response = await viewer.client.get(`/mechanics/${mechanic.id}`);
+      const response = await viewer.client.get(`/mechanics/${mechanic.id}`);
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });
 
 describe("GET /mechanics/{userId}/reviews", () => {

@@ -1,6 +1,12 @@
 import { describe, expect, it } from "vitest";
 import { applyDecision } from "../factories/applications.ts";
-import { createMatchedBudgetJob, createPostedBudgetJob, createWorkingJob, fetchJob, postAcceptance } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  createWorkingJob,
+  fetchJob,
+  postAcceptance,
+} from "../factories/jobs.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
 import {
@@ -144,17 +150,23 @@ describe("GET /me/deletion-preview", () => {
     expect(blockers[0].title).toContain("Set up payouts");
   });
 
-it("counts the posted jobs that deletion would cancel", async () => {
-const { operator } = await createQuotedJob();
+  it("counts the posted jobs that deletion would cancel", async () => {
+    const { operator } = await createQuotedJob();
 
-expect(await fetchDeletionPreview(operator)).toMatchObject({ blockers: [], postedJobCount: 1 });
-});
+    expect(await fetchDeletionPreview(operator)).toMatchObject({
+      blockers: [],
+      postedJobCount: 1,
+    });
+  });
 
-it("counts the offered quotes that deletion would withdraw", async () => {
-const { mechanic } = await createQuotedJob();
+  it("counts the offered quotes that deletion would withdraw", async () => {
+    const { mechanic } = await createQuotedJob();
 
-expect(await fetchDeletionPreview(mechanic)).toMatchObject({ blockers: [], offeredQuoteCount: 1 });
-});
+    expect(await fetchDeletionPreview(mechanic)).toMatchObject({
+      blockers: [],
+      offeredQuoteCount: 1,
+    });
+  });
 
   it("reports that a suspended mechanic's certificate number is retained", async () => {
     const mechanic = await createMechanicWithStatus("suspended");

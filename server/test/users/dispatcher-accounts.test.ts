@@ -38,21 +38,21 @@ describe("createDispatcher", () => {
     });
   });
 
-it("promotes a user who has no role", async () => {
-const user = await createUser();
+  it("promotes a user who has no role", async () => {
+    const user = await createUser();
 
-const dispatcher = await createDispatcherWithEmail(user.email);
+    const dispatcher = await createDispatcherWithEmail(user.email);
 
-expect(dispatcher).toMatchObject({ id: user.id, role: "dispatcher" });
-});
+    expect(dispatcher).toMatchObject({ id: user.id, role: "dispatcher" });
+  });
 
-it("ends a promoted user's earlier session", async () => {
-const user = await createUser();
+  it("ends a promoted user's earlier session", async () => {
+    const user = await createUser();
 
-await createDispatcherWithEmail(user.email);
+    await createDispatcherWithEmail(user.email);
 
-expect((await user.client.get("/me")).status).toBe(401);
-});
+    expect((await user.client.get("/me")).status).toBe(401);
+  });
 
   it("leaves an operator's account unchanged", async () => {
     const operator = await createOperator();

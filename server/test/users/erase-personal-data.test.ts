@@ -9,7 +9,12 @@ import {
   resubmitApplication,
 } from "../factories/applications.ts";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import { advanceJob, createMatchedBudgetJob, fetchJob, postCancellation } from "../factories/jobs.ts";
+import {
+  advanceJob,
+  createMatchedBudgetJob,
+  fetchJob,
+  postCancellation,
+} from "../factories/jobs.ts";
 import { fetchMessagePage, sendMessage } from "../factories/messages.ts";
 import { payJob } from "../factories/payments.ts";
 import { submitPayoutAccount } from "../factories/payouts.ts";
@@ -77,9 +82,7 @@ async function addActivity(user, data, { job, operator, mechanic }) {
     operator,
     mechanic,
   });
-  await getSuccessBody(
-    postCancellation(user, otherJob, data.cancelReason),
-  );
+  await getSuccessBody(postCancellation(user, otherJob, data.cancelReason));
   await requestSignInCode(user.email);
 }
 

@@ -2,7 +2,11 @@ import {
   postChangeDecision,
   postChangeRequest,
 } from "../../factories/change-requests.ts";
-import { postCancellation, postStatus, WORK_SUMMARY } from "../../factories/jobs.ts";
+import {
+  postCancellation,
+  postStatus,
+  WORK_SUMMARY,
+} from "../../factories/jobs.ts";
 import {
   expectOutcome,
   hasPendingChange,
@@ -34,7 +38,10 @@ export const workCommands = {
         : pickItem(Object.values(NEXT_STATUSES), optionIndex);
       const isRepeat = job.statusHistory.includes(status);
 
-      const response = await postStatus(mechanic, job, { status, workSummary: WORK_SUMMARY });
+      const response = await postStatus(mechanic, job, {
+        status,
+        workSummary: WORK_SUMMARY,
+      });
 
       expectOutcome(
         response,
