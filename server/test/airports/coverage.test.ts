@@ -17,6 +17,15 @@ describe("GET /airports/{icao}/coverage", () => {
     expect(response.body).toEqual({ mechanicCount: 1 });
   });
 
+  // The radius is an integer, and zero is the only distance between airports that is one too.
+  it("counts a mechanic whose distance equals their radius", async () => {
+    await createApprovedMechanic({ baseAirport: "KDEN", radiusNm: 0 });
+
+    const response = await requestCoverage("KDEN");
+
+    expect(response.body).toEqual({ mechanicCount: 1 });
+  });
+
   it("is zero where there is no mechanic", async () => {
     const response = await requestCoverage("PANC");
 

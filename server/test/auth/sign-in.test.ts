@@ -13,6 +13,14 @@ import {
   useProductionRateLimits,
 } from "../support/test-server.ts";
 
+function submitWrongCodes(email, code, attemptCount) {
+  return Promise.all(
+    Array.from({ length: attemptCount }, () =>
+      submitSignInCode(email, createWrongCode(code)),
+    ),
+  );
+}
+
 describe("POST /auth/request-code", () => {
   it("responds identically for a known and an unknown address", async () => {
     const operator = await createOperator();
@@ -139,17 +147,25 @@ describe("POST /auth/verify", () => {
     async (attemptCount, expectedStatus) => {
       const email = createEmailAddress();
       const code = await requestSignInCode(email);
-      await Promise.all(
-        Array.from({ length: attemptCount }, () =>
-          submitSignInCode(email, createWrongCode(code)),
-        ),
-      );
+      await submitWrongCodes(email, code, attemptCount);
 
       const response = await submitSignInCode(email, code);
 
       expect(response.status).toBe(expectedStatus);
     },
   );
+
+  it("accepts a new code after the previous one's attempts are exhausted", async () => {
+    const email = createEmailAddress();
+    await submitWrongCodes(email, await requestSignInCode(email), 5);
+
+    const response = await submitSignInCode(
+      email,
+      await requestSignInCode(email),
+    );
+
+    expect(response.status).toBe(200);
+  });
 
   it("rejects a code after 10 minutes", async () => {
     const email = createEmailAddress();

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createJobWithPendingChange } from "../factories/change-requests.ts";
 import {
   createCancelledJob,
   createJobWithStatus,
@@ -7,6 +8,7 @@ import {
   postCancellation,
   postStatus,
 } from "../factories/jobs.ts";
+import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
 import {
   createApprovedMechanic,
   createOperator,
@@ -103,6 +105,25 @@ describe("POST /jobs/{id}/cancel", () => {
     expect(responses.map((response) => response.status).sort()).toEqual([
       200, 409,
     ]);
+  });
+
+  it("marks offered quotes lost", async () => {
+    const { job, operator, mechanic } = await createQuotedJob();
+
+    await postCancellation(operator, job);
+
+    expect(await listQuotes(mechanic, job)).toMatchObject([{ status: "lost" }]);
+  });
+
+  it("declines a pending change request", async () => {
+    const { job, operator } = await createJobWithPendingChange();
+
+    await postCancellation(operator, job);
+
+    const response = await operator.client.get(
+      `/jobs/${job.id}/change-requests`,
+    );
+    expect(response.body.items).toMatchObject([{ status: "declined" }]);
   });
 
   it("notifies only the other party", async () => {

@@ -6,6 +6,7 @@ import {
   createPostedBudgetJob,
   fetchJob,
 } from "../factories/jobs.ts";
+import { createQuotedJob } from "../factories/quotes.ts";
 import {
   createApprovedMechanic,
   listNotifications,
@@ -51,6 +52,17 @@ describe("job expiry", () => {
 
     expect(await listNotifications(operator, "job_expired")).toMatchObject([
       { jobId: job.id, title: "Expired: N123AB at KDEN" },
+    ]);
+  });
+
+  it("notifies a mechanic that their offered quote is lost", async () => {
+    const { job, mechanic } = await createQuotedJob();
+    clock.advanceTime(DAY_MS);
+
+    await expireJobs(context);
+
+    expect(await listNotifications(mechanic, "quote_lost")).toMatchObject([
+      { jobId: job.id, body: "The job expired with no hire." },
     ]);
   });
 

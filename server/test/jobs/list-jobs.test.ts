@@ -149,6 +149,15 @@ describe("GET /mechanic/nearby-jobs", () => {
     },
   );
 
+  it("omits an expired job before the expiry task has run", async () => {
+    await createPostedBudgetJob();
+    const mechanic = await createApprovedMechanic();
+
+    clock.advanceTime(DAY_MS);
+
+    expect(await listJobIds(mechanic, "/mechanic/nearby-jobs")).toEqual([]);
+  });
+
   it("omits a job that is taken", async () => {
     await createMatchedBudgetJob();
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createDoneJob, createMatchedBudgetJob } from "../factories/jobs.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import {
   createReviewedJob,
@@ -55,6 +55,30 @@ describe("level changes", () => {
     expect(await fetchMechanicStatistics(mechanic)).toMatchObject({
       level: "certified",
       ratingAvg: 4.67,
+    });
+  });
+
+  it("does not count a done job that is unpaid", async () => {
+    const { mechanic } = await createDoneJob();
+
+    await createPaidJob({ mechanic });
+
+    expect(await fetchMechanicStatistics(mechanic)).toMatchObject({
+      completedJobs: 1,
+    });
+  });
+
+  it("promotes a mechanic whose average of 4.696 rounds to 4.7", async () => {
+    const mechanic = await createApprovedMechanic({ onDuty: false });
+    const ratings = [...Array(16).fill(5), ...Array(7).fill(4)];
+
+    await Promise.all(
+      ratings.map((stars) => createReviewedJob({ mechanic, stars })),
+    );
+
+    expect(await fetchMechanicStatistics(mechanic)).toMatchObject({
+      level: "top_rated",
+      ratingAvg: 4.7,
     });
   });
 
