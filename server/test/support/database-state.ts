@@ -17,19 +17,31 @@ export async function waitUntilQueueIdle(pool) {
   }
 }
 
-/** Empties every table except `airports`. */
+async function listDataTables(pool) {
+  const { rows } = await pool.query(`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename <> 'airports'`);
+
+  return rows.map((row) => row.tablename);
+}
+
+/**
+ * Empties every table except `airports`. On small tables DELETE is much faster than TRUNCATE, which
+ * recreates every index. One statement deletes from all of them, so their order does not matter.
+ */
 export async function deleteAllData(pool) {
   await waitUntilQueueIdle(pool);
+
+  const tableNames = await listDataTables(pool);
+  const deletions = tableNames.map(
+    (name) => `deleted_${name} as (delete from ${name})`,
+  );
 
   try {
     await pool.query(`
       select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
-      do $$ begin
-        execute (
-          select 'truncate ' || string_agg(tablename, ', ') from pg_tables
-          where schemaname = 'public' and tablename <> 'airports'
-        );
-      end $$`);
+      lock table ${tableNames.join(", ")};
+      with ${deletions.join(", ")} select`);
   } catch (error) {
     // A request of the previous test can still hold a table lock.
     if (error.code !== DEADLOCK_SQLSTATE) {
