@@ -8,7 +8,9 @@ import { context } from "./test-server.ts";
 export function interceptNextSessionQuery(handleQuery) {
   const runQuery = context.pool.query.bind(context.pool);
 
-  const querySpy = vi.spyOn(context.pool, "query").mockImplementation((query, ...queryArguments) => {
+  const querySpy = vi
+    .spyOn(context.pool, "query")
+    .mockImplementation((query, ...queryArguments) => {
       if (!query.text?.includes('from "sessions"')) {
         return runQuery(query, ...queryArguments);
       }
