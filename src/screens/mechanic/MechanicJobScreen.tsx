@@ -4,7 +4,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { useCurrentUser } from "../../session/current-user";
 import { ActiveJobScreen } from "./active-job/ActiveJobScreen";
 import { JobAlertScreen } from "./job-alert/JobAlertScreen";
-import { JobFallbackScreen } from "./shared/JobFallbackScreen";
+import { JobFallbackScreen } from "./common/JobFallbackScreen";
 
 export function MechanicJobScreen({ route }: ScreenProps<"Job">): ReactElement {
   const { jobId } = route.params;

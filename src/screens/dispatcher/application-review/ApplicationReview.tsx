@@ -9,10 +9,10 @@ import {
 import { Button, Card, RowGroup, SectionLabel } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatTimeAgo } from "../../../utils/time";
-import { AuditEventRow } from "../shared/AuditEventRow";
-import { ContactDetails } from "../shared/ContactDetails";
-import { HeaderBadge } from "../shared/HeaderBadge";
-import { MECHANIC_STATUS_APPEARANCE } from "../shared/mechanic-status";
+import { AuditEventRow } from "../common/AuditEventRow";
+import { ContactDetails } from "../common/ContactDetails";
+import { HeaderBadge } from "../common/HeaderBadge";
+import { MECHANIC_STATUS_APPEARANCE } from "../common/mechanic-status";
 import { ApplicationCard } from "./ApplicationCard";
 import { DecisionFooter } from "./DecisionFooter";
 import { DecisionSheets } from "./DecisionSheets";

@@ -5,7 +5,7 @@ import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Banner, Button, ButtonRow, Text } from "../../../components/ui";
-import { SuccessBanner } from "../shared/SuccessBanner";
+import { SuccessBanner } from "../common/SuccessBanner";
 import type { ReviewProgress } from "./useReviewProgress";
 
 const RESULT_LABELS: Record<MechanicAction, string> = {

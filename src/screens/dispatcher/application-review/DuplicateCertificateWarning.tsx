@@ -8,7 +8,7 @@ import {
   Text,
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { MECHANIC_STATUS_APPEARANCE } from "../shared/mechanic-status";
+import { MECHANIC_STATUS_APPEARANCE } from "../common/mechanic-status";
 
 export function DuplicateCertificateWarning({
   duplicate,

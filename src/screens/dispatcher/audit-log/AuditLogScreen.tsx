@@ -8,7 +8,7 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
-import { AuditEventRow } from "../shared/AuditEventRow";
+import { AuditEventRow } from "../common/AuditEventRow";
 
 export function AuditLogScreen(): ReactElement {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
-import { ATTENTION_APPEARANCE, describeAttention } from "../shared/attention";
+import { ATTENTION_APPEARANCE, describeAttention } from "../common/attention";
 
 export const BoardJobCard = memo(function BoardJobCard({
   job,

@@ -23,8 +23,8 @@ import {
   ATTENTION_APPEARANCE,
   describeAlertReach,
   formatAttentionDuration,
-} from "../shared/attention";
-import { RepeatAlertResult } from "../shared/RepeatAlertResult";
+} from "../common/attention";
+import { RepeatAlertResult } from "../common/RepeatAlertResult";
 
 /** Calls the party that blocks the job: a late mechanic, or else the operator. */
 function CallPartyButton({ job }: { job: BoardJob }): ReactElement | null {

@@ -5,7 +5,7 @@ import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { Banner } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { ATTENTION_APPEARANCE, describeAttention } from "../shared/attention";
+import { ATTENTION_APPEARANCE, describeAttention } from "../common/attention";
 import { JobHistoryCard } from "./JobHistoryCard";
 import { JobPriceCard } from "./JobPriceCard";
 import { JobProgressCard } from "./JobProgressCard";

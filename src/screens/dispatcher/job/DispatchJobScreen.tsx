@@ -20,7 +20,7 @@ import { SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
-import { HeaderBadge } from "../shared/HeaderBadge";
+import { HeaderBadge } from "../common/HeaderBadge";
 import { CompleteJobSheet } from "./CompleteJobSheet";
 import { DispatchJobDetails } from "./DispatchJobDetails";
 import { hasFooterAction, JobActionFooter } from "./JobActionFooter";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useRepeatJobAlert } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
 import { Banner, Button, ButtonRow } from "../../../components/ui";
-import { RepeatAlertResult } from "../shared/RepeatAlertResult";
+import { RepeatAlertResult } from "../common/RepeatAlertResult";
 
 /** The actions that open a confirmation sheet. */
 const SHEET_BUTTONS = [

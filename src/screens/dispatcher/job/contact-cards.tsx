@@ -12,8 +12,8 @@ import {
   Text,
   Touchable,
 } from "../../../components/ui";
-import { describeAlertReach } from "../shared/attention";
-import { ContactDetails } from "../shared/ContactDetails";
+import { describeAlertReach } from "../common/attention";
+import { ContactDetails } from "../common/ContactDetails";
 
 export function OperatorContactCard({
   job,

@@ -15,9 +15,9 @@ import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { spacing } from "../../../theme";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { formatDate } from "../../../utils/time";
-import { MECHANIC_STATUS_APPEARANCE } from "../shared/mechanic-status";
-import { MechanicCard } from "../shared/MechanicCard";
-import { SearchField } from "../shared/SearchField";
+import { MECHANIC_STATUS_APPEARANCE } from "../common/mechanic-status";
+import { MechanicCard } from "../common/MechanicCard";
+import { SearchField } from "../common/SearchField";
 
 const STATUSES: MechanicStatus[] = [
   "approved",

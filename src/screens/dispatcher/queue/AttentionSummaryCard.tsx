@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { HighlightedCard, Icon, ListRow } from "../../../components/ui";
-import { describeAttentionCount } from "../shared/attention";
+import { describeAttentionCount } from "../common/attention";
 
 interface AttentionSummaryCardProps {
   jobCount: number;

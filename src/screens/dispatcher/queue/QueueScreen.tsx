@@ -8,7 +8,7 @@ import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatTimeAgo } from "../../../utils/time";
-import { MechanicCard } from "../shared/MechanicCard";
+import { MechanicCard } from "../common/MechanicCard";
 import { AttentionSummaryCard } from "./AttentionSummaryCard";
 
 function describeQueueLength(

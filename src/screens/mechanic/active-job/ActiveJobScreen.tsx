@@ -15,7 +15,7 @@ import {
 import { useJobEntries } from "../../../outbox/outbox-store";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
-import { UnsentWorkSummaryCard } from "../shared/UnsentWorkSummaryCard";
+import { UnsentWorkSummaryCard } from "../common/UnsentWorkSummaryCard";
 import { ActiveJobFooter, findMainAction } from "./ActiveJobFooter";
 import { ActiveJobMenu } from "./ActiveJobMenu";
 import { ChangeRequestRows } from "./ChangeRequestRows";

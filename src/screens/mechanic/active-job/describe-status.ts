@@ -7,7 +7,7 @@ import {
 } from "../../../utils/location";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
-import { describeTravel } from "../shared/travel-labels";
+import { describeTravel } from "../common/travel-labels";
 
 function describeRemainingTravel(
   { location, travelFromBase, airport }: Job,

@@ -10,7 +10,7 @@ import {
 import { formatCents } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { JobEarningList } from "./JobEarningList";
-import { formatPayoutDate } from "../shared/payout-labels";
+import { formatPayoutDate } from "../common/payout-labels";
 
 interface Balance {
   label: string;

@@ -19,7 +19,7 @@ import {
 } from "../../../components/ui";
 import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
 import { BalanceCard } from "./BalanceCard";
-import { PAYOUT_SCHEDULE_TEXTS } from "../shared/payout-labels";
+import { PAYOUT_SCHEDULE_TEXTS } from "../common/payout-labels";
 import { PayoutRow } from "./PayoutRow";
 import { WeeklyChart } from "./WeeklyChart";
 

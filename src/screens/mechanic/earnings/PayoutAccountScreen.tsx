@@ -10,7 +10,7 @@ import {
 import { Button, StateMessage } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
-import { formatPayoutDate } from "../shared/payout-labels";
+import { formatPayoutDate } from "../common/payout-labels";
 import { PayoutAccountForm } from "./PayoutAccountForm";
 
 function describeNextPayout({

@@ -15,7 +15,7 @@ import {
 } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { JobEarningList } from "./JobEarningList";
-import { formatPayoutDate, getPayoutBadge } from "../shared/payout-labels";
+import { formatPayoutDate, getPayoutBadge } from "../common/payout-labels";
 
 function PayoutHeading({
   payout,

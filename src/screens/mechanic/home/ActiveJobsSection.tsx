@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { TextButton } from "../../../components/ui";
-import { AssignedJobCard } from "../shared/AssignedJobCard";
-import { sortAssignedJobs } from "../shared/sort-assigned-jobs";
+import { AssignedJobCard } from "../common/AssignedJobCard";
+import { sortAssignedJobs } from "../common/sort-assigned-jobs";
 
 /** More would push the duty toggle and the nearby jobs out of view. */
 const MAX_DISPLAYED_JOB_COUNT = 2;

@@ -16,8 +16,8 @@ import {
   ToggleRow,
   Touchable,
 } from "../../../components/ui";
-import { LEVEL_ICONS } from "../shared/level-labels";
-import { LevelProgressMeters } from "../shared/LevelProgressMeters";
+import { LEVEL_ICONS } from "../common/level-labels";
+import { LevelProgressMeters } from "../common/LevelProgressMeters";
 
 const ON_DUTY_CONTENT = {
   icon: "radio-outline",

@@ -8,9 +8,9 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCentsCompact } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
-import { describeNet } from "../shared/payout-labels";
-import { formatDistanceFromBase } from "../shared/travel-labels";
-import { CardSummaryRow } from "../shared/CardSummaryRow";
+import { describeNet } from "../common/payout-labels";
+import { formatDistanceFromBase } from "../common/travel-labels";
+import { CardSummaryRow } from "../common/CardSummaryRow";
 
 function HiringTermsRow({ job }: { job: Job }): ReactElement {
   if (job.budgetCents !== null) {

@@ -5,7 +5,7 @@ import { RequestErrorBanner } from "../../../components/screen";
 import { Button, Text } from "../../../components/ui";
 import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import { formatCentsCompact } from "../../../utils/money";
-import { describeNet } from "../shared/payout-labels";
+import { describeNet } from "../common/payout-labels";
 
 export function AcceptFooter({
   job,

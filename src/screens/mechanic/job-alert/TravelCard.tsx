@@ -4,7 +4,7 @@ import { useMechanicProfile } from "../../../api/mechanic-profile";
 import { WeatherLine } from "../../../components/airport/WeatherLine";
 import { formatAirportTitle } from "../../../components/job/job-labels";
 import { Card, ListRow } from "../../../components/ui";
-import { describeTravel } from "../shared/travel-labels";
+import { describeTravel } from "../common/travel-labels";
 
 export function TravelCard({ job }: { job: Job }): ReactElement {
   const baseCode = useMechanicProfile().data?.airport.displayCode;

@@ -9,9 +9,9 @@ import {
   StatusBadge,
   ValueRow,
 } from "../../../components/ui";
-import { PAYOUT_SCHEDULE_TEXTS } from "../shared/payout-labels";
-import { LEVEL_ICONS } from "../shared/level-labels";
-import { LevelProgressMeters } from "../shared/LevelProgressMeters";
+import { PAYOUT_SCHEDULE_TEXTS } from "../common/payout-labels";
+import { LEVEL_ICONS } from "../common/level-labels";
+import { LevelProgressMeters } from "../common/LevelProgressMeters";
 
 interface LevelCardProps {
   terms: LevelTerms;

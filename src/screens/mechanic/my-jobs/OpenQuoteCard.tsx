@@ -8,8 +8,8 @@ import { Card, CardInset, Text } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
-import { describeNet } from "../shared/payout-labels";
-import { CardSummaryRow } from "../shared/CardSummaryRow";
+import { describeNet } from "../common/payout-labels";
+import { CardSummaryRow } from "../common/CardSummaryRow";
 
 export const OpenQuoteCard = memo(function OpenQuoteCard({
   quote,

@@ -11,9 +11,9 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
-import { AssignedJobCard } from "../shared/AssignedJobCard";
+import { AssignedJobCard } from "../common/AssignedJobCard";
 import { OpenQuoteCard } from "./OpenQuoteCard";
-import { sortAssignedJobs } from "../shared/sort-assigned-jobs";
+import { sortAssignedJobs } from "../common/sort-assigned-jobs";
 
 const cardSkeletons = (
   <>

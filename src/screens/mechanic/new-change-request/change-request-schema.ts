@@ -5,7 +5,7 @@ import {
   createMoneySchema,
   createTextSchema,
 } from "../../../utils/field-schemas";
-import { parseBlankAsZero } from "../shared/parse-blank-as-zero";
+import { parseBlankAsZero } from "../common/parse-blank-as-zero";
 
 export const changeAmountsSchema = z
   .object({

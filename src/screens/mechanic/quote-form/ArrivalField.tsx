@@ -19,7 +19,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "../../../utils/time";
-import { describeTravel } from "../shared/travel-labels";
+import { describeTravel } from "../common/travel-labels";
 import type { QuoteFormControl } from "./quote-form-schema";
 
 const DELAY_CHOICES = [30 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS].map(

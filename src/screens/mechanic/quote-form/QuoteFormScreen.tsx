@@ -14,7 +14,7 @@ import {
   StateMessage,
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { JobFallbackScreen } from "../shared/JobFallbackScreen";
+import { JobFallbackScreen } from "../common/JobFallbackScreen";
 import {
   createNewQuoteValues,
   createRevisionValues,

@@ -13,7 +13,7 @@ import {
   createTextSchema,
 } from "../../../utils/field-schemas";
 import { formatCentsForInput } from "../../../utils/money";
-import { parseBlankAsZero } from "../shared/parse-blank-as-zero";
+import { parseBlankAsZero } from "../common/parse-blank-as-zero";
 
 const partsLineSchema = z.object({
   description: createTextSchema(LIMITS.partDescriptionLength, "Name the part"),
