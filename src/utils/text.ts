@@ -45,3 +45,8 @@ export function formatPhoneNumber(phone: string): string {
 export function describeUnreadCount(unreadCount: number): string {
   return unreadCount === 0 ? "All caught up" : `${unreadCount} unread`;
 }
+
+/** The length of a paged list as far as it has loaded: "None", "7" or "20+". */
+export function formatLoadedCount(loadedCount: number, hasNextPage: boolean): string {
+  return loadedCount === 0 ? "None" : `${loadedCount}${hasNextPage ? "+" : ""}`;
+}

@@ -21,6 +21,7 @@ import {
 import { usePermission } from "../../../device/usePermission";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOpenNotification } from "../../../notifications/useOpenNotification";
+import { describeUnreadCount } from "../../../utils/text";
 import { NotificationRow } from "./NotificationRow";
 
 function MarkAllReadFooter(): ReactElement {
@@ -59,10 +60,6 @@ function EmptyInbox(): ReactElement {
       />
     </StateMessage>
   );
-}
-
-function describeUnreadCount(unreadCount: number): string {
-  return unreadCount === 0 ? "All caught up" : `${unreadCount} unread`;
 }
 
 export function NotificationsScreen(): ReactElement {

@@ -7,6 +7,7 @@ import { NotificationPermissionBanner } from "../../../components/notifications/
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { formatLoadedCount } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
 import { MechanicCard } from "../common/MechanicCard";
 import { AttentionSummaryCard } from "./AttentionSummaryCard";
@@ -17,7 +18,7 @@ function describeQueueLength(
 ): string {
   return loadedCount === 0
     ? "All caught up"
-    : `${loadedCount}${hasNextPage ? "+" : ""} to review`;
+    : `${formatLoadedCount(loadedCount, hasNextPage)} to review`;
 }
 
 function QueueCard({ mechanic }: { mechanic: MechanicListItem }): ReactElement {

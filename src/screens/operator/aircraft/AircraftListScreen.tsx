@@ -3,6 +3,7 @@ import { useAddAircraft, useAircraftList } from "../../../api/aircraft";
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
+import { formatLoadedCount } from "../../../utils/text";
 import { AircraftCard } from "./AircraftCard";
 import { AircraftFormSheet } from "./AircraftFormSheet";
 
@@ -13,7 +14,7 @@ export function AircraftListScreen(): ReactElement {
 
   const subtitle =
     aircraftList.data &&
-    `${aircraftList.data.length || "None"}${aircraftList.hasNextPage ? "+" : ""} saved`;
+    `${formatLoadedCount(aircraftList.data.length, aircraftList.hasNextPage)} saved`;
 
   return (
     <Screen

@@ -20,6 +20,7 @@ import {
 import { usePermission } from "../../../device/usePermission";
 import { usePostJobDraftStore } from "../../../store/post-job-draft";
 import { spacing } from "../../../theme";
+import { formatLoadedCount } from "../../../utils/text";
 import { ActiveJobCard } from "./ActiveJobCard";
 import { DraftBanner } from "./DraftBanner";
 import { createHomeItems, type HomeItem } from "./home-items";
@@ -69,7 +70,7 @@ export function OperatorHomeScreen(): ReactElement {
     createHomeItems(activeJobs.data, areActiveJobsLoaded ? pastJobs.data : []);
   const subtitle =
     activeJobs.data &&
-    `${activeJobs.data.length || "None"}${activeJobs.hasNextPage ? "+" : ""} active`;
+    `${formatLoadedCount(activeJobs.data.length, activeJobs.hasNextPage)} active`;
 
   return (
     <Screen
