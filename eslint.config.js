@@ -67,7 +67,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ["index.ts", "{src,dev}/**/*.{ts,tsx}"],
+    files: ["index.ts", "{src,dev,scripts}/**/*.{ts,tsx}"],
     ignores: ["**/*.test.*"],
     rules: {
       "@typescript-eslint/consistent-type-assertions": [
