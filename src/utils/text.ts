@@ -47,6 +47,9 @@ export function describeUnreadCount(unreadCount: number): string {
 }
 
 /** The length of a paged list as far as it has loaded: "None", "7" or "20+". */
-export function formatLoadedCount(loadedCount: number, hasNextPage: boolean): string {
+export function formatLoadedCount(
+  loadedCount: number,
+  hasNextPage: boolean,
+): string {
   return loadedCount === 0 ? "None" : `${loadedCount}${hasNextPage ? "+" : ""}`;
 }

@@ -27,8 +27,18 @@ export function Banner({
   const isStacked = useIsCompactWidth() && action !== undefined;
 
   return (
-    <View role={tone === "danger" ? "alert" : undefined} style={[styles.banner, isStacked ? styles.stacked : styles.inline, getToneStyle(tone)]}>
-      <Row fill={!isStacked} style={[styles.message, isStacked && styles.stackedMessage]}>
+    <View
+      role={tone === "danger" ? "alert" : undefined}
+      style={[
+        styles.banner,
+        isStacked ? styles.stacked : styles.inline,
+        getToneStyle(tone),
+      ]}
+    >
+      <Row
+        fill={!isStacked}
+        style={[styles.message, isStacked && styles.stackedMessage]}
+      >
         <Icon name={icon} color={tone} />
         <Column gap="xxs" fill>
           {title !== undefined && <Text variant="smallStrong">{title}</Text>}
@@ -41,7 +51,11 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.tile, borderWidth: 1 },
+  banner: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+  },
   inline: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   stacked: { alignItems: "flex-end" },
   message: { paddingTop: spacing.md, paddingBottom: spacing.md },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing, type TextColor } from "../../theme";
+import { spacing, type TextColor, type TextVariant } from "../../theme";
 import { Text } from "./Text";
 
 interface ValueRowProps {
@@ -9,11 +9,18 @@ interface ValueRowProps {
   valueColor?: TextColor;
 }
 
-export function ValueRow({
+function LabelledValue({
   label,
   value,
   valueColor,
-}: ValueRowProps): ReactElement {
+  labelColor,
+  labelVariant,
+  valueVariant,
+}: ValueRowProps & {
+  labelColor: TextColor;
+  labelVariant: TextVariant;
+  valueVariant: TextVariant;
+}): ReactElement {
   return (
     <View
       accessible
@@ -21,11 +28,11 @@ export function ValueRow({
       aria-label={`${label}: ${value}`}
       style={styles.row}
     >
-      <Text color="secondary" style={styles.label}>
+      <Text variant={labelVariant} color={labelColor} style={styles.label}>
         {label}
       </Text>
       <Text
-        variant="bodyStrong"
+        variant={valueVariant}
         color={valueColor}
         align="right"
         style={styles.value}
@@ -36,31 +43,27 @@ export function ValueRow({
   );
 }
 
-/** The last line of a breakdown. */
-export function TotalRow({
-  label,
-  value,
-  valueColor = "emphasis",
-}: ValueRowProps): ReactElement {
+export function ValueRow(props: ValueRowProps): ReactElement {
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={styles.row}
-    >
-      <Text variant="subheading" style={styles.label}>
-        {label}
-      </Text>
-      <Text
-        variant="title"
-        color={valueColor}
-        align="right"
-        style={styles.value}
-      >
-        {value}
-      </Text>
-    </View>
+    <LabelledValue
+      labelVariant="body"
+      labelColor="secondary"
+      valueVariant="bodyStrong"
+      {...props}
+    />
+  );
+}
+
+/** The last line of a breakdown. */
+export function TotalRow(props: ValueRowProps): ReactElement {
+  return (
+    <LabelledValue
+      labelVariant="subheading"
+      labelColor="primary"
+      valueVariant="title"
+      valueColor="emphasis"
+      {...props}
+    />
   );
 }
 
