@@ -8,7 +8,7 @@ import {
   patchProfile,
   resubmitApplication,
 } from "../factories/applications.ts";
-import { postIncidentReport } from "../factories/incident-reports.ts";
+import { postIncidentReport, postResolution } from "../factories/incident-reports.ts";
 import {
   advanceJob,
   createMatchedBudgetJob,
@@ -20,7 +20,7 @@ import { payJob } from "../factories/payments.ts";
 import { submitPayoutAccount } from "../factories/payouts.ts";
 import { listPhotoFiles, uploadPhoto } from "../factories/photos.ts";
 import { createHiredJob } from "../factories/quotes.ts";
-import { createOperator } from "../factories/users.ts";
+import { createDispatcher, createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { findStoredValues } from "../support/database-dump.ts";
 import { requestSignInCode } from "../support/sign-in.ts";
@@ -34,6 +34,7 @@ const OPERATOR_DATA = {
   message: "The keys are at the FBO desk.",
   cancelReason: "Our own crew fixed it.",
   incidentDescription: "A cowling was left open.",
+  resolutionNote: "We called the chief pilot.",
   reviewText: "Quick and tidy work.",
 };
 
@@ -46,6 +47,7 @@ const MECHANIC_DATA = {
   message: "Parking by the north gate.",
   cancelReason: "My van broke down.",
   incidentDescription: "Nobody came to escort me.",
+  resolutionNote: "We spoke to the FBO for you.",
 };
 
 async function createMechanicWithHistory() {
@@ -74,9 +76,8 @@ async function addActivity(user, data, { job, operator, mechanic }) {
   const photoKey = await uploadPhoto(user);
   user.photoKeys.push(photoKey);
   await sendMessage(user, job, { text: data.message, photoKey });
-  await getSuccessBody(
-    postIncidentReport(user, job, { description: data.incidentDescription }),
-  );
+  const report = await getSuccessBody(postIncidentReport(user, job, { description: data.incidentDescription }),);
+  await getSuccessBody(postResolution(await createDispatcher(), report, data.resolutionNote));
 
   const { job: otherJob } = await createMatchedBudgetJob({
     operator,
