@@ -18,6 +18,15 @@ import {
 import { clock } from "../support/test-server.ts";
 
 describe("POST /quotes/{id}/hire", () => {
+  it("sets no arrival time when the quoted one has passed", async () => {
+    const { job, operator, quote } = await createQuotedJob();
+    clock.setTime(new Date(quote.etaAt));
+
+    await hireQuote(operator, quote);
+
+    expect(await fetchJob(operator, job)).toMatchObject({ status: "matched", etaAt: null });
+  });
+
   it("matches the job on the quote's terms", async () => {
     const { operator, mechanic, quote } = await createQuotedJob();
 

@@ -87,6 +87,15 @@ describe("GET /jobs/{id}/quotes as the operator", () => {
     ]);
   });
 
+  it("moves the soonest tag off a quote whose arrival time has passed", async () => {
+    const { job, operator } = await createJobWithTwoQuotes();
+    const [firstQuote] = await listQuotes(operator, job);
+
+    clock.setTime(new Date(firstQuote.etaAt));
+
+    expect(await listQuotes(operator, job)).toMatchObject([{ isSoonest: false }, { isSoonest: true }]);
+  });
+
   it("does not tag a job's only quote", async () => {
     const { job, operator } = await createQuotedJob();
 

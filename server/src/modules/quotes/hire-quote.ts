@@ -33,7 +33,8 @@ async function matchJobWithQuote(
   await updateJob(transaction, job, {
     ...createMatchChanges(profile, transaction.now),
     acceptedQuoteId: quote.id,
-    etaAt: quote.etaAt,
+    // An arrival time that passed before the hire cannot make the mechanic late.
+    etaAt: quote.etaAt > transaction.now ? quote.etaAt : null,
     hoursTenths: quote.hoursTenths,
     rateCents: quote.rateCents,
     calloutCents: quote.calloutCents,

@@ -36,10 +36,11 @@ const hireableQuotesQuery = definePreparedQuery((db) =>
     .prepare("list_hireable_quotes"),
 );
 
-/** The soonest arrival and lowest total across all pages. Null with fewer than two quotes to compare. */
+/** The soonest future arrival and lowest total across all pages. Null with fewer than two quotes to compare. */
 export async function findQuoteMinimums(
   db: Database,
   { job, rates }: JobWithRates,
+  now: Date,
 ): Promise<QuoteMinimums | null> {
   const hireableQuotes = await hireableQuotesQuery(db).execute({
     jobId: job.id,
@@ -50,9 +51,10 @@ export async function findQuoteMinimums(
 
   const prices = hireableQuotes.map((quote) =>
     calculatePrice(getQuoteTerms(quote), rates),
-  );
+  );  const futureQuotes = hireableQuotes.filter((quote) => quote.etaAt > now);
+
   return {
-    etaMs: Math.min(...hireableQuotes.map((quote) => quote.etaAt.getTime())),
+    etaMs: Math.min(...futureQuotes.map((quote) => quote.etaAt.getTime())),
     totalCents: Math.min(...prices.map((price) => price.totalCents)),
   };
 }

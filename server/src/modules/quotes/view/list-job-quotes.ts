@@ -7,7 +7,6 @@ import {
   type Page,
   type PageQuery,
 } from "../../../db/pagination.ts";
-import type { Database } from "../../../db/database.ts";
 import { createNotFoundError } from "../../../errors.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { checkEligibility } from "../../jobs/queries.ts";
@@ -55,7 +54,7 @@ const ownQuotesQuery = defineQuoteViewQuery(
 );
 
 async function fetchAllQuotes(
-  db: Database,
+  { db, clock }: ServerContext,
   viewer: Actor,
   jobId: string,
   pageParameters: Record<string, unknown>,
@@ -64,13 +63,13 @@ async function fetchAllQuotes(
 
   return {
     rows: await allQuotesQuery(db).execute({ ...pageParameters, jobId }),
-    minimums: await findQuoteMinimums(db, jobWithRates),
+    minimums: await findQuoteMinimums(db, jobWithRates, clock.now()),
   };
 }
 
 /** Returns no minimums, which would tell the mechanic about competing quotes. */
 async function fetchOwnQuotes(
-  db: Database,
+  { db }: ServerContext,
   mechanic: Actor,
   jobId: string,
   pageParameters: Record<string, unknown>,
@@ -100,7 +99,7 @@ function addComparisonTags(
 }
 
 export async function listJobQuotes(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   viewer: Actor,
   jobId: string,
   { cursor = MIN_CURSOR, limit }: PageQuery,
@@ -108,13 +107,13 @@ export async function listJobQuotes(
   const fetchQuotes =
     viewer.role === "mechanic" ? fetchOwnQuotes : fetchAllQuotes;
   const { rows, minimums } = await fetchQuotes(
-    db,
+    context,
     viewer,
     jobId,
     getPageParameters({ cursor, limit }),
   );
 
-  const now = clock.now();
+  const now = context.clock.now();
   const jobQuotes = rows.map((row) =>
     addComparisonTags(createQuoteView(row, viewer, now), minimums),
   );
