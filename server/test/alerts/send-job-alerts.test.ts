@@ -132,7 +132,7 @@ describe("content", () => {
       jobId: job.id,
       alertRound: 1,
       title: "King Air B200 N123AB at KDEN",
-      body: "Left starter-generator offline on start. · AOG now · $800 budget",
+      body: "Left starter-generator offline on start · AOG now · $800 budget",
     });
   });
 

@@ -20,6 +20,7 @@ function formatReceipt(
     { timeZone },
     "dateTime",
   );
+  const labourLines = job.mode === "budget" ? [`Labour and call-out: ${formatCents(payment.labourCents)}`] : [`Labour: ${formatCents(payment.labourCents)}`, `Call-out: ${formatCents(payment.calloutCents)}`];
   const discountLines =
     payment.discountCents > 0
       ? [`Repeat discount: −${formatCents(payment.discountCents)}`]
@@ -28,8 +29,7 @@ function formatReceipt(
   return [
     `Thank you for your payment for ${formatJobLabel(job)}.`,
     "",
-    `Labour: ${formatCents(payment.labourCents)}`,
-    `Call-out: ${formatCents(payment.calloutCents)}`,
+    ...labourLines,
     `Parts: ${formatCents(payment.partsCents)}`,
     ...discountLines,
     `Total: ${formatCents(payment.totalCents)}`,
