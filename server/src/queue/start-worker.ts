@@ -18,7 +18,7 @@ const STALE_LOCK_CHECK_INTERVAL_MS = 10_000;
 const PERIODIC_TASK_OPTIONS = {
   // The next run repeats the same scan, so a failed run is not retried.
   maxAttempts: 1,
-  // A run that was due during a restart is made up at once.
+  // A run that was due during a restart is backfilled at start-up.
   backfillPeriod: MINUTE_MS,
   // Reconciliation must not wait behind a backlog of notifications.
   priority: -1,

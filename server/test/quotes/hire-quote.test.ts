@@ -24,7 +24,10 @@ describe("POST /quotes/{id}/hire", () => {
 
     await hireQuote(operator, quote);
 
-    expect(await fetchJob(operator, job)).toMatchObject({ status: "matched", etaAt: null });
+    expect(await fetchJob(operator, job)).toMatchObject({
+      status: "matched",
+      etaAt: null,
+    });
   });
 
   it("matches the job on the quote's terms", async () => {

@@ -93,7 +93,10 @@ describe("GET /jobs/{id}/quotes as the operator", () => {
 
     clock.setTime(new Date(firstQuote.etaAt));
 
-    expect(await listQuotes(operator, job)).toMatchObject([{ isSoonest: false }, { isSoonest: true }]);
+    expect(await listQuotes(operator, job)).toMatchObject([
+      { isSoonest: false },
+      { isSoonest: true },
+    ]);
   });
 
   it("does not tag a job's only quote", async () => {

@@ -8,7 +8,10 @@ import {
   patchProfile,
   resubmitApplication,
 } from "../factories/applications.ts";
-import { postIncidentReport, postResolution } from "../factories/incident-reports.ts";
+import {
+  postIncidentReport,
+  postResolution,
+} from "../factories/incident-reports.ts";
 import {
   advanceJob,
   createMatchedBudgetJob,
@@ -76,8 +79,12 @@ async function addActivity(user, data, { job, operator, mechanic }) {
   const photoKey = await uploadPhoto(user);
   user.photoKeys.push(photoKey);
   await sendMessage(user, job, { text: data.message, photoKey });
-  const report = await getSuccessBody(postIncidentReport(user, job, { description: data.incidentDescription }),);
-  await getSuccessBody(postResolution(await createDispatcher(), report, data.resolutionNote));
+  const report = await getSuccessBody(
+    postIncidentReport(user, job, { description: data.incidentDescription }),
+  );
+  await getSuccessBody(
+    postResolution(await createDispatcher(), report, data.resolutionNote),
+  );
 
   const { job: otherJob } = await createMatchedBudgetJob({
     operator,

@@ -27,5 +27,3 @@ export const aircraft = pgTable(
     ),
   ],
 );
-
-export type AircraftRow = typeof aircraft.$inferSelect;

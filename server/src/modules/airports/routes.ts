@@ -3,7 +3,7 @@ import { defineRoute } from "../../http/define-route.ts";
 import {
   qualificationListSchema,
   qualificationSchema,
-} from "../mechanics/mechanic-summary.ts";
+} from "../mechanics/qualification-schemas.ts";
 import { getCoverage } from "./get-coverage.ts";
 import { listRecentAirports } from "./list-recent-airports.ts";
 import {

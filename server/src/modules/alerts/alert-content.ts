@@ -24,8 +24,10 @@ export function createAlertContent(job: JobRow): NotificationEvent {
     jobId: job.id,
     alertRound: job.alertRound,
     title: `${aircraft} at ${job.airportCode}`,
-    body: [createExcerpt(job.problem).replace(/\.$/, ""), URGENCY_LABELS[job.urgency], offer].join(
-      " · ",
-    ),
+    body: [
+      createExcerpt(job.problem).replace(/\.$/, ""),
+      URGENCY_LABELS[job.urgency],
+      offer,
+    ].join(" · "),
   };
 }

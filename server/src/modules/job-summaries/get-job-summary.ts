@@ -6,6 +6,7 @@ import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { getAgreedPriceTerms } from "../jobs/job-price.ts";
 import { getJob } from "../jobs/view/get-job.ts";
+import { isPaymentActive } from "../payments/queries.ts";
 import { payments, refunds } from "../payments/tables.ts";
 import { createPriceView } from "../pricing/price-view.ts";
 import { getJobWithRates } from "../pricing/queries.ts";
@@ -26,12 +27,7 @@ const settlementQuery = definePreparedQuery((db) =>
         sql`${refunds.status} <> 'failed'`,
       ),
     )
-    .where(
-      and(
-        eq(payments.jobId, sql.placeholder("jobId")),
-        sql`${payments.status} <> 'failed'`,
-      ),
-    )
+    .where(and(eq(payments.jobId, sql.placeholder("jobId")), isPaymentActive))
     .prepare("find_job_settlement"),
 );
 

@@ -62,7 +62,7 @@ const claimJobQuery = definePreparedUpdate("claim_job", (db, assignments) => {
 });
 
 /** Throws the reason why the claim matched no row, unless the mechanic had already won the job. */
-async function assertRepeatedAcceptance(
+async function assertAlreadyAssigned(
   { db, now }: Transaction,
   jobId: string,
   mechanicId: string,
@@ -104,7 +104,7 @@ export async function acceptJob(
       ...changes,
     });
     if (!job) {
-      return assertRepeatedAcceptance(transaction, jobId, mechanic.id);
+      return assertAlreadyAssigned(transaction, jobId, mechanic.id);
     }
 
     await publishJobChange(transaction, job, { includeCandidates: true });

@@ -13,7 +13,7 @@ import {
 } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { icaoSchema } from "../airports/schemas.ts";
-import { qualificationListSchema } from "../mechanics/mechanic-summary.ts";
+import { qualificationListSchema } from "../mechanics/qualification-schemas.ts";
 import { hiringMode, jobStatus, repairOutcome, urgency } from "./tables.ts";
 
 export const jobStatusSchema = z

@@ -9,3 +9,10 @@ export async function isLocationShared(
   const rowCount = await db.$count(jobLocations, eq(jobLocations.jobId, jobId));
   return rowCount > 0;
 }
+
+export async function deleteJobLocation(
+  db: Database,
+  jobId: string,
+): Promise<void> {
+  await db.delete(jobLocations).where(eq(jobLocations.jobId, jobId));
+}

@@ -1,4 +1,3 @@
-import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
@@ -7,7 +6,7 @@ import { lockJobAsParty } from "../jobs/queries.ts";
 import { getJob } from "../jobs/view/get-job.ts";
 import type { Job } from "../jobs/view/job-schema.ts";
 import { updateJob } from "../jobs/writes/update-job.ts";
-import { isLocationShared } from "./queries.ts";
+import { deleteJobLocation, isLocationShared } from "./queries.ts";
 import { jobLocations } from "./tables.ts";
 
 export async function setLocationSharing(
@@ -34,7 +33,7 @@ export async function setLocationSharing(
     if (isEnabled) {
       await db.insert(jobLocations).values({ jobId });
     } else {
-      await db.delete(jobLocations).where(eq(jobLocations.jobId, jobId));
+      await deleteJobLocation(db, jobId);
     }
     await updateJob(transaction, job);
   });

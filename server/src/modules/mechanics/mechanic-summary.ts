@@ -2,22 +2,12 @@ import { z } from "zod";
 import {
   mechanicLevel,
   mechanicProfiles,
-  qualification,
   type MechanicProfileRow,
 } from "./tables.ts";
 
 export const mechanicLevelSchema = z
   .enum(mechanicLevel.enumValues)
   .meta({ id: "MechanicLevel" });
-
-export const qualificationSchema = z
-  .enum(qualification.enumValues)
-  .meta({ id: "Qualification" });
-
-/** Sorted and free of duplicates, so equal selections compare equal. */
-export const qualificationListSchema = z
-  .array(qualificationSchema)
-  .overwrite((values) => [...new Set(values)].sort());
 
 /** What an operator may know about a mechanic. */
 export const mechanicSummarySchema = z

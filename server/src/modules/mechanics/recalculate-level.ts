@@ -4,12 +4,8 @@ import type { Transaction } from "../../db/transaction.ts";
 import { jobs } from "../jobs/tables.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import { reviews } from "../reviews/tables.ts";
-import {
-  calculateLevel,
-  LEVEL_TERMS,
-  LEVELS,
-  type PayoutSchedule,
-} from "./levels.ts";
+import type { PayoutSchedule } from "./level-schemas.ts";
+import { calculateLevel, LEVEL_TERMS, LEVELS } from "./levels.ts";
 import { lockMechanicProfile } from "./queries.ts";
 import {
   mechanicProfiles,

@@ -2,12 +2,12 @@ import { z } from "zod";
 import { createLineSchema, idSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { airportSchema, icaoSchema } from "../airports/schemas.ts";
-import { levelProgressSchema, payoutScheduleSchema } from "./levels.ts";
+import { levelProgressSchema, payoutScheduleSchema } from "./level-schemas.ts";
+import { mechanicLevelSchema } from "./mechanic-summary.ts";
 import {
-  mechanicLevelSchema,
   qualificationListSchema,
   qualificationSchema,
-} from "./mechanic-summary.ts";
+} from "./qualification-schemas.ts";
 import { mechanicStatus } from "./tables.ts";
 
 const CERT_NUMBER_MESSAGE = `Use ${LIMITS.certNumberLength.min} to ${LIMITS.certNumberLength.max} letters or digits`;

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { notificationType } from "./tables.ts";
 
-export const notificationTypeSchema = z
+const notificationTypeSchema = z
   .enum(notificationType.enumValues)
   .meta({ id: "NotificationType" });
 

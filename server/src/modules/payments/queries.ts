@@ -5,6 +5,9 @@ import { payments, refunds, type PaymentRow } from "./tables.ts";
 /** A literal, so that the partial indexes also serve prepared queries. */
 export const isPaymentPending = sql`${payments.status} = 'pending'`;
 
+/** Pending, captured or refunded. A job has at most one such payment. */
+export const isPaymentActive = sql`${payments.status} <> 'failed'`;
+
 export async function getPayment(
   db: Database,
   paymentId: string,
@@ -22,7 +25,7 @@ export async function findJobPayment(
   const [payment] = await db
     .select()
     .from(payments)
-    .where(and(eq(payments.jobId, jobId), sql`${payments.status} <> 'failed'`));
+    .where(and(eq(payments.jobId, jobId), isPaymentActive));
   return payment;
 }
 

@@ -17,7 +17,7 @@ export const payJobSchema = z
 
 export type PayJobRequest = z.output<typeof payJobSchema>;
 
-/** The operator's view, which leaves out the fee and the net. */
+/** The operator's view, which omits the fee and the net. */
 export const paymentSchema = z
   .object({
     id: z.string(),

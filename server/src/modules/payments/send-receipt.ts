@@ -20,7 +20,13 @@ function formatReceipt(
     { timeZone },
     "dateTime",
   );
-  const labourLines = job.mode === "budget" ? [`Labour and call-out: ${formatCents(payment.labourCents)}`] : [`Labour: ${formatCents(payment.labourCents)}`, `Call-out: ${formatCents(payment.calloutCents)}`];
+  const labourLines =
+    job.mode === "budget"
+      ? [`Labour and call-out: ${formatCents(payment.labourCents)}`]
+      : [
+          `Labour: ${formatCents(payment.labourCents)}`,
+          `Call-out: ${formatCents(payment.calloutCents)}`,
+        ];
   const discountLines =
     payment.discountCents > 0
       ? [`Repeat discount: −${formatCents(payment.discountCents)}`]

@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
-import { LEVEL_TERMS, type PayoutSchedule } from "../mechanics/levels.ts";
+import type { PayoutSchedule } from "../mechanics/level-schemas.ts";
+import { LEVEL_TERMS } from "../mechanics/levels.ts";
 import type { MechanicLevel } from "../mechanics/tables.ts";
 
 const TUESDAY = 2;

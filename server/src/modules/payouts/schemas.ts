@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { LIMITS } from "../../limits.ts";
-import { payoutScheduleSchema } from "../mechanics/levels.ts";
+import { payoutScheduleSchema } from "../mechanics/level-schemas.ts";
 import { payoutStatus } from "./tables.ts";
 
 const jobEarningSchema = z

@@ -1,4 +1,4 @@
-export const REPEAT_DISCOUNT_PERCENT = 5;
+const REPEAT_DISCOUNT_PERCENT = 5;
 
 /** What the two parties have agreed, approved change requests included. */
 export interface PriceTerms {

@@ -3,11 +3,9 @@ import { createPageSchema } from "../../db/pagination.ts";
 import { allowBlank, createTextSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { airportSchema } from "../airports/schemas.ts";
-import { levelTermsSchema } from "../mechanics/levels.ts";
-import {
-  mechanicSummarySchema,
-  qualificationSchema,
-} from "../mechanics/mechanic-summary.ts";
+import { levelTermsSchema } from "../mechanics/level-schemas.ts";
+import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
+import { qualificationSchema } from "../mechanics/qualification-schemas.ts";
 
 export const MAX_STARS = 5;
 

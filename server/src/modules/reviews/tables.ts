@@ -37,5 +37,3 @@ export const reviews = pgTable(
     check("reviews_stars_check", sql`${table.stars} between 1 and 5`),
   ],
 );
-
-export type ReviewRow = typeof reviews.$inferSelect;

@@ -18,6 +18,7 @@ import { incidentReports } from "../../incident-reports/tables.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
+import { isPaymentPending } from "../../payments/queries.ts";
 import { payments } from "../../payments/tables.ts";
 import {
   attentionReasonSchema,
@@ -114,7 +115,7 @@ function selectAttentionItems(db: Database, now: Date) {
       .from(payments)
       .where(
         and(
-          eq(payments.status, "pending"),
+          isPaymentPending,
           isOlderThan(payments.createdAt, UNCONFIRMED_AFTER_MS),
         ),
       ),

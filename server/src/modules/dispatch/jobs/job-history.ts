@@ -10,6 +10,7 @@ import {
 import type { IncidentReport } from "../../incident-reports/schemas.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { payments, type PaymentRow } from "../../payments/tables.ts";
+import { convertTenthsToHours } from "../../pricing/hours.ts";
 import type { JobHistoryEvent } from "./schemas.ts";
 
 /** `occurredAt` is null for a step that has not happened. */
@@ -76,7 +77,7 @@ function createChangeRequestEvents(
       type: "change_requested",
       occurredAt: request.createdAt,
       note: request.reason,
-      addHours: request.addHoursTenths / 10,
+      addHours: convertTenthsToHours(request.addHoursTenths),
       amountCents: request.addPartsCents,
     },
     {

@@ -21,7 +21,7 @@ export const attentionReasonSchema = z
   ])
   .meta({ id: "AttentionReason", description: "Declared worst first" });
 
-export const boardJobSchema = z
+const boardJobSchema = z
   .object({
     ...jobSchema.shape,
     attentionItems: z

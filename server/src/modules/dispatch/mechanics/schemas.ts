@@ -4,7 +4,7 @@ import { reasonSchema } from "../../../http/field-schemas.ts";
 import { LIMITS } from "../../../limits.ts";
 import { auditEventSchema } from "../../audit/schemas.ts";
 import { jobReferenceSchema } from "../../jobs/jobs-in-progress.ts";
-import { qualificationListSchema } from "../../mechanics/mechanic-summary.ts";
+import { qualificationListSchema } from "../../mechanics/qualification-schemas.ts";
 import {
   mechanicProfileSchema,
   mechanicStatusSchema,

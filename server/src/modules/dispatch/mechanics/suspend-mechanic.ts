@@ -1,4 +1,3 @@
-import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
@@ -6,7 +5,7 @@ import { formatJobLabel } from "../../jobs/job-label.ts";
 import { lockJobsInProgress } from "../../jobs/jobs-in-progress.ts";
 import type { JobRow } from "../../jobs/tables.ts";
 import { updateJob } from "../../jobs/writes/update-job.ts";
-import { jobLocations } from "../../locations/tables.ts";
+import { deleteJobLocation } from "../../locations/queries.ts";
 import { lockExistingProfile } from "../../mechanics/queries.ts";
 import { notifyUsers } from "../../notifications/notify-users.ts";
 import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
@@ -35,9 +34,7 @@ async function applySuspensionToJob(
 
   await updateJob(transaction, job);
   if (effect === "sent_to_board") {
-    await transaction.db
-      .delete(jobLocations)
-      .where(eq(jobLocations.jobId, job.id));
+    await deleteJobLocation(transaction.db, job.id);
     await notifyUsers(transaction, [job.operatorId], {
       type: "job_status",
       jobId: job.id,

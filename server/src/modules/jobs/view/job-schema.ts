@@ -2,10 +2,8 @@ import { z } from "zod";
 import { createPageSchema } from "../../../db/pagination.ts";
 import { airportSchema } from "../../airports/schemas.ts";
 import { jobLocationSchema } from "../../locations/location-view.ts";
-import {
-  mechanicSummarySchema,
-  qualificationSchema,
-} from "../../mechanics/mechanic-summary.ts";
+import { mechanicSummarySchema } from "../../mechanics/mechanic-summary.ts";
+import { qualificationSchema } from "../../mechanics/qualification-schemas.ts";
 import { paymentStatus } from "../../payments/tables.ts";
 import { priceSchema } from "../../pricing/price-view.ts";
 import { userRoleSchema } from "../../users/schemas.ts";

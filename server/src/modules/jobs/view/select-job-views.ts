@@ -12,6 +12,7 @@ import { jobLocations } from "../../locations/tables.ts";
 import { basePosition } from "../../mechanics/eligibility.ts";
 import { profileSummarySelection } from "../../mechanics/mechanic-summary.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
+import { isPaymentActive } from "../../payments/queries.ts";
 import { payments, type PaymentStatus } from "../../payments/tables.ts";
 import { quotes } from "../../quotes/tables.ts";
 import { reviews } from "../../reviews/tables.ts";
@@ -54,7 +55,7 @@ const jobViewSelection = {
   pendingChangeRequestId: sql<
     string | null
   >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
-  paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed')`,
+  paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${isPaymentActive})`,
   reviewStars: sql<
     number | null
   >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,

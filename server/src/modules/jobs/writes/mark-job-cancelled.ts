@@ -5,6 +5,7 @@ import { createExcerpt } from "../../../utils/format.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { changeRequests } from "../../change-requests/tables.ts";
 import { notifyUsers } from "../../notifications/notify-users.ts";
+import { isPaymentPending } from "../../payments/queries.ts";
 import { payments } from "../../payments/tables.ts";
 import { markOfferedQuotesLost } from "../../quotes/mark-offered-quotes-lost.ts";
 import { formatJobLabel } from "../job-label.ts";
@@ -18,7 +19,7 @@ async function assertNoPendingPayment(
 ): Promise<void> {
   const pendingPaymentCount = await db.$count(
     payments,
-    and(eq(payments.jobId, job.id), eq(payments.status, "pending")),
+    and(eq(payments.jobId, job.id), isPaymentPending),
   );
   if (pendingPaymentCount > 0) {
     throw createConflictError(

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import { definePreparedUpdate } from "../../../db/prepared-query.ts";
 import type { Transaction } from "../../../db/transaction.ts";
-import { jobLocations } from "../../locations/tables.ts";
+import { deleteJobLocation } from "../../locations/queries.ts";
 import { jobs, type JobRow } from "../tables.ts";
 import { publishJobChange } from "./publish-job-change.ts";
 
@@ -33,9 +33,7 @@ export async function updateJob(
   const hasStatusChanged = updatedJob.status !== job.status;
 
   if (hasStatusChanged && job.status === "en_route") {
-    await transaction.db
-      .delete(jobLocations)
-      .where(eq(jobLocations.jobId, job.id));
+    await deleteJobLocation(transaction.db, job.id);
   }
 
   const hasBudgetChanged = updatedJob.budgetCents !== job.budgetCents;

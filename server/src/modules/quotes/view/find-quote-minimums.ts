@@ -51,7 +51,8 @@ export async function findQuoteMinimums(
 
   const prices = hireableQuotes.map((quote) =>
     calculatePrice(getQuoteTerms(quote), rates),
-  );  const futureQuotes = hireableQuotes.filter((quote) => quote.etaAt > now);
+  );
+  const futureQuotes = hireableQuotes.filter((quote) => quote.etaAt > now);
 
   return {
     etaMs: Math.min(...futureQuotes.map((quote) => quote.etaAt.getTime())),

@@ -56,7 +56,17 @@ async function eraseFreeText(db: Database, userId: string): Promise<void> {
     .where(or(eq(reviews.operatorId, userId), eq(reviews.mechanicId, userId)));
 
   // The audit log holds a copy of each resolution note.
-  await db.update(auditEvents).set({ reason: null }).from(incidentReports).where(and(eq(incidentReports.reporterId, userId), eq(auditEvents.jobId, incidentReports.jobId), eq(auditEvents.reason, incidentReports.resolutionNote)));
+  await db
+    .update(auditEvents)
+    .set({ reason: null })
+    .from(incidentReports)
+    .where(
+      and(
+        eq(incidentReports.reporterId, userId),
+        eq(auditEvents.jobId, incidentReports.jobId),
+        eq(auditEvents.reason, incidentReports.resolutionNote),
+      ),
+    );
   await db
     .update(incidentReports)
     .set({ description: null, resolutionNote: null })
