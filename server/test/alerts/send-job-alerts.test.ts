@@ -144,7 +144,7 @@ describe("content", () => {
     expect(pushSender.listPushes(pushToken)).toMatchObject([
       {
         title: "N123AB at KDEN",
-        body: "Left starter-generator offline on start. · Today · Open for quotes",
+        body: "Left starter-generator offline on start · Today · Open for quotes",
         data: { type: "job_alert", jobId: job.id },
       },
     ]);
