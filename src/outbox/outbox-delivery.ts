@@ -1,4 +1,8 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import {
+  focusManager,
+  notifyManager,
+  onlineManager,
+} from "@tanstack/react-query";
 import { refreshJob } from "../api/job-cache";
 import type { DeviceAdapters } from "../device/device-adapters";
 import type { Unsubscribe } from "../device/interfaces";
@@ -34,6 +38,8 @@ async function processEntry(
 
   switch (result.type) {
     case "delivered":
+      // React Query notifies screens in a later task. Until then only the entry shows the change.
+      await new Promise<void>(notifyManager.schedule);
       await removeEntry(deviceAdapters.photos, entry);
       return true;
     case "photo_uploaded":
