@@ -1,6 +1,7 @@
-import { eq, sql, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../../db/database.ts";
+import { packColumns, packJoinedColumns } from "../../../db/packed-columns.ts";
 import { rowLimitPlaceholder } from "../../../db/pagination.ts";
 import { definePreparedQuery } from "../../../db/prepared-query.ts";
 import { calculateDistanceNm } from "../../airports/distance.ts";
@@ -30,21 +31,24 @@ const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quo
 const jobChangeRequests = sql`${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`;
 
 const jobViewSelection = {
-  job: jobs,
-  airport: airportSelection,
-  operator: {
+  job: packColumns(getTableColumns(jobs)),
+  airport: packColumns(airportSelection),
+  operator: packColumns({
     displayName: operators.displayName,
     phone: operators.phone,
     firstJobPaid: operators.firstJobPaid,
-  },
-  mechanic: {
+  }),
+  mechanic: packJoinedColumns(mechanics.id, {
     id: mechanics.id,
     displayName: mechanics.displayName,
     phone: mechanics.phone,
-  },
-  profile: profileSummarySelection,
+  }),
+  profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
   baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
-  location: jobLocations,
+  location: packJoinedColumns(
+    jobLocations.jobId,
+    getTableColumns(jobLocations),
+  ),
   locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
   viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
   quoteCount: sql<number>`(select count(*)::integer from ${offeredQuotes})`,

@@ -1,0 +1,49 @@
+import {
+  sql,
+  type Column,
+  type InferColumnsDataTypes,
+  type SQL,
+} from "drizzle-orm";
+
+type Selection = Record<string, Column>;
+
+function createDecoder<Columns extends Selection>(
+  columns: Columns,
+): (values: unknown[]) => InferColumnsDataTypes<Columns>;
+function createDecoder(columns: Selection): (values: unknown[]) => object {
+  const fields = Object.entries(columns);
+  const nullRecord = Object.fromEntries(fields.map(([name]) => [name, null]));
+
+  return (values) => {
+    // V8 keeps a copy's fixed layout, but turns a wide object that is built key by key into a hash table.
+    const record: Record<string, unknown> = { ...nullRecord };
+    fields.forEach(([name, column], index) => {
+      if (values[index] !== null) {
+        record[name] = column.mapFromDriverValue(values[index]);
+      }
+    });
+
+    return record;
+  };
+}
+
+/**
+ * Selects up to 100 `columns` as one JSON array, and decodes it to the object that Drizzle would return
+ * for them. pg and Drizzle have a fixed cost for each result column, which dominates on a wide row.
+ */
+export function packColumns<Columns extends Selection>(
+  columns: Columns,
+): SQL<InferColumnsDataTypes<Columns>> {
+  const columnList = sql.join(Object.values(columns), sql`, `);
+  return sql`json_build_array(${columnList})`.mapWith(createDecoder(columns));
+}
+
+/** `packColumns` for a left-joined table. The result is null when `primaryKey` is. */
+export function packJoinedColumns<Columns extends Selection>(
+  primaryKey: Column,
+  columns: Columns,
+): SQL<InferColumnsDataTypes<Columns> | null> {
+  return sql`case when ${primaryKey} is not null then ${packColumns(columns)} end`.mapWith(
+    createDecoder(columns),
+  );
+}
