@@ -2,18 +2,12 @@ import { EventEmitter, once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { run, type RunnerOptions, type WorkerEvents } from "graphile-worker";
 import type { Logger } from "pino";
+import { awaitWithTimeout } from "../utils/timeout.ts";
 
 const RESTART_DELAY_MS = 1_000;
+const FIRST_FETCH_TIMEOUT_MS = 5_000;
 
-/**
- * Without batching, graphile-worker does not await the query that stores a task's result: shutdown
- * does not wait for it, and its failure is an unhandled rejection, which ends the process.
- */
-const BATCHING_PRESET = {
-  worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
-};
-
-/** Rejects when one of the runner's own queries fails. */
+/** Rejects when the runner cannot store a result, or has not completed a fetch in time. */
 async function runUntilStopped(
   options: RunnerOptions,
   stopRequest: Promise<unknown>,
@@ -21,10 +15,20 @@ async function runUntilStopped(
   const events: WorkerEvents = new EventEmitter();
   const failure = new Promise<{ error: unknown }>((resolve) => {
     events.once("pool:fatalError", resolve);
-    events.once("worker:getJob:error", resolve);
   });
+  const firstFetch = once(events, "localQueue:getJobs:complete");
 
-  const runner = await run({ ...options, events, preset: BATCHING_PRESET });
+  const runner = await run({ ...options, events });
+  try {
+    await awaitWithTimeout(
+      Promise.race([firstFetch, stopRequest]),
+      FIRST_FETCH_TIMEOUT_MS,
+      "first fetch of the task runner",
+    );
+  } catch (error) {
+    await runner.stop();
+    throw error;
+  }
   await Promise.race([failure, stopRequest]);
 
   // A failed runner stops taking tasks, but the promise of its stop() may never settle.
@@ -35,10 +39,10 @@ async function runUntilStopped(
 }
 
 /**
- * Keeps a runner going until `signal` aborts. A runner is replaced after any database error, because
- * it does not recover from all of them: it shuts down if it cannot store a result, and it caches the
- * failure of its first poll. The replacement has a new id, so releasing the old runner's stale locks
- * unlocks no running task.
+ * Keeps a runner going until `signal` aborts. A runner does not recover from two database errors, and
+ * is replaced after them: it shuts down if it cannot store a result, and it caches the failure of its
+ * first fetch. The replacement has a new id, so releasing the old runner's stale locks unlocks no
+ * running task.
  */
 export async function superviseRunner(
   options: RunnerOptions,

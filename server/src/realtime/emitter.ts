@@ -1,4 +1,4 @@
-import type { IoServer } from "./socket-server.ts";
+import { RELAY_INTERVAL_MS, type IoServer } from "./socket-server.ts";
 
 const DISCONNECT_SESSION_EVENT = "session:disconnect";
 const RELAY_BATCH_EVENT = "batch:relay";
@@ -8,11 +8,11 @@ export type ServerEventName =
 
 /** Each socket joins only the room named after its user id, so the caller authorizes the recipients. */
 export interface Emitter {
-  emitToUsers(
+  emitToUsers: (
     userIds: string[],
     eventName: ServerEventName,
     payload: object,
-  ): void;
+  ) => void;
   disconnectUser(userId: string): void;
   disconnectSession(userId: string, sessionId: string): void;
 }
@@ -21,19 +21,27 @@ type UserEvent = Parameters<Emitter["emitToUsers"]>;
 
 export function createEmitter(io: IoServer): Emitter {
   const unrelayedEvents: UserEvent[] = [];
+  let isRelayScheduled = false;
 
   function emitToLocalSockets([userIds, eventName, payload]: UserEvent): void {
     io.local.to(userIds).emit(eventName, payload);
   }
 
-  /** The events of one event loop iteration reach the other processes in one NOTIFY. */
-  function relayEvent(event: UserEvent): void {
-    if (unrelayedEvents.length === 0) {
-      setImmediate(() =>
-        io.serverSideEmit(RELAY_BATCH_EVENT, unrelayedEvents.splice(0)),
-      );
+  function relayBatch(): void {
+    isRelayScheduled = unrelayedEvents.length > 0;
+    if (isRelayScheduled) {
+      io.serverSideEmit(RELAY_BATCH_EVENT, unrelayedEvents.splice(0));
+      setTimeout(relayBatch, RELAY_INTERVAL_MS);
     }
+  }
+
+  /** An idle process relays at once. A busy one sends one NOTIFY for each `RELAY_INTERVAL_MS`. */
+  function relayEvent(event: UserEvent): void {
     unrelayedEvents.push(event);
+    if (!isRelayScheduled) {
+      isRelayScheduled = true;
+      setImmediate(relayBatch);
+    }
   }
 
   function disconnectLocalSockets(userId: string, sessionId: string): void {

@@ -1,5 +1,5 @@
 import { EventEmitter, once } from "node:events";
-import { setImmediate } from "node:timers/promises";
+import { setTimeout } from "node:timers/promises";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Logger } from "pino";
 import { Server, type DefaultEventsMap } from "socket.io";
@@ -9,6 +9,9 @@ import { awaitWithTimeout } from "../utils/timeout.ts";
 import { manageListenClients } from "./listen-clients.ts";
 
 const MAX_ADAPTER_CONNECTIONS = 3;
+
+/** The minimum time between two batches of events for the other processes. */
+export const RELAY_INTERVAL_MS = 10;
 
 interface SocketData {
   token: string;
@@ -70,8 +73,8 @@ export async function createSocketServer(
     io,
 
     async flushEvents() {
-      // The emitter relays its batch in an immediate, and the pool serves queries in order of arrival.
-      await setImmediate();
+      // The emitter's timer is due before this one, and the pool serves queries in order of arrival.
+      await setTimeout(2 * RELAY_INTERVAL_MS);
       await pool.query("select").catch(logQueryError);
     },
 
