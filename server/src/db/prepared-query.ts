@@ -1,4 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type Column, type SQL } from "drizzle-orm";
 import type { Database } from "./database.ts";
 
 /**
@@ -20,6 +20,12 @@ export function definePreparedQuery<Query>(
 /** A placeholder that bypasses its column's encoder, which throws on a null timestamp. */
 export function createRawPlaceholder(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
+}
+
+/** Compares `column` with a placeholder for an array of UUIDs. */
+export function isAnyOfIds(column: Column, placeholderName: string): SQL {
+  // The subquery hides the array's length, for which PostgreSQL would plan each execution again.
+  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
 }
 
 /** Prepares one statement for each set of columns in `changes`. Execute it with those `changes`. */

@@ -5,6 +5,8 @@ import { createDatabase, type Database } from "./database.ts";
 
 export interface Transaction {
   db: Database;
+  /** The connection of `db`, for the rate limiter. */
+  client: pg.PoolClient;
   /** The clock's time when the transaction began. */
   now: Date;
   /** Queues a socket event. It is discarded if the transaction rolls back. */
@@ -16,8 +18,8 @@ const databasesByClient = new WeakMap<pg.PoolClient, Database>();
 
 /**
  * Runs `callback` in one transaction. To avoid deadlocks, lock rows in this order: user, mechanic
- * profile, job, any other row. Do not use `context.db` or the rate limiter inside `callback`: both
- * wait for a second connection.
+ * profile, job, any other row. Do not use `context.db` inside `callback`, or the rate limiter without
+ * `client`: both wait for a second connection.
  */
 export async function runInTransaction<Result>(
   context: ServerContext,
@@ -33,6 +35,7 @@ export async function runInTransaction<Result>(
     await client.query("begin");
     const result = await callback({
       db,
+      client,
       now: context.clock.now(),
       emitAfterCommit: (...event) => events.push(event),
     });

@@ -5,31 +5,36 @@ import type { TaskName, TaskPayloads } from "./task-payloads.ts";
 
 const DEFAULT_MAX_ATTEMPTS = 12;
 
-interface EnqueueOptions {
-  maxAttempts?: number;
+interface EnqueueOptions<Value = number> {
+  maxAttempts?: Value;
   /** Lower values run first. The default is 0. */
-  priority?: number;
+  priority?: Value;
 }
 
 /** An expression that adds one task, for a statement that computes the payload itself. */
 export function createEnqueueExpression(
   name: TaskName | Placeholder,
   payload: SQL,
-  maxAttempts: number | Placeholder = DEFAULT_MAX_ATTEMPTS,
-  priority: number | Placeholder = 0,
+  {
+    maxAttempts = DEFAULT_MAX_ATTEMPTS,
+    priority = 0,
+  }: EnqueueOptions<number | Placeholder> = {},
 ): SQL {
-  return sql`(graphile_worker.add_job(${name}, ${payload}, max_attempts => ${maxAttempts}, priority => ${priority})).id`;
+  // A random key never matches, so nothing is deduplicated. This mode only skips the default mode's
+  // update of the tasks with the same key, whose cached plan can scan the whole queue.
+  return sql`(graphile_worker.add_job(
+    ${name}, ${payload}, max_attempts => ${maxAttempts}, priority => ${priority},
+    job_key => gen_random_uuid()::text, job_key_mode => 'unsafe_dedupe'
+  )).id`;
 }
 
 const addJobsQuery = definePreparedQuery((db) =>
   db
     .select({
-      id: createEnqueueExpression(
-        sql.placeholder("name"),
-        sql`payload`,
-        sql.placeholder("maxAttempts"),
-        sql.placeholder("priority"),
-      ),
+      id: createEnqueueExpression(sql.placeholder("name"), sql`payload`, {
+        maxAttempts: sql.placeholder("maxAttempts"),
+        priority: sql.placeholder("priority"),
+      }),
     })
     .from(
       sql`json_array_elements(${sql.placeholder("payloads")}::json) as payload`,

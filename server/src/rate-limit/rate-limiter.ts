@@ -10,8 +10,15 @@ import { rateLimits } from "./tables.ts";
 
 /** Counters are stored in PostgreSQL, so a limit holds across processes. */
 export interface RateLimiter {
-  /** Counts one use, and throws a 429 `ApiError` when the count exceeds the limit. */
-  consumeQuota(name: RateLimitName, subject: string): Promise<void>;
+  /**
+   * Counts one use, and throws a 429 `ApiError` when the count exceeds the limit. With a transaction's
+   * `client`, a rollback reverses the count.
+   */
+  consumeQuota(
+    name: RateLimitName,
+    subject: string,
+    client?: pg.PoolClient,
+  ): Promise<void>;
   /** Reverses one `consumeQuota` call. */
   restoreQuota(name: RateLimitName, subject: string): Promise<void>;
 }
@@ -35,24 +42,38 @@ function createRateLimitError(retryAfterMs: number): ApiError {
   });
 }
 
+// Each call supplies its own window and compares the count itself, so one store serves all limits.
+const STORE_OPTIONS = {
+  tableName: getTableName(rateLimits),
+  tableCreated: true,
+  keyPrefix: "",
+  points: Number.MAX_SAFE_INTEGER,
+  duration: 1,
+};
+
+function createClientStore(client: pg.PoolClient): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: client,
+    storeType: "client",
+    clearExpiredByTimeout: false,
+    ...STORE_OPTIONS,
+  });
+}
+
 export function createRateLimiter(
   pool: pg.Pool,
   limits: Record<RateLimitName, RateLimit>,
 ): RateLimiter {
-  // Each call supplies its own window and compares the count itself, so one store serves all limits.
-  const store = new RateLimiterPostgres({
+  const poolStore = new RateLimiterPostgres({
     storeClient: pool,
     storeType: "pool",
-    tableName: getTableName(rateLimits),
-    tableCreated: true,
-    keyPrefix: "",
-    points: Number.MAX_SAFE_INTEGER,
-    duration: 1,
+    ...STORE_OPTIONS,
   });
 
   return {
-    async consumeQuota(name, subject) {
+    async consumeQuota(name, subject, client) {
       const { maxCount, windowSeconds } = limits[name];
+      const store = client ? createClientStore(client) : poolStore;
       const usage = await store.consume(createRateLimitKey(name, subject), 1, {
         customDuration: windowSeconds,
       });
@@ -63,7 +84,7 @@ export function createRateLimiter(
     },
 
     async restoreQuota(name, subject) {
-      await store.reward(createRateLimitKey(name, subject), 1, {
+      await poolStore.reward(createRateLimitKey(name, subject), 1, {
         customDuration: limits[name].windowSeconds,
       });
     },

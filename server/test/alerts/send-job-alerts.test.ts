@@ -161,23 +161,61 @@ describe("send_job_alerts", () => {
     });
   });
 
-  it("stores and pushes one alert when it runs twice", async () => {
+  it("skips a mechanic who already has the alert of the round", async () => {
     const mechanic = await createApprovedMechanic();
     const pushToken = await registerPushToken(mechanic);
     const { job } = await createPostedBudgetJob();
 
-    await sendJobAlerts(context, { jobId: job.id, alertRound: 1 });
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 1 },
+    );
     await waitForIdleQueue();
 
     expect(await listNotifications(mechanic, "job_alert")).toHaveLength(1);
     expect(pushSender.listPushes(pushToken)).toHaveLength(1);
   });
 
+  it("pushes on a retry the alert that an earlier attempt stored", async () => {
+    const mechanic = await createApprovedMechanic();
+    const { job } = await createPostedBudgetJob();
+    const pushToken = await registerPushToken(mechanic);
+
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 2 },
+    );
+
+    expect(pushSender.listPushes(pushToken)).toHaveLength(1);
+  });
+
+  it("stores and counts no second alert on a retry", async () => {
+    const mechanic = await createApprovedMechanic();
+    const { job, operator } = await createPostedBudgetJob();
+
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 2 },
+    );
+
+    expect(await listNotifications(mechanic, "job_alert")).toHaveLength(1);
+    expect(await fetchJob(operator, job)).toMatchObject({
+      alertedMechanicCount: 1,
+    });
+  });
+
   it("alerts nobody to a job that is no longer posted", async () => {
     const { job } = await createCancelledJob();
     const mechanic = await createApprovedMechanic();
 
-    await sendJobAlerts(context, { jobId: job.id, alertRound: 1 });
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 1 },
+    );
 
     expect(await listNotifications(mechanic, "job_alert")).toEqual([]);
   });

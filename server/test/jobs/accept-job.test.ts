@@ -1,4 +1,7 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { runInTransaction } from "../../src/db/transaction.ts";
+import { mechanicProfiles } from "../../src/modules/mechanics/tables.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createMatchedBudgetJob,
@@ -12,8 +15,9 @@ import {
   createMechanicWithStatus,
   updateMechanicProfile,
 } from "../factories/users.ts";
+import { waitForBlockedStatement } from "../processes/support/suspend-work.ts";
 import { connectSocket } from "../support/clients.ts";
-import { clock } from "../support/test-server.ts";
+import { clock, context } from "../support/test-server.ts";
 
 describe("POST /jobs/{id}/accept", () => {
   it("assigns the job to the mechanic", async () => {
@@ -42,6 +46,23 @@ describe("POST /jobs/{id}/accept", () => {
       200,
       ...Array(9).fill(409),
     ]);
+  });
+
+  it("responds with 404 when a suspension in progress commits", async () => {
+    const { job } = await createPostedBudgetJob();
+    const mechanic = await createApprovedMechanic();
+
+    const { acceptance } = await runInTransaction(context, async ({ db }) => {
+      await db
+        .update(mechanicProfiles)
+        .set({ status: "suspended", onDuty: false })
+        .where(eq(mechanicProfiles.userId, mechanic.id));
+      const pendingAcceptance = Promise.resolve(postAcceptance(mechanic, job));
+      await waitForBlockedStatement('update "jobs"%');
+      return { acceptance: pendingAcceptance };
+    });
+
+    expect((await acceptance).status).toBe(404);
   });
 
   it("responds to a later mechanic with job_already_taken", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { listAircraft } from "../factories/aircraft.ts";
 import { createCancelledJob, fetchJob, postJob } from "../factories/jobs.ts";
 import { uploadPhoto } from "../factories/photos.ts";
 import {
@@ -10,6 +11,7 @@ import {
 import defectReports from "../fixtures/defect-reports.json";
 import registrations from "../fixtures/registrations.json";
 import { getSuccessBody } from "../support/clients.ts";
+import { exhaustQuota } from "../support/rate-limits.ts";
 import {
   useProductionRateLimits,
   waitForIdleQueue,
@@ -121,6 +123,17 @@ describe("idempotency", () => {
     });
   });
 
+  it("does not restore a removed aircraft for a repeated request", async () => {
+    const operator = await createOperator();
+    await getSuccessBody(postJob(operator, { clientId: "draft-1" }));
+    const [aircraft] = await listAircraft(operator);
+    await operator.client.delete(`/aircraft/${aircraft.id}`).expect(204);
+
+    await getSuccessBody(postJob(operator, { clientId: "draft-1" }));
+
+    expect(await listAircraft(operator)).toEqual([]);
+  });
+
   it("scopes a clientId to its operator", async () => {
     await getSuccessBody(
       postJob(await createOperator(), { clientId: "draft-1" }),
@@ -209,6 +222,27 @@ describe("rate limit", () => {
 
     expect(response.status).toBe(429);
     expect(Number(response.headers["retry-after"])).toBeGreaterThan(0);
+  });
+
+  it("does not count repeated requests", async () => {
+    useProductionRateLimits();
+    const operator = await createOperator();
+    for (let index = 0; index < 30; index += 1) {
+      await getSuccessBody(postJob(operator, { clientId: "draft-1" }));
+    }
+
+    const response = await postJob(operator);
+
+    expect(response.status).toBe(201);
+  });
+
+  it("stores no job for a rejected request", async () => {
+    const operator = await createOperator();
+    await exhaustQuota("jobPostsPerUser", operator.id);
+
+    await postJob(operator).expect(429);
+
+    expect(await listActiveJobs(operator)).toEqual([]);
   });
 
   it("does not apply to a repeated request", async () => {

@@ -73,7 +73,7 @@ it("acknowledges and relays a socket packet in progress", async () => {
     "message:send",
     createMessagePacket(job),
   );
-  await waitForBlockedStatement('insert into "messages"%');
+  await waitForBlockedStatement('%insert into "messages"%');
 
   await server.sendSigterm();
   await unlockMessages();

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql, type WithSubquery } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import {
   createPage,
@@ -62,8 +62,9 @@ const aircraftListQuery = definePreparedQuery((db) =>
     .prepare("list_aircraft"),
 );
 
-const upsertAircraftQuery = definePreparedQuery((db) =>
-  db
+/** Marks the aircraft as used. A null `aircraftType` keeps the saved type. */
+function createAircraftUpsert(db: Database) {
+  return db
     .insert(aircraft)
     .values({
       operatorId: sql.placeholder("operatorId"),
@@ -77,7 +78,16 @@ const upsertAircraftQuery = definePreparedQuery((db) =>
         aircraftType: sql`coalesce(excluded.aircraft_type, ${aircraft.aircraftType})`,
         lastUsedAt: sql`excluded.last_used_at`,
       },
-    })
+    });
+}
+
+/** `upsertAircraft` for a statement with the placeholders `operatorId`, `tailNumber`, `aircraftType` and `now`. */
+export function createAircraftUpsertClause(db: Database): WithSubquery {
+  return db.$with("upserted_aircraft").as(createAircraftUpsert(db));
+}
+
+const upsertAircraftQuery = definePreparedQuery((db) =>
+  createAircraftUpsert(db)
     .returning({ id: aircraft.id })
     .prepare("upsert_aircraft"),
 );
@@ -111,7 +121,7 @@ export async function listAircraft(
   }));
 }
 
-/** Marks the aircraft as used at `now` and returns its id. A null `aircraftType` keeps the saved type. */
+/** Returns the id of the aircraft. */
 export async function upsertAircraft(
   db: Database,
   operatorId: string,

@@ -1,8 +1,29 @@
+import { count, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { findOnDutyMechanicIds } from "../mechanics/eligibility.ts";
+import { getFirstRow } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { isMechanicAlertable } from "../mechanics/eligibility.ts";
+import { mechanicProfiles, type Qualification } from "../mechanics/tables.ts";
 import { getAirport } from "./queries.ts";
-import type { Qualification } from "../mechanics/tables.ts";
 import type { Coverage } from "./schemas.ts";
+
+const airportPosition = {
+  lat: sql`${sql.placeholder("lat")}::float`,
+  lng: sql`${sql.placeholder("lng")}::float`,
+};
+
+const coverageQuery = definePreparedQuery((db) =>
+  db
+    .select({ mechanicCount: count() })
+    .from(mechanicProfiles)
+    .where(
+      isMechanicAlertable(
+        airportPosition,
+        sql.placeholder("requiredQualifications"),
+      ),
+    )
+    .prepare("get_coverage"),
+);
 
 export async function getCoverage(
   { db }: ServerContext,
@@ -10,11 +31,8 @@ export async function getCoverage(
   requiredQualifications: Qualification[],
 ): Promise<Coverage> {
   const { lat, lng } = await getAirport(db, icao);
-  const mechanicIds = await findOnDutyMechanicIds(db, {
-    lat,
-    lng,
-    requiredQualifications,
-  });
 
-  return { mechanicCount: mechanicIds.length };
+  return getFirstRow(
+    await coverageQuery(db).execute({ lat, lng, requiredQualifications }),
+  );
 }

@@ -28,11 +28,23 @@ const airportQuery = definePreparedQuery((db) =>
     .prepare("find_airport"),
 );
 
+// Only `db:migrate` writes the table, and the servers restart after it. Unknown codes are not cached.
+const airportsByIcao = new Map<string, AirportRow>();
+
 export async function findAirport(
   db: Database,
   icao: string,
 ): Promise<AirportRow | undefined> {
+  const cachedAirport = airportsByIcao.get(icao);
+  if (cachedAirport) {
+    return cachedAirport;
+  }
+
   const [airport] = await airportQuery(db).execute({ icao });
+  if (airport) {
+    airportsByIcao.set(icao, airport);
+  }
+
   return airport;
 }
 

@@ -1,5 +1,5 @@
 import { createExcerpt, formatCentsCompact } from "../../utils/format.ts";
-import type { JobRow, Urgency } from "../jobs/tables.ts";
+import { jobs, type JobRow, type Urgency } from "../jobs/tables.ts";
 import type { NotificationEvent } from "../notifications/schemas.ts";
 
 const URGENCY_LABELS: Record<Urgency, string> = {
@@ -8,8 +8,22 @@ const URGENCY_LABELS: Record<Urgency, string> = {
   scheduled: "Scheduled",
 };
 
+/** The columns that `createAlertContent` reads. */
+export const alertJobSelection = {
+  id: jobs.id,
+  alertRound: jobs.alertRound,
+  tailNumber: jobs.tailNumber,
+  aircraftType: jobs.aircraftType,
+  airportCode: jobs.airportCode,
+  problem: jobs.problem,
+  urgency: jobs.urgency,
+  budgetCents: jobs.budgetCents,
+};
+
+export type AlertJob = Pick<JobRow, keyof typeof alertJobSelection>;
+
 /** Leads with the aircraft, the airport and the problem. */
-export function createAlertContent(job: JobRow): NotificationEvent {
+export function createAlertContent(job: AlertJob): NotificationEvent {
   const aircraft =
     job.aircraftType === null
       ? job.tailNumber

@@ -1,17 +1,29 @@
+import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
-import type { JobRow } from "../jobs/tables.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createEnqueueExpression } from "../../queue/enqueue-tasks.ts";
+import { jobs } from "../jobs/tables.ts";
 
 const ALERT_TASK_PRIORITY = -1;
 
+/** Enqueues the current alert round of each `jobs` row that its statement returns. */
+export const alertRoundTaskId = createEnqueueExpression(
+  "send_job_alerts",
+  sql`json_build_object('jobId', ${jobs.id}, 'alertRound', ${jobs.alertRound})`,
+  { priority: ALERT_TASK_PRIORITY },
+);
+
+const enqueueAlertRoundQuery = definePreparedQuery((db) =>
+  db
+    .select({ alertRoundTaskId })
+    .from(jobs)
+    .where(eq(jobs.id, sql.placeholder("jobId")))
+    .prepare("enqueue_alert_round"),
+);
+
 export async function enqueueAlertRound(
   db: Database,
-  job: Pick<JobRow, "id" | "alertRound">,
+  jobId: string,
 ): Promise<void> {
-  await enqueueTasks(
-    db,
-    "send_job_alerts",
-    [{ jobId: job.id, alertRound: job.alertRound }],
-    { priority: ALERT_TASK_PRIORITY },
-  );
+  await enqueueAlertRoundQuery(db).execute({ jobId });
 }

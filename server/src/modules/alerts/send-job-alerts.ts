@@ -1,26 +1,86 @@
+import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import type { TaskAttempt } from "../../queue/define-task.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { getEffectiveStatus } from "../jobs/lifecycle.ts";
-import { getJobRow } from "../jobs/queries.ts";
-import { findOnDutyMechanicIds } from "../mechanics/eligibility.ts";
-import { alertMechanics } from "./alert-mechanics.ts";
+import { isUnexpired, jobPosition } from "../jobs/queries.ts";
+import { jobs } from "../jobs/tables.ts";
+import { isMechanicAlertable } from "../mechanics/eligibility.ts";
+import { mechanicProfiles } from "../mechanics/tables.ts";
+import { deliverNotifications } from "../notifications/deliver-notifications.ts";
+import { notifications } from "../notifications/tables.ts";
+import { alertJobSelection, createAlertContent } from "./alert-content.ts";
+import { storeAlerts } from "./store-alerts.ts";
+import { updateAlertedCount } from "./update-alerted-count.ts";
 
+type AlertRound = TaskPayloads["send_job_alerts"];
+
+const alertableMechanicIds = sql`array(
+  select ${mechanicProfiles.userId} from ${mechanicProfiles}
+  where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)}
+)`;
+
+/** Returns no row once the job is no longer posted, or a later round has started. */
+const currentRoundQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      ...alertJobSelection,
+      mechanicIds: sql<string[]>`to_json(${alertableMechanicIds})`,
+    })
+    .from(jobs)
+    .where(
+      and(
+        eq(jobs.id, sql.placeholder("jobId")),
+        eq(jobs.alertRound, sql.placeholder("alertRound")),
+        eq(jobs.status, "posted"),
+        isUnexpired,
+      ),
+    )
+    .prepare("find_current_alert_round"),
+);
+
+async function listAlertIds(
+  db: Database,
+  { jobId, alertRound }: AlertRound,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.type, "job_alert"),
+        eq(notifications.jobId, jobId),
+        eq(notifications.alertRound, alertRound),
+      ),
+    );
+
+  return rows.map((row) => row.id);
+}
+
+/** Emits, stores, then pushes the alerts of one round. A retry repeats each step, so it needs no transaction. */
 export async function sendJobAlerts(
   context: ServerContext,
-  { jobId, alertRound }: TaskPayloads["send_job_alerts"],
+  round: AlertRound,
+  { attemptNumber }: TaskAttempt,
 ): Promise<void> {
-  const job = await getJobRow(context.db, jobId);
-  if (
-    getEffectiveStatus(job, context.clock.now()) !== "posted" ||
-    job.alertRound !== alertRound
-  ) {
+  const { db, emitter } = context;
+  const now = context.clock.now();
+
+  const [job] = await currentRoundQuery(db).execute({ now, ...round });
+  if (!job) {
     return;
   }
 
-  const mechanicIds = await findOnDutyMechanicIds(context.db, {
-    lat: job.airportLat,
-    lng: job.airportLng,
-    requiredQualifications: job.requiredQualifications,
-  });
-  await alertMechanics(context, job, mechanicIds);
+  // Emitting before the insert shortens the time to the alert. The app ignores a repeated alert.
+  const content = createAlertContent(job);
+  emitter.emitToUsers(job.mechanicIds, "notification:new", content);
+
+  const newAlertIds = await storeAlerts(db, job.mechanicIds, content, now);
+  await updateAlertedCount(db, emitter.emitToUsers, job.id, now);
+
+  // An earlier attempt can have stored alerts and failed before it pushed them.
+  const notificationIds =
+    attemptNumber === 1 ? newAlertIds : await listAlertIds(db, round);
+  await deliverNotifications(context, { notificationIds });
 }

@@ -1,12 +1,20 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { isAvailableToMechanic } from "../jobs/queries.ts";
+import { isAvailableToMechanic, lockJob } from "../jobs/queries.ts";
 import { jobs } from "../jobs/tables.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
 import { notifications } from "../notifications/tables.ts";
-import { alertMechanics } from "./alert-mechanics.ts";
+import {
+  alertJobSelection,
+  createAlertContent,
+  type AlertJob,
+} from "./alert-content.ts";
+import { storeAlerts } from "./store-alerts.ts";
+import { updateAlertedCount } from "./update-alerted-count.ts";
 
 const hasNoAlertInCurrentRound = sql`not exists (
   select from ${notifications}
@@ -16,7 +24,7 @@ const hasNoAlertInCurrentRound = sql`not exists (
 
 const missedJobsQuery = definePreparedQuery((db) =>
   db
-    .select(getTableColumns(jobs))
+    .select(alertJobSelection)
     .from(mechanicProfiles)
     .innerJoin(jobs, isAvailableToMechanic)
     .where(
@@ -30,6 +38,23 @@ const missedJobsQuery = definePreparedQuery((db) =>
     .prepare("find_missed_jobs"),
 );
 
+/** A retry skips a stored alert, so its count and its delivery are committed with it. */
+function sendMissedAlert(
+  context: ServerContext,
+  mechanicId: string,
+  job: AlertJob,
+): Promise<void> {
+  const content = createAlertContent(job);
+
+  return runInTransaction(context, async ({ db, now, emitAfterCommit }) => {
+    await lockJob(db, job.id);
+    const notificationIds = await storeAlerts(db, [mechanicId], content, now);
+    await updateAlertedCount(db, emitAfterCommit, job.id, now);
+    await enqueueTasks(db, "deliver_notifications", [{ notificationIds }]);
+    emitAfterCommit([mechanicId], "notification:new", content);
+  });
+}
+
 /** Alerts a mechanic who has come on duty to the posted jobs whose current round did not reach them. */
 export async function sendMissedAlerts(
   context: ServerContext,
@@ -41,6 +66,6 @@ export async function sendMissedAlerts(
   });
 
   for (const job of missedJobs) {
-    await alertMechanics(context, job, [mechanicId]);
+    await sendMissedAlert(context, mechanicId, job);
   }
 }

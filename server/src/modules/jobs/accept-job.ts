@@ -1,67 +1,16 @@
-import { and, eq, exists, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedUpdate } from "../../db/prepared-query.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { createConflictError, createNotFoundError } from "../../errors.ts";
+import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
-import { mechanicProfiles } from "../mechanics/tables.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import { users } from "../users/tables.ts";
 import { assertOpenToCandidate } from "./job-access.ts";
 import { formatJobLabel } from "./job-label.ts";
-import { createMatchChanges } from "./match-changes.ts";
-import {
-  checkEligibility,
-  getJobRow,
-  isEligibleForJob,
-  isUnexpired,
-} from "./queries.ts";
-import { jobs } from "./tables.ts";
+import { checkEligibility, getJobRow } from "./queries.ts";
 import { getJob } from "./view/get-job.ts";
 import type { Job } from "./view/job-schema.ts";
-import { publishJobChange } from "./writes/publish-job-change.ts";
+import { assignMechanic } from "./writes/assign-mechanic.ts";
 
-/** One conditional update decides the race: only the first mechanic finds the job still posted. */
-const claimJobQuery = definePreparedUpdate("claim_job", (db, assignments) => {
-  const eligibleProfile = db
-    .select({ userId: mechanicProfiles.userId })
-    .from(mechanicProfiles)
-    .where(
-      and(
-        eq(mechanicProfiles.userId, sql.placeholder("mechanicId")),
-        isEligibleForJob,
-      ),
-    );
-
-  return db
-    .update(jobs)
-    .set({ ...assignments, version: sql`${jobs.version} + 1` })
-    .from(users)
-    .where(
-      and(
-        eq(users.id, sql.placeholder("mechanicId")),
-        eq(jobs.id, sql.placeholder("jobId")),
-        eq(jobs.status, "posted"),
-        eq(jobs.mode, "budget"),
-        isUnexpired,
-        exists(eligibleProfile),
-      ),
-    )
-    .returning({
-      id: jobs.id,
-      status: jobs.status,
-      version: jobs.version,
-      expiresAt: jobs.expiresAt,
-      operatorId: jobs.operatorId,
-      mechanicId: jobs.mechanicId,
-      tailNumber: jobs.tailNumber,
-      airportCode: jobs.airportCode,
-      mechanicName: users.displayName,
-    });
-});
-
-/** Throws the reason why the claim matched no row, unless the mechanic had already won the job. */
+/** Throws the reason why the assignment matched no row, unless the mechanic had already won the job. */
 async function assertAlreadyAssigned(
   { db, now }: Transaction,
   jobId: string,
@@ -90,24 +39,15 @@ export async function acceptJob(
   jobId: string,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
-    const { db, now } = transaction;
-
-    const profile = await lockMechanicProfile(db, mechanic.id);
-    if (!profile) {
-      throw createNotFoundError("Job");
-    }
-
-    const changes = createMatchChanges(profile, now);
-    const [job] = await claimJobQuery(db, changes).execute({
+    const job = await assignMechanic(transaction, {
       jobId,
-      now,
-      ...changes,
+      mechanicId: mechanic.id,
+      mode: "budget",
     });
     if (!job) {
       return assertAlreadyAssigned(transaction, jobId, mechanic.id);
     }
 
-    await publishJobChange(transaction, job, { includeCandidates: true });
     await notifyUsers(transaction, [job.operatorId], {
       type: "job_matched",
       jobId,

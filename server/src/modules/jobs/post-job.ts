@@ -7,11 +7,11 @@ import {
 } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
+import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
 import { addMilliseconds } from "../../utils/time.ts";
-import { upsertAircraft } from "../aircraft/queries.ts";
+import { createAircraftUpsertClause } from "../aircraft/queries.ts";
 import { resolveAirportField } from "../airports/queries.ts";
-import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
+import { alertRoundTaskId } from "../alerts/enqueue-alert-round.ts";
 import {
   createUnauthenticatedError,
   type Actor,
@@ -41,6 +41,7 @@ const storedRequestQuery = definePreparedQuery((db) =>
 
 const insertJobQuery = definePreparedQuery((db) =>
   db
+    .with(createAircraftUpsertClause(db))
     .insert(jobs)
     .values({
       operatorId: sql.placeholder("operatorId"),
@@ -61,14 +62,13 @@ const insertJobQuery = definePreparedQuery((db) =>
       contactPhone: sql.placeholder("contactPhone"),
       mode: sql.placeholder("mode"),
       budgetCents: sql.placeholder("budgetCents"),
-      createdAt: sql.placeholder("createdAt"),
+      createdAt: sql.placeholder("now"),
       expiresAt: sql.placeholder("expiresAt"),
     })
-    .onConflictDoNothing({ target: [jobs.operatorId, jobs.clientId] })
     .returning({
       id: jobs.id,
       requestHash: jobs.requestHash,
-      alertRound: jobs.alertRound,
+      alertRoundTaskId,
       // The lock waits for an account deletion in progress, and makes a later one wait for this job.
       isOperatorActive: sql<boolean>`exists (${selectActiveUser(sql.placeholder("operatorId"))} for share)`,
     })
@@ -79,6 +79,7 @@ async function createJob(
   context: ServerContext,
   operatorId: string,
   input: PostJobInput,
+  requestHash: string,
 ): Promise<StoredRequest> {
   const airport = await resolveAirportField(
     context.db,
@@ -89,28 +90,17 @@ async function createJob(
     throw createFieldError("dueAt", "Pick a time in the future");
   }
 
-  await context.rateLimiter.consumeQuota("jobPostsPerUser", operatorId);
-
-  return runInTransaction(context, async ({ db, now }) => {
-    const [job] = await insertJobQuery(db).execute({
-      operatorId,
-      requestHash: hashRequest(input),
-      createdAt: now,
-      expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
-      ...input,
-      ...airport,
-    });
-
-    // No row means that a concurrent request with the same clientId committed first.
-    if (!job) {
-      return getFirstRow(
-        await storedRequestQuery(db).execute({
-          operatorId,
-          clientId: input.clientId,
-        }),
-      );
-    }
-
+  return runInTransaction(context, async ({ db, client, now }) => {
+    const job = getFirstRow(
+      await insertJobQuery(db).execute({
+        operatorId,
+        requestHash,
+        now,
+        expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
+        ...input,
+        ...airport,
+      }),
+    );
     if (!job.isOperatorActive) {
       throw createUnauthenticatedError();
     }
@@ -121,8 +111,11 @@ async function createJob(
       purpose: "job",
       field: "photoKeys",
     });
-    await upsertAircraft(db, operatorId, input, now);
-    await enqueueAlertRound(db, job);
+    await context.rateLimiter.consumeQuota(
+      "jobPostsPerUser",
+      operatorId,
+      client,
+    );
     return job;
   });
 }
@@ -132,12 +125,16 @@ export async function postJob(
   operator: Actor,
   input: PostJobInput,
 ): Promise<Job> {
-  const [existingJob] = await storedRequestQuery(context.db).execute({
-    operatorId: operator.id,
-    clientId: input.clientId,
-  });
-  const job = existingJob ?? (await createJob(context, operator.id, input));
-  assertSameRequest(job, hashRequest(input));
+  const requestHash = hashRequest(input);
+  const job = await createIdempotently(
+    requestHash,
+    () => createJob(context, operator.id, input, requestHash),
+    () =>
+      storedRequestQuery(context.db).execute({
+        operatorId: operator.id,
+        clientId: input.clientId,
+      }),
+  );
 
   return getJob(context, operator, job.id);
 }

@@ -2,7 +2,6 @@ import type { Transaction } from "../../db/transaction.ts";
 import { createExcerpt } from "../../utils/format.ts";
 import { isJobParty } from "../jobs/job-access.ts";
 import { formatJobLabel } from "../jobs/job-label.ts";
-import { deleteMessageNotification } from "../notifications/message-notification.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import type { Chat } from "./chat-access.ts";
 import { messageSchema } from "./schemas.ts";
@@ -28,8 +27,6 @@ export async function publishMessage(
     event,
   );
 
-  // Each notification replaces the chat's previous one, so a burst takes one row of the inbox.
-  await deleteMessageNotification(transaction.db, otherParty.id, job.id);
   await notifyUsers(transaction, [otherParty.id], {
     type: "message",
     jobId: job.id,

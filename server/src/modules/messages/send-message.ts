@@ -1,10 +1,9 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
+import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { isChatWritable } from "../jobs/allowed-actions.ts";
 import { attachPhotos } from "../photos/attach-photos.ts";
@@ -28,15 +27,14 @@ const storedMessageQuery = definePreparedQuery((db) =>
     .prepare("find_message_by_client_id"),
 );
 
-async function createMessage(
+function createMessage(
   context: ServerContext,
   sender: Actor,
   input: SendMessageInput,
+  requestHash: string,
 ): Promise<MessageRow> {
-  await context.rateLimiter.consumeQuota("messagesPerUser", sender.id);
-
   return runInTransaction(context, async (transaction) => {
-    const { db, now } = transaction;
+    const { db, client, now } = transaction;
 
     const chat = await lockChat(db, input.jobId, sender);
     if (!isChatWritable(chat.job, now)) {
@@ -47,19 +45,11 @@ async function createMessage(
       );
     }
 
-    const values = {
-      ...input,
-      senderId: sender.id,
-      requestHash: hashRequest(input),
-      sentAt: now,
-    };
-    const message = await storeMessage(db, values, chat.otherParty.id);
-
-    // No row means that a concurrent copy with the same clientId committed first.
-    if (!message) {
-      return getFirstRow(await storedMessageQuery(db).execute(values));
-    }
-
+    const message = await storeMessage(
+      db,
+      { senderId: sender.id, requestHash, sentAt: now, ...input },
+      chat.otherParty.id,
+    );
     if (message.photoKey !== null) {
       await attachPhotos(db, {
         uploaderId: sender.id,
@@ -69,24 +59,28 @@ async function createMessage(
       });
     }
 
+    await context.rateLimiter.consumeQuota(
+      "messagesPerUser",
+      sender.id,
+      client,
+    );
     await publishMessage(transaction, chat, message);
     return message;
   });
 }
 
 /** A repeat returns the stored message, even over the rate limit or after the chat has closed. */
-export async function sendMessage(
+export function sendMessage(
   context: ServerContext,
   sender: Actor,
   input: SendMessageInput,
 ): Promise<Message> {
-  const [storedMessage] = await storedMessageQuery(context.db).execute({
-    ...input,
-    senderId: sender.id,
-  });
-  const message =
-    storedMessage ?? (await createMessage(context, sender, input));
-  assertSameRequest(message, hashRequest(input));
+  const requestHash = hashRequest(input);
 
-  return message;
+  return createIdempotently(
+    requestHash,
+    () => createMessage(context, sender, input, requestHash),
+    () =>
+      storedMessageQuery(context.db).execute({ senderId: sender.id, ...input }),
+  );
 }

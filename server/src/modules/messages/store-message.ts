@@ -1,53 +1,28 @@
 import { getTableColumns, sql } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
 import { selectActiveUser } from "../users/queries.ts";
 import { conversations, messages, type MessageRow } from "./tables.ts";
 
-const jobIdPlaceholder = sql.placeholder("jobId");
+const jobId = sql.placeholder("jobId");
+const senderId = sql.placeholder("senderId");
+const sentAt = sql.placeholder("sentAt");
 
-// The sequence continues from `conversations`, so that of a deleted message is never reused.
-const insertMessageQuery = definePreparedQuery((db) =>
-  db
-    .insert(messages)
-    .values({
-      jobId: jobIdPlaceholder,
-      senderId: sql.placeholder("senderId"),
-      clientId: sql.placeholder("clientId"),
-      requestHash: sql.placeholder("requestHash"),
-      sequence: sql`(
-        select coalesce(max(${conversations.lastSequence}), 0) + 1
-        from ${conversations} where ${conversations.jobId} = ${jobIdPlaceholder}
-      )`,
-      text: sql.placeholder("text"),
-      photoKey: sql.placeholder("photoKey"),
-      sentAt: sql.placeholder("sentAt"),
-    })
-    .onConflictDoNothing({
-      target: [messages.senderId, messages.jobId, messages.clientId],
-    })
-    .returning({
-      ...getTableColumns(messages),
-      // Account deletion updates each of the sender's jobs, so the job's lock serializes the two.
-      isSenderActive: sql<boolean>`exists (${selectActiveUser(sql.placeholder("senderId"))})`,
-    })
-    .prepare("insert_message"),
-);
+// The sequence continues from `conversations`, so that of a deleted message is never reused. Every
+// part of the statement reads the same snapshot, so each use of this subquery has the same value.
+const nextSequence = sql`(
+  select coalesce(max(${conversations.lastSequence}), 0) + 1
+  from ${conversations} where ${conversations.jobId} = ${jobId}
+)`;
 
-const upsertConversationsQuery = definePreparedQuery((db) => {
-  const senderId = sql.placeholder("senderId");
-  const sequence = sql.placeholder("sequence");
-  const values = {
-    jobId: jobIdPlaceholder,
-    lastSequence: sequence,
-    lastMessageAt: sql.placeholder("sentAt"),
-  };
+function createConversationsUpsert(db: Database) {
+  const values = { jobId, lastSequence: nextSequence, lastMessageAt: sentAt };
 
   return db
     .insert(conversations)
     .values([
-      { ...values, userId: senderId, lastReadSequence: sequence },
+      { ...values, userId: senderId, lastReadSequence: nextSequence },
       {
         ...values,
         userId: sql.placeholder("recipientId"),
@@ -66,25 +41,43 @@ const upsertConversationsQuery = definePreparedQuery((db) => {
           else ${conversations.lastReadSequence}
         end`,
       },
-    })
-    .prepare("upsert_conversations");
-});
+    });
+}
 
-/** Call it under the job's lock. Returns undefined if the sender has already used `clientId` in this job. */
+const storeMessageQuery = definePreparedQuery((db) =>
+  db
+    .with(db.$with("updated_conversations").as(createConversationsUpsert(db)))
+    .insert(messages)
+    .values({
+      jobId,
+      senderId,
+      clientId: sql.placeholder("clientId"),
+      requestHash: sql.placeholder("requestHash"),
+      sequence: nextSequence,
+      text: sql.placeholder("text"),
+      photoKey: sql.placeholder("photoKey"),
+      sentAt,
+    })
+    .returning({
+      ...getTableColumns(messages),
+      // Account deletion updates each of the sender's jobs, so the job's lock serializes the two.
+      isSenderActive: sql<boolean>`exists (${selectActiveUser(senderId)})`,
+    })
+    .prepare("store_message"),
+);
+
+/** Call it under the job's lock. Throws if the sender has already used `clientId` in this job. */
 export async function storeMessage(
   db: Database,
   values: Omit<MessageRow, "id" | "sequence">,
   recipientId: string,
-): Promise<MessageRow | undefined> {
-  const [message] = await insertMessageQuery(db).execute(values);
-  if (!message) {
-    return undefined;
-  }
+): Promise<MessageRow> {
+  const message = getFirstRow(
+    await storeMessageQuery(db).execute({ recipientId, ...values }),
+  );
   if (!message.isSenderActive) {
     throw createUnauthenticatedError();
   }
-
-  await upsertConversationsQuery(db).execute({ ...message, recipientId });
 
   return message;
 }

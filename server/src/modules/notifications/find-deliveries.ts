@@ -1,6 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { definePreparedQuery, isAnyOfIds } from "../../db/prepared-query.ts";
 import { sessions } from "../auth/tables.ts";
 import { users } from "../users/tables.ts";
 import { DELIVERY_POLICIES } from "./notification-types.ts";
@@ -50,8 +50,7 @@ const deliveriesQuery = definePreparedQuery((db) =>
     .innerJoin(users, eq(users.id, notifications.userId))
     .where(
       and(
-        // The subquery hides the array's length, for which PostgreSQL would plan each execution again.
-        sql`${notifications.id} = any((select ${sql.placeholder("notificationIds")}::uuid[])::uuid[])`,
+        isAnyOfIds(notifications.id, "notificationIds"),
         isVisibleToRecipient,
       ),
     )

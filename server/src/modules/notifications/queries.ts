@@ -1,8 +1,11 @@
 import { and, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import type { NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgInsert } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import {
   createRawPlaceholder,
   definePreparedQuery,
+  isAnyOfIds,
 } from "../../db/prepared-query.ts";
 import { createEnqueueExpression } from "../../queue/enqueue-tasks.ts";
 import { hasJobAccess } from "../mechanics/has-job-access.ts";
@@ -19,7 +22,7 @@ export interface NotificationContent extends NotificationEvent {
 /** A mechanic who is not approved neither sees nor receives notifications about jobs. */
 export const isVisibleToRecipient = sql`(
   ${notifications.jobId} is null
-  or ${inArray(notifications.type, TYPES_VISIBLE_WITHOUT_JOB_ACCESS)}
+  or ${inArray(notifications.type, TYPES_VISIBLE_WITHOUT_JOB_ACCESS).inlineParams()}
   or ${hasJobAccess(notifications.userId)}
 )`;
 
@@ -27,8 +30,11 @@ function selectPlaceholder(name: string): SQL.Aliased {
   return createRawPlaceholder(name).as(name);
 }
 
-// Drizzle throws unless the selected keys are the table's columns, in the table's order.
-function insertNotifications(db: Database) {
+/** Inserts one row for each user whose account exists. Execute it with `getInsertParameters`. */
+export function createNotificationsInsert(
+  db: Database,
+): PgInsert<typeof notifications, NodePgQueryResultHKT> {
+  // Drizzle throws unless the selected keys are the table's columns, in the table's order.
   return db
     .insert(notifications)
     .select(
@@ -47,23 +53,46 @@ function insertNotifications(db: Database) {
           isEmailDeferred: sql`false`.as("isEmailDeferred"),
         })
         .from(users)
-        .where(
-          and(
-            sql`${users.id} = any(${sql.placeholder("userIds")})`,
-            isNull(users.deletedAt),
-          ),
-        ),
+        .where(and(isAnyOfIds(users.id, "userIds"), isNull(users.deletedAt))),
     )
-    .onConflictDoNothing()
-    .returning({
-      id: notifications.id,
-      userId: notifications.userId,
-      isVisible: sql<boolean>`${isVisibleToRecipient}`.as("is_visible"),
-    });
+    .$dynamic();
+}
+
+export function getInsertParameters(
+  userIds: string[],
+  content: NotificationContent,
+  createdAt: Date,
+): Record<string, unknown> {
+  return {
+    userIds,
+    createdAt,
+    sourceUserId: null,
+    alertRound: null,
+    ...content,
+  };
 }
 
 const storeNotificationsQuery = definePreparedQuery((db) => {
-  const inserted = db.$with("inserted").as(insertNotifications(db));
+  const inserted = db.$with("inserted").as(
+    createNotificationsInsert(db)
+      // The new id cancels the pending delivery of the replaced notification.
+      .onConflictDoUpdate({
+        target: [notifications.jobId, notifications.userId],
+        targetWhere: sql`${notifications.type} = 'message'`,
+        set: {
+          id: sql`excluded.id`,
+          title: sql`excluded.title`,
+          body: sql`excluded.body`,
+          createdAt: sql`excluded.created_at`,
+          readAt: sql`null`,
+        },
+      })
+      .returning({
+        id: notifications.id,
+        userId: notifications.userId,
+        isVisible: sql<boolean>`${isVisibleToRecipient}`.as("is_visible"),
+      }),
+  );
 
   return db
     .with(inserted)
@@ -81,8 +110,8 @@ const storeNotificationsQuery = definePreparedQuery((db) => {
 });
 
 /**
- * Adds a row to each user's inbox and enqueues its delivery. An alert that is already stored is skipped.
- * Returns the ids of the users who can see their new row.
+ * Adds a row to each user's inbox and enqueues its delivery. A message notification replaces the
+ * chat's previous one, so a burst takes one row. Returns the ids of the users who can see their row.
  */
 export async function storeNotifications(
   db: Database,
@@ -90,13 +119,9 @@ export async function storeNotifications(
   content: NotificationContent,
   now: Date,
 ): Promise<string[]> {
-  const [row] = await storeNotificationsQuery(db).execute({
-    sourceUserId: null,
-    alertRound: null,
-    ...content,
-    userIds,
-    createdAt: now,
-  });
+  const [row] = await storeNotificationsQuery(db).execute(
+    getInsertParameters(userIds, content, now),
+  );
 
   return row ? row.recipientIds : [];
 }

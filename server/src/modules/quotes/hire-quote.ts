@@ -5,14 +5,12 @@ import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { formatJobLabel } from "../jobs/job-label.ts";
 import { assertTransitionAllowed } from "../jobs/lifecycle.ts";
-import { createMatchChanges } from "../jobs/match-changes.ts";
-import { checkEligibility, lockJob } from "../jobs/queries.ts";
+import { lockJob } from "../jobs/queries.ts";
 import type { JobRow } from "../jobs/tables.ts";
 import { getJob } from "../jobs/view/get-job.ts";
 import type { Job } from "../jobs/view/job-schema.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
+import { assignMechanic } from "../jobs/writes/assign-mechanic.ts";
 import { lockMechanicProfile } from "../mechanics/queries.ts";
-import type { MechanicProfileRow } from "../mechanics/tables.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
 import { getQuoteAsParty } from "./queries.ts";
@@ -24,23 +22,32 @@ async function matchJobWithQuote(
   transaction: Transaction,
   job: JobRow,
   quote: QuoteRow,
-  profile: MechanicProfileRow,
 ): Promise<void> {
+  const assignedJob = await assignMechanic(
+    transaction,
+    { jobId: job.id, mechanicId: quote.mechanicId, mode: "open" },
+    {
+      acceptedQuoteId: quote.id,
+      // An arrival time that passed before the hire cannot make the mechanic late.
+      etaAt: quote.etaAt > transaction.now ? quote.etaAt : null,
+      hoursTenths: quote.hoursTenths,
+      rateCents: quote.rateCents,
+      calloutCents: quote.calloutCents,
+      partsCents: sumPartsCents(quote.partsLines),
+    },
+  );
+  if (!assignedJob) {
+    throw createConflictError(
+      "mechanic_unavailable",
+      "This mechanic can no longer take the job",
+      `mechanic ${quote.mechanicId} is not eligible for job ${job.id}`,
+    );
+  }
+
   await transaction.db
     .update(quotes)
     .set({ status: "hired" })
     .where(eq(quotes.id, quote.id));
-  await updateJob(transaction, job, {
-    ...createMatchChanges(profile, transaction.now),
-    acceptedQuoteId: quote.id,
-    // An arrival time that passed before the hire cannot make the mechanic late.
-    etaAt: quote.etaAt > transaction.now ? quote.etaAt : null,
-    hoursTenths: quote.hoursTenths,
-    rateCents: quote.rateCents,
-    calloutCents: quote.calloutCents,
-    partsCents: sumPartsCents(quote.partsLines),
-  });
-
   await markOfferedQuotesLost(
     transaction,
     job,
@@ -67,7 +74,7 @@ export async function hireQuote(
 
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const profile = await lockMechanicProfile(db, mechanicId);
+    await lockMechanicProfile(db, mechanicId);
     const job = await lockJob(db, jobId);
 
     // The status can change until the job is locked, so the quote is read again.
@@ -79,15 +86,7 @@ export async function hireQuote(
     assertQuoteOffered(quote);
     assertTransitionAllowed(job, "matched", operator.role, now);
 
-    if (!profile || !(await checkEligibility(db, jobId, mechanicId))) {
-      throw createConflictError(
-        "mechanic_unavailable",
-        "This mechanic can no longer take the job",
-        `mechanic ${mechanicId} is not eligible for job ${jobId}`,
-      );
-    }
-
-    await matchJobWithQuote(transaction, job, quote, profile);
+    await matchJobWithQuote(transaction, job, quote);
   });
 
   return getJob(context, operator, jobId);

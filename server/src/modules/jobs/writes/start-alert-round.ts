@@ -9,9 +9,9 @@ export async function startAlertRound(
   job: JobRow,
   changes: JobChanges = {},
 ): Promise<void> {
-  const updatedJob = await updateJob(transaction, job, {
+  await updateJob(transaction, job, {
     ...changes,
     alertRound: job.alertRound + 1,
   });
-  await enqueueAlertRound(transaction.db, updatedJob);
+  await enqueueAlertRound(transaction.db, job.id);
 }

@@ -1,9 +1,10 @@
 import { eq, sql } from "drizzle-orm";
+import { getFirstRow } from "../../../db/database.ts";
 import { definePreparedUpdate } from "../../../db/prepared-query.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { deleteJobLocation } from "../../locations/queries.ts";
 import { jobs, type JobRow } from "../tables.ts";
-import { publishJobChange } from "./publish-job-change.ts";
+import { jobChangeSelection, publishJobChange } from "./publish-job-change.ts";
 
 export type JobChanges = Partial<Omit<JobRow, "id" | "version">>;
 
@@ -11,7 +12,8 @@ const updateJobQuery = definePreparedUpdate("update_job", (db, assignments) =>
   db
     .update(jobs)
     .set(assignments)
-    .where(eq(jobs.id, sql.placeholder("jobId"))),
+    .where(eq(jobs.id, sql.placeholder("jobId")))
+    .returning(jobChangeSelection),
 );
 
 /**
@@ -23,23 +25,23 @@ export async function updateJob(
   job: JobRow,
   changes: JobChanges = {},
 ): Promise<JobRow> {
+  const { db, now, emitAfterCommit } = transaction;
   const values = { ...changes, version: job.version + 1 };
-  await updateJobQuery(transaction.db, values).execute({
-    jobId: job.id,
-    ...values,
-  });
-
   const updatedJob = { ...job, ...values };
   const hasStatusChanged = updatedJob.status !== job.status;
-
-  if (hasStatusChanged && job.status === "en_route") {
-    await deleteJobLocation(transaction.db, job.id);
-  }
-
   const hasBudgetChanged = updatedJob.budgetCents !== job.budgetCents;
-  await publishJobChange(transaction, updatedJob, {
+
+  const rows = await updateJobQuery(db, values).execute({
+    jobId: job.id,
     includeCandidates:
       job.status === "posted" && (hasStatusChanged || hasBudgetChanged),
+    ...values,
   });
+  publishJobChange(emitAfterCommit, getFirstRow(rows), now);
+
+  if (hasStatusChanged && job.status === "en_route") {
+    await deleteJobLocation(db, job.id);
+  }
+
   return updatedJob;
 }

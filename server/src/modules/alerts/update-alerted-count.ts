@@ -1,0 +1,42 @@
+import { eq, sql } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import type { Emitter } from "../../realtime/emitter.ts";
+import { jobs } from "../jobs/tables.ts";
+import {
+  jobChangeSelection,
+  publishJobChange,
+} from "../jobs/writes/publish-job-change.ts";
+import { notifications } from "../notifications/tables.ts";
+
+const jobIdPlaceholder = sql.placeholder("jobId");
+
+const updateCountQuery = definePreparedQuery((db) =>
+  db
+    .update(jobs)
+    .set({
+      version: sql`${jobs.version} + 1`,
+      // A concurrent update can have counted more recently than this statement's snapshot.
+      alertedMechanicCount: sql`greatest(${jobs.alertedMechanicCount}, (
+        select count(distinct ${notifications.userId}) from ${notifications}
+        where ${notifications.jobId} = ${jobIdPlaceholder} and ${notifications.type} = 'job_alert'
+      ))`,
+    })
+    .where(eq(jobs.id, jobIdPlaceholder))
+    .returning(jobChangeSelection)
+    .prepare("update_alerted_mechanic_count"),
+);
+
+/** Call it after committing the alerts or, in their transaction, under the job's lock. */
+export async function updateAlertedCount(
+  db: Database,
+  emitToUsers: Emitter["emitToUsers"],
+  jobId: string,
+  now: Date,
+): Promise<void> {
+  const rows = await updateCountQuery(db).execute({
+    jobId,
+    includeCandidates: false,
+  });
+  publishJobChange(emitToUsers, getFirstRow(rows), now);
+}
