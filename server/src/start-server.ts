@@ -18,6 +18,7 @@ import { startWorker, type Worker } from "./queue/start-worker.ts";
 import { createRateLimiter } from "./rate-limit/rate-limiter.ts";
 import { acceptConnections } from "./realtime/accept-connections.ts";
 import { createEmitter } from "./realtime/emitter.ts";
+import { startSessionChecks } from "./realtime/session-checks.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
 import { createRequestDrain } from "./request-drain.ts";
 import { getListeningPort } from "./utils/network.ts";
@@ -115,6 +116,8 @@ export async function startServer(
   socketServer.io.attach(httpServer);
   await startListening(httpServer, config);
 
+  const stopSessionChecks = startSessionChecks(context, socketServer.io);
+
   // The worker starts last, so that a process that fails to start leaves no task locked.
   const worker =
     config.workerMode === "paused" ? undefined : startWorker(context, tasks);
@@ -125,6 +128,7 @@ export async function startServer(
     worker,
     async stop() {
       httpServer.close();
+      stopSessionChecks();
       await Promise.all([drainRequests(), worker?.stop()]);
       await socketServer.flushEvents();
 

@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { purgeExpiredCredentials } from "../../src/modules/auth/purge-expired-credentials.ts";
+import { sessions } from "../../src/modules/auth/tables.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createOperator,
@@ -42,11 +44,33 @@ describe("session", () => {
 
   it("loses its socket on expiry", async () => {
     const { socket } = await connectSocket(await createOperator());
+
     clock.advanceTime(90 * DAY_MS);
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it("alone loses its socket when it ends with no event", async () => {
+    const operator = await createOperator();
+    const endedConnection = await connectSocket(operator);
+    const otherConnection = await connectSocket(await createOperator());
+
+    await context.db.delete(sessions).where(eq(sessions.userId, operator.id));
+
+    await expect.poll(() => endedConnection.socket.connected).toBe(false);
+    expect(otherConnection.socket.connected).toBe(true);
+  });
+
+  it("is deleted by the purge once it has expired", async () => {
+    await createOperator();
+    clock.advanceTime(90 * DAY_MS);
+    const operator = await createOperator();
 
     await purgeExpiredCredentials(context);
 
-    await expect.poll(() => socket.connected).toBe(false);
+    expect(await context.db.select().from(sessions)).toMatchObject([
+      { userId: operator.id },
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { purgeExpiredCredentials } from "../../src/modules/auth/purge-expired-credentials.ts";
+
 import {
   createDispatcher,
   removeDispatcher,
@@ -78,12 +78,11 @@ describe("removeDispatcher", () => {
     expect((await dispatcher.client.get("/dispatch/jobs")).status).toBe(401);
   });
 
-  it("closes their sockets at the next credential purge", async () => {
+  it("closes their sockets", async () => {
     const dispatcher = await createUser({ role: "dispatcher" });
     const { socket } = await connectSocket(dispatcher);
 
     await removeDispatcher(context.db, dispatcher.email, clock.now());
-    await purgeExpiredCredentials(context);
 
     expect(await waitUntil(() => socket.disconnected)).toBe(true);
   });

@@ -4,7 +4,7 @@ import { createConflictError, createNotFoundError } from "../../errors.ts";
 import { sessions } from "../auth/tables.ts";
 import { users, type UserRow } from "./tables.ts";
 
-/** A command-line process has no emitter. `purgeExpiredCredentials` closes these sessions' sockets. */
+/** A command-line process has no emitter. Each server's session check closes the sockets. */
 async function expireSessions(
   db: Database,
   userId: string,
