@@ -102,3 +102,18 @@ it("erases the position when the work starts", async () => {
 
   expect(job).toMatchObject({ isLocationShared: false, location: null });
 });
+
+it.each(["/auth/sign-out", "/auth/sign-out-everywhere"])(
+  "erases the position after the mechanic's POST %s",
+  async (path) => {
+    const { job, operator, mechanic } = await createJobWithLocationSharing();
+    await putLocation(mechanic, job);
+
+    await mechanic.client.post(path).expect(204);
+
+    expect(await fetchJob(operator, job)).toMatchObject({
+      isLocationShared: false,
+      location: null,
+    });
+  },
+);

@@ -1,20 +1,34 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { stopAllSharing } from "../locations/stop-all-sharing.ts";
 import type { SessionUser } from "./authenticate-user.ts";
 import { sessions } from "./tables.ts";
 
+/** A signed-out phone stops tracking, and can no longer switch sharing off by itself. */
+function endSessions(
+  context: ServerContext,
+  userId: string,
+  condition: SQL,
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await stopAllSharing(transaction, userId);
+    await transaction.db.delete(sessions).where(condition);
+  });
+}
+
 export async function signOut(
-  { db, emitter }: ServerContext,
+  context: ServerContext,
   user: SessionUser,
 ): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, user.sessionId));
-  emitter.disconnectSession(user.id, user.sessionId);
+  await endSessions(context, user.id, eq(sessions.id, user.sessionId));
+  context.emitter.disconnectSession(user.id, user.sessionId);
 }
 
 export async function signOutEverywhere(
-  { db, emitter }: ServerContext,
+  context: ServerContext,
   userId: string,
 ): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.userId, userId));
-  emitter.disconnectUser(userId);
+  await endSessions(context, userId, eq(sessions.userId, userId));
+  context.emitter.disconnectUser(userId);
 }
