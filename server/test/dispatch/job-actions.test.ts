@@ -25,7 +25,7 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { waitForIdleQueue } from "../support/test-server.ts";
+import { clock, waitForIdleQueue } from "../support/test-server.ts";
 
 const reason = "Confirmed with the operator by phone.";
 
@@ -96,6 +96,27 @@ describe("POST /dispatch/jobs/{id}/alert-again", () => {
       { alertRound: 2 },
     ]);
   });
+
+  it.each([
+    [50_000, 2],
+    [60_000, 3],
+  ])(
+    "repeated after %i ms leaves a mechanic with %i alerts",
+    async (delayMs, expectedCount) => {
+      const mechanic = await createApprovedMechanic();
+      const { job } = await createPostedBudgetJob();
+      await postJobAction(job, "alert-again");
+      await waitForIdleQueue();
+      clock.advanceTime(delayMs);
+
+      await postJobAction(job, "alert-again");
+      await waitForIdleQueue();
+
+      expect(await listNotifications(mechanic, "job_alert")).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it("refuses a matched job", async () => {
     const { job } = await createMatchedBudgetJob();

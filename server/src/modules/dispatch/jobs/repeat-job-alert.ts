@@ -1,6 +1,9 @@
+import { and, eq, gt } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
-import { runInTransaction } from "../../../db/transaction.ts";
+import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
+import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
 import { recordAuditEvent } from "../../audit/record-audit-event.ts";
+import { auditEvents } from "../../audit/tables.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { assertJobPosted } from "../../jobs/job-access.ts";
 import { lockJob } from "../../jobs/queries.ts";
@@ -8,6 +11,25 @@ import { startAlertRound } from "../../jobs/writes/start-alert-round.ts";
 import { getDispatchJob } from "./get-dispatch-job.ts";
 import type { DispatchJob } from "./schemas.ts";
 
+const MIN_REPEAT_INTERVAL_MS = MINUTE_MS;
+
+async function isRecentlyRepeated(
+  { db, now }: Transaction,
+  jobId: string,
+): Promise<boolean> {
+  const eventCount = await db.$count(
+    auditEvents,
+    and(
+      eq(auditEvents.jobId, jobId),
+      eq(auditEvents.action, "alert_again"),
+      gt(auditEvents.createdAt, addMilliseconds(now, -MIN_REPEAT_INTERVAL_MS)),
+    ),
+  );
+
+  return eventCount > 0;
+}
+
+/** A resent request, or a second dispatcher's, starts no round within `MIN_REPEAT_INTERVAL_MS`. */
 export async function repeatJobAlert(
   context: ServerContext,
   dispatcher: Actor,
@@ -16,6 +38,10 @@ export async function repeatJobAlert(
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
     assertJobPosted(job, transaction.now);
+
+    if (await isRecentlyRepeated(transaction, jobId)) {
+      return;
+    }
 
     await startAlertRound(transaction, job);
     await recordAuditEvent(transaction, {

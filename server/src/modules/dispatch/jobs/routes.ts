@@ -42,7 +42,8 @@ export const dispatchJobRoutes = [
 
   defineRoute({
     operationId: "repeatJobAlert",
-    summary: "Start a new alert round for a posted job",
+    summary:
+      "Start a new alert round for a posted job. A repeat within a minute starts none",
     method: "post",
     path: "/dispatch/jobs/{id}/alert-again",
     roles: ["dispatcher"],
