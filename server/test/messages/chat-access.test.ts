@@ -3,6 +3,7 @@ import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createMatchedBudgetJob,
   createPostedBudgetJob,
+  fetchJob,
   postCancellation,
 } from "../factories/jobs.ts";
 import { emitMessage, sendMessage } from "../factories/messages.ts";
@@ -100,6 +101,24 @@ describe("the chat", () => {
     const { error } = await emitMessage(mechanic, job);
 
     expect(error).toMatchObject({ status: 409, code: "chat_read_only" });
+  });
+
+  it("is read-only after the other party's account is deleted", async () => {
+    const { job, operator, mechanic } = await createPaidJob();
+    await operator.client.delete("/me").expect(204);
+
+    const { error } = await emitMessage(mechanic, job);
+
+    expect(error).toMatchObject({ status: 409, code: "chat_read_only" });
+  });
+
+  it("offers no send_message action after the other party's account is deleted", async () => {
+    const { job, operator, mechanic } = await createPaidJob();
+    await operator.client.delete("/me").expect(204);
+
+    const { allowedActions } = await fetchJob(mechanic, job);
+
+    expect(allowedActions).not.toContain("send_message");
   });
 
   it.each([

@@ -48,6 +48,7 @@ export interface JobState {
   /** The effective status at `now`. */
   status: JobStatus;
   now: Date;
+  hasDeletedParty: boolean;
   paymentStatus: PaymentStatus | null;
   pendingChangeRequestId: string | null;
   changeRequestCount: number;
@@ -58,8 +59,13 @@ type ActionRules = Partial<Record<JobAction, (state: JobState) => boolean>>;
 
 export function isChatWritable(
   job: Pick<JobRow, "status" | "paidAt">,
+  hasDeletedParty: boolean,
   now: Date,
 ): boolean {
+  if (hasDeletedParty) {
+    return false;
+  }
+
   if (job.paidAt !== null) {
     return now < addMilliseconds(job.paidAt, CHAT_WRITABLE_AFTER_PAYMENT_MS);
   }
@@ -75,7 +81,8 @@ function isPayEnabled({ status, pendingChangeRequestId }: JobState): boolean {
 
 const PARTY_RULES: ActionRules = {
   open_chat: ({ job }) => job.mechanicId !== null,
-  send_message: ({ job, now }) => isChatWritable(job, now),
+  send_message: ({ job, hasDeletedParty, now }) =>
+    isChatWritable(job, hasDeletedParty, now),
   view_summary: ({ job }) => job.doneAt !== null,
   report_incident: ({ job }) => job.mechanicId !== null,
 };

@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
@@ -33,6 +33,11 @@ export const isAvailableToMechanic = and(
   isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
   isEligibleForJob,
 );
+
+/** The id of the job's operator or mechanic, whichever is not `partyId`. */
+export function selectOtherPartyId(partyId: SQLWrapper): SQL {
+  return sql`case when ${jobs.operatorId} = ${partyId} then ${jobs.mechanicId} else ${jobs.operatorId} end`;
+}
 
 const hasJobId = eq(jobs.id, sql.placeholder("jobId"));
 

@@ -4,9 +4,11 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { isJobParty } from "../jobs/job-access.ts";
+import { selectOtherPartyId } from "../jobs/queries.ts";
 import { createStatusConflictError } from "../jobs/lifecycle.ts";
 import { jobs, type JobRow } from "../jobs/tables.ts";
 import { mechanicProfiles, type MechanicStatus } from "../mechanics/tables.ts";
+import { selectActiveUser } from "../users/queries.ts";
 import { users } from "../users/tables.ts";
 
 const chatJobSelection = {
@@ -23,6 +25,7 @@ interface ChatRow {
   job: Pick<JobRow, keyof typeof chatJobSelection>;
   mechanicStatus: MechanicStatus | null;
   actorName: string;
+  hasDeletedParty: boolean;
 }
 
 /** A job's chat, as seen by one of its two parties. */
@@ -36,6 +39,7 @@ function selectChat(db: Database) {
       job: chatJobSelection,
       mechanicStatus: mechanicProfiles.status,
       actorName: users.displayName,
+      hasDeletedParty: sql<boolean>`not exists (${selectActiveUser(selectOtherPartyId(sql.placeholder("actorId")))})`,
     })
     .from(jobs)
     .innerJoin(users, eq(users.id, sql.placeholder("actorId")))

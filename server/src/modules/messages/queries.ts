@@ -9,6 +9,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { selectOtherPartyId } from "../jobs/queries.ts";
 import { jobs } from "../jobs/tables.ts";
 import { hasJobAccess } from "../mechanics/has-job-access.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
@@ -24,8 +25,6 @@ const isVisibleToUser = and(
 const isUnreadMessage = sql`${messages.jobId} = ${conversations.jobId}
   and ${messages.sequence} > ${conversations.lastReadSequence}
   and ${messages.senderId} <> ${conversations.userId}`;
-
-const otherPartyId = sql`case ${conversations.userId} when ${jobs.operatorId} then ${jobs.mechanicId} else ${jobs.operatorId} end`;
 
 const conversationsQuery = definePreparedQuery((db) => {
   const lastMessage = db
@@ -62,7 +61,7 @@ const conversationsQuery = definePreparedQuery((db) => {
     })
     .from(conversations)
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
-    .innerJoin(users, eq(users.id, otherPartyId))
+    .innerJoin(users, eq(users.id, selectOtherPartyId(conversations.userId)))
     .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, users.id))
     .crossJoinLateral(lastMessage)
     .where(

@@ -37,7 +37,7 @@ function createMessage(
     const { db, client, now } = transaction;
 
     const chat = await lockChat(db, input.jobId, sender);
-    if (!isChatWritable(chat.job, now)) {
+    if (!isChatWritable(chat.job, chat.hasDeletedParty, now)) {
       throw createConflictError(
         "chat_read_only",
         "This chat is closed to new messages",

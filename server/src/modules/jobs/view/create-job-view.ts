@@ -16,6 +16,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const relation = getJobRelation(job, viewer);
   const isCandidate = relation === "candidate_mechanic";
   const status = getEffectiveStatus(job, now);
+  const hasDeletedParty = Boolean(operator.deletedAt ?? mechanic?.deletedAt);
   const terms = findPriceTerms(job);
   const rates = getPriceRates(job, operator, profile?.level);
 
@@ -23,7 +24,10 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     id: job.id,
     version: job.version,
     status,
-    allowedActions: getAllowedActions({ status, now, ...row }, relation),
+    allowedActions: getAllowedActions(
+      { status, now, hasDeletedParty, ...row },
+      relation,
+    ),
 
     tailNumber: job.tailNumber,
     aircraftType: job.aircraftType,

@@ -37,11 +37,13 @@ const jobViewSelection = {
     displayName: operators.displayName,
     phone: operators.phone,
     firstJobPaid: operators.firstJobPaid,
+    deletedAt: operators.deletedAt,
   }),
   mechanic: packJoinedColumns(mechanics.id, {
     id: mechanics.id,
     displayName: mechanics.displayName,
     phone: mechanics.phone,
+    deletedAt: mechanics.deletedAt,
   }),
   profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
   baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
