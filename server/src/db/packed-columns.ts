@@ -1,25 +1,26 @@
-import {
-  sql,
-  type Column,
-  type InferColumnsDataTypes,
-  type SQL,
-} from "drizzle-orm";
+import { Column, sql, type SQL } from "drizzle-orm";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
-type Selection = Record<string, Column>;
+/** An expression's value is returned as JSON represents it. */
+type Selection = Record<string, Column | SQL>;
 
 function createDecoder<Columns extends Selection>(
   columns: Columns,
-): (values: unknown[]) => InferColumnsDataTypes<Columns>;
+): (values: unknown[]) => SelectResultFields<Columns>;
 function createDecoder(columns: Selection): (values: unknown[]) => object {
-  const fields = Object.entries(columns);
-  const nullRecord = Object.fromEntries(fields.map(([name]) => [name, null]));
+  const fields = Object.entries(columns).map(([name, source]) => ({
+    name,
+    column: source instanceof Column ? source : undefined,
+  }));
+  const nullRecord = Object.fromEntries(fields.map(({ name }) => [name, null]));
 
   return (values) => {
     // V8 keeps a copy's fixed layout, but turns a wide object that is built key by key into a hash table.
     const record: Record<string, unknown> = { ...nullRecord };
-    fields.forEach(([name, column], index) => {
-      if (values[index] !== null) {
-        record[name] = column.mapFromDriverValue(values[index]);
+    fields.forEach(({ name, column }, index) => {
+      const value = values[index];
+      if (value !== null) {
+        record[name] = column ? column.mapFromDriverValue(value) : value;
       }
     });
 
@@ -33,7 +34,7 @@ function createDecoder(columns: Selection): (values: unknown[]) => object {
  */
 export function packColumns<Columns extends Selection>(
   columns: Columns,
-): SQL<InferColumnsDataTypes<Columns>> {
+): SQL<SelectResultFields<Columns>> {
   const columnList = sql.join(Object.values(columns), sql`, `);
   return sql`json_build_array(${columnList})`.mapWith(createDecoder(columns));
 }
@@ -42,7 +43,7 @@ export function packColumns<Columns extends Selection>(
 export function packJoinedColumns<Columns extends Selection>(
   primaryKey: Column,
   columns: Columns,
-): SQL<InferColumnsDataTypes<Columns> | null> {
+): SQL<SelectResultFields<Columns> | null> {
   return sql`case when ${primaryKey} is not null then ${packColumns(columns)} end`.mapWith(
     createDecoder(columns),
   );

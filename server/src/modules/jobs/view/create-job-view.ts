@@ -12,7 +12,7 @@ import type { JobViewRow } from "./select-job-views.ts";
 
 /** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
 export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
-  const { job, operator, mechanic, profile, baseDistanceNm } = row;
+  const { job, operator, mechanic, profile, derived } = row;
   const relation = getJobRelation(job, viewer);
   const isCandidate = relation === "candidate_mechanic";
   const status = getEffectiveStatus(job, now);
@@ -25,7 +25,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     version: job.version,
     status,
     allowedActions: getAllowedActions(
-      { status, now, hasDeletedParty, ...row },
+      { status, now, job, hasDeletedParty, ...derived },
       relation,
     ),
 
@@ -52,27 +52,28 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     alertedMechanicCount:
       job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
     isAlertPending: job.alertedMechanicCount === null && status === "posted",
-    viewedMechanicCount: row.viewedMechanicCount,
-    quoteCount: viewer.role === "mechanic" ? null : row.quoteCount,
-    ownQuoteId: row.ownQuoteId,
+    viewedMechanicCount: derived.viewedMechanicCount,
+    quoteCount: viewer.role === "mechanic" ? null : derived.quoteCount,
+    ownQuoteId: derived.ownQuoteId,
     acceptedQuoteId: job.acceptedQuoteId,
     etaAt: job.etaAt,
     travelFromBase: profile && {
-      distanceNm: baseDistanceNm,
-      driveMinutes: estimateDriveMinutes(baseDistanceNm),
+      distanceNm: derived.baseDistanceNm,
+      driveMinutes: estimateDriveMinutes(derived.baseDistanceNm),
     },
     isLocationShared: row.location !== null,
     location:
-      row.location && createLocationView(row.location, row.locationDistanceNm),
+      row.location &&
+      createLocationView(row.location, derived.locationDistanceNm),
 
     mode: job.mode,
     budgetCents: job.budgetCents,
     repeatDiscount: rates.discountPercent > 0,
     price: terms && createPriceView(terms, rates, viewer.role),
-    changeRequestCount: row.changeRequestCount,
-    pendingChangeRequestId: row.pendingChangeRequestId,
-    paymentStatus: row.paymentStatus,
-    reviewStars: row.reviewStars,
+    changeRequestCount: derived.changeRequestCount,
+    pendingChangeRequestId: derived.pendingChangeRequestId,
+    paymentStatus: derived.paymentStatus,
+    reviewStars: derived.reviewStars,
 
     workSummary: job.workSummary,
     repairOutcome: job.repairOutcome,

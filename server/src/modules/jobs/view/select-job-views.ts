@@ -46,25 +46,27 @@ const jobViewSelection = {
     deletedAt: mechanics.deletedAt,
   }),
   profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
-  baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
   location: packJoinedColumns(
     jobLocations.jobId,
     getTableColumns(jobLocations),
   ),
-  locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
-  viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
-  quoteCount: sql<number>`(select count(*)::integer from ${offeredQuotes})`,
-  ownQuoteId: sql<
-    string | null
-  >`(select ${quotes.id} from ${offeredQuotes} and ${quotes.mechanicId} = ${viewerIdPlaceholder})`,
-  changeRequestCount: sql<number>`(select count(*)::integer from ${jobChangeRequests})`,
-  pendingChangeRequestId: sql<
-    string | null
-  >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
-  paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${isPaymentActive})`,
-  reviewStars: sql<
-    number | null
-  >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,
+  derived: packColumns({
+    baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
+    locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
+    viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
+    quoteCount: sql<number>`(select count(*)::integer from ${offeredQuotes})`,
+    ownQuoteId: sql<
+      string | null
+    >`(select ${quotes.id} from ${offeredQuotes} and ${quotes.mechanicId} = ${viewerIdPlaceholder})`,
+    changeRequestCount: sql<number>`(select count(*)::integer from ${jobChangeRequests})`,
+    pendingChangeRequestId: sql<
+      string | null
+    >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
+    paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${isPaymentActive})`,
+    reviewStars: sql<
+      number | null
+    >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,
+  }),
 };
 
 /** `profile` is the assigned mechanic's or, before the match, the viewer's own. */
