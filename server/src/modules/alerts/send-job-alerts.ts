@@ -8,7 +8,8 @@ import { isUnexpired, jobPosition } from "../jobs/queries.ts";
 import { jobs } from "../jobs/tables.ts";
 import { isMechanicAlertable } from "../mechanics/eligibility.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
-import { deliverNotifications } from "../notifications/deliver-notifications.ts";
+import { sendDeliveries } from "../notifications/deliver-notifications.ts";
+import { findDeliveries } from "../notifications/find-deliveries.ts";
 import { notifications } from "../notifications/tables.ts";
 import { alertJobSelection, createAlertContent } from "./alert-content.ts";
 import { storeAlerts } from "./store-alerts.ts";
@@ -76,11 +77,13 @@ export async function sendJobAlerts(
   const content = createAlertContent(job);
   emitter.emitToUsers(job.mechanicIds, "notification:new", content);
 
-  const newAlertIds = await storeAlerts(db, job.mechanicIds, content, now);
+  const newDeliveries = await storeAlerts(db, job.mechanicIds, content, now);
   await updateAlertedCount(db, emitter.emitToUsers, job.id, now);
 
   // An earlier attempt can have stored alerts and failed before it pushed them.
-  const notificationIds =
-    attemptNumber === 1 ? newAlertIds : await listAlertIds(db, round);
-  await deliverNotifications(context, { notificationIds });
+  const deliveries =
+    attemptNumber === 1
+      ? newDeliveries
+      : await findDeliveries(context, await listAlertIds(db, round));
+  await sendDeliveries(context, deliveries);
 }

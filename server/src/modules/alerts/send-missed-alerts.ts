@@ -48,7 +48,10 @@ function sendMissedAlert(
 
   return runInTransaction(context, async ({ db, now, emitAfterCommit }) => {
     await lockJob(db, job.id);
-    const notificationIds = await storeAlerts(db, [mechanicId], content, now);
+    const deliveries = await storeAlerts(db, [mechanicId], content, now);
+    const notificationIds = deliveries.map(
+      ({ notification }) => notification.id,
+    );
     await updateAlertedCount(db, emitAfterCommit, job.id, now);
     await enqueueTasks(db, "deliver_notifications", [{ notificationIds }]);
     emitAfterCommit([mechanicId], "notification:new", content);

@@ -1,29 +1,33 @@
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import {
+  createDeliveries,
+  deliverySelection,
+  type Delivery,
+} from "../notifications/find-deliveries.ts";
+import {
   createNotificationsInsert,
   getInsertParameters,
 } from "../notifications/queries.ts";
 import type { NotificationEvent } from "../notifications/schemas.ts";
-import { notifications } from "../notifications/tables.ts";
 
 const storeAlertsQuery = definePreparedQuery((db) =>
   createNotificationsInsert(db)
     .onConflictDoNothing()
-    .returning({ id: notifications.id })
+    .returning(deliverySelection)
     .prepare("store_alerts"),
 );
 
-/** Skips each mechanic who already has the alert of this round. Returns the ids of the new notifications. */
+/** Skips each mechanic who already has the alert of this round. Returns the deliveries of the others. */
 export async function storeAlerts(
   db: Database,
   mechanicIds: string[],
   content: NotificationEvent,
   now: Date,
-): Promise<string[]> {
+): Promise<Delivery[]> {
   const rows = await storeAlertsQuery(db).execute(
     getInsertParameters(mechanicIds, content, now),
   );
 
-  return rows.map((row) => row.id);
+  return createDeliveries(rows);
 }

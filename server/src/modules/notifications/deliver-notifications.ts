@@ -68,13 +68,11 @@ async function scheduleRetries(
   );
 }
 
-export async function deliverNotifications(
-  context: ServerContext,
-  { notificationIds }: TaskPayloads["deliver_notifications"],
+/** Pushes to each device, and enqueues an email for each user whom push cannot reach. */
+export async function sendDeliveries(
+  { db, logger, pushSender }: ServerContext,
+  deliveries: Delivery[],
 ): Promise<void> {
-  const { db, logger, pushSender } = context;
-
-  const deliveries = await findDeliveries(context, notificationIds);
   if (!pushSender) {
     return enqueueNotificationEmails(
       db,
@@ -97,4 +95,11 @@ export async function deliverNotifications(
       .map((delivery) => pushToDevices(pushSender, logger, delivery)),
   );
   await scheduleRetries(db, results);
+}
+
+export async function deliverNotifications(
+  context: ServerContext,
+  { notificationIds }: TaskPayloads["deliver_notifications"],
+): Promise<void> {
+  await sendDeliveries(context, await findDeliveries(context, notificationIds));
 }

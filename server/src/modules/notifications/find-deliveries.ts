@@ -1,5 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { ServerContext } from "../../context.ts";
+import { packColumns, packRelatedColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery, isAnyOfIds } from "../../db/prepared-query.ts";
 import { sessions } from "../auth/tables.ts";
 import { users } from "../users/tables.ts";
@@ -21,33 +23,53 @@ export interface Delivery {
   emailAddress: string | null;
 }
 
+const pushTargets = sql<PushTarget[]>`array(
+  select json_build_object('sessionId', ${sessions.id}, 'pushToken', ${sessions.pushToken})
+  from ${sessions}
+  where ${sessions.userId} = ${users.id}
+    and ${sessions.pushToken} is not null
+    and ${sessions.expiresAt} > ${sql.placeholder("now")}
+)`;
+
+/** What `createDeliveries` needs from a row of `notifications`. Execute its statement with `now`. */
+export const deliverySelection = {
+  notification: packColumns({
+    id: notifications.id,
+    type: notifications.type,
+    jobId: notifications.jobId,
+    title: notifications.title,
+    body: notifications.body,
+  }),
+  recipient: packRelatedColumns(users, eq(users.id, notifications.userId), {
+    email: users.email,
+    notifyJobUpdates: users.notifyJobUpdates,
+    notifyMessages: users.notifyMessages,
+    notifyMoney: users.notifyMoney,
+    notifyByEmail: users.notifyByEmail,
+    pushTargets,
+  }),
+};
+
+/** Omits a notification whose setting is off. */
+export function createDeliveries(
+  rows: SelectResultFields<typeof deliverySelection>[],
+): Delivery[] {
+  return rows.flatMap(({ notification, recipient }) => {
+    const { setting, isUrgent } = DELIVERY_POLICIES[notification.type];
+    if (setting !== null && !recipient[setting]) {
+      return [];
+    }
+
+    const emailAddress =
+      isUrgent && recipient.notifyByEmail ? recipient.email : null;
+    return [{ notification, pushTargets: recipient.pushTargets, emailAddress }];
+  });
+}
+
 const deliveriesQuery = definePreparedQuery((db) =>
   db
-    .select({
-      notification: {
-        id: notifications.id,
-        type: notifications.type,
-        jobId: notifications.jobId,
-        title: notifications.title,
-        body: notifications.body,
-      },
-      user: {
-        email: users.email,
-        notifyJobUpdates: users.notifyJobUpdates,
-        notifyMessages: users.notifyMessages,
-        notifyMoney: users.notifyMoney,
-        notifyByEmail: users.notifyByEmail,
-      },
-      pushTargets: sql<PushTarget[]>`to_json(array(
-        select json_build_object('sessionId', ${sessions.id}, 'pushToken', ${sessions.pushToken})
-        from ${sessions}
-        where ${sessions.userId} = ${users.id}
-          and ${sessions.pushToken} is not null
-          and ${sessions.expiresAt} > ${sql.placeholder("now")}
-      ))`,
-    })
+    .select(deliverySelection)
     .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
     .where(
       and(
         isAnyOfIds(notifications.id, "notificationIds"),
@@ -62,18 +84,7 @@ export async function findDeliveries(
   { db, clock }: ServerContext,
   notificationIds: string[],
 ): Promise<Delivery[]> {
-  const rows = await deliveriesQuery(db).execute({
-    notificationIds,
-    now: clock.now(),
-  });
-
-  return rows.flatMap(({ notification, user, pushTargets }) => {
-    const { setting, isUrgent } = DELIVERY_POLICIES[notification.type];
-    if (setting !== null && !user[setting]) {
-      return [];
-    }
-
-    const emailAddress = isUrgent && user.notifyByEmail ? user.email : null;
-    return [{ notification, pushTargets, emailAddress }];
-  });
+  return createDeliveries(
+    await deliveriesQuery(db).execute({ notificationIds, now: clock.now() }),
+  );
 }

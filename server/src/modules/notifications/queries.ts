@@ -48,7 +48,7 @@ export function createNotificationsInsert(
           alertRound: selectPlaceholder("alertRound"),
           title: selectPlaceholder("title"),
           body: selectPlaceholder("body"),
-          createdAt: selectPlaceholder("createdAt"),
+          createdAt: selectPlaceholder("now"),
           readAt: sql`null`.as("readAt"),
           isEmailDeferred: sql`false`.as("isEmailDeferred"),
         })
@@ -61,11 +61,11 @@ export function createNotificationsInsert(
 export function getInsertParameters(
   userIds: string[],
   content: NotificationContent,
-  createdAt: Date,
+  now: Date,
 ): Record<string, unknown> {
   return {
     userIds,
-    createdAt,
+    now,
     sourceUserId: null,
     alertRound: null,
     ...content,
