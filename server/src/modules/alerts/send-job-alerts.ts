@@ -4,7 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import type { TaskAttempt } from "../../queue/define-task.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { isUnexpired, jobPosition } from "../jobs/queries.ts";
+import { isJobPosted, jobPosition } from "../jobs/queries.ts";
 import { jobs } from "../jobs/tables.ts";
 import { isMechanicAlertable } from "../mechanics/eligibility.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
@@ -34,8 +34,7 @@ const currentRoundQuery = definePreparedQuery((db) =>
       and(
         eq(jobs.id, sql.placeholder("jobId")),
         eq(jobs.alertRound, sql.placeholder("alertRound")),
-        eq(jobs.status, "posted"),
-        isUnexpired,
+        isJobPosted(),
       ),
     )
     .prepare("find_current_alert_round"),

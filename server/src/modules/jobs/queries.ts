@@ -1,4 +1,12 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gt,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
@@ -26,10 +34,17 @@ export const isEligibleForJob = isMechanicEligible(
 /** Execute its query with `now`. */
 export const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
 
+/** The SQL counterpart of `getEffectiveStatus` returning "posted". `now` defaults to a placeholder. */
+export function isJobPosted(
+  now: Date | Placeholder = sql.placeholder("now"),
+): SQL {
+  // A literal status lets a prepared statement use the partial indexes on posted jobs.
+  return sql`(${jobs.status} = 'posted' and ${gt(jobs.expiresAt, now)})`;
+}
+
 /** The posted jobs for which the joined `mechanicProfiles` row is eligible. Execute its query with `now`. */
 export const isAvailableToMechanic = and(
-  sql`${jobs.status} = 'posted'`,
-  isUnexpired,
+  isJobPosted(),
   isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
   isEligibleForJob,
 );

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
 import { mechanicLevelSchema } from "./mechanic-summary.ts";
 
 export const payoutScheduleSchema = z
@@ -26,6 +27,8 @@ export const levelProgressSchema = z
     isRatingMet: z.boolean(),
   })
   .meta({ id: "LevelProgress" });
+
+export const levelPageSchema = createPageSchema("LevelPage", levelTermsSchema);
 
 export type PayoutSchedule = z.output<typeof payoutScheduleSchema>;
 export type LevelTerms = z.output<typeof levelTermsSchema>;

@@ -1,5 +1,7 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { editProfile } from "./edit-profile.ts";
+import { levelPageSchema } from "./level-schemas.ts";
+import { LEVEL_TERMS, LEVELS } from "./levels.ts";
 import { getMechanicProfile } from "./profile-view.ts";
 import {
   applicationSchema,
@@ -42,5 +44,19 @@ export const mechanicRoutes = [
     request: { body: updateProfileSchema },
     response: mechanicProfileSchema,
     handle: ({ context, user, body }) => editProfile(context, user, body),
+  }),
+
+  defineRoute({
+    operationId: "listLevels",
+    summary: "List every level with its terms, lowest first",
+    method: "get",
+    path: "/mechanic/levels",
+    roles: ["mechanic"],
+    request: {},
+    response: levelPageSchema,
+    handle: async () => ({
+      items: LEVELS.map((level) => LEVEL_TERMS[level]),
+      nextCursor: null,
+    }),
   }),
 ];

@@ -4,11 +4,9 @@ import {
   idParamsSchema,
   userIdParamsSchema,
 } from "../../http/field-schemas.ts";
-import { LEVEL_TERMS, LEVELS } from "../mechanics/levels.ts";
 import { getPublicProfile, listMechanicReviews } from "./public-profile.ts";
 import { reviewJob } from "./review-job.ts";
 import {
-  levelPageSchema,
   publicProfileSchema,
   reviewJobSchema,
   reviewPageSchema,
@@ -51,19 +49,5 @@ export const reviewRoutes = [
     response: reviewPageSchema,
     handle: ({ context, user, params, query }) =>
       listMechanicReviews(context, user, params.userId, query),
-  }),
-
-  defineRoute({
-    operationId: "listLevels",
-    summary: "List every level with its terms, lowest first",
-    method: "get",
-    path: "/mechanic/levels",
-    roles: ["mechanic"],
-    request: {},
-    response: levelPageSchema,
-    handle: async () => ({
-      items: LEVELS.map((level) => LEVEL_TERMS[level]),
-      nextCursor: null,
-    }),
   }),
 ];

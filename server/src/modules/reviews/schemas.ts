@@ -3,7 +3,6 @@ import { createPageSchema } from "../../db/pagination.ts";
 import { allowBlank, createTextSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { airportSchema } from "../airports/schemas.ts";
-import { levelTermsSchema } from "../mechanics/level-schemas.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { qualificationSchema } from "../mechanics/qualification-schemas.ts";
 
@@ -32,8 +31,6 @@ export const reviewSchema = z
   .meta({ id: "Review" });
 
 export const reviewPageSchema = createPageSchema("ReviewPage", reviewSchema);
-
-export const levelPageSchema = createPageSchema("LevelPage", levelTermsSchema);
 
 export const publicProfileSchema = z
   .object({

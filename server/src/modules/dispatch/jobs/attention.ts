@@ -2,7 +2,6 @@ import {
   and,
   countDistinct,
   eq,
-  gt,
   inArray,
   isNull,
   lte,
@@ -15,6 +14,7 @@ import { getFirstRow, type Database } from "../../../db/database.ts";
 import { createPage, type Page } from "../../../db/pagination.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import { incidentReports } from "../../incident-reports/tables.ts";
+import { isJobPosted } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
@@ -51,11 +51,7 @@ function createSelection(
 function selectAttentionItems(db: Database, now: Date) {
   const isOlderThan = (timestamp: SQLWrapper, ageMs: number) =>
     lte(timestamp, addMilliseconds(now, -ageMs));
-  const isPostedAogJob = and(
-    eq(jobs.status, "posted"),
-    gt(jobs.expiresAt, now),
-    eq(jobs.urgency, "aog_now"),
-  );
+  const isPostedAogJob = and(isJobPosted(now), eq(jobs.urgency, "aog_now"));
 
   return unionAll(
     db

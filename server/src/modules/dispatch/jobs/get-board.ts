@@ -4,7 +4,7 @@ import { getFirstRow, type Database } from "../../../db/database.ts";
 import type { Page } from "../../../db/pagination.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { isJobInProgress } from "../../jobs/jobs-in-progress.ts";
-import { isUnexpired } from "../../jobs/queries.ts";
+import { isJobPosted } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
 import {
@@ -20,7 +20,7 @@ import {
 } from "./attention.ts";
 import type { Board, BoardQuery } from "./schemas.ts";
 
-const isUnfilled = sql`(${jobs.status} = 'posted' and ${isUnexpired})`;
+const isUnfilled = isJobPosted();
 
 const groupQueries = {
   unfilled: defineJobListQuery("list_unfilled_jobs", [isUnfilled]),

@@ -4,7 +4,7 @@ import type { Transaction } from "../../../db/transaction.ts";
 import { LEVEL_TERMS, LEVELS } from "../../mechanics/levels.ts";
 import { mechanicProfiles } from "../../mechanics/tables.ts";
 import { users } from "../../users/tables.ts";
-import { isEligibleForJob, isUnexpired } from "../queries.ts";
+import { isEligibleForJob, isJobPosted } from "../queries.ts";
 import { jobs, type JobRow } from "../tables.ts";
 import { jobChangeSelection, publishJobChange } from "./publish-job-change.ts";
 import type { JobChanges } from "./update-job.ts";
@@ -62,9 +62,8 @@ const assignMechanicQuery = definePreparedUpdate(
         and(
           hasMechanicId,
           eq(jobs.id, sql.placeholder("jobId")),
-          eq(jobs.status, "posted"),
           eq(jobs.mode, sql.placeholder("mode")),
-          isUnexpired,
+          isJobPosted(),
           exists(eligibleProfile),
         ),
       )

@@ -1,4 +1,4 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
@@ -7,6 +7,7 @@ import {
   jobReferenceSchema,
   listJobsInProgress,
 } from "../../jobs/jobs-in-progress.ts";
+import { isJobPosted } from "../../jobs/queries.ts";
 import { jobs } from "../../jobs/tables.ts";
 import {
   mechanicProfiles,
@@ -87,11 +88,7 @@ export async function getDeletionPreview(
     blockers: await listDeletionBlockers(db, user.id, profile),
     postedJobCount: await db.$count(
       jobs,
-      and(
-        eq(jobs.operatorId, user.id),
-        eq(jobs.status, "posted"),
-        gt(jobs.expiresAt, clock.now()),
-      ),
+      and(eq(jobs.operatorId, user.id), isJobPosted(clock.now())),
     ),
     offeredQuoteCount: await countOfferedQuotes(db, user.id),
     isCertNumberRetained:
