@@ -7,26 +7,13 @@ import {
 } from "graphile-worker";
 import type { ServerContext } from "../context.ts";
 import { createOperationTracker } from "../utils/operation-tracker.ts";
-import { MINUTE_MS, SECOND_MS } from "../utils/time.ts";
+import { MINUTE_MS } from "../utils/time.ts";
 import { definePeriodicTask, EVERY_HOUR, type Task } from "./define-task.ts";
 import { purgeExhaustedTasks, releaseStaleLocks } from "./maintenance.ts";
 import { superviseRunner } from "./supervise-runner.ts";
 
 const WORKER_CONCURRENCY = 10;
 const STALE_LOCK_CHECK_INTERVAL_MS = 10_000;
-
-const BATCHING_PRESET = {
-  worker: {
-    // A task that waits for `ttl` goes back to the queue, so slow emails cannot keep ahead of a new alert.
-    localQueue: { size: WORKER_CONCURRENCY, ttl: SECOND_MS },
-    // A plan that was cached while the queue was empty would scan all of it during a backlog.
-    preparedStatements: false,
-    // Without these delays, graphile-worker does not await the query that stores a task's result:
-    // shutdown does not wait for it, and its failure is an unhandled rejection, which ends the process.
-    completeJobBatchDelay: 10,
-    failJobBatchDelay: 0,
-  },
-};
 
 const PERIODIC_TASK_OPTIONS = {
   // The next run repeats the same scan, so a failed run is not retried.
@@ -90,7 +77,6 @@ export function startWorker(
     pgPool: context.pool,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
-    preset: BATCHING_PRESET,
     taskList: Object.fromEntries(
       tasks.map((task) => [task.name, bindTask(task)]),
     ),

@@ -2,12 +2,22 @@ import { EventEmitter, once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { run, type RunnerOptions, type WorkerEvents } from "graphile-worker";
 import type { Logger } from "pino";
-import { awaitWithTimeout } from "../utils/timeout.ts";
 
 const RESTART_DELAY_MS = 1_000;
-const FIRST_FETCH_TIMEOUT_MS = 5_000;
 
-/** Rejects when the runner cannot store a result, or has not completed a fetch in time. */
+// `localQueue` stays off: it ignores priorities within a batch, and stopping it during a backlog throws.
+const WORKER_PRESET = {
+  worker: {
+    // Without these delays, graphile-worker does not await the query that stores a task's result:
+    // shutdown does not wait for it, and its failure is an unhandled rejection, which ends the process.
+    completeJobBatchDelay: 10,
+    failJobBatchDelay: 0,
+    // A plan that was cached while the queue was empty would scan all of it during a backlog.
+    preparedStatements: false,
+  },
+};
+
+/** Rejects when one of the runner's own queries fails. */
 async function runUntilStopped(
   options: RunnerOptions,
   stopRequest: Promise<unknown>,
@@ -15,20 +25,10 @@ async function runUntilStopped(
   const events: WorkerEvents = new EventEmitter();
   const failure = new Promise<{ error: unknown }>((resolve) => {
     events.once("pool:fatalError", resolve);
+    events.once("worker:getJob:error", resolve);
   });
-  const firstFetch = once(events, "localQueue:getJobs:complete");
 
-  const runner = await run({ ...options, events });
-  try {
-    await awaitWithTimeout(
-      Promise.race([firstFetch, stopRequest]),
-      FIRST_FETCH_TIMEOUT_MS,
-      "first fetch of the task runner",
-    );
-  } catch (error) {
-    await runner.stop();
-    throw error;
-  }
+  const runner = await run({ ...options, events, preset: WORKER_PRESET });
   await Promise.race([failure, stopRequest]);
 
   // A failed runner stops taking tasks, but the promise of its stop() may never settle.
@@ -39,10 +39,10 @@ async function runUntilStopped(
 }
 
 /**
- * Keeps a runner going until `signal` aborts. A runner does not recover from two database errors, and
- * is replaced after them: it shuts down if it cannot store a result, and it caches the failure of its
- * first fetch. The replacement has a new id, so releasing the old runner's stale locks unlocks no
- * running task.
+ * Keeps a runner going until `signal` aborts. A runner is replaced after any database error, because
+ * it does not recover from all of them: it shuts down if it cannot store a result, and it caches the
+ * failure of its first poll. The replacement has a new id, so releasing the old runner's stale locks
+ * unlocks no running task.
  */
 export async function superviseRunner(
   options: RunnerOptions,

@@ -7,7 +7,7 @@ import { jobs } from "../jobs/tables.ts";
 const ALERT_TASK_PRIORITY = -1;
 
 /** Enqueues the current alert round of each `jobs` row that its statement returns. */
-export const alertRoundTaskId = createEnqueueExpression(
+export const enqueueAlertRoundExpression = createEnqueueExpression(
   "send_job_alerts",
   sql`json_build_object('jobId', ${jobs.id}, 'alertRound', ${jobs.alertRound})`,
   { priority: ALERT_TASK_PRIORITY },
@@ -15,7 +15,7 @@ export const alertRoundTaskId = createEnqueueExpression(
 
 const enqueueAlertRoundQuery = definePreparedQuery((db) =>
   db
-    .select({ alertRoundTaskId })
+    .select({ taskId: enqueueAlertRoundExpression })
     .from(jobs)
     .where(eq(jobs.id, sql.placeholder("jobId")))
     .prepare("enqueue_alert_round"),

@@ -69,6 +69,10 @@ export async function sendJobAlerts(
 
   const [job] = await currentRoundQuery(db).execute({ now, ...round });
   if (!job) {
+    // An earlier attempt can have stored alerts and failed before it counted them.
+    if (attemptNumber > 1) {
+      await updateAlertedCount(context, round.jobId);
+    }
     return;
   }
 
@@ -77,7 +81,7 @@ export async function sendJobAlerts(
   emitter.emitToUsers(job.mechanicIds, "notification:new", content);
 
   const newDeliveries = await storeAlerts(db, job.mechanicIds, content, now);
-  await updateAlertedCount(db, emitter.emitToUsers, job.id, now);
+  await updateAlertedCount(context, job.id);
 
   // An earlier attempt can have stored alerts and failed before it pushed them.
   const deliveries =

@@ -4,7 +4,7 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { isAvailableToMechanic, lockJob } from "../jobs/queries.ts";
+import { isAvailableToMechanic } from "../jobs/queries.ts";
 import { jobs } from "../jobs/tables.ts";
 import { mechanicProfiles } from "../mechanics/tables.ts";
 import { notifications } from "../notifications/tables.ts";
@@ -38,24 +38,26 @@ const missedJobsQuery = definePreparedQuery((db) =>
     .prepare("find_missed_jobs"),
 );
 
-/** A retry skips a stored alert, so its count and its delivery are committed with it. */
-function sendMissedAlert(
+async function sendMissedAlert(
   context: ServerContext,
   mechanicId: string,
   job: AlertJob,
 ): Promise<void> {
   const content = createAlertContent(job);
+  context.emitter.emitToUsers([mechanicId], "notification:new", content);
 
-  return runInTransaction(context, async ({ db, now, emitAfterCommit }) => {
-    await lockJob(db, job.id);
+  // A retry skips a stored alert, so its delivery is committed with it.
+  await runInTransaction(context, async ({ db, now }) => {
     const deliveries = await storeAlerts(db, [mechanicId], content, now);
-    const notificationIds = deliveries.map(
-      ({ notification }) => notification.id,
+    await enqueueTasks(
+      db,
+      "deliver_notifications",
+      deliveries.map(({ notification }) => ({
+        notificationIds: [notification.id],
+      })),
     );
-    await updateAlertedCount(db, emitAfterCommit, job.id, now);
-    await enqueueTasks(db, "deliver_notifications", [{ notificationIds }]);
-    emitAfterCommit([mechanicId], "notification:new", content);
   });
+  await updateAlertedCount(context, job.id);
 }
 
 /** Alerts a mechanic who has come on duty to the posted jobs whose current round did not reach them. */

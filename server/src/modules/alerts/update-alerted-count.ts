@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
-import { getFirstRow, type Database } from "../../db/database.ts";
+import type { ServerContext } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Emitter } from "../../realtime/emitter.ts";
 import { jobs } from "../jobs/tables.ts";
 import {
   jobChangeSelection,
@@ -27,16 +27,14 @@ const updateCountQuery = definePreparedQuery((db) =>
     .prepare("update_alerted_mechanic_count"),
 );
 
-/** Call it after committing the alerts or, in their transaction, under the job's lock. */
+/** Call it after the alerts are committed, so that the last of several concurrent calls counts them all. */
 export async function updateAlertedCount(
-  db: Database,
-  emitToUsers: Emitter["emitToUsers"],
+  { db, emitter, clock }: ServerContext,
   jobId: string,
-  now: Date,
 ): Promise<void> {
   const rows = await updateCountQuery(db).execute({
     jobId,
     includeCandidates: false,
   });
-  publishJobChange(emitToUsers, getFirstRow(rows), now);
+  publishJobChange(emitter.emitToUsers, getFirstRow(rows), clock.now());
 }

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
+import { createConflictError, createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import { assertOpenToCandidate } from "./job-access.ts";
@@ -26,6 +26,12 @@ async function assertAlreadyAssigned(
     await checkEligibility(db, jobId, mechanicId),
     now,
   );
+
+  // The mechanic became eligible only after the assignment was attempted.
+  if (job.mode === "budget") {
+    throw createNotFoundError("Job");
+  }
+
   throw createConflictError(
     "wrong_hiring_mode",
     "This job takes quotes",

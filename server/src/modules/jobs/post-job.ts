@@ -11,7 +11,7 @@ import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
 import { addMilliseconds } from "../../utils/time.ts";
 import { createAircraftUpsertClause } from "../aircraft/queries.ts";
 import { resolveAirportField } from "../airports/queries.ts";
-import { alertRoundTaskId } from "../alerts/enqueue-alert-round.ts";
+import { enqueueAlertRoundExpression } from "../alerts/enqueue-alert-round.ts";
 import {
   createUnauthenticatedError,
   type Actor,
@@ -68,7 +68,7 @@ const insertJobQuery = definePreparedQuery((db) =>
     .returning({
       id: jobs.id,
       requestHash: jobs.requestHash,
-      alertRoundTaskId,
+      taskId: enqueueAlertRoundExpression,
       // The lock waits for an account deletion in progress, and makes a later one wait for this job.
       isOperatorActive: sql<boolean>`exists (${selectActiveUser(sql.placeholder("operatorId"))} for share)`,
     })
@@ -111,6 +111,8 @@ async function createJob(
       purpose: "job",
       field: "photoKeys",
     });
+
+    // This is last because account deletion also locks the user before the counter.
     await context.rateLimiter.consumeQuota(
       "jobPostsPerUser",
       operatorId,

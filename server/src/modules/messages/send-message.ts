@@ -45,6 +45,12 @@ function createMessage(
       );
     }
 
+    await context.rateLimiter.consumeQuota(
+      "messagesPerUser",
+      sender.id,
+      client,
+    );
+
     const message = await storeMessage(
       db,
       { senderId: sender.id, requestHash, sentAt: now, ...input },
@@ -59,11 +65,6 @@ function createMessage(
       });
     }
 
-    await context.rateLimiter.consumeQuota(
-      "messagesPerUser",
-      sender.id,
-      client,
-    );
     await publishMessage(transaction, chat, message);
     return message;
   });

@@ -12,7 +12,7 @@ import type { JobViewRow } from "./select-job-views.ts";
 
 /** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
 export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
-  const { job, operator, mechanic, profile, derived } = row;
+  const { job, operator, mechanic, profile, computedValues } = row;
   const relation = getJobRelation(job, viewer);
   const isCandidate = relation === "candidate_mechanic";
   const status = getEffectiveStatus(job, now);
@@ -25,7 +25,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     version: job.version,
     status,
     allowedActions: getAllowedActions(
-      { status, now, job, hasDeletedParty, ...derived },
+      { status, now, job, hasDeletedParty, ...computedValues },
       relation,
     ),
 
@@ -52,28 +52,28 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     alertedMechanicCount:
       job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
     isAlertPending: job.alertedMechanicCount === null && status === "posted",
-    viewedMechanicCount: derived.viewedMechanicCount,
-    quoteCount: viewer.role === "mechanic" ? null : derived.quoteCount,
-    ownQuoteId: derived.ownQuoteId,
+    viewedMechanicCount: computedValues.viewedMechanicCount,
+    quoteCount: viewer.role === "mechanic" ? null : computedValues.quoteCount,
+    ownQuoteId: computedValues.ownQuoteId,
     acceptedQuoteId: job.acceptedQuoteId,
     etaAt: job.etaAt,
     travelFromBase: profile && {
-      distanceNm: derived.baseDistanceNm,
-      driveMinutes: estimateDriveMinutes(derived.baseDistanceNm),
+      distanceNm: computedValues.baseDistanceNm,
+      driveMinutes: estimateDriveMinutes(computedValues.baseDistanceNm),
     },
     isLocationShared: row.location !== null,
     location:
       row.location &&
-      createLocationView(row.location, derived.locationDistanceNm),
+      createLocationView(row.location, computedValues.locationDistanceNm),
 
     mode: job.mode,
     budgetCents: job.budgetCents,
     repeatDiscount: rates.discountPercent > 0,
     price: terms && createPriceView(terms, rates, viewer.role),
-    changeRequestCount: derived.changeRequestCount,
-    pendingChangeRequestId: derived.pendingChangeRequestId,
-    paymentStatus: derived.paymentStatus,
-    reviewStars: derived.reviewStars,
+    changeRequestCount: computedValues.changeRequestCount,
+    pendingChangeRequestId: computedValues.pendingChangeRequestId,
+    paymentStatus: computedValues.paymentStatus,
+    reviewStars: computedValues.reviewStars,
 
     workSummary: job.workSummary,
     repairOutcome: job.repairOutcome,

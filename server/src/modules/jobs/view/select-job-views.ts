@@ -50,7 +50,7 @@ const jobViewSelection = {
     jobLocations.jobId,
     getTableColumns(jobLocations),
   ),
-  derived: packColumns({
+  computedValues: packColumns({
     baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
     locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
     viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
