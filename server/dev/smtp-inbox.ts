@@ -4,6 +4,9 @@ import { SMTPServer } from "smtp-server";
 import type { Email } from "../src/mail/mailer.ts";
 import { getListeningPort } from "../src/utils/network.ts";
 
+/** A sender that is killed during a message causes these. It sends the message again after a restart. */
+const SENDER_DISCONNECT_CODES = new Set<unknown>(["ECONNRESET", "EPIPE"]);
+
 export interface SmtpInbox {
   url: string;
   /** Newest first. */
@@ -31,9 +34,11 @@ export async function startSmtpInbox(
       }, callback);
     },
   });
-  smtpServer.on("error", (error) =>
-    console.error(`SMTP inbox connection failed: ${error.message}`),
-  );
+  smtpServer.on("error", (error: NodeJS.ErrnoException) => {
+    if (!SENDER_DISCONNECT_CODES.has(error.code)) {
+      console.error(`SMTP inbox connection failed: ${error.message}`);
+    }
+  });
 
   const tcpServer = smtpServer.listen(0, "127.0.0.1");
   await once(tcpServer, "listening");

@@ -1,5 +1,6 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { sendJobAlerts } from "../../src/modules/alerts/send-job-alerts.ts";
+import { jobs } from "../../src/modules/jobs/tables.ts";
 import { startServer } from "../../src/start-server.ts";
 import {
   createCancelledJob,
@@ -202,6 +203,22 @@ describe("send_job_alerts", () => {
     );
 
     expect(await listNotifications(mechanic, "job_alert")).toHaveLength(1);
+    expect(await fetchJob(operator, job)).toMatchObject({
+      alertedMechanicCount: 1,
+    });
+  });
+
+  it("counts on a retry the stored alerts of a job that is no longer posted", async () => {
+    await createApprovedMechanic();
+    const { job, operator } = await createCancelledJob();
+    await context.db.update(jobs).set({ alertedMechanicCount: null });
+
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 2 },
+    );
+
     expect(await fetchJob(operator, job)).toMatchObject({
       alertedMechanicCount: 1,
     });
