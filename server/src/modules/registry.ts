@@ -42,7 +42,9 @@ import { reviewRoutes } from "./reviews/routes.ts";
 import { userRoutes } from "./users/routes.ts";
 import { weatherRoutes } from "./weather/routes.ts";
 
+// Express tries the routes in order, so the most requested come first.
 export const routes: Route[] = [
+  ...jobRoutes,
   ...aircraftRoutes,
   ...airportRoutes,
   ...alertRoutes,
@@ -52,7 +54,6 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...incidentReportRoutes,
   ...jobSummaryRoutes,
-  ...jobRoutes,
   ...locationRoutes,
   ...mechanicRoutes,
   ...messageRoutes,

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 import type { ServerContext } from "../context.ts";
 import { parseInput, reportError, type Problem } from "../http/problem.ts";
 import {
@@ -36,6 +36,9 @@ interface SocketEventDefinition<Payload, Result> {
 export function defineSocketEvent<Payload, Result = void>(
   definition: SocketEventDefinition<Payload, Result>,
 ): SocketEvent {
+  const payloadSchema = z.compile(definition.payload);
+  const responseSchema = definition.response && z.compile(definition.response);
+
   return {
     name: definition.name,
     async handlePacket(context, token, packet) {
@@ -44,9 +47,9 @@ export function defineSocketEvent<Payload, Result = void>(
         const result = await definition.handle({
           context,
           user,
-          payload: parseInput(definition.payload, packet),
+          payload: parseInput(payloadSchema, packet),
         });
-        return { ok: true, data: definition.response?.parse(result) };
+        return { ok: true, data: responseSchema?.parse(result) };
       } catch (error) {
         return {
           ok: false,

@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { packColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../auth/authenticate-user.ts";
@@ -36,7 +37,7 @@ export interface Chat extends ChatRow {
 function selectChat(db: Database) {
   return db
     .select({
-      job: chatJobSelection,
+      job: packColumns(chatJobSelection),
       mechanicStatus: mechanicProfiles.status,
       actorName: users.displayName,
       hasDeletedParty: sql<boolean>`not exists (${selectActiveUser(selectOtherPartyId(sql.placeholder("actorId")))})`,

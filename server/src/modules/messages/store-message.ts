@@ -1,5 +1,6 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import { packColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
 import { selectActiveUser } from "../users/queries.ts";
@@ -59,7 +60,7 @@ const storeMessageQuery = definePreparedQuery((db) =>
       sentAt,
     })
     .returning({
-      ...getTableColumns(messages),
+      message: packColumns(getTableColumns(messages)),
       // Account deletion updates each of the sender's jobs, so the job's lock serializes the two.
       isSenderActive: sql<boolean>`exists (${selectActiveUser(senderId)})`,
     })
@@ -72,10 +73,10 @@ export async function storeMessage(
   values: Omit<MessageRow, "id" | "sequence">,
   recipientId: string,
 ): Promise<MessageRow> {
-  const message = getFirstRow(
+  const { message, isSenderActive } = getFirstRow(
     await storeMessageQuery(db).execute({ recipientId, ...values }),
   );
-  if (!message.isSenderActive) {
+  if (!isSenderActive) {
     throw createUnauthenticatedError();
   }
 

@@ -1,4 +1,5 @@
 import { and, eq, exists, sql } from "drizzle-orm";
+import { packColumns } from "../../../db/packed-columns.ts";
 import { definePreparedUpdate } from "../../../db/prepared-query.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { LEVEL_TERMS, LEVELS } from "../../mechanics/levels.ts";
@@ -68,11 +69,13 @@ const assignMechanicQuery = definePreparedUpdate(
         ),
       )
       .returning({
-        ...jobChangeSelection,
-        operatorId: jobs.operatorId,
-        tailNumber: jobs.tailNumber,
-        airportCode: jobs.airportCode,
-        mechanicName: users.displayName,
+        job: packColumns({
+          ...jobChangeSelection,
+          operatorId: jobs.operatorId,
+          tailNumber: jobs.tailNumber,
+          airportCode: jobs.airportCode,
+          mechanicName: users.displayName,
+        }),
       });
   },
 );
@@ -86,15 +89,15 @@ export async function assignMechanic(
   assignment: Assignment,
   changes: JobChanges = {},
 ): Promise<AssignedJob | undefined> {
-  const [job] = await assignMechanicQuery(db, changes).execute({
+  const [row] = await assignMechanicQuery(db, changes).execute({
     now,
     includeCandidates: true,
     ...assignment,
     ...changes,
   });
-  if (job) {
-    publishJobChange(emitAfterCommit, job, now);
+  if (row) {
+    publishJobChange(emitAfterCommit, row.job, now);
   }
 
-  return job;
+  return row?.job;
 }
