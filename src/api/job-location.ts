@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
 import type { Job, JobLocation, LocationEvent } from "./generated";
-import { updateCachedJob } from "./job-cache";
-import { queryClient } from "./query-client";
+import { findListedJob, getJobKey, updateCachedJob } from "./job-cache";
+import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 
 function getLocationKey(jobId: string): QueryKey {
@@ -23,6 +23,13 @@ export function storeJobLocation({ jobId, ...location }: LocationEvent): void {
     getLocationKey(jobId),
     (cachedLocation) => selectNewerLocation(location, cachedLocation),
   );
+
+  // A response in flight can predate the first position, so the job is fetched again after it.
+  const cachedJob =
+    queryClient.getQueryData<Job>(getJobKey(jobId)) ?? findListedJob(jobId);
+  if (cachedJob?.location === null) {
+    refreshQueries(getJobKey(jobId), queryKeys.jobLists);
+  }
 
   // Only the job says whether there is a position to show, so the first one is stored there too.
   updateCachedJob(jobId, (job) =>
