@@ -192,9 +192,9 @@ describe("send_job_alerts", () => {
     expect(pushSender.listPushes(pushToken)).toHaveLength(1);
   });
 
-  it("stores and counts no second alert on a retry", async () => {
+  it("stores no second alert on a retry", async () => {
     const mechanic = await createApprovedMechanic();
-    const { job, operator } = await createPostedBudgetJob();
+    const { job } = await createPostedBudgetJob();
 
     await sendJobAlerts(
       context,
@@ -203,6 +203,18 @@ describe("send_job_alerts", () => {
     );
 
     expect(await listNotifications(mechanic, "job_alert")).toHaveLength(1);
+  });
+
+  it("counts a mechanic once on a retry", async () => {
+    await createApprovedMechanic();
+    const { job, operator } = await createPostedBudgetJob();
+
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 2 },
+    );
+
     expect(await fetchJob(operator, job)).toMatchObject({
       alertedMechanicCount: 1,
     });

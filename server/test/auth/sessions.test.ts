@@ -50,7 +50,7 @@ describe("session", () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
-  it("alone loses its socket when it ends with no event", async () => {
+  it("is the only one disconnected when it ends with no event", async () => {
     const operator = await createOperator();
     const endedConnection = await connectSocket(operator);
     const otherConnection = await connectSocket(await createOperator());
