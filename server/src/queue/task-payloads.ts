@@ -4,6 +4,7 @@ import { z } from "zod";
 const payloadSchemas = {
   send_job_alerts: z.object({ jobId: z.string(), alertRound: z.int() }),
   send_missed_alerts: z.object({ mechanicId: z.string() }),
+  update_alerted_count: z.object({ jobId: z.string() }),
   deliver_notifications: z.object({ notificationIds: z.array(z.string()) }),
   retry_push: z.object({ notificationId: z.string(), sessionId: z.string() }),
   send_notification_email: z.object({ notificationId: z.string() }),

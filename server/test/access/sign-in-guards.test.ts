@@ -5,7 +5,7 @@ import { startServer } from "../../src/start-server.ts";
 import { createEmailAddress, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
 import { exhaustQuota } from "../support/rate-limits.ts";
-import { interceptNextSessionQuery } from "../support/session-query.ts";
+import { interceptNextSessionQuery } from "../support/intercept-query.ts";
 import {
   createWrongCode,
   requestSignInCode,

@@ -12,6 +12,8 @@ import {
   updateMechanicProfile,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
+import { interceptNextQuery } from "../support/intercept-query.ts";
+import { runRetries } from "../support/run-retries.ts";
 import { clock, context, waitForIdleQueue } from "../support/test-server.ts";
 
 async function runMissedAlertsTask(mechanic) {
@@ -43,6 +45,21 @@ describe("send_missed_alerts", () => {
 
     expect(await fetchJob(operator, job)).toMatchObject({
       alertedMechanicCount: 2,
+    });
+  });
+
+  it("repeats an update of alertedMechanicCount that failed after the alert was stored", async () => {
+    const { job, operator } = await createPostedBudgetJob();
+    const mechanic = await createApprovedMechanic();
+    interceptNextQuery('"alerted_mechanic_count" = greatest', () =>
+      Promise.reject(new Error("connection terminated")),
+    );
+
+    await runMissedAlertsTask(mechanic);
+    await runRetries();
+
+    expect(await fetchJob(operator, job)).toMatchObject({
+      alertedMechanicCount: 1,
     });
   });
 

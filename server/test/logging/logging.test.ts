@@ -11,7 +11,7 @@ import {
   sendOperation,
 } from "../operations/operations.ts";
 import { anonymousClient, connectSocket } from "../support/clients.ts";
-import { interceptNextSessionQuery } from "../support/session-query.ts";
+import { interceptNextSessionQuery } from "../support/intercept-query.ts";
 import { context, logLines, waitForIdleQueue } from "../support/test-server.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "../support/wait-until.ts";

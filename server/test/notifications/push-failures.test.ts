@@ -5,6 +5,7 @@ import {
   registerPushToken,
 } from "../factories/notifications.ts";
 import { createOperator, createSession } from "../factories/users.ts";
+import { runRetries } from "../support/run-retries.ts";
 import {
   context,
   inbox,
@@ -24,18 +25,6 @@ function rejectPushesTo(...failingTokens) {
         ? Promise.reject(new Error("push rejected"))
         : recordPush(token, ...content),
     );
-}
-
-/** Runs every remaining attempt of every task without its backoff delay. */
-async function runRetries() {
-  await waitUntil(async () => {
-    await waitForIdleQueue();
-    const { rowCount } = await context.pool.query(`
-      select from graphile_worker.reschedule_jobs(
-        array(select id from graphile_worker.jobs where attempts < max_attempts), run_at => now()
-      )`);
-    return rowCount === 0;
-  });
 }
 
 describe("a failed push", () => {

@@ -14,7 +14,6 @@ import {
   type AlertJob,
 } from "./alert-content.ts";
 import { storeAlerts } from "./store-alerts.ts";
-import { updateAlertedCount } from "./update-alerted-count.ts";
 
 const hasNoAlertInCurrentRound = sql`not exists (
   select from ${notifications}
@@ -46,7 +45,7 @@ async function sendMissedAlert(
   const content = createAlertContent(job);
   context.emitter.emitToUsers([mechanicId], "notification:new", content);
 
-  // A retry skips a stored alert, so its delivery is committed with it.
+  // A retry skips a stored alert, so the tasks that deliver and count it are committed with it.
   await runInTransaction(context, async ({ db, now }) => {
     const deliveries = await storeAlerts(db, [mechanicId], content, now);
     await enqueueTasks(
@@ -56,8 +55,8 @@ async function sendMissedAlert(
         notificationIds: [notification.id],
       })),
     );
+    await enqueueTasks(db, "update_alerted_count", [{ jobId: job.id }]);
   });
-  await updateAlertedCount(context, job.id);
 }
 
 /** Alerts a mechanic who has come on duty to the posted jobs whose current round did not reach them. */
