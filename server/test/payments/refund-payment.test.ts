@@ -117,6 +117,25 @@ describe("POST /dispatch/jobs/{id}/refund", () => {
   });
 });
 
+describe("the dispatcher's job history", () => {
+  it("gives each refund attempt its own status", async () => {
+    const { job } = await createPaidJob();
+    const dispatcher = await createDispatcher();
+    vi.spyOn(paymentProcessor, "refundCharge").mockResolvedValueOnce({
+      outcome: "declined",
+    });
+    await submitRefund(dispatcher, job, "First attempt.");
+    await submitRefund(dispatcher, job, "Second attempt.");
+
+    const response = await dispatcher.client.get(`/dispatch/jobs/${job.id}`);
+
+    expect(response.body.history.slice(-2)).toMatchObject([
+      { type: "refund", note: "First attempt.", refundStatus: "failed" },
+      { type: "refund", note: "Second attempt.", refundStatus: "refunded" },
+    ]);
+  });
+});
+
 describe("an unconfirmed refund", () => {
   it("is reported as pending", async () => {
     const { job } = await createPaidJob();

@@ -1,6 +1,11 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
-import { payments, refunds, type PaymentRow } from "./tables.ts";
+import {
+  payments,
+  refunds,
+  type PaymentRow,
+  type RefundRow,
+} from "./tables.ts";
 
 /** A literal, so that the partial indexes also serve prepared queries. */
 export const isPaymentPending = sql`${payments.status} = 'pending'`;
@@ -29,15 +34,13 @@ export async function findJobPayment(
   return payment;
 }
 
-export async function hasPendingRefund(
+export async function listJobRefunds(
   db: Database,
   jobId: string,
-): Promise<boolean> {
-  const rows = await db
-    .select({ id: refunds.id })
+): Promise<RefundRow[]> {
+  return db
+    .select(getTableColumns(refunds))
     .from(refunds)
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
-    .where(and(eq(payments.jobId, jobId), eq(refunds.status, "pending")));
-
-  return rows.length > 0;
+    .where(eq(payments.jobId, jobId));
 }

@@ -36,6 +36,23 @@ it("shows a pending refund as unconfirmed", async () => {
   expect(await screen.findByText("Confirming refund")).toBeOnTheScreen();
 });
 
+it.each([
+  ["pending", "Refund requested"],
+  ["refunded", "Refunded"],
+  ["failed", "Refund failed"],
+])(
+  "labels a %s refund in the history as %j",
+  async (refundStatus, expectedLabel) => {
+    renderPaidJob({
+      history: [
+        { type: "refund", occurredAt: "2030-01-10T15:00:00Z", refundStatus },
+      ],
+    });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
 it("keeps the reason when the refund fails", async () => {
   mockRoute(REFUND_ROUTE).mockRejectedValue(
     createProblemError({

@@ -4,6 +4,7 @@ import type {
   DispatchJob,
   JobHistoryEvent,
   JobHistoryEventType,
+  RefundStatus,
 } from "../../../api/generated";
 import { JOB_STATUS_APPEARANCE } from "../../../components/job/job-labels";
 import { Card, Column, Row, SectionLabel, Text } from "../../../components/ui";
@@ -12,10 +13,12 @@ import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
 
-const EVENT_APPEARANCE: Record<
-  JobHistoryEventType,
-  { label: string; tone: Tone }
-> = {
+interface EventAppearance {
+  label: string;
+  tone: Tone;
+}
+
+const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   ...JOB_STATUS_APPEARANCE,
   alerted_again: { label: "Alerted again", tone: "emphasis" },
   change_requested: { label: "Change requested", tone: "emphasis" },
@@ -28,15 +31,27 @@ const EVENT_APPEARANCE: Record<
   incident_resolved: { label: "Report resolved", tone: "success" },
 };
 
-function formatEventTitle({
+const REFUND_APPEARANCE: Record<RefundStatus, EventAppearance> = {
+  pending: EVENT_APPEARANCE.refund,
+  refunded: { label: "Refunded", tone: "info" },
+  failed: { label: "Refund failed", tone: "danger" },
+};
+
+function getEventAppearance({
   type,
-  addHours,
-  amountCents,
-}: JobHistoryEvent): string {
+  refundStatus,
+}: JobHistoryEvent): EventAppearance {
+  return refundStatus
+    ? REFUND_APPEARANCE[refundStatus]
+    : EVENT_APPEARANCE[type];
+}
+
+function formatEventTitle(event: JobHistoryEvent): string {
+  const { type, addHours, amountCents } = event;
   const amountSuffix = type === "change_requested" ? " parts" : "";
 
   return joinDetails(
-    EVENT_APPEARANCE[type].label,
+    getEventAppearance(event).label,
     addHours ? `${addHours} h` : null,
     amountCents ? formatCents(amountCents) + amountSuffix : null,
   );
@@ -53,7 +68,7 @@ function HistoryEntry({
   timeZone,
   isLast,
 }: HistoryEntryProps): ReactElement {
-  const markerColor = textColors[EVENT_APPEARANCE[event.type].tone];
+  const markerColor = textColors[getEventAppearance(event).tone];
 
   return (
     <Row accessible align="stretch">

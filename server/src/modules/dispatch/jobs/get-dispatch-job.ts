@@ -3,7 +3,7 @@ import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../auth/authenticate-user.ts";
 import { listJobIncidentReports } from "../../incident-reports/queries.ts";
 import { getJob } from "../../jobs/view/get-job.ts";
-import { hasPendingRefund } from "../../payments/queries.ts";
+import { listJobRefunds } from "../../payments/queries.ts";
 import { getUser } from "../../users/queries.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
@@ -17,14 +17,15 @@ export async function getDispatchJob(
   const { db, clock } = context;
   const job = await getJob(context, dispatcher, jobId);
   const incidentReports = await listJobIncidentReports(db, jobId);
+  const refunds = await listJobRefunds(db, jobId);
 
   return {
     ...getFirstRow(await addAttentionItems(db, clock.now(), [job])),
     operatorContact: await getUser(db, job.operatorId),
     mechanicContact:
       job.mechanicId === null ? null : await getUser(db, job.mechanicId),
-    isRefundPending: await hasPendingRefund(db, jobId),
-    history: await getJobHistory(db, job, incidentReports),
+    isRefundPending: refunds.some((refund) => refund.status === "pending"),
+    history: await getJobHistory(db, job, incidentReports, refunds),
     incidentReports,
   };
 }

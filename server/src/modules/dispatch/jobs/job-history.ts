@@ -9,7 +9,11 @@ import {
 } from "../../change-requests/tables.ts";
 import type { IncidentReport } from "../../incident-reports/schemas.ts";
 import type { Job } from "../../jobs/view/job-schema.ts";
-import { payments, type PaymentRow } from "../../payments/tables.ts";
+import {
+  payments,
+  type PaymentRow,
+  type RefundRow,
+} from "../../payments/tables.ts";
 import { convertTenthsToHours } from "../../pricing/hours.ts";
 import type { JobHistoryEvent } from "./schemas.ts";
 
@@ -55,7 +59,22 @@ function createStatusEvents(job: Job): CandidateEvent[] {
   ];
 }
 
-function createDispatcherEvents(event: AuditEvent): CandidateEvent[] {
+/** A refund and its audit event are inserted in one transaction, so their timestamps are equal. */
+function findAuditedRefund(
+  event: AuditEvent,
+  refunds: RefundRow[],
+): RefundRow | undefined {
+  return refunds.find(
+    (refund) =>
+      event.action === "refund" &&
+      refund.createdAt.getTime() === event.createdAt.getTime(),
+  );
+}
+
+function createDispatcherEvents(
+  event: AuditEvent,
+  refunds: RefundRow[],
+): CandidateEvent[] {
   const type = EVENT_TYPES_BY_AUDIT_ACTION[event.action];
   return type
     ? [
@@ -64,6 +83,7 @@ function createDispatcherEvents(event: AuditEvent): CandidateEvent[] {
           occurredAt: event.createdAt,
           actorName: event.dispatcherName,
           note: event.reason,
+          refundStatus: findAuditedRefund(event, refunds)?.status,
         },
       ]
     : [];
@@ -114,6 +134,7 @@ export async function getJobHistory(
   db: Database,
   job: Job,
   incidentReports: IncidentReport[],
+  refunds: RefundRow[],
 ): Promise<JobHistoryEvent[]> {
   const auditEvents = await listJobAuditEvents(db, job.id);
   const changeRequestRows = await db
@@ -126,7 +147,9 @@ export async function getJobHistory(
     .where(eq(payments.jobId, job.id));
 
   // When a dispatcher changed the status, their audit event replaces the job's timestamp.
-  const dispatcherEvents = auditEvents.flatMap(createDispatcherEvents);
+  const dispatcherEvents = auditEvents.flatMap((event) =>
+    createDispatcherEvents(event, refunds),
+  );
   const statusEvents = createStatusEvents(job).filter(
     ({ type }) => !dispatcherEvents.some((event) => event.type === type),
   );

@@ -8,6 +8,7 @@ import {
   workSummarySchema,
 } from "../../jobs/schemas.ts";
 import { jobSchema } from "../../jobs/view/job-schema.ts";
+import { refundSchema } from "../../payments/schemas.ts";
 
 export const attentionReasonSchema = z
   .enum([
@@ -118,6 +119,7 @@ const jobHistoryEventSchema = z
       .optional()
       .describe("A payment's total, or a change request's added parts"),
     addHours: z.number().optional(),
+    refundStatus: refundSchema.shape.status.optional(),
   })
   .meta({ id: "JobHistoryEvent" });
 
