@@ -109,6 +109,9 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     "Заменены щётки → 28 В",
     "Αλλαγή ψηκτρών, 12 Ω",
     "Hawaiʻi, ⅕ turn",
+    "已更换电刷，测试正常。",
+    "タイヤを交換しました（P/N 23048）。",
+    "브러시 교체 완료, 28 V",
   ])("draws %s as typed", async (workSummary) => {
     const { job, operator } = await createJobWithWorkSummary(workSummary);
 
@@ -118,15 +121,15 @@ describe("GET /jobs/{id}/summary.pdf", () => {
   });
 
   it("draws a replacement character for each character that no font has", async () => {
-    const { job, operator } = await createJobWithWorkSummary("Tire 交換 done");
+    const { job, operator } = await createJobWithWorkSummary("Tire ยาง done");
 
     const [text] = await downloadPageTexts(operator, job);
 
-    expect(text).toContain("Tire \uFFFD\uFFFD done");
+    expect(text).toContain("Tire \uFFFD\uFFFD\uFFFD done");
   });
 
   it.each([
-    [{ problem: "起動発電機がオフラインです。" }, true],
+    [{ problem: "เครื่องยนต์สตาร์ทไม่ติด" }, true],
     [{ aircraftType: "طائرة" }, true],
     [{ text: "תודה רבה" }, true],
     [{ problem: "Стартер не работает.\n✓ 🔧" }, false],
@@ -148,6 +151,7 @@ describe("GET /jobs/{id}/summary.pdf", () => {
     ["capitals", "REMOVED AND REPLACED LH MAIN WHEEL ASSEMBLY. "],
     ["checklist lines", "Checked and torqued the fastener ✅\n"],
     ["Cyrillic", "Заменены щётки и очищен коллектор. "],
+    ["Chinese", "已更换电刷并清洁换向器，测试正常。"],
     ["one word", "0123456789abcdef"],
   ])(
     "fits all of a 4,000-character summary of %s on one page",

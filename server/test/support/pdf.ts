@@ -32,14 +32,24 @@ function readGlyphTexts(source, fontName) {
   );
 }
 
-function readPageText(source, contentId) {
+function readFonts(source) {
+  const fontNames = new Set(source.match(/(?<=\/)F\d+(?= \d+ 0 R)/g));
+  return new Map(
+    [...fontNames].map((fontName) => [
+      fontName,
+      readGlyphTexts(source, fontName),
+    ]),
+  );
+}
+
+function readPageText(source, contentId, glyphTextsByFont) {
   const runs = readStream(source, contentId).matchAll(
     /\/(F\d+) [\d.]+ Tf(.*?)ET/gs,
   );
 
   return [...runs]
     .flatMap(([, fontName, operators]) => {
-      const glyphTexts = readGlyphTexts(source, fontName);
+      const glyphTexts = glyphTextsByFont.get(fontName);
       const glyphIds = listHexStrings(operators).join("").match(/.{4}/g);
       return glyphIds.map((glyphId) => glyphTexts[parseInt(glyphId, 16)]);
     })
@@ -49,7 +59,9 @@ function readPageText(source, contentId) {
 /** The text drawn on each page, in drawing order and without line breaks. */
 export function extractPageTexts(pdf) {
   const source = pdf.toString("latin1");
+  const glyphTextsByFont = readFonts(source);
+
   return [...source.matchAll(/\/Contents (\d+) 0 R/g)].map(([, contentId]) =>
-    readPageText(source, contentId),
+    readPageText(source, contentId, glyphTextsByFont),
   );
 }

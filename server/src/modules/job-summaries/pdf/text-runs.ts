@@ -23,10 +23,28 @@ const FALLBACK_CHARACTERS = [
   "\u2000-\u209C\u20A0-\u20C0\u2100-\u215F\uFFFD", // Punctuation, currencies and fractions
 ].join("");
 
+/** Noto Sans SC. */
+const CHINESE_JAPANESE_CHARACTERS = [
+  "\u3001-\u303F\uFF01-\uFF9F", // Punctuation, full-width and half-width forms
+  "\u3041-\u3096\u3099-\u30FF", // Kana
+  "\u3400-\u4DB5\u4E00-\u9FEF", // Han
+].join("");
+
+/** Noto Sans KR. */
+const KOREAN_CHARACTERS = "\u3131-\u3163\uAC00-\uD7A3";
+
 const BRAND_TEXT_PATTERN = new RegExp(`^[${BRAND_CHARACTERS}]*$`, "u");
-const FALLBACK_RUN_PATTERN = new RegExp(`([${FALLBACK_CHARACTERS}]+)`, "u");
+const CHINESE_JAPANESE_PATTERN = new RegExp(
+  `[${CHINESE_JAPANESE_CHARACTERS}]`,
+  "u",
+);
+const KOREAN_PATTERN = new RegExp(`[${KOREAN_CHARACTERS}]`, "u");
+const FONT_RUN_PATTERN = new RegExp(
+  `([${FALLBACK_CHARACTERS}]+|[${CHINESE_JAPANESE_CHARACTERS}]+|[${KOREAN_CHARACTERS}]+)`,
+  "u",
+);
 const UNSUPPORTED_CHARACTER_PATTERN = new RegExp(
-  `\\p{Unassigned}|[^${BRAND_CHARACTERS}${FALLBACK_CHARACTERS}\\p{Emoji}\\p{Emoji_Component}]`,
+  `\\p{Unassigned}|[^${BRAND_CHARACTERS}${FALLBACK_CHARACTERS}${CHINESE_JAPANESE_CHARACTERS}${KOREAN_CHARACTERS}\\p{Emoji}\\p{Emoji_Component}]`,
   "gu",
 );
 
@@ -54,6 +72,18 @@ export function hasUnsupportedCharacters(text: string): boolean {
   return normalizeCharacters(text).search(UNSUPPORTED_CHARACTER_PATTERN) >= 0;
 }
 
+function selectFont(segment: string, brandFont: FontName): FontName {
+  if (CHINESE_JAPANESE_PATTERN.test(segment)) {
+    return "chineseJapanese";
+  }
+
+  if (KOREAN_PATTERN.test(segment)) {
+    return "korean";
+  }
+
+  return BRAND_TEXT_PATTERN.test(segment) ? brandFont : "fallback";
+}
+
 /** The fallback font also draws the adjacent Latin text, so that the font does not change within a word. */
 function splitByFont(text: string, brandFont: FontName): TextRun[] {
   if (EMOJI_RUN_PATTERN.test(text)) {
@@ -64,9 +94,9 @@ function splitByFont(text: string, brandFont: FontName): TextRun[] {
     return [{ text, font: brandFont }];
   }
 
-  return text.split(FALLBACK_RUN_PATTERN).map((segment) => ({
+  return text.split(FONT_RUN_PATTERN).map((segment) => ({
     text: segment,
-    font: BRAND_TEXT_PATTERN.test(segment) ? brandFont : "fallback",
+    font: selectFont(segment, brandFont),
   }));
 }
 

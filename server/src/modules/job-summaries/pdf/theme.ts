@@ -13,6 +13,10 @@ export const FONTS = {
   ),
   bold: readFont("plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf"),
   fallback: readFont("noto-sans/400Regular/NotoSans_400Regular.ttf"),
+  chineseJapanese: readFont(
+    "noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
+  ),
+  korean: readFont("noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf"),
   emoji: readFont("noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
 };
 
