@@ -26,7 +26,7 @@ const FALLBACK_CHARACTERS = [
 /** Noto Sans SC. */
 const CHINESE_JAPANESE_CHARACTERS = [
   "\u3001-\u303F\uFF01-\uFF9F", // Punctuation, full-width and half-width forms
-  "\u3041-\u3096\u3099-\u30FF", // Kana
+  "\u3041-\u3096\u309B-\u30FF", // Kana
   "\u3400-\u4DB5\u4E00-\u9FEF", // Han
 ].join("");
 
@@ -40,7 +40,7 @@ const CHINESE_JAPANESE_PATTERN = new RegExp(
 );
 const KOREAN_PATTERN = new RegExp(`[${KOREAN_CHARACTERS}]`, "u");
 const FONT_RUN_PATTERN = new RegExp(
-  `([${FALLBACK_CHARACTERS}]+|[${CHINESE_JAPANESE_CHARACTERS}]+|[${KOREAN_CHARACTERS}]+)`,
+  `([${FALLBACK_CHARACTERS}]+|[${CHINESE_JAPANESE_CHARACTERS}]+|[${KOREAN_CHARACTERS}][ ${KOREAN_CHARACTERS}]*)`,
   "u",
 );
 const UNSUPPORTED_CHARACTER_PATTERN = new RegExp(
