@@ -8,6 +8,7 @@ import {
   createProblemError,
   mockRoute,
 } from "../../../../test/support/mock-api";
+import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
 import { renderWithProviders } from "../../../../test/support/render";
 import { Button } from "../../../components/ui";
 import { usePostJobDraftStore } from "../../../store/post-job-draft";
@@ -29,7 +30,7 @@ function findPostButton() {
   return screen.findByRole("button", { name: "Post and alert 7 mechanics" });
 }
 
-async function openSavedDraft() {
+async function openSavedDraft(renderOptions = {}) {
   mockRoute("GET /airports/KDEN/coverage", { mechanicCount: 7 });
   mockRoute("POST /budgets/preview", createPrice());
   mockRoute("POST /photos", { key: "resumed-key" });
@@ -45,6 +46,7 @@ async function openSavedDraft() {
       <Stack.Screen name="PostJob" component={PostJobScreen} />
       <Stack.Screen name="Job" component={JobStub} />
     </Stack.Navigator>,
+    renderOptions,
   );
   await userEvent.press(screen.getByRole("button", { name: "Open form" }));
   await findPostButton();
@@ -85,21 +87,27 @@ it("posts every field, photo and the clientId of a saved version-1 draft", async
   });
 });
 
-it.each([
-  ["dueAt", "Pick a time in the future"],
-  ["photoKeys", "A photo is no longer available. Add it again."],
-])(
-  "returns to the step of %s when the server refuses it",
-  async (field, message) => {
-    mockFieldRefusal(field, message);
-    await openSavedDraft();
+it("returns to the step of a field that the server refuses", async () => {
+  const message = "A photo is no longer available. Add it again.";
+  mockFieldRefusal("photoKeys", message);
+  await openSavedDraft();
 
-    await userEvent.press(await findPostButton());
+  await userEvent.press(await findPostButton());
 
-    expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Step 2 of 3: Problem")).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Step 2 of 3: Problem")).toBeOnTheScreen();
+});
+
+it("asks for another time when the server refuses dueAt", async () => {
+  const deviceAdapters = createMockDeviceAdapters();
+  mockFieldRefusal("dueAt", "Pick a time in the future");
+  await openSavedDraft({ deviceAdapters });
+
+  await userEvent.press(await findPostButton());
+
+  await waitFor(() => expect(deviceAdapters.DateTimePicker).toHaveBeenCalled());
+  expect(screen.getByText("Pick a time in the future")).toBeOnTheScreen();
+});
 
 it("returns one step on the hardware back button", async () => {
   const addBackListener = jest.spyOn(BackHandler, "addEventListener");
