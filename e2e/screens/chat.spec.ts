@@ -89,3 +89,19 @@ test("empty, with a photo, and refused", async ({ server, openApp }) => {
   await tapButton(page, "View draft");
   await captureScreen(page, "chat/read-only-draft");
 });
+
+test("after the other party's deletion", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "paid",
+  );
+  await sendMessages(server, operator, job, ["Thanks for the quick work."]);
+  await operator.api.delete("/me");
+
+  const page = await openApp(mechanic, `/jobs/${job.id}/chat`);
+  await expect(
+    findText(page, "This job has no messages to show."),
+  ).toBeVisible();
+  await expect(findText(page, /read-only/)).toBeVisible();
+  await captureScreen(page, "chat/deleted-party");
+});

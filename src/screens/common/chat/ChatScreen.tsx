@@ -92,7 +92,7 @@ function Chat({
               message={
                 isWritable
                   ? `Send ${otherPartyName} a message or a photo about ${job.tailNumber}.`
-                  : "Nothing was sent on this job."
+                  : "This job has no messages to show."
               }
             />
           ) : (
