@@ -146,3 +146,19 @@ test("a refund", async ({ server, openApp }) => {
   await findText(page, "Refunded in full").scrollIntoViewIfNeeded();
   await captureScreen(page, "dispatch-jobs/job-refunded");
 });
+
+test("a declined refund", async ({ server, openApp }) => {
+  const { job } = await advanceJob(await createHiredJob(server), "paid");
+  await server.setPaymentProcessorMode("declines_refunds");
+
+  const page = await openApp(await createDispatcher(server), `/jobs/${job.id}`);
+  await tapButton(page, "Refund");
+  await fillField(page, "Reason", "The fault came back on the first start.");
+  await tapButton(findSheet(page), "Refund $650.00");
+  await expect(findSheet(page).getByRole("alert")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/refund-declined");
+
+  await tapButton(findSheet(page), "Not now");
+  await findText(page, "Refund failed").scrollIntoViewIfNeeded();
+  await captureScreen(page, "dispatch-jobs/job-refund-failed");
+});

@@ -14,6 +14,10 @@ export function createControls(host) {
   const paymentProcessorsByMode = {
     working: paymentProcessor,
     not_connected: undefined,
+    declines_refunds: {
+      ...paymentProcessor,
+      refundCharge: async () => ({ outcome: "declined" }),
+    },
     loses_charge_response: {
       ...paymentProcessor,
       async chargeCard(charge) {
