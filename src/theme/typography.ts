@@ -43,3 +43,13 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** At this size, $50,000.00 still fits one line of a card on a 390-point screen. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(
+    MAX_FONT_SCALE,
+    MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize,
+  );
+}

@@ -32,7 +32,7 @@ export function AirportCard({
           formatAirportLocation(airport),
           formatAirportTime(now, airport.timeZone),
         )}
-        trailing={
+        detail={
           <TextButton
             label="Change"
             accessibilityLabel="Change airport"

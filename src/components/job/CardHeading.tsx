@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useIsCompactWidth } from "../../hooks/useIsCompactWidth";
-import { Column, Row, Text } from "../ui";
+import { StackingRow, Text } from "../ui";
 
 interface CardHeadingProps {
   title: string;
@@ -19,16 +19,13 @@ export function CardHeading({
   const isCompact = useIsCompactWidth();
 
   return (
-    <Row gap="sm">
-      <Column gap="none" fill>
-        <Text variant={size === "large" && !isCompact ? "title" : "subheading"}>
-          {title}
-        </Text>
-        <Text variant="small" color="secondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
-      </Column>
-      {badge}
-    </Row>
+    <StackingRow gap="sm" trailing={badge}>
+      <Text variant={size === "large" && !isCompact ? "title" : "subheading"}>
+        {title}
+      </Text>
+      <Text variant="small" color="secondary" numberOfLines={2}>
+        {subtitle}
+      </Text>
+    </StackingRow>
   );
 }

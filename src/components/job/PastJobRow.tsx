@@ -40,7 +40,7 @@ export const PastJobRow = memo(function PastJobRow({
             label,
             formatDate(getEndTime(job), job.airport.timeZone),
           )}
-          trailing={
+          detail={
             paidPrice && (
               <Text variant="bodyStrong">
                 {formatCents(

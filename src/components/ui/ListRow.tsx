@@ -3,7 +3,8 @@ import { StyleSheet } from "react-native";
 import type { TextColor, Tone } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
-import { Column, Row } from "./layout";
+import { Row } from "./layout";
+import { StackingRow } from "./StackingRow";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -18,6 +19,8 @@ interface ListRowProps extends ListRowContent {
   titleColor?: TextColor;
   /** Shown before the title, for rows with no `icon`. */
   leading?: ReactNode;
+  /** An amount, badge or link. With large text it moves below the subtitle, unlike `trailing`. */
+  detail?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row a control with a chevron. */
   onPress?: () => void;
@@ -31,6 +34,7 @@ export function ListRow({
   tone,
   titleColor,
   leading,
+  detail,
   trailing,
   onPress,
   disabled,
@@ -39,7 +43,7 @@ export function ListRow({
     <Row>
       {leading}
       {icon && <IconTile icon={icon} tone={disabled ? "secondary" : tone} />}
-      <Column gap="none" fill>
+      <StackingRow trailing={detail} fill>
         <Text variant="bodyStrong" color={disabled ? "secondary" : titleColor}>
           {title}
         </Text>
@@ -48,7 +52,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-      </Column>
+      </StackingRow>
       {trailing}
       {onPress && !disabled && (
         <Icon name="chevron-forward" size={18} color="secondary" />

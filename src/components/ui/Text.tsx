@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from "react-native";
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   textColors,
   textVariants,
   type TextColor,
@@ -26,7 +26,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         textVariants[variant],
         { color: textColors[color], textAlign: align },

@@ -22,6 +22,7 @@ export * from "./RowGroup";
 export * from "./SectionLabel";
 export * from "./Sheet";
 export * from "./skeletons";
+export * from "./StackingRow";
 export * from "./StateMessage";
 export * from "./StatusBadge";
 export * from "./StepProgress";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { spacing, type Spacing } from "../../theme";
 
-interface LayoutProps extends ViewProps {
+export interface LayoutProps extends ViewProps {
   gap?: Spacing | "none";
   align?: ViewStyle["alignItems"];
   justify?: ViewStyle["justifyContent"];

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { JobEarning } from "../../../api/generated";
-import { CardInset, Column, Row, Text } from "../../../components/ui";
+import { CardInset, StackingRow, Text } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 
@@ -12,20 +12,18 @@ function JobEarningRow({ job }: { job: JobEarning }): ReactElement {
   const net = formatCents(job.mechanicNetCents);
 
   return (
-    <Row
+    <StackingRow
       accessible
       role="group"
       aria-label={`${label}: ${net}`}
       gap="sm"
       align="flex-start"
+      trailing={<Text variant="smallStrong">{net}</Text>}
     >
-      <Column fill>
-        <Text variant="small" color="secondary">
-          {label}
-        </Text>
-      </Column>
-      <Text variant="smallStrong">{net}</Text>
-    </Row>
+      <Text variant="small" color="secondary">
+        {label}
+      </Text>
+    </StackingRow>
   );
 }
 

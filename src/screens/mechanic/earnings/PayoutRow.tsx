@@ -28,12 +28,8 @@ function PayoutHeading({
     <ListRow
       title={formatCents(payout.amountCents)}
       subtitle={formatPayoutDate(payout.scheduledFor)}
-      trailing={
-        <>
-          <StatusBadge {...getPayoutBadge(payout)} />
-          {icon && <Icon name={icon} size={18} color="secondary" />}
-        </>
-      }
+      detail={<StatusBadge {...getPayoutBadge(payout)} />}
+      trailing={icon && <Icon name={icon} size={18} color="secondary" />}
     />
   );
 }

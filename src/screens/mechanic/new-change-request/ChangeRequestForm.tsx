@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { Job } from "../../../api/generated";
 import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
+import { FieldPair } from "../../../components/form/FieldPair";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
@@ -12,7 +13,7 @@ import {
   Screen,
   ScrollContent,
 } from "../../../components/screen";
-import { Banner, Button, Column, Row } from "../../../components/ui";
+import { Banner, Button, Column } from "../../../components/ui";
 import { enqueueEntry } from "../../../outbox/outbox-store";
 import {
   changeAmountsSchema,
@@ -83,33 +84,29 @@ export function ChangeRequestForm({
                 : "The operator has not answered your last change request yet."}
             </Banner>
           )}
-          <Row align="flex-start">
-            <Column fill>
-              <FormTextField
-                control={control}
-                name="amounts.addHours"
-                label="Added hours"
-                placeholder="0"
-                {...INPUT_PRESETS.hours}
-                returnKeyType="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus("amounts.addPartsCents")}
-              />
-            </Column>
-            <Column fill>
-              <FormTextField
-                control={control}
-                name="amounts.addPartsCents"
-                label="Added parts"
-                placeholder="0"
-                {...INPUT_PRESETS.money}
-                returnKeyType="next"
-                submitBehavior="submit"
-                onChangeText={setPartsText}
-                onSubmitEditing={() => form.setFocus("reason")}
-              />
-            </Column>
-          </Row>
+          <FieldPair>
+            <FormTextField
+              control={control}
+              name="amounts.addHours"
+              label="Added hours"
+              placeholder="0"
+              {...INPUT_PRESETS.hours}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus("amounts.addPartsCents")}
+            />
+            <FormTextField
+              control={control}
+              name="amounts.addPartsCents"
+              label="Added parts"
+              placeholder="0"
+              {...INPUT_PRESETS.money}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onChangeText={setPartsText}
+              onSubmitEditing={() => form.setFocus("reason")}
+            />
+          </FieldPair>
           {job.mode === "budget" && <BudgetHoursNote />}
           <FormTextField
             control={control}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { FieldPair } from "../../../components/form/FieldPair";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
-import { Column, Row } from "../../../components/ui";
 import type { QuoteFormControl } from "./quote-form-schema";
 
 interface LabourFieldsProps {
@@ -15,30 +15,26 @@ export function LabourFields({
 }: LabourFieldsProps): ReactElement {
   return (
     <>
-      <Row align="flex-start">
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="hours"
-            label="Hours"
-            {...INPUT_PRESETS.hours}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => onFocusField("rateCents")}
-          />
-        </Column>
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="rateCents"
-            label="Hourly rate"
-            {...INPUT_PRESETS.money}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => onFocusField("calloutCents")}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="hours"
+          label="Hours"
+          {...INPUT_PRESETS.hours}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => onFocusField("rateCents")}
+        />
+        <FormTextField
+          control={control}
+          name="rateCents"
+          label="Hourly rate"
+          {...INPUT_PRESETS.money}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => onFocusField("calloutCents")}
+        />
+      </FieldPair>
       <FormTextField
         control={control}
         name="calloutCents"

@@ -4,6 +4,7 @@ import type { Job } from "../../../api/generated";
 import { JobStatusBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { Card, Column, Text } from "../../../components/ui";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatDate } from "../../../utils/time";
@@ -15,6 +16,7 @@ export const AircraftJobCard = memo(function AircraftJobCard({
   job: Job;
 }): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card onPress={() => navigation.navigate("Job", { jobId: job.id })}>
@@ -25,7 +27,7 @@ export const AircraftJobCard = memo(function AircraftJobCard({
         )}
         subtitle={job.problem}
         badge={
-          <Column gap="sm" align="flex-end">
+          <Column gap="sm" align={isLargeText ? "flex-start" : "flex-end"}>
             <JobStatusBadge job={job} />
             {job.price && job.paymentStatus === "captured" && (
               <Text variant="bodyStrong">

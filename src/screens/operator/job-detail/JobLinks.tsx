@@ -58,7 +58,7 @@ export function JobLinks({ job }: { job: Job }): ReactElement | null {
           tone="emphasis"
           title="Pay"
           subtitle={describePayment(job)}
-          trailing={
+          detail={
             <Text variant="bodyStrong">
               {formatCents(job.price.totalCents)}
             </Text>

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import type { JobQuote } from "../../../../api/generated";
 import {
   formatArrivalTime,
@@ -47,7 +48,7 @@ export function QuoteCard({
             {formatArrivalTime(quote.etaAt, timeZone, nowMs)}
           </Text>
         </Column>
-        <Column gap="none" align="flex-end">
+        <Column gap="none" align="flex-end" style={styles.price}>
           <Text variant="subheading" color="emphasis">
             {formatCents(quote.price.totalCents)}
           </Text>
@@ -71,3 +72,6 @@ export function QuoteCard({
     </Card>
   );
 }
+
+// The price stays at the right edge when it wraps to its own line.
+const styles = StyleSheet.create({ price: { flexGrow: 1 } });
