@@ -145,6 +145,12 @@ test("a refund", async ({ server, openApp }) => {
   await tapButton(findSheet(page), "Refund $650.00");
   await findText(page, "Refunded in full").scrollIntoViewIfNeeded();
   await captureScreen(page, "dispatch-jobs/job-refunded");
+
+  await findText(
+    page,
+    "The fault came back on the first start.",
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, "dispatch-jobs/job-refunded-history");
 });
 
 test("a declined refund", async ({ server, openApp }) => {

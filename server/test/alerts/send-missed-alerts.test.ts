@@ -51,13 +51,15 @@ describe("send_missed_alerts", () => {
   it("repeats an update of alertedMechanicCount that failed after the alert was stored", async () => {
     const { job, operator } = await createPostedBudgetJob();
     const mechanic = await createApprovedMechanic();
-    interceptNextQuery('"alerted_mechanic_count" = greatest', () =>
-      Promise.reject(new Error("connection terminated")),
-    );
+    const rejectQuery = vi
+      .fn()
+      .mockRejectedValue(new Error("connection terminated"));
+    interceptNextQuery('"alerted_mechanic_count" = greatest', rejectQuery);
 
     await runMissedAlertsTask(mechanic);
     await runRetries();
 
+    expect(rejectQuery).toHaveBeenCalledOnce();
     expect(await fetchJob(operator, job)).toMatchObject({
       alertedMechanicCount: 1,
     });

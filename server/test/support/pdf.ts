@@ -32,7 +32,7 @@ function readGlyphTexts(source, fontName) {
   );
 }
 
-function readFonts(source) {
+function readGlyphTextsByFont(source) {
   const fontNames = new Set(source.match(/(?<=\/)F\d+(?= \d+ 0 R)/g));
   return new Map(
     [...fontNames].map((fontName) => [
@@ -59,7 +59,7 @@ function readPageText(source, contentId, glyphTextsByFont) {
 /** The text drawn on each page, in drawing order and without line breaks. */
 export function extractPageTexts(pdf) {
   const source = pdf.toString("latin1");
-  const glyphTextsByFont = readFonts(source);
+  const glyphTextsByFont = readGlyphTextsByFont(source);
 
   return [...source.matchAll(/\/Contents (\d+) 0 R/g)].map(([, contentId]) =>
     readPageText(source, contentId, glyphTextsByFont),

@@ -107,6 +107,7 @@ it("asks for another time when the server refuses dueAt", async () => {
 
   await waitFor(() => expect(deviceAdapters.DateTimePicker).toHaveBeenCalled());
   expect(screen.getByText("Pick a time in the future")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Step 2 of 3: Problem")).toBeOnTheScreen();
 });
 
 it("returns one step on the hardware back button", async () => {

@@ -39,6 +39,7 @@ const CHINESE_JAPANESE_PATTERN = new RegExp(
   "u",
 );
 const KOREAN_PATTERN = new RegExp(`[${KOREAN_CHARACTERS}]`, "u");
+// A Korean run includes its spaces, so that a sentence is drawn as one run.
 const FONT_RUN_PATTERN = new RegExp(
   `([${FALLBACK_CHARACTERS}]+|[${CHINESE_JAPANESE_CHARACTERS}]+|[${KOREAN_CHARACTERS}][ ${KOREAN_CHARACTERS}]*)`,
   "u",
