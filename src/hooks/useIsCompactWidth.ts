@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useScaledWindowWidth } from "./useScaledWindowWidth";
 
 const MIN_REGULAR_WIDTH = 360;
 
 /** True on a small phone, or when large text leaves as little room. */
 export function useIsCompactWidth(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWindowWidth() < MIN_REGULAR_WIDTH;
 }

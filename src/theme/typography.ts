@@ -44,8 +44,8 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** At this size, $50,000.00 still fits one line of a card on a 390-point screen. */
-const MAX_SCALED_FONT_SIZE = 44;
+/** At this size, $50,000.00 still fits one line of a card on a 320-point screen. */
+const MAX_SCALED_FONT_SIZE = 40;
 
 export function getMaxFontScale(variant: TextVariant): number {
   return Math.min(

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import {
   colors,
   dimensions,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   radii,
   spacing,
   textColors,
@@ -71,7 +71,7 @@ export function TextInputField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale(textVariant)}
           placeholderTextColor={textColors.secondary}
           selectionColor={colors.accentFill}
           onFocus={(event) => {

@@ -38,7 +38,7 @@ export function LevelCard({ terms, profile }: LevelCardProps): ReactElement {
         tone={isCurrent ? "accent" : "secondary"}
         title={LEVEL_LABELS[terms.level]}
         subtitle={describeRequirements(terms)}
-        trailing={isCurrent && <StatusBadge label="Your level" tone="accent" />}
+        detail={isCurrent && <StatusBadge label="Your level" tone="accent" />}
       />
       <ValueRow label="Fee" value={`${terms.feePercent}%`} />
       <ValueRow

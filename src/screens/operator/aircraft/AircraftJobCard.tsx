@@ -3,8 +3,7 @@ import { memo, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { JobStatusBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
-import { Card, Column, Text } from "../../../components/ui";
-import { useIsLargeText } from "../../../hooks/useIsLargeText";
+import { Card, ValueRow } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatDate } from "../../../utils/time";
@@ -16,7 +15,6 @@ export const AircraftJobCard = memo(function AircraftJobCard({
   job: Job;
 }): ReactElement {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
 
   return (
     <Card onPress={() => navigation.navigate("Job", { jobId: job.id })}>
@@ -26,17 +24,11 @@ export const AircraftJobCard = memo(function AircraftJobCard({
           job.airport.displayCode,
         )}
         subtitle={job.problem}
-        badge={
-          <Column gap="sm" align={isLargeText ? "flex-start" : "flex-end"}>
-            <JobStatusBadge job={job} />
-            {job.price && job.paymentStatus === "captured" && (
-              <Text variant="bodyStrong">
-                {formatCents(job.price.totalCents)}
-              </Text>
-            )}
-          </Column>
-        }
+        badge={<JobStatusBadge job={job} />}
       />
+      {job.price && job.paymentStatus === "captured" && (
+        <ValueRow label="Total" value={formatCents(job.price.totalCents)} />
+      )}
     </Card>
   );
 });
