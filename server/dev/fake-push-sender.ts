@@ -1,7 +1,4 @@
-import type {
-  PushData,
-  PushSender,
-} from "../src/modules/notifications/push-sender.ts";
+import type { PushData, PushSender } from "../src/vendors/push-sender.ts";
 
 export interface RecordedPush {
   title: string;

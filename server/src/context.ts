@@ -3,8 +3,8 @@ import type { Logger } from "pino";
 import type { ServerConfig } from "./config.ts";
 import type { Database } from "./db/database.ts";
 import type { Mailer } from "./mail/mailer.ts";
-import type { PushSender } from "./modules/notifications/push-sender.ts";
-import type { PaymentProcessor } from "./modules/payments/payment-processor.ts";
+import type { PushSender } from "./vendors/push-sender.ts";
+import type { PaymentProcessor } from "./vendors/payment-processor.ts";
 import type { RateLimiter } from "./rate-limit/rate-limiter.ts";
 import type { Emitter } from "./realtime/emitter.ts";
 

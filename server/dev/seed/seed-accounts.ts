@@ -1,15 +1,15 @@
 import { getFirstRow } from "../../src/db/database.ts";
-import type { Actor } from "../../src/modules/auth/authenticate-user.ts";
+import type { Actor } from "../../src/services/auth/authenticate-user.ts";
 import { approveMechanic } from "../../src/modules/dispatch/mechanics/approve-mechanic.ts";
 import { rejectMechanic } from "../../src/modules/dispatch/mechanics/reject-mechanic.ts";
 import { suspendMechanic } from "../../src/modules/dispatch/mechanics/suspend-mechanic.ts";
 import { editProfile } from "../../src/modules/mechanics/edit-profile.ts";
-import type { ApplicationInput } from "../../src/modules/mechanics/schemas.ts";
+import type { ApplicationInput } from "../../src/views/mechanics/schemas.ts";
 import { submitApplication } from "../../src/modules/mechanics/submit-application.ts";
 import { connectPayoutAccount } from "../../src/modules/payouts/connect-payout-account.ts";
 import { createDispatcher } from "../../src/modules/users/dispatcher-accounts.ts";
 import { pickRole } from "../../src/modules/users/pick-role.ts";
-import { users, type UserRow } from "../../src/modules/users/tables.ts";
+import { users, type UserRow } from "../../src/db/schema/users.ts";
 import { updateAccount } from "../../src/modules/users/update-account.ts";
 import { DAY_MS, MINUTE_MS } from "../../src/utils/time.ts";
 import type { TestAccount } from "../dev-routes.ts";

@@ -1,6 +1,6 @@
 import type { ServerConfig } from "../../src/config.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
-import { users } from "../../src/modules/users/tables.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createFakePaymentProcessor } from "../../test/fakes/fake-payment-processor.ts";
 import { createAdjustableClock } from "../adjustable-clock.ts";

@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { createOpenApiDocument } from "../http/openapi.ts";
-import { eventSchemas, routes } from "../modules/registry.ts";
+import { eventSchemas, routes } from "../registry.ts";
 
 const document = createOpenApiDocument(routes, eventSchemas);
 await writeFile(

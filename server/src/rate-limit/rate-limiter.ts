@@ -6,7 +6,7 @@ import type { RateLimit, RateLimitName } from "../config.ts";
 import { ApiError } from "../errors.ts";
 import { hashText } from "../utils/hash.ts";
 import { MINUTE_MS, SECOND_MS } from "../utils/time.ts";
-import { rateLimits } from "./tables.ts";
+import { rateLimits } from "../db/schema/rate-limits.ts";
 
 /** Counters are stored in PostgreSQL, so a limit holds across processes. */
 export interface RateLimiter {

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../context.ts";
 import { reportError } from "../http/problem.ts";
-import { authenticateUser } from "../modules/auth/authenticate-user.ts";
+import { authenticateUser } from "../services/auth/authenticate-user.ts";
 import type { SocketEvent } from "./define-socket-event.ts";
 import type { IoServer } from "./socket-server.ts";
 

@@ -5,7 +5,7 @@ import {
   authenticateUser,
   type AllowedRoles,
   type SessionUser,
-} from "../modules/auth/authenticate-user.ts";
+} from "../services/auth/authenticate-user.ts";
 
 export type Acknowledgement =
   { ok: true; data?: unknown } | { ok: false; error: Problem };

@@ -1,7 +1,7 @@
 import { and, gt, sql } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { definePreparedQuery, isAnyOfIds } from "../db/prepared-query.ts";
-import { sessions } from "../modules/auth/tables.ts";
+import { sessions } from "../db/schema/auth.ts";
 import type { IoServer } from "./socket-server.ts";
 
 const SESSION_CHECK_INTERVAL_MS = 10_000;

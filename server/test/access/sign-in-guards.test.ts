@@ -1,6 +1,6 @@
 import supertest from "supertest";
 import { describe, expect, it, onTestFinished } from "vitest";
-import { signInCodes } from "../../src/modules/auth/tables.ts";
+import { signInCodes } from "../../src/db/schema/auth.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createEmailAddress, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { payments } from "../../src/modules/payments/tables.ts";
+import { payments } from "../../src/db/schema/payments.ts";
 import { addAircraft, listAircraft } from "../factories/aircraft.ts";
 import {
   createCancelledJob,

@@ -4,10 +4,10 @@ import { describe, expect, it } from "vitest";
 import {
   calculateDistanceNm,
   estimateDriveMinutes,
-} from "../../src/modules/airports/distance.ts";
+} from "../../src/domain/airports/distance.ts";
 import { loadAirports } from "../../src/modules/airports/load-airports.ts";
-import { findAirport } from "../../src/modules/airports/queries.ts";
-import { airports } from "../../src/modules/airports/tables.ts";
+import { findAirport } from "../../src/services/airports/queries.ts";
+import { airports } from "../../src/db/schema/airports.ts";
 import { context } from "../support/test-server.ts";
 
 const { db } = context;

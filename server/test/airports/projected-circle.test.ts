@@ -3,8 +3,8 @@ import { describe, expect, it } from "vitest";
 import {
   calculateDistanceNm,
   createProjectedCircle,
-} from "../../src/modules/airports/distance.ts";
-import { airports } from "../../src/modules/airports/tables.ts";
+} from "../../src/domain/airports/distance.ts";
+import { airports } from "../../src/db/schema/airports.ts";
 import { context } from "../support/test-server.ts";
 
 describe("createProjectedCircle", () => {

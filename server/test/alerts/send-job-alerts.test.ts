@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { sendJobAlerts } from "../../src/modules/alerts/send-job-alerts.ts";
-import { jobs } from "../../src/modules/jobs/tables.ts";
+import { jobs } from "../../src/db/schema/jobs.ts";
 import { startServer } from "../../src/start-server.ts";
 import {
   createCancelledJob,

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { purgeExpiredCredentials } from "../../src/modules/auth/purge-expired-credentials.ts";
-import { sessions } from "../../src/modules/auth/tables.ts";
+import { sessions } from "../../src/db/schema/auth.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createOperator,

@@ -1,8 +1,8 @@
 import { eq, getTableColumns } from "drizzle-orm";
 import { expect, it } from "vitest";
 import { packColumns, packJoinedColumns } from "../../src/db/packed-columns.ts";
-import { jobs } from "../../src/modules/jobs/tables.ts";
-import { mechanicProfiles } from "../../src/modules/mechanics/tables.ts";
+import { jobs } from "../../src/db/schema/jobs.ts";
+import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { createDoneJob, createPostedBudgetJob } from "../factories/jobs.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
 import { context } from "../support/test-server.ts";

@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 import { TEST_ACCOUNTS } from "../../dev/seed/accounts.ts";
 import { seedDatabaseIfEmpty } from "../../dev/seed/seed-database.ts";
-import { jobs, jobStatus } from "../../src/modules/jobs/tables.ts";
-import { users } from "../../src/modules/users/tables.ts";
+import { jobs, jobStatus } from "../../src/db/schema/jobs.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { createOperator } from "../factories/users.ts";
 import { clock, config, context } from "../support/test-server.ts";
 

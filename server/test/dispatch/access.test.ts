@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { routes } from "../../src/modules/registry.ts";
+import { routes } from "../../src/registry.ts";
 import { createUser } from "../factories/users.ts";
 
 const dispatchRoutes = routes.filter((route) =>

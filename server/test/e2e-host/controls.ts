@@ -1,5 +1,5 @@
 import { createDispatcher } from "../../src/modules/users/dispatcher-accounts.ts";
-import { tasks } from "../../src/modules/registry.ts";
+import { tasks } from "../../src/registry.ts";
 import { importWeather } from "../../src/modules/weather/import-weather.ts";
 import { startServer } from "../../src/start-server.ts";
 import {

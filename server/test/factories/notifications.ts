@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { runInTransaction } from "../../src/db/transaction.ts";
-import { notifyUsers } from "../../src/modules/notifications/notify-users.ts";
+import { notifyUsers } from "../../src/services/notifications/notify-users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { context, waitForIdleQueue } from "../support/test-server.ts";
 

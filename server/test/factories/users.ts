@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
-import { findAirport } from "../../src/modules/airports/queries.ts";
-import { insertSession } from "../../src/modules/auth/queries.ts";
-import { mechanicProfiles } from "../../src/modules/mechanics/tables.ts";
-import { notifications } from "../../src/modules/notifications/tables.ts";
-import { users } from "../../src/modules/users/tables.ts";
+import { findAirport } from "../../src/services/airports/queries.ts";
+import { insertSession } from "../../src/services/auth/queries.ts";
+import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
+import { notifications } from "../../src/db/schema/notifications.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { createHttpClient } from "../support/clients.ts";
 import { clock, context } from "../support/test-server.ts";
 

@@ -3,7 +3,7 @@ import type {
   PaymentProcessor,
   ProcessorOperation,
   ProcessorResult,
-} from "../../src/modules/payments/payment-processor.ts";
+} from "../../src/vendors/payment-processor.ts";
 
 export const CAPTURED_CARD_NUMBER = "4242424242424242";
 export const DECLINED_CARD_NUMBER = "4000000000000002";

@@ -1,5 +1,5 @@
 import { setTimeout } from "node:timers/promises";
-import { RECONCILE_AFTER_MS } from "../../src/modules/payments/reconciliation.ts";
+import { RECONCILE_AFTER_MS } from "../../src/services/payments/reconciliation.ts";
 
 /** Long enough for reconciliation to void the operation's key first. */
 const REQUEST_DELAY_MS = 2 * RECONCILE_AFTER_MS;

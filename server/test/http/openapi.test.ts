@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { createOpenApiDocument } from "../../src/http/openapi.ts";
-import { eventSchemas, routes } from "../../src/modules/registry.ts";
+import { eventSchemas, routes } from "../../src/registry.ts";
 
 it("gives every route a unique operationId", () => {
   const operationIds = routes.map((route) => route.operationId);

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { runInTransaction } from "../../src/db/transaction.ts";
-import { mechanicProfiles } from "../../src/modules/mechanics/tables.ts";
+import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createMatchedBudgetJob,

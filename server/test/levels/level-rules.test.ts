@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import {
   calculateLevel,
   getLevelProgress,
-} from "../../src/modules/mechanics/levels.ts";
+} from "../../src/domain/mechanics/levels.ts";
 
 describe("calculateLevel", () => {
   it.each([

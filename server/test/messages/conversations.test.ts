@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { messages } from "../../src/modules/messages/tables.ts";
+import { messages } from "../../src/db/schema/messages.ts";
 import { createMatchedBudgetJob } from "../factories/jobs.ts";
 import { sendMessage, sendMessages } from "../factories/messages.ts";
 import { fetchUnreadCounts } from "../factories/notifications.ts";

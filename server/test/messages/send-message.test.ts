@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { messages } from "../../src/modules/messages/tables.ts";
+import { messages } from "../../src/db/schema/messages.ts";
 import { createMatchedBudgetJob, postCancellation } from "../factories/jobs.ts";
 import {
   createMessagePacket,

@@ -1,6 +1,6 @@
 /** Sends any HTTP operation or socket event by name. A name can end in `/<variant>`, which selects a scenario. */
 import openApiDocument from "../../openapi.json" with { type: "json" };
-import { socketEvents } from "../../src/modules/registry.ts";
+import { socketEvents } from "../../src/registry.ts";
 import { createImage } from "../factories/photos.ts";
 import {
   createApprovedMechanic,

@@ -3,7 +3,7 @@ import { createLogger } from "../../src/logger.ts";
 import {
   awaitProcessorResult,
   PROCESSOR_TIMEOUT_MS,
-} from "../../src/modules/payments/call-processor.ts";
+} from "../../src/services/payments/call-processor.ts";
 
 it("treats a processor call that exceeds the timeout as unknown", async () => {
   vi.useFakeTimers();

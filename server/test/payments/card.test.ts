@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { cardSchema } from "../../src/modules/payments/card.ts";
+import { cardSchema } from "../../src/domain/payments/card.ts";
 import { createCard } from "../factories/payment-methods.ts";
 
 it.each([

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { auditEvents } from "../../src/modules/audit/tables.ts";
+import { auditEvents } from "../../src/db/schema/audit.ts";
 import { reconcileRefunds } from "../../src/modules/payments/reconcile-refunds.ts";
 import { createDoneJob, fetchJob } from "../factories/jobs.ts";
 import {

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { getNextPayoutDate } from "../../src/modules/payouts/payout-dates.ts";
+import { getNextPayoutDate } from "../../src/domain/payouts/payout-dates.ts";
 
 // 2027-01-04 is a Monday.
 it.each([

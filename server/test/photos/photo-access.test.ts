@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { auditEvents } from "../../src/modules/audit/tables.ts";
-import { attachPhotos } from "../../src/modules/photos/attach-photos.ts";
+import { auditEvents } from "../../src/db/schema/audit.ts";
+import { attachPhotos } from "../../src/services/photos/attach-photos.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createMatchedBudgetJob,

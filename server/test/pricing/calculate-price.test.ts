@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { calculatePrice } from "../../src/modules/pricing/calculate-price.ts";
+import { calculatePrice } from "../../src/domain/pricing/calculate-price.ts";
 
 const QUOTED_TERMS = {
   labour: { hoursTenths: 30, rateCents: 10_000 },

@@ -4,14 +4,14 @@ import { LIMITS } from "../../src/limits.ts";
 import {
   createChangeAmounts,
   getTermsAfterChange,
-} from "../../src/modules/change-requests/change-amounts.ts";
-import { calculatePriceChange } from "../../src/modules/change-requests/change-request-view.ts";
-import { getAgreedPriceTerms } from "../../src/modules/jobs/job-price.ts";
-import { calculatePrice } from "../../src/modules/pricing/calculate-price.ts";
+} from "../../src/views/change-requests/change-amounts.ts";
+import { calculatePriceChange } from "../../src/views/change-requests/change-request-view.ts";
+import { getAgreedPriceTerms } from "../../src/domain/jobs/job-price.ts";
+import { calculatePrice } from "../../src/domain/pricing/calculate-price.ts";
 import {
   convertHoursToTenths,
   createHoursSchema,
-} from "../../src/modules/pricing/hours.ts";
+} from "../../src/domain/pricing/hours.ts";
 
 fc.configureGlobal({ seed: 20_270_109, numRuns: 500 });
 

@@ -1,7 +1,7 @@
 import supertest from "supertest";
 import { afterAll, describe, expect, it } from "vitest";
 import { DEFAULT_RATE_LIMITS } from "../../src/config.ts";
-import { signInCodes } from "../../src/modules/auth/tables.ts";
+import { signInCodes } from "../../src/db/schema/auth.ts";
 import {
   createMatchedBudgetJob,
   createPostedBudgetJob,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { runInTransaction } from "../../src/db/transaction.ts";
-import { withdrawOfferedQuotes } from "../../src/modules/quotes/withdraw-offered-quotes.ts";
+import { withdrawOfferedQuotes } from "../../src/services/quotes/withdraw-offered-quotes.ts";
 import {
   createCompetingQuote,
   createHiredJob,

@@ -1,5 +1,5 @@
 import { onTestFinished, vi } from "vitest";
-import { RECONCILE_AFTER_MS } from "../../src/modules/payments/reconciliation.ts";
+import { RECONCILE_AFTER_MS } from "../../src/services/payments/reconciliation.ts";
 import { clock, context, paymentProcessor } from "./test-server.ts";
 import { waitUntil } from "./wait-until.ts";
 

@@ -2,7 +2,7 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { beforeEach, describe, expect, it } from "vitest";
 import { importWeather } from "../../src/modules/weather/import-weather.ts";
-import { weatherObservations } from "../../src/modules/weather/tables.ts";
+import { weatherObservations } from "../../src/db/schema/weather.ts";
 import { createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { clock, config, context } from "../support/test-server.ts";

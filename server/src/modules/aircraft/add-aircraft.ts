@@ -1,8 +1,11 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { lockActiveUser } from "../users/lock-user.ts";
-import { getAircraft, upsertAircraft } from "./queries.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import {
+  getAircraft,
+  upsertAircraft,
+} from "../../services/aircraft/queries.ts";
 import type { AddAircraftInput, Aircraft } from "./schemas.ts";
 
 /** The tail number is the idempotency key, so the request needs no `clientId`. */

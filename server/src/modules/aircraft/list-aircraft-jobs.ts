@@ -1,15 +1,15 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { jobs } from "../jobs/tables.ts";
-import type { Job } from "../jobs/view/job-schema.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
 import {
   defineJobListQuery,
   fetchJobPage,
   isOwnedByViewer,
-} from "../jobs/view/list-jobs.ts";
-import { getAircraft } from "./queries.ts";
+} from "../../views/jobs/list-jobs.ts";
+import { getAircraft } from "../../services/aircraft/queries.ts";
 
 const aircraftJobsQuery = defineJobListQuery("list_aircraft_jobs", [
   isOwnedByViewer,

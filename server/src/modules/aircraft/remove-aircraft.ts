@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { aircraft } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { aircraft } from "../../db/schema/aircraft.ts";
 
 /** Succeeds when no row matches, so a repeated request is harmless. The aircraft's jobs stay. */
 export async function removeAircraft(

@@ -1,10 +1,10 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { jobPageSchema } from "../jobs/view/job-schema.ts";
+import { jobPageSchema } from "../../views/jobs/job-schema.ts";
 import { addAircraft } from "./add-aircraft.ts";
 import { listAircraftJobs } from "./list-aircraft-jobs.ts";
-import { getAircraft, listAircraft } from "./queries.ts";
+import { getAircraft, listAircraft } from "../../services/aircraft/queries.ts";
 import { removeAircraft } from "./remove-aircraft.ts";
 import {
   addAircraftSchema,

@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import { aircraftTypeSchema, tailNumberSchema } from "../jobs/schemas.ts";
+import {
+  aircraftTypeSchema,
+  tailNumberSchema,
+} from "../../domain/jobs/schemas.ts";
 
 export const aircraftSchema = z
   .object({

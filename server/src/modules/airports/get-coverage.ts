@@ -2,10 +2,13 @@ import { count, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { isMechanicAlertable } from "../mechanics/eligibility.ts";
-import { mechanicProfiles, type Qualification } from "../mechanics/tables.ts";
-import { getAirport } from "./queries.ts";
-import type { Coverage } from "./schemas.ts";
+import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
+import {
+  mechanicProfiles,
+  type Qualification,
+} from "../../db/schema/mechanics.ts";
+import { getAirport } from "../../services/airports/queries.ts";
+import type { Coverage } from "../../domain/airports/schemas.ts";
 
 const airportPosition = {
   lat: sql`${sql.placeholder("lat")}::float`,

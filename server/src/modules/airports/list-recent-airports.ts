@@ -1,11 +1,11 @@
 import { desc, eq, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { jobs } from "../jobs/tables.ts";
-import { airportSelection } from "./queries.ts";
-import type { RecentAirports } from "./schemas.ts";
-import { airports } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import type { RecentAirports } from "../../domain/airports/schemas.ts";
+import { airports } from "../../db/schema/airports.ts";
 
 const MAX_AIRPORT_COUNT = 5;
 

@@ -3,14 +3,14 @@ import { defineRoute } from "../../http/define-route.ts";
 import {
   qualificationListSchema,
   qualificationSchema,
-} from "../mechanics/qualification-schemas.ts";
+} from "../../domain/mechanics/qualification-schemas.ts";
 import { getCoverage } from "./get-coverage.ts";
 import { listRecentAirports } from "./list-recent-airports.ts";
 import {
   coverageSchema,
   icaoParamsSchema,
   recentAirportsSchema,
-} from "./schemas.ts";
+} from "../../domain/airports/schemas.ts";
 
 // Express parses a parameter that occurs once as a string, and a repeated one as an array.
 const coverageQuerySchema = z.object({

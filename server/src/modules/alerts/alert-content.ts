@@ -1,6 +1,6 @@
 import { createExcerpt, formatCentsCompact } from "../../utils/format.ts";
-import { jobs, type JobRow, type Urgency } from "../jobs/tables.ts";
-import type { NotificationEvent } from "../notifications/schemas.ts";
+import { jobs, type JobRow, type Urgency } from "../../db/schema/jobs.ts";
+import type { NotificationEvent } from "../../domain/notifications/schemas.ts";
 
 const URGENCY_LABELS: Record<Urgency, string> = {
   aog_now: "AOG now",

@@ -1,10 +1,10 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { assertOpenToCandidate } from "../jobs/job-access.ts";
-import { checkEligibility, lockJob } from "../jobs/queries.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { jobViewers } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { assertOpenToCandidate } from "../../domain/jobs/job-access.ts";
+import { checkEligibility, lockJob } from "../../services/jobs/queries.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { jobViewers } from "../../db/schema/alerts.ts";
 
 export async function recordJobView(
   context: ServerContext,

@@ -4,12 +4,12 @@ import {
   createDeliveries,
   deliverySelection,
   type Delivery,
-} from "../notifications/find-deliveries.ts";
+} from "../../services/notifications/find-deliveries.ts";
 import {
   createNotificationsInsert,
   getInsertParameters,
-} from "../notifications/queries.ts";
-import type { NotificationEvent } from "../notifications/schemas.ts";
+} from "../../services/notifications/queries.ts";
+import type { NotificationEvent } from "../../domain/notifications/schemas.ts";
 
 const storeAlertsQuery = definePreparedQuery((db) =>
   createNotificationsInsert(db)

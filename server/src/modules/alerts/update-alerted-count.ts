@@ -2,12 +2,12 @@ import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { jobs } from "../jobs/tables.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import {
   jobChangeSelection,
   publishJobChange,
-} from "../jobs/writes/publish-job-change.ts";
-import { notifications } from "../notifications/tables.ts";
+} from "../../services/jobs/publish-job-change.ts";
+import { notifications } from "../../db/schema/notifications.ts";
 
 const jobIdPlaceholder = sql.placeholder("jobId");
 

@@ -1,6 +1,6 @@
 import { lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { sessions, signInCodes } from "./tables.ts";
+import { sessions, signInCodes } from "../../db/schema/auth.ts";
 
 export async function purgeExpiredCredentials({
   db,

@@ -7,7 +7,7 @@ import {
   generateCode,
   hashCode,
 } from "./sign-in-code.ts";
-import { signInCodes } from "./tables.ts";
+import { signInCodes } from "../../db/schema/auth.ts";
 
 function createCodeEmail(to: string, code: string): Email {
   return {

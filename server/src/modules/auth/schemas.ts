@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { emailSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
-import { userSchema } from "../users/schemas.ts";
+import { userSchema } from "../../domain/users/schemas.ts";
 
 const INVALID_FORMAT_MESSAGE = `Enter the ${LIMITS.signInCodeLength}-digit code`;
 

@@ -3,11 +3,11 @@ import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
-import { users, type UserRow } from "../users/tables.ts";
-import { insertSession } from "./queries.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
+import { insertSession } from "../../services/auth/queries.ts";
 import type { VerifyCodeInput } from "./schemas.ts";
 import { hashCode, MAX_CODE_ATTEMPTS } from "./sign-in-code.ts";
-import { signInCodes } from "./tables.ts";
+import { signInCodes } from "../../db/schema/auth.ts";
 
 interface Session {
   token: string;

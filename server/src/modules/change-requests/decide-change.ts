@@ -4,18 +4,21 @@ import type { Database } from "../../db/database.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
 import { formatCents } from "../../utils/format.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { getPriceRates } from "../jobs/job-price.ts";
-import { lockJob } from "../jobs/queries.ts";
-import { jobs } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { getUser } from "../users/queries.ts";
-import { getTermsAfterChange } from "./change-amounts.ts";
-import { createChangeRequestView } from "./change-request-view.ts";
-import type { ChangeRequest } from "./schemas.ts";
-import { changeRequests, type ChangeRequestRow } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getPriceRates } from "../../domain/jobs/job-price.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { getUser } from "../../services/users/queries.ts";
+import { getTermsAfterChange } from "../../views/change-requests/change-amounts.ts";
+import { createChangeRequestView } from "../../views/change-requests/change-request-view.ts";
+import type { ChangeRequest } from "../../views/change-requests/schemas.ts";
+import {
+  changeRequests,
+  type ChangeRequestRow,
+} from "../../db/schema/change-requests.ts";
 
 async function getReceivedChangeRequest(
   db: Database,

@@ -6,23 +6,29 @@ import { createConflictError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
 import { createExcerpt, formatCents } from "../../utils/format.ts";
 import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { getPriceRates } from "../jobs/job-price.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import {
   createStatusConflictError,
   IN_PROGRESS_STATUSES,
-} from "../jobs/lifecycle.ts";
-import { lockJobAsParty } from "../jobs/queries.ts";
-import type { JobRow } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { findJobPayment } from "../payments/queries.ts";
-import { getUser } from "../users/queries.ts";
-import { createChangeAmounts } from "./change-amounts.ts";
-import { createChangeRequestView } from "./change-request-view.ts";
-import type { ChangeRequest, RequestChangeInput } from "./schemas.ts";
-import { changeRequests, type ChangeRequestRow } from "./tables.ts";
+} from "../../domain/jobs/lifecycle.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { findJobPayment } from "../../services/payments/queries.ts";
+import { getUser } from "../../services/users/queries.ts";
+import { createChangeAmounts } from "../../views/change-requests/change-amounts.ts";
+import { createChangeRequestView } from "../../views/change-requests/change-request-view.ts";
+import type {
+  ChangeRequest,
+  RequestChangeInput,
+} from "../../views/change-requests/schemas.ts";
+import {
+  changeRequests,
+  type ChangeRequestRow,
+} from "../../db/schema/change-requests.ts";
 
 function assertOpenForChanges(
   job: JobRow,

@@ -1,9 +1,9 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { priceChangeSchema } from "../pricing/price-change-view.ts";
+import { priceChangeSchema } from "../../views/pricing/price-change-view.ts";
 import { decideChange } from "./decide-change.ts";
-import { listChangeRequests } from "./list-change-requests.ts";
+import { listChangeRequests } from "../../views/change-requests/list-change-requests.ts";
 import { previewChange } from "./preview-change.ts";
 import { requestChange } from "./request-change.ts";
 import {
@@ -11,7 +11,7 @@ import {
   changeRequestSchema,
   previewChangeSchema,
   requestChangeSchema,
-} from "./schemas.ts";
+} from "../../views/change-requests/schemas.ts";
 
 export const changeRequestRoutes = [
   defineRoute({

@@ -1,7 +1,7 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
-import { listAuditEvents } from "../audit/queries.ts";
-import { auditEventPageSchema } from "../audit/schemas.ts";
+import { listAuditEvents } from "../../views/audit/queries.ts";
+import { auditEventPageSchema } from "../../views/audit/schemas.ts";
 import { dispatchJobRoutes } from "./jobs/routes.ts";
 import { dispatchMechanicRoutes } from "./mechanics/routes.ts";
 

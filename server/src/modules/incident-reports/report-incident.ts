@@ -3,16 +3,22 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { lockJobAsParty } from "../jobs/queries.ts";
-import type { JobRow } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { lockActiveUser } from "../users/lock-user.ts";
-import { notifyDispatchers } from "../users/notify-dispatchers.ts";
-import { getIncidentReport, isReportedBy } from "./queries.ts";
-import type { IncidentReport, ReportIncidentInput } from "./schemas.ts";
-import { incidentReports } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { notifyDispatchers } from "../../services/users/notify-dispatchers.ts";
+import {
+  getIncidentReport,
+  isReportedBy,
+} from "../../views/incident-reports/queries.ts";
+import type {
+  IncidentReport,
+  ReportIncidentInput,
+} from "../../views/incident-reports/schemas.ts";
+import { incidentReports } from "../../db/schema/incident-reports.ts";
 
 /** Returns the report's id. */
 async function createIncidentReport(

@@ -2,15 +2,15 @@ import { and, eq, isNull } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import { recordAuditEvent } from "../audit/record-audit-event.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { lockJob } from "../jobs/queries.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { getIncidentReport } from "./queries.ts";
-import type { IncidentReport } from "./schemas.ts";
-import { incidentReports } from "./tables.ts";
+import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { getIncidentReport } from "../../views/incident-reports/queries.ts";
+import type { IncidentReport } from "../../views/incident-reports/schemas.ts";
+import { incidentReports } from "../../db/schema/incident-reports.ts";
 
 export async function resolveIncidentReport(
   context: ServerContext,

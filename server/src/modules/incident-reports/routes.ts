@@ -1,7 +1,7 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { listOwnIncidentReports } from "./queries.ts";
+import { listOwnIncidentReports } from "../../views/incident-reports/queries.ts";
 import { reportIncident } from "./report-incident.ts";
 import { resolveIncidentReport } from "./resolve-incident-report.ts";
 import {
@@ -9,7 +9,7 @@ import {
   incidentReportSchema,
   reportIncidentSchema,
   resolveIncidentReportSchema,
-} from "./schemas.ts";
+} from "../../views/incident-reports/schemas.ts";
 
 export const incidentReportRoutes = [
   defineRoute({

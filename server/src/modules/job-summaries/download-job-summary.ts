@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { getJobSummary } from "./get-job-summary.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { getJobSummary } from "../../views/job-summaries/get-job-summary.ts";
 import { formatFileName } from "./pdf/content.ts";
 import { renderSummaryPdf } from "./pdf/render-summary-pdf.ts";
 

@@ -1,8 +1,8 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
 import { downloadJobSummary } from "./download-job-summary.ts";
-import { getJobSummary } from "./get-job-summary.ts";
-import { jobSummarySchema } from "./schemas.ts";
+import { getJobSummary } from "../../views/job-summaries/get-job-summary.ts";
+import { jobSummarySchema } from "../../views/job-summaries/schemas.ts";
 
 export const jobSummaryRoutes = [
   defineRoute({

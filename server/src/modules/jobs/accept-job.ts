@@ -1,14 +1,14 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { assertOpenToCandidate } from "./job-access.ts";
-import { formatJobLabel } from "./job-label.ts";
-import { checkEligibility, getJobRow } from "./queries.ts";
-import { getJob } from "./view/get-job.ts";
-import type { Job } from "./view/job-schema.ts";
-import { assignMechanic } from "./writes/assign-mechanic.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { assertOpenToCandidate } from "../../domain/jobs/job-access.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { checkEligibility, getJobRow } from "../../services/jobs/queries.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 
 /** Throws the reason why the assignment matched no row, unless the mechanic had already won the job. */
 async function assertAlreadyAssigned(

@@ -1,11 +1,11 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { lockJobAsParty } from "./queries.ts";
-import { getJob } from "./view/get-job.ts";
-import type { Job } from "./view/job-schema.ts";
-import { markJobCancelled } from "./writes/mark-job-cancelled.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { markJobCancelled } from "../../services/jobs/mark-job-cancelled.ts";
 
 export async function cancelJob(
   context: ServerContext,

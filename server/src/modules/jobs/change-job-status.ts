@@ -1,17 +1,17 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { clampDate } from "../../utils/time.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { formatJobLabel } from "./job-label.ts";
-import { assertTransitionAllowed } from "./lifecycle.ts";
-import { lockJobAsParty } from "./queries.ts";
-import type { ChangeJobStatusInput } from "./schemas.ts";
-import type { JobRow } from "./tables.ts";
-import { getJob } from "./view/get-job.ts";
-import type { Job } from "./view/job-schema.ts";
-import { markJobDone } from "./writes/mark-job-done.ts";
-import { updateJob } from "./writes/update-job.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { ChangeJobStatusInput } from "../../domain/jobs/schemas.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { markJobDone } from "../../services/jobs/mark-job-done.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 
 const TIMESTAMP_COLUMNS = {
   en_route: "enRouteAt",

@@ -1,13 +1,13 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { markOfferedQuotesLost } from "../quotes/mark-offered-quotes-lost.ts";
-import { formatJobLabel } from "./job-label.ts";
-import { isTransitionAllowed } from "./lifecycle.ts";
-import { lockJob } from "./queries.ts";
-import { jobs } from "./tables.ts";
-import { updateJob } from "./writes/update-job.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { markOfferedQuotesLost } from "../../services/quotes/mark-offered-quotes-lost.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { isTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 
 const MAX_JOBS_PER_RUN = 500;
 

@@ -9,20 +9,20 @@ import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
 import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
 import { addMilliseconds } from "../../utils/time.ts";
-import { createAircraftUpsertClause } from "../aircraft/queries.ts";
-import { resolveAirportField } from "../airports/queries.ts";
-import { enqueueAlertRoundExpression } from "../alerts/enqueue-alert-round.ts";
+import { createAircraftUpsertClause } from "../../services/aircraft/queries.ts";
+import { resolveAirportField } from "../../services/airports/queries.ts";
+import { enqueueAlertRoundExpression } from "../../services/alerts/enqueue-alert-round.ts";
 import {
   createUnauthenticatedError,
   type Actor,
-} from "../auth/authenticate-user.ts";
-import { attachPhotos } from "../photos/attach-photos.ts";
-import { selectActiveUser } from "../users/queries.ts";
-import { POSTED_JOB_LIFETIME_MS } from "./lifecycle.ts";
-import type { PostJobInput } from "./schemas.ts";
-import { jobs, type JobRow } from "./tables.ts";
-import { getJob } from "./view/get-job.ts";
-import type { Job } from "./view/job-schema.ts";
+} from "../../services/auth/authenticate-user.ts";
+import { attachPhotos } from "../../services/photos/attach-photos.ts";
+import { selectActiveUser } from "../../services/users/queries.ts";
+import { POSTED_JOB_LIFETIME_MS } from "../../domain/jobs/lifecycle.ts";
+import type { PostJobInput } from "../../domain/jobs/schemas.ts";
+import { jobs, type JobRow } from "../../db/schema/jobs.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
 
 type StoredRequest = Pick<JobRow, "id" | "requestHash">;
 

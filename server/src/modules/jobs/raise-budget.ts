@@ -2,12 +2,12 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError, createFieldError } from "../../errors.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { assertJobPosted } from "./job-access.ts";
-import { lockJobAsParty } from "./queries.ts";
-import { getJob } from "./view/get-job.ts";
-import type { Job } from "./view/job-schema.ts";
-import { startAlertRound } from "./writes/start-alert-round.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { assertJobPosted } from "../../domain/jobs/job-access.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { startAlertRound } from "../../services/jobs/start-alert-round.ts";
 
 export async function raiseBudget(
   context: ServerContext,

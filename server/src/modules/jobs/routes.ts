@@ -12,10 +12,10 @@ import {
   jobListQuerySchema,
   postJobSchema,
   raiseBudgetSchema,
-} from "./schemas.ts";
-import { getJob } from "./view/get-job.ts";
-import { jobPageSchema, jobSchema } from "./view/job-schema.ts";
-import { listNearbyJobs, listOwnJobs } from "./view/list-jobs.ts";
+} from "../../domain/jobs/schemas.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import { jobPageSchema, jobSchema } from "../../views/jobs/job-schema.ts";
+import { listNearbyJobs, listOwnJobs } from "../../views/jobs/list-jobs.ts";
 
 export const jobRoutes = [
   defineRoute({

@@ -1,6 +1,6 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { jobSchema } from "../jobs/view/job-schema.ts";
+import { jobSchema } from "../../views/jobs/job-schema.ts";
 import { locationSharingSchema, updateLocationSchema } from "./schemas.ts";
 import { setLocationSharing } from "./set-location-sharing.ts";
 import { updateLocation } from "./update-location.ts";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, timestampInputSchema } from "../../http/field-schemas.ts";
-import { jobLocationSchema } from "./location-view.ts";
+import { jobLocationSchema } from "../../views/locations/location-view.ts";
 
 export const locationSharingSchema = z
   .object({ enabled: z.boolean() })

@@ -1,13 +1,16 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { createStatusConflictError } from "../jobs/lifecycle.ts";
-import { lockJobAsParty } from "../jobs/queries.ts";
-import { getJob } from "../jobs/view/get-job.ts";
-import type { Job } from "../jobs/view/job-schema.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { deleteJobLocation, isLocationShared } from "./queries.ts";
-import { jobLocations } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { createStatusConflictError } from "../../domain/jobs/lifecycle.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import {
+  deleteJobLocation,
+  isLocationShared,
+} from "../../services/locations/queries.ts";
+import { jobLocations } from "../../db/schema/locations.ts";
 
 export async function setLocationSharing(
   context: ServerContext,

@@ -3,15 +3,15 @@ import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import { calculateDistanceNm } from "../airports/distance.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { jobPosition, lockJobAsParty } from "../jobs/queries.ts";
-import { jobs } from "../jobs/tables.ts";
-import { hasJobAccess } from "../mechanics/has-job-access.ts";
-import { addTravelEstimate } from "./location-view.ts";
-import { isLocationShared } from "./queries.ts";
+import { calculateDistanceNm } from "../../domain/airports/distance.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { jobPosition, lockJobAsParty } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { addTravelEstimate } from "../../views/locations/location-view.ts";
+import { isLocationShared } from "../../services/locations/queries.ts";
 import type { LocationEvent, LocationPacket } from "./schemas.ts";
-import { jobLocations } from "./tables.ts";
+import { jobLocations } from "../../db/schema/locations.ts";
 
 // The row exists only while sharing is on, so this needs no status check and no job lock.
 const updatePositionQuery = definePreparedQuery((db) => {

@@ -1,18 +1,21 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { attachPhotos } from "../photos/attach-photos.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import {
   createDeclarationChanges,
   hasNewQualification,
   resolveBaseColumns,
 } from "./profile-changes.ts";
-import { getMechanicProfile } from "./profile-view.ts";
-import { lockExistingProfile } from "./queries.ts";
-import type { MechanicProfile, UpdateProfileInput } from "./schemas.ts";
-import { requestReview } from "./writes/request-review.ts";
-import { updateProfile } from "./writes/update-profile.ts";
+import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
+import { lockExistingProfile } from "../../services/mechanics/queries.ts";
+import type {
+  MechanicProfile,
+  UpdateProfileInput,
+} from "../../views/mechanics/schemas.ts";
+import { requestReview } from "./request-review.ts";
+import { updateProfile } from "../../services/mechanics/update-profile.ts";
 
 export async function editProfile(
   context: ServerContext,

@@ -1,7 +1,10 @@
 import type { Database } from "../../db/database.ts";
-import { resolveAirportField } from "../airports/queries.ts";
-import type { MechanicProfileRow, Qualification } from "./tables.ts";
-import type { ProfileChanges } from "./writes/update-profile.ts";
+import { resolveAirportField } from "../../services/airports/queries.ts";
+import type {
+  MechanicProfileRow,
+  Qualification,
+} from "../../db/schema/mechanics.ts";
+import type { ProfileChanges } from "../../services/mechanics/update-profile.ts";
 
 export async function resolveBaseColumns(
   db: Database,

@@ -1,13 +1,13 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { editProfile } from "./edit-profile.ts";
-import { levelPageSchema } from "./level-schemas.ts";
-import { LEVEL_TERMS, LEVELS } from "./levels.ts";
-import { getMechanicProfile } from "./profile-view.ts";
+import { levelPageSchema } from "../../domain/mechanics/level-schemas.ts";
+import { LEVEL_TERMS, LEVELS } from "../../domain/mechanics/levels.ts";
+import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
 import {
   applicationSchema,
   mechanicProfileSchema,
   updateProfileSchema,
-} from "./schemas.ts";
+} from "../../views/mechanics/schemas.ts";
 import { submitApplication } from "./submit-application.ts";
 
 export const mechanicRoutes = [

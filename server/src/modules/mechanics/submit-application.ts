@@ -1,27 +1,33 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { listJobsInProgress } from "../jobs/jobs-in-progress.ts";
-import { attachPhotos } from "../photos/attach-photos.ts";
-import { withdrawOfferedQuotes } from "../quotes/withdraw-offered-quotes.ts";
-import { lockActiveUser } from "../users/lock-user.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { listJobsInProgress } from "../../services/jobs/jobs-in-progress.ts";
+import { attachPhotos } from "../../services/photos/attach-photos.ts";
+import { withdrawOfferedQuotes } from "../../services/quotes/withdraw-offered-quotes.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
 import {
   createDeclarationChanges,
   hasNewQualification,
   resolveBaseColumns,
 } from "./profile-changes.ts";
-import { getMechanicProfile } from "./profile-view.ts";
-import { lockMechanicProfile } from "./queries.ts";
+import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
 import {
   ID_IMAGE_FIELDS,
   IDENTITY_FIELDS,
   type ApplicationInput,
   type MechanicProfile,
-} from "./schemas.ts";
-import { mechanicProfiles, type MechanicProfileRow } from "./tables.ts";
-import { notifyReviewers, requestReview } from "./writes/request-review.ts";
-import { updateProfile, type ProfileChanges } from "./writes/update-profile.ts";
+} from "../../views/mechanics/schemas.ts";
+import {
+  mechanicProfiles,
+  type MechanicProfileRow,
+} from "../../db/schema/mechanics.ts";
+import { notifyReviewers, requestReview } from "./request-review.ts";
+import {
+  updateProfile,
+  type ProfileChanges,
+} from "../../services/mechanics/update-profile.ts";
 
 async function returnToPending(
   transaction: Transaction,

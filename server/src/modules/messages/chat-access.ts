@@ -3,14 +3,17 @@ import type { Database } from "../../db/database.ts";
 import { packColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { isJobParty } from "../jobs/job-access.ts";
-import { selectOtherPartyId } from "../jobs/queries.ts";
-import { createStatusConflictError } from "../jobs/lifecycle.ts";
-import { jobs, type JobRow } from "../jobs/tables.ts";
-import { mechanicProfiles, type MechanicStatus } from "../mechanics/tables.ts";
-import { selectActiveUser } from "../users/queries.ts";
-import { users } from "../users/tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { isJobParty } from "../../domain/jobs/job-access.ts";
+import { selectOtherPartyId } from "../../services/jobs/queries.ts";
+import { createStatusConflictError } from "../../domain/jobs/lifecycle.ts";
+import { jobs, type JobRow } from "../../db/schema/jobs.ts";
+import {
+  mechanicProfiles,
+  type MechanicStatus,
+} from "../../db/schema/mechanics.ts";
+import { selectActiveUser } from "../../services/users/queries.ts";
+import { users } from "../../db/schema/users.ts";
 
 const chatJobSelection = {
   id: jobs.id,

@@ -2,14 +2,14 @@ import { and, asc, desc, eq, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { rowLimitPlaceholder, type Page } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
 import { assertChatAccess } from "./chat-access.ts";
 import {
   MAX_SEQUENCE,
   type Message,
   type MessageListQuery,
-} from "./schemas.ts";
-import { messages } from "./tables.ts";
+} from "../../views/messages/schemas.ts";
+import { messages } from "../../db/schema/messages.ts";
 
 function defineMessageListQuery(
   statementName: string,

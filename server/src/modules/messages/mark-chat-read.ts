@@ -2,11 +2,11 @@ import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { markMessageNotificationRead } from "../notifications/message-notification.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { markMessageNotificationRead } from "../../services/notifications/message-notification.ts";
 import { assertChatAccess } from "./chat-access.ts";
-import { MAX_SEQUENCE } from "./schemas.ts";
-import { conversations } from "./tables.ts";
+import { MAX_SEQUENCE } from "../../views/messages/schemas.ts";
+import { conversations } from "../../db/schema/messages.ts";
 
 const advanceReadSequenceQuery = definePreparedQuery((db) =>
   db

@@ -1,11 +1,11 @@
 import type { Transaction } from "../../db/transaction.ts";
 import { createExcerpt } from "../../utils/format.ts";
-import { isJobParty } from "../jobs/job-access.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
+import { isJobParty } from "../../domain/jobs/job-access.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import type { Chat } from "./chat-access.ts";
-import { messageSchema } from "./schemas.ts";
-import type { MessageRow } from "./tables.ts";
+import { messageSchema } from "../../views/messages/schemas.ts";
+import type { MessageRow } from "../../db/schema/messages.ts";
 
 /** Emits `message:new` to the parties and notifies the recipient. `chat` is the sender's view. */
 export async function publishMessage(

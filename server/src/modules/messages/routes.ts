@@ -3,13 +3,13 @@ import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
 import { listMessages } from "./list-messages.ts";
 import { markChatRead } from "./mark-chat-read.ts";
-import { listConversations } from "./queries.ts";
+import { listConversations } from "../../views/messages/queries.ts";
 import {
   conversationPageSchema,
   markChatReadSchema,
   messageListQuerySchema,
   messagePageSchema,
-} from "./schemas.ts";
+} from "../../views/messages/schemas.ts";
 
 export const messageRoutes = [
   defineRoute({

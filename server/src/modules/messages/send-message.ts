@@ -4,14 +4,17 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { isChatWritable } from "../jobs/allowed-actions.ts";
-import { attachPhotos } from "../photos/attach-photos.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { isChatWritable } from "../../domain/jobs/allowed-actions.ts";
+import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { lockChat } from "./chat-access.ts";
 import { publishMessage } from "./publish-message.ts";
-import type { Message, SendMessageInput } from "./schemas.ts";
+import type {
+  Message,
+  SendMessageInput,
+} from "../../views/messages/schemas.ts";
 import { storeMessage } from "./store-message.ts";
-import { messages, type MessageRow } from "./tables.ts";
+import { messages, type MessageRow } from "../../db/schema/messages.ts";
 
 const storedMessageQuery = definePreparedQuery((db) =>
   db

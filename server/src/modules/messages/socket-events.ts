@@ -1,5 +1,8 @@
 import { defineSocketEvent } from "../../realtime/define-socket-event.ts";
-import { messageSchema, sendMessageSchema } from "./schemas.ts";
+import {
+  messageSchema,
+  sendMessageSchema,
+} from "../../views/messages/schemas.ts";
 import { sendMessage } from "./send-message.ts";
 
 export const messageSocketEvents = [

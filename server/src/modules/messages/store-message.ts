@@ -2,9 +2,13 @@ import { getTableColumns, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { packColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
-import { selectActiveUser } from "../users/queries.ts";
-import { conversations, messages, type MessageRow } from "./tables.ts";
+import { createUnauthenticatedError } from "../../services/auth/authenticate-user.ts";
+import { selectActiveUser } from "../../services/users/queries.ts";
+import {
+  conversations,
+  messages,
+  type MessageRow,
+} from "../../db/schema/messages.ts";
 
 const jobId = sql.placeholder("jobId");
 const senderId = sql.placeholder("senderId");

@@ -1,9 +1,9 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { isVisibleToRecipient } from "./queries.ts";
-import { notifications } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { isVisibleToRecipient } from "../../services/notifications/queries.ts";
+import { notifications } from "../../db/schema/notifications.ts";
 
 export async function markNotificationRead(
   { db, clock }: ServerContext,

@@ -6,10 +6,10 @@ import type { TaskAttempt } from "../../queue/define-task.ts";
 import {
   enqueueNotificationEmails,
   type FailedPush,
-} from "./enqueue-fallbacks.ts";
-import { findDeliveries } from "./find-deliveries.ts";
-import { sendPush } from "./send-push.ts";
-import { notifications } from "./tables.ts";
+} from "../../services/notifications/enqueue-fallbacks.ts";
+import { findDeliveries } from "../../services/notifications/find-deliveries.ts";
+import { sendPush } from "../../services/notifications/send-push.ts";
+import { notifications } from "../../db/schema/notifications.ts";
 
 /** The task has more attempts than this, so that a crash during the last retry does not lose the email. */
 const PUSH_RETRY_COUNT = 3;

@@ -1,7 +1,10 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { getUnreadCounts, listNotifications } from "./inbox-queries.ts";
+import {
+  getUnreadCounts,
+  listNotifications,
+} from "../../views/notifications/inbox-queries.ts";
 import {
   markAllNotificationsRead,
   markNotificationRead,
@@ -10,7 +13,7 @@ import {
   notificationPageSchema,
   pushTokenSchema,
   unreadCountsSchema,
-} from "./schemas.ts";
+} from "../../domain/notifications/schemas.ts";
 import { setPushToken } from "./set-push-token.ts";
 
 export const notificationRoutes = [

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { findDeliveries } from "./find-deliveries.ts";
+import { findDeliveries } from "../../services/notifications/find-deliveries.ts";
 
 export async function sendNotificationEmail(
   context: ServerContext,

@@ -1,8 +1,8 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { SessionUser } from "../auth/authenticate-user.ts";
-import { sessions } from "../auth/tables.ts";
+import type { SessionUser } from "../../services/auth/authenticate-user.ts";
+import { sessions } from "../../db/schema/auth.ts";
 
 /** A push token belongs to one session, so registering it removes it from any other. */
 export function setPushToken(

@@ -1,5 +1,5 @@
 import { defineTask } from "../../queue/define-task.ts";
-import { deliverNotifications } from "./deliver-notifications.ts";
+import { deliverNotifications } from "../../services/notifications/deliver-notifications.ts";
 import { retryPush } from "./retry-push.ts";
 import { sendNotificationEmail } from "./send-notification-email.ts";
 

@@ -1,14 +1,17 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { awaitProcessorResult, getPaymentProcessor } from "./call-processor.ts";
-import { PAYMENT_FAILURES } from "./payment-failures.ts";
-import { getPayment } from "./queries.ts";
-import type { PayJobRequest } from "./schemas.ts";
-import type { PaymentRow } from "./tables.ts";
-import { settlePayment } from "./writes/settle-payment.ts";
-import { startPayment } from "./writes/start-payment.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import {
+  awaitProcessorResult,
+  getPaymentProcessor,
+} from "../../services/payments/call-processor.ts";
+import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
+import { getPayment } from "../../services/payments/queries.ts";
+import type { PayJobRequest } from "../../views/payments/schemas.ts";
+import type { PaymentRow } from "../../db/schema/payments.ts";
+import { settlePayment } from "./settle-payment.ts";
+import { startPayment } from "./start-payment.ts";
 
 interface ChargeAttempt {
   paymentId: string;

@@ -1,19 +1,19 @@
 import { and, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { getJobRow } from "../jobs/queries.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { PAYMENT_FAILURES } from "./payment-failures.ts";
-import type { ProcessorResult } from "./payment-processor.ts";
-import { MAX_BATCH_SIZE } from "./process-batch.ts";
-import { isPaymentPending } from "./queries.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getJobRow } from "../../services/jobs/queries.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
+import type { ProcessorResult } from "../../vendors/payment-processor.ts";
+import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
+import { isPaymentPending } from "../../services/payments/queries.ts";
 import {
   getReconciliationCutoff,
   reconcileOperations,
-} from "./reconciliation.ts";
-import { payments, type PaymentRow } from "./tables.ts";
-import { settlePayment } from "./writes/settle-payment.ts";
+} from "../../services/payments/reconciliation.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+import { settlePayment } from "./settle-payment.ts";
 
 /** The operator's request has ended, so a failure is reported by notification. */
 async function settleUnconfirmedPayment(

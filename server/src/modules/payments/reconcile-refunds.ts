@@ -1,19 +1,19 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { getJobRow } from "../jobs/queries.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { REFUND_FAILURE_TEXT } from "./payment-failures.ts";
-import type { ProcessorResult } from "./payment-processor.ts";
-import { MAX_BATCH_SIZE } from "./process-batch.ts";
-import { getPayment } from "./queries.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getJobRow } from "../../services/jobs/queries.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { REFUND_FAILURE_TEXT } from "../../domain/payments/payment-failures.ts";
+import type { ProcessorResult } from "../../vendors/payment-processor.ts";
+import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
+import { getPayment } from "../../services/payments/queries.ts";
 import {
   getReconciliationCutoff,
   reconcileOperations,
-} from "./reconciliation.ts";
-import { refunds, type RefundRow } from "./tables.ts";
-import { settleRefund } from "./writes/settle-refund.ts";
+} from "../../services/payments/reconciliation.ts";
+import { refunds, type RefundRow } from "../../db/schema/payments.ts";
+import { settleRefund } from "./settle-refund.ts";
 
 /** The dispatcher's request has ended, so a failure is reported by notification. */
 async function settleUnconfirmedRefund(

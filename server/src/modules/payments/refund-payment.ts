@@ -3,15 +3,18 @@ import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import { recordAuditEvent } from "../audit/record-audit-event.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { lockJob } from "../jobs/queries.ts";
-import { awaitProcessorResult, getPaymentProcessor } from "./call-processor.ts";
-import { REFUND_FAILURE_TEXT } from "./payment-failures.ts";
-import { findJobPayment } from "./queries.ts";
-import type { Refund } from "./schemas.ts";
-import { refunds, type RefundRow } from "./tables.ts";
-import { settleRefund } from "./writes/settle-refund.ts";
+import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import {
+  awaitProcessorResult,
+  getPaymentProcessor,
+} from "../../services/payments/call-processor.ts";
+import { REFUND_FAILURE_TEXT } from "../../domain/payments/payment-failures.ts";
+import { findJobPayment } from "../../services/payments/queries.ts";
+import type { Refund } from "../../views/payments/schemas.ts";
+import { refunds, type RefundRow } from "../../db/schema/payments.ts";
+import { settleRefund } from "./settle-refund.ts";
 
 interface StartedRefund {
   refund: RefundRow;

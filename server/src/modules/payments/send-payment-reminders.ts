@@ -2,13 +2,13 @@ import { and, isNull, lte, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { lockJob } from "../jobs/queries.ts";
-import { jobs } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { MAX_BATCH_SIZE } from "./process-batch.ts";
-import { findJobPayment } from "./queries.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
+import { findJobPayment } from "../../services/payments/queries.ts";
 
 const REMIND_AFTER_DONE_MS = DAY_MS;
 

@@ -3,12 +3,12 @@ import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
 import { formatCents } from "../../utils/format.ts";
-import { formatAirportTime } from "../airports/airport-time.ts";
-import { airports } from "../airports/tables.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { jobs, type JobRow } from "../jobs/tables.ts";
-import { users } from "../users/tables.ts";
-import { payments, type PaymentRow } from "./tables.ts";
+import { formatAirportTime } from "../../domain/airports/airport-time.ts";
+import { airports } from "../../db/schema/airports.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { jobs, type JobRow } from "../../db/schema/jobs.ts";
+import { users } from "../../db/schema/users.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 
 function formatReceipt(
   payment: PaymentRow,

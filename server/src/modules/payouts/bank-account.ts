@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { nameSchema } from "../../http/field-schemas.ts";
-import { createDigitsSchema } from "../payments/card.ts";
+import { createDigitsSchema } from "../../domain/payments/card.ts";
 
 const ROUTING_DIGIT_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
 

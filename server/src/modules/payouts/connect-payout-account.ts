@@ -6,13 +6,13 @@ import {
   createConflictError,
   createFieldError,
 } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { mechanicProfiles } from "../mechanics/tables.ts";
-import { awaitProcessorResult } from "../payments/call-processor.ts";
-import type { BankAccount } from "../payments/payment-processor.ts";
-import { getEarnings } from "./get-earnings.ts";
-import type { Earnings } from "./schemas.ts";
-import { scheduleHeldEarnings } from "./writes/schedule-earnings.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { awaitProcessorResult } from "../../services/payments/call-processor.ts";
+import type { BankAccount } from "../../vendors/payment-processor.ts";
+import { getEarnings } from "../../views/payouts/get-earnings.ts";
+import type { Earnings } from "../../views/payouts/schemas.ts";
+import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
 
 /** Returns the processor's id for the account. */
 async function registerBankAccount(

@@ -1,13 +1,13 @@
 import { and, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { MAX_BATCH_SIZE } from "../payments/process-batch.ts";
+import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
 import {
   getReconciliationCutoff,
   reconcileOperations,
-} from "../payments/reconciliation.ts";
-import { isPayoutScheduled } from "./queries.ts";
-import { payouts } from "./tables.ts";
-import { settlePayout } from "./writes/settle-payout.ts";
+} from "../../services/payments/reconciliation.ts";
+import { isPayoutScheduled } from "../../services/payouts/queries.ts";
+import { payouts } from "../../db/schema/payouts.ts";
+import { settlePayout } from "./settle-payout.ts";
 
 export async function reconcilePayouts(context: ServerContext): Promise<void> {
   const unconfirmedPayouts = await context.db

@@ -2,9 +2,12 @@ import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { bankAccountSchema } from "./bank-account.ts";
 import { connectPayoutAccount } from "./connect-payout-account.ts";
-import { getEarnings } from "./get-earnings.ts";
-import { listPayouts } from "./list-payouts.ts";
-import { earningsSchema, payoutPageSchema } from "./schemas.ts";
+import { getEarnings } from "../../views/payouts/get-earnings.ts";
+import { listPayouts } from "../../views/payouts/list-payouts.ts";
+import {
+  earningsSchema,
+  payoutPageSchema,
+} from "../../views/payouts/schemas.ts";
 
 export const payoutRoutes = [
   defineRoute({

@@ -4,11 +4,14 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import {
   awaitProcessorResult,
   getPaymentProcessor,
-} from "../payments/call-processor.ts";
-import { MAX_BATCH_SIZE, processBatch } from "../payments/process-batch.ts";
-import { lockPayeeProfile } from "./queries.ts";
-import { payouts, type PayoutRow } from "./tables.ts";
-import { settlePayout } from "./writes/settle-payout.ts";
+} from "../../services/payments/call-processor.ts";
+import {
+  MAX_BATCH_SIZE,
+  processBatch,
+} from "../../services/payments/process-batch.ts";
+import { lockPayeeProfile } from "../../services/payouts/queries.ts";
+import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
+import { settlePayout } from "./settle-payout.ts";
 
 type DuePayout = Pick<PayoutRow, "id" | "mechanicId">;
 

@@ -2,12 +2,12 @@ import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import { recordAuditEvent } from "../audit/record-audit-event.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
+import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
 import { canViewPhoto } from "./photo-access.ts";
-import { readPhotoFile } from "./photo-files.ts";
+import { readPhotoFile } from "../../services/photos/photo-files.ts";
 import type { PhotoSize } from "./schemas.ts";
-import { photos } from "./tables.ts";
+import { photos } from "../../db/schema/photos.ts";
 
 interface PhotoDownload {
   jpeg: Buffer;

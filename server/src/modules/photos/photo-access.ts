@@ -1,14 +1,14 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { isJobParty } from "../jobs/job-access.ts";
-import { getEffectiveStatus } from "../jobs/lifecycle.ts";
-import { isEligibleForJob } from "../jobs/queries.ts";
-import { jobs } from "../jobs/tables.ts";
-import { mechanicProfiles } from "../mechanics/tables.ts";
-import { messages } from "../messages/tables.ts";
-import type { PhotoRow } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { isJobParty } from "../../domain/jobs/job-access.ts";
+import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import { isEligibleForJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { messages } from "../../db/schema/messages.ts";
+import type { PhotoRow } from "../../db/schema/photos.ts";
 
 const isViewerProfile = eq(
   mechanicProfiles.userId,

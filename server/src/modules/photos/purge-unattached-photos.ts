@@ -2,8 +2,8 @@ import { and, inArray, isNull, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import { deletePhotos } from "./delete-photos.ts";
-import { photos } from "./tables.ts";
+import { deletePhotos } from "../../services/photos/delete-photos.ts";
+import { photos } from "../../db/schema/photos.ts";
 
 const UNATTACHED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
 const MAX_PHOTOS_PER_RUN = 1_000;

@@ -3,7 +3,7 @@ import {
   defineTask,
   EVERY_MINUTE,
 } from "../../queue/define-task.ts";
-import { deletePhotoFiles } from "./photo-files.ts";
+import { deletePhotoFiles } from "../../services/photos/photo-files.ts";
 import { purgeUnattachedPhotos } from "./purge-unattached-photos.ts";
 
 export const photoTasks = [

@@ -4,12 +4,15 @@ import type { ServerContext } from "../../context.ts";
 import {
   createUnauthenticatedError,
   type Actor,
-} from "../auth/authenticate-user.ts";
-import { getUser } from "../users/queries.ts";
+} from "../../services/auth/authenticate-user.ts";
+import { getUser } from "../../services/users/queries.ts";
 import { encodePhoto } from "./encode-photo.ts";
-import { deletePhotoFiles, writePhotoFiles } from "./photo-files.ts";
+import {
+  deletePhotoFiles,
+  writePhotoFiles,
+} from "../../services/photos/photo-files.ts";
 import type { UploadedPhoto } from "./schemas.ts";
-import { photos } from "./tables.ts";
+import { photos } from "../../db/schema/photos.ts";
 
 export async function uploadPhoto(
   { db, clock, config, rateLimiter }: ServerContext,

@@ -1,8 +1,8 @@
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { getPriceRates } from "../jobs/job-price.ts";
-import { getUser } from "../users/queries.ts";
-import { createPriceView, type Price } from "./price-view.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { getPriceRates } from "../../domain/jobs/job-price.ts";
+import { getUser } from "../../services/users/queries.ts";
+import { createPriceView, type Price } from "../../views/pricing/price-view.ts";
 
 export async function previewBudget(
   { db }: ServerContext,

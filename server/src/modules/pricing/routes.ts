@@ -1,6 +1,6 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { previewBudget } from "./preview-budget.ts";
-import { priceSchema } from "./price-view.ts";
+import { priceSchema } from "../../views/pricing/price-view.ts";
 import { previewBudgetSchema } from "./schemas.ts";
 
 export const pricingRoutes = [

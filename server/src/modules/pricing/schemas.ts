@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { budgetCentsSchema } from "../jobs/schemas.ts";
+import { budgetCentsSchema } from "../../domain/jobs/schemas.ts";
 
 export const previewBudgetSchema = z
   .object({ budgetCents: budgetCentsSchema })

@@ -2,21 +2,21 @@ import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { assertTransitionAllowed } from "../jobs/lifecycle.ts";
-import { lockJob } from "../jobs/queries.ts";
-import type { JobRow } from "../jobs/tables.ts";
-import { getJob } from "../jobs/view/get-job.ts";
-import type { Job } from "../jobs/view/job-schema.ts";
-import { assignMechanic } from "../jobs/writes/assign-mechanic.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
+import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { markOfferedQuotesLost } from "../../services/quotes/mark-offered-quotes-lost.ts";
 import { getQuoteAsParty } from "./queries.ts";
-import { assertQuoteOffered } from "./quote-status.ts";
-import { sumPartsCents } from "./quote-terms.ts";
-import { quotes, type QuoteRow } from "./tables.ts";
+import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
+import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
+import { quotes, type QuoteRow } from "../../db/schema/quotes.ts";
 
 async function matchJobWithQuote(
   transaction: Transaction,

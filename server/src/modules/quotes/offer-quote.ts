@@ -7,19 +7,19 @@ import { LIMITS } from "../../limits.ts";
 import { formatCents } from "../../utils/format.ts";
 import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { checkEligibility, lockJob } from "../jobs/queries.ts";
-import type { JobRow } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { convertHoursToTenths } from "../pricing/hours.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { checkEligibility, lockJob } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
 import { findQuoteByClientId } from "./queries.ts";
-import { assertOpenForQuotes } from "./quote-access.ts";
-import type { OfferQuoteInput, Quote } from "./schemas.ts";
-import { quotes } from "./tables.ts";
-import { getQuoteView } from "./view/get-quote-view.ts";
+import { assertOpenForQuotes } from "../../domain/quotes/quote-access.ts";
+import type { OfferQuoteInput, Quote } from "../../views/quotes/schemas.ts";
+import { quotes } from "../../db/schema/quotes.ts";
+import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
 
 function assertArrivalInRange(etaAt: Date, now: Date): void {
   if (etaAt <= now) {

@@ -2,17 +2,17 @@ import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { getPriceRates } from "../jobs/job-price.ts";
-import { isEligibleForJob } from "../jobs/queries.ts";
-import { jobs } from "../jobs/tables.ts";
-import { mechanicProfiles } from "../mechanics/tables.ts";
-import { convertHoursToTenths } from "../pricing/hours.ts";
-import { createPriceView, type Price } from "../pricing/price-view.ts";
-import { users } from "../users/tables.ts";
-import { assertOpenForQuotes } from "./quote-access.ts";
-import { getQuoteTerms } from "./quote-terms.ts";
-import type { PreviewQuoteInput } from "./schemas.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { getPriceRates } from "../../domain/jobs/job-price.ts";
+import { isEligibleForJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
+import { createPriceView, type Price } from "../../views/pricing/price-view.ts";
+import { users } from "../../db/schema/users.ts";
+import { assertOpenForQuotes } from "../../domain/quotes/quote-access.ts";
+import { getQuoteTerms } from "../../domain/quotes/quote-terms.ts";
+import type { PreviewQuoteInput } from "../../views/quotes/schemas.ts";
 
 const candidateJobQuery = definePreparedQuery((db) =>
   db

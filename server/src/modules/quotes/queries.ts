@@ -1,10 +1,10 @@
 import { and, desc, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { jobs } from "../jobs/tables.ts";
-import type { QuoteDefaults } from "./schemas.ts";
-import { quotes, type QuoteRow } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import type { QuoteDefaults } from "../../views/quotes/schemas.ts";
+import { quotes, type QuoteRow } from "../../db/schema/quotes.ts";
 
 /** Throws 404 unless `actor` sent or received the quote. */
 export async function getQuoteAsParty(

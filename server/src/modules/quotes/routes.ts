@@ -1,8 +1,8 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { jobSchema } from "../jobs/view/job-schema.ts";
-import { priceSchema } from "../pricing/price-view.ts";
+import { jobSchema } from "../../views/jobs/job-schema.ts";
+import { priceSchema } from "../../views/pricing/price-view.ts";
 import { hireQuote } from "./hire-quote.ts";
 import { offerQuote } from "./offer-quote.ts";
 import { previewQuote } from "./preview-quote.ts";
@@ -14,9 +14,9 @@ import {
   previewQuoteSchema,
   quoteDefaultsSchema,
   quoteSchema,
-} from "./schemas.ts";
-import { listJobQuotes } from "./view/list-job-quotes.ts";
-import { listOpenQuotes } from "./view/list-open-quotes.ts";
+} from "../../views/quotes/schemas.ts";
+import { listJobQuotes } from "../../views/quotes/list-job-quotes.ts";
+import { listOpenQuotes } from "../../views/quotes/list-open-quotes.ts";
 import { withdrawQuote } from "./withdraw-quote.ts";
 
 export const quoteRoutes = [

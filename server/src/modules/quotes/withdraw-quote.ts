@@ -1,14 +1,14 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { lockJob } from "../jobs/queries.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 import { getQuoteAsParty } from "./queries.ts";
-import { assertQuoteOffered } from "./quote-status.ts";
-import type { Quote } from "./schemas.ts";
-import { quotes } from "./tables.ts";
-import { getQuoteView } from "./view/get-quote-view.ts";
+import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
+import type { Quote } from "../../views/quotes/schemas.ts";
+import { quotes } from "../../db/schema/quotes.ts";
+import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
 
 export async function withdrawQuote(
   context: ServerContext,

@@ -2,18 +2,18 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
 import { createExcerpt } from "../../utils/format.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { formatJobLabel } from "../jobs/job-label.ts";
-import { getJobRow, lockJob } from "../jobs/queries.ts";
-import type { JobRow } from "../jobs/tables.ts";
-import { updateJob } from "../jobs/writes/update-job.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
-import { recalculateLevel } from "../mechanics/recalculate-level.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { lockActiveUser } from "../users/lock-user.ts";
-import { findReview } from "./queries.ts";
-import type { Review, ReviewJobInput } from "./schemas.ts";
-import { reviews } from "./tables.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getJobRow, lockJob } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { findReview } from "../../views/reviews/queries.ts";
+import type { Review, ReviewJobInput } from "../../views/reviews/schemas.ts";
+import { reviews } from "../../db/schema/reviews.ts";
 
 /** Needs no lock, since neither the status nor the mechanic of a paid job can change. */
 function getReviewableMechanicId(job: JobRow, operator: Actor): string {

@@ -4,14 +4,17 @@ import {
   idParamsSchema,
   userIdParamsSchema,
 } from "../../http/field-schemas.ts";
-import { getPublicProfile, listMechanicReviews } from "./public-profile.ts";
+import {
+  getPublicProfile,
+  listMechanicReviews,
+} from "../../views/reviews/public-profile.ts";
 import { reviewJob } from "./review-job.ts";
 import {
   publicProfileSchema,
   reviewJobSchema,
   reviewPageSchema,
   reviewSchema,
-} from "./schemas.ts";
+} from "../../views/reviews/schemas.ts";
 
 export const reviewRoutes = [
   defineRoute({

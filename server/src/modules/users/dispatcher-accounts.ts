@@ -1,8 +1,8 @@
 import { and, eq } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
-import { sessions } from "../auth/tables.ts";
-import { users, type UserRow } from "./tables.ts";
+import { sessions } from "../../db/schema/auth.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
 
 /** A command-line process has no emitter. Each server's session check closes the sockets. */
 async function expireSessions(

@@ -1,9 +1,9 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { createConflictError } from "../../errors.ts";
-import { getUser } from "./queries.ts";
-import type { PickRoleInput } from "./schemas.ts";
-import { users, type UserRow } from "./tables.ts";
+import { getUser } from "../../services/users/queries.ts";
+import type { PickRoleInput } from "../../domain/users/schemas.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
 
 export async function pickRole(
   { db }: ServerContext,

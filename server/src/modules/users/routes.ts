@@ -5,8 +5,12 @@ import {
   getDeletionPreview,
 } from "./deletion/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
-import { getUser } from "./queries.ts";
-import { pickRoleSchema, updateAccountSchema, userSchema } from "./schemas.ts";
+import { getUser } from "../../services/users/queries.ts";
+import {
+  pickRoleSchema,
+  updateAccountSchema,
+  userSchema,
+} from "../../domain/users/schemas.ts";
 import { updateAccount } from "./update-account.ts";
 
 export const userRoutes = [

@@ -1,10 +1,10 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { lockActiveUser } from "./lock-user.ts";
-import { getUser } from "./queries.ts";
-import type { UpdateAccountInput } from "./schemas.ts";
-import { users, type UserRow } from "./tables.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { getUser } from "../../services/users/queries.ts";
+import type { UpdateAccountInput } from "../../domain/users/schemas.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
 
 export async function updateAccount(
   context: ServerContext,

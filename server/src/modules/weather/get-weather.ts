@@ -2,9 +2,9 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { addMilliseconds, HOUR_MS } from "../../utils/time.ts";
-import { getAirport } from "../airports/queries.ts";
+import { getAirport } from "../../services/airports/queries.ts";
 import type { AirportWeather } from "./schemas.ts";
-import { weatherObservations } from "./tables.ts";
+import { weatherObservations } from "../../db/schema/weather.ts";
 
 const OBSERVATION_STALE_AFTER_MS = 2 * HOUR_MS;
 

@@ -1,5 +1,5 @@
 import { defineRoute } from "../../http/define-route.ts";
-import { icaoParamsSchema } from "../airports/schemas.ts";
+import { icaoParamsSchema } from "../../domain/airports/schemas.ts";
 import { getWeather } from "./get-weather.ts";
 import { airportWeatherSchema } from "./schemas.ts";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { tasks } from "../../../src/modules/registry.ts";
+import { tasks } from "../../../src/registry.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/utils/time.ts";
 import { submitPayment, submitRefund } from "../../factories/payments.ts";
 import { submitPayoutAccount } from "../../factories/payouts.ts";

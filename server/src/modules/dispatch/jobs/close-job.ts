@@ -1,10 +1,10 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { lockJob } from "../../jobs/queries.ts";
-import { getDispatchJob } from "./get-dispatch-job.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { lockJob } from "../../../services/jobs/queries.ts";
+import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import { markJobClosed } from "./mark-job-closed.ts";
-import type { DispatchJob } from "./schemas.ts";
+import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 
 export async function closeJob(
   context: ServerContext,

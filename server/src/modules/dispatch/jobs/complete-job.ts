@@ -1,11 +1,14 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import { recordAuditEvent } from "../../audit/record-audit-event.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { lockJob } from "../../jobs/queries.ts";
-import { markJobDone } from "../../jobs/writes/mark-job-done.ts";
-import { getDispatchJob } from "./get-dispatch-job.ts";
-import type { CompleteJobInput, DispatchJob } from "./schemas.ts";
+import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { lockJob } from "../../../services/jobs/queries.ts";
+import { markJobDone } from "../../../services/jobs/mark-job-done.ts";
+import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
+import type {
+  CompleteJobInput,
+  DispatchJob,
+} from "../../../views/dispatch/jobs/schemas.ts";
 
 export async function completeJob(
   context: ServerContext,

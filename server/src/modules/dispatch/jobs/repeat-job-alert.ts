@@ -2,14 +2,14 @@ import { and, eq, gt } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
-import { recordAuditEvent } from "../../audit/record-audit-event.ts";
-import { auditEvents } from "../../audit/tables.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { assertJobPosted } from "../../jobs/job-access.ts";
-import { lockJob } from "../../jobs/queries.ts";
-import { startAlertRound } from "../../jobs/writes/start-alert-round.ts";
-import { getDispatchJob } from "./get-dispatch-job.ts";
-import type { DispatchJob } from "./schemas.ts";
+import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
+import { auditEvents } from "../../../db/schema/audit.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { assertJobPosted } from "../../../domain/jobs/job-access.ts";
+import { lockJob } from "../../../services/jobs/queries.ts";
+import { startAlertRound } from "../../../services/jobs/start-alert-round.ts";
+import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
+import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 
 const MIN_REPEAT_INTERVAL_MS = MINUTE_MS;
 

@@ -5,15 +5,15 @@ import {
 } from "../../../http/field-schemas.ts";
 import { closeJob } from "./close-job.ts";
 import { completeJob } from "./complete-job.ts";
-import { getBoard } from "./get-board.ts";
-import { getDispatchJob } from "./get-dispatch-job.ts";
+import { getBoard } from "../../../views/dispatch/jobs/get-board.ts";
+import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import { repeatJobAlert } from "./repeat-job-alert.ts";
 import {
   boardQuerySchema,
   boardSchema,
   completeJobSchema,
   dispatchJobSchema,
-} from "./schemas.ts";
+} from "../../../views/dispatch/jobs/schemas.ts";
 
 export const dispatchJobRoutes = [
   defineRoute({

@@ -1,20 +1,23 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createFieldError } from "../../../errors.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { lockExistingProfile } from "../../mechanics/queries.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
 import type {
   MechanicProfileRow,
   Qualification,
-} from "../../mechanics/tables.ts";
+} from "../../../db/schema/mechanics.ts";
 import {
   assertActionAllowed,
   assertApplicationUnchanged,
   isActionAllowed,
 } from "./allowed-actions.ts";
-import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
-import type { ApproveMechanicInput, DispatchMechanic } from "./schemas.ts";
+import type {
+  ApproveMechanicInput,
+  DispatchMechanic,
+} from "../../../views/dispatch/mechanics/schemas.ts";
 
 /** The declared qualifications that were approved earlier or are in `selection`. */
 function getQualificationsAfterApproval(

@@ -1,12 +1,12 @@
 import type { Transaction } from "../../../db/transaction.ts";
-import { recordAuditEvent } from "../../audit/record-audit-event.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import type { MechanicProfileRow } from "../../mechanics/tables.ts";
+import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
 import {
   updateProfile,
   type ProfileChanges,
-} from "../../mechanics/writes/update-profile.ts";
-import { notifyUsers } from "../../notifications/notify-users.ts";
+} from "../../../services/mechanics/update-profile.ts";
+import { notifyUsers } from "../../../services/notifications/notify-users.ts";
 
 const NOTIFICATION_TEXTS = {
   approve_mechanic: {

@@ -1,13 +1,13 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { lockJobsInProgress } from "../../jobs/jobs-in-progress.ts";
-import { updateJob } from "../../jobs/writes/update-job.ts";
-import { lockExistingProfile } from "../../mechanics/queries.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import { updateJob } from "../../../services/jobs/update-job.ts";
+import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
 import { assertActionAllowed } from "./allowed-actions.ts";
-import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
-import type { DispatchMechanic } from "./schemas.ts";
+import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
 
 export async function reinstateMechanic(
   context: ServerContext,

@@ -1,18 +1,21 @@
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import { listMechanicDecisions } from "../../audit/queries.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { lockExistingProfile } from "../../mechanics/queries.ts";
-import type { MechanicProfileRow } from "../../mechanics/tables.ts";
+import { listMechanicDecisions } from "../../../views/audit/queries.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
+import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
 import {
   assertActionAllowed,
   assertApplicationUnchanged,
   isActionAllowed,
 } from "./allowed-actions.ts";
-import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
-import type { DispatchMechanic, RejectMechanicInput } from "./schemas.ts";
+import type {
+  DispatchMechanic,
+  RejectMechanicInput,
+} from "../../../views/dispatch/mechanics/schemas.ts";
 
 async function isRepeatedRejection(
   db: Database,

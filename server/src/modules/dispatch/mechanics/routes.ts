@@ -5,8 +5,11 @@ import {
   userIdParamsSchema,
 } from "../../../http/field-schemas.ts";
 import { approveMechanic } from "./approve-mechanic.ts";
-import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
-import { listMechanics, listReviewQueue } from "./list-mechanics.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
+import {
+  listMechanics,
+  listReviewQueue,
+} from "../../../views/dispatch/mechanics/list-mechanics.ts";
 import { reinstateMechanic } from "./reinstate-mechanic.ts";
 import { rejectMechanic } from "./reject-mechanic.ts";
 import {
@@ -15,7 +18,7 @@ import {
   mechanicListQuerySchema,
   mechanicPageSchema,
   rejectMechanicSchema,
-} from "./schemas.ts";
+} from "../../../views/dispatch/mechanics/schemas.ts";
 import { suspendMechanic } from "./suspend-mechanic.ts";
 
 export const dispatchMechanicRoutes = [

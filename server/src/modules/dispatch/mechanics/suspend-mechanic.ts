@@ -1,19 +1,19 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { formatJobLabel } from "../../jobs/job-label.ts";
-import { lockJobsInProgress } from "../../jobs/jobs-in-progress.ts";
-import type { JobRow } from "../../jobs/tables.ts";
-import { updateJob } from "../../jobs/writes/update-job.ts";
-import { deleteJobLocation } from "../../locations/queries.ts";
-import { lockExistingProfile } from "../../mechanics/queries.ts";
-import { notifyUsers } from "../../notifications/notify-users.ts";
-import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
+import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import type { JobRow } from "../../../db/schema/jobs.ts";
+import { updateJob } from "../../../services/jobs/update-job.ts";
+import { deleteJobLocation } from "../../../services/locations/queries.ts";
+import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
+import { notifyUsers } from "../../../services/notifications/notify-users.ts";
+import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
 import { markJobClosed } from "../jobs/mark-job-closed.ts";
 import { assertActionAllowed } from "./allowed-actions.ts";
-import { getDispatchMechanic } from "./get-dispatch-mechanic.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
-import type { DispatchMechanic } from "./schemas.ts";
+import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
 import { SUSPENSION_EFFECTS } from "./suspension-effect.ts";
 
 /** The operator is not told the reason for the suspension. */

@@ -1,9 +1,9 @@
 import { formatCents, formatCentsCompact } from "../../../utils/format.ts";
-import { formatAirportTime } from "../../airports/airport-time.ts";
-import type { RepairOutcome } from "../../jobs/tables.ts";
-import type { Price } from "../../pricing/price-view.ts";
-import { MAX_STARS } from "../../reviews/schemas.ts";
-import type { JobSummary } from "../schemas.ts";
+import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
+import type { RepairOutcome } from "../../../db/schema/jobs.ts";
+import type { Price } from "../../../views/pricing/price-view.ts";
+import { MAX_STARS } from "../../../views/reviews/schemas.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 
 export interface LabelledValue {
   label: string;

@@ -1,4 +1,4 @@
-import type { JobSummary } from "../schemas.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { listDetailRows } from "./content.ts";
 import { drawText } from "./draw-text.ts";
 import {

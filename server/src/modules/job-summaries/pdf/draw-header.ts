@@ -1,5 +1,5 @@
-import { formatJobLabel } from "../../jobs/job-label.ts";
-import type { JobSummary } from "../schemas.ts";
+import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { drawRow, drawText, FULL_WIDTH, type Column } from "./draw-text.ts";
 import {
   COLORS,

@@ -1,5 +1,5 @@
 import { formatCents } from "../../../utils/format.ts";
-import type { JobSummary } from "../schemas.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import {
   listDetailRows,
   listPaymentNotes,

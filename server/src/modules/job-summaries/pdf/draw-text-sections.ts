@@ -1,4 +1,4 @@
-import type { JobSummary } from "../schemas.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { formatStars } from "./content.ts";
 import { drawRow, drawText, getColumn, splitLines } from "./draw-text.ts";
 import { SECTION_GAP, TEXT_STYLES, type TextStyle } from "./theme.ts";

@@ -1,7 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import { setImmediate } from "node:timers/promises";
 import PDFDocument from "pdfkit";
-import type { JobSummary } from "../schemas.ts";
+import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { drawCharacterWarning } from "./draw-character-warning.ts";
 import { drawHeader } from "./draw-header.ts";
 import { drawOverview } from "./draw-overview.ts";

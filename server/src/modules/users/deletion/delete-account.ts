@@ -3,15 +3,15 @@ import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createConflictError } from "../../../errors.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
-import { deleteSignInCode } from "../../auth/queries.ts";
-import { getEffectiveStatus } from "../../jobs/lifecycle.ts";
-import { jobs, type JobRow } from "../../jobs/tables.ts";
-import { markJobCancelled } from "../../jobs/writes/mark-job-cancelled.ts";
-import { lockMechanicProfile } from "../../mechanics/queries.ts";
-import { retainedCertificates } from "../../mechanics/tables.ts";
-import { withdrawOfferedQuotes } from "../../quotes/withdraw-offered-quotes.ts";
-import { lockActiveUser } from "../lock-user.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { deleteSignInCode } from "../../../services/auth/queries.ts";
+import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
+import { jobs, type JobRow } from "../../../db/schema/jobs.ts";
+import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
+import { lockMechanicProfile } from "../../../services/mechanics/queries.ts";
+import { retainedCertificates } from "../../../db/schema/mechanics.ts";
+import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
+import { lockActiveUser } from "../../../services/users/lock-user.ts";
 import {
   isCertNumberRetained,
   listDeletionBlockers,

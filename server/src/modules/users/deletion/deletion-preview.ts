@@ -2,19 +2,19 @@ import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
-import type { Actor } from "../../auth/authenticate-user.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
 import {
   jobReferenceSchema,
   listJobsInProgress,
-} from "../../jobs/jobs-in-progress.ts";
-import { isJobPosted } from "../../jobs/queries.ts";
-import { jobs } from "../../jobs/tables.ts";
+} from "../../../services/jobs/jobs-in-progress.ts";
+import { isJobPosted } from "../../../services/jobs/queries.ts";
+import { jobs } from "../../../db/schema/jobs.ts";
 import {
   mechanicProfiles,
   type MechanicProfileRow,
-} from "../../mechanics/tables.ts";
-import { hasUnsentEarnings } from "../../payouts/queries.ts";
-import { countOfferedQuotes } from "../../quotes/count-offered-quotes.ts";
+} from "../../../db/schema/mechanics.ts";
+import { hasUnsentEarnings } from "../../../services/payouts/queries.ts";
+import { countOfferedQuotes } from "../../../services/quotes/count-offered-quotes.ts";
 
 const deletionBlockerSchema = z
   .object({

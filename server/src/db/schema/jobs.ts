@@ -1,0 +1,180 @@
+import { sql } from "drizzle-orm";
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { createTimestampColumn } from "../columns.ts";
+import { airports } from "./airports.ts";
+import { qualification } from "./mechanics.ts";
+import { userRole, users } from "./users.ts";
+
+export const jobStatus = pgEnum("job_status", [
+  "posted",
+  "matched",
+  "en_route",
+  "working",
+  "done",
+  "paid",
+  "cancelled",
+  "expired",
+]);
+export const urgency = pgEnum("urgency", ["aog_now", "today", "scheduled"]);
+export const hiringMode = pgEnum("hiring_mode", ["budget", "open"]);
+export const repairOutcome = pgEnum("repair_outcome", [
+  "repaired",
+  "needs_parts",
+  "diagnosis_only",
+]);
+
+export type JobStatus = (typeof jobStatus.enumValues)[number];
+export type Urgency = (typeof urgency.enumValues)[number];
+export type RepairOutcome = (typeof repairOutcome.enumValues)[number];
+
+export const jobs = pgTable(
+  "jobs",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    operatorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clientId: text().notNull(),
+    requestHash: text().notNull(),
+    /** Can still be "posted" after `expiresAt`. Read it through `getEffectiveStatus`. */
+    status: jobStatus().notNull().default("posted"),
+    version: integer().notNull().default(1),
+
+    tailNumber: text().notNull(),
+    aircraftType: text(),
+    airportIcao: text()
+      .notNull()
+      .references(() => airports.icao),
+    airportCode: text().notNull(),
+    airportLat: doublePrecision().notNull(),
+    airportLng: doublePrecision().notNull(),
+    problem: text().notNull(),
+    photoKeys: uuid().array().notNull(),
+    urgency: urgency().notNull(),
+    dueAt: createTimestampColumn(),
+    requiredQualifications: qualification().array().notNull(),
+    accessNote: text(),
+    contactPhone: text(),
+
+    alertRound: integer().notNull().default(1),
+    /** Null until the first alert round has been sent. */
+    alertedMechanicCount: integer(),
+
+    mechanicId: uuid().references(() => users.id),
+    // The identity that was verified at the time of the match, for the job summary.
+    mechanicLegalName: text(),
+    mechanicCertNumber: text(),
+    acceptedQuoteId: uuid(),
+    etaAt: createTimestampColumn(),
+
+    // The agreed terms: the budget or the hired quote, plus approved change requests.
+    mode: hiringMode().notNull(),
+    budgetCents: integer(),
+    rateCents: integer(),
+    hoursTenths: integer().notNull().default(0),
+    calloutCents: integer().notNull().default(0),
+    partsCents: integer().notNull().default(0),
+    /** Fixed at the match. */
+    feePercent: smallint(),
+    /** Fixed at payment. Until then the discount follows the operator's `firstJobPaid`. */
+    discountPercent: smallint(),
+
+    workSummary: text(),
+    repairOutcome: repairOutcome(),
+    cancelledBy: userRole(),
+    cancelReason: text(),
+
+    createdAt: createTimestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
+    matchedAt: createTimestampColumn(),
+    enRouteAt: createTimestampColumn(),
+    workingAt: createTimestampColumn(),
+    doneAt: createTimestampColumn(),
+    paymentRemindedAt: createTimestampColumn(),
+    paidAt: createTimestampColumn(),
+    cancelledAt: createTimestampColumn(),
+  },
+  (table) => [
+    uniqueIndex("jobs_client_id_key").on(table.operatorId, table.clientId),
+    index("jobs_operator_index").on(
+      table.operatorId,
+      table.createdAt,
+      table.id,
+    ),
+    index("jobs_operator_active_index")
+      .on(table.operatorId, table.createdAt, table.id)
+      .where(sql`${table.status} <= 'done'`),
+    index("jobs_mechanic_index")
+      .on(table.mechanicId, table.createdAt, table.id)
+      .where(sql`${table.mechanicId} is not null`),
+    index("jobs_mechanic_active_index")
+      .on(table.mechanicId, table.createdAt, table.id)
+      .where(
+        sql`${table.mechanicId} is not null and ${table.status} <= 'done'`,
+      ),
+    index("jobs_tail_number_index").on(
+      table.tailNumber,
+      table.createdAt,
+      table.id,
+    ),
+    // Trailing columns let the nearby list and the Board filter active jobs without reading the table.
+    index("jobs_in_progress_index")
+      .on(table.createdAt, table.id, table.tailNumber)
+      .where(
+        sql`${table.status} in ('matched', 'en_route', 'working', 'done')`,
+      ),
+    index("jobs_arrival_index")
+      .on(table.etaAt)
+      .where(
+        sql`${table.status} in ('matched', 'en_route') and ${table.etaAt} is not null`,
+      ),
+    index("jobs_posted_aog_index")
+      .on(
+        table.alertedMechanicCount,
+        table.createdAt,
+        table.expiresAt,
+        table.id,
+      )
+      .where(sql`${table.status} = 'posted' and ${table.urgency} = 'aog_now'`),
+    index("jobs_posted_index")
+      .on(
+        table.createdAt,
+        table.id,
+        table.airportLat,
+        table.expiresAt,
+        table.tailNumber,
+      )
+      .where(sql`${table.status} = 'posted'`),
+    index("jobs_unpaid_index")
+      .on(table.doneAt)
+      .where(sql`${table.status} = 'done'`),
+    index("jobs_photo_keys_index")
+      .using("gin", table.photoKeys)
+      .where(sql`${table.photoKeys} <> '{}'`),
+    check(
+      "jobs_budget_check",
+      sql`(${table.mode} = 'budget') = (${table.budgetCents} is not null)`,
+    ),
+    check(
+      "jobs_mechanic_check",
+      sql`${table.status} = 'cancelled' or (${table.status} in ('posted', 'expired')) = (${table.mechanicId} is null)`,
+    ),
+    check(
+      "jobs_work_summary_check",
+      sql`${table.status} not in ('done', 'paid') or ${table.workSummary} is not null`,
+    ),
+  ],
+);
+
+export type JobRow = typeof jobs.$inferSelect;

@@ -1,0 +1,125 @@
+import { sql } from "drizzle-orm";
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { createTimestampColumn } from "../columns.ts";
+import { jobs } from "./jobs.ts";
+import { payouts } from "./payouts.ts";
+import { users } from "./users.ts";
+
+export const paymentStatus = pgEnum("payment_status", [
+  "pending",
+  "captured",
+  "failed",
+  "refunded",
+]);
+
+export const paymentFailureReason = pgEnum("payment_failure_reason", [
+  "declined",
+  "voided",
+]);
+
+export const refundStatus = pgEnum("refund_status", [
+  "pending",
+  "refunded",
+  "failed",
+]);
+
+export type PaymentStatus = (typeof paymentStatus.enumValues)[number];
+export type PaymentFailureReason =
+  (typeof paymentFailureReason.enumValues)[number];
+
+export const payments = pgTable(
+  "payments",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    operatorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    mechanicId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clientId: text().notNull(),
+    requestHash: text().notNull(),
+    status: paymentStatus().notNull(),
+
+    labourCents: integer().notNull(),
+    calloutCents: integer().notNull(),
+    partsCents: integer().notNull(),
+    discountCents: integer().notNull(),
+    totalCents: integer().notNull(),
+    platformFeeCents: integer().notNull(),
+    mechanicNetCents: integer().notNull(),
+
+    cardBrand: text().notNull(),
+    cardLast4: text().notNull(),
+    processorOrderId: text(),
+    failureReason: paymentFailureReason(),
+    /** The scheduled or sent payout that carries the net. Without one, a captured net is held and a refunded net is reversed. */
+    payoutId: uuid().references(() => payouts.id),
+    createdAt: createTimestampColumn().notNull(),
+    capturedAt: createTimestampColumn(),
+  },
+  (table) => [
+    uniqueIndex("payments_client_id_key").on(table.jobId, table.clientId),
+    uniqueIndex("payments_job_key")
+      .on(table.jobId)
+      .where(sql`${table.status} <> 'failed'`),
+    uniqueIndex("payments_pending_key")
+      .on(table.operatorId)
+      .where(sql`${table.status} = 'pending'`),
+    index("payments_mechanic_index").on(table.mechanicId, table.capturedAt),
+    index("payments_held_index")
+      .on(table.mechanicId, table.capturedAt)
+      .where(sql`${table.status} = 'captured' and ${table.payoutId} is null`),
+    index("payments_payout_index")
+      .on(table.payoutId)
+      .where(sql`${table.payoutId} is not null`),
+    check(
+      "payments_payout_check",
+      sql`${table.payoutId} is null or ${table.status} in ('captured', 'refunded')`,
+    ),
+    check(
+      "payments_total_check",
+      sql`${table.totalCents} = ${table.mechanicNetCents} + ${table.platformFeeCents} - ${table.discountCents}`,
+    ),
+  ],
+);
+
+/** A refund is always of the payment's total. The dispatcher's reason is in the audit log. */
+export const refunds = pgTable(
+  "refunds",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
+    dispatcherId: uuid()
+      .notNull()
+      .references(() => users.id),
+    status: refundStatus().notNull(),
+    processorOrderId: text(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex("refunds_payment_key")
+      .on(table.paymentId)
+      .where(sql`${table.status} <> 'failed'`),
+    index("refunds_pending_index")
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'pending'`),
+  ],
+);
+
+export type PaymentRow = typeof payments.$inferSelect;
+export type RefundRow = typeof refunds.$inferSelect;

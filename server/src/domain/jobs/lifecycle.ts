@@ -1,0 +1,103 @@
+import { createConflictError, type ApiError } from "../../errors.ts";
+import { DAY_MS } from "../../utils/time.ts";
+import type { UserRole } from "../../db/schema/users.ts";
+import type { JobRow, JobStatus } from "../../db/schema/jobs.ts";
+
+export const POSTED_JOB_LIFETIME_MS = DAY_MS;
+
+/** The statuses in which a mechanic is assigned and the job is not yet paid. */
+export const IN_PROGRESS_STATUSES: JobStatus[] = [
+  "matched",
+  "en_route",
+  "working",
+  "done",
+];
+
+type TransitionActor = UserRole | "system";
+
+interface Transition {
+  from: JobStatus;
+  to: JobStatus;
+  actors: TransitionActor[];
+}
+
+const TRANSITIONS: Transition[] = [
+  { from: "posted", to: "matched", actors: ["mechanic", "operator"] },
+  { from: "matched", to: "en_route", actors: ["mechanic"] },
+  { from: "en_route", to: "working", actors: ["mechanic"] },
+  { from: "working", to: "done", actors: ["mechanic", "dispatcher"] },
+  { from: "done", to: "paid", actors: ["operator"] },
+
+  { from: "posted", to: "expired", actors: ["system"] },
+  { from: "posted", to: "cancelled", actors: ["operator", "dispatcher"] },
+  {
+    from: "matched",
+    to: "cancelled",
+    actors: ["operator", "mechanic", "dispatcher"],
+  },
+  { from: "en_route", to: "cancelled", actors: ["dispatcher"] },
+  { from: "working", to: "cancelled", actors: ["dispatcher"] },
+  { from: "done", to: "cancelled", actors: ["dispatcher"] },
+];
+
+const STATUS_CONFLICT_TITLES: Record<JobStatus, string> = {
+  posted: "This job has no mechanic yet",
+  matched: "The mechanic is not on the way yet",
+  en_route: "Not possible while the mechanic is on the way",
+  working: "Not possible while the work is in progress",
+  done: "This job is already done",
+  paid: "This job is already paid",
+  cancelled: "This job was cancelled",
+  expired: "This job has expired",
+};
+
+/** A posted job is expired from `expiresAt` on, whether or not the expiry task has run. */
+export function getEffectiveStatus(
+  job: Pick<JobRow, "status" | "expiresAt">,
+  now: Date,
+): JobStatus {
+  return job.status === "posted" && job.expiresAt <= now
+    ? "expired"
+    : job.status;
+}
+
+export function isTransitionAllowed(
+  from: JobStatus,
+  to: JobStatus,
+  actor: TransitionActor | null,
+): boolean {
+  return TRANSITIONS.some(
+    (transition) =>
+      transition.from === from &&
+      transition.to === to &&
+      actor !== null &&
+      transition.actors.includes(actor),
+  );
+}
+
+/** The 409 for an operation that the job's `status` does not allow. Its code is `job_<status>`. */
+export function createStatusConflictError(
+  status: JobStatus,
+  message: string,
+): ApiError {
+  return createConflictError(
+    `job_${status}`,
+    STATUS_CONFLICT_TITLES[status],
+    message,
+  );
+}
+
+export function assertTransitionAllowed(
+  job: JobRow,
+  to: JobStatus,
+  actor: TransitionActor | null,
+  now: Date,
+): void {
+  const from = getEffectiveStatus(job, now);
+  if (!isTransitionAllowed(from, to, actor)) {
+    throw createStatusConflictError(
+      from,
+      `${actor} cannot transition job ${job.id} from ${from} to ${to}`,
+    );
+  }
+}

@@ -1,0 +1,92 @@
+import { and, eq } from "drizzle-orm";
+import type { Transaction } from "../../db/transaction.ts";
+import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { formatCents } from "../../utils/format.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { lockJob } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";
+import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
+import { getDiscountPercent } from "../../domain/pricing/calculate-price.ts";
+import { lockUser } from "../../services/users/lock-user.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
+import type { ProcessorResult } from "../../vendors/payment-processor.ts";
+import { isPaymentPending } from "../../services/payments/queries.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+
+async function markJobPaid(
+  transaction: Transaction,
+  job: JobRow,
+  operator: UserRow,
+): Promise<void> {
+  // An operator has one pending payment, so `firstJobPaid` is as it was when the amounts were frozen.
+  await updateJob(transaction, job, {
+    status: "paid",
+    paidAt: transaction.now,
+    discountPercent: getDiscountPercent(operator),
+  });
+  await transaction.db
+    .update(users)
+    .set({ firstJobPaid: true })
+    .where(eq(users.id, operator.id));
+}
+
+async function creditMechanic(
+  transaction: Transaction,
+  job: JobRow,
+  { mechanicId, mechanicNetCents }: PaymentRow,
+): Promise<void> {
+  await recalculateLevel(transaction, mechanicId);
+  const payoutDate = await scheduleHeldEarnings(transaction, mechanicId);
+
+  const nextStep = payoutDate
+    ? `It will be paid out on ${formatPayoutDate(payoutDate)}.`
+    : "Set up payouts to receive it.";
+  await notifyUsers(transaction, [mechanicId], {
+    type: "job_paid",
+    jobId: job.id,
+    title: `Paid: ${formatJobLabel(job)}`,
+    body: `You earned ${formatCents(mechanicNetCents)}. ${nextStep}`,
+  });
+}
+
+/** Applies the processor's result to a pending payment. Returns false if it was already settled. */
+export async function settlePayment(
+  transaction: Transaction,
+  payment: PaymentRow,
+  result: ProcessorResult,
+): Promise<boolean> {
+  const { db, now } = transaction;
+  const operator = await lockUser(db, payment.operatorId);
+  await lockMechanicProfile(db, payment.mechanicId);
+  const job = await lockJob(db, payment.jobId);
+
+  const { rowCount } = await db
+    .update(payments)
+    .set(
+      result.outcome === "succeeded"
+        ? {
+            status: "captured",
+            processorOrderId: result.orderId,
+            capturedAt: now,
+          }
+        : { status: "failed", failureReason: result.outcome },
+    )
+    .where(and(eq(payments.id, payment.id), isPaymentPending));
+  if (rowCount === 0) {
+    return false;
+  }
+
+  if (result.outcome === "succeeded") {
+    await markJobPaid(transaction, job, operator);
+    await creditMechanic(transaction, job, payment);
+    await enqueueTasks(db, "send_receipt", [{ paymentId: payment.id }]);
+  } else {
+    await updateJob(transaction, job);
+  }
+  return true;
+}

@@ -1,0 +1,128 @@
+import { and, eq } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { createConflictError } from "../../errors.ts";
+import { formatCents } from "../../utils/format.ts";
+import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { changeRequests } from "../../db/schema/change-requests.ts";
+import {
+  getAgreedPriceTerms,
+  getPriceRates,
+} from "../../domain/jobs/job-price.ts";
+import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
+import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { calculatePrice } from "../../domain/pricing/calculate-price.ts";
+import { lockUser } from "../../services/users/lock-user.ts";
+import { summarizeCard } from "../../domain/payments/card.ts";
+import { isPaymentPending } from "../../services/payments/queries.ts";
+import type { PayJobRequest } from "../../views/payments/schemas.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+
+async function assertNoPendingChangeRequest(
+  db: Database,
+  job: JobRow,
+): Promise<void> {
+  const pendingCount = await db.$count(
+    changeRequests,
+    and(eq(changeRequests.jobId, job.id), eq(changeRequests.status, "pending")),
+  );
+  if (pendingCount > 0) {
+    throw createConflictError(
+      "change_request_pending",
+      "Approve or decline the change request before you pay",
+      `job ${job.id} has a pending change request`,
+    );
+  }
+}
+
+async function assertOperatorHasNoPendingPayment(
+  db: Database,
+  job: JobRow,
+): Promise<void> {
+  const [pendingPayment] = await db
+    .select({ id: payments.id, jobId: payments.jobId })
+    .from(payments)
+    .where(and(eq(payments.operatorId, job.operatorId), isPaymentPending));
+
+  if (pendingPayment) {
+    const jobName =
+      pendingPayment.jobId === job.id ? "this job" : "another job";
+    throw createConflictError(
+      "payment_pending",
+      `Your payment for ${jobName} is still being confirmed`,
+      `operator ${job.operatorId} has pending payment ${pendingPayment.id}`,
+    );
+  }
+}
+
+function assertExpectedTotal(
+  totalCents: number,
+  expectedTotalCents: number,
+): void {
+  if (totalCents !== expectedTotalCents) {
+    throw createConflictError(
+      "total_changed",
+      `The total is now ${formatCents(totalCents)}. Your card was not charged.`,
+      `totalCents is ${totalCents}, expectedTotalCents is ${expectedTotalCents}`,
+    );
+  }
+}
+
+/** Inserts a pending payment with frozen amounts. A repeated request returns its first payment. */
+export async function startPayment(
+  transaction: Transaction,
+  actor: Actor,
+  jobId: string,
+  { clientId, expectedTotalCents, card }: PayJobRequest,
+): Promise<PaymentRow> {
+  const { db, now } = transaction;
+  const operator = await lockUser(db, actor.id);
+  const job = await lockJobAsParty(db, jobId, actor);
+
+  // A hash of the full card number could be reversed by brute force.
+  const cardSummary = summarizeCard(card);
+  const requestHash = hashRequest({ expectedTotalCents, ...cardSummary });
+
+  const [existingPayment] = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.jobId, jobId), eq(payments.clientId, clientId)));
+  if (existingPayment) {
+    assertSameRequest(existingPayment, requestHash);
+    return existingPayment;
+  }
+
+  assertTransitionAllowed(job, "paid", actor.role, now);
+  await assertNoPendingChangeRequest(db, job);
+  await assertOperatorHasNoPendingPayment(db, job);
+  if (job.mechanicId === null) {
+    throw new Error(`job ${jobId} with status ${job.status} has no mechanicId`);
+  }
+
+  const amounts = calculatePrice(
+    getAgreedPriceTerms(job),
+    getPriceRates(job, operator),
+  );
+  assertExpectedTotal(amounts.totalCents, expectedTotalCents);
+
+  await updateJob(transaction, job);
+  return getFirstRow(
+    await db
+      .insert(payments)
+      .values({
+        jobId,
+        operatorId: job.operatorId,
+        mechanicId: job.mechanicId,
+        clientId,
+        requestHash,
+        status: "pending",
+        ...amounts,
+        ...cardSummary,
+        createdAt: now,
+      })
+      .returning(),
+  );
+}

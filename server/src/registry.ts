@@ -1,0 +1,92 @@
+import type { z } from "zod";
+import type { Route } from "./http/define-route.ts";
+import type { Task } from "./queue/define-task.ts";
+import type { SocketEvent } from "./realtime/define-socket-event.ts";
+import { aircraftRoutes } from "./modules/aircraft/routes.ts";
+import { airportRoutes } from "./modules/airports/routes.ts";
+import { alertRoutes } from "./modules/alerts/routes.ts";
+import { alertTasks } from "./modules/alerts/tasks.ts";
+import { authRoutes } from "./modules/auth/routes.ts";
+import { authTasks } from "./modules/auth/tasks.ts";
+import { changeRequestRoutes } from "./modules/change-requests/routes.ts";
+import { dispatchRoutes } from "./modules/dispatch/routes.ts";
+import { healthRoutes } from "./modules/health/routes.ts";
+import { incidentReportRoutes } from "./modules/incident-reports/routes.ts";
+import { jobSummaryRoutes } from "./modules/job-summaries/routes.ts";
+import { jobRoutes } from "./modules/jobs/routes.ts";
+import { jobStatusEventSchema } from "./domain/jobs/schemas.ts";
+import { jobTasks } from "./modules/jobs/tasks.ts";
+import { locationRoutes } from "./modules/locations/routes.ts";
+import {
+  locationEventSchemas,
+  locationSocketEvents,
+} from "./modules/locations/socket-events.ts";
+import { mechanicRoutes } from "./modules/mechanics/routes.ts";
+import { messageRoutes } from "./modules/messages/routes.ts";
+import {
+  messageEventSchemas,
+  messageSocketEvents,
+} from "./modules/messages/socket-events.ts";
+import { notificationRoutes } from "./modules/notifications/routes.ts";
+import { notificationEventSchema } from "./domain/notifications/schemas.ts";
+import { notificationTasks } from "./modules/notifications/tasks.ts";
+import { paymentRoutes } from "./modules/payments/routes.ts";
+import { paymentTasks } from "./modules/payments/tasks.ts";
+import { payoutRoutes } from "./modules/payouts/routes.ts";
+import { payoutTasks } from "./modules/payouts/tasks.ts";
+import { photoRoutes } from "./modules/photos/routes.ts";
+import { photoTasks } from "./modules/photos/tasks.ts";
+import { pricingRoutes } from "./modules/pricing/routes.ts";
+import { quoteRoutes } from "./modules/quotes/routes.ts";
+import { reviewRoutes } from "./modules/reviews/routes.ts";
+import { userRoutes } from "./modules/users/routes.ts";
+import { weatherRoutes } from "./modules/weather/routes.ts";
+
+// Express tries the routes in order, so the most requested come first.
+export const routes: Route[] = [
+  ...jobRoutes,
+  ...aircraftRoutes,
+  ...airportRoutes,
+  ...alertRoutes,
+  ...authRoutes,
+  ...changeRequestRoutes,
+  ...dispatchRoutes,
+  ...healthRoutes,
+  ...incidentReportRoutes,
+  ...jobSummaryRoutes,
+  ...locationRoutes,
+  ...mechanicRoutes,
+  ...messageRoutes,
+  ...notificationRoutes,
+  ...paymentRoutes,
+  ...payoutRoutes,
+  ...photoRoutes,
+  ...pricingRoutes,
+  ...quoteRoutes,
+  ...reviewRoutes,
+  ...userRoutes,
+  ...weatherRoutes,
+];
+
+export const tasks: Task[] = [
+  ...alertTasks,
+  ...authTasks,
+  ...jobTasks,
+  ...notificationTasks,
+  ...paymentTasks,
+  ...payoutTasks,
+  ...photoTasks,
+];
+
+export const socketEvents: SocketEvent[] = [
+  ...locationSocketEvents,
+  ...messageSocketEvents,
+];
+
+/** Socket payloads that the OpenAPI document publishes. */
+export const eventSchemas: z.ZodType[] = [
+  jobStatusEventSchema,
+  notificationEventSchema,
+  ...locationEventSchemas,
+  ...messageEventSchemas,
+];

@@ -1,0 +1,44 @@
+import { randomBytes } from "node:crypto";
+import { eq, inArray } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { hashText } from "../../utils/hash.ts";
+import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
+import { users } from "../../db/schema/users.ts";
+import type { Actor } from "./authenticate-user.ts";
+import { sessions, signInCodes } from "../../db/schema/auth.ts";
+
+const TOKEN_BYTES = 32;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const DISPATCHER_SESSION_LIFETIME_MS = 7 * DAY_MS;
+
+/** Returns the session token. Only its hash is stored. */
+export async function insertSession(
+  db: Database,
+  user: Actor,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString("base64url");
+  const lifetimeMs =
+    user.role === "dispatcher"
+      ? DISPATCHER_SESSION_LIFETIME_MS
+      : SESSION_LIFETIME_MS;
+
+  await db.insert(sessions).values({
+    userId: user.id,
+    tokenHash: hashText(token),
+    expiresAt: addMilliseconds(now, lifetimeMs),
+  });
+  return token;
+}
+
+export async function deleteSignInCode(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  const userEmail = db
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+
+  await db.delete(signInCodes).where(inArray(signInCodes.email, userEmail));
+}

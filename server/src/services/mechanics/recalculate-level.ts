@@ -1,0 +1,87 @@
+import { and, count, eq, sql } from "drizzle-orm";
+import { getFirstRow } from "../../db/database.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { reviews } from "../../db/schema/reviews.ts";
+import type { PayoutSchedule } from "../../domain/mechanics/level-schemas.ts";
+import {
+  calculateLevel,
+  LEVEL_TERMS,
+  LEVELS,
+} from "../../domain/mechanics/levels.ts";
+import { lockMechanicProfile } from "./queries.ts";
+import {
+  mechanicProfiles,
+  type MechanicLevel,
+  type MechanicProfileRow,
+} from "../../db/schema/mechanics.ts";
+
+const LEVEL_LABELS: Record<MechanicLevel, string> = {
+  certified: "Certified",
+  top_rated: "Top Rated",
+  elite: "Elite",
+};
+
+const PAYOUT_SCHEDULE_LABELS: Record<PayoutSchedule, string> = {
+  weekly: "weekly",
+  twice_weekly: "twice a week",
+  daily: "daily",
+};
+
+async function notifyLevelChange(
+  transaction: Transaction,
+  profile: MechanicProfileRow,
+  newLevel: MechanicLevel,
+): Promise<void> {
+  const isPromotion = LEVELS.indexOf(newLevel) > LEVELS.indexOf(profile.level);
+  const { feePercent, payoutSchedule } = LEVEL_TERMS[newLevel];
+
+  await notifyUsers(transaction, [profile.userId], {
+    type: "level_change",
+    jobId: null,
+    title: isPromotion
+      ? `You reached ${LEVEL_LABELS[newLevel]}`
+      : `Your level is now ${LEVEL_LABELS[newLevel]}`,
+    body: `Your fee on new jobs is ${feePercent}%, and you are paid ${PAYOUT_SCHEDULE_LABELS[payoutSchedule]}.`,
+  });
+}
+
+/**
+ * Recounts the mechanic's paid jobs and reviews and stores the resulting level. The caller must lock
+ * the profile before any job. Does nothing for a deleted mechanic, who has no profile.
+ */
+export async function recalculateLevel(
+  transaction: Transaction,
+  mechanicId: string,
+): Promise<void> {
+  const { db } = transaction;
+  const profile = await lockMechanicProfile(db, mechanicId);
+  if (!profile) {
+    return;
+  }
+
+  const completedJobs = await db.$count(
+    jobs,
+    and(eq(jobs.mechanicId, mechanicId), eq(jobs.status, "paid")),
+  );
+  const rating = getFirstRow(
+    await db
+      .select({
+        ratingAvg: sql<number | null>`round(avg(${reviews.stars}), 2)::float`,
+        ratingCount: count(),
+      })
+      .from(reviews)
+      .where(eq(reviews.mechanicId, mechanicId)),
+  );
+
+  const level = calculateLevel({ completedJobs, ...rating });
+  await db
+    .update(mechanicProfiles)
+    .set({ completedJobs, ...rating, level })
+    .where(eq(mechanicProfiles.userId, mechanicId));
+
+  if (level !== profile.level) {
+    await notifyLevelChange(transaction, profile, level);
+  }
+}

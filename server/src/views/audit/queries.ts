@@ -1,0 +1,83 @@
+import { and, desc, eq, inArray, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Database } from "../../db/database.ts";
+import {
+  createPage,
+  getCreationCursor,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
+} from "../../db/pagination.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { users } from "../../db/schema/users.ts";
+import type { AuditEvent } from "./schemas.ts";
+import { auditEvents } from "../../db/schema/audit.ts";
+
+const mechanics = alias(users, "mechanics");
+
+/** Newest first. */
+function selectAuditEvents(db: Database, condition: SQL | undefined) {
+  return db
+    .select({
+      id: auditEvents.id,
+      action: auditEvents.action,
+      dispatcherId: auditEvents.dispatcherId,
+      dispatcherName: users.displayName,
+      jobId: auditEvents.jobId,
+      job: { tailNumber: jobs.tailNumber, airportCode: jobs.airportCode },
+      mechanicId: auditEvents.mechanicId,
+      mechanicName: mechanics.displayName,
+      reason: auditEvents.reason,
+      createdAt: auditEvents.createdAt,
+    })
+    .from(auditEvents)
+    .innerJoin(users, eq(users.id, auditEvents.dispatcherId))
+    .leftJoin(jobs, eq(jobs.id, auditEvents.jobId))
+    .leftJoin(mechanics, eq(mechanics.id, auditEvents.mechanicId))
+    .where(condition)
+    .orderBy(desc(auditEvents.createdAt), desc(auditEvents.id));
+}
+
+export async function listAuditEvents(
+  db: Database,
+  pageQuery: PageQuery,
+): Promise<Page<AuditEvent>> {
+  const rows = await selectAuditEvents(
+    db,
+    isBeforeCursor(auditEvents.createdAt, auditEvents.id),
+  )
+    .limit(rowLimitPlaceholder)
+    .execute(getPageParameters(pageQuery));
+
+  return createPage(rows, pageQuery.limit, getCreationCursor);
+}
+
+export function listJobAuditEvents(
+  db: Database,
+  jobId: string,
+): Promise<AuditEvent[]> {
+  return selectAuditEvents(db, eq(auditEvents.jobId, jobId));
+}
+
+export function isDecisionOnMechanic(mechanicId: string): SQL | undefined {
+  return and(
+    eq(auditEvents.mechanicId, mechanicId),
+    inArray(auditEvents.action, [
+      "approve_mechanic",
+      "reject_mechanic",
+      "suspend_mechanic",
+      "reinstate_mechanic",
+      "approve_qualifications",
+      "reject_qualifications",
+    ]),
+  );
+}
+
+export function listMechanicDecisions(
+  db: Database,
+  mechanicId: string,
+): Promise<AuditEvent[]> {
+  return selectAuditEvents(db, isDecisionOnMechanic(mechanicId));
+}

@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
+import { auditAction } from "../../db/schema/audit.ts";
+
+export const auditEventSchema = z
+  .object({
+    id: z.string(),
+    action: z.enum(auditAction.enumValues).meta({ id: "AuditAction" }),
+    dispatcherId: z.string(),
+    dispatcherName: z.string(),
+    jobId: z.string().nullable(),
+    job: z
+      .object({ tailNumber: z.string(), airportCode: z.string() })
+      .nullable(),
+    mechanicId: z.string().nullable(),
+    mechanicName: z.string().nullable(),
+    reason: z.string().nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: "AuditEvent" });
+
+export const auditEventPageSchema = createPageSchema(
+  "AuditEventPage",
+  auditEventSchema,
+);
+
+export type AuditEvent = z.output<typeof auditEventSchema>;

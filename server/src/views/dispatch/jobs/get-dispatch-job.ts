@@ -1,0 +1,31 @@
+import type { ServerContext } from "../../../context.ts";
+import { getFirstRow } from "../../../db/database.ts";
+import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import { listJobIncidentReports } from "../../incident-reports/queries.ts";
+import { getJob } from "../../jobs/get-job.ts";
+import { listJobRefunds } from "../../../services/payments/queries.ts";
+import { getUser } from "../../../services/users/queries.ts";
+import { addAttentionItems } from "./attention.ts";
+import { getJobHistory } from "./job-history.ts";
+import type { DispatchJob } from "./schemas.ts";
+
+export async function getDispatchJob(
+  context: ServerContext,
+  dispatcher: Actor,
+  jobId: string,
+): Promise<DispatchJob> {
+  const { db, clock } = context;
+  const job = await getJob(context, dispatcher, jobId);
+  const incidentReports = await listJobIncidentReports(db, jobId);
+  const refunds = await listJobRefunds(db, jobId);
+
+  return {
+    ...getFirstRow(await addAttentionItems(db, clock.now(), [job])),
+    operatorContact: await getUser(db, job.operatorId),
+    mechanicContact:
+      job.mechanicId === null ? null : await getUser(db, job.mechanicId),
+    isRefundPending: refunds.some((refund) => refund.status === "pending"),
+    history: await getJobHistory(db, job, incidentReports, refunds),
+    incidentReports,
+  };
+}

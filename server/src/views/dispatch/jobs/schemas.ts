@@ -1,0 +1,151 @@
+import { z } from "zod";
+import { pageQuerySchema } from "../../../db/pagination.ts";
+import { allowBlank, reasonSchema } from "../../../http/field-schemas.ts";
+import { incidentReportSchema } from "../../incident-reports/schemas.ts";
+import {
+  repairOutcomeSchema,
+  tailNumberSchema,
+  workSummarySchema,
+} from "../../../domain/jobs/schemas.ts";
+import { jobSchema } from "../../jobs/job-schema.ts";
+import { refundSchema } from "../../payments/schemas.ts";
+
+export const attentionReasonSchema = z
+  .enum([
+    "nobody_alerted",
+    "unfilled",
+    "mechanic_suspended",
+    "incident_reported",
+    "mechanic_late",
+    "payment_unconfirmed",
+    "unpaid",
+  ])
+  .meta({ id: "AttentionReason", description: "Declared worst first" });
+
+const boardJobSchema = z
+  .object({
+    ...jobSchema.shape,
+    attentionItems: z
+      .array(
+        z
+          .object({ reason: attentionReasonSchema, since: z.date() })
+          .meta({ id: "AttentionItem" }),
+      )
+      .describe("Worst first. Empty when the job needs no attention"),
+  })
+  .meta({ id: "BoardJob" });
+
+export const boardSchema = z
+  .object({
+    items: z.array(boardJobSchema),
+    nextCursor: z.string().nullable(),
+    counts: z
+      .object({
+        attention: z.int(),
+        unfilled: z.int(),
+        inProgress: z.int(),
+        toReview: z.int().describe("Mechanics in the review queue"),
+      })
+      .meta({ id: "BoardCounts" }),
+  })
+  .meta({ id: "Board" });
+
+/** The attention group is sorted by rank first, so its cursor is the usual one followed by `.<rank>`. */
+const boardCursorSchema = z
+  .string()
+  .transform((text): { position?: string; rank?: unknown } => {
+    const [position, rank] = text.split(".");
+    return { position, rank };
+  })
+  .pipe(
+    z.object({
+      position: pageQuerySchema.shape.cursor,
+      rank: z.coerce
+        .number()
+        .int()
+        .min(0)
+        .max(attentionReasonSchema.options.length)
+        .default(0),
+    }),
+  );
+
+export const boardQuerySchema = pageQuerySchema.extend({
+  cursor: boardCursorSchema.optional(),
+  group: z.enum(["attention", "unfilled", "in_progress"]).default("attention"),
+  tailNumber: allowBlank(tailNumberSchema)
+    .optional()
+    .describe(
+      "Overrides group. A whole tail number finds all of its jobs, and a part finds active jobs",
+    ),
+});
+
+const contactSchema = z
+  .object({
+    id: z.string(),
+    displayName: z.string(),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+  })
+  .meta({ id: "Contact" });
+
+const jobHistoryEventSchema = z
+  .object({
+    type: z
+      .enum([
+        "posted",
+        "alerted_again",
+        "matched",
+        "en_route",
+        "working",
+        "done",
+        "paid",
+        "cancelled",
+        "expired",
+        "change_requested",
+        "change_approved",
+        "change_declined",
+        "payment_pending",
+        "payment_failed",
+        "refund",
+        "incident_reported",
+        "incident_resolved",
+      ])
+      .meta({ id: "JobHistoryEventType" }),
+    occurredAt: z.date(),
+    actorName: z.string().nullish(),
+    note: z.string().nullish(),
+    amountCents: z
+      .int()
+      .optional()
+      .describe("A payment's total, or a change request's added parts"),
+    addHours: z.number().optional(),
+    refundStatus: refundSchema.shape.status.optional(),
+  })
+  .meta({ id: "JobHistoryEvent" });
+
+export const dispatchJobSchema = z
+  .object({
+    ...boardJobSchema.shape,
+    operatorContact: contactSchema,
+    mechanicContact: contactSchema.or(z.null()),
+    isRefundPending: z.boolean(),
+    history: z.array(jobHistoryEventSchema).describe("Oldest first"),
+    incidentReports: z.array(incidentReportSchema).describe("Newest first"),
+  })
+  .meta({ id: "DispatchJob" });
+
+export const completeJobSchema = z
+  .object({
+    reason: reasonSchema,
+    workSummary: workSummarySchema,
+    repairOutcome: repairOutcomeSchema.optional(),
+  })
+  .meta({ id: "CompleteJobRequest" });
+
+export type AttentionReason = z.output<typeof attentionReasonSchema>;
+export type Board = z.output<typeof boardSchema>;
+export type BoardJob = z.output<typeof boardJobSchema>;
+export type BoardQuery = z.output<typeof boardQuerySchema>;
+export type CompleteJobInput = z.output<typeof completeJobSchema>;
+export type DispatchJob = z.output<typeof dispatchJobSchema>;
+export type JobHistoryEvent = z.output<typeof jobHistoryEventSchema>;

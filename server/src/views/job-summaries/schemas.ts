@@ -1,0 +1,41 @@
+import { z } from "zod";
+import { jobSchema } from "../jobs/job-schema.ts";
+import { paymentSchema, refundSchema } from "../payments/schemas.ts";
+import { priceSchema } from "../pricing/price-view.ts";
+import { reviewSchema } from "../reviews/schemas.ts";
+
+const jobFieldsSchema = jobSchema.pick({
+  status: true,
+  allowedActions: true,
+  tailNumber: true,
+  aircraftType: true,
+  airport: true,
+  problem: true,
+  repairOutcome: true,
+  operatorName: true,
+  createdAt: true,
+  paidAt: true,
+});
+
+export const jobSummarySchema = z
+  .object({
+    jobId: z.string(),
+    notice: z.string(),
+    ...jobFieldsSchema.shape,
+    workSummary: z.string(),
+    doneAt: z.date(),
+    mechanicName: z
+      .string()
+      .describe("The legal name at the time of the match"),
+    certNumber: z
+      .string()
+      .nullable()
+      .describe("Null after the mechanic has deleted their account"),
+    price: priceSchema,
+    payment: paymentSchema.or(z.null()),
+    refund: refundSchema.or(z.null()),
+    review: reviewSchema.or(z.null()),
+  })
+  .meta({ id: "JobSummary" });
+
+export type JobSummary = z.output<typeof jobSummarySchema>;

@@ -1,0 +1,92 @@
+import { estimateDriveMinutes } from "../../domain/airports/distance.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { createLocationView } from "../locations/location-view.ts";
+import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
+import { createPriceView } from "../pricing/price-view.ts";
+import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
+import { getJobRelation } from "../../domain/jobs/job-access.ts";
+import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
+import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import type { Job } from "./job-schema.ts";
+import type { JobViewRow } from "./select-job-views.ts";
+
+/** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
+export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
+  const { job, operator, mechanic, profile, computedValues } = row;
+  const relation = getJobRelation(job, viewer);
+  const isCandidate = relation === "candidate_mechanic";
+  const status = getEffectiveStatus(job, now);
+  const hasDeletedParty = Boolean(operator.deletedAt ?? mechanic?.deletedAt);
+  const terms = findPriceTerms(job);
+  const rates = getPriceRates(job, operator, profile?.level);
+
+  return {
+    id: job.id,
+    version: job.version,
+    status,
+    allowedActions: getAllowedActions(
+      { status, now, job, hasDeletedParty, ...computedValues },
+      relation,
+    ),
+
+    tailNumber: job.tailNumber,
+    aircraftType: job.aircraftType,
+    airportIcao: job.airportIcao,
+    airportLat: job.airportLat,
+    airportLng: job.airportLng,
+    airport: row.airport,
+    problem: job.problem,
+    photoKeys: job.photoKeys,
+    urgency: job.urgency,
+    dueAt: job.dueAt,
+    requiredQualifications: job.requiredQualifications,
+    accessNote: isCandidate ? null : job.accessNote,
+    contactPhone: isCandidate ? null : (job.contactPhone ?? operator.phone),
+
+    operatorId: job.operatorId,
+    operatorName: operator.displayName,
+    mechanicId: job.mechanicId,
+    mechanic: mechanic && createMechanicSummary(mechanic, profile),
+    mechanicPhone: mechanic && mechanic.phone,
+
+    alertedMechanicCount:
+      job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
+    isAlertPending: job.alertedMechanicCount === null && status === "posted",
+    viewedMechanicCount: computedValues.viewedMechanicCount,
+    quoteCount: viewer.role === "mechanic" ? null : computedValues.quoteCount,
+    ownQuoteId: computedValues.ownQuoteId,
+    acceptedQuoteId: job.acceptedQuoteId,
+    etaAt: job.etaAt,
+    travelFromBase: profile && {
+      distanceNm: computedValues.baseDistanceNm,
+      driveMinutes: estimateDriveMinutes(computedValues.baseDistanceNm),
+    },
+    isLocationShared: row.location !== null,
+    location:
+      row.location &&
+      createLocationView(row.location, computedValues.locationDistanceNm),
+
+    mode: job.mode,
+    budgetCents: job.budgetCents,
+    repeatDiscount: rates.discountPercent > 0,
+    price: terms && createPriceView(terms, rates, viewer.role),
+    changeRequestCount: computedValues.changeRequestCount,
+    pendingChangeRequestId: computedValues.pendingChangeRequestId,
+    paymentStatus: computedValues.paymentStatus,
+    reviewStars: computedValues.reviewStars,
+
+    workSummary: job.workSummary,
+    repairOutcome: job.repairOutcome,
+    cancelledBy: job.cancelledBy,
+    cancelReason: job.cancelReason,
+
+    createdAt: job.createdAt,
+    expiresAt: job.expiresAt,
+    matchedAt: job.matchedAt,
+    enRouteAt: job.enRouteAt,
+    workingAt: job.workingAt,
+    doneAt: job.doneAt,
+    paidAt: job.paidAt,
+    cancelledAt: job.cancelledAt,
+  };
+}

@@ -1,0 +1,48 @@
+import { eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../../context.ts";
+import { createNotFoundError } from "../../errors.ts";
+import type { Actor } from "../../services/auth/authenticate-user.ts";
+import {
+  assertOpenToCandidate,
+  isJobParty,
+} from "../../domain/jobs/job-access.ts";
+import { checkEligibility } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { createJobView } from "./create-job-view.ts";
+import type { Job } from "./job-schema.ts";
+import { defineJobViewQuery } from "./select-job-views.ts";
+
+const jobViewQuery = defineJobViewQuery(
+  "get_job",
+  eq(jobs.id, sql.placeholder("jobId")),
+);
+
+/** Visible to its parties, to dispatchers and, while it is posted, to eligible mechanics. */
+export async function getJob(
+  { db, clock }: ServerContext,
+  viewer: Actor,
+  jobId: string,
+): Promise<Job> {
+  const now = clock.now();
+  const [row] = await jobViewQuery(db).execute({
+    jobId,
+    viewerId: viewer.id,
+    rowLimit: 1,
+  });
+  if (!row) {
+    throw createNotFoundError("Job");
+  }
+
+  if (
+    viewer.role !== "dispatcher" &&
+    !isJobParty(row.job, row.profile && row.profile.status, viewer)
+  ) {
+    assertOpenToCandidate(
+      row.job,
+      await checkEligibility(db, jobId, viewer.id),
+      now,
+    );
+  }
+
+  return createJobView(row, viewer, now);
+}

@@ -1,0 +1,105 @@
+import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
+import { airportSchema } from "../../domain/airports/schemas.ts";
+import { jobLocationSchema } from "../locations/location-view.ts";
+import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
+import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
+import { paymentStatus } from "../../db/schema/payments.ts";
+import { priceSchema } from "../pricing/price-view.ts";
+import { userRoleSchema } from "../../domain/users/schemas.ts";
+import { jobActionSchema } from "../../domain/jobs/allowed-actions.ts";
+import {
+  hiringModeSchema,
+  jobStatusSchema,
+  repairOutcomeSchema,
+  urgencySchema,
+} from "../../domain/jobs/schemas.ts";
+
+const HIDDEN_FROM_CANDIDATES = "Null for a mechanic who is not assigned";
+
+export const paymentStatusSchema = z
+  .enum(paymentStatus.enumValues)
+  .meta({ id: "PaymentStatus" });
+
+export const jobSchema = z
+  .object({
+    id: z.string(),
+    version: z.int(),
+    status: jobStatusSchema,
+    allowedActions: z.array(jobActionSchema),
+
+    tailNumber: z.string(),
+    aircraftType: z.string().nullable(),
+    airportIcao: z.string(),
+    airportLat: z.number(),
+    airportLng: z.number(),
+    airport: airportSchema,
+    problem: z.string(),
+    photoKeys: z.array(z.string()),
+    urgency: urgencySchema,
+    dueAt: z.date().nullable(),
+    requiredQualifications: z.array(qualificationSchema),
+    accessNote: z.string().nullable().describe(HIDDEN_FROM_CANDIDATES),
+    contactPhone: z
+      .string()
+      .nullable()
+      .describe(`Defaults to the operator's phone. ${HIDDEN_FROM_CANDIDATES}`),
+
+    operatorId: z.string(),
+    operatorName: z.string(),
+    mechanicId: z.string().nullable(),
+    mechanic: mechanicSummarySchema.or(z.null()),
+    mechanicPhone: z.string().nullable(),
+
+    alertedMechanicCount: z.int(),
+    isAlertPending: z
+      .boolean()
+      .describe("True until the first alert round has been sent"),
+    viewedMechanicCount: z.int(),
+    quoteCount: z
+      .int()
+      .nullable()
+      .describe("Offered quotes. Null for mechanics"),
+    ownQuoteId: z
+      .string()
+      .nullable()
+      .describe("The calling mechanic's offered quote"),
+    acceptedQuoteId: z.string().nullable(),
+    etaAt: z.date().nullable().describe("Arrival time of the hired quote"),
+    travelFromBase: z
+      .object({ distanceNm: z.number(), driveMinutes: z.int() })
+      .nullable()
+      .describe(
+        "From the assigned mechanic's base or, before the match, the calling mechanic's",
+      ),
+    isLocationShared: z.boolean(),
+    location: jobLocationSchema.or(z.null()),
+
+    mode: hiringModeSchema,
+    budgetCents: z.int().nullable(),
+    repeatDiscount: z.boolean(),
+    price: priceSchema.or(z.null()),
+    changeRequestCount: z.int(),
+    pendingChangeRequestId: z.string().nullable(),
+    paymentStatus: paymentStatusSchema.or(z.null()),
+    reviewStars: z.int().nullable(),
+
+    workSummary: z.string().nullable(),
+    repairOutcome: repairOutcomeSchema.or(z.null()),
+    cancelledBy: userRoleSchema.or(z.null()),
+    cancelReason: z.string().nullable(),
+
+    createdAt: z.date(),
+    expiresAt: z.date(),
+    matchedAt: z.date().nullable(),
+    enRouteAt: z.date().nullable(),
+    workingAt: z.date().nullable(),
+    doneAt: z.date().nullable(),
+    paidAt: z.date().nullable(),
+    cancelledAt: z.date().nullable(),
+  })
+  .meta({ id: "Job" });
+
+export const jobPageSchema = createPageSchema("JobPage", jobSchema);
+
+export type Job = z.output<typeof jobSchema>;

@@ -1,0 +1,114 @@
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Database } from "../../db/database.ts";
+import { packColumns, packJoinedColumns } from "../../db/packed-columns.ts";
+import { rowLimitPlaceholder } from "../../db/pagination.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { calculateDistanceNm } from "../../domain/airports/distance.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import { airports } from "../../db/schema/airports.ts";
+import { jobViewers } from "../../db/schema/alerts.ts";
+import { changeRequests } from "../../db/schema/change-requests.ts";
+import { jobLocations } from "../../db/schema/locations.ts";
+import { basePosition } from "../../services/mechanics/eligibility.ts";
+import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { isPaymentActive } from "../../services/payments/queries.ts";
+import { payments, type PaymentStatus } from "../../db/schema/payments.ts";
+import { quotes } from "../../db/schema/quotes.ts";
+import { reviews } from "../../db/schema/reviews.ts";
+import { users } from "../../db/schema/users.ts";
+import { jobPosition } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+
+export const viewerIdPlaceholder = sql.placeholder("viewerId");
+export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
+
+const operators = alias(users, "operators");
+const mechanics = alias(users, "mechanics");
+
+const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quotes.status} = 'offered'`;
+const jobChangeRequests = sql`${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`;
+
+const jobViewSelection = {
+  job: packColumns(getTableColumns(jobs)),
+  airport: packColumns(airportSelection),
+  operator: packColumns({
+    displayName: operators.displayName,
+    phone: operators.phone,
+    firstJobPaid: operators.firstJobPaid,
+    deletedAt: operators.deletedAt,
+  }),
+  mechanic: packJoinedColumns(mechanics.id, {
+    id: mechanics.id,
+    displayName: mechanics.displayName,
+    phone: mechanics.phone,
+    deletedAt: mechanics.deletedAt,
+  }),
+  profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
+  location: packJoinedColumns(
+    jobLocations.jobId,
+    getTableColumns(jobLocations),
+  ),
+  computedValues: packColumns({
+    baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
+    locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
+    viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
+    quoteCount: sql<number>`(select count(*)::integer from ${offeredQuotes})`,
+    ownQuoteId: sql<
+      string | null
+    >`(select ${quotes.id} from ${offeredQuotes} and ${quotes.mechanicId} = ${viewerIdPlaceholder})`,
+    changeRequestCount: sql<number>`(select count(*)::integer from ${jobChangeRequests})`,
+    pendingChangeRequestId: sql<
+      string | null
+    >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
+    paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${isPaymentActive})`,
+    reviewStars: sql<
+      number | null
+    >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,
+  }),
+};
+
+/** `profile` is the assigned mechanic's or, before the match, the viewer's own. */
+function prepareJobViewQuery(
+  db: Database,
+  statementName: string,
+  condition: SQL | undefined,
+) {
+  return db
+    .select(jobViewSelection)
+    .from(jobs)
+    .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
+    .innerJoin(operators, eq(operators.id, jobs.operatorId))
+    .leftJoin(mechanics, eq(mechanics.id, jobs.mechanicId))
+    .leftJoin(
+      mechanicProfiles,
+      eq(
+        mechanicProfiles.userId,
+        sql`coalesce(${jobs.mechanicId}, ${viewerIdPlaceholder})`,
+      ),
+    )
+    .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id))
+    .where(condition)
+    .orderBy(newestJobFirst)
+    .limit(rowLimitPlaceholder)
+    .prepare(statementName);
+}
+
+export type JobViewQuery = (
+  db: Database,
+) => ReturnType<typeof prepareJobViewQuery>;
+
+export type JobViewRow = Awaited<
+  ReturnType<ReturnType<JobViewQuery>["execute"]>
+>[number];
+
+/** Selects what `createJobView` needs, newest job first. Execute it with `viewerId` and `rowLimit`. */
+export function defineJobViewQuery(
+  statementName: string,
+  condition: SQL | undefined,
+): JobViewQuery {
+  return definePreparedQuery((db) =>
+    prepareJobViewQuery(db, statementName, condition),
+  );
+}

@@ -1,0 +1,66 @@
+import { eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createNotFoundError } from "../../errors.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import { airports } from "../../db/schema/airports.ts";
+import { users } from "../../db/schema/users.ts";
+import {
+  getLevelProgress,
+  LEVEL_TERMS,
+} from "../../domain/mechanics/levels.ts";
+import { IDENTITY_FIELDS, type MechanicProfile } from "./schemas.ts";
+import {
+  mechanicProfiles,
+  type MechanicProfileRow,
+  type Qualification,
+} from "../../db/schema/mechanics.ts";
+
+const profileQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      profile: mechanicProfiles,
+      airport: airportSelection,
+      displayName: users.displayName,
+    })
+    .from(mechanicProfiles)
+    .innerJoin(users, eq(users.id, mechanicProfiles.userId))
+    .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
+    .where(eq(mechanicProfiles.userId, sql.placeholder("userId")))
+    .prepare("get_mechanic_profile_view"),
+);
+
+export function getPendingQualifications(
+  profile: MechanicProfileRow,
+): Qualification[] {
+  return profile.declaredQualifications.filter(
+    (qualification) => !profile.approvedQualifications.includes(qualification),
+  );
+}
+
+/** For the mechanic and for dispatchers only: it holds the certificate number and ID image keys. */
+export async function getMechanicProfile(
+  db: Database,
+  userId: string,
+): Promise<MechanicProfile> {
+  const [row] = await profileQuery(db).execute({ userId });
+  if (!row) {
+    throw createNotFoundError("Mechanic profile");
+  }
+
+  const { profile, airport, displayName } = row;
+  const { feePercent, payoutSchedule } = LEVEL_TERMS[profile.level];
+  return {
+    ...profile,
+    displayName,
+    airport,
+    fieldsRequiringReview:
+      profile.status === "approved" ? [...IDENTITY_FIELDS] : [],
+    qualifications: profile.declaredQualifications,
+    pendingQualifications: getPendingQualifications(profile),
+    levelProgress: getLevelProgress(profile),
+    feePercent,
+    payoutSchedule,
+    hasPayoutAccount: profile.payoutAccountId !== null,
+  };
+}

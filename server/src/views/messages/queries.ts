@@ -1,0 +1,113 @@
+import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import {
+  createPage,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
+} from "../../db/pagination.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { selectOtherPartyId } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { users } from "../../db/schema/users.ts";
+import type { Conversation } from "./schemas.ts";
+import { conversations, messages } from "../../db/schema/messages.ts";
+
+const isVisibleToUser = and(
+  eq(conversations.userId, sql.placeholder("userId")),
+  hasJobAccess(conversations.userId),
+);
+
+const isUnreadMessage = sql`${messages.jobId} = ${conversations.jobId}
+  and ${messages.sequence} > ${conversations.lastReadSequence}
+  and ${messages.senderId} <> ${conversations.userId}`;
+
+const conversationsQuery = definePreparedQuery((db) => {
+  const lastMessage = db
+    .select()
+    .from(messages)
+    .where(eq(messages.jobId, conversations.jobId))
+    .orderBy(desc(messages.sequence))
+    .limit(1)
+    .as("last_message");
+
+  return db
+    .select({
+      jobId: conversations.jobId,
+      lastMessageAt: conversations.lastMessageAt,
+      tailNumber: jobs.tailNumber,
+      airportCode: jobs.airportCode,
+      jobStatus: jobs.status,
+      otherParty: {
+        id: users.id,
+        displayName: users.displayName,
+        profilePhotoKey: mechanicProfiles.profilePhotoKey,
+      },
+      lastMessage: {
+        id: lastMessage.id,
+        jobId: lastMessage.jobId,
+        senderId: lastMessage.senderId,
+        clientId: lastMessage.clientId,
+        sequence: lastMessage.sequence,
+        text: lastMessage.text,
+        photoKey: lastMessage.photoKey,
+        sentAt: lastMessage.sentAt,
+      },
+      unreadCount: sql<number>`(select count(*)::integer from ${messages} where ${isUnreadMessage})`,
+    })
+    .from(conversations)
+    .innerJoin(jobs, eq(jobs.id, conversations.jobId))
+    .innerJoin(users, eq(users.id, selectOtherPartyId(conversations.userId)))
+    .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, users.id))
+    .crossJoinLateral(lastMessage)
+    .where(
+      and(
+        isVisibleToUser,
+        isBeforeCursor(conversations.lastMessageAt, conversations.jobId),
+      ),
+    )
+    .orderBy(desc(conversations.lastMessageAt), desc(conversations.jobId))
+    .limit(rowLimitPlaceholder)
+    .prepare("list_conversations");
+});
+
+const unreadMessageCountQuery = definePreparedQuery((db) =>
+  db
+    .select({ messageCount: sql<number>`count(*)::integer` })
+    .from(conversations)
+    .innerJoin(messages, isUnreadMessage)
+    .where(
+      and(
+        isVisibleToUser,
+        lt(conversations.lastReadSequence, conversations.lastSequence),
+      ),
+    )
+    .prepare("count_unread_messages"),
+);
+
+export async function listConversations(
+  db: Database,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Conversation>> {
+  const rows = await conversationsQuery(db).execute({
+    userId,
+    ...getPageParameters(pageQuery),
+  });
+  return createPage(rows, pageQuery.limit, (row) => ({
+    timestamp: row.lastMessageAt,
+    id: row.jobId,
+  }));
+}
+
+export async function countUnreadMessages(
+  db: Database,
+  userId: string,
+): Promise<number> {
+  const rows = await unreadMessageCountQuery(db).execute({ userId });
+  return getFirstRow(rows).messageCount;
+}

@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
+import { LIMITS } from "../../limits.ts";
+import { payoutScheduleSchema } from "../../domain/mechanics/level-schemas.ts";
+import { payoutStatus } from "../../db/schema/payouts.ts";
+
+const jobEarningSchema = z
+  .object({
+    jobId: z.string(),
+    tailNumber: z.string(),
+    airportCode: z.string(),
+    paidAt: z.date(),
+    grossCents: z
+      .int()
+      .describe("Labour, call-out and parts, before any discount"),
+    platformFeeCents: z.int(),
+    mechanicNetCents: z.int(),
+  })
+  .meta({ id: "JobEarning" });
+
+const earningsWeekSchema = z
+  .object({
+    startDate: z.iso.date().describe("A Monday, in UTC"),
+    netCents: z.int(),
+  })
+  .meta({ id: "EarningsWeek" });
+
+export const earningsSchema = z
+  .object({
+    payoutSchedule: payoutScheduleSchema,
+    payoutAccountLast4: z
+      .string()
+      .nullable()
+      .describe("Null until an account is connected"),
+    nextPayoutDate: z.iso
+      .date()
+      .nullable()
+      .describe("Null when no payout is scheduled"),
+    nextPayoutCents: z.int(),
+    nextPayoutJobCount: z.int(),
+    heldCents: z.int().describe("Awaiting payout setup"),
+    heldJobCount: z.int(),
+    heldJobs: z
+      .array(jobEarningSchema)
+      .describe(`The newest ${LIMITS.maxPageSize}`),
+    weeks: z
+      .array(earningsWeekSchema)
+      .describe("Oldest first, ending with the current week"),
+    weeksTotalCents: z.int(),
+  })
+  .meta({ id: "Earnings" });
+
+const payoutSchema = z
+  .object({
+    id: z.string(),
+    mechanicId: z.string(),
+    status: z.enum(payoutStatus.enumValues).meta({ id: "PayoutStatus" }),
+    isSending: z
+      .boolean()
+      .describe("True while a scheduled payout awaits the processor's result"),
+    amountCents: z.int(),
+    scheduledFor: z.iso.date(),
+    jobs: z
+      .array(jobEarningSchema)
+      .describe(
+        "Empty for a failed payout, whose jobs have moved to a later one",
+      ),
+  })
+  .meta({ id: "Payout" });
+
+export const payoutPageSchema = createPageSchema("PayoutPage", payoutSchema);
+
+export type EarningsWeek = z.output<typeof earningsWeekSchema>;
+export type Earnings = z.output<typeof earningsSchema>;
+export type Payout = z.output<typeof payoutSchema>;

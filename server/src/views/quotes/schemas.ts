@@ -1,0 +1,142 @@
+import { z } from "zod";
+import { createPageSchema } from "../../db/pagination.ts";
+import {
+  allowBlank,
+  clientIdSchema,
+  createCentsSchema,
+  createLineSchema,
+  createTextSchema,
+  timestampInputSchema,
+} from "../../http/field-schemas.ts";
+import { LIMITS } from "../../limits.ts";
+import { formatCentsCompact } from "../../utils/format.ts";
+import { jobSchema } from "../jobs/job-schema.ts";
+import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
+import { createHoursSchema } from "../../domain/pricing/hours.ts";
+import { priceSchema } from "../pricing/price-view.ts";
+import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
+import { quoteStatus } from "../../db/schema/quotes.ts";
+
+const COMPARISON_DESCRIPTION =
+  "Among two or more hireable quotes. Always false for a mechanic";
+
+const partsAmountSchema = z.object({
+  amountCents: createCentsSchema(LIMITS.partsCents),
+});
+
+const partsLineSchema = z
+  .object({
+    description: createLineSchema(
+      LIMITS.partDescriptionLength,
+      "Name the part",
+    ),
+    ...partsAmountSchema.shape,
+  })
+  .meta({ id: "PartsLine" });
+
+function createPartsLinesSchema<
+  Line extends z.ZodType<{ amountCents: number }>,
+>(lineSchema: Line): z.ZodDefault<z.ZodArray<Line>> {
+  return z
+    .array(lineSchema)
+    .max(
+      LIMITS.maxPartsLineCount,
+      `Add at most ${LIMITS.maxPartsLineCount} parts`,
+    )
+    .refine(
+      (lines) => sumPartsCents(lines) <= LIMITS.partsCents.max,
+      `Parts can total at most ${formatCentsCompact(LIMITS.partsCents.max)}`,
+    )
+    .default([]);
+}
+
+export const previewQuoteSchema = z
+  .object({
+    hours: createHoursSchema(LIMITS.quoteHours),
+    rateCents: createCentsSchema(LIMITS.rateCents),
+    calloutCents: createCentsSchema(LIMITS.calloutCents),
+    partsLines: createPartsLinesSchema(partsAmountSchema),
+  })
+  .meta({ id: "PreviewQuoteRequest" });
+
+export const offerQuoteSchema = z
+  .object({
+    clientId: clientIdSchema,
+    etaAt: timestampInputSchema,
+    ...previewQuoteSchema.shape,
+    partsLines: createPartsLinesSchema(partsLineSchema),
+    note: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
+  })
+  .meta({ id: "OfferQuoteRequest" });
+
+export const quoteSchema = z
+  .object({
+    id: z.string(),
+    jobId: z.string(),
+    mechanicId: z.string(),
+    mechanic: mechanicSummarySchema,
+    status: z.enum(quoteStatus.enumValues).meta({ id: "QuoteStatus" }),
+    isHireable: z
+      .boolean()
+      .describe("The quote is offered and its mechanic is still eligible"),
+    etaAt: z.date(),
+    hours: z.number(),
+    rateCents: z.int(),
+    calloutCents: z.int(),
+    partsLines: z.array(partsLineSchema),
+    partsCents: z.int(),
+    partsNote: z.string(),
+    note: z.string().nullable(),
+    price: priceSchema,
+    createdAt: z.date(),
+  })
+  .meta({ id: "Quote" });
+
+const jobQuoteSchema = z
+  .object({
+    ...quoteSchema.shape,
+    isSoonest: z.boolean().describe(COMPARISON_DESCRIPTION),
+    isLowest: z.boolean().describe(COMPARISON_DESCRIPTION),
+  })
+  .meta({ id: "JobQuote" });
+
+const openQuoteSchema = z
+  .object({
+    ...quoteSchema.shape,
+    job: jobSchema
+      .pick({
+        id: true,
+        tailNumber: true,
+        aircraftType: true,
+        airport: true,
+        problem: true,
+        urgency: true,
+        expiresAt: true,
+      })
+      .meta({ id: "QuotedJob" }),
+  })
+  .meta({ id: "OpenQuote" });
+
+export const jobQuotePageSchema = createPageSchema(
+  "JobQuotePage",
+  jobQuoteSchema,
+);
+
+export const openQuotePageSchema = createPageSchema(
+  "OpenQuotePage",
+  openQuoteSchema,
+);
+
+export const quoteDefaultsSchema = z
+  .object({ rateCents: z.int().nullable(), calloutCents: z.int().nullable() })
+  .meta({
+    id: "QuoteDefaults",
+    description: "Both are null before the mechanic's first quote",
+  });
+
+export type PreviewQuoteInput = z.output<typeof previewQuoteSchema>;
+export type OfferQuoteInput = z.output<typeof offerQuoteSchema>;
+export type Quote = z.output<typeof quoteSchema>;
+export type JobQuote = z.output<typeof jobQuoteSchema>;
+export type OpenQuote = z.output<typeof openQuoteSchema>;
+export type QuoteDefaults = z.output<typeof quoteDefaultsSchema>;

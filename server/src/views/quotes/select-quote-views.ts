@@ -1,0 +1,63 @@
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Database } from "../../db/database.ts";
+import { rowLimitPlaceholder } from "../../db/pagination.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import { airports } from "../../db/schema/airports.ts";
+import { isEligibleForJob } from "../../services/jobs/queries.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { users } from "../../db/schema/users.ts";
+import { quotes } from "../../db/schema/quotes.ts";
+
+const operators = alias(users, "operators");
+
+/** A mechanic who is not approved sees no job, and so none of their own quotes. */
+export const isQuotedByViewer = sql`(${quotes.mechanicId} = ${sql.placeholder("viewerId")} and ${mechanicProfiles.status} = 'approved')`;
+
+function prepareQuoteViewQuery(
+  db: Database,
+  statementName: string,
+  conditions: SQL[],
+  sortOrder: SQL[],
+) {
+  return db
+    .select({
+      quote: quotes,
+      job: jobs,
+      airport: airportSelection,
+      operator: { firstJobPaid: operators.firstJobPaid },
+      mechanic: { id: users.id, displayName: users.displayName },
+      profile: profileSummarySelection,
+      isEligible: sql<boolean>`${isEligibleForJob} is true`,
+    })
+    .from(quotes)
+    .innerJoin(jobs, eq(jobs.id, quotes.jobId))
+    .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
+    .innerJoin(operators, eq(operators.id, jobs.operatorId))
+    .innerJoin(users, eq(users.id, quotes.mechanicId))
+    .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, quotes.mechanicId))
+    .where(and(...conditions))
+    .orderBy(...sortOrder)
+    .limit(rowLimitPlaceholder)
+    .prepare(statementName);
+}
+
+type PreparedQuoteViewQuery = ReturnType<typeof prepareQuoteViewQuery>;
+
+export type QuoteViewRow = Awaited<
+  ReturnType<PreparedQuoteViewQuery["execute"]>
+>[number];
+
+/** Selects what `createQuoteView` needs. Execute it with `rowLimit`. */
+export function defineQuoteViewQuery(
+  statementName: string,
+  conditions: SQL[],
+  sortOrder: SQL[] = [],
+): (db: Database) => PreparedQuoteViewQuery {
+  return definePreparedQuery((db) =>
+    prepareQuoteViewQuery(db, statementName, conditions, sortOrder),
+  );
+}

@@ -1,0 +1,71 @@
+import { and, desc, eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import {
+  createPage,
+  getPageParameters,
+  isBeforeCursor,
+  rowLimitPlaceholder,
+  type Page,
+  type PageQuery,
+} from "../../db/pagination.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { users } from "../../db/schema/users.ts";
+import type { Review } from "./schemas.ts";
+import { reviews } from "../../db/schema/reviews.ts";
+
+const reviewSelection = {
+  jobId: reviews.jobId,
+  operatorName: users.displayName,
+  stars: reviews.stars,
+  text: reviews.text,
+  createdAt: reviews.createdAt,
+};
+
+const reviewQuery = definePreparedQuery((db) =>
+  db
+    .select(reviewSelection)
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.operatorId))
+    .where(eq(reviews.jobId, sql.placeholder("jobId")))
+    .prepare("find_review"),
+);
+
+const reviewPageQuery = definePreparedQuery((db) =>
+  db
+    .select(reviewSelection)
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.operatorId))
+    .where(
+      and(
+        eq(reviews.mechanicId, sql.placeholder("mechanicId")),
+        isBeforeCursor(reviews.createdAt, reviews.jobId),
+      ),
+    )
+    .orderBy(desc(reviews.createdAt), desc(reviews.jobId))
+    .limit(rowLimitPlaceholder)
+    .prepare("list_mechanic_reviews"),
+);
+
+export async function findReview(
+  db: Database,
+  jobId: string,
+): Promise<Review | undefined> {
+  const [review] = await reviewQuery(db).execute({ jobId });
+  return review;
+}
+
+export async function fetchReviewPage(
+  db: Database,
+  mechanicId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Review>> {
+  const rows = await reviewPageQuery(db).execute({
+    ...getPageParameters(pageQuery),
+    mechanicId,
+  });
+
+  return createPage(rows, pageQuery.limit, (review) => ({
+    timestamp: review.createdAt,
+    id: review.jobId,
+  }));
+}
