@@ -22,6 +22,10 @@ const STATIC_CONFIG: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: "1",
     config: { usesNonExemptEncryption: false },
+    // Without it, the Sleep and Driving Focus modes silence job alerts.
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
   },
 
   android: {
@@ -51,6 +55,8 @@ function createPlugins(
 ): ExpoConfig["plugins"] {
   return [
     "@react-native-community/datetimepicker",
+    // An app built with the iOS 27 SDK crashes at launch without a scene manifest (expo/expo#46664).
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-image-picker",
       {
@@ -68,7 +74,9 @@ function createPlugins(
           "Rampside shows the operator how far out you are while you drive to a job. Sharing stops when you start work.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so App Store Connect requires this text (expo/expo#49319).
+        motionUsagePermission:
+          "Rampside does not read your motion activity. It only uses your location, while you drive to a job.",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,

@@ -20,6 +20,7 @@ function runExpo(command, settings) {
 
 describe("native projects", () => {
   let infoPlist;
+  let entitlements;
   let androidManifest;
 
   beforeAll(() => {
@@ -29,10 +30,11 @@ describe("native projects", () => {
       }),
     );
     infoPlist = config._internal.modResults.ios.infoPlist;
+    entitlements = config._internal.modResults.ios.entitlements;
     androidManifest = config._internal.modResults.android.manifest.manifest;
   });
 
-  it("explains exactly the camera, photo library and when-in-use location permissions on iOS", () => {
+  it("explains exactly the camera, photo library, when-in-use location and motion permissions on iOS", () => {
     const usageTexts = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith("UsageDescription"),
     );
@@ -41,6 +43,23 @@ describe("native projects", () => {
       NSCameraUsageDescription: expect.stringContaining("Rampside"),
       NSPhotoLibraryUsageDescription: expect.stringContaining("Rampside"),
       NSLocationWhenInUseUsageDescription: expect.stringContaining("Rampside"),
+      NSMotionUsageDescription: expect.stringContaining("Rampside"),
+    });
+  });
+
+  it("declares the scene delegate on iOS", () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations,
+    ).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [
+        { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+      ],
+    });
+  });
+
+  it("is entitled to time-sensitive notifications on iOS", () => {
+    expect(entitlements).toMatchObject({
+      "com.apple.developer.usernotifications.time-sensitive": true,
     });
   });
 

@@ -1,4 +1,5 @@
 import { registerDevApp } from "../register-dev-app";
 import { createFakeDeviceAdapters } from "./fake-device-adapters";
+import "./preview.css";
 
 registerDevApp(createFakeDeviceAdapters());

@@ -34,7 +34,6 @@ export function RootNavigator(): ReactElement {
       <NavigationContainer
         theme={navigationTheme}
         linking={{ ...linking, enabled: hasRole }}
-        documentTitle={{ enabled: false }}
       >
         <Stack.Navigator
           screenOptions={{

@@ -112,8 +112,6 @@ const styles = StyleSheet.create({
     minHeight: dimensions.controlHeight - 2,
     padding: 0,
     color: textColors.primary,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multilineInput: {
     minHeight: 104,

@@ -101,8 +101,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.input,
     color: textColors.primary,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   sendButton: {
     alignItems: "center",
