@@ -1,35 +1,57 @@
 const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 
+/** A directory of src/ imports only from those listed before it. */
+const DIRECTORY_ORDER = [
+  "theme",
+  "utils",
+  "device",
+  "api",
+  "airports",
+  "store",
+  "hooks",
+  "realtime",
+  "outbox",
+  "location",
+  "session",
+  "navigation",
+  "components",
+  "notifications",
+  "screens",
+  "navigators",
+  "native",
+];
+
+const directoryBoundaries = DIRECTORY_ORDER.flatMap((importer, index) =>
+  DIRECTORY_ORDER.slice(index + 1).map((imported) => ({
+    target: `./src/${importer}`,
+    from: `./src/${imported}`,
+    message: `src/${imported} is above src/${importer}. Take the value as a parameter, move the shared code down to src/${importer}, or move this code up to src/${imported}.`,
+  })),
+);
+
+const SCREEN_ROLES = ["auth", "dispatcher", "mechanic", "operator"];
+
+const screenBoundaries = SCREEN_ROLES.map((role) => ({
+  target: [...SCREEN_ROLES, "common"]
+    .filter((otherRole) => otherRole !== role)
+    .map((otherRole) => `./src/screens/${otherRole}`),
+  from: `./src/screens/${role}`,
+  message: "Move what several roles share to src/components.",
+}));
+
 const importBoundaries = [
+  ...directoryBoundaries,
+  ...screenBoundaries,
   {
     target: ["./src", "./index.ts"],
     from: ["./dev", "./test", "./e2e"],
     message: "Pass the stand-in to <App> from a dev entry.",
   },
   {
-    target: [
-      "./src/components",
-      "./src/api",
-      "./src/hooks",
-      "./src/store",
-      "./src/outbox",
-      "./src/realtime",
-      "./src/device",
-    ],
-    from: "./src/screens",
-    message: "Move the shared code out of src/screens.",
-  },
-  {
-    target: ["./src/components/ui", "./src/theme"],
+    target: "./src/components/ui",
     from: ["./src/api", "./src/store", "./src/navigation"],
     message: "UI components know no domain. Take the value as a prop.",
-  },
-  {
-    target: ["./src/theme", "./src/utils", "./src/api"],
-    from: ["./src/components", "./src/screens"],
-    message:
-      "Imports run from screens to components and api, then to theme and utils.",
   },
 ];
 

@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { App } from "./src/App";
-import { createExpoDeviceAdapters } from "./src/device/expo/expo-device-adapters";
+import { createExpoDeviceAdapters } from "./src/native/expo-device-adapters";
 import { defineLocationTask } from "./src/location/location-task";
 
 const deviceAdapters = createExpoDeviceAdapters();

@@ -2,12 +2,12 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useRequestCode, useVerifyCode } from "../src/api/auth";
-import { sendRequest } from "../src/api/client";
+import { useRequestCode, useVerifyCode } from "../src/session/auth";
+import { getBody, httpClient } from "../src/api/client";
 import { RequestErrorBanner } from "../src/components/screen";
 import { Avatar, ListRow, Sheet, TextButton } from "../src/components/ui";
 import { useSheet } from "../src/hooks/useSheet";
-import { useSessionStore } from "../src/store/session";
+import { useSessionStore } from "../src/api/session-store";
 import { spacing } from "../src/theme";
 
 interface TestAccount {
@@ -17,12 +17,11 @@ interface TestAccount {
 }
 
 async function readSignInCode(email: string): Promise<string> {
-  const { items } = await sendRequest<{ items: { subject: string }[] }>(
-    "get",
+  const { data } = await httpClient.get<{ items: { subject: string }[] }>(
     "/dev/emails",
     { params: { to: email } },
   );
-  const code = items
+  const code = data.items
     .map(({ subject }) => subject.match(/^\d{6}/)?.[0])
     .find(Boolean);
   if (code === undefined) {
@@ -42,7 +41,7 @@ function AccountMenu(): ReactElement | null {
   const accounts = useQuery({
     queryKey: ["testAccounts"],
     queryFn: () =>
-      sendRequest<{ items: TestAccount[] }>("get", "/dev/accounts"),
+      httpClient.get<{ items: TestAccount[] }>("/dev/accounts").then(getBody),
     retry: true,
   }).data?.items;
 

@@ -1,4 +1,4 @@
-/** Generates the app's API types and input limits from the server's OpenAPI document. */
+/** Generates the app's API client, types and input limits from the server's OpenAPI document. */
 import { readFile, writeFile } from "node:fs/promises";
 import { createClient } from "@hey-api/openapi-ts";
 
@@ -8,7 +8,30 @@ const OUTPUT_DIRECTORY = "./src/api/generated";
 await createClient({
   input: OPENAPI_PATH,
   output: OUTPUT_DIRECTORY,
-  plugins: ["@hey-api/typescript"],
+  plugins: [
+    {
+      name: "@hey-api/typescript",
+      "~resolvers": {
+        // A download is requested with `responseType: "arraybuffer"`.
+        string: ({ $, schema }) =>
+          schema.format === "binary" ? $.type("ArrayBuffer") : undefined,
+      },
+    },
+    { name: "@hey-api/client-axios", baseUrl: false, throwOnError: true },
+    { name: "@hey-api/sdk", includeInEntry: false },
+  ],
+  parser: {
+    patch: {
+      operations: {
+        // React Native uploads a file by its URI, in a FormData, which OpenAPI cannot describe.
+        "POST /photos": (operation) => {
+          Object.assign(operation, {
+            requestBody: { content: { "multipart/form-data": { schema: {} } } },
+          });
+        },
+      },
+    },
+  },
   logs: { level: "silent", file: false },
 });
 

@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { AppProviders } from "./AppProviders";
 import type { DeviceAdapters } from "./device/device-adapters";
-import { RootNavigator } from "./navigation/RootNavigator";
+import { RootNavigator } from "./navigators/RootNavigator";
 import { ErrorBoundary } from "./screens/launch/ErrorBoundary";
 import { LaunchLoader } from "./screens/launch/LaunchLoader";
 

@@ -1,4 +1,4 @@
-import { createExpoDeviceAdapters } from "../../src/device/expo/expo-device-adapters";
+import { createExpoDeviceAdapters } from "../../src/native/expo-device-adapters";
 import { registerDevApp } from "../register-dev-app";
 
 registerDevApp(createExpoDeviceAdapters());

@@ -5,10 +5,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "@react-navigation/native";
-import { useDeviceAdapters } from "../device/device-adapters";
-import { endRevokedSession } from "../session/session-lifecycle";
-import { updateSessionUser } from "../store/session";
-import { sendRequest } from "./client";
+import { updateSessionUser } from "./session-store";
+import { api, getBody } from "./client";
 import type { DeletionPreview, UpdateAccountRequest, User } from "./generated";
 import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
@@ -23,7 +21,7 @@ export function useUpdateAccount(): UseMutationResult<
   return useMutation({
     // Each response holds the whole user, so updates run in sequence and the last one wins.
     scope: { id: "updateAccount" },
-    mutationFn: (data) => sendRequest<User>("patch", "/me", { data }),
+    mutationFn: (body) => api.updateAccount({ body }).then(getBody),
     onSuccess: updateSessionUser,
   });
 }
@@ -32,19 +30,13 @@ export function useUpdateAccount(): UseMutationResult<
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   return useQuery({
     queryKey: DELETION_PREVIEW_KEY,
-    queryFn: () => sendRequest<DeletionPreview>("get", "/me/deletion-preview"),
+    queryFn: () => api.getDeletionPreview().then(getBody),
     enabled: useIsFocused(),
     staleTime: 0,
     gcTime: 0,
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const deviceAdapters = useDeviceAdapters();
-
-  return useMutation({
-    mutationFn: () => sendRequest("delete", "/me"),
-    onSuccess: () => endRevokedSession(deviceAdapters),
-    onError: () => refreshQueries(DELETION_PREVIEW_KEY),
-  });
+export function refreshDeletionPreview(): void {
+  refreshQueries(DELETION_PREVIEW_KEY);
 }

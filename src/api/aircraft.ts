@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
   AddAircraftRequest,
   Aircraft,
@@ -47,13 +47,16 @@ function storeAircraft(aircraft: Aircraft): void {
 
 /** Most recently used first. */
 export function useAircraftList(): PagedQuery<Aircraft> {
-  return usePagedQuery({ queryKey: AIRCRAFT_LIST_KEY, path: "/aircraft" });
+  return usePagedQuery({
+    queryKey: AIRCRAFT_LIST_KEY,
+    fetchPage: (cursor) => api.listAircraft({ query: { cursor } }),
+  });
 }
 
 export function useAircraft(aircraftId: string): UseQueryResult<Aircraft> {
   return useQuery({
     queryKey: getAircraftKey(aircraftId),
-    queryFn: () => sendRequest<Aircraft>("get", `/aircraft/${aircraftId}`),
+    queryFn: () => api.getAircraft({ path: { id: aircraftId } }).then(getBody),
     placeholderData: () => findListedAircraft(aircraftId),
   });
 }
@@ -61,7 +64,8 @@ export function useAircraft(aircraftId: string): UseQueryResult<Aircraft> {
 export function useAircraftJobs(aircraftId: string): PagedQuery<Job> {
   return usePagedQuery({
     queryKey: getAircraftJobsKey(aircraftId),
-    path: `/aircraft/${aircraftId}/jobs`,
+    fetchPage: (cursor) =>
+      api.listAircraftJobs({ path: { id: aircraftId }, query: { cursor } }),
   });
 }
 
@@ -71,7 +75,7 @@ export function useAddAircraft(): UseMutationResult<
   AddAircraftRequest
 > {
   return useMutation({
-    mutationFn: (data) => sendRequest<Aircraft>("post", "/aircraft", { data }),
+    mutationFn: (body) => api.addAircraft({ body }).then(getBody),
     onSuccess: storeAircraft,
   });
 }
@@ -80,8 +84,8 @@ export function useUpdateAircraft(
   aircraftId: string,
 ): UseMutationResult<Aircraft, Error, UpdateAircraftRequest> {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<Aircraft>("patch", `/aircraft/${aircraftId}`, { data }),
+    mutationFn: (body) =>
+      api.updateAircraft({ path: { id: aircraftId }, body }).then(getBody),
     onSuccess: storeAircraft,
   });
 }
@@ -90,7 +94,8 @@ export function useRemoveAircraft(
   aircraftId: string,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: () => sendRequest("delete", `/aircraft/${aircraftId}`),
+    mutationFn: () =>
+      api.removeAircraft({ path: { id: aircraftId } }).then(getBody),
     onSuccess: () => refreshQueries(AIRCRAFT_LIST_KEY),
   });
 }

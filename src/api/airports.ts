@@ -4,7 +4,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { MINUTE_MS } from "../utils/time";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
   AirportWeather,
   Coverage,
@@ -19,7 +19,7 @@ const LIVE_QUERY_OPTIONS = { refetchInterval: MINUTE_MS, gcTime: 0 };
 export function useRecentAirports(): UseQueryResult<RecentAirports> {
   return useQuery({
     queryKey: [...queryKeys.airports, "recent"],
-    queryFn: () => sendRequest<RecentAirports>("get", "/airports/recent"),
+    queryFn: () => api.listRecentAirports().then(getBody),
     staleTime: 0,
   });
 }
@@ -30,8 +30,7 @@ export function useAirportWeather(
   return useQuery({
     ...LIVE_QUERY_OPTIONS,
     queryKey: [...queryKeys.airports, icao, "weather"],
-    queryFn: () =>
-      sendRequest<AirportWeather>("get", `/airports/${icao}/weather`),
+    queryFn: () => api.getAirportWeather({ path: { icao } }).then(getBody),
   });
 }
 
@@ -49,8 +48,11 @@ export function useAirportCoverage(
       icao === undefined
         ? skipToken
         : () =>
-            sendRequest<Coverage>("get", `/airports/${icao}/coverage`, {
-              params: { requiredQualifications },
-            }),
+            api
+              .getAirportCoverage({
+                path: { icao },
+                query: { requiredQualifications },
+              })
+              .then(getBody),
   });
 }

@@ -1,3 +1,4 @@
+import { api } from "./client";
 import type { AuditEvent } from "./generated";
 import { queryKeys } from "./query-keys";
 import { useDispatchPolling } from "./useDispatchPolling";
@@ -7,6 +8,6 @@ export function useAuditEvents(): PagedQuery<AuditEvent> {
   return usePagedQuery({
     ...useDispatchPolling(),
     queryKey: [...queryKeys.dispatch, "auditEvents"],
-    path: "/dispatch/audit-events",
+    fetchPage: (cursor) => api.listAuditEvents({ query: { cursor } }),
   });
 }

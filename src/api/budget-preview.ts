@@ -1,5 +1,9 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { api, getBody } from "./client";
 import type { Price } from "./generated";
 import { queryKeys } from "./query-keys";
 
@@ -8,9 +12,10 @@ export function useBudgetPreview(
 ): UseQueryResult<Price> {
   return useQuery({
     queryKey: [...queryKeys.pricePreviews, "budget", budgetCents],
-    queryFn: () =>
-      sendRequest<Price>("post", "/budgets/preview", { data: { budgetCents } }),
-    enabled: budgetCents !== undefined,
+    queryFn:
+      budgetCents === undefined
+        ? skipToken
+        : () => api.previewBudget({ body: { budgetCents } }).then(getBody),
     staleTime: 0,
   });
 }

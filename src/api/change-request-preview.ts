@@ -1,9 +1,10 @@
 import {
   keepPreviousData,
+  skipToken,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { Job, PreviewChangeRequest, PriceChange } from "./generated";
 import { queryKeys } from "./query-keys";
 
@@ -21,13 +22,13 @@ export function useChangeRequestPreview(
       job.version,
       amounts,
     ],
-    queryFn: ({ signal }) =>
-      sendRequest<PriceChange>(
-        "post",
-        `/jobs/${job.id}/change-requests/preview`,
-        { data: amounts, signal },
-      ),
-    enabled: amounts !== null,
+    queryFn:
+      amounts === null
+        ? skipToken
+        : ({ signal }) =>
+            api
+              .previewChange({ path: { id: job.id }, body: amounts, signal })
+              .then(getBody),
     placeholderData: amounts === null ? undefined : keepPreviousData,
   });
 }

@@ -4,8 +4,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
-import type { ChangeRequest, ChangeRequestPage } from "./generated";
+import { api, getBody } from "./client";
+import type { ChangeRequest } from "./generated";
 import { LIMITS } from "./generated/limits";
 import { getJobKey, refreshJob } from "./job-cache";
 
@@ -18,9 +18,12 @@ export function useChangeRequests(
   return useQuery({
     queryKey: getJobKey(jobId, "changeRequests"),
     queryFn: () =>
-      sendRequest<ChangeRequestPage>("get", `/jobs/${jobId}/change-requests`, {
-        params: { limit: LIMITS.maxChangeRequestsPerJob },
-      }),
+      api
+        .listChangeRequests({
+          path: { id: jobId },
+          query: { limit: LIMITS.maxChangeRequestsPerJob },
+        })
+        .then(getBody),
     select: (page) => page.items,
     // Paying another job can add the repeat discount, with no event for this one.
     staleTime: 0,
@@ -34,7 +37,9 @@ export function useDecideChange(
 ): UseMutationResult<ChangeRequest, Error, ChangeDecision> {
   return useMutation({
     mutationFn: (decision) =>
-      sendRequest<ChangeRequest>("post", `/change-requests/${id}/${decision}`),
+      (decision === "approve" ? api.approveChange : api.declineChange)({
+        path: { id },
+      }).then(getBody),
     onSuccess: onDecided,
     onSettled: () => refreshJob(jobId),
   });

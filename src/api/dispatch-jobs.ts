@@ -8,7 +8,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
   Board,
   BoardCounts,
@@ -38,14 +38,18 @@ function mergeBoardPages(data: InfiniteData<Board>): LoadedBoard {
 export function useBoard(
   filter: { group: BoardGroup } | { tailNumber: string },
 ): UseInfiniteQueryResult<LoadedBoard> {
-  return useInfiniteQuery<Board, Error, LoadedBoard, QueryKey, string | null>({
+  return useInfiniteQuery<
+    Board,
+    Error,
+    LoadedBoard,
+    QueryKey,
+    string | undefined
+  >({
     ...useDispatchPolling(),
     queryKey: [...queryKeys.dispatch, "board", filter],
     queryFn: ({ pageParam }) =>
-      sendRequest("get", "/dispatch/jobs", {
-        params: { ...filter, cursor: pageParam },
-      }),
-    initialPageParam: null,
+      api.getBoard({ query: { ...filter, cursor: pageParam } }).then(getBody),
+    initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: mergeBoardPages,
   });
@@ -59,7 +63,7 @@ export function useDispatchJob(jobId: string): UseQueryResult<DispatchJob> {
   return useQuery({
     ...useDispatchPolling(),
     queryKey: getDispatchJobKey(jobId),
-    queryFn: () => sendRequest<DispatchJob>("get", `/dispatch/jobs/${jobId}`),
+    queryFn: () => api.getDispatchJob({ path: { id: jobId } }).then(getBody),
   });
 }
 
@@ -71,38 +75,41 @@ export type DispatchJobMutation<Request = void> = UseMutationResult<
 
 function useJobCommand<Request>(
   jobId: string,
-  command: "alert-again" | "complete" | "close",
+  sendCommand: (body: Request) => Promise<{ data: DispatchJob }>,
 ): DispatchJobMutation<Request> {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<DispatchJob>("post", `/dispatch/jobs/${jobId}/${command}`, {
-        data,
-      }),
+    mutationFn: (body) => sendCommand(body).then(getBody),
     onSuccess: (job) => queryClient.setQueryData(getDispatchJobKey(jobId), job),
     onSettled: () => refreshJob(jobId),
   });
 }
 
 export function useRepeatJobAlert(jobId: string): DispatchJobMutation {
-  return useJobCommand(jobId, "alert-again");
+  return useJobCommand(jobId, () =>
+    api.repeatJobAlert({ path: { id: jobId } }),
+  );
 }
 
 export function useCompleteJob(
   jobId: string,
 ): DispatchJobMutation<CompleteJobRequest> {
-  return useJobCommand(jobId, "complete");
+  return useJobCommand(jobId, (body) =>
+    api.completeJob({ path: { id: jobId }, body }),
+  );
 }
 
 export function useCloseJob(jobId: string): DispatchJobMutation<ReasonRequest> {
-  return useJobCommand(jobId, "close");
+  return useJobCommand(jobId, (body) =>
+    api.closeJob({ path: { id: jobId }, body }),
+  );
 }
 
 export function useRefundPayment(
   jobId: string,
 ): UseMutationResult<Refund, Error, ReasonRequest> {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<Refund>("post", `/dispatch/jobs/${jobId}/refund`, { data }),
+    mutationFn: (body) =>
+      api.refundPayment({ path: { id: jobId }, body }).then(getBody),
     onSettled: () => refreshJob(jobId),
   });
 }

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
   ApproveMechanicRequest,
   DispatchMechanic,
@@ -28,7 +28,7 @@ export function useReviewQueue(): PagedQuery<MechanicListItem> {
   return usePagedQuery({
     ...useDispatchPolling(),
     queryKey: [...queryKeys.dispatch, "reviewQueue"],
-    path: "/dispatch/review-queue",
+    fetchPage: (cursor) => api.listReviewQueue({ query: { cursor } }),
   });
 }
 
@@ -39,8 +39,7 @@ export function useMechanicList(filter: {
   return usePagedQuery({
     ...useDispatchPolling(),
     queryKey: [...queryKeys.dispatch, "mechanics", filter],
-    path: "/dispatch/mechanics",
-    params: filter,
+    fetchPage: (cursor) => api.listMechanics({ query: { ...filter, cursor } }),
   });
 }
 
@@ -51,7 +50,7 @@ export function useDispatchMechanic(
     ...useDispatchPolling(),
     queryKey: getMechanicKey(mechanicId),
     queryFn: () =>
-      sendRequest<DispatchMechanic>("get", `/dispatch/mechanics/${mechanicId}`),
+      api.getDispatchMechanic({ path: { userId: mechanicId } }).then(getBody),
     // A review must never start from a cached version of the application.
     gcTime: 0,
   });
@@ -69,14 +68,27 @@ export type DecisionMutation = UseMutationResult<
   MechanicDecision
 >;
 
+function sendDecision(
+  userId: string,
+  { action, data: body }: MechanicDecision,
+): Promise<{ data: DispatchMechanic }> {
+  const path = { userId };
+
+  switch (action) {
+    case "approve":
+      return api.approveMechanic({ path, body });
+    case "reject":
+      return api.rejectMechanic({ path, body });
+    case "suspend":
+      return api.suspendMechanic({ path, body });
+    case "reinstate":
+      return api.reinstateMechanic({ path });
+  }
+}
+
 export function useMechanicDecision(mechanicId: string): DecisionMutation {
   return useMutation({
-    mutationFn: ({ action, data }) =>
-      sendRequest<DispatchMechanic>(
-        "post",
-        `/dispatch/mechanics/${mechanicId}/${action}`,
-        { data },
-      ),
+    mutationFn: (decision) => sendDecision(mechanicId, decision).then(getBody),
     onSuccess: (mechanic) =>
       queryClient.setQueryData(getMechanicKey(mechanicId), mechanic),
     onSettled: () => refreshQueries(queryKeys.dispatch),

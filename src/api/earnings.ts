@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { Earnings, Payout, PayoutAccountRequest } from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
@@ -15,14 +15,14 @@ const EARNINGS_KEY = [...queryKeys.mechanic, "earnings"];
 export function useEarnings(): UseQueryResult<Earnings> {
   return useQuery({
     queryKey: EARNINGS_KEY,
-    queryFn: () => sendRequest<Earnings>("get", "/mechanic/earnings"),
+    queryFn: () => api.getEarnings().then(getBody),
   });
 }
 
 export function usePayouts(): PagedQuery<Payout> {
   return usePagedQuery({
     queryKey: [...queryKeys.mechanic, "payouts"],
-    path: "/mechanic/payouts",
+    fetchPage: (cursor) => api.listPayouts({ query: { cursor } }),
   });
 }
 
@@ -32,8 +32,7 @@ export function useConnectPayoutAccount(): UseMutationResult<
   PayoutAccountRequest
 > {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<Earnings>("put", "/mechanic/payout-account", { data }),
+    mutationFn: (body) => api.connectPayoutAccount({ body }).then(getBody),
     onSuccess(earnings) {
       queryClient.setQueryData(EARNINGS_KEY, earnings);
       refreshQueries(queryKeys.mechanic);

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { IncidentReport } from "./generated";
 import { getJobKey, refreshJob } from "./job-cache";
 import { useClientId } from "./useClientId";
@@ -11,7 +11,8 @@ export function useOwnIncidentReports(
 ): PagedQuery<IncidentReport> {
   return usePagedQuery({
     queryKey: getJobKey(jobId, "incidentReports"),
-    path: `/jobs/${jobId}/incident-reports`,
+    fetchPage: (cursor) =>
+      api.listIncidentReports({ path: { id: jobId }, query: { cursor } }),
   });
 }
 
@@ -23,9 +24,12 @@ export function useReportIncident(
   return useMutation({
     mutationFn: (description) =>
       sendWithClientId((clientId) =>
-        sendRequest<IncidentReport>("post", `/jobs/${jobId}/incident-reports`, {
-          data: { clientId, description },
-        }),
+        api
+          .reportIncident({
+            path: { id: jobId },
+            body: { clientId, description },
+          })
+          .then(getBody),
       ),
     onSettled: () => refreshJob(jobId),
   });
@@ -36,11 +40,9 @@ export function useResolveIncidentReport(
 ): UseMutationResult<IncidentReport, Error, string> {
   return useMutation({
     mutationFn: (note) =>
-      sendRequest<IncidentReport>(
-        "post",
-        `/dispatch/incident-reports/${report.id}/resolve`,
-        { data: { note } },
-      ),
+      api
+        .resolveIncidentReport({ path: { id: report.id }, body: { note } })
+        .then(getBody),
     onSettled: () => refreshJob(report.jobId),
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { playSuccessHaptic } from "../utils/haptics";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { Job, JobQuote } from "./generated";
 import { getJobKey, refreshJob, storeJob } from "./job-cache";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -9,7 +9,8 @@ import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 export function useJobQuotes(jobId: string): PagedQuery<JobQuote> {
   return usePagedQuery({
     queryKey: getJobKey(jobId, "quotes"),
-    path: `/jobs/${jobId}/quotes`,
+    fetchPage: (cursor) =>
+      api.listJobQuotes({ path: { id: jobId }, query: { cursor } }),
   });
 }
 
@@ -18,7 +19,7 @@ export function useHireQuote(
 ): UseMutationResult<Job, Error, { quoteId: string }> {
   return useMutation({
     mutationFn: ({ quoteId }) =>
-      sendRequest<Job>("post", `/quotes/${quoteId}/hire`),
+      api.hireQuote({ path: { id: quoteId } }).then(getBody),
     onSuccess(job) {
       storeJob(job);
       void playSuccessHaptic();

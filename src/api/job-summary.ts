@@ -6,14 +6,14 @@ import {
 } from "@tanstack/react-query";
 import { useDeviceAdapters } from "../device/device-adapters";
 import { parseTimestamp } from "../utils/time";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { JobSummary } from "./generated";
 import { getJobKey } from "./job-cache";
 
 export function useJobSummary(jobId: string): UseQueryResult<JobSummary> {
   return useQuery({
     queryKey: getJobKey(jobId, "summary"),
-    queryFn: () => sendRequest<JobSummary>("get", `/jobs/${jobId}/summary`),
+    queryFn: () => api.getJobSummary({ path: { id: jobId } }).then(getBody),
   });
 }
 
@@ -34,11 +34,10 @@ export function useShareSummaryPdf(
 
   return useMutation({
     async mutationFn() {
-      const pdf = await sendRequest<ArrayBuffer>(
-        "get",
-        `/jobs/${summary.jobId}/summary.pdf`,
-        { responseType: "arraybuffer" },
-      );
+      const { data: pdf } = await api.downloadJobSummary({
+        path: { id: summary.jobId },
+        responseType: "arraybuffer",
+      });
 
       await fileSharing.shareFile({
         fileName: formatPdfFileName(summary),

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import { useIsDeviceOnline } from "./connectivity";
 
 /** Counts the mechanic among those who opened the job. A failure is not shown, since it only lowers that count. */
@@ -8,7 +8,7 @@ export function useRecordJobView(jobId: string): void {
   const isDeviceOnline = useIsDeviceOnline();
   const { mutate: recordView } = useMutation({
     mutationFn: (viewedJobId: string) =>
-      sendRequest("post", `/jobs/${viewedJobId}/view`),
+      api.recordJobView({ path: { id: viewedJobId } }).then(getBody),
   });
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import {
 import { useEffect } from "react";
 import { playSuccessHaptic } from "../utils/haptics";
 import { SECOND_MS } from "../utils/time";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import { isRefusal } from "./errors";
 import type {
   CancelJobRequest,
@@ -36,18 +36,17 @@ const ACTIVE_JOB_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 const FINAL_STATUSES: JobStatus[] = ["paid", "cancelled", "expired"];
 
-const NEARBY_JOBS_OPTIONS: PagedQueryOptions = {
+const NEARBY_JOBS_OPTIONS: PagedQueryOptions<Job> = {
   queryKey: [...queryKeys.jobLists, "nearby"],
-  path: "/mechanic/nearby-jobs",
+  fetchPage: (cursor) => api.listNearbyJobs({ query: { cursor } }),
 };
 
 type JobGroup = "active" | "past";
 
-function getJobListOptions(group: JobGroup): PagedQueryOptions {
+function getJobListOptions(group: JobGroup): PagedQueryOptions<Job> {
   return {
     queryKey: [...queryKeys.jobLists, group],
-    path: "/jobs",
-    params: { group },
+    fetchPage: (cursor) => api.listJobs({ query: { group, cursor } }),
   };
 }
 
@@ -62,9 +61,7 @@ export function useNearbyJobs(): PagedQuery<Job> {
 /** A mechanic's Home mounts these lists once the profile has loaded, which would be a second round trip. */
 export function prefetchMechanicJobs(): void {
   for (const options of [getJobListOptions("active"), NEARBY_JOBS_OPTIONS]) {
-    void queryClient.prefetchInfiniteQuery(
-      createPagedQueryOptions<Job>(options),
-    );
+    void queryClient.prefetchInfiniteQuery(createPagedQueryOptions(options));
   }
 }
 
@@ -83,7 +80,7 @@ export function useJob(jobId: string): JobQuery {
   } = useQuery({
     queryKey: getJobKey(jobId),
     async queryFn({ client, queryKey }) {
-      const job = await sendRequest<Job>("get", `/jobs/${jobId}`);
+      const { data: job } = await api.getJob({ path: { id: jobId } });
       return selectNewerJob(client.getQueryData(queryKey), job);
     },
     staleTime: 0,
@@ -108,7 +105,7 @@ export function useJob(jobId: string): JobQuery {
 
 export function usePostJob(): UseMutationResult<Job, Error, PostJobRequest> {
   return useMutation({
-    mutationFn: (data) => sendRequest<Job>("post", "/jobs", { data }),
+    mutationFn: (body) => api.postJob({ body }).then(getBody),
     onSuccess: storeJob,
   });
 }
@@ -117,7 +114,7 @@ export function useAcceptJob(
   jobId: string,
 ): UseMutationResult<Job, Error, void> {
   return useMutation({
-    mutationFn: () => sendRequest<Job>("post", `/jobs/${jobId}/accept`),
+    mutationFn: () => api.acceptJob({ path: { id: jobId } }).then(getBody),
     onSuccess(job) {
       storeJob(job);
       void playSuccessHaptic();
@@ -130,8 +127,8 @@ export function useCancelJob(
   jobId: string,
 ): UseMutationResult<Job, Error, CancelJobRequest> {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<Job>("post", `/jobs/${jobId}/cancel`, { data }),
+    mutationFn: (body) =>
+      api.cancelJob({ path: { id: jobId }, body }).then(getBody),
     onSuccess: storeJob,
   });
 }
@@ -140,7 +137,8 @@ export function useRaiseBudget(
   jobId: string,
 ): UseMutationResult<Job, Error, { budgetCents: number }> {
   return useMutation({
-    mutationFn: (data) => sendRequest<Job>("patch", `/jobs/${jobId}`, { data }),
+    mutationFn: (body) =>
+      api.raiseBudget({ path: { id: jobId }, body }).then(getBody),
     onSuccess: storeJob,
   });
 }

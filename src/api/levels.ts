@@ -1,3 +1,4 @@
+import { api } from "./client";
 import type { LevelTerms } from "./generated";
 import { queryKeys } from "./query-keys";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -6,6 +7,6 @@ import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 export function useLevels(): PagedQuery<LevelTerms> {
   return usePagedQuery({
     queryKey: [...queryKeys.mechanic, "levels"],
-    path: "/mechanic/levels",
+    fetchPage: () => api.listLevels(),
   });
 }

@@ -1,4 +1,4 @@
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { LocationPacket } from "./generated";
 
 // These take `token` because the background task can run before the session is restored.
@@ -8,18 +8,18 @@ export async function putLocationSharing(
   jobId: string,
   enabled: boolean,
 ): Promise<void> {
-  await sendRequest("put", `/jobs/${jobId}/location-sharing`, {
-    data: { enabled },
-    token,
+  await api.setLocationSharing({
+    path: { id: jobId },
+    body: { enabled },
+    auth: token,
   });
 }
 
 export function putLocation(
   token: string,
-  { jobId, ...data }: LocationPacket,
+  { jobId, ...body }: LocationPacket,
 ): Promise<void> {
-  return sendRequest("put", `/jobs/${jobId}/location`, {
-    data,
-    token,
-  });
+  return api
+    .updateLocation({ path: { id: jobId }, body, auth: token })
+    .then(getBody);
 }

@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import { getProblem } from "./errors";
 import type {
   MechanicApplicationRequest,
@@ -18,7 +18,7 @@ const PROFILE_KEY = [...queryKeys.mechanic, "profile"];
 
 async function fetchMechanicProfile(): Promise<MechanicProfile | null> {
   try {
-    return await sendRequest<MechanicProfile>("get", "/mechanic/profile");
+    return await api.getMechanicProfile().then(getBody);
   } catch (error) {
     if (getProblem(error)?.code === "not_found") {
       return null;
@@ -48,8 +48,7 @@ export function useUpdateMechanicProfile(): UseMutationResult<
   UpdateMechanicProfileRequest
 > {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<MechanicProfile>("patch", "/mechanic/profile", { data }),
+    mutationFn: (body) => api.updateMechanicProfile({ body }).then(getBody),
     onSuccess: storeMechanicProfile,
   });
 }
@@ -60,8 +59,7 @@ export function useSubmitApplication(): UseMutationResult<
   MechanicApplicationRequest
 > {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<MechanicProfile>("put", "/mechanic/application", { data }),
+    mutationFn: (body) => api.submitApplication({ body }).then(getBody),
     onSuccess: storeMechanicProfile,
   });
 }

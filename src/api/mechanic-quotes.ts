@@ -1,14 +1,14 @@
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
-  JobQuotePage,
   OfferQuoteRequest,
   OpenQuote,
   PreviewQuoteRequest,
@@ -37,10 +37,9 @@ export function useOwnQuote(jobId: string): UseQueryResult<Quote | null> {
   return useQuery({
     queryKey: getOwnQuoteKey(jobId),
     async queryFn() {
-      const { items } = await sendRequest<JobQuotePage>(
-        "get",
-        `/jobs/${jobId}/quotes`,
-      );
+      const { items } = await api
+        .listJobQuotes({ path: { id: jobId } })
+        .then(getBody);
       return items.find((quote) => quote.status === "offered") ?? null;
     },
     networkMode: "always",
@@ -51,8 +50,7 @@ export function useOwnQuote(jobId: string): UseQueryResult<Quote | null> {
 export function useQuoteDefaults(): UseQueryResult<QuoteDefaults> {
   return useQuery({
     queryKey: [...queryKeys.mechanic, "quoteDefaults"],
-    queryFn: () =>
-      sendRequest<QuoteDefaults>("get", "/mechanic/quote-defaults"),
+    queryFn: () => api.getQuoteDefaults().then(getBody),
     networkMode: "always",
   });
 }
@@ -60,7 +58,7 @@ export function useQuoteDefaults(): UseQueryResult<QuoteDefaults> {
 export function useOpenQuotes(): PagedQuery<OpenQuote> {
   return usePagedQuery({
     queryKey: [...queryKeys.mechanic, "openQuotes"],
-    path: "/mechanic/quotes",
+    fetchPage: (cursor) => api.listOpenQuotes({ query: { cursor } }),
   });
 }
 
@@ -71,12 +69,13 @@ export function useQuotePreview(
 ): UseQueryResult<Price> {
   return useQuery({
     queryKey: [...queryKeys.pricePreviews, "quote", jobId, terms],
-    queryFn: ({ signal }) =>
-      sendRequest<Price>("post", `/jobs/${jobId}/quotes/preview`, {
-        data: terms,
-        signal,
-      }),
-    enabled: terms !== null,
+    queryFn:
+      terms === null
+        ? skipToken
+        : ({ signal }) =>
+            api
+              .previewQuote({ path: { id: jobId }, body: terms, signal })
+              .then(getBody),
     placeholderData: terms === null ? undefined : keepPreviousData,
   });
 }
@@ -89,9 +88,9 @@ export function useOfferQuote(
   return useMutation({
     mutationFn: (quote) =>
       sendWithClientId((clientId) =>
-        sendRequest<Quote>("post", `/jobs/${jobId}/quotes`, {
-          data: { ...quote, clientId },
-        }),
+        api
+          .offerQuote({ path: { id: jobId }, body: { ...quote, clientId } })
+          .then(getBody),
       ),
     onSuccess: (quote) => storeOwnQuote(jobId, quote),
     onSettled: () => refreshJob(jobId),
@@ -104,7 +103,7 @@ export function useWithdrawQuote(
 ): UseMutationResult<Quote, Error, string> {
   return useMutation({
     mutationFn: (quoteId) =>
-      sendRequest<Quote>("post", `/quotes/${quoteId}/withdraw`),
+      api.withdrawQuote({ path: { id: quoteId } }).then(getBody),
     onSuccess: () => storeOwnQuote(jobId, null),
     onSettled: () => refreshJob(jobId),
   });

@@ -1,5 +1,5 @@
 import type { QueryKey } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { Message, MessagePage } from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
@@ -28,11 +28,14 @@ function findRecentMessages(jobId: string): RecentMessages | undefined {
 
 export function fetchMessagePage(
   jobId: string,
-  params: { cursor?: string | null; afterSequence?: number } = {},
+  params: { cursor?: string; afterSequence?: number } = {},
 ): Promise<MessagePage> {
-  return sendRequest("get", `/jobs/${jobId}/messages`, {
-    params: { ...params, limit: MESSAGE_PAGE_SIZE },
-  });
+  return api
+    .listMessages({
+      path: { id: jobId },
+      query: { ...params, limit: MESSAGE_PAGE_SIZE },
+    })
+    .then(getBody);
 }
 
 /** Messages that are already present keep their identity, so their rows do not re-render. */

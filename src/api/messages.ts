@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { SECOND_MS } from "../utils/time";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { Conversation, Message, MessagePage } from "./generated";
 import {
   fetchMessagePage,
@@ -26,7 +26,7 @@ const CHAT_POLL_INTERVAL_MS = 30 * SECOND_MS;
 export function useConversations(): PagedQuery<Conversation> {
   return usePagedQuery({
     queryKey: queryKeys.conversations,
-    path: "/conversations",
+    fetchPage: (cursor) => api.listConversations({ query: { cursor } }),
   });
 }
 
@@ -53,7 +53,8 @@ export function useChatHistory(jobId: string): ChatHistory {
   // Disabled, so that pages load only on request and a reconnect does not fetch them all again.
   const earlierQuery = useInfiniteQuery({
     queryKey: [...getMessagesKey(jobId), earlierCursor],
-    queryFn: ({ pageParam }) => fetchMessagePage(jobId, { cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      fetchMessagePage(jobId, { cursor: pageParam ?? undefined }),
     initialPageParam: earlierCursor,
     getNextPageParam: (page: MessagePage) => page.nextCursor,
     select: flattenPages<Message>,
@@ -89,9 +90,9 @@ export function useMarkChatRead(
 ): UseMutationResult<void, Error, number> {
   return useMutation({
     mutationFn: (sequence) =>
-      sendRequest("post", `/jobs/${jobId}/messages/read`, {
-        data: { sequence },
-      }),
+      api
+        .markChatRead({ path: { id: jobId }, body: { sequence } })
+        .then(getBody),
     onSuccess: () =>
       refreshQueries(
         queryKeys.conversations,

@@ -1,10 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { sendRequest } from "./client";
-import type {
-  InboxNotification,
-  NotificationEvent,
-  NotificationPage,
-} from "./generated";
+import { api, getBody } from "./client";
+import type { InboxNotification, NotificationEvent } from "./generated";
 import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -20,17 +16,14 @@ export function refreshInbox(): void {
 export function useNotifications(): PagedQuery<InboxNotification> {
   return usePagedQuery({
     queryKey: queryKeys.notifications,
-    path: "/notifications",
+    fetchPage: (cursor) => api.listNotifications({ query: { cursor } }),
   });
 }
 
 async function findNotificationId(
   event: NotificationEvent,
 ): Promise<string | undefined> {
-  const { items } = await sendRequest<NotificationPage>(
-    "get",
-    "/notifications",
-  );
+  const { items } = await api.listNotifications().then(getBody);
   return items.find(
     ({ type, jobId }) => type === event.type && jobId === event.jobId,
   )?.id;
@@ -48,7 +41,7 @@ export function useMarkNotificationRead(): UseMutationResult<
           ? notification.id
           : await findNotificationId(notification);
       if (id !== undefined) {
-        await sendRequest("post", `/notifications/${id}/read`);
+        await api.markNotificationRead({ path: { id } });
       }
     },
     onSuccess: refreshInbox,
@@ -61,12 +54,12 @@ export function useMarkAllNotificationsRead(): UseMutationResult<
   void
 > {
   return useMutation({
-    mutationFn: () => sendRequest("post", "/notifications/read"),
+    mutationFn: () => api.markAllNotificationsRead().then(getBody),
     onSuccess: refreshInbox,
   });
 }
 
 /** With a null `token`, the server emails urgent notifications instead. */
 export function putPushToken(token: string | null): Promise<void> {
-  return sendRequest("put", "/me/push-token", { data: { token } });
+  return api.setPushToken({ body: { token } }).then(getBody);
 }

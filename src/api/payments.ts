@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { playSuccessHaptic } from "../utils/haptics";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { PayJobRequest, Payment } from "./generated";
 import { refreshJob, updateCachedJob } from "./job-cache";
 import { refreshQueries } from "./query-client";
@@ -16,9 +16,9 @@ export function usePayJob(
   return useMutation({
     mutationFn: (request) =>
       sendWithClientId((clientId) =>
-        sendRequest<Payment>("post", `/jobs/${jobId}/payments`, {
-          data: { ...request, clientId },
-        }),
+        api
+          .payJob({ path: { id: jobId }, body: { ...request, clientId } })
+          .then(getBody),
       ),
     onSuccess({ status }) {
       updateCachedJob(jobId, (job) => ({ ...job, paymentStatus: status }));

@@ -1,7 +1,6 @@
 import type { PhotoAdapter } from "../device/interfaces";
 import { MINUTE_MS } from "../utils/time";
-import { sendRequest } from "./client";
-import type { UploadedPhoto } from "./generated";
+import { api } from "./client";
 import { API_URL } from "./settings";
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -18,11 +17,12 @@ export async function uploadPhoto(
   fileName: string,
   onProgress?: (fraction: number) => void,
 ): Promise<string> {
-  const data = new FormData();
-  data.append("file", await photos.createUploadPart(fileName));
+  const body = new FormData();
+  body.append("file", await photos.createUploadPart(fileName));
 
-  const { key } = await sendRequest<UploadedPhoto>("post", "/photos", {
-    data,
+  const { data } = await api.uploadPhoto({
+    body,
+    bodySerializer: null,
     // Without it axios labels the body as URL-encoded, which Android refuses to send.
     headers: { "Content-Type": "multipart/form-data" },
     timeout: UPLOAD_TIMEOUT_MS,
@@ -30,5 +30,5 @@ export async function uploadPhoto(
       progress !== undefined && onProgress?.(progress),
   });
 
-  return key;
+  return data.key;
 }

@@ -1,6 +1,7 @@
 import { mockRoute } from "../../test/support/mock-api";
 import { renderHookWithProviders } from "../../test/support/render";
 import { advanceTime } from "../../test/support/timers";
+import { api } from "./client";
 import { queryClient, refreshQueries } from "./query-client";
 import { usePagedQuery } from "./usePagedQuery";
 
@@ -15,7 +16,10 @@ function renderLoadedList({ pageCount }) {
   });
 
   renderHookWithProviders(() =>
-    usePagedQuery({ queryKey: LIST_KEY, path: "/items" }),
+    usePagedQuery({
+      queryKey: LIST_KEY,
+      fetchPage: (cursor) => api.listJobs({ query: { cursor } }),
+    }),
   );
   return mockRoute("GET /items", page);
 }

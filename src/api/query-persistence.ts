@@ -7,7 +7,7 @@ import {
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { useEffect } from "react";
-import { useSessionStore } from "../store/session";
+import { useSessionStore } from "./session-store";
 import { SECOND_MS } from "../utils/time";
 import { isPagedData } from "./paged-data";
 import { CACHE_LIFETIME_MS, queryClient } from "./query-client";

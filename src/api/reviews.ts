@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type {
   MechanicPublicProfile,
   Review,
@@ -21,14 +21,20 @@ export function usePublicMechanicProfile(
   return useQuery({
     queryKey: [...queryKeys.publicMechanic, mechanicId],
     queryFn: () =>
-      sendRequest<MechanicPublicProfile>("get", `/mechanics/${mechanicId}`),
+      api
+        .getMechanicPublicProfile({ path: { userId: mechanicId } })
+        .then(getBody),
   });
 }
 
 export function useMechanicReviews(mechanicId: string): PagedQuery<Review> {
   return usePagedQuery({
     queryKey: [...queryKeys.publicMechanic, mechanicId, "reviews"],
-    path: `/mechanics/${mechanicId}/reviews`,
+    fetchPage: (cursor) =>
+      api.listMechanicReviews({
+        path: { userId: mechanicId },
+        query: { cursor },
+      }),
   });
 }
 
@@ -36,8 +42,8 @@ export function useReviewJob(
   jobId: string,
 ): UseMutationResult<Review, Error, ReviewJobRequest> {
   return useMutation({
-    mutationFn: (data) =>
-      sendRequest<Review>("post", `/jobs/${jobId}/review`, { data }),
+    mutationFn: (body) =>
+      api.reviewJob({ path: { id: jobId }, body }).then(getBody),
     onSuccess: () => refreshQueries(queryKeys.publicMechanic),
     onSettled: () => refreshJob(jobId),
   });

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { api, getBody } from "./client";
 import type { UnreadCounts } from "./generated";
 import { queryKeys } from "./query-keys";
 
 export function useUnreadCounts(): UseQueryResult<UnreadCounts> {
   return useQuery({
     queryKey: queryKeys.unreadCounts,
-    queryFn: () => sendRequest<UnreadCounts>("get", "/me/unread-counts"),
+    queryFn: () => api.getUnreadCounts().then(getBody),
   });
 }

@@ -5,7 +5,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import { sendRequest } from "./client";
+import { getBody } from "./client";
 
 export interface Page<Item> {
   items: Item[];
@@ -15,10 +15,10 @@ export interface Page<Item> {
 /** `data` is the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-export interface PagedQueryOptions {
+export interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  path: string;
-  params?: Record<string, unknown>;
+  /** `cursor` is undefined for the first page. */
+  fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>;
   enabled?: boolean;
   staleTime?: number;
   refetchInterval?: number;
@@ -29,28 +29,26 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 }
 
 export function createPagedQueryOptions<Item>({
-  path,
-  params,
+  fetchPage,
   ...queryOptions
-}: PagedQueryOptions): UseInfiniteQueryOptions<
+}: PagedQueryOptions<Item>): UseInfiniteQueryOptions<
   Page<Item>,
   Error,
   Item[],
   QueryKey,
-  string | null
+  string | undefined
 > {
   return {
     ...queryOptions,
-    queryFn: ({ pageParam }) =>
-      sendRequest("get", path, { params: { ...params, cursor: pageParam } }),
-    initialPageParam: null,
+    queryFn: ({ pageParam }) => fetchPage(pageParam).then(getBody),
+    initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   };
 }
 
 export function usePagedQuery<Item>(
-  options: PagedQueryOptions,
+  options: PagedQueryOptions<Item>,
 ): PagedQuery<Item> {
-  return useInfiniteQuery(createPagedQueryOptions<Item>(options));
+  return useInfiniteQuery(createPagedQueryOptions(options));
 }

@@ -1,6 +1,6 @@
 import type { DeviceAdapters } from "../device/device-adapters";
 import type { DevicePosition } from "../device/interfaces";
-import { loadPersistedStore } from "../store/create-persisted-store";
+import { loadPersistedStore } from "../utils/create-persisted-store";
 import { SECOND_MS } from "../utils/time";
 import { sendPosition } from "./send-position";
 import { syncSharingChanges } from "./sync-sharing";

@@ -1,4 +1,4 @@
-import { createPersistedStore } from "../store/create-persisted-store";
+import { createPersistedStore } from "../utils/create-persisted-store";
 
 interface TrackingState {
   /** The jobs for which this phone shares its location. */

@@ -7,7 +7,7 @@ import { useForegroundEffect } from "../hooks/useForegroundEffect";
 import { isQueued } from "../outbox/outbox-entry";
 import { useOutboxStore } from "../outbox/outbox-store";
 import { socket } from "../realtime/socket";
-import { useSessionStore } from "../store/session";
+import { useSessionStore } from "../api/session-store";
 import { SECOND_MS } from "../utils/time";
 import { syncSharingChanges } from "./sync-sharing";
 import {

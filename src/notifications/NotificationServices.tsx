@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { NotificationBanner } from "../components/notifications/NotificationBanner";
+import { NotificationBanner } from "./NotificationBanner";
 import { useBannerNotification } from "./useBannerNotification";
 import { useOpenNotification } from "./useOpenNotification";
 import { usePushRegistration } from "./usePushRegistration";

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { putPushToken } from "../api/notifications";
 import { queryKeys } from "../api/query-keys";
 import { useDeviceAdapters } from "../device/device-adapters";
-import { usePermission } from "../device/usePermission";
+import { usePermission } from "../hooks/usePermission";
 
 /** A query, so that it waits for a network and repeats in the foreground, which picks up a rotated token. */
 export function usePushRegistration(): void {

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useShallow } from "zustand/react/shallow";
 import type { PhotoAdapter } from "../device/interfaces";
-import { createPersistedStore } from "../store/create-persisted-store";
+import { createPersistedStore } from "../utils/create-persisted-store";
 import type { EntryContent, OutboxEntry } from "./outbox-entry";
 
 /** `entries` is in the order of creation. */

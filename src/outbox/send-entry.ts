@@ -1,13 +1,7 @@
 import { isAxiosError } from "axios";
-import { sendRequest } from "../api/client";
+import { api, getBody } from "../api/client";
 import { getProblem, isRefusalProblem } from "../api/errors";
-import type {
-  ChangeJobStatusRequest,
-  ChangeRequest,
-  Job,
-  NewChangeRequest,
-  Problem,
-} from "../api/generated";
+import type { Problem } from "../api/generated";
 import { refreshJob, storeJob, updateCachedJob } from "../api/job-cache";
 import { storeMessage } from "../api/message-cache";
 import { uploadPhoto } from "../api/photos";
@@ -79,12 +73,10 @@ async function sendChangeRequest({
   addPartsCents,
   reason,
 }: ChangeRequestEntry): Promise<SendResult> {
-  const data: NewChangeRequest = { clientId, addHours, addPartsCents, reason };
-  const { id, status } = await sendRequest<ChangeRequest>(
-    "post",
-    `/jobs/${jobId}/change-requests`,
-    { data },
-  );
+  const body = { clientId, addHours, addPartsCents, reason };
+  const { id, status } = await api
+    .requestChange({ path: { id: jobId }, body })
+    .then(getBody);
 
   // The connection can drop before the job is refetched, and the request must not vanish from the screen.
   if (status === "pending") {
@@ -100,8 +92,11 @@ async function sendStatusChange({
   change,
   createdAt,
 }: StatusEntry): Promise<SendResult> {
-  const data: ChangeJobStatusRequest = { ...change, occurredAt: createdAt };
-  const job = await sendRequest<Job>("post", `/jobs/${jobId}/status`, { data });
+  const body = { ...change, occurredAt: createdAt };
+  const { data: job } = await api.changeJobStatus({
+    path: { id: jobId },
+    body,
+  });
   storeJob(job);
 
   if (change.status !== "done") {

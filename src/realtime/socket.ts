@@ -9,7 +9,7 @@ import type {
   LocationPacket,
 } from "../api/generated";
 import { API_URL } from "../api/settings";
-import { useSessionStore } from "../store/session";
+import { useSessionStore } from "../api/session-store";
 
 export type Acknowledgement<Data = undefined> =
   { ok: true; data: Data } | { ok: false; error: Problem };

@@ -6,7 +6,7 @@ import {
   loadPersistedStore,
   resetPersistedStore,
   type PersistedStore,
-} from "../store/create-persisted-store";
+} from "../utils/create-persisted-store";
 import { useMessageDraftStore } from "../store/message-drafts";
 import { usePostJobDraftStore } from "../store/post-job-draft";
 import { useWorkSummaryDraftStore } from "../store/work-summary-drafts";

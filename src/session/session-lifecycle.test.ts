@@ -1,9 +1,9 @@
 import { createUser } from "../../test/factories/users";
 import { createProblemError, mockRoute } from "../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../test/support/mock-device-adapters";
-import { sendRequest } from "../api/client";
+import { api } from "../api/client";
 import { useOutboxStore } from "../outbox/outbox-store";
-import { expireSession, useSessionStore } from "../store/session";
+import { expireSession, useSessionStore } from "../api/session-store";
 import { endSession, restoreSession, startSession } from "./session-lifecycle";
 
 const UNSENT_ENTRIES = [{ clientId: "unsent" }];
@@ -42,7 +42,7 @@ it("ends the session when the server refuses its token", async () => {
     }),
   );
 
-  await expect(sendRequest("get", "/me")).rejects.toThrow();
+  await expect(api.getCurrentUser()).rejects.toThrow();
 
   expect(useSessionStore.getState()).toMatchObject({ token: null, user: null });
 });

@@ -1,8 +1,8 @@
 import type { Session } from "../api/generated";
 import { clearQueryCache, restoreQueryCache } from "../api/query-persistence";
 import type { DeviceAdapters } from "../device/device-adapters";
-import { loadPersistedStore } from "../store/create-persisted-store";
-import { useSessionStore } from "../store/session";
+import { loadPersistedStore } from "../utils/create-persisted-store";
+import { useSessionStore } from "../api/session-store";
 import { clearLocalData, loadLocalData } from "./local-data";
 
 /** Rejects when storage cannot be read, as on a locked phone. That never signs the user out. */

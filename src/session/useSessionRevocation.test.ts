@@ -8,7 +8,7 @@ import {
 import { createMockDeviceAdapters } from "../../test/support/mock-device-adapters";
 import { renderHookWithProviders } from "../../test/support/render";
 import { advanceTime } from "../../test/support/timers";
-import { useSessionStore } from "../store/session";
+import { useSessionStore } from "../api/session-store";
 import { useSessionRevocation } from "./useSessionRevocation";
 
 const SIGN_OUT_ROUTE = "POST /auth/sign-out";

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import { sendRequest } from "../api/client";
+import { api } from "../api/client";
 import { useIsDeviceOnline } from "../api/connectivity";
 import { isRefusal } from "../api/errors";
 import { useDeviceAdapters } from "../device/device-adapters";
 import type { TokenStorage } from "../device/interfaces";
-import { useSessionStore } from "../store/session";
+import { useSessionStore } from "../api/session-store";
 import { SECOND_MS } from "../utils/time";
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -14,9 +14,9 @@ async function revokeToken(
   tokenStorage: TokenStorage,
   token: string,
 ): Promise<boolean> {
-  const isRevoked = await sendRequest("post", "/auth/sign-out", {
-    token,
-  }).then(() => true, isRefusal);
+  const isRevoked = await api
+    .signOut({ auth: token })
+    .then(() => true, isRefusal);
 
   // A new sign-in may have replaced the stored token.
   if (isRevoked && (await tokenStorage.readToken()) === token) {

@@ -1,5 +1,5 @@
 import type { Airport, Qualification } from "../api/generated";
-import { createPersistedStore } from "./create-persisted-store";
+import { createPersistedStore } from "../utils/create-persisted-store";
 
 /** The application form's fields, with text as it was typed. */
 export interface ApplicationValues {

@@ -1,4 +1,4 @@
-import { createPersistedStore } from "./create-persisted-store";
+import { createPersistedStore } from "../utils/create-persisted-store";
 
 export interface MessageDraft {
   text: string;

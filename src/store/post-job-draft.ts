@@ -8,7 +8,7 @@ import type { PhotoAdapter } from "../device/interfaces";
 import {
   createPersistedStore,
   resetPersistedStore,
-} from "./create-persisted-store";
+} from "../utils/create-persisted-store";
 
 /** The form's fields, with text as it was typed. */
 export interface PostJobValues {

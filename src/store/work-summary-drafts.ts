@@ -1,5 +1,5 @@
 import type { RepairOutcome } from "../api/generated";
-import { createPersistedStore } from "./create-persisted-store";
+import { createPersistedStore } from "../utils/create-persisted-store";
 
 export interface WorkSummaryDraft {
   workSummary: string;

@@ -1,12 +1,13 @@
 /** Importing this module replaces the HTTP transport. A request with no handler fails the test. */
 import { AxiosError } from "axios";
 import { httpClient } from "../../src/api/client";
+import { API_URL } from "../../src/api/settings";
 
 const handlers = new Map();
 const unexpectedRequests = [];
 
 httpClient.defaults.adapter = async (config) => {
-  const route = `${config.method.toUpperCase()} ${config.url}`;
+  const route = `${config.method.toUpperCase()} ${config.url.replace(API_URL, "")}`;
   if (!handlers.has(route)) {
     unexpectedRequests.push(route);
     throw new Error(`no handler for ${route}`);
@@ -14,8 +15,12 @@ httpClient.defaults.adapter = async (config) => {
 
   const body =
     typeof config.data === "string" ? JSON.parse(config.data) : config.data;
-  const data = await handlers.get(route)({ body, params: config.params });
-  return { data, status: 200, headers: {}, config };
+  try {
+    const data = await handlers.get(route)({ body, params: config.params });
+    return { data, status: 200, headers: {}, config };
+  } catch (error) {
+    throw Object.assign(error, { config });
+  }
 };
 
 /** Answers `route`, such as "GET /jobs", with `responseBody`. Returns a mock that receives `{ body, params }`. */

@@ -2,7 +2,7 @@
 import { startOutboxDelivery } from "../../src/outbox/outbox-delivery";
 import { enqueueEntry, useOutboxStore } from "../../src/outbox/outbox-store";
 import { socket } from "../../src/realtime/socket";
-import { resetPersistedStore } from "../../src/store/create-persisted-store";
+import { resetPersistedStore } from "../../src/utils/create-persisted-store";
 import { useMessageDraftStore } from "../../src/store/message-drafts";
 import { useWorkSummaryDraftStore } from "../../src/store/work-summary-drafts";
 import { createMessage } from "../factories/messages";

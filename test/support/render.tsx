@@ -5,7 +5,7 @@ import { setServerReachable } from "../../src/api/connectivity";
 import { queryClient } from "../../src/api/query-client";
 import { AppProviders } from "../../src/AppProviders";
 import { CurrentUserContext } from "../../src/session/current-user";
-import { useSessionStore } from "../../src/store/session";
+import { useSessionStore } from "../../src/api/session-store";
 import { createUser } from "../factories/users";
 import "./mock-api";
 import { createMockDeviceAdapters } from "./mock-device-adapters";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useSignOut, type SignOutScope } from "../../api/auth";
+import { useSignOut, type SignOutScope } from "../../session/auth";
 import { useDeviceAdapters } from "../../device/device-adapters";
 import { endSession } from "../../session/session-lifecycle";
 import { RequestErrorBanner } from "../screen";

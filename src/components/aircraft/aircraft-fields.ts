@@ -4,7 +4,7 @@ import {
   allowBlank,
   createTextSchema,
   type FieldSchema,
-} from "../../utils/field-schemas";
+} from "../form/field-schemas";
 import { INPUT_PRESETS } from "../form/input-presets";
 import type { TextInputFieldProps } from "../ui";
 

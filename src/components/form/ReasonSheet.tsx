@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { LIMITS } from "../../api/generated/limits";
-import { createTextSchema } from "../../utils/field-schemas";
+import { createTextSchema } from "./field-schemas";
 import { RequestErrorBanner } from "../screen";
 import { ConfirmSheet, type ConfirmSheetProps } from "../ui";
 import { FormTextField } from "./FormTextField";

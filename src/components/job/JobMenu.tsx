@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Job, JobAction } from "../../api/generated";
 import { useSheet } from "../../hooks/useSheet";
-import { ReportIncidentSheet } from "../incident/ReportIncidentSheet";
+import { ReportIncidentSheet } from "./ReportIncidentSheet";
 import { IconButton, MenuSheet, type MenuItem } from "../ui";
 import { formatJobTitle } from "./job-labels";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useIsOffline } from "../../api/connectivity";
 import type { Job } from "../../api/generated";
 import { useDeviceAdapters } from "../../device/device-adapters";
-import { usePermission } from "../../device/usePermission";
+import { usePermission } from "../../hooks/usePermission";
 import {
   disableSharing,
   enableSharing,

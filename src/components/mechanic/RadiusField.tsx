@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { z } from "zod";
 import { LIMITS } from "../../api/generated/limits";
-import type { FieldSchema } from "../../utils/field-schemas";
+import type { FieldSchema } from "../form/field-schemas";
 import { FormTextField, type FormTextFieldProps } from "../form/FormTextField";
 import { ChoiceChips, Column, Text } from "../ui";
 

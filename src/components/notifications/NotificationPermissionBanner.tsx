@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { UserRole } from "../../api/generated";
 import { useDeviceAdapters } from "../../device/device-adapters";
-import { usePermission } from "../../device/usePermission";
+import { usePermission } from "../../hooks/usePermission";
 import { useCurrentUser } from "../../session/current-user";
 import { Banner } from "../ui";
 

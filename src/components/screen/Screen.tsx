@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSessionStore } from "../../store/session";
+import { useSessionStore } from "../../api/session-store";
 import { animation, colors, spacing } from "../../theme";
 import { RadialGlow } from "../ui";
 import { FooterHeightContext } from "./footer-height";

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useRequestCode, useVerifyCode } from "../../api/auth";
+import { useRequestCode, useVerifyCode } from "../../session/auth";
 import { getErrorMessage, isRefusal } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import {

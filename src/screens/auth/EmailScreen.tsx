@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { useRequestCode } from "../../api/auth";
+import { useRequestCode } from "../../session/auth";
 import { FormTextField } from "../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../components/form/input-presets";
 import { useFormSubmission } from "../../components/form/useFormSubmission";

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
-import { usePickRole } from "../../api/auth";
+import { usePickRole } from "../../session/auth";
 import { SignOutSheet } from "../../components/account/SignOutSheet";
 import { FormTextField } from "../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../components/form/input-presets";
@@ -15,7 +15,7 @@ import {
 } from "../../components/screen";
 import { Button, Column, FieldMessage, OptionCard } from "../../components/ui";
 import { useSheet } from "../../hooks/useSheet";
-import { nameSchema } from "../../utils/field-schemas";
+import { nameSchema } from "../../components/form/field-schemas";
 import { AuthIntro } from "./AuthIntro";
 
 const ROLE_OPTIONS = [

@@ -8,7 +8,10 @@ import {
   useMessageDraft,
   type MessageDraft,
 } from "../../../store/message-drafts";
-import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
+import {
+  allowBlank,
+  createTextSchema,
+} from "../../../components/form/field-schemas";
 
 const messageTextSchema = allowBlank(
   createTextSchema(LIMITS.messageLength, "Write a message"),

@@ -18,7 +18,7 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
-import { usePermission } from "../../../device/usePermission";
+import { usePermission } from "../../../hooks/usePermission";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOpenNotification } from "../../../notifications/useOpenNotification";
 import { describeUnreadCount } from "../../../utils/text";

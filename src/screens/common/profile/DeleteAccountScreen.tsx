@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { useDeleteAccount, useDeletionPreview } from "../../../api/account";
+import { useDeletionPreview } from "../../../api/account";
+import { useDeleteAccount } from "../../../session/auth";
 import { UnsentItemsWarning } from "../../../components/account/UnsentItemsWarning";
 import {
   QueryFallbackScreen,

@@ -10,7 +10,7 @@ import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { RepairOutcomeChips } from "../../../components/job/RepairOutcomeChips";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet } from "../../../components/ui";
-import { createTextSchema } from "../../../utils/field-schemas";
+import { createTextSchema } from "../../../components/form/field-schemas";
 
 const completionSchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),

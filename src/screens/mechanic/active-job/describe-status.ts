@@ -4,7 +4,7 @@ import {
   formatDriveTime,
   formatMiles,
   isLocationStale,
-} from "../../../utils/location";
+} from "../../../location/location-age";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { describeTravel } from "../common/travel-labels";

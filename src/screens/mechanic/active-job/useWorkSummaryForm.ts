@@ -10,7 +10,7 @@ import {
   saveWorkSummaryDraft,
   type WorkSummaryDraft,
 } from "../../../store/work-summary-drafts";
-import { createTextSchema } from "../../../utils/field-schemas";
+import { createTextSchema } from "../../../components/form/field-schemas";
 
 const workSummarySchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),

@@ -1,4 +1,7 @@
-import { allowBlank, type FieldSchema } from "../../../utils/field-schemas";
+import {
+  allowBlank,
+  type FieldSchema,
+} from "../../../components/form/field-schemas";
 
 /** For an amount field that the user leaves blank to mean none. */
 export function parseBlankAsZero(

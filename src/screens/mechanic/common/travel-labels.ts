@@ -1,5 +1,5 @@
 import type { Job } from "../../../api/generated";
-import { formatDriveTime } from "../../../utils/location";
+import { formatDriveTime } from "../../../location/location-age";
 import { joinDetails } from "../../../utils/text";
 
 type Travel = NonNullable<Job["travelFromBase"]>;

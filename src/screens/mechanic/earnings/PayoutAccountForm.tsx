@@ -14,7 +14,7 @@ import {
   ScrollContent,
 } from "../../../components/screen";
 import { Banner, Button, Card, Column, ListRow } from "../../../components/ui";
-import { nameSchema } from "../../../utils/field-schemas";
+import { nameSchema } from "../../../components/form/field-schemas";
 import { formatCents } from "../../../utils/money";
 
 // The server checks the digits and the routing checksum, and its messages appear under these fields.

@@ -4,7 +4,7 @@ import {
   createHoursSchema,
   createMoneySchema,
   createTextSchema,
-} from "../../../utils/field-schemas";
+} from "../../../components/form/field-schemas";
 import { parseBlankAsZero } from "../common/parse-blank-as-zero";
 
 export const changeAmountsSchema = z

@@ -5,7 +5,7 @@ import { LIMITS } from "../../../api/generated/limits";
 import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
 import { radiusSchema } from "../../../components/mechanic/RadiusField";
 import type { ApplicationValues } from "../../../store/application-draft";
-import { createTextSchema } from "../../../utils/field-schemas";
+import { createTextSchema } from "../../../components/form/field-schemas";
 
 const DEFAULT_RADIUS_NM = 50;
 

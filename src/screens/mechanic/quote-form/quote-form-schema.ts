@@ -11,7 +11,7 @@ import {
   createHoursSchema,
   createMoneySchema,
   createTextSchema,
-} from "../../../utils/field-schemas";
+} from "../../../components/form/field-schemas";
 import { formatCentsForInput } from "../../../utils/money";
 import { parseBlankAsZero } from "../common/parse-blank-as-zero";
 

@@ -17,7 +17,7 @@ import {
   SkeletonCard,
   SkeletonRows,
 } from "../../../components/ui";
-import { usePermission } from "../../../device/usePermission";
+import { usePermission } from "../../../hooks/usePermission";
 import { usePostJobDraftStore } from "../../../store/post-job-draft";
 import { spacing } from "../../../theme";
 import { formatLoadedCount } from "../../../utils/text";

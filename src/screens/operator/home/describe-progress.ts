@@ -1,6 +1,6 @@
 import type { Job } from "../../../api/generated";
 import { hasArrivalPassed } from "../../../components/job/arrival-time";
-import { formatEta } from "../../../utils/location";
+import { formatEta } from "../../../location/location-age";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { formatAirportDateTime, formatTimeAgo } from "../../../utils/time";

@@ -9,7 +9,10 @@ import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet } from "../../../components/ui";
-import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
+import {
+  allowBlank,
+  createTextSchema,
+} from "../../../components/form/field-schemas";
 
 const cancelFormSchema = z.object({
   reason: allowBlank(createTextSchema(LIMITS.noteLength, "Enter a reason")),

@@ -11,7 +11,7 @@ import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Button, ConfirmSheet } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
-import { createMoneySchema } from "../../../utils/field-schemas";
+import { createMoneySchema } from "../../../components/form/field-schemas";
 import { formatCentsCompact } from "../../../utils/money";
 
 interface RaiseBudgetSheetProps {

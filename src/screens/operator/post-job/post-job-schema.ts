@@ -17,7 +17,7 @@ import {
   createMoneySchema,
   createTextSchema,
   phoneSchema,
-} from "../../../utils/field-schemas";
+} from "../../../components/form/field-schemas";
 
 export const budgetSchema = createMoneySchema(
   LIMITS.budgetCents,

@@ -16,7 +16,10 @@ import {
   ScrollContent,
 } from "../../../components/screen";
 import { Button, TextButton } from "../../../components/ui";
-import { allowBlank, createTextSchema } from "../../../utils/field-schemas";
+import {
+  allowBlank,
+  createTextSchema,
+} from "../../../components/form/field-schemas";
 import { RatingCard } from "./RatingCard";
 
 const reviewFormSchema = z.object({

@@ -9,7 +9,7 @@ import {
   allowBlank,
   nameSchema,
   phoneSchema,
-} from "../../../../utils/field-schemas";
+} from "../../../../components/form/field-schemas";
 import { formatPhoneNumber } from "../../../../utils/text";
 
 export const accountFormSchema = z.object({

@@ -10,7 +10,7 @@ import {
   spacing,
   textColors,
 } from "../../../../theme";
-import { formatMiles } from "../../../../utils/location";
+import { formatMiles } from "../../../../location/location-age";
 import {
   calculateRangeChartLayout,
   CHART_HEIGHT,

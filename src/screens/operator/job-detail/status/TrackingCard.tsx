@@ -17,7 +17,7 @@ import {
   formatEta,
   formatMiles,
   isLocationStale,
-} from "../../../../utils/location";
+} from "../../../../location/location-age";
 import { formatTimeAgo, MINUTE_MS, SECOND_MS } from "../../../../utils/time";
 import { CHART_HEIGHT } from "./range-chart-layout";
 import { MECHANIC_PIN_LABEL, RangeChart } from "./RangeChart";

@@ -1,7 +1,7 @@
 import type { Job } from "../../../../api/generated";
 import { hasArrivalPassed } from "../../../../components/job/arrival-time";
 import { formatJobEventTime } from "../../../../components/job/job-labels";
-import { formatDriveTime } from "../../../../utils/location";
+import { formatDriveTime } from "../../../../location/location-age";
 import { formatCents } from "../../../../utils/money";
 import { joinDetails } from "../../../../utils/text";
 import { formatTimeAgo } from "../../../../utils/time";

@@ -1,0 +1,23 @@
+import type { JobLocation } from "../api/generated";
+import { MINUTE_MS } from "../utils/time";
+
+const LOCATION_STALE_AFTER_MS = 2 * MINUTE_MS;
+
+export function isLocationStale(location: JobLocation, nowMs: number): boolean {
+  return nowMs - Date.parse(location.recordedAt) > LOCATION_STALE_AFTER_MS;
+}
+
+export function formatDriveTime(minutes: number): string {
+  return `about ${Math.max(minutes, 1)} min`;
+}
+
+export function formatEta(location: JobLocation, nowMs: number): string {
+  return isLocationStale(location, nowMs)
+    ? "location paused"
+    : formatDriveTime(location.etaMinutes);
+}
+
+/** "12 mi", or "0.4 mi" under one mile */
+export function formatMiles(distanceMiles: number): string {
+  return `${distanceMiles.toFixed(distanceMiles < 1 ? 1 : 0)} mi`;
+}

@@ -1,0 +1,50 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { CurrentUserContext } from "../session/current-user";
+import { SessionServices } from "./SessionServices";
+import { useSessionRevocation } from "../session/useSessionRevocation";
+import { useSessionStore } from "../api/session-store";
+import { colors } from "../theme";
+import { linking } from "../navigation/linking";
+import { getStackScreens, Stack } from "./stack-screens";
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accentFill,
+    background: colors.background,
+    card: colors.chrome,
+  },
+};
+
+export function RootNavigator(): ReactElement {
+  const user = useSessionStore((state) => state.user);
+  const isMotionReduced = useReducedMotion();
+  const hasRole = Boolean(user?.role);
+  useSessionRevocation();
+
+  return (
+    <CurrentUserContext value={user}>
+      <NavigationContainer
+        theme={navigationTheme}
+        linking={{ ...linking, enabled: hasRole }}
+      >
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? "none" : "default",
+          }}
+        >
+          {getStackScreens(user)}
+        </Stack.Navigator>
+        {hasRole && <SessionServices />}
+      </NavigationContainer>
+    </CurrentUserContext>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ComponentType } from "react";
+import type { UnreadCounts, UserRole } from "../api/generated";
+import type { IconName } from "../components/ui";
+import { ConversationsScreen } from "../screens/common/conversations/ConversationsScreen";
+import { NotificationsScreen } from "../screens/common/notifications/NotificationsScreen";
+import { ProfileScreen } from "../screens/common/profile/ProfileScreen";
+import { AuditLogScreen } from "../screens/dispatcher/audit-log/AuditLogScreen";
+import { BoardScreen } from "../screens/dispatcher/board/BoardScreen";
+import { MechanicListScreen } from "../screens/dispatcher/mechanics/MechanicListScreen";
+import { QueueScreen } from "../screens/dispatcher/queue/QueueScreen";
+import { EarningsScreen } from "../screens/mechanic/earnings/EarningsScreen";
+import { MechanicHomeScreen } from "../screens/mechanic/home/MechanicHomeScreen";
+import { MyJobsScreen } from "../screens/mechanic/my-jobs/MyJobsScreen";
+import { AircraftListScreen } from "../screens/operator/aircraft/AircraftListScreen";
+import { OperatorHomeScreen } from "../screens/operator/home/OperatorHomeScreen";
+import type { DrawerParamList } from "../navigation/routes";
+
+interface DrawerEntry {
+  name: keyof DrawerParamList;
+  label: string;
+  icon: IconName;
+  component: ComponentType;
+  unreadCountName?: keyof UnreadCounts;
+}
+
+const MESSAGES_ENTRY: DrawerEntry = {
+  name: "Messages",
+  label: "Messages",
+  icon: "chatbubbles-outline",
+  component: ConversationsScreen,
+  unreadCountName: "messageCount",
+};
+
+const ACCOUNT_ENTRIES: DrawerEntry[] = [
+  {
+    name: "Notifications",
+    label: "Notifications",
+    icon: "notifications-outline",
+    component: NotificationsScreen,
+    unreadCountName: "notificationCount",
+  },
+  {
+    name: "Profile",
+    label: "Profile and settings",
+    icon: "person-outline",
+    component: ProfileScreen,
+  },
+];
+
+export const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
+  operator: [
+    {
+      name: "Home",
+      label: "Jobs",
+      icon: "home-outline",
+      component: OperatorHomeScreen,
+    },
+    {
+      name: "Aircraft",
+      label: "Aircraft",
+      icon: "airplane-outline",
+      component: AircraftListScreen,
+    },
+    MESSAGES_ENTRY,
+    ...ACCOUNT_ENTRIES,
+  ],
+  mechanic: [
+    {
+      name: "Home",
+      label: "Home",
+      icon: "home-outline",
+      component: MechanicHomeScreen,
+    },
+    {
+      name: "MyJobs",
+      label: "My jobs",
+      icon: "construct-outline",
+      component: MyJobsScreen,
+    },
+    {
+      name: "Earnings",
+      label: "Earnings",
+      icon: "wallet-outline",
+      component: EarningsScreen,
+    },
+    MESSAGES_ENTRY,
+    ...ACCOUNT_ENTRIES,
+  ],
+  dispatcher: [
+    {
+      name: "Home",
+      label: "Queue",
+      icon: "id-card-outline",
+      component: QueueScreen,
+    },
+    {
+      name: "Board",
+      label: "Board",
+      icon: "pulse-outline",
+      component: BoardScreen,
+    },
+    {
+      name: "Mechanics",
+      label: "Mechanics",
+      icon: "people-outline",
+      component: MechanicListScreen,
+    },
+    {
+      name: "AuditLog",
+      label: "Audit log",
+      icon: "reader-outline",
+      component: AuditLogScreen,
+    },
+    ...ACCOUNT_ENTRIES,
+  ],
+};
