@@ -21,7 +21,7 @@ function renderLoadedList({ pageCount }) {
       fetchPage: (cursor) => api.listJobs({ query: { cursor } }),
     }),
   );
-  return mockRoute("GET /items", page);
+  return mockRoute("GET /jobs", page);
 }
 
 async function refreshRepeatedly({ callCount, intervalMs }) {
