@@ -1,4 +1,4 @@
-import type { Clock } from "../src/context.ts";
+import type { Clock } from "../src/clock.ts";
 
 /** A clock that runs at normal speed from an adjustable offset. */
 export interface AdjustableClock extends Clock {

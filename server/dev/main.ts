@@ -1,7 +1,7 @@
 /** The development entry: the real server with a loopback SMTP inbox, fake vendors and sample data. */
 import { fileURLToPath } from "node:url";
 import { runCommand } from "../src/cli/run-command.ts";
-import { migrateDatabase } from "../src/db/migrate.ts";
+import { migrateDatabase } from "../src/cli/migrate-database.ts";
 import { startServer } from "../src/start-server.ts";
 import { waitForTerminationSignal } from "../src/utils/signals.ts";
 import { createFakePaymentProcessor } from "../test/fakes/fake-payment-processor.ts";

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import type { Route } from "./http/define-route.ts";
 import type { Task } from "./queue/define-task.ts";
+import { createEventMapSchemas } from "./realtime/event-map-schemas.ts";
 import type { SocketEvent } from "./realtime/define-socket-event.ts";
 import { aircraftRoutes } from "./modules/aircraft/routes.ts";
 import { airportRoutes } from "./modules/airports/routes.ts";
@@ -17,16 +18,11 @@ import { jobRoutes } from "./modules/jobs/routes.ts";
 import { jobStatusEventSchema } from "./domain/jobs/schemas.ts";
 import { jobTasks } from "./modules/jobs/tasks.ts";
 import { locationRoutes } from "./modules/locations/routes.ts";
-import {
-  locationEventSchemas,
-  locationSocketEvents,
-} from "./modules/locations/socket-events.ts";
+import { locationSocketEvents } from "./modules/locations/socket-events.ts";
+import { locationEventSchema } from "./modules/locations/schemas.ts";
 import { mechanicRoutes } from "./modules/mechanics/routes.ts";
 import { messageRoutes } from "./modules/messages/routes.ts";
-import {
-  messageEventSchemas,
-  messageSocketEvents,
-} from "./modules/messages/socket-events.ts";
+import { messageSocketEvents } from "./modules/messages/socket-events.ts";
 import { notificationRoutes } from "./modules/notifications/routes.ts";
 import { notificationEventSchema } from "./domain/notifications/schemas.ts";
 import { notificationTasks } from "./modules/notifications/tasks.ts";
@@ -41,6 +37,7 @@ import { quoteRoutes } from "./modules/quotes/routes.ts";
 import { reviewRoutes } from "./modules/reviews/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
 import { weatherRoutes } from "./modules/weather/routes.ts";
+import { messageSchema } from "./views/messages/schemas.ts";
 
 // Express tries the routes in order, so the most requested come first.
 export const routes: Route[] = [
@@ -83,10 +80,23 @@ export const socketEvents: SocketEvent[] = [
   ...messageSocketEvents,
 ];
 
-/** Socket payloads that the OpenAPI document publishes. */
-export const eventSchemas: z.ZodType[] = [
-  jobStatusEventSchema,
-  notificationEventSchema,
-  ...locationEventSchemas,
-  ...messageEventSchemas,
-];
+/** Every event that the server emits, with its payload. */
+export const serverEventSchemas = {
+  "job:status": jobStatusEventSchema,
+  "location:update": locationEventSchema,
+  "message:new": messageSchema,
+  "notification:new": notificationEventSchema,
+};
+
+/** The socket's schemas in the OpenAPI document. */
+export const eventSchemas = createEventMapSchemas(
+  serverEventSchemas,
+  socketEvents,
+);
+
+type Payloads<Schemas> = { [Name in keyof Schemas]: z.input<Schemas[Name]> };
+
+declare module "./emitter.ts" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface ServerEventPayloads extends Payloads<typeof serverEventSchemas> {}
+}

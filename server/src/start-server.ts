@@ -4,8 +4,9 @@ import type { Server } from "node:http";
 import type { Socket } from "node:net";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
+import type { Clock } from "./clock.ts";
 import { ConfigError, type ServerConfig } from "./config.ts";
-import type { Clock, ServerContext } from "./context.ts";
+import type { ServerContext } from "./context.ts";
 import { createDatabase, createPool } from "./db/database.ts";
 import { createApp } from "./http/create-app.ts";
 import { createHttpServer } from "./http/create-http-server.ts";
@@ -13,7 +14,7 @@ import { createLogger } from "./logger.ts";
 import { createMailer } from "./mail/mailer.ts";
 import type { PushSender } from "./vendors/push-sender.ts";
 import type { PaymentProcessor } from "./vendors/payment-processor.ts";
-import { routes, socketEvents, tasks } from "./registry.ts";
+import { routes, serverEventSchemas, socketEvents, tasks } from "./registry.ts";
 import { startWorker, type Worker } from "./queue/start-worker.ts";
 import { createRateLimiter } from "./rate-limit/rate-limiter.ts";
 import { acceptConnections } from "./realtime/accept-connections.ts";
@@ -21,6 +22,7 @@ import { createEmitter } from "./realtime/emitter.ts";
 import { startSessionChecks } from "./realtime/session-checks.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
 import { createRequestDrain } from "./request-drain.ts";
+import { createAuthenticator } from "./services/auth/create-authenticator.ts";
 import { getListeningPort } from "./utils/network.ts";
 
 const MAX_DATABASE_CONNECTIONS = 12;
@@ -89,14 +91,16 @@ export async function startServer(
   await preparePhotoDirectory(config.photoDirectory);
 
   const pool = createPool(config.databaseUrl, MAX_DATABASE_CONNECTIONS, logger);
+  const db = createDatabase(pool);
   const socketServer = await createSocketServer(config.databaseUrl, logger);
   const context: ServerContext = {
     config,
     clock,
     logger,
     pool,
-    db: createDatabase(pool),
-    emitter: createEmitter(socketServer.io),
+    db,
+    authenticator: createAuthenticator(db, clock),
+    emitter: createEmitter(socketServer.io, serverEventSchemas),
     mailer: createMailer(config.smtpUrl, config.mailFrom),
     rateLimiter: createRateLimiter(pool, config.rateLimits),
     pushSender,

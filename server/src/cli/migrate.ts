@@ -1,5 +1,5 @@
 import { readDatabaseUrl } from "../config.ts";
-import { migrateDatabase } from "../db/migrate.ts";
+import { migrateDatabase } from "./migrate-database.ts";
 import { runCommand } from "./run-command.ts";
 
 await runCommand(async () => {

@@ -4,24 +4,19 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
 import { ConfigError } from "../config.ts";
-import { loadAirports } from "../modules/airports/load-airports.ts";
 import { runWithDatabase, type Database } from "./database.ts";
 
 const MIGRATION_CONFIG = {
   migrationsFolder: fileURLToPath(new URL("../../migrations", import.meta.url)),
 };
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  await runWithDatabase(databaseUrl, async (db) => {
-    // Drizzle's migrator takes no lock. This one is released when the connection closes.
-    await db.execute(
-      sql`select pg_advisory_lock(hashtext('rampside_migrations'))`,
-    );
-
-    await migrate(db, MIGRATION_CONFIG);
-    await runMigrations({ connectionString: databaseUrl });
-    await loadAirports(db);
-  });
+/** Applies Rampside's migrations through `db`, then the task queue's. */
+export async function applyMigrations(
+  db: Database,
+  databaseUrl: string,
+): Promise<void> {
+  await migrate(db, MIGRATION_CONFIG);
+  await runMigrations({ connectionString: databaseUrl });
 }
 
 async function countAppliedMigrations(db: Database): Promise<number> {

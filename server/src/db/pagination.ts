@@ -64,13 +64,20 @@ export function isBeforeCursor(timestampColumn: Column, idColumn: Column): SQL {
   return sql`(${timestampColumn}, ${idColumn}) < (${sql.placeholder("cursorTimestamp")}, ${sql.placeholder("cursorId")})`;
 }
 
+/** The prepared query parameters of `isBeforeCursor` and `rowLimitPlaceholder`. */
+export type PageParameters = {
+  cursorTimestamp: Date;
+  cursorId: string;
+  rowLimit: number;
+};
+
 export const rowLimitPlaceholder = sql.placeholder("rowLimit");
 
 /** `rowLimit` includes one extra row, which tells `createPage` that another page exists. */
 export function getPageParameters({
   cursor = MAX_CURSOR,
   limit,
-}: PageQuery): Record<string, unknown> {
+}: PageQuery): PageParameters {
   return {
     cursorTimestamp: cursor.timestamp,
     cursorId: cursor.id,

@@ -1,6 +1,6 @@
 import type pg from "pg";
-import type { ServerContext } from "../context.ts";
-import type { Emitter } from "../realtime/emitter.ts";
+import type { Clock } from "../clock.ts";
+import type { Emitter } from "../emitter.ts";
 import { createDatabase, type Database } from "./database.ts";
 
 export interface Transaction {
@@ -22,7 +22,7 @@ const databasesByClient = new WeakMap<pg.PoolClient, Database>();
  * `client`: both wait for a second connection.
  */
 export async function runInTransaction<Result>(
-  context: ServerContext,
+  context: { pool: pg.Pool; clock: Clock; emitter: Emitter },
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await context.pool.connect();

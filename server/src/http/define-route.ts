@@ -1,11 +1,7 @@
 import type { Request, Response } from "express";
 import { z } from "zod";
+import type { AllowedRoles, SessionUser } from "../actor.ts";
 import type { ServerContext } from "../context.ts";
-import {
-  authenticateUser,
-  type AllowedRoles,
-  type SessionUser,
-} from "../services/auth/authenticate-user.ts";
 import { parseInput } from "./problem.ts";
 
 interface RequestSchemas {
@@ -106,7 +102,10 @@ export function defineRoute<Shape extends RequestShape, Result = void>(
     async handleRequest(context, request, response) {
       const token =
         request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-      const user = await authenticateUser(context, token, definition.roles);
+      const user = await context.authenticator.authenticateUser(
+        token,
+        definition.roles,
+      );
 
       const input = parseRequest(requestSchema, request);
       sendResult(

@@ -1,4 +1,3 @@
-import { getTableName } from "drizzle-orm";
 import { Duration } from "luxon";
 import type pg from "pg";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
@@ -6,7 +5,6 @@ import type { RateLimit, RateLimitName } from "../config.ts";
 import { ApiError } from "../errors.ts";
 import { hashText } from "../utils/hash.ts";
 import { MINUTE_MS, SECOND_MS } from "../utils/time.ts";
-import { rateLimits } from "../db/schema/rate-limits.ts";
 
 /** Counters are stored in PostgreSQL, so a limit holds across processes. */
 export interface RateLimiter {
@@ -44,7 +42,7 @@ function createRateLimitError(retryAfterMs: number): ApiError {
 
 // Each call supplies its own window and compares the count itself, so one store serves all limits.
 const STORE_OPTIONS = {
-  tableName: getTableName(rateLimits),
+  tableName: "rate_limits",
   tableCreated: true,
   keyPrefix: "",
   points: Number.MAX_SAFE_INTEGER,

@@ -1,6 +1,5 @@
 import type { ServerContext } from "../context.ts";
 import { reportError } from "../http/problem.ts";
-import { authenticateUser } from "../services/auth/authenticate-user.ts";
 import type { SocketEvent } from "./define-socket-event.ts";
 import type { IoServer } from "./socket-server.ts";
 
@@ -13,7 +12,7 @@ export function acceptConnections(
     const { token } = socket.handshake.auth;
 
     try {
-      const user = await authenticateUser(context, token, "any");
+      const user = await context.authenticator.authenticateUser(token, "any");
       socket.data = { token, userId: user.id, sessionId: user.sessionId };
       next();
     } catch (error) {
@@ -43,7 +42,7 @@ export function acceptConnections(
 
     // A sign-out during the handshake found no socket to close, so the session is checked again.
     try {
-      await authenticateUser(context, socket.data.token, "any");
+      await context.authenticator.authenticateUser(socket.data.token, "any");
     } catch (error) {
       reportError(error, context.logger);
       // Unlike `disconnect`, this lets the client reconnect if the cause was a database failure.

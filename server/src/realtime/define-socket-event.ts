@@ -1,17 +1,15 @@
 import { z } from "zod";
+import type { AllowedRoles, SessionUser } from "../actor.ts";
 import type { ServerContext } from "../context.ts";
 import { parseInput, reportError, type Problem } from "../http/problem.ts";
-import {
-  authenticateUser,
-  type AllowedRoles,
-  type SessionUser,
-} from "../services/auth/authenticate-user.ts";
 
 export type Acknowledgement =
   { ok: true; data?: unknown } | { ok: false; error: Problem };
 
 export interface SocketEvent {
   name: string;
+  payload: z.ZodType;
+  response?: z.ZodType;
   handlePacket(
     context: ServerContext,
     token: string,
@@ -41,9 +39,14 @@ export function defineSocketEvent<Payload, Result = void>(
 
   return {
     name: definition.name,
+    payload: definition.payload,
+    response: definition.response,
     async handlePacket(context, token, packet) {
       try {
-        const user = await authenticateUser(context, token, definition.roles);
+        const user = await context.authenticator.authenticateUser(
+          token,
+          definition.roles,
+        );
         const result = await definition.handle({
           context,
           user,

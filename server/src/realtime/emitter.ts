@@ -1,25 +1,16 @@
+import type { z } from "zod";
+import type { Emitter, ServerEventName } from "../emitter.ts";
 import { RELAY_INTERVAL_MS, type IoServer } from "./socket-server.ts";
 
 const DISCONNECT_SESSION_EVENT = "session:disconnect";
 const RELAY_BATCH_EVENT = "batch:relay";
 
-export type ServerEventName =
-  "job:status" | "message:new" | "location:update" | "notification:new";
+type UserEvent = [userIds: string[], eventName: string, payload: unknown];
 
-/** Each socket joins only the room named after its user id, so the caller authorizes the recipients. */
-export interface Emitter {
-  emitToUsers: (
-    userIds: string[],
-    eventName: ServerEventName,
-    payload: object,
-  ) => void;
-  disconnectUser(userId: string): void;
-  disconnectSession(userId: string, sessionId: string): void;
-}
-
-type UserEvent = Parameters<Emitter["emitToUsers"]>;
-
-export function createEmitter(io: IoServer): Emitter {
+export function createEmitter(
+  io: IoServer,
+  eventSchemas: Record<ServerEventName, z.ZodType>,
+): Emitter {
   const unrelayedEvents: UserEvent[] = [];
   let isRelayScheduled = false;
 
@@ -59,11 +50,14 @@ export function createEmitter(io: IoServer): Emitter {
   io.on(DISCONNECT_SESSION_EVENT, disconnectLocalSockets);
 
   return {
-    emitToUsers(...event) {
-      const [userIds] = event;
-
+    emitToUsers(userIds, eventName, payload) {
       // Socket.IO treats an empty room list as a broadcast to every socket.
       if (userIds.length > 0) {
+        const event: UserEvent = [
+          userIds,
+          eventName,
+          eventSchemas[eventName].parse(payload),
+        ];
         emitToLocalSockets(event);
         relayEvent(event);
       }

@@ -1,26 +1,10 @@
-import { and, gt, sql } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
-import { definePreparedQuery, isAnyOfIds } from "../db/prepared-query.ts";
-import { sessions } from "../db/schema/auth.ts";
 import type { IoServer } from "./socket-server.ts";
 
 const SESSION_CHECK_INTERVAL_MS = 10_000;
 
-const activeSessionsQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(
-      and(
-        isAnyOfIds(sessions.id, "sessionIds"),
-        gt(sessions.expiresAt, sql.placeholder("now")),
-      ),
-    )
-    .prepare("list_active_sessions"),
-);
-
 async function disconnectEndedSessions(
-  { db, clock }: ServerContext,
+  { authenticator }: ServerContext,
   io: IoServer,
 ): Promise<void> {
   const sockets = [...io.sockets.sockets.values()];
@@ -28,11 +12,11 @@ async function disconnectEndedSessions(
     return;
   }
 
-  const activeSessions = await activeSessionsQuery(db).execute({
-    sessionIds: sockets.map((socket) => socket.data.sessionId),
-    now: clock.now(),
-  });
-  const activeIds = new Set(activeSessions.map((session) => session.id));
+  const activeIds = new Set(
+    await authenticator.listActiveSessionIds(
+      sockets.map((socket) => socket.data.sessionId),
+    ),
+  );
 
   for (const socket of sockets) {
     if (!activeIds.has(socket.data.sessionId)) {

@@ -16,7 +16,7 @@ import { createDevConfig } from "../../dev/dev-config.ts";
 import { createDevRouter } from "../../dev/dev-routes.ts";
 import { createFakePushSender } from "../../dev/fake-push-sender.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
-import { migrateDatabase } from "../../src/db/migrate.ts";
+import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
 import { createControls } from "./controls.ts";

@@ -10,7 +10,7 @@ import {
 import { createDevConfig } from "../../dev/dev-config.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
-import { migrateDatabase } from "../../src/db/migrate.ts";
+import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { startServer } from "../../src/start-server.ts";
 import manifest from "../fixtures/initial-schema/manifest.json" with { type: "json" };
 import {

@@ -1,5 +1,5 @@
 import { defineSocketEvent } from "../../realtime/define-socket-event.ts";
-import { locationEventSchema, locationPacketSchema } from "./schemas.ts";
+import { locationPacketSchema } from "./schemas.ts";
 import { updateLocation } from "./update-location.ts";
 
 export const locationSocketEvents = [
@@ -11,5 +11,3 @@ export const locationSocketEvents = [
       updateLocation(context, user, payload),
   }),
 ];
-
-export const locationEventSchemas = [locationPacketSchema, locationEventSchema];

@@ -14,5 +14,3 @@ export const messageSocketEvents = [
     handle: ({ context, user, payload }) => sendMessage(context, user, payload),
   }),
 ];
-
-export const messageEventSchemas = [sendMessageSchema, messageSchema];

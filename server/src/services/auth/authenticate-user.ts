@@ -1,36 +1,30 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
+import type { Actor, AllowedRoles, SessionUser } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { ApiError } from "../../errors.ts";
 import { hashText } from "../../utils/hash.ts";
-import { users, type UserRole } from "../../db/schema/users.ts";
+import { users } from "../../db/schema/users.ts";
 import { sessions } from "../../db/schema/auth.ts";
 
-/** The user on whose behalf a command or query runs. */
-export interface Actor {
-  id: string;
-  role: UserRole | null;
-}
+export type { Actor, AllowedRoles, SessionUser };
 
-export interface SessionUser extends Actor {
-  sessionId: string;
-}
-
-/** "any" includes a user who has not picked a role. */
-export type AllowedRoles = UserRole[] | "any";
-
-const sessionUserQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: users.id, role: users.role, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
-        gt(sessions.expiresAt, sql.placeholder("now")),
-      ),
-    )
-    .prepare("find_session_user"),
+const sessionUserQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ tokenHash: string; now: Date }>) =>
+    db
+      .select({ id: users.id, role: users.role, sessionId: sessions.id })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(
+        and(
+          eq(sessions.tokenHash, placeholder("tokenHash")),
+          gt(sessions.expiresAt, placeholder("now")),
+        ),
+      )
+      .prepare("find_session_user"),
 );
 
 export function createUnauthenticatedError(): ApiError {
@@ -42,7 +36,7 @@ export function createUnauthenticatedError(): ApiError {
 }
 
 export async function authenticateUser(
-  { db, clock }: ServerContext,
+  { db, clock }: Pick<ServerContext, "db" | "clock">,
   token: unknown,
   allowedRoles: AllowedRoles,
 ): Promise<SessionUser> {

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import type { Emitter } from "../../realtime/emitter.ts";
+import type { Emitter } from "../../emitter.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { notifications } from "../../db/schema/notifications.ts";

@@ -97,7 +97,7 @@ function prepareJobViewQuery(
 
 export type JobViewQuery = (
   db: Database,
-) => ReturnType<typeof prepareJobViewQuery>;
+) => Pick<ReturnType<typeof prepareJobViewQuery>, "execute">;
 
 export type JobViewRow = Awaited<
   ReturnType<ReturnType<JobViewQuery>["execute"]>

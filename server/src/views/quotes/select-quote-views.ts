@@ -56,7 +56,7 @@ export function defineQuoteViewQuery(
   statementName: string,
   conditions: SQL[],
   sortOrder: SQL[] = [],
-): (db: Database) => PreparedQuoteViewQuery {
+): (db: Database) => Pick<PreparedQuoteViewQuery, "execute"> {
   return definePreparedQuery((db) =>
     prepareQuoteViewQuery(db, statementName, conditions, sortOrder),
   );
