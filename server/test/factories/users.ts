@@ -5,6 +5,7 @@ import { insertSession } from "../../src/services/auth/queries.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";
 import { users } from "../../src/db/schema/users.ts";
+import { createOperatorAccount } from "../../src/services/accounts/create-operator-account.ts";
 import { createHttpClient } from "../support/clients.ts";
 import { clock, context } from "../support/test-server.ts";
 
@@ -23,6 +24,10 @@ export async function createUser(values = {}) {
     .insert(users)
     .values({ email: createEmailAddress(), createdAt: clock.now(), ...values })
     .returning();
+  if (user.role === "operator") {
+    await createOperatorAccount({ db: context.db, now: clock.now() }, user.id);
+  }
+
   return createSession(user);
 }
 

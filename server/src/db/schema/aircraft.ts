@@ -1,6 +1,6 @@
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
-import { users } from "./users.ts";
+import { operatorAccounts } from "./accounts.ts";
 
 /** An operator's saved aircraft. Its jobs are those with the same operator and tail number. */
 export const aircraft = pgTable(
@@ -9,7 +9,7 @@ export const aircraft = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     operatorId: uuid()
       .notNull()
-      .references(() => users.id),
+      .references(() => operatorAccounts.id),
     tailNumber: text().notNull(),
     aircraftType: text(),
     /** When it was added, or when its latest job was posted. */

@@ -12,6 +12,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { operatorAccounts } from "./accounts.ts";
 import { airports } from "./airports.ts";
 import { qualification } from "./mechanics.ts";
 import { userRole, users } from "./users.ts";
@@ -44,7 +45,7 @@ export const jobs = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     operatorId: uuid()
       .notNull()
-      .references(() => users.id),
+      .references(() => operatorAccounts.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     /** Can still be "posted" after `expiresAt`. Read it through `getEffectiveStatus`. */
@@ -87,7 +88,7 @@ export const jobs = pgTable(
     partsCents: integer().notNull().default(0),
     /** Fixed at the match. */
     feePercent: smallint(),
-    /** Fixed at payment. Until then the discount follows the operator's `firstJobPaid`. */
+    /** Fixed at payment. Until then the discount follows the account's `firstJobPaid`. */
     discountPercent: smallint(),
 
     workSummary: text(),

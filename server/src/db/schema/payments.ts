@@ -10,6 +10,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { operatorAccounts } from "./accounts.ts";
 import { jobs } from "./jobs.ts";
 import { payouts } from "./payouts.ts";
 import { users } from "./users.ts";
@@ -45,7 +46,7 @@ export const payments = pgTable(
       .references(() => jobs.id),
     operatorId: uuid()
       .notNull()
-      .references(() => users.id),
+      .references(() => operatorAccounts.id),
     mechanicId: uuid()
       .notNull()
       .references(() => users.id),

@@ -1,30 +1,41 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { createConflictError } from "../../errors.ts";
-import { getUser } from "../../services/users/queries.ts";
-import type { PickRoleInput } from "../../domain/users/schemas.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import type { PickRoleInput } from "../../domain/users/schemas.ts";
+import { createConflictError } from "../../errors.ts";
+import { createOperatorAccount } from "../../services/accounts/create-operator-account.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { getUser } from "../../services/users/queries.ts";
 
-export async function pickRole(
-  { db }: ServerContext,
-  userId: string,
-  input: PickRoleInput,
-): Promise<UserRow> {
-  await db
-    .update(users)
-    .set(input)
-    .where(
-      and(eq(users.id, userId), isNull(users.role), isNull(users.deletedAt)),
-    );
-
-  const user = await getUser(db, userId);
-  if (user.role !== input.role) {
+function assertNoRole(user: UserRow): void {
+  if (user.role !== null) {
     throw createConflictError(
       "role_already_picked",
       "This account already has a role",
-      `user ${userId} cannot change role from ${user.role} to ${input.role}`,
+      `user ${user.id} cannot change its role ${user.role}`,
     );
   }
+}
 
-  return user;
+export async function pickRole(
+  context: ServerContext,
+  userId: string,
+  input: PickRoleInput,
+): Promise<UserRow> {
+  await runInTransaction(context, async (transaction) => {
+    const user = await lockActiveUser(transaction.db, userId);
+    const isRepeatedRequest = user.role === input.role;
+    if (isRepeatedRequest) {
+      return;
+    }
+    assertNoRole(user);
+
+    await transaction.db.update(users).set(input).where(eq(users.id, userId));
+    if (input.role === "operator") {
+      await createOperatorAccount(transaction, userId);
+    }
+  });
+
+  return getUser(context.db, userId);
 }

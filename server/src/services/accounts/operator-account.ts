@@ -1,0 +1,30 @@
+import { eq } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import {
+  operatorAccounts,
+  type OperatorAccountRow,
+} from "../../db/schema/accounts.ts";
+
+function selectOperatorAccount(db: Database, accountId: string) {
+  return db
+    .select()
+    .from(operatorAccounts)
+    .where(eq(operatorAccounts.id, accountId));
+}
+
+export async function getOperatorAccount(
+  db: Database,
+  accountId: string,
+): Promise<OperatorAccountRow> {
+  return getFirstRow(await selectOperatorAccount(db, accountId));
+}
+
+/** Serializes an account's payments. Lock it after a user, and before a mechanic profile or a job. */
+export async function lockOperatorAccount(
+  db: Database,
+  accountId: string,
+): Promise<OperatorAccountRow> {
+  return getFirstRow(
+    await selectOperatorAccount(db, accountId).for("no key update"),
+  );
+}
