@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import type { z } from "zod";
 import { recordJobView } from "../../src/modules/alerts/record-job-view.ts";
-import type { Actor } from "../../src/services/auth/authenticate-user.ts";
+import type { Actor } from "../../src/actor.ts";
 import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";
 import { postJob } from "../../src/modules/jobs/post-job.ts";
-import { postJobSchema } from "../../src/domain/jobs/schemas.ts";
+import { postJobSchema } from "../../src/modules/jobs/schemas.ts";
 import { getJob } from "../../src/views/jobs/get-job.ts";
 import { sendMessageSchema } from "../../src/views/messages/schemas.ts";
 import { sendMessage } from "../../src/modules/messages/send-message.ts";
 import { offerQuote } from "../../src/modules/quotes/offer-quote.ts";
-import { offerQuoteSchema } from "../../src/views/quotes/schemas.ts";
+import { offerQuoteSchema } from "../../src/modules/quotes/schemas.ts";
 import { addMilliseconds, MINUTE_MS } from "../../src/utils/time.ts";
 import type { SeedContext } from "./seed-context.ts";
 

@@ -1,5 +1,5 @@
 import { getFirstRow } from "../../src/db/database.ts";
-import type { Actor } from "../../src/services/auth/authenticate-user.ts";
+import type { Actor } from "../../src/actor.ts";
 import { approveMechanic } from "../../src/modules/dispatch/mechanics/approve-mechanic.ts";
 import { rejectMechanic } from "../../src/modules/dispatch/mechanics/reject-mechanic.ts";
 import { suspendMechanic } from "../../src/modules/dispatch/mechanics/suspend-mechanic.ts";

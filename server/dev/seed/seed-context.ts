@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { ServerContext } from "../../src/context.ts";
-import type { Actor } from "../../src/services/auth/authenticate-user.ts";
+import type { Actor } from "../../src/actor.ts";
 import { uploadPhoto } from "../../src/modules/photos/upload-photo.ts";
 import type { AdjustableClock } from "../adjustable-clock.ts";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { requestChange } from "../../src/modules/change-requests/request-change.ts";
-import { requestChangeSchema } from "../../src/views/change-requests/schemas.ts";
+import { requestChangeSchema } from "../../src/modules/change-requests/schemas.ts";
 import { reportIncident } from "../../src/modules/incident-reports/report-incident.ts";
 import { acceptJob } from "../../src/modules/jobs/accept-job.ts";
 import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";

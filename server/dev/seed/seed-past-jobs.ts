@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Actor } from "../../src/services/auth/authenticate-user.ts";
+import type { Actor } from "../../src/actor.ts";
 import { acceptJob } from "../../src/modules/jobs/accept-job.ts";
 import { cancelJob } from "../../src/modules/jobs/cancel-job.ts";
 import { expireJobs } from "../../src/modules/jobs/expire-jobs.ts";

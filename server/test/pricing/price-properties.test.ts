@@ -4,7 +4,7 @@ import { LIMITS } from "../../src/limits.ts";
 import {
   createChangeAmounts,
   getTermsAfterChange,
-} from "../../src/views/change-requests/change-amounts.ts";
+} from "../../src/domain/change-requests/change-amounts.ts";
 import { calculatePriceChange } from "../../src/views/change-requests/change-request-view.ts";
 import { getAgreedPriceTerms } from "../../src/domain/jobs/job-price.ts";
 import { calculatePrice } from "../../src/domain/pricing/calculate-price.ts";

@@ -1,156 +1,69 @@
-import { z } from "zod";
-import { LIMITS } from "../../limits.ts";
-import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import type { PaymentStatus } from "../../db/schema/payments.ts";
-import type { JobRelation } from "./job-access.ts";
-import { IN_PROGRESS_STATUSES, isTransitionAllowed } from "./lifecycle.ts";
-import type { JobRow, JobStatus } from "../../db/schema/jobs.ts";
+import { ApiError, createConflictError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { requirePosted, type ActionAttempt } from "./action-checks.ts";
+import { ACTION_RULES } from "./action-rules.ts";
+import { jobActionSchema, type JobAction } from "./job-action.ts";
+import type { JobState } from "./job-state.ts";
+import { getEffectiveStatus } from "./lifecycle.ts";
 
-const CHAT_WRITABLE_AFTER_PAYMENT_MS = 7 * DAY_MS;
-
-export const jobActionSchema = z
-  .enum([
-    "accept",
-    "quote",
-    "hire",
-    "raise_budget",
-    "cancel",
-    "repost",
-    "mark_en_route",
-    "mark_working",
-    "mark_done",
-    "share_location",
-    "open_chat",
-    "send_message",
-    "request_change",
-    "decide_change",
-    "pay",
-    "charge_card",
-    "review",
-    "view_summary",
-    "post_follow_up",
-    "report_incident",
-    "alert_again",
-    "complete",
-    "close",
-    "refund",
-  ])
-  .meta({
-    id: "JobAction",
-    description:
-      "pay opens the price breakdown; charge_card also requires a done job",
-  });
-
-export type JobAction = z.output<typeof jobActionSchema>;
-
-export interface JobState {
-  job: JobRow;
-  /** The effective status at `now`. */
-  status: JobStatus;
-  now: Date;
-  hasDeletedParty: boolean;
-  paymentStatus: PaymentStatus | null;
-  pendingChangeRequestId: string | null;
-  changeRequestCount: number;
-  reviewStars: number | null;
+function createAttempt(job: JobState, actor: Actor, now: Date): ActionAttempt {
+  return { job, status: getEffectiveStatus(job, now), role: actor.role, now };
 }
 
-type ActionRules = Partial<Record<JobAction, (state: JobState) => boolean>>;
+function isRoleAllowed(action: JobAction, actor: Actor): boolean {
+  return ACTION_RULES[action].roles.some((role) => role === actor.role);
+}
 
-export function isChatWritable(
-  job: Pick<JobRow, "status" | "paidAt">,
-  hasDeletedParty: boolean,
+export function getAllowedActions(
+  job: JobState,
+  actor: Actor,
   now: Date,
-): boolean {
-  if (hasDeletedParty) {
-    return false;
-  }
+): JobAction[] {
+  const attempt = createAttempt(job, actor, now);
 
-  if (job.paidAt !== null) {
-    return now < addMilliseconds(job.paidAt, CHAT_WRITABLE_AFTER_PAYMENT_MS);
-  }
-
-  return IN_PROGRESS_STATUSES.includes(job.status);
-}
-
-function isPayEnabled({ status, pendingChangeRequestId }: JobState): boolean {
-  return (
-    IN_PROGRESS_STATUSES.includes(status) && pendingChangeRequestId === null
+  return jobActionSchema.options.filter(
+    (action) =>
+      isRoleAllowed(action, actor) &&
+      ACTION_RULES[action].checks.every((check) => check(attempt) === null),
   );
 }
 
-const PARTY_RULES: ActionRules = {
-  open_chat: ({ job }) => job.mechanicId !== null,
-  send_message: ({ job, hasDeletedParty, now }) =>
-    isChatWritable(job, hasDeletedParty, now),
-  view_summary: ({ job }) => job.doneAt !== null,
-  report_incident: ({ job }) => job.mechanicId !== null,
-};
+/** Throws 403 for the wrong role, or the 409 of the action's first failing check. */
+export function assertActionAllowed(
+  action: JobAction,
+  job: JobState,
+  actor: Actor,
+  now: Date,
+): void {
+  const attempt = createAttempt(job, actor, now);
+  const message = `${actor.role} ${actor.id} cannot ${action} job ${job.id} with status ${attempt.status}`;
 
-const RULES_BY_RELATION: Record<JobRelation, ActionRules> = {
-  operator: {
-    ...PARTY_RULES,
-    hire: ({ job, status }) => status === "posted" && job.mode === "open",
-    raise_budget: ({ job, status }) =>
-      status === "posted" && job.mode === "budget",
-    cancel: ({ status }) =>
-      isTransitionAllowed(status, "cancelled", "operator"),
-    repost: ({ status }) => status === "expired" || status === "cancelled",
-    decide_change: ({ pendingChangeRequestId }) =>
-      pendingChangeRequestId !== null,
-    pay: isPayEnabled,
-    charge_card: (state) =>
-      isPayEnabled(state) &&
-      isTransitionAllowed(state.status, "paid", "operator") &&
-      state.paymentStatus === null,
-    review: ({ status, reviewStars }) =>
-      status === "paid" && reviewStars === null,
-    post_follow_up: ({ job }) =>
-      job.repairOutcome === "needs_parts" ||
-      job.repairOutcome === "diagnosis_only",
-  },
+  if (!isRoleAllowed(action, actor)) {
+    throw new ApiError({
+      status: 403,
+      code: "wrong_role",
+      title: "This is not available for your account",
+      message,
+    });
+  }
 
-  candidate_mechanic: {
-    accept: ({ job, status }) => status === "posted" && job.mode === "budget",
-    quote: ({ job, status }) => status === "posted" && job.mode === "open",
-  },
+  for (const check of ACTION_RULES[action].checks) {
+    const refusal = check(attempt);
+    if (refusal) {
+      throw createConflictError(refusal.code, refusal.title, message);
+    }
+  }
+}
 
-  assigned_mechanic: {
-    ...PARTY_RULES,
-    cancel: ({ status }) =>
-      isTransitionAllowed(status, "cancelled", "mechanic"),
-    mark_en_route: ({ status }) =>
-      isTransitionAllowed(status, "en_route", "mechanic"),
-    mark_working: ({ status }) =>
-      isTransitionAllowed(status, "working", "mechanic"),
-    mark_done: ({ status }) => isTransitionAllowed(status, "done", "mechanic"),
-    share_location: ({ status }) => status === "en_route",
-    request_change: ({
-      status,
-      paymentStatus,
-      pendingChangeRequestId,
-      changeRequestCount,
-    }) =>
-      IN_PROGRESS_STATUSES.includes(status) &&
-      paymentStatus === null &&
-      pendingChangeRequestId === null &&
-      changeRequestCount < LIMITS.maxChangeRequestsPerJob,
-  },
-
-  dispatcher: {
-    alert_again: ({ status }) => status === "posted",
-    complete: ({ status }) => isTransitionAllowed(status, "done", "dispatcher"),
-    close: ({ status, paymentStatus }) =>
-      isTransitionAllowed(status, "cancelled", "dispatcher") &&
-      paymentStatus === null,
-    refund: ({ paymentStatus }) => paymentStatus === "captured",
-  },
-};
-
-export function getAllowedActions(
-  state: JobState,
-  relation: JobRelation,
-): JobAction[] {
-  const rules = RULES_BY_RELATION[relation];
-  return jobActionSchema.options.filter((action) => rules[action]?.(state));
+/** For an eligible mechanic who opens a job. One who comes too late is told why. */
+export function assertJobPosted(job: JobState, now: Date): void {
+  const status = getEffectiveStatus(job, now);
+  const refusal = requirePosted({ job, status });
+  if (refusal) {
+    throw createConflictError(
+      refusal.code,
+      refusal.title,
+      `job ${job.id} has status ${status}, expected posted`,
+    );
+  }
 }

@@ -1,7 +1,6 @@
-import { createConflictError, type ApiError } from "../../errors.ts";
-import { DAY_MS } from "../../utils/time.ts";
-import type { UserRole } from "../../db/schema/users.ts";
 import type { JobRow, JobStatus } from "../../db/schema/jobs.ts";
+import type { UserRole } from "../../db/schema/users.ts";
+import { DAY_MS } from "../../utils/time.ts";
 
 export const POSTED_JOB_LIFETIME_MS = DAY_MS;
 
@@ -40,17 +39,6 @@ const TRANSITIONS: Transition[] = [
   { from: "done", to: "cancelled", actors: ["dispatcher"] },
 ];
 
-const STATUS_CONFLICT_TITLES: Record<JobStatus, string> = {
-  posted: "This job has no mechanic yet",
-  matched: "The mechanic is not on the way yet",
-  en_route: "Not possible while the mechanic is on the way",
-  working: "Not possible while the work is in progress",
-  done: "This job is already done",
-  paid: "This job is already paid",
-  cancelled: "This job was cancelled",
-  expired: "This job has expired",
-};
-
 /** A posted job is expired from `expiresAt` on, whether or not the expiry task has run. */
 export function getEffectiveStatus(
   job: Pick<JobRow, "status" | "expiresAt">,
@@ -73,31 +61,4 @@ export function isTransitionAllowed(
       actor !== null &&
       transition.actors.includes(actor),
   );
-}
-
-/** The 409 for an operation that the job's `status` does not allow. Its code is `job_<status>`. */
-export function createStatusConflictError(
-  status: JobStatus,
-  message: string,
-): ApiError {
-  return createConflictError(
-    `job_${status}`,
-    STATUS_CONFLICT_TITLES[status],
-    message,
-  );
-}
-
-export function assertTransitionAllowed(
-  job: JobRow,
-  to: JobStatus,
-  actor: TransitionActor | null,
-  now: Date,
-): void {
-  const from = getEffectiveStatus(job, now);
-  if (!isTransitionAllowed(from, to, actor)) {
-    throw createStatusConflictError(
-      from,
-      `${actor} cannot transition job ${job.id} from ${from} to ${to}`,
-    );
-  }
 }

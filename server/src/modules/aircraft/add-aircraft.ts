@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import {
   getAircraft,

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
 import {

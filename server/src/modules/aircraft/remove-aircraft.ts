@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { aircraft } from "../../db/schema/aircraft.ts";
 
 /** Succeeds when no row matches, so a repeated request is harmless. The aircraft's jobs stay. */

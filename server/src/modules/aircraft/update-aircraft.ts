@@ -3,7 +3,7 @@ import pg from "pg";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getAircraft } from "../../services/aircraft/queries.ts";
 import type { Aircraft, UpdateAircraftInput } from "./schemas.ts";
 import { aircraft } from "../../db/schema/aircraft.ts";

@@ -1,7 +1,7 @@
 import { desc, eq, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { airportSelection } from "../../services/airports/queries.ts";
 import type { RecentAirports } from "../../domain/airports/schemas.ts";

@@ -1,10 +1,11 @@
 import type { ServerContext } from "../../context.ts";
-import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { assertOpenToCandidate } from "../../domain/jobs/job-access.ts";
-import { checkEligibility, lockJob } from "../../services/jobs/queries.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
+import type { Actor } from "../../actor.ts";
+import { assertEligible } from "../../services/jobs/check-eligibility.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 
 export async function recordJobView(
   context: ServerContext,
@@ -13,9 +14,9 @@ export async function recordJobView(
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const isEligible = await checkEligibility(db, jobId, mechanic.id);
+    await assertEligible(db, jobId, mechanic.id);
     const job = await lockJob(db, jobId);
-    assertOpenToCandidate(job, isEligible, now);
+    assertJobPosted(job, now);
 
     const insertedRows = await db
       .insert(jobViewers)

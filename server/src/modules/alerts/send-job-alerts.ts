@@ -4,7 +4,10 @@ import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import type { TaskAttempt } from "../../queue/define-task.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { isJobPosted, jobPosition } from "../../services/jobs/queries.ts";
+import {
+  isJobPosted,
+  jobPosition,
+} from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";

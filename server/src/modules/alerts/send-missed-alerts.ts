@@ -4,7 +4,7 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { isAvailableToMechanic } from "../../services/jobs/queries.ts";
+import { isAvailableToMechanic } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { notifications } from "../../db/schema/notifications.ts";

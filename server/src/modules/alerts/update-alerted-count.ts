@@ -1,40 +1,39 @@
-import { eq, sql } from "drizzle-orm";
+import { and, countDistinct, eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { jobs } from "../../db/schema/jobs.ts";
-import {
-  jobChangeSelection,
-  publishJobChange,
-} from "../../services/jobs/publish-job-change.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import { notifications } from "../../db/schema/notifications.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 
-const jobIdPlaceholder = sql.placeholder("jobId");
-
-const updateCountQuery = definePreparedQuery((db) =>
-  db
-    .update(jobs)
-    .set({
-      version: sql`${jobs.version} + 1`,
-      // A concurrent update can have counted more recently than this statement's snapshot.
-      alertedMechanicCount: sql`greatest(${jobs.alertedMechanicCount}, (
-        select count(distinct ${notifications.userId}) from ${notifications}
-        where ${notifications.jobId} = ${jobIdPlaceholder} and ${notifications.type} = 'job_alert'
-      ))`,
-    })
-    .where(eq(jobs.id, jobIdPlaceholder))
-    .returning(jobChangeSelection)
-    .prepare("update_alerted_mechanic_count"),
-);
+async function countAlertedMechanics(
+  db: Database,
+  jobId: string,
+): Promise<number> {
+  const rows = await db
+    .select({ mechanicCount: countDistinct(notifications.userId) })
+    .from(notifications)
+    .where(
+      and(eq(notifications.jobId, jobId), eq(notifications.type, "job_alert")),
+    );
+  return getFirstRow(rows).mechanicCount;
+}
 
 /** Call it after the alerts are committed, so that the last of several concurrent calls counts them all. */
-export async function updateAlertedCount(
-  { db, emitter, clock }: ServerContext,
+export function updateAlertedCount(
+  context: ServerContext,
   jobId: string,
 ): Promise<void> {
-  const rows = await updateCountQuery(db).execute({
-    jobId,
-    includeCandidates: false,
+  return runInTransaction(context, async (transaction) => {
+    const job = await lockJob(transaction.db, jobId);
+    const mechanicCount = await countAlertedMechanics(transaction.db, jobId);
+
+    // Deleting an account deletes its alerts, which must not lower the count.
+    await updateJob(transaction, job, {
+      alertedMechanicCount: Math.max(
+        mechanicCount,
+        job.alertedMechanicCount ?? mechanicCount,
+      ),
+    });
   });
-  publishJobChange(emitter.emitToUsers, getFirstRow(rows), clock.now());
 }

@@ -2,7 +2,7 @@ import { eq, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { stopAllSharing } from "../../services/locations/stop-all-sharing.ts";
-import type { SessionUser } from "../../services/auth/authenticate-user.ts";
+import type { SessionUser } from "../../actor.ts";
 import { sessions } from "../../db/schema/auth.ts";
 
 /** A signed-out phone stops tracking, and can no longer switch sharing off by itself. */

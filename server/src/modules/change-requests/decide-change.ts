@@ -1,46 +1,23 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Database } from "../../db/database.ts";
-import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError, createNotFoundError } from "../../errors.ts";
-import { formatCents } from "../../utils/format.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getPriceRates } from "../../domain/jobs/job-price.ts";
-import { lockJob } from "../../services/jobs/queries.ts";
-import { jobs } from "../../db/schema/jobs.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { getUser } from "../../services/users/queries.ts";
-import { getTermsAfterChange } from "../../views/change-requests/change-amounts.ts";
-import { createChangeRequestView } from "../../views/change-requests/change-request-view.ts";
-import type { ChangeRequest } from "../../views/change-requests/schemas.ts";
 import {
   changeRequests,
   type ChangeRequestRow,
 } from "../../db/schema/change-requests.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { getTermsAfterChange } from "../../domain/change-requests/change-amounts.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { createConflictError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { lockChangeRequest } from "../../services/change-requests/lock-change-request.ts";
+import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { formatCents } from "../../utils/format.ts";
+import { getChangeRequest } from "../../views/change-requests/get-change-request.ts";
+import type { ChangeRequest } from "../../views/change-requests/schemas.ts";
 
-async function getReceivedChangeRequest(
-  db: Database,
-  changeRequestId: string,
-  operator: Actor,
-): Promise<ChangeRequestRow> {
-  const [row] = await db
-    .select({ changeRequest: changeRequests })
-    .from(changeRequests)
-    .innerJoin(jobs, eq(jobs.id, changeRequests.jobId))
-    .where(
-      and(
-        eq(changeRequests.id, changeRequestId),
-        eq(jobs.operatorId, operator.id),
-      ),
-    );
-  if (!row) {
-    throw createNotFoundError("Change request");
-  }
-
-  return row.changeRequest;
-}
+type Decision = "approved" | "declined";
 
 function assertChangePending({ id, status }: ChangeRequestRow): void {
   if (status !== "pending") {
@@ -58,50 +35,49 @@ function describeDecision({ status, priceChange }: ChangeRequest): string {
     : `The total stays at ${formatCents(priceChange.oldTotalCents)}.`;
 }
 
-export async function decideChange(
+async function storeDecision(
+  { db, now }: Transaction,
+  changeRequestId: string,
+  decision: Decision,
+): Promise<void> {
+  await db
+    .update(changeRequests)
+    .set({ status: decision, decidedAt: now })
+    .where(eq(changeRequests.id, changeRequestId));
+}
+
+export function decideChange(
   context: ServerContext,
   operator: Actor,
   changeRequestId: string,
-  decision: "approved" | "declined",
+  decision: Decision,
 ): Promise<ChangeRequest> {
-  const { jobId } = await getReceivedChangeRequest(
-    context.db,
-    changeRequestId,
-    operator,
-  );
-
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const job = await lockJob(db, jobId);
-    const rates = getPriceRates(job, await getUser(db, operator.id));
-
-    // The status can change until the job is locked, so the request is read again.
-    const row = await getReceivedChangeRequest(db, changeRequestId, operator);
-    if (row.status === decision) {
-      return createChangeRequestView(row, { job, rates }, operator.role);
+    const { change, job } = await lockChangeRequest(
+      db,
+      changeRequestId,
+      operator,
+    );
+    const isRepeatedRequest = change.status === decision;
+    if (isRepeatedRequest) {
+      return getChangeRequest(db, operator, change.id);
     }
-    assertChangePending(row);
 
-    const values = { status: decision, decidedAt: now };
-    await db
-      .update(changeRequests)
-      .set(values)
-      .where(eq(changeRequests.id, changeRequestId));
+    assertChangePending(change);
+    assertActionAllowed("decide_change", job, operator, now);
+
+    await storeDecision(transaction, change.id, decision);
     await updateJob(
       transaction,
       job,
-      decision === "approved" ? getTermsAfterChange(row) : {},
+      decision === "approved" ? getTermsAfterChange(change) : {},
     );
 
-    const changeRequest = createChangeRequestView(
-      { ...row, ...values },
-      { job, rates },
-      operator.role,
-    );
-    const mechanicIds = [job.mechanicId].filter((id) => id !== null);
-    await notifyUsers(transaction, mechanicIds, {
+    const changeRequest = await getChangeRequest(db, operator, change.id);
+    await notifyMechanic(transaction, {
       type: "change_decision",
-      jobId,
+      jobId: job.id,
       title: `Change ${decision}: ${formatJobLabel(job)}`,
       body: describeDecision(changeRequest),
     });

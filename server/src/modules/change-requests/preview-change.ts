@@ -1,10 +1,10 @@
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import type { PriceChange } from "../../views/pricing/price-change-view.ts";
 import { getJobWithRates } from "../../services/pricing/queries.ts";
-import { createChangeAmounts } from "../../views/change-requests/change-amounts.ts";
+import { createChangeAmounts } from "../../domain/change-requests/change-amounts.ts";
 import { calculatePriceChange } from "../../views/change-requests/change-request-view.ts";
-import type { PreviewChangeInput } from "../../views/change-requests/schemas.ts";
+import type { PreviewChangeInput } from "./schemas.ts";
 
 export async function previewChange(
   { db }: ServerContext,

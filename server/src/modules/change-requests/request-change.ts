@@ -1,89 +1,41 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow, type Database } from "../../db/database.ts";
-import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
-import { LIMITS } from "../../limits.ts";
-import { createExcerpt, formatCents } from "../../utils/format.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getPriceRates } from "../../domain/jobs/job-price.ts";
+import { getFirstRow } from "../../db/database.ts";
 import {
-  createStatusConflictError,
-  IN_PROGRESS_STATUSES,
-} from "../../domain/jobs/lifecycle.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
-import type { JobRow } from "../../db/schema/jobs.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { findJobPayment } from "../../services/payments/queries.ts";
-import { getUser } from "../../services/users/queries.ts";
-import { createChangeAmounts } from "../../views/change-requests/change-amounts.ts";
-import { createChangeRequestView } from "../../views/change-requests/change-request-view.ts";
-import type {
-  ChangeRequest,
-  RequestChangeInput,
-} from "../../views/change-requests/schemas.ts";
+  createRequestKey,
+  findRepeatedRowId,
+  type RequestKey,
+} from "../../db/idempotency.ts";
 import {
   changeRequests,
   type ChangeRequestRow,
 } from "../../db/schema/change-requests.ts";
-
-function assertOpenForChanges(
-  job: JobRow,
-  earlierRequests: ChangeRequestRow[],
-): void {
-  if (!IN_PROGRESS_STATUSES.includes(job.status)) {
-    throw createStatusConflictError(
-      job.status,
-      `job ${job.id} with status ${job.status} accepts no change request`,
-    );
-  }
-
-  if (earlierRequests.some((request) => request.status === "pending")) {
-    throw createConflictError(
-      "change_request_pending",
-      "The operator has not answered your last change request yet",
-      `job ${job.id} has a pending change request`,
-    );
-  }
-
-  if (earlierRequests.length >= LIMITS.maxChangeRequestsPerJob) {
-    throw createConflictError(
-      "too_many_change_requests",
-      `A job can have at most ${LIMITS.maxChangeRequestsPerJob} change requests`,
-      `job ${job.id} has ${earlierRequests.length} change requests`,
-    );
-  }
-}
-
-async function assertPaymentNotStarted(
-  db: Database,
-  jobId: string,
-): Promise<void> {
-  const payment = await findJobPayment(db, jobId);
-  if (payment) {
-    throw createConflictError(
-      "payment_pending",
-      "The operator has already started paying for this job",
-      `job ${jobId} has ${payment.status} payment ${payment.id}`,
-    );
-  }
-}
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { createChangeAmounts } from "../../domain/change-requests/change-amounts.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { createExcerpt, formatCents } from "../../utils/format.ts";
+import { getChangeRequest } from "../../views/change-requests/get-change-request.ts";
+import type { ChangeRequest } from "../../views/change-requests/schemas.ts";
+import type { RequestChangeInput } from "./schemas.ts";
 
 async function insertChangeRequest(
   { db, now }: Transaction,
   job: JobRow,
   input: RequestChangeInput,
+  requestKey: RequestKey,
 ): Promise<ChangeRequestRow> {
   const rows = await db
     .insert(changeRequests)
     .values({
       ...createChangeAmounts(job, input),
+      ...requestKey,
       jobId: job.id,
-      clientId: input.clientId,
-      requestHash: hashRequest(input),
       status: "pending",
       reason: input.reason,
       createdAt: now,
@@ -107,39 +59,34 @@ export function requestChange(
   jobId: string,
   input: RequestChangeInput,
 ): Promise<ChangeRequest> {
-  return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    const job = await lockJobAsParty(db, jobId, mechanic);
-    const rates = getPriceRates(job, await getUser(db, job.operatorId));
-    const earlierRequests = await db
-      .select()
-      .from(changeRequests)
-      .where(eq(changeRequests.jobId, jobId));
+  const requestKey = createRequestKey(input.clientId, input);
 
-    const existingRequest = earlierRequests.find(
-      (request) => request.clientId === input.clientId,
+  return runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    const job = await lockJobAsParty(db, jobId, mechanic);
+
+    const repeatedChangeId = await findRepeatedRowId(
+      db,
+      changeRequests,
+      eq(changeRequests.jobId, jobId),
+      requestKey,
     );
-    if (existingRequest) {
-      assertSameRequest(existingRequest, hashRequest(input));
-      return createChangeRequestView(
-        existingRequest,
-        { job, rates },
-        mechanic.role,
-      );
+    if (repeatedChangeId) {
+      return getChangeRequest(db, mechanic, repeatedChangeId);
     }
 
-    assertOpenForChanges(job, earlierRequests);
-    await assertPaymentNotStarted(db, jobId);
+    assertActionAllowed("request_change", job, mechanic, now);
 
-    const row = await insertChangeRequest(transaction, job, input);
-    const changeRequest = createChangeRequestView(
-      row,
-      { job, rates },
-      mechanic.role,
+    const change = await insertChangeRequest(
+      transaction,
+      job,
+      input,
+      requestKey,
     );
-
     await updateJob(transaction, job);
-    await notifyUsers(transaction, [job.operatorId], {
+
+    const changeRequest = await getChangeRequest(db, mechanic, change.id);
+    await notifyOperator(transaction, {
       type: "change_request",
       jobId,
       sourceUserId: mechanic.id,

@@ -9,9 +9,8 @@ import { requestChange } from "./request-change.ts";
 import {
   changeRequestPageSchema,
   changeRequestSchema,
-  previewChangeSchema,
-  requestChangeSchema,
 } from "../../views/change-requests/schemas.ts";
+import { previewChangeSchema, requestChangeSchema } from "./schemas.ts";
 
 export const changeRequestRoutes = [
   defineRoute({

@@ -1,5 +1,5 @@
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getJobSummary } from "../../views/job-summaries/get-job-summary.ts";
 import { formatFileName } from "./pdf/content.ts";
 import { renderSummaryPdf } from "./pdf/render-summary-pdf.ts";

@@ -1,42 +1,50 @@
 import type { ServerContext } from "../../context.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { createConflictError, createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { assertOpenToCandidate } from "../../domain/jobs/job-access.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { checkEligibility, getJobRow } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
+import { assertEligible } from "../../services/jobs/check-eligibility.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
+import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { getUser } from "../../services/users/queries.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
-import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 
 /** Throws the reason why the assignment matched no row, unless the mechanic had already won the job. */
 async function assertAlreadyAssigned(
   { db, now }: Transaction,
   jobId: string,
-  mechanicId: string,
+  mechanic: Actor,
 ): Promise<void> {
-  const job = await getJobRow(db, jobId);
-  if (job.mechanicId === mechanicId && job.status !== "cancelled") {
+  const job = await getJobState(db, jobId);
+  if (job.mechanicId === mechanic.id && job.status !== "cancelled") {
     return;
   }
 
-  assertOpenToCandidate(
-    job,
-    await checkEligibility(db, jobId, mechanicId),
-    now,
+  await assertEligible(db, jobId, mechanic.id);
+  assertActionAllowed("accept", job, mechanic, now);
+  throw new Error(
+    `job ${jobId} allows accept, but was not assigned to mechanic ${mechanic.id}`,
   );
+}
 
-  // The mechanic became eligible only after the assignment was attempted.
-  if (job.mode === "budget") {
-    throw createNotFoundError("Job");
-  }
+async function notifyJobAccepted(
+  transaction: Transaction,
+  job: JobRow,
+  mechanic: Actor,
+): Promise<void> {
+  const { displayName } = await getUser(transaction.db, mechanic.id);
 
-  throw createConflictError(
-    "wrong_hiring_mode",
-    "This job takes quotes",
-    `job ${jobId} has mode ${job.mode}, expected budget`,
-  );
+  await notifyOperator(transaction, {
+    type: "job_matched",
+    jobId: job.id,
+    sourceUserId: mechanic.id,
+    title: `Matched: ${formatJobLabel(job)}`,
+    body: `${displayName} accepted your job.`,
+  });
 }
 
 export async function acceptJob(
@@ -45,22 +53,16 @@ export async function acceptJob(
   jobId: string,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
-    const job = await assignMechanic(transaction, {
-      jobId,
-      mechanicId: mechanic.id,
-      mode: "budget",
-    });
+    const profile = await lockMechanicProfile(transaction.db, mechanic.id);
+
+    const job =
+      profile &&
+      (await assignMechanic(transaction, { jobId, mode: "budget", profile }));
     if (!job) {
-      return assertAlreadyAssigned(transaction, jobId, mechanic.id);
+      return assertAlreadyAssigned(transaction, jobId, mechanic);
     }
 
-    await notifyUsers(transaction, [job.operatorId], {
-      type: "job_matched",
-      jobId,
-      sourceUserId: mechanic.id,
-      title: `Matched: ${formatJobLabel(job)}`,
-      body: `${job.mechanicName} accepted your job.`,
-    });
+    await notifyJobAccepted(transaction, job, mechanic);
   });
 
   return getJob(context, mechanic, jobId);

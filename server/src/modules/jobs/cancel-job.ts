@@ -1,11 +1,12 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { createFieldError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { markJobCancelled } from "../../services/jobs/mark-job-cancelled.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
-import { markJobCancelled } from "../../services/jobs/mark-job-cancelled.ts";
 
 export async function cancelJob(
   context: ServerContext,
@@ -19,11 +20,8 @@ export async function cancelJob(
       return;
     }
 
-    if (
-      actor.role === "mechanic" &&
-      job.status === "matched" &&
-      reason === null
-    ) {
+    assertActionAllowed("cancel", job, actor, transaction.now);
+    if (actor.role === "mechanic" && reason === null) {
       throw createFieldError("reason", "Give a reason");
     }
 

@@ -1,17 +1,17 @@
 import type { ServerContext } from "../../context.ts";
-import { runInTransaction } from "../../db/transaction.ts";
-import { clampDate } from "../../utils/time.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
-import type { ChangeJobStatusInput } from "../../domain/jobs/schemas.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { markJobDone } from "../../services/jobs/mark-job-done.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { clampDate } from "../../utils/time.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
-import { markJobDone } from "../../services/jobs/mark-job-done.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
+import type { ChangeJobStatusInput } from "./schemas.ts";
 
 const TIMESTAMP_COLUMNS = {
   en_route: "enRouteAt",
@@ -55,6 +55,8 @@ export async function changeJobStatus(
       return;
     }
 
+    assertActionAllowed(`mark_${input.status}`, job, mechanic, transaction.now);
+
     const occurredAt = getOccurrenceTime(
       job,
       input.occurredAt,
@@ -62,21 +64,20 @@ export async function changeJobStatus(
     );
     if (input.status === "done") {
       const { workSummary, repairOutcome = null } = input;
-      return markJobDone(transaction, job, mechanic, {
+      return markJobDone(transaction, job, {
         workSummary,
         repairOutcome,
         doneAt: occurredAt,
       });
     }
 
-    assertTransitionAllowed(job, input.status, mechanic.role, transaction.now);
     await updateJob(transaction, job, {
       status: input.status,
       [timestampColumn]: occurredAt,
     });
 
     const { heading, body } = NOTIFICATION_TEXTS[input.status];
-    await notifyUsers(transaction, [job.operatorId], {
+    await notifyOperator(transaction, {
       type: "job_status",
       jobId,
       title: `${heading}: ${formatJobLabel(job)}`,

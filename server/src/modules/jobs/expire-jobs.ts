@@ -1,12 +1,12 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { markOfferedQuotesLost } from "../../services/quotes/mark-offered-quotes-lost.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { isTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
-import { lockJob } from "../../services/jobs/queries.ts";
-import { jobs } from "../../db/schema/jobs.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import { markOfferedQuotesLost } from "../../services/jobs/mark-offered-quotes-lost.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 
 const MAX_JOBS_PER_RUN = 500;
@@ -26,7 +26,7 @@ async function markJobExpired(
     job,
     "The job expired with no hire.",
   );
-  await notifyUsers(transaction, [job.operatorId], {
+  await notifyOperator(transaction, {
     type: "job_expired",
     jobId,
     title: `Expired: ${formatJobLabel(job)}`,

@@ -1,13 +1,13 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError, createFieldError } from "../../errors.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { createFieldError } from "../../errors.ts";
+import { startAlertRound } from "../../services/alerts/start-alert-round.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { assertJobPosted } from "../../domain/jobs/job-access.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
-import { startAlertRound } from "../../services/jobs/start-alert-round.ts";
 
 export async function raiseBudget(
   context: ServerContext,
@@ -25,14 +25,8 @@ export async function raiseBudget(
       return;
     }
 
-    assertJobPosted(job, transaction.now);
-    if (job.budgetCents === null) {
-      throw createConflictError(
-        "wrong_hiring_mode",
-        "A job that is open for quotes has no budget",
-      );
-    }
-    if (budgetCents < job.budgetCents) {
+    assertActionAllowed("raise_budget", job, operator, transaction.now);
+    if (job.budgetCents !== null && budgetCents < job.budgetCents) {
       throw createFieldError(
         "budgetCents",
         `Enter more than the current ${formatCentsCompact(job.budgetCents)}`,

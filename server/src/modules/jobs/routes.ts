@@ -9,10 +9,10 @@ import { raiseBudget } from "./raise-budget.ts";
 import {
   cancelJobSchema,
   changeJobStatusSchema,
-  jobListQuerySchema,
   postJobSchema,
   raiseBudgetSchema,
-} from "../../domain/jobs/schemas.ts";
+} from "./schemas.ts";
+import { jobListQuerySchema } from "../../views/jobs/job-list-query.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import { jobPageSchema, jobSchema } from "../../views/jobs/job-schema.ts";
 import { listNearbyJobs, listOwnJobs } from "../../views/jobs/list-jobs.ts";

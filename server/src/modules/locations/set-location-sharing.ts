@@ -1,16 +1,16 @@
 import type { ServerContext } from "../../context.ts";
+import { jobLocations } from "../../db/schema/locations.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { createStatusConflictError } from "../../domain/jobs/lifecycle.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
-import { getJob } from "../../views/jobs/get-job.ts";
-import type { Job } from "../../views/jobs/job-schema.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import type { Actor } from "../../actor.ts";
 import {
   deleteJobLocation,
   isLocationShared,
-} from "../../services/locations/queries.ts";
-import { jobLocations } from "../../db/schema/locations.ts";
+} from "../../services/jobs/job-location.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import type { Job } from "../../views/jobs/job-schema.ts";
 
 export async function setLocationSharing(
   context: ServerContext,
@@ -22,11 +22,8 @@ export async function setLocationSharing(
     const { db } = transaction;
 
     const job = await lockJobAsParty(db, jobId, mechanic);
-    if (isEnabled && job.status !== "en_route") {
-      throw createStatusConflictError(
-        job.status,
-        `job ${jobId} has status ${job.status}, expected en_route`,
-      );
+    if (isEnabled) {
+      assertActionAllowed("share_location", job, mechanic, transaction.now);
     }
 
     if (isEnabled === (await isLocationShared(db, jobId))) {

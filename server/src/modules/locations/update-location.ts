@@ -4,12 +4,13 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import { calculateDistanceNm } from "../../domain/airports/distance.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { jobPosition, lockJobAsParty } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { jobPosition } from "../../services/jobs/job-conditions.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
 import { addTravelEstimate } from "../../views/locations/location-view.ts";
-import { isLocationShared } from "../../services/locations/queries.ts";
+import { isLocationShared } from "../../services/jobs/job-location.ts";
 import type { LocationEvent, LocationPacket } from "./schemas.ts";
 import { jobLocations } from "../../db/schema/locations.ts";
 

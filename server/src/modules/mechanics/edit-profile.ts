@@ -1,7 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import {
   createDeclarationChanges,

@@ -1,7 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { listJobsInProgress } from "../../services/jobs/jobs-in-progress.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { withdrawOfferedQuotes } from "../../services/quotes/withdraw-offered-quotes.ts";

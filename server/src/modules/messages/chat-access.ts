@@ -3,10 +3,10 @@ import type { Database } from "../../db/database.ts";
 import { packColumns } from "../../db/packed-columns.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { isJobParty } from "../../domain/jobs/job-access.ts";
-import { selectOtherPartyId } from "../../services/jobs/queries.ts";
-import { createStatusConflictError } from "../../domain/jobs/lifecycle.ts";
+import { selectOtherPartyId } from "../../services/jobs/job-conditions.ts";
+import { createStatusConflictError } from "../../domain/jobs/action-checks.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import {
   mechanicProfiles,

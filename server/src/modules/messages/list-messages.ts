@@ -2,7 +2,7 @@ import { and, asc, desc, eq, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { rowLimitPlaceholder, type Page } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { assertChatAccess } from "./chat-access.ts";
 import {
   MAX_SEQUENCE,

@@ -2,7 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { markMessageNotificationRead } from "../../services/notifications/message-notification.ts";
 import { assertChatAccess } from "./chat-access.ts";
 import { MAX_SEQUENCE } from "../../views/messages/schemas.ts";

@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { isVisibleToRecipient } from "../../services/notifications/queries.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { SessionUser } from "../../services/auth/authenticate-user.ts";
+import type { SessionUser } from "../../actor.ts";
 import { sessions } from "../../db/schema/auth.ts";
 
 /** A push token belongs to one session, so registering it removes it from any other. */

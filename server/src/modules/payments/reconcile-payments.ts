@@ -2,7 +2,7 @@ import { and, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getJobRow } from "../../services/jobs/queries.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
@@ -24,7 +24,7 @@ async function settleUnconfirmedPayment(
   const wasPending = await settlePayment(transaction, payment, result);
 
   if (wasPending && result.outcome !== "succeeded") {
-    const job = await getJobRow(transaction.db, payment.jobId);
+    const job = await getJobState(transaction.db, payment.jobId);
     await notifyUsers(transaction, [payment.operatorId], {
       type: "payment_failed",
       jobId: job.id,

@@ -2,7 +2,7 @@ import { and, eq, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getJobRow } from "../../services/jobs/queries.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { REFUND_FAILURE_TEXT } from "../../domain/payments/payment-failures.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
@@ -25,7 +25,7 @@ async function settleUnconfirmedRefund(
 
   if (wasPending && result.outcome !== "succeeded") {
     const { jobId } = await getPayment(transaction.db, refund.paymentId);
-    const job = await getJobRow(transaction.db, jobId);
+    const job = await getJobState(transaction.db, jobId);
     await notifyUsers(transaction, [refund.dispatcherId], {
       type: "refund",
       jobId,

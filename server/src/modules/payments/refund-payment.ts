@@ -4,8 +4,8 @@ import { getFirstRow } from "../../db/database.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { lockJob } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
 import {
   awaitProcessorResult,
   getPaymentProcessor,

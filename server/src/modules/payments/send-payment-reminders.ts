@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { lockJob } from "../../services/jobs/queries.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";

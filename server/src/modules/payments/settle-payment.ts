@@ -3,7 +3,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import { formatCents } from "../../utils/format.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { lockJob } from "../../services/jobs/queries.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/queries.ts";

@@ -1,42 +1,24 @@
 import { and, eq } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
-import { formatCents } from "../../utils/format.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { changeRequests } from "../../db/schema/change-requests.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import {
   getAgreedPriceTerms,
   getPriceRates,
 } from "../../domain/jobs/job-price.ts";
-import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
-import { lockJobAsParty } from "../../services/jobs/queries.ts";
-import type { JobRow } from "../../db/schema/jobs.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
-import { calculatePrice } from "../../domain/pricing/calculate-price.ts";
-import { lockUser } from "../../services/users/lock-user.ts";
 import { summarizeCard } from "../../domain/payments/card.ts";
+import { calculatePrice } from "../../domain/pricing/calculate-price.ts";
+import { createConflictError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 import { isPaymentPending } from "../../services/payments/queries.ts";
+import { lockUser } from "../../services/users/lock-user.ts";
+import { formatCents } from "../../utils/format.ts";
+import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
 import type { PayJobRequest } from "../../views/payments/schemas.ts";
-import { payments, type PaymentRow } from "../../db/schema/payments.ts";
-
-async function assertNoPendingChangeRequest(
-  db: Database,
-  job: JobRow,
-): Promise<void> {
-  const pendingCount = await db.$count(
-    changeRequests,
-    and(eq(changeRequests.jobId, job.id), eq(changeRequests.status, "pending")),
-  );
-  if (pendingCount > 0) {
-    throw createConflictError(
-      "change_request_pending",
-      "Approve or decline the change request before you pay",
-      `job ${job.id} has a pending change request`,
-    );
-  }
-}
 
 async function assertOperatorHasNoPendingPayment(
   db: Database,
@@ -95,8 +77,7 @@ export async function startPayment(
     return existingPayment;
   }
 
-  assertTransitionAllowed(job, "paid", actor.role, now);
-  await assertNoPendingChangeRequest(db, job);
+  assertActionAllowed("charge_card", job, actor, now);
   await assertOperatorHasNoPendingPayment(db, job);
   if (job.mechanicId === null) {
     throw new Error(`job ${jobId} with status ${job.status} has no mechanicId`);

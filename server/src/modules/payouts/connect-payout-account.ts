@@ -6,7 +6,7 @@ import {
   createConflictError,
   createFieldError,
 } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { awaitProcessorResult } from "../../services/payments/call-processor.ts";
 import type { BankAccount } from "../../vendors/payment-processor.ts";

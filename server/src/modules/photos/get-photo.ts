@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { canViewPhoto } from "./photo-access.ts";
 import { readPhotoFile } from "../../services/photos/photo-files.ts";
 import type { PhotoSize } from "./schemas.ts";

@@ -1,10 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { isJobParty } from "../../domain/jobs/job-access.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
-import { isEligibleForJob } from "../../services/jobs/queries.ts";
+import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { messages } from "../../db/schema/messages.ts";

@@ -1,10 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import {
-  createUnauthenticatedError,
-  type Actor,
-} from "../../services/auth/authenticate-user.ts";
+import { createUnauthenticatedError } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getUser } from "../../services/users/queries.ts";
 import { encodePhoto } from "./encode-photo.ts";
 import {

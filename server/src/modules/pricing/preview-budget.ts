@@ -1,5 +1,5 @@
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import { getUser } from "../../services/users/queries.ts";
 import { createPriceView, type Price } from "../../views/pricing/price-view.ts";

@@ -1,25 +1,30 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
+import {
+  createRequestKey,
+  findRepeatedRowId,
+  type RequestKey,
+} from "../../db/idempotency.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { quotes, type QuoteRow } from "../../db/schema/quotes.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
 import { createFieldError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
-import { formatCents } from "../../utils/format.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { checkEligibility, lockJob } from "../../services/jobs/queries.ts";
-import type { JobRow } from "../../db/schema/jobs.ts";
+import type { Actor } from "../../actor.ts";
+import { assertEligible } from "../../services/jobs/check-eligibility.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
-import { findQuoteByClientId } from "./queries.ts";
-import { assertOpenForQuotes } from "../../domain/quotes/quote-access.ts";
-import type { OfferQuoteInput, Quote } from "../../views/quotes/schemas.ts";
-import { quotes } from "../../db/schema/quotes.ts";
+import { formatCents } from "../../utils/format.ts";
+import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
 import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
+import type { Quote } from "../../views/quotes/schemas.ts";
+import type { OfferQuoteInput } from "./schemas.ts";
 
 function assertArrivalInRange(etaAt: Date, now: Date): void {
   if (etaAt <= now) {
@@ -34,45 +39,36 @@ function assertArrivalInRange(etaAt: Date, now: Date): void {
   }
 }
 
-/** A quote is never edited, so a hire always takes the price that the operator saw. */
-async function replaceOfferedQuote(
-  { db, now }: Transaction,
-  jobId: string,
-  mechanicId: string,
-  input: OfferQuoteInput,
-): Promise<{ quoteId: string; isRevision: boolean }> {
+/** A quote is never edited, so a hire always takes the price that the operator saw. Returns whether there was one. */
+async function withdrawEarlierQuote(
+  db: Database,
+  isOwnQuote: SQL | undefined,
+): Promise<boolean> {
   const withdrawnQuotes = await db
     .update(quotes)
     .set({ status: "withdrawn" })
-    .where(
-      and(
-        eq(quotes.jobId, jobId),
-        eq(quotes.mechanicId, mechanicId),
-        eq(quotes.status, "offered"),
-      ),
-    )
+    .where(and(isOwnQuote, eq(quotes.status, "offered")))
     .returning({ id: quotes.id });
+  return withdrawnQuotes.length > 0;
+}
 
-  const insertedQuotes = await db
+async function insertQuote(
+  { db, now }: Transaction,
+  values: OfferQuoteInput & RequestKey & Pick<QuoteRow, "jobId" | "mechanicId">,
+): Promise<string> {
+  const rows = await db
     .insert(quotes)
     .values({
-      ...input,
-      jobId,
-      mechanicId,
-      requestHash: hashRequest(input),
+      ...values,
       status: "offered",
-      hoursTenths: convertHoursToTenths(input.hours),
+      hoursTenths: convertHoursToTenths(values.hours),
       createdAt: now,
     })
     .returning({ id: quotes.id });
-
-  return {
-    quoteId: getFirstRow(insertedQuotes).id,
-    isRevision: withdrawnQuotes.length > 0,
-  };
+  return getFirstRow(rows).id;
 }
 
-async function notifyOperator(
+async function notifyQuoteOffered(
   transaction: Transaction,
   job: JobRow,
   quote: Quote,
@@ -83,7 +79,7 @@ async function notifyOperator(
     eq(quotes.jobId, job.id),
   );
 
-  await notifyUsers(transaction, [job.operatorId], {
+  await notifyOperator(transaction, {
     type: quoteCount === 1 ? "first_quote" : "new_quote",
     jobId: job.id,
     sourceUserId: quote.mechanicId,
@@ -98,38 +94,42 @@ export function offerQuote(
   jobId: string,
   input: OfferQuoteInput,
 ): Promise<Quote> {
+  const requestKey = createRequestKey(input.clientId, input);
+  const isOwnQuote = and(
+    eq(quotes.jobId, jobId),
+    eq(quotes.mechanicId, mechanic.id),
+  );
+
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     await lockMechanicProfile(db, mechanic.id);
     const job = await lockJob(db, jobId);
 
-    const existingQuote = await findQuoteByClientId(db, {
-      jobId,
-      mechanicId: mechanic.id,
-      clientId: input.clientId,
-    });
-    if (existingQuote) {
-      assertSameRequest(existingQuote, hashRequest(input));
-      return getQuoteView(transaction, mechanic, existingQuote.id);
+    const repeatedQuoteId = await findRepeatedRowId(
+      db,
+      quotes,
+      isOwnQuote,
+      requestKey,
+    );
+    if (repeatedQuoteId) {
+      return getQuoteView(transaction, mechanic, repeatedQuoteId);
     }
 
-    assertOpenForQuotes(
-      job,
-      await checkEligibility(db, jobId, mechanic.id),
-      now,
-    );
+    await assertEligible(db, jobId, mechanic.id);
+    assertActionAllowed("quote", job, mechanic, now);
     assertArrivalInRange(input.etaAt, now);
 
-    const { quoteId, isRevision } = await replaceOfferedQuote(
-      transaction,
+    const isRevision = await withdrawEarlierQuote(db, isOwnQuote);
+    const quoteId = await insertQuote(transaction, {
+      ...input,
+      ...requestKey,
       jobId,
-      mechanic.id,
-      input,
-    );
-    const quote = await getQuoteView(transaction, mechanic, quoteId);
-
+      mechanicId: mechanic.id,
+    });
     await updateJob(transaction, job);
-    await notifyOperator(transaction, job, quote, isRevision);
+
+    const quote = await getQuoteView(transaction, mechanic, quoteId);
+    await notifyQuoteOffered(transaction, job, quote, isRevision);
     return quote;
   });
 }

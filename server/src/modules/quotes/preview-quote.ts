@@ -1,23 +1,24 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { getPriceRates } from "../../domain/jobs/job-price.ts";
-import { isEligibleForJob } from "../../services/jobs/queries.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
-import { createPriceView, type Price } from "../../views/pricing/price-view.ts";
 import { users } from "../../db/schema/users.ts";
-import { assertOpenForQuotes } from "../../domain/quotes/quote-access.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { getPriceRates } from "../../domain/jobs/job-price.ts";
+import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
 import { getQuoteTerms } from "../../domain/quotes/quote-terms.ts";
-import type { PreviewQuoteInput } from "../../views/quotes/schemas.ts";
+import { createNotFoundError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
+import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
+import { createPriceView, type Price } from "../../views/pricing/price-view.ts";
+import type { PreviewQuoteInput } from "./schemas.ts";
 
 const candidateJobQuery = definePreparedQuery((db) =>
   db
     .select({
-      job: jobs,
+      job: jobStateSelection,
       operator: { firstJobPaid: users.firstJobPaid },
       level: mechanicProfiles.level,
       isEligible: isEligibleForJob,
@@ -42,10 +43,10 @@ export async function previewQuote(
     jobId,
     mechanicId: mechanic.id,
   });
-  if (!row) {
+  if (!row?.isEligible) {
     throw createNotFoundError("Job");
   }
-  assertOpenForQuotes(row.job, row.isEligible, clock.now());
+  assertActionAllowed("quote", row.job, mechanic, clock.now());
 
   const terms = getQuoteTerms({
     ...input,

@@ -6,15 +6,14 @@ import { priceSchema } from "../../views/pricing/price-view.ts";
 import { hireQuote } from "./hire-quote.ts";
 import { offerQuote } from "./offer-quote.ts";
 import { previewQuote } from "./preview-quote.ts";
-import { getQuoteDefaults } from "./queries.ts";
+import { getQuoteDefaults } from "../../views/quotes/get-quote-defaults.ts";
 import {
   jobQuotePageSchema,
-  offerQuoteSchema,
   openQuotePageSchema,
-  previewQuoteSchema,
   quoteDefaultsSchema,
   quoteSchema,
 } from "../../views/quotes/schemas.ts";
+import { offerQuoteSchema, previewQuoteSchema } from "./schemas.ts";
 import { listJobQuotes } from "../../views/quotes/list-job-quotes.ts";
 import { listOpenQuotes } from "../../views/quotes/list-open-quotes.ts";
 import { withdrawQuote } from "./withdraw-quote.ts";

@@ -2,9 +2,10 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";
 import { createExcerpt } from "../../utils/format.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getJobRow, lockJob } from "../../services/jobs/queries.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
@@ -49,7 +50,7 @@ export async function reviewJob(
   input: ReviewJobInput,
 ): Promise<Review> {
   const mechanicId = getReviewableMechanicId(
-    await getJobRow(context.db, jobId),
+    await getJobState(context.db, jobId),
     operator,
   );
 

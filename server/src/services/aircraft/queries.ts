@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, type WithSubquery } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import {
   createPage,
@@ -9,14 +9,14 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createNotFoundError } from "../../errors.ts";
+import { aircraft } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
+import { createNotFoundError } from "../../errors.ts";
 import type {
   AddAircraftInput,
   Aircraft,
 } from "../../modules/aircraft/schemas.ts";
-import { aircraft } from "../../db/schema/aircraft.ts";
 
 const hasOperatorId = eq(aircraft.operatorId, sql.placeholder("operatorId"));
 
@@ -82,11 +82,6 @@ function createAircraftUpsert(db: Database) {
         lastUsedAt: sql`excluded.last_used_at`,
       },
     });
-}
-
-/** `upsertAircraft` for a statement with the placeholders `operatorId`, `tailNumber`, `aircraftType` and `now`. */
-export function createAircraftUpsertClause(db: Database): WithSubquery {
-  return db.$with("upserted_aircraft").as(createAircraftUpsert(db));
 }
 
 const upsertAircraftQuery = definePreparedQuery((db) =>

@@ -4,7 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { hashText } from "../../utils/hash.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
 import { users } from "../../db/schema/users.ts";
-import type { Actor } from "./authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { sessions, signInCodes } from "../../db/schema/auth.ts";
 
 const TOKEN_BYTES = 32;

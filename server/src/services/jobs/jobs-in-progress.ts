@@ -1,19 +1,7 @@
 import { and, eq, inArray, or, type SQL } from "drizzle-orm";
-import { z } from "zod";
 import type { Database } from "../../db/database.ts";
-import { IN_PROGRESS_STATUSES } from "../../domain/jobs/lifecycle.ts";
-import { jobStatusSchema } from "../../domain/jobs/schemas.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
-
-/** Enough to name a job in a list and open it. */
-export const jobReferenceSchema = z
-  .object({
-    id: z.string(),
-    tailNumber: z.string(),
-    airportCode: z.string(),
-    status: jobStatusSchema,
-  })
-  .meta({ id: "JobReference" });
+import { IN_PROGRESS_STATUSES } from "../../domain/jobs/lifecycle.ts";
 
 // A prepared statement can use the partial indexes on status only when the values are literals.
 export const isJobInProgress = inArray(

@@ -1,9 +1,7 @@
-import type { Transaction } from "../../db/transaction.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { assertTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { notifyOperator } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
 
 interface Completion {
@@ -12,16 +10,14 @@ interface Completion {
   doneAt: Date;
 }
 
+/** The caller has locked the job and checked that the action is allowed. */
 export async function markJobDone(
   transaction: Transaction,
   job: JobRow,
-  actor: Actor,
   completion: Completion,
 ): Promise<void> {
-  assertTransitionAllowed(job, "done", actor.role, transaction.now);
-
   await updateJob(transaction, job, { status: "done", ...completion });
-  await notifyUsers(transaction, [job.operatorId], {
+  await notifyOperator(transaction, {
     type: "job_status",
     jobId: job.id,
     title: `Work done: ${formatJobLabel(job)}`,

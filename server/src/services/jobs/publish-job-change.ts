@@ -1,54 +1,56 @@
-import { sql } from "drizzle-orm";
-import type { Emitter } from "../../emitter.ts";
+import { and, eq } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
-import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
+import type { Transaction } from "../../db/transaction.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
-import type { JobStatusEvent } from "../../domain/jobs/schemas.ts";
-import { jobs, type JobRow } from "../../db/schema/jobs.ts";
+import { hasJobAccess } from "../mechanics/has-job-access.ts";
+import { listParticipantIds } from "./get-participant-ids.ts";
 
-const includeCandidates = sql.placeholder("includeCandidates");
+/** The mechanics who were alerted to the job or opened it. */
+async function listCandidateIds(
+  db: Database,
+  jobId: string,
+): Promise<string[]> {
+  const alertedMechanics = db
+    .select({ id: notifications.userId })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.jobId, jobId),
+        eq(notifications.type, "job_alert"),
+        hasJobAccess(notifications.userId),
+      ),
+    );
+  const viewingMechanics = db
+    .select({ id: jobViewers.mechanicId })
+    .from(jobViewers)
+    .where(
+      and(eq(jobViewers.jobId, jobId), hasJobAccess(jobViewers.mechanicId)),
+    );
 
-const recipientIds = sql`${jobs.operatorId} || array(
-  select ${mechanicProfiles.userId} from ${mechanicProfiles}
-  where ${mechanicProfiles.status} = 'approved' and ${mechanicProfiles.userId} = any(${jobs.mechanicId} || array(
-    select ${notifications.userId} from ${notifications}
-    where ${includeCandidates} and ${notifications.jobId} = ${jobs.id} and ${notifications.type} = 'job_alert'
-    union all
-    select ${jobViewers.mechanicId} from ${jobViewers}
-    where ${includeCandidates} and ${jobViewers.jobId} = ${jobs.id}
-  ))
-)`;
-
-/**
- * What an update of `jobs` returns for `publishJobChange`. The recipients are the job's parties.
- * Executing it with `includeCandidates` true adds the mechanics who were alerted to the job or opened
- * it, whose screens must show its new budget or that it is no longer available.
- */
-export const jobChangeSelection = {
-  id: jobs.id,
-  status: jobs.status,
-  version: jobs.version,
-  expiresAt: jobs.expiresAt,
-  recipientIds: sql<string[]>`to_json(${recipientIds})`,
-};
-
-interface JobChange extends Pick<
-  JobRow,
-  "id" | "status" | "version" | "expiresAt"
-> {
-  recipientIds: string[];
+  const candidates = await alertedMechanics.union(viewingMechanics);
+  return candidates.map((candidate) => candidate.id);
 }
 
-export function publishJobChange(
-  emitToUsers: Emitter["emitToUsers"],
-  change: JobChange,
-  now: Date,
-): void {
-  const event: JobStatusEvent = {
-    jobId: change.id,
-    status: getEffectiveStatus(change, now),
-    version: change.version,
-  };
-  emitToUsers(change.recipientIds, "job:status", event);
+/**
+ * Emits `job:status` to the job's participants after commit. With `includeCandidates`, it also goes to the
+ * mechanics whose screens must show the job's new terms, or that it is no longer available.
+ */
+export async function publishJobChange(
+  { db, now, emitAfterCommit }: Transaction,
+  job: JobRow,
+  { includeCandidates }: { includeCandidates: boolean },
+): Promise<void> {
+  const participantIds = await listParticipantIds(db, job.id);
+  const candidateIds = includeCandidates
+    ? await listCandidateIds(db, job.id)
+    : [];
+
+  emitAfterCommit([...participantIds, ...candidateIds], "job:status", {
+    jobId: job.id,
+    status: getEffectiveStatus(job, now),
+    version: job.version,
+  });
 }

@@ -1,20 +1,10 @@
-import { eq, sql } from "drizzle-orm";
-import { getFirstRow } from "../../db/database.ts";
-import { definePreparedUpdate } from "../../db/prepared-query.ts";
-import type { Transaction } from "../../db/transaction.ts";
-import { deleteJobLocation } from "../locations/queries.ts";
+import { eq } from "drizzle-orm";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
-import { jobChangeSelection, publishJobChange } from "./publish-job-change.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { deleteJobLocation } from "./job-location.ts";
+import { publishJobChange } from "./publish-job-change.ts";
 
 export type JobChanges = Partial<Omit<JobRow, "id" | "version">>;
-
-const updateJobQuery = definePreparedUpdate("update_job", (db, assignments) =>
-  db
-    .update(jobs)
-    .set(assignments)
-    .where(eq(jobs.id, sql.placeholder("jobId")))
-    .returning(jobChangeSelection),
-);
 
 /**
  * Writes `changes` to a job that the caller has locked, increments its version and emits `job:status`.
@@ -25,23 +15,19 @@ export async function updateJob(
   job: JobRow,
   changes: JobChanges = {},
 ): Promise<JobRow> {
-  const { db, now, emitAfterCommit } = transaction;
   const values = { ...changes, version: job.version + 1 };
   const updatedJob = { ...job, ...values };
   const hasStatusChanged = updatedJob.status !== job.status;
   const hasBudgetChanged = updatedJob.budgetCents !== job.budgetCents;
 
-  const rows = await updateJobQuery(db, values).execute({
-    jobId: job.id,
-    includeCandidates:
-      job.status === "posted" && (hasStatusChanged || hasBudgetChanged),
-    ...values,
-  });
-  publishJobChange(emitAfterCommit, getFirstRow(rows), now);
-
+  await transaction.db.update(jobs).set(values).where(eq(jobs.id, job.id));
   if (hasStatusChanged && job.status === "en_route") {
-    await deleteJobLocation(db, job.id);
+    await deleteJobLocation(transaction.db, job.id);
   }
 
+  await publishJobChange(transaction, updatedJob, {
+    includeCandidates:
+      job.status === "posted" && (hasStatusChanged || hasBudgetChanged),
+  });
   return updatedJob;
 }

@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import type { Transaction } from "../../db/transaction.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { updateJob } from "../jobs/update-job.ts";
-import { deleteJobLocation } from "./queries.ts";
+import { deleteJobLocation } from "../jobs/job-location.ts";
 import { jobLocations } from "../../db/schema/locations.ts";
 
 /** Switches sharing off, and erases the position, on every job of the mechanic. */

@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { isJobParty } from "../../domain/jobs/job-access.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";

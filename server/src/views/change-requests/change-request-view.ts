@@ -10,7 +10,7 @@ import {
   getTermsAfterChange,
   getTermsBeforeChange,
   type ChangeAmounts,
-} from "./change-amounts.ts";
+} from "../../domain/change-requests/change-amounts.ts";
 import type { ChangeRequest } from "./schemas.ts";
 import type { ChangeRequestRow } from "../../db/schema/change-requests.ts";
 

@@ -10,7 +10,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getJobWithRates } from "../../services/pricing/queries.ts";
 import { createChangeRequestView } from "./change-request-view.ts";
 import type { ChangeRequest } from "./schemas.ts";

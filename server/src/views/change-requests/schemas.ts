@@ -1,33 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import {
-  clientIdSchema,
-  createCentsSchema,
-  reasonSchema,
-} from "../../http/field-schemas.ts";
-import { LIMITS } from "../../limits.ts";
-import { createHoursSchema } from "../../domain/pricing/hours.ts";
-import { priceChangeSchema } from "../pricing/price-change-view.ts";
 import { changeRequestStatus } from "../../db/schema/change-requests.ts";
-
-export const previewChangeSchema = z
-  .object({
-    addHours: createHoursSchema(LIMITS.addedHours).default(0),
-    addPartsCents: createCentsSchema(LIMITS.partsCents).default(0),
-  })
-  .meta({ id: "PreviewChangeRequest" });
-
-export const requestChangeSchema = z
-  .object({
-    clientId: clientIdSchema,
-    ...previewChangeSchema.shape,
-    reason: reasonSchema,
-  })
-  .refine((change) => change.addHours > 0 || change.addPartsCents > 0, {
-    path: ["addHours"],
-    error: "Add hours or parts",
-  })
-  .meta({ id: "NewChangeRequest" });
+import { priceChangeSchema } from "../pricing/price-change-view.ts";
 
 export const changeRequestSchema = z
   .object({
@@ -51,6 +25,4 @@ export const changeRequestPageSchema = createPageSchema(
   changeRequestSchema,
 );
 
-export type PreviewChangeInput = z.output<typeof previewChangeSchema>;
-export type RequestChangeInput = z.output<typeof requestChangeSchema>;
 export type ChangeRequest = z.output<typeof changeRequestSchema>;

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getAgreedPriceTerms } from "../../domain/jobs/job-price.ts";
 import { getJob } from "../jobs/get-job.ts";
 import { isPaymentActive } from "../../services/payments/queries.ts";

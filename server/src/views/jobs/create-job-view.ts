@@ -1,22 +1,20 @@
 import { estimateDriveMinutes } from "../../domain/airports/distance.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
+import { getContactVisibility } from "../../domain/jobs/contact-visibility.ts";
+import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
+import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import type { Actor } from "../../actor.ts";
 import { createLocationView } from "../locations/location-view.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { createPriceView } from "../pricing/price-view.ts";
-import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
-import { getJobRelation } from "../../domain/jobs/job-access.ts";
-import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
-import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
 import type { Job } from "./job-schema.ts";
 import type { JobViewRow } from "./select-job-views.ts";
 
 /** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
 export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const { job, operator, mechanic, profile, computedValues } = row;
-  const relation = getJobRelation(job, viewer);
-  const isCandidate = relation === "candidate_mechanic";
+  const visibility = getContactVisibility(job, viewer, now);
   const status = getEffectiveStatus(job, now);
-  const hasDeletedParty = Boolean(operator.deletedAt ?? mechanic?.deletedAt);
   const terms = findPriceTerms(job);
   const rates = getPriceRates(job, operator, profile?.level);
 
@@ -24,10 +22,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     id: job.id,
     version: job.version,
     status,
-    allowedActions: getAllowedActions(
-      { status, now, job, hasDeletedParty, ...computedValues },
-      relation,
-    ),
+    allowedActions: getAllowedActions(job, viewer, now),
 
     tailNumber: job.tailNumber,
     aircraftType: job.aircraftType,
@@ -40,14 +35,16 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     urgency: job.urgency,
     dueAt: job.dueAt,
     requiredQualifications: job.requiredQualifications,
-    accessNote: isCandidate ? null : job.accessNote,
-    contactPhone: isCandidate ? null : (job.contactPhone ?? operator.phone),
+    accessNote: visibility.operator ? job.accessNote : null,
+    contactPhone: visibility.operator
+      ? (job.contactPhone ?? operator.phone)
+      : null,
 
     operatorId: job.operatorId,
     operatorName: operator.displayName,
     mechanicId: job.mechanicId,
     mechanic: mechanic && createMechanicSummary(mechanic, profile),
-    mechanicPhone: mechanic && mechanic.phone,
+    mechanicPhone: visibility.mechanic && mechanic ? mechanic.phone : null,
 
     alertedMechanicCount:
       job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
@@ -70,10 +67,10 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     budgetCents: job.budgetCents,
     repeatDiscount: rates.discountPercent > 0,
     price: terms && createPriceView(terms, rates, viewer.role),
-    changeRequestCount: computedValues.changeRequestCount,
-    pendingChangeRequestId: computedValues.pendingChangeRequestId,
-    paymentStatus: computedValues.paymentStatus,
-    reviewStars: computedValues.reviewStars,
+    changeRequestCount: job.changeRequestCount,
+    pendingChangeRequestId: job.pendingChangeRequestId,
+    paymentStatus: job.paymentStatus,
+    reviewStars: job.reviewStars,
 
     workSummary: job.workSummary,
     repairOutcome: job.repairOutcome,

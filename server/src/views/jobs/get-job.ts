@@ -1,13 +1,11 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import {
-  assertOpenToCandidate,
-  isJobParty,
-} from "../../domain/jobs/job-access.ts";
-import { checkEligibility } from "../../services/jobs/queries.ts";
 import { jobs } from "../../db/schema/jobs.ts";
+import { assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
+import { isJobParticipant } from "../../domain/jobs/participants.ts";
+import { createNotFoundError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { createJobView } from "./create-job-view.ts";
 import type { Job } from "./job-schema.ts";
 import { defineJobViewQuery } from "./select-job-views.ts";
@@ -33,15 +31,9 @@ export async function getJob(
     throw createNotFoundError("Job");
   }
 
-  if (
-    viewer.role !== "dispatcher" &&
-    !isJobParty(row.job, row.profile && row.profile.status, viewer)
-  ) {
-    assertOpenToCandidate(
-      row.job,
-      await checkEligibility(db, jobId, viewer.id),
-      now,
-    );
+  if (viewer.role !== "dispatcher" && !isJobParticipant(row.job, viewer)) {
+    await assertEligible(db, jobId, viewer.id);
+    assertJobPosted(row.job, now);
   }
 
   return createJobView(row, viewer, now);

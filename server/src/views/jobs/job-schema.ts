@@ -1,21 +1,22 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import { airportSchema } from "../../domain/airports/schemas.ts";
-import { jobLocationSchema } from "../locations/location-view.ts";
-import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
-import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 import { paymentStatus } from "../../db/schema/payments.ts";
-import { priceSchema } from "../pricing/price-view.ts";
-import { userRoleSchema } from "../../domain/users/schemas.ts";
-import { jobActionSchema } from "../../domain/jobs/allowed-actions.ts";
+import { airportSchema } from "../../domain/airports/schemas.ts";
+import { jobActionSchema } from "../../domain/jobs/job-action.ts";
 import {
   hiringModeSchema,
   jobStatusSchema,
   repairOutcomeSchema,
   urgencySchema,
 } from "../../domain/jobs/schemas.ts";
+import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
+import { userRoleSchema } from "../../domain/users/schemas.ts";
+import { jobLocationSchema } from "../locations/location-view.ts";
+import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
+import { priceSchema } from "../pricing/price-view.ts";
 
-const HIDDEN_FROM_CANDIDATES = "Null for a mechanic who is not assigned";
+const SHARED_WHILE_CHAT_IS_WRITABLE =
+  "The other party gets null unless the job's chat is writable";
 
 export const paymentStatusSchema = z
   .enum(paymentStatus.enumValues)
@@ -39,17 +40,22 @@ export const jobSchema = z
     urgency: urgencySchema,
     dueAt: z.date().nullable(),
     requiredQualifications: z.array(qualificationSchema),
-    accessNote: z.string().nullable().describe(HIDDEN_FROM_CANDIDATES),
+    accessNote: z.string().nullable().describe(SHARED_WHILE_CHAT_IS_WRITABLE),
     contactPhone: z
       .string()
       .nullable()
-      .describe(`Defaults to the operator's phone. ${HIDDEN_FROM_CANDIDATES}`),
+      .describe(
+        `Defaults to the operator's phone. ${SHARED_WHILE_CHAT_IS_WRITABLE}`,
+      ),
 
     operatorId: z.string(),
     operatorName: z.string(),
     mechanicId: z.string().nullable(),
     mechanic: mechanicSummarySchema.or(z.null()),
-    mechanicPhone: z.string().nullable(),
+    mechanicPhone: z
+      .string()
+      .nullable()
+      .describe(SHARED_WHILE_CHAT_IS_WRITABLE),
 
     alertedMechanicCount: z.int(),
     isAlertPending: z
@@ -103,3 +109,13 @@ export const jobSchema = z
 export const jobPageSchema = createPageSchema("JobPage", jobSchema);
 
 export type Job = z.output<typeof jobSchema>;
+
+/** Enough to name a job in a list and open it. */
+export const jobReferenceSchema = z
+  .object({
+    id: z.string(),
+    tailNumber: z.string(),
+    airportCode: z.string(),
+    status: jobStatusSchema,
+  })
+  .meta({ id: "JobReference" });

@@ -9,15 +9,16 @@ import {
   type Page,
   type PageQuery,
 } from "../../db/pagination.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import type { Actor } from "../../actor.ts";
 import {
   isAvailableToMechanic,
   isUnexpired,
-} from "../../services/jobs/queries.ts";
-import type { JobListQuery } from "../../domain/jobs/schemas.ts";
-import { jobs } from "../../db/schema/jobs.ts";
+} from "../../services/jobs/job-conditions.ts";
+import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
 import { createJobView } from "./create-job-view.ts";
+import type { JobListQuery } from "./job-list-query.ts";
 import type { Job } from "./job-schema.ts";
 import {
   defineJobViewQuery,
@@ -32,7 +33,7 @@ const isActive = sql`(${jobs.status} <= 'done' and (${jobs.status} <> 'posted' o
 export const isOwnedByViewer = eq(jobs.operatorId, viewerIdPlaceholder);
 const isAssignedToViewer = and(
   eq(jobs.mechanicId, viewerIdPlaceholder),
-  sql`${mechanicProfiles.status} = 'approved'`,
+  hasJobAccess(viewerIdPlaceholder),
 );
 
 /** `conditions` must select only jobs that the viewer may see. */

@@ -4,22 +4,19 @@ import type { Database } from "../../db/database.ts";
 import { packColumns, packJoinedColumns } from "../../db/packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { calculateDistanceNm } from "../../domain/airports/distance.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
-import { changeRequests } from "../../db/schema/change-requests.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { jobLocations } from "../../db/schema/locations.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { quotes } from "../../db/schema/quotes.ts";
+import { users } from "../../db/schema/users.ts";
+import { calculateDistanceNm } from "../../domain/airports/distance.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
+import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { basePosition } from "../../services/mechanics/eligibility.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
-import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { isPaymentActive } from "../../services/payments/queries.ts";
-import { payments, type PaymentStatus } from "../../db/schema/payments.ts";
-import { quotes } from "../../db/schema/quotes.ts";
-import { reviews } from "../../db/schema/reviews.ts";
-import { users } from "../../db/schema/users.ts";
-import { jobPosition } from "../../services/jobs/queries.ts";
-import { jobs } from "../../db/schema/jobs.ts";
 
 export const viewerIdPlaceholder = sql.placeholder("viewerId");
 export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
@@ -28,22 +25,19 @@ const operators = alias(users, "operators");
 const mechanics = alias(users, "mechanics");
 
 const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quotes.status} = 'offered'`;
-const jobChangeRequests = sql`${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`;
 
 const jobViewSelection = {
-  job: packColumns(getTableColumns(jobs)),
+  job: packColumns(jobStateSelection),
   airport: packColumns(airportSelection),
   operator: packColumns({
     displayName: operators.displayName,
     phone: operators.phone,
     firstJobPaid: operators.firstJobPaid,
-    deletedAt: operators.deletedAt,
   }),
   mechanic: packJoinedColumns(mechanics.id, {
     id: mechanics.id,
     displayName: mechanics.displayName,
     phone: mechanics.phone,
-    deletedAt: mechanics.deletedAt,
   }),
   profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
   location: packJoinedColumns(
@@ -58,14 +52,6 @@ const jobViewSelection = {
     ownQuoteId: sql<
       string | null
     >`(select ${quotes.id} from ${offeredQuotes} and ${quotes.mechanicId} = ${viewerIdPlaceholder})`,
-    changeRequestCount: sql<number>`(select count(*)::integer from ${jobChangeRequests})`,
-    pendingChangeRequestId: sql<
-      string | null
-    >`(select ${changeRequests.id} from ${jobChangeRequests} and ${changeRequests.status} = 'pending')`,
-    paymentStatus: sql<PaymentStatus | null>`(select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${isPaymentActive})`,
-    reviewStars: sql<
-      number | null
-    >`(select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id})`,
   }),
 };
 

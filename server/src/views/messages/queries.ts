@@ -9,7 +9,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { selectOtherPartyId } from "../../services/jobs/queries.ts";
+import { selectOtherPartyId } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";

@@ -4,7 +4,7 @@ import { getFirstRow } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";

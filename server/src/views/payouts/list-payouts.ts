@@ -9,7 +9,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { formatIsoDate } from "../../domain/payouts/payout-dates.ts";

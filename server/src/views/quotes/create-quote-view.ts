@@ -1,4 +1,4 @@
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { convertTenthsToHours } from "../../domain/pricing/hours.ts";

@@ -1,7 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { isEligibleForJob } from "../../services/jobs/queries.ts";
+import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { calculatePrice } from "../../domain/pricing/calculate-price.ts";

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import type { Quote } from "./schemas.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { createQuoteView } from "./create-quote-view.ts";

@@ -8,8 +8,8 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { checkEligibility } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { checkEligibility } from "../../services/jobs/check-eligibility.ts";
 import { getJobWithRates } from "../../services/pricing/queries.ts";
 import type { JobQuote, Quote } from "./schemas.ts";
 import { quotes } from "../../db/schema/quotes.ts";

@@ -8,8 +8,8 @@ import {
   type Page,
   type PageQuery,
 } from "../../db/pagination.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
-import { isUnexpired } from "../../services/jobs/queries.ts";
+import type { Actor } from "../../actor.ts";
+import { isUnexpired } from "../../services/jobs/job-conditions.ts";
 import type { OpenQuote } from "./schemas.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { createQuoteView } from "./create-quote-view.ts";

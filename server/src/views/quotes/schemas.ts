@@ -1,73 +1,13 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import {
-  allowBlank,
-  clientIdSchema,
-  createCentsSchema,
-  createLineSchema,
-  createTextSchema,
-  timestampInputSchema,
-} from "../../http/field-schemas.ts";
-import { LIMITS } from "../../limits.ts";
-import { formatCentsCompact } from "../../utils/format.ts";
+import { quoteStatus } from "../../db/schema/quotes.ts";
+import { partsLineSchema } from "../../domain/quotes/parts-lines.ts";
 import { jobSchema } from "../jobs/job-schema.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
-import { createHoursSchema } from "../../domain/pricing/hours.ts";
 import { priceSchema } from "../pricing/price-view.ts";
-import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
-import { quoteStatus } from "../../db/schema/quotes.ts";
 
 const COMPARISON_DESCRIPTION =
   "Among two or more hireable quotes. Always false for a mechanic";
-
-const partsAmountSchema = z.object({
-  amountCents: createCentsSchema(LIMITS.partsCents),
-});
-
-const partsLineSchema = z
-  .object({
-    description: createLineSchema(
-      LIMITS.partDescriptionLength,
-      "Name the part",
-    ),
-    ...partsAmountSchema.shape,
-  })
-  .meta({ id: "PartsLine" });
-
-function createPartsLinesSchema<
-  Line extends z.ZodType<{ amountCents: number }>,
->(lineSchema: Line): z.ZodDefault<z.ZodArray<Line>> {
-  return z
-    .array(lineSchema)
-    .max(
-      LIMITS.maxPartsLineCount,
-      `Add at most ${LIMITS.maxPartsLineCount} parts`,
-    )
-    .refine(
-      (lines) => sumPartsCents(lines) <= LIMITS.partsCents.max,
-      `Parts can total at most ${formatCentsCompact(LIMITS.partsCents.max)}`,
-    )
-    .default([]);
-}
-
-export const previewQuoteSchema = z
-  .object({
-    hours: createHoursSchema(LIMITS.quoteHours),
-    rateCents: createCentsSchema(LIMITS.rateCents),
-    calloutCents: createCentsSchema(LIMITS.calloutCents),
-    partsLines: createPartsLinesSchema(partsAmountSchema),
-  })
-  .meta({ id: "PreviewQuoteRequest" });
-
-export const offerQuoteSchema = z
-  .object({
-    clientId: clientIdSchema,
-    etaAt: timestampInputSchema,
-    ...previewQuoteSchema.shape,
-    partsLines: createPartsLinesSchema(partsLineSchema),
-    note: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
-  })
-  .meta({ id: "OfferQuoteRequest" });
 
 export const quoteSchema = z
   .object({
@@ -134,8 +74,6 @@ export const quoteDefaultsSchema = z
     description: "Both are null before the mechanic's first quote",
   });
 
-export type PreviewQuoteInput = z.output<typeof previewQuoteSchema>;
-export type OfferQuoteInput = z.output<typeof offerQuoteSchema>;
 export type Quote = z.output<typeof quoteSchema>;
 export type JobQuote = z.output<typeof jobQuoteSchema>;
 export type OpenQuote = z.output<typeof openQuoteSchema>;

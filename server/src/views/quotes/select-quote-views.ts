@@ -3,19 +3,20 @@ import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
 import { airports } from "../../db/schema/airports.ts";
-import { isEligibleForJob } from "../../services/jobs/queries.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { users } from "../../db/schema/users.ts";
 import { quotes } from "../../db/schema/quotes.ts";
+import { users } from "../../db/schema/users.ts";
+import { airportSelection } from "../../services/airports/queries.ts";
+import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
+import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
 
 const operators = alias(users, "operators");
 
 /** A mechanic who is not approved sees no job, and so none of their own quotes. */
-export const isQuotedByViewer = sql`(${quotes.mechanicId} = ${sql.placeholder("viewerId")} and ${mechanicProfiles.status} = 'approved')`;
+export const isQuotedByViewer = sql`(${quotes.mechanicId} = ${sql.placeholder("viewerId")} and ${hasJobAccess(sql.placeholder("viewerId"))})`;
 
 function prepareQuoteViewQuery(
   db: Database,

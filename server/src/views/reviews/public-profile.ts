@@ -5,7 +5,7 @@ import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { airportSelection } from "../../services/airports/queries.ts";
 import { airports } from "../../db/schema/airports.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import {
   createMechanicSummary,

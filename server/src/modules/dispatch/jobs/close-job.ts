@@ -1,9 +1,10 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
-import { lockJob } from "../../../services/jobs/queries.ts";
+import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
+import type { Actor } from "../../../actor.ts";
+import { lockJob } from "../../../services/jobs/lock-job.ts";
+import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
-import { markJobClosed } from "./mark-job-closed.ts";
 import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 
 export async function closeJob(
@@ -14,9 +15,12 @@ export async function closeJob(
 ): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
-    if (job.status !== "cancelled") {
-      await markJobClosed(transaction, job, dispatcher, reason);
+    if (job.status === "cancelled") {
+      return;
     }
+
+    assertActionAllowed("close", job, dispatcher, transaction.now);
+    await markJobClosed(transaction, job, dispatcher, reason);
   });
 
   return getDispatchJob(context, dispatcher, jobId);

@@ -1,8 +1,9 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
+import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
-import { lockJob } from "../../../services/jobs/queries.ts";
+import type { Actor } from "../../../actor.ts";
+import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../../services/jobs/mark-job-done.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import type {
@@ -22,7 +23,9 @@ export async function completeJob(
       return;
     }
 
-    await markJobDone(transaction, job, dispatcher, {
+    assertActionAllowed("complete", job, dispatcher, transaction.now);
+
+    await markJobDone(transaction, job, {
       workSummary,
       repairOutcome: repairOutcome ?? null,
       doneAt: transaction.now,

@@ -1,13 +1,13 @@
 import { and, eq, gt } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
-import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
-import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
-import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
-import { assertJobPosted } from "../../../domain/jobs/job-access.ts";
-import { lockJob } from "../../../services/jobs/queries.ts";
-import { startAlertRound } from "../../../services/jobs/start-alert-round.ts";
+import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
+import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
+import { startAlertRound } from "../../../services/alerts/start-alert-round.ts";
+import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
+import type { Actor } from "../../../actor.ts";
+import { lockJob } from "../../../services/jobs/lock-job.ts";
+import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 
@@ -37,7 +37,7 @@ export async function repeatJobAlert(
 ): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
-    assertJobPosted(job, transaction.now);
+    assertActionAllowed("alert_again", job, dispatcher, transaction.now);
 
     if (await isRecentlyRepeated(transaction, jobId)) {
       return;

@@ -1,7 +1,7 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createFieldError } from "../../../errors.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
 import type {
   MechanicProfileRow,

@@ -1,6 +1,6 @@
 import type { Transaction } from "../../../db/transaction.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
 import {
   updateProfile,

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
 import { lockExistingProfile } from "../../../services/mechanics/queries.ts";

@@ -2,7 +2,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { listMechanicDecisions } from "../../../views/audit/queries.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
 import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
 import {

@@ -1,15 +1,15 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import type { JobRow } from "../../../db/schema/jobs.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
-import { deleteJobLocation } from "../../../services/locations/queries.ts";
+import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
 import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
 import { notifyUsers } from "../../../services/notifications/notify-users.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
-import { markJobClosed } from "../jobs/mark-job-closed.ts";
+import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
 import { assertActionAllowed } from "./allowed-actions.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createConflictError } from "../../../errors.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { deleteSignInCode } from "../../../services/auth/queries.ts";
 import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { jobs, type JobRow } from "../../../db/schema/jobs.ts";

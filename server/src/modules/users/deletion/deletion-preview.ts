@@ -2,12 +2,10 @@ import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
-import {
-  jobReferenceSchema,
-  listJobsInProgress,
-} from "../../../services/jobs/jobs-in-progress.ts";
-import { isJobPosted } from "../../../services/jobs/queries.ts";
+import type { Actor } from "../../../actor.ts";
+import { jobReferenceSchema } from "../../../views/jobs/job-schema.ts";
+import { listJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import {
   mechanicProfiles,

@@ -8,7 +8,7 @@ import { aircraft } from "../../../db/schema/aircraft.ts";
 import { jobViewers } from "../../../db/schema/alerts.ts";
 import { isDecisionOnMechanic } from "../../../views/audit/queries.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { sessions } from "../../../db/schema/auth.ts";
 import { incidentReports } from "../../../db/schema/incident-reports.ts";
 import { hasJobParty } from "../../../services/jobs/jobs-in-progress.ts";

@@ -14,7 +14,7 @@ import { getFirstRow, type Database } from "../../../db/database.ts";
 import { createPage, type Page } from "../../../db/pagination.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import { incidentReports } from "../../../db/schema/incident-reports.ts";
-import { isJobPosted } from "../../../services/jobs/queries.ts";
+import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import type { Job } from "../../jobs/job-schema.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../../context.ts";
 import { getFirstRow } from "../../../db/database.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../../actor.ts";
 import { listJobIncidentReports } from "../../incident-reports/queries.ts";
 import { getJob } from "../../jobs/get-job.ts";
 import { listJobRefunds } from "../../../services/payments/queries.ts";

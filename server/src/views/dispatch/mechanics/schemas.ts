@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from "../../../db/pagination.ts";
 import { reasonSchema } from "../../../http/field-schemas.ts";
 import { LIMITS } from "../../../limits.ts";
 import { auditEventSchema } from "../../audit/schemas.ts";
-import { jobReferenceSchema } from "../../../services/jobs/jobs-in-progress.ts";
+import { jobReferenceSchema } from "../../jobs/job-schema.ts";
 import { qualificationListSchema } from "../../../domain/mechanics/qualification-schemas.ts";
 import {
   mechanicProfileSchema,

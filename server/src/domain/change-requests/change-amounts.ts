@@ -1,7 +1,6 @@
-import type { JobRow } from "../../db/schema/jobs.ts";
-import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
-import type { PreviewChangeInput } from "./schemas.ts";
 import type { ChangeRequestRow } from "../../db/schema/change-requests.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { convertHoursToTenths } from "../pricing/hours.ts";
 
 export type ChangeAmounts = Pick<
   ChangeRequestRow,
@@ -12,7 +11,7 @@ type ChangeableTerms = Pick<JobRow, "hoursTenths" | "partsCents">;
 
 export function createChangeAmounts(
   job: ChangeableTerms,
-  input: PreviewChangeInput,
+  input: { addHours: number; addPartsCents: number },
 ): ChangeAmounts {
   return {
     oldHoursTenths: job.hoursTenths,

@@ -1,8 +1,8 @@
-import type { Transaction } from "../../../db/transaction.ts";
-import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../../services/auth/authenticate-user.ts";
-import type { JobRow } from "../../../db/schema/jobs.ts";
-import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { recordAuditEvent } from "../audit/record-audit-event.ts";
+import type { Actor } from "../../actor.ts";
+import { markJobCancelled } from "./mark-job-cancelled.ts";
 
 /** Cancels a locked job on a dispatcher's behalf. Both parties can read `reason`. */
 export async function markJobClosed(

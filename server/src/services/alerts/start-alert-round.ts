@@ -1,7 +1,7 @@
-import type { Transaction } from "../../db/transaction.ts";
-import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
-import { updateJob, type JobChanges } from "./update-job.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { updateJob, type JobChanges } from "../jobs/update-job.ts";
+import { enqueueAlertRound } from "./enqueue-alert-round.ts";
 
 /** Writes `changes` to a locked, posted job and alerts its eligible mechanics again. */
 export async function startAlertRound(

@@ -1,9 +1,9 @@
 import { and, eq } from "drizzle-orm";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { quotes } from "../../db/schema/quotes.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import { quotes } from "../../db/schema/quotes.ts";
 
 /** `explanation` is the notification's body, in the mechanic's words. */
 export async function markOfferedQuotesLost(

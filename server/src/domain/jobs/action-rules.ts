@@ -1,0 +1,177 @@
+import type { UserRole } from "../../db/schema/users.ts";
+import { LIMITS } from "../../limits.ts";
+import {
+  requireCondition,
+  requireMechanic,
+  requireMode,
+  requireNoPayment,
+  requireNoPendingChange,
+  requirePosted,
+  requireStatus,
+  requireTransition,
+  type ActionCheck,
+} from "./action-checks.ts";
+import { isChatWritable } from "./chat-window.ts";
+import type { JobAction } from "./job-action.ts";
+import { IN_PROGRESS_STATUSES } from "./lifecycle.ts";
+
+interface ActionRule {
+  roles: UserRole[];
+  /** The first check that fails gives the refusal. */
+  checks: ActionCheck[];
+}
+
+const PARTY_ROLES: UserRole[] = ["operator", "mechanic"];
+
+const requireChangeDecided = requireNoPendingChange(
+  "Approve or decline the change request before you pay",
+);
+
+/** Who may do what to a job, and when. It assumes that the actor may see the job. */
+export const ACTION_RULES: Record<JobAction, ActionRule> = {
+  accept: {
+    roles: ["mechanic"],
+    checks: [requirePosted, requireMode("budget", "This job takes quotes")],
+  },
+  quote: {
+    roles: ["mechanic"],
+    checks: [
+      requirePosted,
+      requireMode("open", "This job has a set budget and takes no quotes"),
+    ],
+  },
+  hire: {
+    roles: ["operator"],
+    checks: [
+      requireTransition("matched"),
+      requireMode("open", "This job has a set budget and takes no quotes"),
+    ],
+  },
+  raise_budget: {
+    roles: ["operator"],
+    checks: [
+      requirePosted,
+      requireMode("budget", "A job that is open for quotes has no budget"),
+    ],
+  },
+  cancel: { roles: PARTY_ROLES, checks: [requireTransition("cancelled")] },
+  repost: {
+    roles: ["operator"],
+    checks: [requireStatus(["expired", "cancelled"])],
+  },
+
+  mark_en_route: {
+    roles: ["mechanic"],
+    checks: [requireTransition("en_route")],
+  },
+  mark_working: { roles: ["mechanic"], checks: [requireTransition("working")] },
+  mark_done: { roles: ["mechanic"], checks: [requireTransition("done")] },
+  share_location: {
+    roles: ["mechanic"],
+    checks: [requireStatus(["en_route"])],
+  },
+
+  open_chat: { roles: PARTY_ROLES, checks: [requireMechanic] },
+  send_message: {
+    roles: PARTY_ROLES,
+    checks: [
+      requireMechanic,
+      requireCondition(
+        ({ job, now }) => isChatWritable(job, job.hasDeletedParty, now),
+        {
+          code: "chat_read_only",
+          title: "This chat is closed to new messages",
+        },
+      ),
+    ],
+  },
+
+  request_change: {
+    roles: ["mechanic"],
+    checks: [
+      requireStatus(IN_PROGRESS_STATUSES),
+      requireNoPendingChange(
+        "The operator has not answered your last change request yet",
+      ),
+      requireCondition(
+        ({ job }) => job.changeRequestCount < LIMITS.maxChangeRequestsPerJob,
+        {
+          code: "too_many_change_requests",
+          title: `A job can have at most ${LIMITS.maxChangeRequestsPerJob} change requests`,
+        },
+      ),
+      requireNoPayment("The operator has already started paying for this job"),
+    ],
+  },
+  decide_change: {
+    roles: ["operator"],
+    checks: [
+      requireCondition(({ job }) => job.pendingChangeRequestId !== null),
+    ],
+  },
+
+  pay: {
+    roles: ["operator"],
+    checks: [requireStatus(IN_PROGRESS_STATUSES), requireChangeDecided],
+  },
+  charge_card: {
+    roles: ["operator"],
+    checks: [
+      requireTransition("paid"),
+      requireChangeDecided,
+      requireNoPayment("Your payment for this job is still being confirmed"),
+    ],
+  },
+  review: {
+    roles: ["operator"],
+    checks: [
+      requireStatus(["paid"], {
+        code: "job_not_paid",
+        title: "You can review a job once it is paid",
+      }),
+      requireCondition(({ job }) => job.reviewStars === null, {
+        code: "already_reviewed",
+        title: "You have already reviewed this job",
+      }),
+    ],
+  },
+  view_summary: {
+    roles: PARTY_ROLES,
+    checks: [
+      requireCondition(({ job }) => job.doneAt !== null, {
+        code: "job_not_done",
+        title: "The summary is ready once the work is done",
+      }),
+    ],
+  },
+  post_follow_up: {
+    roles: ["operator"],
+    checks: [
+      requireCondition(
+        ({ job }) =>
+          job.repairOutcome === "needs_parts" ||
+          job.repairOutcome === "diagnosis_only",
+      ),
+    ],
+  },
+  report_incident: { roles: PARTY_ROLES, checks: [requireMechanic] },
+
+  alert_again: { roles: ["dispatcher"], checks: [requirePosted] },
+  complete: { roles: ["dispatcher"], checks: [requireTransition("done")] },
+  close: {
+    roles: ["dispatcher"],
+    checks: [
+      requireTransition("cancelled"),
+      requireNoPayment("A payment for this job is still being confirmed"),
+    ],
+  },
+  refund: {
+    roles: ["dispatcher"],
+    checks: [
+      requireCondition(({ job }) => job.paymentStatus === "captured", {
+        code: "payment_not_captured",
+        title: "This job has no completed payment to refund",
+      }),
+    ],
+  },
+};

@@ -1,0 +1,36 @@
+import { z } from "zod";
+
+export const jobActionSchema = z
+  .enum([
+    "accept",
+    "quote",
+    "hire",
+    "raise_budget",
+    "cancel",
+    "repost",
+    "mark_en_route",
+    "mark_working",
+    "mark_done",
+    "share_location",
+    "open_chat",
+    "send_message",
+    "request_change",
+    "decide_change",
+    "pay",
+    "charge_card",
+    "review",
+    "view_summary",
+    "post_follow_up",
+    "report_incident",
+    "alert_again",
+    "complete",
+    "close",
+    "refund",
+  ])
+  .meta({
+    id: "JobAction",
+    description:
+      "pay opens the price breakdown; charge_card also requires a done job",
+  });
+
+export type JobAction = z.output<typeof jobActionSchema>;

@@ -1,0 +1,16 @@
+import type { JobRow } from "../../db/schema/jobs.ts";
+import type { PaymentStatus } from "../../db/schema/payments.ts";
+
+/** What the rules about a job need to know from other tables. */
+export interface JobFacts {
+  /** False while the assigned mechanic is not approved. */
+  hasMechanicAccess: boolean;
+  hasDeletedParty: boolean;
+  /** Of the job's pending, captured or refunded payment. */
+  paymentStatus: PaymentStatus | null;
+  pendingChangeRequestId: string | null;
+  changeRequestCount: number;
+  reviewStars: number | null;
+}
+
+export type JobState = JobRow & JobFacts;

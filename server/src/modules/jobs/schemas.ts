@@ -1,0 +1,90 @@
+import { z } from "zod";
+import { icaoSchema } from "../../domain/airports/schemas.ts";
+import {
+  aircraftTypeSchema,
+  budgetCentsSchema,
+  hiringModeSchema,
+  repairOutcomeSchema,
+  tailNumberSchema,
+  urgencySchema,
+  workSummarySchema,
+} from "../../domain/jobs/schemas.ts";
+import { qualificationListSchema } from "../../domain/mechanics/qualification-schemas.ts";
+import {
+  allowBlank,
+  clientIdSchema,
+  createTextSchema,
+  idSchema,
+  phoneSchema,
+  reasonSchema,
+  timestampInputSchema,
+} from "../../http/field-schemas.ts";
+import { LIMITS } from "../../limits.ts";
+
+export const postJobSchema = z
+  .object({
+    clientId: clientIdSchema,
+    tailNumber: tailNumberSchema,
+    aircraftType: aircraftTypeSchema.default(null),
+    airportIcao: icaoSchema,
+    problem: createTextSchema(LIMITS.problemLength, "Describe the problem"),
+    photoKeys: z
+      .array(idSchema)
+      .overwrite((keys) => [...new Set(keys)])
+      .max(
+        LIMITS.maxPhotosPerJob,
+        `Add at most ${LIMITS.maxPhotosPerJob} photos`,
+      )
+      .default([]),
+    urgency: urgencySchema,
+    dueAt: timestampInputSchema.nullable().default(null),
+    mode: hiringModeSchema,
+    budgetCents: budgetCentsSchema.nullable().default(null),
+    requiredQualifications: qualificationListSchema.default([]),
+    accessNote: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
+    contactPhone: allowBlank(phoneSchema).default(null),
+  })
+  .refine((job) => job.mode !== "budget" || job.budgetCents !== null, {
+    path: ["budgetCents"],
+    error: "Enter a budget",
+  })
+  .refine((job) => job.mode !== "open" || job.budgetCents === null, {
+    path: ["budgetCents"],
+    error: "A job that is open for quotes has no budget",
+  })
+  .refine((job) => job.urgency === "scheduled" || job.dueAt === null, {
+    path: ["dueAt"],
+    error: "Only a scheduled job has a due date",
+  })
+  .meta({ id: "PostJobRequest" });
+
+export const raiseBudgetSchema = z
+  .object({ budgetCents: budgetCentsSchema })
+  .meta({ id: "RaiseBudgetRequest" });
+
+export const changeJobStatusSchema = z
+  .discriminatedUnion("status", [
+    z.object({
+      status: z.enum(["en_route", "working"]),
+      occurredAt: timestampInputSchema.optional(),
+    }),
+    z.object({
+      status: z.literal("done"),
+      workSummary: workSummarySchema,
+      repairOutcome: repairOutcomeSchema.optional(),
+      occurredAt: timestampInputSchema.optional(),
+    }),
+  ])
+  .meta({ id: "ChangeJobStatusRequest" });
+
+export const cancelJobSchema = z
+  .object({
+    reason: allowBlank(reasonSchema)
+      .default(null)
+      .describe("Required from a mechanic"),
+  })
+  .meta({ id: "CancelJobRequest" });
+
+export type PostJobInput = z.output<typeof postJobSchema>;
+
+export type ChangeJobStatusInput = z.output<typeof changeJobStatusSchema>;

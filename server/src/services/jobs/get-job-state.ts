@@ -1,0 +1,74 @@
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { changeRequests } from "../../db/schema/change-requests.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { payments, type PaymentStatus } from "../../db/schema/payments.ts";
+import { reviews } from "../../db/schema/reviews.ts";
+import { users } from "../../db/schema/users.ts";
+import type { JobState } from "../../domain/jobs/job-state.ts";
+import { isJobParticipant } from "../../domain/jobs/participants.ts";
+import { createNotFoundError } from "../../errors.ts";
+import type { Actor } from "../../actor.ts";
+import { hasJobAccess } from "../mechanics/has-job-access.ts";
+
+/** Drizzle drops the table names from a selected expression's own columns, but not from a nested expression's. */
+function selectScalar<Value>(query: SQL): SQL<Value> {
+  return sql<Value>`(${query})`;
+}
+
+/** The columns of `JobState`, for a query on `jobs`. */
+export const jobStateSelection = {
+  ...getTableColumns(jobs),
+  hasMechanicAccess: selectScalar<boolean>(hasJobAccess(jobs.mechanicId)),
+  hasDeletedParty: selectScalar<boolean>(
+    sql`exists (select from ${users} where ${users.id} in (${jobs.operatorId}, ${jobs.mechanicId}) and ${users.deletedAt} is not null)`,
+  ),
+  paymentStatus: selectScalar<PaymentStatus | null>(
+    sql`select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed'`,
+  ),
+  pendingChangeRequestId: selectScalar<string | null>(
+    sql`select ${changeRequests.id} from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id} and ${changeRequests.status} = 'pending'`,
+  ),
+  changeRequestCount: selectScalar<number>(
+    sql`select count(*)::integer from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`,
+  ),
+  reviewStars: selectScalar<number | null>(
+    sql`select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id}`,
+  ),
+};
+
+const jobStateQuery = definePreparedQuery((db) =>
+  db
+    .select(jobStateSelection)
+    .from(jobs)
+    .where(eq(jobs.id, sql.placeholder("jobId")))
+    .prepare("get_job_state"),
+);
+
+/** Checks no access. */
+export async function getJobState(
+  db: Database,
+  jobId: string,
+): Promise<JobState> {
+  const [job] = await jobStateQuery(db).execute({ jobId });
+  if (!job) {
+    throw createNotFoundError("Job");
+  }
+
+  return job;
+}
+
+/** Throws 404 unless `actor` is a participant. */
+export async function getJobAsParty(
+  db: Database,
+  jobId: string,
+  actor: Actor,
+): Promise<JobState> {
+  const job = await getJobState(db, jobId);
+  if (!isJobParticipant(job, actor)) {
+    throw createNotFoundError("Job");
+  }
+
+  return job;
+}

@@ -1,0 +1,49 @@
+import {
+  and,
+  gt,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
+import { jobs } from "../../db/schema/jobs.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import {
+  isWithinLatitudeBand,
+  type SqlPosition,
+} from "../../domain/airports/distance.ts";
+import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
+
+export const jobPosition: SqlPosition = {
+  lat: jobs.airportLat,
+  lng: jobs.airportLng,
+};
+
+/** A condition on a query that joins `jobs` and `mechanicProfiles`. */
+export const isEligibleForJob = isMechanicEligible(
+  jobPosition,
+  jobs.requiredQualifications,
+);
+
+/** Execute its query with `now`. */
+export const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
+
+/** The SQL counterpart of `getEffectiveStatus` returning "posted". `now` defaults to a placeholder. */
+export function isJobPosted(
+  now: Date | Placeholder = sql.placeholder("now"),
+): SQL {
+  // A literal status lets a prepared statement use the partial indexes on posted jobs.
+  return sql`(${jobs.status} = 'posted' and ${gt(jobs.expiresAt, now)})`;
+}
+
+/** The posted jobs for which the joined `mechanicProfiles` row is eligible. Execute its query with `now`. */
+export const isAvailableToMechanic = and(
+  isJobPosted(),
+  isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
+  isEligibleForJob,
+);
+
+/** The id of the job's operator or mechanic, whichever is not `partyId`. */
+export function selectOtherPartyId(partyId: SQLWrapper): SQL {
+  return sql`case when ${jobs.operatorId} = ${partyId} then ${jobs.mechanicId} else ${jobs.operatorId} end`;
+}
