@@ -1,23 +1,18 @@
 import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 
-const require = createRequire(import.meta.url);
+const FONT_DIRECTORY = new URL("../../../../data/fonts/", import.meta.url);
 
-function readFont(subpath: string): Buffer {
-  return readFileSync(require.resolve(`@expo-google-fonts/${subpath}`));
+function readFont(fileName: string): Buffer {
+  return readFileSync(new URL(fileName, FONT_DIRECTORY));
 }
 
 export const FONTS = {
-  regular: readFont(
-    "plus-jakarta-sans/400Regular/PlusJakartaSans_400Regular.ttf",
-  ),
-  bold: readFont("plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf"),
-  fallback: readFont("noto-sans/400Regular/NotoSans_400Regular.ttf"),
-  chineseJapanese: readFont(
-    "noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
-  ),
-  korean: readFont("noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf"),
-  emoji: readFont("noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
+  regular: readFont("PlusJakartaSans_400Regular.ttf"),
+  bold: readFont("PlusJakartaSans_700Bold.ttf"),
+  fallback: readFont("NotoSans_400Regular.ttf"),
+  chineseJapanese: readFont("NotoSansSC_400Regular.ttf"),
+  korean: readFont("NotoSansKR_400Regular.ttf"),
+  emoji: readFont("NotoEmoji_400Regular.ttf"),
 };
 
 export type FontName = keyof typeof FONTS;
