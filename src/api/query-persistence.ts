@@ -14,7 +14,7 @@ import { CACHE_LIFETIME_MS, queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
 
 /** Increment it when a cached response changes shape. The cache is then fetched again. */
-const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 2;
 
 /** Android cannot read back a stored value of more than about 2 MB. */
 const MAX_PERSISTED_PAGE_COUNT = 2;

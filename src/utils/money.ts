@@ -3,9 +3,9 @@ const usdFormat = new Intl.NumberFormat("en-US", {
   currency: "USD",
 });
 
-/** 62750 → "$627.50" */
+/** 62750 → "$627.50", and -2250 → "−$22.50" */
 export function formatCents(cents: number): string {
-  return usdFormat.format(cents / 100);
+  return usdFormat.format(cents / 100).replace("-", "−");
 }
 
 /** Omits zero cents: 80000 → "$800" */

@@ -1,5 +1,14 @@
 export function createPrice(values = {}) {
   return {
+    rows: [
+      {
+        type: "labour",
+        label: "Labor and call-out",
+        detail: null,
+        percent: null,
+        amountCents: 80_000,
+      },
+    ],
     hours: null,
     rateCents: null,
     labourCents: 80_000,

@@ -12,6 +12,7 @@ import {
   convertHoursToTenths,
   createHoursSchema,
 } from "../../src/domain/pricing/hours.ts";
+import { listPriceRows } from "../../src/domain/pricing/price-rows.ts";
 
 fc.configureGlobal({ seed: 20_270_109, numRuns: 500 });
 
@@ -70,6 +71,20 @@ describe("for any quote or budget and any approved changes", () => {
 
         expect(price.totalCents).toBe(
           price.mechanicNetCents + price.platformFeeCents - price.discountCents,
+        );
+      }),
+    );
+  });
+
+  it("the rows add up to the total", () => {
+    fc.assert(
+      fc.property(changedJobArbitrary, ratesArbitrary, (job, rates) => {
+        const price = calculateJobPrice(job, rates);
+
+        const rows = listPriceRows(getAgreedPriceTerms(job), rates, price);
+
+        expect(rows.reduce((sum, row) => sum + row.amountCents, 0)).toBe(
+          price.totalCents,
         );
       }),
     );

@@ -153,6 +153,16 @@ describe("npm start", () => {
     expect(response.body.code).toBe("payments_unavailable");
   });
 
+  it("renders a summary PDF", async () => {
+    const { job, operator } = await createDoneJob();
+    const serverUrl = await release.startServer(SETTINGS).waitForUrl();
+    const client = createHttpClient(operator.token, serverUrl);
+
+    const response = await client.get(`/jobs/${job.id}/summary.pdf`);
+
+    expect(response.headers["content-type"]).toBe("application/pdf");
+  });
+
   it("serves no dev route", async () => {
     const serverUrl = await release.startServer(SETTINGS).waitForUrl();
 

@@ -1,27 +1,23 @@
 import type { ReactElement } from "react";
-import type { Price } from "../../api/generated";
-import {
-  formatCents,
-  formatCentsCompact,
-  formatDeduction,
-} from "../../utils/money";
+import type { Price, PriceRow } from "../../api/generated";
+import { formatCents, formatDeduction } from "../../utils/money";
 import { Column, Divider, TotalRow, ValueRow } from "../ui";
 
-function ChargeRows({ price }: { price: Price }): ReactElement {
-  const labourLabel =
-    price.rateCents === null
-      ? "Labour and call-out"
-      : `Labour · ${price.hours} h × ${formatCentsCompact(price.rateCents)}`;
-
+/** Omits the rows that cost nothing. */
+function PriceRows({ rows }: { rows: PriceRow[] }): ReactElement {
   return (
     <>
-      <ValueRow label={labourLabel} value={formatCents(price.labourCents)} />
-      {price.calloutCents > 0 && (
-        <ValueRow label="Call-out" value={formatCents(price.calloutCents)} />
-      )}
-      {price.partsCents > 0 && (
-        <ValueRow label="Parts" value={formatCents(price.partsCents)} />
-      )}
+      {rows
+        .filter((row) => row.amountCents !== 0)
+        .map(({ type, label, detail, percent, amountCents }, index) => (
+          <ValueRow
+            key={index}
+            label={percent === null ? label : `${label} · ${percent}%`}
+            detail={detail}
+            value={formatCents(amountCents)}
+            valueColor={type === "discount" ? "success" : undefined}
+          />
+        ))}
     </>
   );
 }
@@ -30,14 +26,7 @@ function ChargeRows({ price }: { price: Price }): ReactElement {
 export function PriceBreakdown({ price }: { price: Price }): ReactElement {
   return (
     <Column>
-      <ChargeRows price={price} />
-      {price.discountCents > 0 && (
-        <ValueRow
-          label={`Repeat discount · ${price.discountPercent}%`}
-          value={formatDeduction(price.discountCents)}
-          valueColor="success"
-        />
-      )}
+      <PriceRows rows={price.rows} />
       <Divider />
       <TotalRow label="Total" value={formatCents(price.totalCents)} />
     </Column>
@@ -57,9 +46,12 @@ export function EarningsBreakdown({
     return null;
   }
 
+  // The platform funds the discount, so it is no part of a mechanic's figures.
+  const chargeRows = price.rows.filter((row) => row.type !== "discount");
+
   return (
     <Column>
-      <ChargeRows price={price} />
+      <PriceRows rows={chargeRows} />
       <ValueRow
         label={`Fee · ${price.feePercent}%`}
         value={formatDeduction(price.platformFeeCents)}

@@ -1,16 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, type TextColor, type TextVariant } from "../../theme";
+import { joinDetails } from "../../utils/text";
 import { Text } from "./Text";
 
 interface ValueRowProps {
   label: string;
+  /** A second line under the label. */
+  detail?: string | null;
   value: string;
   valueColor?: TextColor;
 }
 
 function LabelledValue({
   label,
+  detail,
   value,
   valueColor,
   labelColor,
@@ -25,12 +29,19 @@ function LabelledValue({
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${value}`}
+      aria-label={`${joinDetails(label, detail)}: ${value}`}
       style={styles.row}
     >
-      <Text variant={labelVariant} color={labelColor} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text variant={labelVariant} color={labelColor}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       <Text
         variant={valueVariant}
         color={valueColor}

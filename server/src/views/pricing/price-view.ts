@@ -6,11 +6,18 @@ import {
   type PriceTerms,
 } from "../../domain/pricing/calculate-price.ts";
 import { convertTenthsToHours } from "../../domain/pricing/hours.ts";
+import {
+  listPriceRows,
+  priceRowSchema,
+} from "../../domain/pricing/price-rows.ts";
 
 export const HIDDEN_FROM_OPERATORS = "Absent for operators";
 
 export const priceSchema = z
   .object({
+    rows: z
+      .array(priceRowSchema)
+      .describe("The bill's lines in display order. They add up to totalCents"),
     hours: z
       .number()
       .nullable()
@@ -40,11 +47,12 @@ export function createPriceView(
   rates: PriceRates,
   viewerRole: UserRole | null,
 ): Price {
-  const { platformFeeCents, mechanicNetCents, ...operatorAmounts } =
-    calculatePrice(terms, rates);
+  const amounts = calculatePrice(terms, rates);
+  const { platformFeeCents, mechanicNetCents, ...operatorAmounts } = amounts;
   const hourlyLabour = "rateCents" in terms.labour ? terms.labour : null;
 
   const operatorView = {
+    rows: listPriceRows(terms, rates, amounts),
     hours: hourlyLabour && convertTenthsToHours(hourlyLabour.hoursTenths),
     rateCents: hourlyLabour && hourlyLabour.rateCents,
     discountPercent: rates.discountPercent,

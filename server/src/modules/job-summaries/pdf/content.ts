@@ -1,7 +1,5 @@
-import { formatCents, formatCentsCompact } from "../../../utils/format.ts";
 import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
 import type { RepairOutcome } from "../../../db/schema/jobs.ts";
-import type { Price } from "../../../views/pricing/price-view.ts";
 import { MAX_STARS } from "../../../views/reviews/schemas.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 
@@ -45,23 +43,6 @@ export function listDetailRows(summary: JobSummary): LabelledValue[] {
     Completed: formatAirportTime(summary.doneAt, summary.airport, "dateTime"),
     Outcome:
       summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
-  });
-}
-
-/** Never includes the fee or the net, since a mechanic can share the PDF with the operator. */
-export function listPriceRows(price: Price): LabelledValue[] {
-  const labourLabel =
-    price.rateCents === null
-      ? "Labour and call-out"
-      : `Labour · ${price.hours} h × ${formatCentsCompact(price.rateCents)}`;
-
-  return createRows({
-    [labourLabel]: formatCents(price.labourCents),
-    "Call-out":
-      price.rateCents === null ? null : formatCents(price.calloutCents),
-    Parts: formatCents(price.partsCents),
-    [`Repeat discount · ${price.discountPercent}%`]:
-      price.discountCents === 0 ? null : `−${formatCents(price.discountCents)}`,
   });
 }
 

@@ -1,9 +1,9 @@
+import type { PriceRow } from "../../../domain/pricing/price-rows.ts";
 import { formatCents } from "../../../utils/format.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import {
   listDetailRows,
   listPaymentNotes,
-  listPriceRows,
   type LabelledValue,
 } from "./content.ts";
 import { drawRow, drawText, getColumn, type Column } from "./draw-text.ts";
@@ -16,6 +16,7 @@ import {
 } from "./theme.ts";
 
 const LABEL_WIDTH = 62;
+const AMOUNT_WIDTH = 64;
 const ROW_GAP = 4;
 const CARD_PADDING = 10;
 
@@ -44,13 +45,32 @@ function drawAmount(
   style: TextStyle,
   column: Column,
 ): void {
+  const labelColumn = { ...column, width: column.width - AMOUNT_WIDTH };
+
   drawRow(document, [
-    () => drawText(document, label, style, column),
+    () => drawText(document, label, style, labelColumn),
     () => drawText(document, value, style, { ...column, align: "right" }),
   ]);
+}
+
+function drawPriceRow(
+  document: PDFKit.PDFDocument,
+  { label, detail, percent, amountCents }: PriceRow,
+  column: Column,
+): void {
+  const amount = {
+    label: percent === null ? label : `${label} · ${percent}%`,
+    value: formatCents(amountCents),
+  };
+
+  drawAmount(document, amount, TEXT_STYLES.body, column);
+  if (detail !== null) {
+    drawText(document, detail, TEXT_STYLES.caption, column);
+  }
   document.y += ROW_GAP;
 }
 
+/** Never draws the fee or the net, since a mechanic can share the PDF with the operator. */
 function drawPriceCard(
   document: PDFKit.PDFDocument,
   summary: JobSummary,
@@ -63,8 +83,8 @@ function drawPriceCard(
   };
 
   document.y += CARD_PADDING;
-  for (const row of listPriceRows(summary.price)) {
-    drawAmount(document, row, TEXT_STYLES.body, column);
+  for (const row of summary.price.rows) {
+    drawPriceRow(document, row, column);
   }
 
   document
@@ -78,6 +98,7 @@ function drawPriceCard(
     value: formatCents(summary.price.totalCents),
   };
   drawAmount(document, total, TEXT_STYLES.total, column);
+  document.y += ROW_GAP;
   for (const note of listPaymentNotes(summary)) {
     drawText(document, note, TEXT_STYLES.caption, column);
   }

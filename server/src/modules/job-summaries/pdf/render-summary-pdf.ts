@@ -1,5 +1,4 @@
 import { buffer } from "node:stream/consumers";
-import { setImmediate } from "node:timers/promises";
 import PDFDocument from "pdfkit";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { drawCharacterWarning } from "./draw-character-warning.ts";
@@ -44,24 +43,20 @@ function createDocument(
 }
 
 /** Uses the first layout that fits one page. Text that fits none continues on further pages. */
-async function createFittedDocument(
-  summary: JobSummary,
-): Promise<PDFKit.PDFDocument> {
+function createFittedDocument(summary: JobSummary): PDFKit.PDFDocument {
   for (const layout of SINGLE_PAGE_LAYOUTS) {
     const document = createDocument(summary, layout);
     if (document.bufferedPageRange().count === 1) {
       return document;
     }
-
-    // Layout is synchronous, so other requests are served between attempts.
-    await setImmediate();
   }
 
   return createDocument(summary, DEFAULT_LAYOUT);
 }
 
-export async function renderSummaryPdf(summary: JobSummary): Promise<Buffer> {
-  const document = await createFittedDocument(summary);
+/** Blocks its thread. The server calls it through `renderSummaryPdfInPool`. */
+export function renderSummaryPdf(summary: JobSummary): Promise<Buffer> {
+  const document = createFittedDocument(summary);
   document.end();
 
   return buffer(document);

@@ -8,7 +8,7 @@ import {
   Row,
   Text,
 } from "../../../../components/ui";
-import { formatCentsCompact, formatDeduction } from "../../../../utils/money";
+import { formatCentsCompact } from "../../../../utils/money";
 
 function AmountCell({
   label,
@@ -39,24 +39,13 @@ export function QuoteBreakdown({ quote }: { quote: JobQuote }): ReactElement {
     <CardInset>
       <Column gap="sm">
         <Row gap="sm" justify="space-between" wrap>
-          <AmountCell
-            label={`${quote.hours} h × ${formatCentsCompact(quote.rateCents)}`}
-            value={formatCentsCompact(price.labourCents)}
-          />
-          <AmountCell
-            label="Call-out"
-            value={formatCentsCompact(price.calloutCents)}
-          />
-          <AmountCell
-            label="Parts"
-            value={formatCentsCompact(price.partsCents)}
-          />
-          {price.discountCents > 0 && (
+          {price.rows.map(({ type, label, detail, amountCents }, index) => (
             <AmountCell
-              label="Discount"
-              value={formatDeduction(price.discountCents)}
+              key={index}
+              label={type === "discount" ? "Discount" : (detail ?? label)}
+              value={formatCentsCompact(amountCents)}
             />
-          )}
+          ))}
         </Row>
         {partsLines.length > 0 && <Divider />}
         {partsLines.map(({ description, amountCents }, index) => (
