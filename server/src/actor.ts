@@ -4,6 +4,8 @@ export type ActorRole = "operator" | "mechanic" | "dispatcher";
 export interface Actor {
   id: string;
   role: ActorRole | null;
+  /** The operator account that the user acts for. Null unless `role` is "operator". */
+  accountId: string | null;
 }
 
 export interface SessionUser extends Actor {
@@ -22,4 +24,15 @@ export interface Authenticator {
   ): Promise<SessionUser>;
   /** Returns those of `sessionIds` that have not ended. */
   listActiveSessionIds(sessionIds: string[]): Promise<string[]>;
+}
+
+/** For a command or query that only operators can call. */
+export function getAccountId(actor: Actor): string {
+  if (actor.accountId === null) {
+    throw new Error(
+      `user ${actor.id} with role ${actor.role} has no accountId`,
+    );
+  }
+
+  return actor.accountId;
 }

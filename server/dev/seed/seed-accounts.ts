@@ -9,8 +9,12 @@ import { submitApplication } from "../../src/modules/mechanics/submit-applicatio
 import { connectPayoutAccount } from "../../src/modules/payouts/connect-payout-account.ts";
 import { createDispatcher } from "../../src/modules/users/dispatcher-accounts.ts";
 import { pickRole } from "../../src/modules/users/pick-role.ts";
-import { users, type UserRow } from "../../src/db/schema/users.ts";
+import { users } from "../../src/db/schema/users.ts";
 import { updateAccount } from "../../src/modules/users/update-account.ts";
+import {
+  getUserView,
+  type UserView,
+} from "../../src/views/users/get-user-view.ts";
 import { DAY_MS, MINUTE_MS } from "../../src/utils/time.ts";
 import type { TestAccount } from "../dev-routes.ts";
 import { TEST_ACCOUNTS } from "./accounts.ts";
@@ -28,7 +32,7 @@ export type Members = Record<
   | "certifiedMechanic"
   | "topRatedMechanic"
   | "newMechanic",
-  UserRow
+  UserView
 >;
 
 type Application = Pick<
@@ -40,7 +44,7 @@ async function createUser(
   context: SeedContext,
   account: TestAccount,
   role: "operator" | "mechanic",
-): Promise<UserRow> {
+): Promise<UserView> {
   const { id } = getFirstRow(
     await context.db
       .insert(users)
@@ -59,7 +63,7 @@ async function createApplicant(
   context: SeedContext,
   account: TestAccount,
   application: Application,
-): Promise<UserRow> {
+): Promise<UserView> {
   const mechanic = await createUser(context, account, "mechanic");
 
   await submitApplication(context, mechanic, {
@@ -76,12 +80,14 @@ export async function seedMembers(context: SeedContext): Promise<Members> {
   setClockBack(context, 60 * DAY_MS);
   await createUser(context, TEST_ACCOUNTS.newOperator, "operator");
 
+  const dispatcher = await createDispatcher(
+    context.db,
+    TEST_ACCOUNTS.dispatcher,
+    context.clock.now(),
+  );
+
   const members = {
-    dispatcher: await createDispatcher(
-      context.db,
-      TEST_ACCOUNTS.dispatcher,
-      context.clock.now(),
-    ),
+    dispatcher: await getUserView(context.db, dispatcher.id),
     charterOperator: await createUser(
       context,
       TEST_ACCOUNTS.charterOperator,

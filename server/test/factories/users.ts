@@ -6,6 +6,7 @@ import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";
 import { users } from "../../src/db/schema/users.ts";
 import { createOperatorAccount } from "../../src/services/accounts/create-operator-account.ts";
+import { getUserView } from "../../src/views/users/get-user-view.ts";
 import { createHttpClient } from "../support/clients.ts";
 import { clock, context } from "../support/test-server.ts";
 
@@ -28,7 +29,7 @@ export async function createUser(values = {}) {
     await createOperatorAccount({ db: context.db, now: clock.now() }, user.id);
   }
 
-  return createSession(user);
+  return createSession(await getUserView(context.db, user.id));
 }
 
 export function createOperator(values = {}) {

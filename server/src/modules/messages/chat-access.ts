@@ -96,7 +96,7 @@ export async function lockChat(
     ...row,
     otherParty:
       actor.id === operatorId
-        ? { id: mechanicId, role: "mechanic" }
-        : { id: operatorId, role: "operator" },
+        ? { id: mechanicId, role: "mechanic", accountId: null }
+        : { id: operatorId, role: "operator", accountId: operatorId },
   };
 }

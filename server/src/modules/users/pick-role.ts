@@ -6,7 +6,7 @@ import type { PickRoleInput } from "../../domain/users/schemas.ts";
 import { createConflictError } from "../../errors.ts";
 import { createOperatorAccount } from "../../services/accounts/create-operator-account.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
-import { getUser } from "../../services/users/queries.ts";
+import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
 
 function assertNoRole(user: UserRow): void {
   if (user.role !== null) {
@@ -22,7 +22,7 @@ export async function pickRole(
   context: ServerContext,
   userId: string,
   input: PickRoleInput,
-): Promise<UserRow> {
+): Promise<UserView> {
   await runInTransaction(context, async (transaction) => {
     const user = await lockActiveUser(transaction.db, userId);
     const isRepeatedRequest = user.role === input.role;
@@ -37,5 +37,5 @@ export async function pickRole(
     }
   });
 
-  return getUser(context.db, userId);
+  return getUserView(context.db, userId);
 }

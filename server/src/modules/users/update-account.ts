@@ -2,15 +2,15 @@ import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
-import { getUser } from "../../services/users/queries.ts";
+import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
 import type { UpdateAccountInput } from "../../domain/users/schemas.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
+import { users } from "../../db/schema/users.ts";
 
 export async function updateAccount(
   context: ServerContext,
   userId: string,
   input: UpdateAccountInput,
-): Promise<UserRow> {
+): Promise<UserView> {
   if (Object.keys(input).length > 0) {
     await runInTransaction(context, async ({ db }) => {
       await lockActiveUser(db, userId);
@@ -18,5 +18,5 @@ export async function updateAccount(
     });
   }
 
-  return getUser(context.db, userId);
+  return getUserView(context.db, userId);
 }

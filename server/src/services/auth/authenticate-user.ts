@@ -8,6 +8,7 @@ import {
 import { ApiError } from "../../errors.ts";
 import { hashText } from "../../utils/hash.ts";
 import { users } from "../../db/schema/users.ts";
+import { accountMembers } from "../../db/schema/accounts.ts";
 import { sessions } from "../../db/schema/auth.ts";
 
 export type { Actor, AllowedRoles, SessionUser };
@@ -15,9 +16,15 @@ export type { Actor, AllowedRoles, SessionUser };
 const sessionUserQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ tokenHash: string; now: Date }>) =>
     db
-      .select({ id: users.id, role: users.role, sessionId: sessions.id })
+      .select({
+        id: users.id,
+        role: users.role,
+        accountId: accountMembers.accountId,
+        sessionId: sessions.id,
+      })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(accountMembers, eq(accountMembers.userId, users.id))
       .where(
         and(
           eq(sessions.tokenHash, placeholder("tokenHash")),

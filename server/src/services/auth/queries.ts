@@ -14,7 +14,7 @@ const DISPATCHER_SESSION_LIFETIME_MS = 7 * DAY_MS;
 /** Returns the session token. Only its hash is stored. */
 export async function insertSession(
   db: Database,
-  user: Actor,
+  user: Pick<Actor, "id" | "role">,
   now: Date,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString("base64url");

@@ -63,7 +63,7 @@ export async function deleteAccount(
         .values({ certNumber: profile.certNumber })
         .onConflictDoNothing();
     }
-    await erasePersonalData(transaction, user);
+    await erasePersonalData(transaction, { ...actor, email: user.email });
   });
 
   context.emitter.disconnectUser(actor.id);
