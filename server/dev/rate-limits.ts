@@ -9,6 +9,7 @@ export const RELAXED_RATE_LIMITS: Record<RateLimitName, RateLimit> = {
   budgetRaisesPerUser: RELAXED_LIMIT,
   declinedCardsPerUser: RELAXED_LIMIT,
   messagesPerUser: RELAXED_LIMIT,
+  packetsPerSocket: RELAXED_LIMIT,
   photosPerUser: RELAXED_LIMIT,
   summaryPdfsPerUser: RELAXED_LIMIT,
 };

@@ -12,14 +12,19 @@ export const DEFAULT_RATE_LIMITS = {
   budgetRaisesPerUser: { maxCount: 30, windowSeconds: 3_600 },
   declinedCardsPerUser: { maxCount: 10, windowSeconds: 3_600 },
   messagesPerUser: { maxCount: 120, windowSeconds: 60 },
+  packetsPerSocket: { maxCount: 500, windowSeconds: 10 },
   photosPerUser: { maxCount: 200, windowSeconds: 86_400 },
   summaryPdfsPerUser: { maxCount: 60, windowSeconds: 3_600 },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
 
+export const DATABASE_TIMEOUT_MS = 20_000;
+
 export interface ServerConfig {
   databaseUrl: string;
+  /** The longest that a statement can run, or a connection stay silent. */
+  databaseTimeoutMs: number;
   host: string;
   port: number;
   smtpUrl: string;
@@ -89,6 +94,7 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
 
   return {
     databaseUrl: settings.DATABASE_URL,
+    databaseTimeoutMs: DATABASE_TIMEOUT_MS,
     host: settings.HOST,
     port: settings.PORT,
     smtpUrl: settings.SMTP_URL,

@@ -5,7 +5,7 @@ import { waitForTerminationSignal } from "./utils/signals.ts";
 import { awaitWithTimeout } from "./utils/timeout.ts";
 
 /** No task takes longer, but a stalled upload can. */
-const SHUTDOWN_TIMEOUT_MS = 30_000;
+const SHUTDOWN_TIMEOUT_MS = 55_000;
 
 /** Serves until SIGINT or SIGTERM, drains the server, and exits the process. */
 export async function runServer(

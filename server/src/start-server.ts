@@ -1,7 +1,4 @@
-import { once } from "node:events";
 import { access, constants, mkdir } from "node:fs/promises";
-import type { Server } from "node:http";
-import type { Socket } from "node:net";
 import type { RequestHandler } from "express";
 import type { Logger } from "pino";
 import type { Clock } from "./clock.ts";
@@ -9,7 +6,11 @@ import { ConfigError, type ServerConfig } from "./config.ts";
 import type { ServerContext } from "./context.ts";
 import { createDatabase, createPool } from "./db/database.ts";
 import { createApp } from "./http/create-app.ts";
-import { createHttpServer } from "./http/create-http-server.ts";
+import {
+  createHttpServer,
+  startListening,
+  trackConnections,
+} from "./http/http-server.ts";
 import { createLogger } from "./logger.ts";
 import { createMailer } from "./mail/mailer.ts";
 import type { PushSender } from "./vendors/push-sender.ts";
@@ -25,7 +26,8 @@ import { createRequestDrain } from "./request-drain.ts";
 import { createAuthenticator } from "./services/auth/create-authenticator.ts";
 import { getListeningPort } from "./utils/network.ts";
 
-const MAX_DATABASE_CONNECTIONS = 12;
+/** Each lane of the worker holds one. */
+const MAX_DATABASE_CONNECTIONS = 14;
 
 export interface ServerDependencies {
   pushSender?: PushSender;
@@ -55,27 +57,6 @@ async function preparePhotoDirectory(photoDirectory: string): Promise<void> {
     });
 }
 
-async function startListening(
-  httpServer: Server,
-  { host, port }: ServerConfig,
-): Promise<void> {
-  httpServer.listen(port, host);
-  await once(httpServer, "listening").catch((error: Error) => {
-    throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}`);
-  });
-}
-
-/** Includes WebSocket connections, which `closeAllConnections` skips. */
-function trackConnections(httpServer: Server): Set<Socket> {
-  const connections = new Set<Socket>();
-  httpServer.on("connection", (connection) => {
-    connections.add(connection);
-    connection.once("close", () => connections.delete(connection));
-  });
-
-  return connections;
-}
-
 export async function startServer(
   config: ServerConfig,
   dependencies: ServerDependencies = {},
@@ -90,9 +71,9 @@ export async function startServer(
 
   await preparePhotoDirectory(config.photoDirectory);
 
-  const pool = createPool(config.databaseUrl, MAX_DATABASE_CONNECTIONS, logger);
+  const pool = createPool(config, MAX_DATABASE_CONNECTIONS, logger);
   const db = createDatabase(pool);
-  const socketServer = await createSocketServer(config.databaseUrl, logger);
+  const socketServer = await createSocketServer(config, logger);
   const context: ServerContext = {
     config,
     clock,
@@ -112,12 +93,12 @@ export async function startServer(
     createApp(context, routes.map(wrapRoute), middleware),
   );
   const connections = trackConnections(httpServer);
+  socketServer.io.attach(httpServer);
   acceptConnections(
     context,
     socketServer.io,
     socketEvents.map(wrapSocketEvent),
   );
-  socketServer.io.attach(httpServer);
   await startListening(httpServer, config);
 
   const stopSessionChecks = startSessionChecks(context, socketServer.io);

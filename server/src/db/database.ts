@@ -1,15 +1,48 @@
+import { Socket } from "node:net";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
-import { ConfigError } from "../config.ts";
+import { ConfigError, type ServerConfig } from "../config.ts";
 
 export const CONNECTION_TIMEOUT_MS = 15_000;
 
 /** A query builder bound to the pool or, inside a transaction, to one connection. */
 export type Database = NodePgDatabase;
 
+export type DatabaseConfig = Pick<
+  ServerConfig,
+  "databaseUrl" | "databaseTimeoutMs"
+>;
+
+/**
+ * After a failover, a connection can stay open and never answer. pg's `query_timeout` would leave it in
+ * the pool. Destroying its socket fails its queries and makes its holder reconnect.
+ */
+function createSocketWithTimeout(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () =>
+    socket.destroy(
+      new Error(`database connection timed out after ${timeoutMs} ms`),
+    ),
+  );
+}
+
+/** Makes PostgreSQL release the locks of a connection that this process has destroyed. */
+async function setSessionTimeouts(
+  client: pg.ClientBase,
+  timeoutMs: number,
+): Promise<void> {
+  // These are not start-up parameters, because PgBouncer refuses those that it does not know.
+  await client.query(
+    `select set_config('statement_timeout', $1, false),
+      set_config('idle_in_transaction_session_timeout', $1, false)`,
+    [timeoutMs],
+  );
+}
+
+/** A connection that carries no data for `databaseTimeoutMs` is closed. One that only listens needs `startHeartbeat`. */
 export function createPool(
-  databaseUrl: string,
+  { databaseUrl, databaseTimeoutMs }: DatabaseConfig,
   maxConnections: number,
   logger: Logger,
 ): pg.Pool {
@@ -17,7 +50,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    idleTimeoutMillis: databaseTimeoutMs / 2,
+    stream: () => createSocketWithTimeout(databaseTimeoutMs),
+    onConnect: (client) => setSessionTimeouts(client, databaseTimeoutMs),
   });
 
   // An unhandled "error" event ends the process. The pool emits it for idle clients only.

@@ -10,9 +10,13 @@ export interface TaskAttempt {
   attemptNumber: number;
 }
 
-/** A task can run more than once, so it must be idempotent, and it must finish within 30 seconds. */
+/** Each lane has its own workers, so a slow push or SMTP service delays only the tasks that call it. */
+export type TaskLane = "default" | "push" | "email";
+
+/** A task can run more than once, so it must be idempotent, and it must finish within 50 seconds. */
 export interface Task {
   name: string;
+  lane: TaskLane;
   cronSchedule?: string;
   run(
     context: ServerContext,
@@ -31,9 +35,11 @@ export function defineTask<Name extends TaskName>(
     payload: TaskPayloads[Name],
     attempt: TaskAttempt,
   ) => Promise<void>,
+  { lane = "default" }: { lane?: TaskLane } = {},
 ): Task {
   return {
     name,
+    lane,
     run: (context, payload, attempt) =>
       runTask(context, TASK_PAYLOAD_SCHEMAS[name].parse(payload), attempt),
   };
@@ -45,5 +51,10 @@ export function definePeriodicTask(
   cronSchedule: string,
   runTask: (context: ServerContext) => Promise<void>,
 ): Task {
-  return { name, cronSchedule, run: (context) => runTask(context) };
+  return {
+    name,
+    lane: "default",
+    cronSchedule,
+    run: (context) => runTask(context),
+  };
 }

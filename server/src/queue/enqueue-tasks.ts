@@ -1,6 +1,5 @@
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database.ts";
-import { definePreparedQuery } from "../db/prepared-query.ts";
 import type { TaskName, TaskPayloads } from "./task-payloads.ts";
 
 const DEFAULT_MAX_ATTEMPTS = 12;
@@ -28,33 +27,28 @@ export function createEnqueueExpression(
   )).id`;
 }
 
-const addJobsQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: createEnqueueExpression(sql.placeholder("name"), sql`payload`, {
-        maxAttempts: sql.placeholder("maxAttempts"),
-        priority: sql.placeholder("priority"),
-      }),
-    })
-    .from(
-      sql`json_array_elements(${sql.placeholder("payloads")}::json) as payload`,
-    )
-    .prepare("enqueue_tasks"),
-);
-
 /** Adds one task per payload. Pass a transaction's `db` to commit them with its other writes. */
 export async function enqueueTasks<Name extends TaskName>(
   db: Database,
   name: Name,
   payloads: TaskPayloads[Name][],
-  { maxAttempts = DEFAULT_MAX_ATTEMPTS, priority = 0 }: EnqueueOptions = {},
+  {
+    maxAttempts = DEFAULT_MAX_ATTEMPTS,
+    priority = 0,
+    delayMs = 0,
+  }: EnqueueOptions & { delayMs?: number } = {},
 ): Promise<void> {
-  if (payloads.length > 0) {
-    await addJobsQuery(db).execute({
-      name,
-      payloads: JSON.stringify(payloads),
-      maxAttempts,
-      priority,
-    });
+  if (payloads.length === 0) {
+    return;
   }
+
+  // A random key never matches, so nothing is deduplicated. This mode only skips the default mode's
+  // update of the tasks with the same key, whose cached plan can scan the whole queue.
+  await db.execute(sql`
+    select (graphile_worker.add_job(
+      ${name}, payload, max_attempts => ${maxAttempts}, priority => ${priority},
+      run_at => now() + ${delayMs} * interval '1 millisecond',
+      job_key => gen_random_uuid()::text, job_key_mode => 'unsafe_dedupe'
+    )).id
+    from json_array_elements(${JSON.stringify(payloads)}::json) as payload`);
 }

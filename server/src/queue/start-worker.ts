@@ -6,13 +6,26 @@ import {
   type Task as GraphileTask,
 } from "graphile-worker";
 import type { ServerContext } from "../context.ts";
-import { createOperationTracker } from "../utils/operation-tracker.ts";
+import {
+  createOperationTracker,
+  type OperationTracker,
+} from "../utils/operation-tracker.ts";
 import { MINUTE_MS } from "../utils/time.ts";
-import { definePeriodicTask, EVERY_HOUR, type Task } from "./define-task.ts";
+import {
+  definePeriodicTask,
+  EVERY_HOUR,
+  type Task,
+  type TaskLane,
+} from "./define-task.ts";
 import { purgeExhaustedTasks, releaseStaleLocks } from "./maintenance.ts";
 import { superviseRunner } from "./supervise-runner.ts";
 
-const WORKER_CONCURRENCY = 10;
+const CONCURRENCY_BY_LANE: Record<TaskLane, number> = {
+  default: 10,
+  push: 10,
+  email: 20,
+};
+
 const STALE_LOCK_CHECK_INTERVAL_MS = 10_000;
 
 const PERIODIC_TASK_OPTIONS = {
@@ -53,46 +66,58 @@ async function runTask(
   }
 }
 
+function createRunnerOptions(
+  context: ServerContext,
+  laneTasks: Task[],
+  { trackOperation }: OperationTracker,
+): RunnerOptions {
+  const { config, logger, pool } = context;
+
+  const bindTask =
+    (task: Task): GraphileTask =>
+    (_payload, { job }) =>
+      trackOperation(runTask(context, task, job));
+
+  const cronItems = laneTasks.flatMap(({ name, cronSchedule }) =>
+    cronSchedule && config.workerMode === "all_tasks"
+      ? [{ task: name, match: cronSchedule, options: PERIODIC_TASK_OPTIONS }]
+      : [],
+  );
+
+  return {
+    pgPool: pool,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(
+      laneTasks.map((task) => [task.name, bindTask(task)]),
+    ),
+    parsedCronItems: parseCronItems(cronItems),
+    logger: new Logger(
+      () => (level, message) =>
+        level === "error" ? logger.warn(message) : logger.trace(message),
+    ),
+  };
+}
+
 export function startWorker(
   context: ServerContext,
   moduleTasks: Task[],
 ): Worker {
   const { logger } = context;
   const tasks = [...moduleTasks, purgeTask];
-
-  const cronItems = tasks.flatMap(({ name, cronSchedule }) =>
-    cronSchedule
-      ? [{ task: name, match: cronSchedule, options: PERIODIC_TASK_OPTIONS }]
-      : [],
-  );
+  const stopController = new AbortController();
 
   // A replaced runner can still have tasks in progress, so they are tracked here.
-  const { trackOperation, waitUntilIdle } = createOperationTracker();
-  const bindTask =
-    (task: Task): GraphileTask =>
-    (_payload, { job }) =>
-      trackOperation(runTask(context, task, job));
+  const taskTracker = createOperationTracker();
 
-  const runnerOptions: RunnerOptions = {
-    pgPool: context.pool,
-    concurrency: WORKER_CONCURRENCY,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(
-      tasks.map((task) => [task.name, bindTask(task)]),
-    ),
-    parsedCronItems: parseCronItems(
-      context.config.workerMode === "all_tasks" ? cronItems : [],
-    ),
-    logger: new Logger(
-      () => (level, message) =>
-        level === "error" ? logger.warn(message) : logger.trace(message),
-    ),
-  };
-  const stopController = new AbortController();
-  const supervision = superviseRunner(
-    runnerOptions,
-    stopController.signal,
-    logger,
+  const supervisions = [...new Set(tasks.map((task) => task.lane))].map(
+    (lane) => {
+      const laneTasks = tasks.filter((task) => task.lane === lane);
+      const options = {
+        ...createRunnerOptions(context, laneTasks, taskTracker),
+        concurrency: CONCURRENCY_BY_LANE[lane],
+      };
+      return superviseRunner(context, options, stopController.signal);
+    },
   );
 
   // This runs on a timer because a periodic task could itself be locked by a killed process.
@@ -106,8 +131,8 @@ export function startWorker(
     async stop() {
       clearInterval(staleLockTimer);
       stopController.abort();
-      await supervision;
-      await waitUntilIdle();
+      await Promise.all(supervisions);
+      await taskTracker.waitUntilIdle();
     },
   };
 }

@@ -1,7 +1,8 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { run, type RunnerOptions, type WorkerEvents } from "graphile-worker";
-import type { Logger } from "pino";
+import type { ServerContext } from "../context.ts";
+import { startHeartbeat } from "../db/heartbeat.ts";
 
 const RESTART_DELAY_MS = 1_000;
 
@@ -19,10 +20,18 @@ const WORKER_PRESET = {
 
 /** Rejects when one of the runner's own queries fails. */
 async function runUntilStopped(
+  { config }: ServerContext,
   options: RunnerOptions,
   stopRequest: Promise<unknown>,
 ): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
+  events.on("pool:listen:success", ({ client }) => {
+    events.once(
+      "pool:listen:release",
+      startHeartbeat(client, config.databaseTimeoutMs),
+    );
+  });
+
   const failure = new Promise<{ error: unknown }>((resolve) => {
     events.once("pool:fatalError", resolve);
     events.once("worker:getJob:error", resolve);
@@ -45,17 +54,17 @@ async function runUntilStopped(
  * unlocks no running task.
  */
 export async function superviseRunner(
+  context: ServerContext,
   options: RunnerOptions,
   signal: AbortSignal,
-  logger: Logger,
 ): Promise<void> {
   const stopRequest = once(signal, "abort");
 
   while (!signal.aborted) {
     try {
-      await runUntilStopped(options, stopRequest);
+      await runUntilStopped(context, options, stopRequest);
     } catch (error) {
-      logger.warn({ error }, "task runner failed");
+      context.logger.warn({ error }, "task runner failed");
       await setTimeout(RESTART_DELAY_MS);
     }
   }

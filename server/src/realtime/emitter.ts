@@ -1,6 +1,10 @@
 import type { z } from "zod";
 import type { Emitter, ServerEventName } from "../emitter.ts";
-import { RELAY_INTERVAL_MS, type IoServer } from "./socket-server.ts";
+import {
+  listSessionSockets,
+  RELAY_INTERVAL_MS,
+  type IoServer,
+} from "./socket-server.ts";
 
 const DISCONNECT_SESSION_EVENT = "session:disconnect";
 const RELAY_BATCH_EVENT = "batch:relay";
@@ -36,11 +40,8 @@ export function createEmitter(
   }
 
   function disconnectLocalSockets(userId: string, sessionId: string): void {
-    for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
-      const socket = io.sockets.sockets.get(socketId);
-      if (socket?.data.sessionId === sessionId) {
-        socket.disconnect(true);
-      }
+    for (const socket of listSessionSockets(io, userId, sessionId)) {
+      socket.disconnect(true);
     }
   }
 

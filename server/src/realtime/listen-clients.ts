@@ -1,5 +1,6 @@
 import type { EventEmitter } from "node:events";
 import type pg from "pg";
+import { startHeartbeat } from "../db/heartbeat.ts";
 
 export interface ListenClients {
   releaseAll(): void;
@@ -12,12 +13,13 @@ export interface ListenClients {
  */
 export function manageListenClients(
   pool: pg.Pool,
+  databaseTimeoutMs: number,
   onListening: () => void,
 ): ListenClients {
-  const listenClients = new Set<pg.PoolClient>();
+  const stopHeartbeatByClient = new Map<pg.PoolClient, () => void>();
 
   function releaseClient(client: pg.PoolClient): void {
-    if (listenClients.has(client)) {
+    if (stopHeartbeatByClient.has(client)) {
       // The adapter's "end" listener would acquire another client.
       client.removeAllListeners("end");
       client.release(true);
@@ -25,11 +27,14 @@ export function manageListenClients(
   }
 
   function trackClient(newClient: pg.PoolClient): void {
-    listenClients.add(newClient);
+    stopHeartbeatByClient.set(
+      newClient,
+      startHeartbeat(newClient, databaseTimeoutMs),
+    );
     newClient.once("end", () => releaseClient(newClient));
 
     newClient.once("drain", () => {
-      for (const client of listenClients) {
+      for (const client of stopHeartbeatByClient.keys()) {
         if (client !== newClient || pool.ending) {
           releaseClient(client);
         }
@@ -38,7 +43,10 @@ export function manageListenClients(
     });
   }
 
-  pool.on("release", (_error, client) => listenClients.delete(client));
+  pool.on("release", (_error, client) => {
+    stopHeartbeatByClient.get(client)?.();
+    stopHeartbeatByClient.delete(client);
+  });
   pool.on("connect", (client) => {
     const clientEvents: EventEmitter = client;
     clientEvents.on("newListener", (eventName) => {
@@ -48,5 +56,7 @@ export function manageListenClients(
     });
   });
 
-  return { releaseAll: () => listenClients.forEach(releaseClient) };
+  return {
+    releaseAll: () => [...stopHeartbeatByClient.keys()].forEach(releaseClient),
+  };
 }

@@ -2,8 +2,12 @@ import { EventEmitter, once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Logger } from "pino";
-import { Server, type DefaultEventsMap } from "socket.io";
-import { CONNECTION_TIMEOUT_MS, createPool } from "../db/database.ts";
+import { Server, type DefaultEventsMap, type Socket } from "socket.io";
+import {
+  CONNECTION_TIMEOUT_MS,
+  createPool,
+  type DatabaseConfig,
+} from "../db/database.ts";
 import { LIMITS } from "../limits.ts";
 import { awaitWithTimeout } from "../utils/timeout.ts";
 import { manageListenClients } from "./listen-clients.ts";
@@ -26,12 +30,30 @@ export type IoServer = Server<
   SocketData
 >;
 
+export type IoSocket = Socket<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  DefaultEventsMap,
+  SocketData
+>;
+
 export interface SocketServer {
   io: IoServer;
   /** Waits until no emitted event is queued for a database connection. `close` discards queued events. */
   flushEvents(): Promise<void>;
   /** Also closes the attached HTTP server, and waits for its connections to end. */
   close(): Promise<void>;
+}
+
+/** The session's sockets in this process, oldest first. */
+export function listSessionSockets(
+  io: IoServer,
+  userId: string,
+  sessionId: string,
+): IoSocket[] {
+  return [...(io.sockets.adapter.rooms.get(userId) ?? [])]
+    .flatMap((socketId) => io.sockets.sockets.get(socketId) ?? [])
+    .filter((socket) => socket.data.sessionId === sessionId);
 }
 
 /** A client whose transport closes connects again, which authenticates it and makes the app refetch. */
@@ -43,16 +65,18 @@ function forceReconnection(io: IoServer): void {
 
 /** Resolves when this process receives the events of the other processes. */
 export async function createSocketServer(
-  databaseUrl: string,
+  config: DatabaseConfig,
   logger: Logger,
 ): Promise<SocketServer> {
   const logQueryError = (error: unknown): void =>
     logger.warn({ error }, "socket adapter query failed");
 
-  const pool = createPool(databaseUrl, MAX_ADAPTER_CONNECTIONS, logger);
+  const pool = createPool(config, MAX_ADAPTER_CONNECTIONS, logger);
   const adapterEvents = new EventEmitter();
-  const listenClients = manageListenClients(pool, () =>
-    adapterEvents.emit("listening"),
+  const listenClients = manageListenClients(
+    pool,
+    config.databaseTimeoutMs,
+    () => adapterEvents.emit("listening"),
   );
 
   const io: IoServer = new Server({

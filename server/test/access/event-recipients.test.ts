@@ -19,7 +19,7 @@ import {
 import { connectSocket } from "../support/clients.ts";
 import { context, waitForIdleQueue } from "../support/test-server.ts";
 
-const BARRIER_EVENT = "test:barrier";
+const BARRIER = { jobId: "barrier", status: "posted", version: 0 };
 
 async function createListeners() {
   return {
@@ -41,6 +41,10 @@ async function createJob(status, { operator, mechanic }) {
   return { ...(await createJobWithStatus(status, parties)), mechanic };
 }
 
+function isBarrier(event) {
+  return event.jobId === BARRIER.jobId;
+}
+
 /** Runs `runAction`, and returns a function that names the `listeners` who have received `eventName`. */
 async function recordRecipients(listeners, eventName, runAction) {
   const users = Object.values(listeners);
@@ -54,16 +58,20 @@ async function recordRecipients(listeners, eventName, runAction) {
   // A socket that has received the barrier has also received the events before it.
   context.emitter.emitToUsers(
     users.map((user) => user.id),
-    BARRIER_EVENT,
-    {},
+    "job:status",
+    BARRIER,
   );
   await Promise.all(
-    connections.map(({ waitForEvent }) => waitForEvent(BARRIER_EVENT)),
+    connections.map(({ waitForEvent }) =>
+      waitForEvent("job:status", isBarrier),
+    ),
   );
 
   return () =>
-    Object.keys(listeners).filter(
-      (_name, index) => connections[index].listEvents(eventName).length > 0,
+    Object.keys(listeners).filter((_name, index) =>
+      connections[index]
+        .listEvents(eventName)
+        .some((event) => !isBarrier(event)),
     );
 }
 

@@ -99,9 +99,9 @@ describe("socket adapter", () => {
   });
 
   it("keeps one client after its LISTEN statement was interrupted", async () => {
-    const pool = createPool(config.databaseUrl, 3, context.logger);
+    const pool = createPool(config, 3, context.logger);
     const onListening = vi.fn();
-    manageListenClients(pool, onListening);
+    manageListenClients(pool, config.databaseTimeoutMs, onListening);
     const firstClient = await pool.connect();
     vi.spyOn(firstClient, "query").mockImplementationOnce(() =>
       firstClient.query(TERMINATE_OWN_CONNECTION),

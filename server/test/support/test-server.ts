@@ -11,7 +11,7 @@ import {
 import { createFakePushSender } from "../../dev/fake-push-sender.ts";
 import { RELAXED_RATE_LIMITS } from "../../dev/rate-limits.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
-import { DEFAULT_RATE_LIMITS } from "../../src/config.ts";
+import { DATABASE_TIMEOUT_MS, DEFAULT_RATE_LIMITS } from "../../src/config.ts";
 import { createLogger } from "../../src/logger.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
@@ -27,6 +27,7 @@ export const logLines = [];
 
 export const config = {
   databaseUrl: await createTemporaryDatabase(inject("templateDatabaseUrl")),
+  databaseTimeoutMs: DATABASE_TIMEOUT_MS,
   host: "127.0.0.1",
   port: 0,
   smtpUrl: inbox.url,

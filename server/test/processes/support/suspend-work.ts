@@ -1,20 +1,23 @@
+import pg from "pg";
 import { vi } from "vitest";
 import {
   commitNotification,
   registerPushToken,
 } from "../../factories/notifications.ts";
 import { createOperator } from "../../factories/users.ts";
-import { context, pushSender } from "../../support/test-server.ts";
+import { config, context, pushSender } from "../../support/test-server.ts";
 import { waitUntil } from "../../support/wait-until.ts";
 
 /** Blocks writes to a table, or to a view's tables, until the returned function is called. */
 export async function lockTable(tableName) {
-  const client = await context.pool.connect();
+  // A connection of the server's pool would time out while it holds the lock.
+  const client = new pg.Client(config.databaseUrl);
+  await client.connect();
   await client.query(`begin; lock table ${tableName} in exclusive mode`);
 
   return async () => {
     await client.query("commit");
-    client.release();
+    await client.end();
   };
 }
 
