@@ -5,7 +5,7 @@ import { cancelJob } from "../../src/modules/jobs/cancel-job.ts";
 import { expireJobs } from "../../src/modules/jobs/expire-jobs.ts";
 import { markAllNotificationsRead } from "../../src/modules/notifications/mark-notifications-read.ts";
 import { payJob } from "../../src/modules/payments/pay-job.ts";
-import { payJobSchema } from "../../src/views/payments/schemas.ts";
+import { payJobSchema } from "../../src/modules/payments/schemas.ts";
 import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
 import { reviewJob } from "../../src/modules/reviews/review-job.ts";
 import { DAY_MS } from "../../src/utils/time.ts";

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { hasUnsentEarnings } from "../../src/services/payouts/queries.ts";
+import { hasUnsentEarnings } from "../../src/services/payouts/unsent-earnings.ts";
 import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
 import { createPaidJob, createPendingPayment } from "../factories/payments.ts";
 import {

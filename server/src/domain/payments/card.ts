@@ -51,10 +51,12 @@ export const cardSchema = z
   .meta({ id: "Card" });
 
 /** The only details of a card that may be stored. */
-export function summarizeCard({ number }: Card): {
+export interface CardSummary {
   cardBrand: string;
   cardLast4: string;
-} {
+}
+
+export function summarizeCard({ number }: Card): CardSummary {
   const cardType = cardValidator.number(number).card;
   if (!cardType) {
     throw new Error(

@@ -7,8 +7,8 @@ import {
   getPaymentProcessor,
 } from "../../services/payments/call-processor.ts";
 import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
-import { getPayment } from "../../services/payments/queries.ts";
-import type { PayJobRequest } from "../../views/payments/schemas.ts";
+import { getPayment } from "../../services/payments/payment-rows.ts";
+import type { PayJobRequest } from "./schemas.ts";
 import type { PaymentRow } from "../../db/schema/payments.ts";
 import { settlePayment } from "./settle-payment.ts";
 import { startPayment } from "./start-payment.ts";

@@ -3,11 +3,11 @@ import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { getJobState } from "../../services/jobs/get-job-state.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
 import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
-import { isPaymentPending } from "../../services/payments/queries.ts";
+import { isPaymentPending } from "../../services/payments/payment-rows.ts";
 import {
   getReconciliationCutoff,
   reconcileOperations,
@@ -25,7 +25,7 @@ async function settleUnconfirmedPayment(
 
   if (wasPending && result.outcome !== "succeeded") {
     const job = await getJobState(transaction.db, payment.jobId);
-    await notifyUsers(transaction, [payment.operatorId], {
+    await notifyOperator(transaction, {
       type: "payment_failed",
       jobId: job.id,
       title: `Payment failed: ${formatJobLabel(job)}`,

@@ -7,7 +7,7 @@ import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { REFUND_FAILURE_TEXT } from "../../domain/payments/payment-failures.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
 import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
-import { getPayment } from "../../services/payments/queries.ts";
+import { getPayment } from "../../services/payments/payment-rows.ts";
 import {
   getReconciliationCutoff,
   reconcileOperations,

@@ -11,7 +11,7 @@ import {
   getPaymentProcessor,
 } from "../../services/payments/call-processor.ts";
 import { REFUND_FAILURE_TEXT } from "../../domain/payments/payment-failures.ts";
-import { findJobPayment } from "../../services/payments/queries.ts";
+import { findJobPayment } from "../../services/payments/payment-rows.ts";
 import type { Refund } from "../../views/payments/schemas.ts";
 import { refunds, type RefundRow } from "../../db/schema/payments.ts";
 import { settleRefund } from "./settle-refund.ts";

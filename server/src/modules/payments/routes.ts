@@ -2,11 +2,8 @@ import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema, reasonBodySchema } from "../../http/field-schemas.ts";
 import { payJob } from "./pay-job.ts";
 import { refundPayment } from "./refund-payment.ts";
-import {
-  payJobSchema,
-  paymentSchema,
-  refundSchema,
-} from "../../views/payments/schemas.ts";
+import { payJobSchema } from "./schemas.ts";
+import { paymentSchema, refundSchema } from "../../views/payments/schemas.ts";
 
 export const paymentRoutes = [
   defineRoute({

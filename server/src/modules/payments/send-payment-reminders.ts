@@ -1,4 +1,4 @@
-import { and, isNull, lte, sql } from "drizzle-orm";
+import { and, eq, isNull, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
@@ -6,9 +6,8 @@ import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
-import { findJobPayment } from "../../services/payments/queries.ts";
 
 const REMIND_AFTER_DONE_MS = DAY_MS;
 
@@ -17,13 +16,13 @@ async function remindOperator(
   jobId: string,
 ): Promise<void> {
   const job = await lockJob(transaction.db, jobId);
-  const payment = await findJobPayment(transaction.db, jobId);
-  if (job.status !== "done" || job.paymentRemindedAt !== null || payment) {
+  const isUnpaid = job.status === "done" && job.paymentStatus === null;
+  if (!isUnpaid || job.paymentRemindedAt !== null) {
     return;
   }
 
   await updateJob(transaction, job, { paymentRemindedAt: transaction.now });
-  await notifyUsers(transaction, [job.operatorId], {
+  await notifyOperator(transaction, {
     type: "payment_reminder",
     jobId,
     title: `Payment due: ${formatJobLabel(job)}`,
@@ -40,7 +39,7 @@ export async function sendPaymentReminders(
     .from(jobs)
     .where(
       and(
-        sql`${jobs.status} = 'done'`,
+        eq(jobs.status, "done"),
         lte(jobs.doneAt, cutoff),
         isNull(jobs.paymentRemindedAt),
       ),

@@ -15,7 +15,7 @@ import { getDiscountPercent } from "../../domain/pricing/calculate-price.ts";
 import { lockUser } from "../../services/users/lock-user.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
-import { isPaymentPending } from "../../services/payments/queries.ts";
+import { isPaymentPending } from "../../services/payments/payment-rows.ts";
 import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 
 async function markJobPaid(
@@ -40,12 +40,12 @@ async function creditMechanic(
   job: JobRow,
   { mechanicId, mechanicNetCents }: PaymentRow,
 ): Promise<void> {
-  await recalculateLevel(transaction, mechanicId);
   const payoutDate = await scheduleHeldEarnings(transaction, mechanicId);
 
   const nextStep = payoutDate
     ? `It will be paid out on ${formatPayoutDate(payoutDate)}.`
     : "Set up payouts to receive it.";
+  // A suspended mechanic is no participant of the job, but is still paid.
   await notifyUsers(transaction, [mechanicId], {
     type: "job_paid",
     jobId: job.id,
@@ -54,17 +54,12 @@ async function creditMechanic(
   });
 }
 
-/** Applies the processor's result to a pending payment. Returns false if it was already settled. */
-export async function settlePayment(
-  transaction: Transaction,
-  payment: PaymentRow,
+/** Returns false if the payment is no longer pending. */
+async function storePaymentResult(
+  { db, now }: Transaction,
+  paymentId: string,
   result: ProcessorResult,
 ): Promise<boolean> {
-  const { db, now } = transaction;
-  const operator = await lockUser(db, payment.operatorId);
-  await lockMechanicProfile(db, payment.mechanicId);
-  const job = await lockJob(db, payment.jobId);
-
   const { rowCount } = await db
     .update(payments)
     .set(
@@ -76,13 +71,29 @@ export async function settlePayment(
           }
         : { status: "failed", failureReason: result.outcome },
     )
-    .where(and(eq(payments.id, payment.id), isPaymentPending));
-  if (rowCount === 0) {
+    .where(and(eq(payments.id, paymentId), isPaymentPending));
+  return rowCount === 1;
+}
+
+/** Applies the processor's result to a pending payment. Returns false if it was already settled. */
+export async function settlePayment(
+  transaction: Transaction,
+  payment: PaymentRow,
+  result: ProcessorResult,
+): Promise<boolean> {
+  const { db } = transaction;
+  const operator = await lockUser(db, payment.operatorId);
+  await lockMechanicProfile(db, payment.mechanicId);
+  const job = await lockJob(db, payment.jobId);
+
+  const wasPending = await storePaymentResult(transaction, payment.id, result);
+  if (!wasPending) {
     return false;
   }
 
   if (result.outcome === "succeeded") {
     await markJobPaid(transaction, job, operator);
+    await recalculateLevel(transaction, payment.mechanicId);
     await creditMechanic(transaction, job, payment);
     await enqueueTasks(db, "send_receipt", [{ paymentId: payment.id }]);
   } else {

@@ -6,10 +6,11 @@ import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { reverseEarning } from "../../services/payouts/reverse-earning.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
-import { getPayment } from "../../services/payments/queries.ts";
+import { getPayment } from "../../services/payments/payment-rows.ts";
 import {
   payments,
   refunds,
@@ -29,7 +30,7 @@ async function markPaymentRefunded(
   await updateJob(transaction, job);
 
   const title = `Refunded: ${formatJobLabel(job)}`;
-  await notifyUsers(transaction, [payment.operatorId], {
+  await notifyOperator(transaction, {
     type: "refund",
     jobId: job.id,
     title,

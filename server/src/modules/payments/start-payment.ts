@@ -1,5 +1,10 @@
 import { and, eq } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import {
+  createRequestKey,
+  findRepeatedRowId,
+  type RequestKey,
+} from "../../db/idempotency.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -8,17 +13,22 @@ import {
   getAgreedPriceTerms,
   getPriceRates,
 } from "../../domain/jobs/job-price.ts";
-import { summarizeCard } from "../../domain/payments/card.ts";
-import { calculatePrice } from "../../domain/pricing/calculate-price.ts";
+import { summarizeCard, type CardSummary } from "../../domain/payments/card.ts";
+import {
+  calculatePrice,
+  type PriceAmounts,
+} from "../../domain/pricing/calculate-price.ts";
 import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { isPaymentPending } from "../../services/payments/queries.ts";
+import {
+  getPayment,
+  isPaymentPending,
+} from "../../services/payments/payment-rows.ts";
 import { lockUser } from "../../services/users/lock-user.ts";
 import { formatCents } from "../../utils/format.ts";
-import { assertSameRequest, hashRequest } from "../../utils/idempotency.ts";
-import type { PayJobRequest } from "../../views/payments/schemas.ts";
+import type { PayJobRequest } from "./schemas.ts";
 
 async function assertOperatorHasNoPendingPayment(
   db: Database,
@@ -53,6 +63,29 @@ function assertExpectedTotal(
   }
 }
 
+async function insertPendingPayment(
+  { db, now }: Transaction,
+  { id: jobId, operatorId, mechanicId }: JobRow,
+  values: RequestKey & PriceAmounts & CardSummary,
+): Promise<PaymentRow> {
+  if (mechanicId === null) {
+    throw new Error(`job ${jobId} has no mechanicId to pay`);
+  }
+
+  const rows = await db
+    .insert(payments)
+    .values({
+      ...values,
+      jobId,
+      operatorId,
+      mechanicId,
+      status: "pending",
+      createdAt: now,
+    })
+    .returning();
+  return getFirstRow(rows);
+}
+
 /** Inserts a pending payment with frozen amounts. A repeated request returns its first payment. */
 export async function startPayment(
   transaction: Transaction,
@@ -66,44 +99,33 @@ export async function startPayment(
 
   // A hash of the full card number could be reversed by brute force.
   const cardSummary = summarizeCard(card);
-  const requestHash = hashRequest({ expectedTotalCents, ...cardSummary });
-
-  const [existingPayment] = await db
-    .select()
-    .from(payments)
-    .where(and(eq(payments.jobId, jobId), eq(payments.clientId, clientId)));
-  if (existingPayment) {
-    assertSameRequest(existingPayment, requestHash);
-    return existingPayment;
+  const requestKey = createRequestKey(clientId, {
+    expectedTotalCents,
+    ...cardSummary,
+  });
+  const repeatedPaymentId = await findRepeatedRowId(
+    db,
+    payments,
+    eq(payments.jobId, jobId),
+    requestKey,
+  );
+  if (repeatedPaymentId) {
+    return getPayment(db, repeatedPaymentId);
   }
 
   assertActionAllowed("charge_card", job, actor, now);
   await assertOperatorHasNoPendingPayment(db, job);
-  if (job.mechanicId === null) {
-    throw new Error(`job ${jobId} with status ${job.status} has no mechanicId`);
-  }
-
   const amounts = calculatePrice(
     getAgreedPriceTerms(job),
     getPriceRates(job, operator),
   );
   assertExpectedTotal(amounts.totalCents, expectedTotalCents);
 
+  const payment = await insertPendingPayment(transaction, job, {
+    ...requestKey,
+    ...amounts,
+    ...cardSummary,
+  });
   await updateJob(transaction, job);
-  return getFirstRow(
-    await db
-      .insert(payments)
-      .values({
-        jobId,
-        operatorId: job.operatorId,
-        mechanicId: job.mechanicId,
-        clientId,
-        requestHash,
-        status: "pending",
-        ...amounts,
-        ...cardSummary,
-        createdAt: now,
-      })
-      .returning(),
-  );
+  return payment;
 }

@@ -5,7 +5,7 @@ import {
   getReconciliationCutoff,
   reconcileOperations,
 } from "../../services/payments/reconciliation.ts";
-import { isPayoutScheduled } from "../../services/payouts/queries.ts";
+import { isPayoutScheduled } from "../../services/payouts/unsent-earnings.ts";
 import { payouts } from "../../db/schema/payouts.ts";
 import { settlePayout } from "./settle-payout.ts";
 

@@ -9,7 +9,7 @@ import {
   MAX_BATCH_SIZE,
   processBatch,
 } from "../../services/payments/process-batch.ts";
-import { lockPayeeProfile } from "../../services/payouts/queries.ts";
+import { lockPayeeProfile } from "../../services/payouts/unsent-earnings.ts";
 import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
 import { settlePayout } from "./settle-payout.ts";
 

@@ -8,7 +8,7 @@ import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";
 import {
   isPayoutScheduled,
   lockPayeeProfile,
-} from "../../services/payouts/queries.ts";
+} from "../../services/payouts/unsent-earnings.ts";
 import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
 import { scheduleEarnings } from "../../services/payouts/schedule-earnings.ts";
 

@@ -5,7 +5,7 @@ import { lockMechanicProfile } from "../mechanics/queries.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { getNextPayoutDate } from "../../domain/payouts/payout-dates.ts";
-import { isEarningHeld } from "./queries.ts";
+import { isEarningHeld } from "./unsent-earnings.ts";
 import { payouts } from "../../db/schema/payouts.ts";
 
 /**

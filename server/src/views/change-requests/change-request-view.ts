@@ -4,7 +4,7 @@ import {
   createPriceChangeView,
   type PriceChange,
 } from "../pricing/price-change-view.ts";
-import type { JobWithRates } from "../../services/pricing/queries.ts";
+import type { JobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import type { UserRole } from "../../db/schema/users.ts";
 import {
   getTermsAfterChange,

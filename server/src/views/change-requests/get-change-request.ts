@@ -1,7 +1,7 @@
 import type { Database } from "../../db/database.ts";
 import type { Actor } from "../../actor.ts";
 import { getChangeRequestRow } from "../../services/change-requests/lock-change-request.ts";
-import { getJobWithRates } from "../../services/pricing/queries.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { createChangeRequestView } from "./change-request-view.ts";
 import type { ChangeRequest } from "./schemas.ts";
 

@@ -11,7 +11,7 @@ import {
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import type { Actor } from "../../actor.ts";
-import { getJobWithRates } from "../../services/pricing/queries.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { createChangeRequestView } from "./change-request-view.ts";
 import type { ChangeRequest } from "./schemas.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";

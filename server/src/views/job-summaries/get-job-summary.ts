@@ -6,10 +6,10 @@ import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
 import { getAgreedPriceTerms } from "../../domain/jobs/job-price.ts";
 import { getJob } from "../jobs/get-job.ts";
-import { isPaymentActive } from "../../services/payments/queries.ts";
+import { isPaymentActive } from "../../services/payments/payment-rows.ts";
 import { payments, refunds } from "../../db/schema/payments.ts";
 import { createPriceView } from "../pricing/price-view.ts";
-import { getJobWithRates } from "../../services/pricing/queries.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { findReview } from "../reviews/queries.ts";
 import type { JobSummary } from "./schemas.ts";
 

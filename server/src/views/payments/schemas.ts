@@ -1,21 +1,6 @@
 import { z } from "zod";
-import { clientIdSchema } from "../../http/field-schemas.ts";
 import { paymentStatusSchema } from "../jobs/job-schema.ts";
-import { cardSchema } from "../../domain/payments/card.ts";
 import { refundStatus } from "../../db/schema/payments.ts";
-
-export const payJobSchema = z
-  .object({
-    clientId: clientIdSchema,
-    expectedTotalCents: z
-      .int()
-      .nonnegative()
-      .describe("The total on screen. No other amount is charged"),
-    card: cardSchema,
-  })
-  .meta({ id: "PayJobRequest" });
-
-export type PayJobRequest = z.output<typeof payJobSchema>;
 
 /** The operator's view, which omits the fee and the net. */
 export const paymentSchema = z

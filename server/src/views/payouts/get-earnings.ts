@@ -16,7 +16,7 @@ import {
   isPayoutScheduled,
   jobEarningSelection,
   mechanicIdPlaceholder,
-} from "../../services/payouts/queries.ts";
+} from "../../services/payouts/unsent-earnings.ts";
 import type { Earnings } from "./schemas.ts";
 import { payouts } from "../../db/schema/payouts.ts";
 

@@ -9,7 +9,7 @@ import {
 import {
   isEarningReversed,
   mechanicIdPlaceholder,
-} from "../../services/payouts/queries.ts";
+} from "../../services/payouts/unsent-earnings.ts";
 import type { EarningsWeek } from "./schemas.ts";
 
 const WEEK_COUNT = 6;

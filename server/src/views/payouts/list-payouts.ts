@@ -16,7 +16,7 @@ import { formatIsoDate } from "../../domain/payouts/payout-dates.ts";
 import {
   jobEarningSelection,
   mechanicIdPlaceholder,
-} from "../../services/payouts/queries.ts";
+} from "../../services/payouts/unsent-earnings.ts";
 import type { Payout } from "./schemas.ts";
 import { payouts } from "../../db/schema/payouts.ts";
 

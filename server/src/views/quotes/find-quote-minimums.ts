@@ -5,7 +5,7 @@ import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { calculatePrice } from "../../domain/pricing/calculate-price.ts";
-import type { JobWithRates } from "../../services/pricing/queries.ts";
+import type { JobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { getQuoteTerms } from "../../domain/quotes/quote-terms.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 

@@ -10,7 +10,7 @@ import {
 import { createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
 import { checkEligibility } from "../../services/jobs/check-eligibility.ts";
-import { getJobWithRates } from "../../services/pricing/queries.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import type { JobQuote, Quote } from "./schemas.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { createQuoteView } from "./create-quote-view.ts";

@@ -11,7 +11,7 @@ import {
   mechanicProfiles,
   type MechanicProfileRow,
 } from "../../../db/schema/mechanics.ts";
-import { hasUnsentEarnings } from "../../../services/payouts/queries.ts";
+import { hasUnsentEarnings } from "../../../services/payouts/unsent-earnings.ts";
 import { countOfferedQuotes } from "../../../services/quotes/count-offered-quotes.ts";
 
 const deletionBlockerSchema = z

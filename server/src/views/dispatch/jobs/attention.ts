@@ -18,7 +18,7 @@ import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import type { Job } from "../../jobs/job-schema.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
-import { isPaymentPending } from "../../../services/payments/queries.ts";
+import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { payments } from "../../../db/schema/payments.ts";
 import {
   attentionReasonSchema,

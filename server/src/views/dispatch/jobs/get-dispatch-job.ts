@@ -3,7 +3,7 @@ import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../../actor.ts";
 import { listJobIncidentReports } from "../../incident-reports/queries.ts";
 import { getJob } from "../../jobs/get-job.ts";
-import { listJobRefunds } from "../../../services/payments/queries.ts";
+import { listJobRefunds } from "../../../services/payments/payment-rows.ts";
 import { getUser } from "../../../services/users/queries.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
