@@ -37,7 +37,10 @@ import { quoteRoutes } from "./modules/quotes/routes.ts";
 import { reviewRoutes } from "./modules/reviews/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
 import { weatherRoutes } from "./modules/weather/routes.ts";
-import { messageSchema } from "./views/messages/schemas.ts";
+import {
+  messageReadEventSchema,
+  messageSchema,
+} from "./views/messages/schemas.ts";
 
 // Express tries the routes in order, so the most requested come first.
 export const routes: Route[] = [
@@ -85,6 +88,7 @@ export const serverEventSchemas = {
   "job:status": jobStatusEventSchema,
   "location:update": locationEventSchema,
   "message:new": messageSchema,
+  "message:read": messageReadEventSchema,
   "notification:new": notificationEventSchema,
 };
 

@@ -20,7 +20,7 @@ interface DrawerEntry {
   label: string;
   icon: IconName;
   component: ComponentType;
-  unreadCountName?: keyof UnreadCounts;
+  unreadCountName?: Exclude<keyof UnreadCounts, "unreadChats">;
 }
 
 const MESSAGES_ENTRY: DrawerEntry = {

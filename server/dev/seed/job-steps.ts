@@ -7,7 +7,7 @@ import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";
 import { postJob } from "../../src/modules/jobs/post-job.ts";
 import { postJobSchema } from "../../src/modules/jobs/schemas.ts";
 import { getJob } from "../../src/views/jobs/get-job.ts";
-import { sendMessageSchema } from "../../src/views/messages/schemas.ts";
+import { sendMessageSchema } from "../../src/modules/messages/schemas.ts";
 import { sendMessage } from "../../src/modules/messages/send-message.ts";
 import { offerQuote } from "../../src/modules/quotes/offer-quote.ts";
 import { offerQuoteSchema } from "../../src/modules/quotes/schemas.ts";

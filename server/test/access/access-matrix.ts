@@ -96,6 +96,7 @@ setLocationSharing       403      ok       403        403           404     404 
 updateLocation           403      ok       403        403           404     404        404     404      404       403    401     401       401
 location:update          403      ok       403        403           404     404        404     404      404       403    401     401       401
 message:send             ok       ok       403        404           404     404        404     404      404       403    401     401       401
+sendMessage              ok       ok       403        404           404     404        404     404      404       403    401     401       401
 listMessages             ok       ok       403        404           404     404        404     404      404       403    401     401       401
 markChatRead             ok       ok       403        404           404     404        404     404      404       403    401     401       401
 listConversations        ok       ok       403        empty         empty   empty      empty   empty    empty     403    401     401       401

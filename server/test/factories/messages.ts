@@ -41,3 +41,15 @@ export function fetchMessagePage(user, job, query = {}) {
     user.client.get(`/jobs/${job.id}/messages`).query(query),
   );
 }
+
+export function postMessage(user, job, values = {}) {
+  return user.client
+    .post(`/jobs/${job.id}/messages`)
+    .send({ clientId: randomUUID(), text: MESSAGE_TEXT, ...values });
+}
+
+export function markChatRead(user, job, sequence) {
+  return getSuccessBody(
+    user.client.post(`/jobs/${job.id}/messages/read`).send({ sequence }),
+  );
+}

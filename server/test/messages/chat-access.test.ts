@@ -81,6 +81,7 @@ describe("a suspension", () => {
     expect(await fetchUnreadCounts(mechanic)).toEqual({
       notificationCount: 0,
       messageCount: 0,
+      unreadChats: [],
     });
   });
 });

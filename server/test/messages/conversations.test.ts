@@ -2,7 +2,11 @@ import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { messages } from "../../src/db/schema/messages.ts";
 import { createMatchedBudgetJob } from "../factories/jobs.ts";
-import { sendMessage, sendMessages } from "../factories/messages.ts";
+import {
+  markChatRead,
+  sendMessage,
+  sendMessages,
+} from "../factories/messages.ts";
 import { fetchUnreadCounts } from "../factories/notifications.ts";
 import { listNotifications } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
@@ -10,12 +14,6 @@ import { context } from "../support/test-server.ts";
 
 function fetchConversationPage(user, query = {}) {
   return getSuccessBody(user.client.get("/conversations").query(query));
-}
-
-function markChatRead(user, job, sequence) {
-  return getSuccessBody(
-    user.client.post(`/jobs/${job.id}/messages/read`).send({ sequence }),
-  );
 }
 
 describe("GET /conversations", () => {
@@ -98,6 +96,21 @@ describe("the unread message count", () => {
     expect(await fetchUnreadCounts(operator)).toMatchObject({
       messageCount: 3,
     });
+  });
+
+  it("is listed for each chat that has unread messages", async () => {
+    const { job, operator, mechanic } = await createMatchedBudgetJob();
+    const { job: readJob } = await createMatchedBudgetJob({
+      operator,
+      mechanic,
+    });
+    await sendMessages(mechanic, job, 2);
+    await sendMessage(mechanic, readJob);
+    await markChatRead(operator, readJob);
+
+    const { unreadChats } = await fetchUnreadCounts(operator);
+
+    expect(unreadChats).toEqual([{ jobId: job.id, unreadCount: 2 }]);
   });
 
   it("is unchanged by the user's own message", async () => {

@@ -53,6 +53,8 @@ describe("GET /jobs/{id}/messages", () => {
     expect(await fetchMessagePage(operator, job)).toEqual({
       items: [],
       nextCursor: null,
+      readSequence: 0,
+      otherPartyReadSequence: 0,
     });
   });
 

@@ -30,6 +30,7 @@ describe("message:send", () => {
       sequence: 1,
       text: MESSAGE_TEXT,
       photoKey: null,
+      writtenAt: acknowledgement.data.sentAt,
       sentAt: expect.any(String),
     });
   });

@@ -76,6 +76,12 @@ export const BODY_FACTORIES = {
   updateLocation: createPosition,
   "location:update": ({ job }) => ({ jobId: job.id, ...createPosition() }),
   "message:send": ({ job }) => createMessagePacket(job, { photoKey: null }),
+  sendMessage: () => ({
+    clientId: randomUUID(),
+    text: reason,
+    photoKey: null,
+    writtenAt: new Date().toISOString(),
+  }),
   markChatRead: () => ({ sequence: 1 }),
 
   payJob: () => createPaymentRequest(),

@@ -67,6 +67,7 @@ export const SCENARIO_FACTORIES = {
   updateLocation: createJobWithLocationSharing,
   "location:update": createJobWithLocationSharing,
   "message:send": createMatchedBudgetJob,
+  sendMessage: createMatchedBudgetJob,
   listMessages: scenarios.createChat,
   markChatRead: scenarios.createChat,
   listConversations: scenarios.createChat,

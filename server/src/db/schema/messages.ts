@@ -13,6 +13,9 @@ import { createTimestampColumn } from "../columns.ts";
 import { jobs } from "./jobs.ts";
 import { users } from "./users.ts";
 
+/** The maximum of PostgreSQL's integer type. */
+export const MAX_SEQUENCE = 2 ** 31 - 1;
+
 export const messages = pgTable(
   "messages",
   {
@@ -29,6 +32,7 @@ export const messages = pgTable(
     sequence: integer().notNull(),
     text: text(),
     photoKey: uuid(),
+    writtenAt: createTimestampColumn().notNull(),
     sentAt: createTimestampColumn().notNull(),
   },
   (table) => [
@@ -79,3 +83,5 @@ export const conversations = pgTable(
       .where(sql`${table.lastReadSequence} < ${table.lastSequence}`),
   ],
 );
+
+export type ConversationRow = typeof conversations.$inferSelect;

@@ -43,7 +43,13 @@ export const notificationPageSchema = createPageSchema(
 );
 
 export const unreadCountsSchema = z
-  .object({ notificationCount: z.int(), messageCount: z.int() })
+  .object({
+    notificationCount: z.int(),
+    messageCount: z.int(),
+    unreadChats: z
+      .array(z.object({ jobId: z.string(), unreadCount: z.int() }))
+      .describe("Each job whose chat has unread messages"),
+  })
   .meta({ id: "UnreadCounts" });
 
 export type UnreadCounts = z.output<typeof unreadCountsSchema>;

@@ -1,31 +1,25 @@
-import { and, eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { runInTransaction } from "../../db/transaction.ts";
 import type { Actor } from "../../actor.ts";
+import type { ServerContext } from "../../context.ts";
+import {
+  MAX_SEQUENCE,
+  type ConversationRow,
+} from "../../db/schema/messages.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
+import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
 import { markMessageNotificationRead } from "../../services/notifications/message-notification.ts";
-import { assertChatAccess } from "./chat-access.ts";
-import { MAX_SEQUENCE } from "../../views/messages/schemas.ts";
-import { conversations } from "../../db/schema/messages.ts";
+import { advanceReadPosition } from "./conversations.ts";
 
-const advanceReadSequenceQuery = definePreparedQuery((db) =>
-  db
-    .update(conversations)
-    .set({
-      lastReadSequence: sql`greatest(
-        ${conversations.lastReadSequence},
-        least(${conversations.lastSequence}, ${sql.placeholder("sequence")})
-      )`,
-    })
-    .where(
-      and(
-        eq(conversations.jobId, sql.placeholder("jobId")),
-        eq(conversations.userId, sql.placeholder("userId")),
-      ),
-    )
-    .returning()
-    .prepare("advance_read_sequence"),
-);
+async function emitReadPosition(
+  { db, emitAfterCommit }: Transaction,
+  { jobId, userId, lastReadSequence }: ConversationRow,
+): Promise<void> {
+  emitAfterCommit(await listParticipantIds(db, jobId), "message:read", {
+    jobId,
+    readerId: userId,
+    sequence: lastReadSequence,
+  });
+}
 
 export function markChatRead(
   context: ServerContext,
@@ -34,16 +28,21 @@ export function markChatRead(
   sequence: number = MAX_SEQUENCE,
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await assertChatAccess(transaction.db, jobId, reader);
+    const { db } = transaction;
+    await getJobAsParty(db, jobId, reader);
 
-    const [conversation] = await advanceReadSequenceQuery(
-      transaction.db,
-    ).execute({ jobId, userId: reader.id, sequence });
+    const conversation = await advanceReadPosition(
+      db,
+      jobId,
+      reader.id,
+      sequence,
+    );
+    if (!conversation) {
+      return;
+    }
 
-    if (
-      conversation &&
-      conversation.lastReadSequence === conversation.lastSequence
-    ) {
+    await emitReadPosition(transaction, conversation);
+    if (conversation.lastReadSequence === conversation.lastSequence) {
       await markMessageNotificationRead(transaction, reader.id, jobId);
     }
   });

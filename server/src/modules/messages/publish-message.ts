@@ -1,37 +1,34 @@
-import type { Transaction } from "../../db/transaction.ts";
-import { createExcerpt } from "../../utils/format.ts";
-import { isJobParty } from "../../domain/jobs/job-access.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import type { Chat } from "./chat-access.ts";
-import { messageSchema } from "../../views/messages/schemas.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
 import type { MessageRow } from "../../db/schema/messages.ts";
+import type { UserRow } from "../../db/schema/users.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { createExcerpt } from "../../utils/format.ts";
 
-/** Emits `message:new` to the parties and notifies the recipient. `chat` is the sender's view. */
-export async function publishMessage(
-  transaction: Transaction,
-  chat: Chat,
+export async function emitMessage(
+  { db, emitAfterCommit }: Transaction,
   message: MessageRow,
 ): Promise<void> {
-  const { job, mechanicStatus, actorName, otherParty } = chat;
-  const event = messageSchema.parse(message);
+  const participantIds = await listParticipantIds(db, message.jobId);
+  emitAfterCommit(participantIds, "message:new", message);
+}
 
-  if (!isJobParty(job, mechanicStatus, otherParty)) {
-    transaction.emitAfterCommit([message.senderId], "message:new", event);
-    return;
-  }
+export async function notifyRecipients(
+  transaction: Transaction,
+  job: JobRow,
+  sender: UserRow,
+  message: MessageRow,
+): Promise<void> {
+  const participantIds = await listParticipantIds(transaction.db, job.id);
+  const recipientIds = participantIds.filter((userId) => userId !== sender.id);
 
-  transaction.emitAfterCommit(
-    [message.senderId, otherParty.id],
-    "message:new",
-    event,
-  );
-
-  await notifyUsers(transaction, [otherParty.id], {
+  await notifyUsers(transaction, recipientIds, {
     type: "message",
     jobId: job.id,
-    sourceUserId: message.senderId,
-    title: `${actorName}: ${formatJobLabel(job)}`,
+    sourceUserId: sender.id,
+    title: `${sender.displayName}: ${formatJobLabel(job)}`,
     body: message.text === null ? "Sent a photo" : createExcerpt(message.text),
   });
 }

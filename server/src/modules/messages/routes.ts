@@ -1,15 +1,20 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { listMessages } from "./list-messages.ts";
+import { listMessages } from "../../views/messages/list-messages.ts";
 import { markChatRead } from "./mark-chat-read.ts";
-import { listConversations } from "../../views/messages/queries.ts";
+import { listConversations } from "../../views/messages/list-conversations.ts";
 import {
   conversationPageSchema,
-  markChatReadSchema,
-  messageListQuerySchema,
   messagePageSchema,
+  messageSchema,
 } from "../../views/messages/schemas.ts";
+import {
+  markChatReadSchema,
+  messageBodySchema,
+  messageListQuerySchema,
+} from "./schemas.ts";
+import { sendMessage } from "./send-message.ts";
 
 export const messageRoutes = [
   defineRoute({
@@ -22,6 +27,19 @@ export const messageRoutes = [
     response: messagePageSchema,
     handle: ({ context, user, params, query }) =>
       listMessages(context.db, user, params.id, query),
+  }),
+
+  defineRoute({
+    operationId: "sendMessage",
+    summary: "Send a message, as message:send does and with the same clientId",
+    method: "post",
+    path: "/jobs/{id}/messages",
+    roles: ["operator", "mechanic"],
+    request: { params: idParamsSchema, body: messageBodySchema },
+    status: 201,
+    response: messageSchema,
+    handle: ({ context, user, params, body }) =>
+      sendMessage(context, user, { jobId: params.id, ...body }),
   }),
 
   defineRoute({

@@ -1,90 +1,92 @@
-import { and, eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
-import { createIdempotently, hashRequest } from "../../utils/idempotency.ts";
+import { and, eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
-import { isChatWritable } from "../../domain/jobs/chat-window.ts";
+import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import {
+  createRequestKey,
+  findRepeatedRowId,
+  type RequestKey,
+} from "../../db/idempotency.ts";
+import { messages } from "../../db/schema/messages.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
-import { lockChat } from "./chat-access.ts";
-import { publishMessage } from "./publish-message.ts";
-import type {
-  Message,
-  SendMessageInput,
-} from "../../views/messages/schemas.ts";
-import { storeMessage } from "./store-message.ts";
-import { messages, type MessageRow } from "../../db/schema/messages.ts";
+import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { getMessage } from "../../views/messages/get-message.ts";
+import type { Message } from "../../views/messages/schemas.ts";
+import { advanceConversations, markOwnMessageRead } from "./conversations.ts";
+import { insertMessage } from "./insert-message.ts";
+import { emitMessage, notifyRecipients } from "./publish-message.ts";
+import type { SendMessageInput } from "./schemas.ts";
 
-const storedMessageQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(messages)
-    .where(
-      and(
-        eq(messages.senderId, sql.placeholder("senderId")),
-        eq(messages.jobId, sql.placeholder("jobId")),
-        eq(messages.clientId, sql.placeholder("clientId")),
-      ),
-    )
-    .prepare("find_message_by_client_id"),
-);
+/** Omits `writtenAt`, which a phone can correct between two copies of a message. */
+function createMessageKey({
+  jobId,
+  clientId,
+  text,
+  photoKey,
+}: SendMessageInput): RequestKey {
+  return createRequestKey(clientId, { jobId, clientId, text, photoKey });
+}
 
-function createMessage(
-  context: ServerContext,
+function findRepeatedMessageId(
+  db: Database,
   sender: Actor,
-  input: SendMessageInput,
-  requestHash: string,
-): Promise<MessageRow> {
-  return runInTransaction(context, async (transaction) => {
-    const { db, client, now } = transaction;
-
-    const chat = await lockChat(db, input.jobId, sender);
-    if (!isChatWritable(chat.job, chat.hasDeletedParty, now)) {
-      throw createConflictError(
-        "chat_read_only",
-        "This chat is closed to new messages",
-        `chat of job ${input.jobId} is read-only in status ${chat.job.status}`,
-      );
-    }
-
-    await context.rateLimiter.consumeQuota(
-      "messagesPerUser",
-      sender.id,
-      client,
-    );
-
-    const message = await storeMessage(
-      db,
-      { senderId: sender.id, requestHash, sentAt: now, ...input },
-      chat.otherParty.id,
-    );
-    if (message.photoKey !== null) {
-      await attachPhotos(db, {
-        uploaderId: sender.id,
-        photoKeys: [message.photoKey],
-        purpose: "message",
-        field: "photoKey",
-      });
-    }
-
-    await publishMessage(transaction, chat, message);
-    return message;
-  });
+  jobId: string,
+  requestKey: RequestKey,
+): Promise<string | undefined> {
+  const scope = and(
+    eq(messages.senderId, sender.id),
+    eq(messages.jobId, jobId),
+  );
+  return findRepeatedRowId(db, messages, scope, requestKey);
 }
 
 /** A repeat returns the stored message, even over the rate limit or after the chat has closed. */
-export function sendMessage(
+export async function sendMessage(
   context: ServerContext,
-  sender: Actor,
+  actor: Actor,
   input: SendMessageInput,
 ): Promise<Message> {
-  const requestHash = hashRequest(input);
+  const requestKey = createMessageKey(input);
 
-  return createIdempotently(
-    requestHash,
-    () => createMessage(context, sender, input, requestHash),
-    () =>
-      storedMessageQuery(context.db).execute({ senderId: sender.id, ...input }),
-  );
+  return runInTransaction(context, async (transaction) => {
+    const { db, client, now } = transaction;
+    const sender = await lockActiveUser(db, actor.id);
+    const job = await lockJobAsParty(db, input.jobId, actor);
+
+    const repeatedId = await findRepeatedMessageId(
+      db,
+      actor,
+      job.id,
+      requestKey,
+    );
+    if (repeatedId !== undefined) {
+      return getMessage(db, repeatedId);
+    }
+
+    assertActionAllowed("send_message", job, actor, now);
+    await context.rateLimiter.consumeQuota("messagesPerUser", actor.id, client);
+
+    const message = await insertMessage(
+      transaction,
+      job,
+      actor,
+      input,
+      requestKey,
+    );
+    await attachPhotos(db, {
+      uploaderId: actor.id,
+      photoKeys: message.photoKey === null ? [] : [message.photoKey],
+      purpose: "message",
+      field: "photoKey",
+    });
+    await advanceConversations(db, job, message);
+    await markOwnMessageRead(db, message);
+
+    await emitMessage(transaction, message);
+    await notifyRecipients(transaction, job, sender, message);
+    return message;
+  });
 }

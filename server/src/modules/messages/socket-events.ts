@@ -1,8 +1,6 @@
 import { defineSocketEvent } from "../../realtime/define-socket-event.ts";
-import {
-  messageSchema,
-  sendMessageSchema,
-} from "../../views/messages/schemas.ts";
+import { messageSchema } from "../../views/messages/schemas.ts";
+import { sendMessageSchema } from "./schemas.ts";
 import { sendMessage } from "./send-message.ts";
 
 export const messageSocketEvents = [

@@ -1,31 +1,6 @@
 import { z } from "zod";
-import { createPageSchema, pageQuerySchema } from "../../db/pagination.ts";
-import {
-  allowBlank,
-  clientIdSchema,
-  createTextSchema,
-  idSchema,
-} from "../../http/field-schemas.ts";
-import { LIMITS } from "../../limits.ts";
+import { createPageSchema } from "../../db/pagination.ts";
 import { jobStatusSchema } from "../../domain/jobs/schemas.ts";
-
-/** The maximum of PostgreSQL's integer type. */
-export const MAX_SEQUENCE = 2 ** 31 - 1;
-
-export const sendMessageSchema = z
-  .object({
-    jobId: idSchema,
-    clientId: clientIdSchema,
-    text: allowBlank(createTextSchema(LIMITS.messageLength)).default(null),
-    photoKey: idSchema.nullable().default(null),
-  })
-  .refine(({ text, photoKey }) => text !== null || photoKey !== null, {
-    path: ["text"],
-    error: "Write a message or add a photo",
-  })
-  .meta({ id: "SendMessageRequest", description: "Payload of message:send" });
-
-export type SendMessageInput = z.output<typeof sendMessageSchema>;
 
 export const messageSchema = z
   .object({
@@ -38,7 +13,10 @@ export const messageSchema = z
       .describe("Orders the messages of a job. It can have gaps"),
     text: z.string().nullable(),
     photoKey: z.string().nullable(),
-    sentAt: z.date(),
+    writtenAt: z
+      .date()
+      .describe("When its sender wrote it, by their clock. Never after sentAt"),
+    sentAt: z.date().describe("When the server stored it"),
   })
   .meta({
     id: "Message",
@@ -48,39 +26,28 @@ export const messageSchema = z
 
 export type Message = z.output<typeof messageSchema>;
 
-export const messagePageSchema = createPageSchema("MessagePage", messageSchema);
-
-export const messageListQuerySchema = pageQuerySchema.extend({
-  cursor: z
-    .string()
-    .regex(/^\d{1,9}$/, "Use the nextCursor of the previous page")
-    .transform(Number)
-    .optional(),
-  afterSequence: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(MAX_SEQUENCE)
-    .optional()
-    .describe(
-      "Lists only later messages, oldest first. Repeat it with each cursor",
-    ),
-});
-
-export type MessageListQuery = z.output<typeof messageListQuerySchema>;
-
-export const markChatReadSchema = z
+export const messagePageSchema = z
   .object({
-    sequence: z
+    items: z.array(messageSchema),
+    nextCursor: z.string().nullable(),
+    readSequence: z
       .int()
-      .min(0)
-      .max(MAX_SEQUENCE)
-      .optional()
-      .describe(
-        "The highest sequence that the user has seen. Defaults to the latest",
-      ),
+      .describe("The highest sequence that the caller has read, or 0"),
+    otherPartyReadSequence: z
+      .int()
+      .describe("The highest sequence that the other party has read, or 0"),
   })
-  .meta({ id: "MarkChatReadRequest" });
+  .meta({ id: "MessagePage" });
+
+export type MessagePage = z.output<typeof messagePageSchema>;
+
+export const messageReadEventSchema = z
+  .object({
+    jobId: z.string(),
+    readerId: z.string(),
+    sequence: z.int().describe("The highest sequence that the reader has read"),
+  })
+  .meta({ id: "MessageReadEvent", description: "Payload of message:read" });
 
 const conversationSchema = z
   .object({

@@ -10,7 +10,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { countUnreadMessages } from "../messages/queries.ts";
+import { listUnreadChats } from "../messages/unread-chats.ts";
 import { isVisibleToRecipient } from "../../services/notifications/queries.ts";
 import type {
   InboxNotification,
@@ -59,9 +59,14 @@ export async function getUnreadCounts(
   db: Database,
   userId: string,
 ): Promise<UnreadCounts> {
-  const [rows, messageCount] = await Promise.all([
+  const [rows, unreadChats] = await Promise.all([
     unreadCountQuery(db).execute({ userId }),
-    countUnreadMessages(db, userId),
+    listUnreadChats(db, userId),
   ]);
-  return { ...getFirstRow(rows), messageCount };
+  const messageCount = unreadChats.reduce(
+    (total, chat) => total + chat.unreadCount,
+    0,
+  );
+
+  return { ...getFirstRow(rows), messageCount, unreadChats };
 }
