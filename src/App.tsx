@@ -1,6 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { AppProviders } from "./AppProviders";
+import { DoubleTapGuard } from "./components/ui";
 import type { DeviceAdapters } from "./device/device-adapters";
 import { RootNavigator } from "./navigators/RootNavigator";
 import { ErrorBoundary } from "./screens/launch/ErrorBoundary";
@@ -22,6 +23,7 @@ export function App({ deviceAdapters, children }: AppProps): ReactElement {
         </ErrorBoundary>
         {children}
       </LaunchLoader>
+      <DoubleTapGuard />
     </AppProviders>
   );
 }

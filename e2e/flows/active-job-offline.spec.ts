@@ -7,6 +7,7 @@ import {
 } from "../factories/jobs";
 import { waitForEmptyOutbox, waitForSavedCache } from "../support/chat-actions";
 import { expect, test } from "../support/fixtures";
+import { markJobDone } from "../support/mechanic-actions";
 import {
   disconnectNetwork,
   fillField,
@@ -28,7 +29,7 @@ async function tapThroughToDone(page) {
   await tapButton(page, "On the way");
   await tapButton(page, "Working");
   await fillField(page, "Work Summary", WORK_SUMMARY);
-  await tapButton(page, "Done");
+  await markJobDone(page);
   await expect(findText(page, "Work finished")).toBeVisible();
 }
 

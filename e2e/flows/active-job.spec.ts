@@ -5,6 +5,7 @@ import {
   WORK_SUMMARY,
 } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
+import { markJobDone } from "../support/mechanic-actions";
 import {
   fillField,
   findButton,
@@ -36,7 +37,7 @@ test("the operator's screen follows each status live", async ({
 
   await fillField(mechanicPage, "Work Summary", WORK_SUMMARY);
   await mechanicPage.getByRole("radio", { name: "Needs parts" }).click();
-  await tapButton(mechanicPage, "Done");
+  await markJobDone(mechanicPage);
   await expect(findTimelineStep(operatorPage, "Done")).toBeVisible();
   await expect(findText(operatorPage, "Needs parts")).toBeVisible();
 });

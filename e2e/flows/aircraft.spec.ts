@@ -97,6 +97,23 @@ test("a removed aircraft leaves the list", async ({ server, openApp }) => {
   await expect(findText(page, "No aircraft yet")).toBeVisible();
 });
 
+test("removing one of five aircraft keeps the other four", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  for (const tailNumber of ["N1AB", "N2AB", "N3AB", "N4AB", "N5AB"]) {
+    await operator.api.post("/aircraft", { tailNumber });
+  }
+  const page = await openApp(operator, "/aircraft");
+  await tapButton(page, /^N3AB/);
+
+  await selectMenuItem(page, "Remove aircraft");
+  await tapButton(page, "Remove");
+
+  await expect(findButton(page, /^N\dAB/)).toHaveCount(4);
+});
+
 test("an aircraft shows its own jobs and what was paid for them", async ({
   server,
   openApp,

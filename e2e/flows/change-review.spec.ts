@@ -1,5 +1,6 @@
 import { createHiredJobInStatus } from "../factories/hiring";
 import { createMatchedBudgetJob, requestChange } from "../factories/jobs";
+import { approveChange } from "../support/change-request-actions";
 import { expect, test } from "../support/fixtures";
 import {
   findButton,
@@ -46,7 +47,7 @@ test("approving a change raises the total", async ({ server, openApp }) => {
   const { job, operator } = await createJobWithPendingChange(server);
   const page = await openApp(operator, `/jobs/${job.id}/change-requests`);
 
-  await tapButton(page, "Approve");
+  await approveChange(page);
 
   await expect(findButton(page, /^Pay .*\$850\.00/)).toBeEnabled();
 });

@@ -1,7 +1,7 @@
 import { createDispatcher } from "../factories/accounts";
 import { WORK_SUMMARY } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
-import { fillApplication } from "../support/mechanic-actions";
+import { fillApplication, markJobDone } from "../support/mechanic-actions";
 import { fillField, findText, tapButton } from "../support/page-actions";
 import { payByCard } from "../support/payment-actions";
 import { fillBudgetJob, tapPost } from "../support/post-job-actions";
@@ -44,7 +44,7 @@ async function finishJob(mechanicPage) {
   await tapButton(mechanicPage, "On the way");
   await tapButton(mechanicPage, "Working");
   await fillField(mechanicPage, "Work Summary", WORK_SUMMARY);
-  await tapButton(mechanicPage, "Done");
+  await markJobDone(mechanicPage);
 }
 
 test("a new operator pays a new mechanic for a repair", async ({

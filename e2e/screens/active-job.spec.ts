@@ -49,6 +49,10 @@ test("from matched to done", async ({ server, openApp }) => {
   await captureScreen(page, "active-job/working");
 
   await tapButton(page, "Done");
+  await expect(findButton(page, "Not yet")).toBeVisible();
+  await captureScreen(page, "active-job/confirm-done");
+
+  await tapButton(page, "Finish as Repaired");
   await expect(findButton(page, "Job Summary")).toBeEnabled();
   await captureScreen(page, "active-job/done");
 

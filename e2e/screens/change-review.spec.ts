@@ -4,6 +4,7 @@ import {
 } from "../factories/hiring";
 import { createMatchedBudgetJob, requestChange } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
+import { approveChange } from "../support/change-request-actions";
 import { expect, test } from "../support/fixtures";
 import {
   disconnectNetwork,
@@ -35,6 +36,10 @@ test("the operator's review, and both parties' history", async ({
   await captureScreen(page, "change-review/review");
 
   await tapButton(page, "Approve");
+  await expect(findText(page, "Approve $275.00 more?")).toBeVisible();
+  await captureScreen(page, "change-review/confirm");
+
+  await tapButton(page, "Approve $275.00");
   await tapButton(page, /^Change Requests 2 requests decided/);
   await expect(findText(page, "Approved")).toBeVisible();
   await captureScreen(page, "change-review/operator-history");
@@ -62,7 +67,7 @@ test("a budget job: empty, in review and offline", async ({
   await captureScreen(page, "change-review/budget");
 
   await disconnectNetwork(page);
-  await tapButton(page, "Approve");
+  await approveChange(page);
   await expect(findButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "change-review/offline");
 });

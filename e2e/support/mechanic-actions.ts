@@ -40,3 +40,9 @@ export async function fillPayoutAccount(page, values = {}) {
   await fillField(page, "Routing number", account.routingNumber);
   await fillField(page, "Account number", account.accountNumber);
 }
+
+/** The work summary must be filled in. */
+export async function markJobDone(page) {
+  await tapButton(page, "Done");
+  await tapButton(page, /^Finish as /);
+}

@@ -5,8 +5,7 @@ import {
   type ReactNode,
   type Ref,
 } from "react";
-import { Modal, StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet } from "react-native";
 import type { Airport } from "../../api/generated";
 import { textColors } from "../../theme";
 import {
@@ -16,6 +15,7 @@ import {
   FieldMessage,
   Icon,
   ListRow,
+  ModalWindow,
   SectionLabel,
   Text,
 } from "../ui";
@@ -44,7 +44,6 @@ export function AirportField({
   error,
   children,
 }: AirportFieldProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   useImperativeHandle(ref, () => ({ focus: () => setIsSearchOpen(true) }));
@@ -98,11 +97,9 @@ export function AirportField({
         </>
       )}
 
-      <Modal
+      <ModalWindow
         visible={isSearchOpen}
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType={isMotionReduced ? "none" : "slide"}
+        animationType="slide"
         onRequestClose={() => setIsSearchOpen(false)}
       >
         <AirportSearch
@@ -111,7 +108,7 @@ export function AirportField({
           onSelect={selectAirport}
           onClose={() => setIsSearchOpen(false)}
         />
-      </Modal>
+      </ModalWindow>
     </Column>
   );
 }

@@ -68,6 +68,8 @@ export function Button({
 
   return (
     <Touchable
+      // A touch that began under another label must not run this label's action.
+      key={label}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy}

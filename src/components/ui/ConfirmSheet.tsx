@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Button } from "./Button";
 import { Sheet, type SheetProps } from "./Sheet";
 import { Text } from "./Text";
-import { TextButton } from "./TextButton";
 
 export interface ConfirmSheetProps extends SheetProps {
   message: string;
@@ -33,9 +32,9 @@ export function ConfirmSheet({
         isBusy={isBusy}
         onPress={onConfirm}
       />
-      <TextButton
+      <Button
         label={dismissLabel}
-        color="primary"
+        variant="secondary"
         onPress={sheetProps.onClose}
       />
     </Sheet>

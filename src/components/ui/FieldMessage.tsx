@@ -1,11 +1,12 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Icon } from "./Icon";
 import { Row } from "./layout";
+import { useScrollIntoView } from "./scroll-into-view";
 import { Text } from "./Text";
 
-/** The line under a field: its error or, with no error, its hint. */
+/** The line under a field: its error, which scrolls into view, or its hint. */
 export function FieldMessage({
   error,
   hint,
@@ -13,11 +14,18 @@ export function FieldMessage({
   error?: string;
   hint?: string;
 }): ReactElement | null {
+  const { viewRef, scrollIntoView } = useScrollIntoView();
   useAnnouncement(error);
+
+  useEffect(() => {
+    if (error !== undefined) {
+      scrollIntoView();
+    }
+  }, [error, scrollIntoView]);
 
   if (error !== undefined) {
     return (
-      <Row role="alert" gap="xs" align="flex-start">
+      <Row ref={viewRef} role="alert" gap="xs" align="flex-start">
         <Icon name="alert-circle" size={17} color="danger" />
         <Text variant="smallStrong" color="danger" style={styles.error}>
           {error}

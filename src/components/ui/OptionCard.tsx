@@ -4,6 +4,7 @@ import { applyOpacity, colors, radii, spacing } from "../../theme";
 import { Icon } from "./Icon";
 import { Column } from "./layout";
 import { ListRow, type ListRowContent } from "./ListRow";
+import { useScrollIntoView } from "./scroll-into-view";
 import { Touchable } from "./Touchable";
 
 interface OptionCardProps extends ListRowContent {
@@ -20,6 +21,13 @@ export function OptionCard({
   children,
   ...content
 }: OptionCardProps): ReactElement {
+  const { viewRef, scrollIntoView } = useScrollIntoView();
+
+  function selectOption(): void {
+    onSelect();
+    scrollIntoView();
+  }
+
   const indicator = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="accent" />
   ) : (
@@ -27,11 +35,14 @@ export function OptionCard({
   );
 
   return (
-    <View style={[styles.card, isSelected && styles.selectedCard]}>
+    <View
+      ref={viewRef}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        onPress={() => onSelect()}
+        onPress={selectOption}
         style={styles.control}
       >
         <ListRow {...content} trailing={indicator} />

@@ -1,12 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { animation, colors, radii, spacing } from "../../theme";
+import { useGuardedPress } from "./double-tap-guard";
 import { IconButton } from "./IconButton";
-import { Row } from "./layout";
+import { Column, Row } from "./layout";
+import { ModalWindow } from "./ModalWindow";
+import { ScrollIntoViewContext } from "./scroll-into-view";
 import { Text } from "./Text";
+import { useFieldScroller } from "./useFieldScroller";
 
 const SLIDE_IN_ANIMATION = {
   animationName: { from: { transform: [{ translateY: 80 }] } },
@@ -23,6 +27,31 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+function SheetContent({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { scrollViewProps, contentRef, scrollIntoView } =
+    useFieldScroller(scrollViewRef);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+    >
+      <Column
+        ref={contentRef}
+        style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <ScrollIntoViewContext value={scrollIntoView}>
+          {children}
+        </ScrollIntoViewContext>
+      </Column>
+    </ScrollView>
+  );
+}
+
 export function Sheet({
   isOpen,
   title,
@@ -32,14 +61,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const backdropHandlers = useGuardedPress(onClose);
 
   return (
-    <Modal
+    <ModalWindow
       visible={isOpen}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
+      animationType="fade"
       onRequestClose={onClose}
       onDismiss={onDismissed}
     >
@@ -52,8 +80,8 @@ export function Sheet({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
           style={StyleSheet.absoluteFill}
+          {...backdropHandlers}
         />
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -70,19 +98,10 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -106,9 +125,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-  },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import {
   colors,
   dimensions,
@@ -13,6 +20,7 @@ import {
 import { FieldMessage } from "./FieldMessage";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./layout";
+import { useScrollIntoView } from "./scroll-into-view";
 import { Text } from "./Text";
 
 export interface TextInputFieldProps extends Omit<TextInputProps, "style"> {
@@ -42,12 +50,25 @@ export function TextInputField({
   ...inputProps
 }: TextInputFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const { viewRef, scrollIntoView } = useScrollIntoView();
+
+  // The system keeps only the caret visible, not the message under the field.
+  useEffect(() => {
+    if (isFocused) {
+      scrollIntoView();
+      const subscription = KeyboardEvents.addListener(
+        "keyboardDidShow",
+        scrollIntoView,
+      );
+      return () => subscription.remove();
+    }
+  }, [isFocused, error, hint, scrollIntoView]);
 
   // A line height shifts the text of a single-line input off center on iOS.
   const { fontFamily, fontSize } = textVariants[textVariant];
 
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       {!isLabelHidden && (
         <Text variant="label" color="secondary" aria-hidden>
           {label}

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { spacing, type Spacing } from "../../theme";
 
 export interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Spacing | "none";
   align?: ViewStyle["alignItems"];
   justify?: ViewStyle["justifyContent"];

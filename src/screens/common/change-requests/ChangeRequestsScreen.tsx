@@ -62,7 +62,11 @@ export function ChangeRequestsScreen({
           />
         }
         footer={
-          <DecisionButtons key={pendingRequest.id} request={pendingRequest} />
+          <DecisionButtons
+            key={pendingRequest.id}
+            job={job}
+            request={pendingRequest}
+          />
         }
       >
         <ScrollContent onRefresh={refetchQueries}>

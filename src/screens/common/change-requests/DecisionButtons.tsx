@@ -4,18 +4,23 @@ import {
   useDecideChange,
   type ChangeDecision,
 } from "../../../api/change-requests";
-import type { ChangeRequest } from "../../../api/generated";
+import type { ChangeRequest, Job } from "../../../api/generated";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Button, ButtonRow } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { ApprovalSheet } from "./ApprovalSheet";
 
 export function DecisionButtons({
+  job,
   request,
 }: {
+  job: Job;
   request: ChangeRequest;
 }): ReactElement {
   const navigation = useNavigation();
   const decideChange = useDecideChange(request, returnToJob);
   const { variables: lastDecision, isPending } = decideChange;
+  const approvalSheet = useSheet();
 
   function returnToJob(): void {
     if (navigation.isFocused()) {
@@ -49,9 +54,15 @@ export function DecisionButtons({
           fill
           isBusy={isSending("approve")}
           disabled={isSending("decline")}
-          onPress={() => decideChange.mutate("approve")}
+          onPress={approvalSheet.openSheet}
         />
       </ButtonRow>
+      <ApprovalSheet
+        {...approvalSheet.sheetProps}
+        job={job}
+        request={request}
+        onApprove={() => decideChange.mutate("approve")}
+      />
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import type { Job } from "../../../api/generated";
 import { REPAIR_OUTCOME_APPEARANCE } from "../../../components/job/job-labels";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Button, Text, type IconName } from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
 import type { StatusChange } from "../../../outbox/outbox-entry";
 import { enqueueEntry } from "../../../outbox/outbox-store";
+import { DoneSheet } from "./DoneSheet";
 import type { WorkSummaryForm } from "./useWorkSummaryForm";
-
-/** The next status's button appears under the finger, and a status change cannot be undone. */
-const DOUBLE_TAP_GUARD_MS = 800;
 
 const MAIN_ACTIONS = [
   "mark_en_route",
@@ -49,23 +48,19 @@ export function ActiveJobFooter({
     control: workSummaryForm.control,
     name: "repairOutcome",
   });
+  const doneSheet = useSheet();
   const {
     mutate: changeStatus,
-    reset,
     isPending,
-    isSuccess,
     error,
   } = useMutation({
     mutationFn: (change: StatusChange) =>
       enqueueEntry(jobId, { type: "status", change }),
   });
 
-  useEffect(() => {
-    if (isSuccess) {
-      const timer = setTimeout(reset, DOUBLE_TAP_GUARD_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isSuccess, reset]);
+  const markDone = workSummaryForm.handleSubmit((values) =>
+    changeStatus({ status: "done", ...values }),
+  );
 
   const contentByAction: Record<MainAction, FooterContent> = {
     mark_en_route: {
@@ -84,9 +79,7 @@ export function ActiveJobFooter({
       prompt: `Finished? Outcome: ${REPAIR_OUTCOME_APPEARANCE[repairOutcome].label}`,
       label: "Done",
       icon: "checkmark-circle",
-      onPress: workSummaryForm.handleSubmit((values) =>
-        changeStatus({ status: "done", ...values }),
-      ),
+      onPress: workSummaryForm.handleSubmit(doneSheet.openSheet),
     },
     view_summary: {
       label: "Job Summary",
@@ -104,7 +97,14 @@ export function ActiveJobFooter({
           {prompt}
         </Text>
       )}
-      <Button {...buttonProps} isBusy={isPending || isSuccess} />
+      <Button {...buttonProps} isBusy={isPending} />
+      {action === "mark_done" && (
+        <DoneSheet
+          {...doneSheet.sheetProps}
+          repairOutcome={repairOutcome}
+          onDone={markDone}
+        />
+      )}
     </>
   );
 }

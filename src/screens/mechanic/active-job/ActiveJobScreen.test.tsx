@@ -37,15 +37,15 @@ it("shows a tapped status as waiting to send", async () => {
   expect(screen.getByText("Waiting to send")).toBeOnTheScreen();
 });
 
-it("advances one status on a double tap", async () => {
-  jest.useFakeTimers();
-  await renderActiveJob({ allowedActions: ["mark_en_route"] });
-  const mainButton = screen.getByRole("button", { name: "On the way" });
+it("asks before Done, naming the outcome", async () => {
+  await renderActiveJob({ status: "working", allowedActions: ["mark_done"] });
+  await userEvent.paste(screen.getByLabelText("Work Summary"), "Brushes worn.");
+  await userEvent.press(screen.getByRole("radio", { name: "Needs parts" }));
 
-  await userEvent.press(mainButton);
-  await userEvent.press(mainButton);
+  await userEvent.press(screen.getByRole("button", { name: "Done" }));
 
-  expect(listEntries()).toMatchObject([{ change: { status: "en_route" } }]);
+  expect(await screen.findByText("Finish as Needs parts?")).toBeOnTheScreen();
+  expect(listEntries()).toEqual([]);
 });
 
 it("refuses a work summary of only spaces", async () => {
