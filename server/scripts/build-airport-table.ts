@@ -1,109 +1,116 @@
 /**
- * Builds data/airports.json, which the server loads into its database and the app bundles.
+ * Builds data/airports.json, which the server loads into its database and the app bundles, from
+ * data/airports.csv (airportsdata) and data/ourairports.csv.
  *
- *   areas: [region, country, timeZone][]
- *   rows:  "icao|displayCode|faaCode|iata|formerIcao|formerIata|name|city|lat|lng|areaIndex"[]
+ *   groups: [region, timeZone, kind, sizeRank, otherRegion][]
+ *   rows:   "icao|displayCode|faaCode|iata|formerIcao|otherCodes|name|city|aliases|groupIndex"[]
  *
- * A code that equals `icao` is left empty. Rows are ordered by prominence, so a search can stop at its first matches.
+ * A code that equals `icao` is left empty, and a semicolon separates the items of a list. Rows are
+ * ordered by size, so a search can stop at its first matches.
+ *
+ * Only the server needs positions, so they go to data/airport-positions.json as { icao: [lat, lng] }.
  */
-import { readFile, writeFile } from "node:fs/promises";
-import { parse } from "csv-parse/sync";
-import { z } from "zod";
+import { writeFile } from "node:fs/promises";
+import { createAdditions } from "./airports/create-additions.ts";
+import {
+  DATA_DIRECTORY,
+  readAirportsData,
+  readOurAirportsExtract,
+} from "./airports/csv-files.ts";
+import { matchSources } from "./airports/match-sources.ts";
+import { mergeAirport, type MergedAirport } from "./airports/merge-airport.ts";
 
-const DATA_DIRECTORY = new URL("../data/", import.meta.url);
 const COORDINATE_DECIMALS = 4;
 
-const textFieldSchema = z.string().regex(/^[^|\n]*$/);
-const coordinateSchema = z.coerce
-  .number()
-  .transform((degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS)));
+async function mergeSources(): Promise<MergedAirport[]> {
+  const airports = await readAirportsData();
+  const { matches, additions } = matchSources(
+    airports,
+    await readOurAirportsExtract(),
+  );
+  const addedAirports = createAdditions(airports, additions);
 
-const sourceAirportSchema = z.object({
-  icao: textFieldSchema,
-  iata: textFieldSchema,
-  lid: textFieldSchema,
-  name: textFieldSchema,
-  city: textFieldSchema,
-  subd: textFieldSchema,
-  country: textFieldSchema,
-  tz: textFieldSchema,
-  lat: coordinateSchema,
-  lon: coordinateSchema,
-});
+  const allAirports = [...airports, ...addedAirports.keys()];
+  const currentCodes = new Set(allAirports.map(({ icao }) => icao));
 
-const formerCodesSchema = z.object({
-  icao: z.string(),
-  formerIcao: z.string(),
-  formerIata: z.string(),
-});
-
-type SourceAirport = z.output<typeof sourceAirportSchema>;
-
-async function readCsv<Row>(
-  fileName: string,
-  rowSchema: z.ZodType<Row>,
-): Promise<Row[]> {
-  const text = await readFile(new URL(fileName, DATA_DIRECTORY), "utf8");
-  return z
-    .array(rowSchema)
-    .parse(parse(text, { columns: true, bom: true, skip_empty_lines: true }));
+  return allAirports.map((airport) =>
+    mergeAirport(
+      airport,
+      matches.get(airport) ?? addedAirports.get(airport),
+      currentCodes,
+    ),
+  );
 }
 
-/** The source has no traffic figures, so prominence is estimated from codes and the name. */
-function estimateProminence(airport: SourceAirport): number {
-  const weights = [
-    airport.iata === "" ? 0 : 8,
-    airport.name.includes("International") ? 4 : 0,
-    /^[A-Z]{4}$/.test(airport.icao) ? 2 : 0,
-    airport.country === "US" ? 1 : 0,
+function calculateProminence(airport: MergedAirport): number {
+  return (
+    airport.sizeRank * 8 +
+    (airport.country === "US" ? 4 : 0) +
+    (airport.isInCity ? 2 : 0) +
+    (airport.name.includes("International") ? 1 : 0)
+  );
+}
+
+function formatGroup({
+  subd,
+  tz,
+  kind,
+  sizeRank,
+  otherRegion,
+}: MergedAirport): string {
+  return JSON.stringify([subd, tz, kind, sizeRank, otherRegion]);
+}
+
+function formatRow(airport: MergedAirport, groupIndex: number): string {
+  const omitIcao = (code: string): string =>
+    code === airport.icao ? "" : code;
+
+  const fields = [
+    airport.icao,
+    omitIcao(airport.displayCode),
+    omitIcao(airport.lid),
+    airport.iata,
+    airport.formerIcao,
+    airport.otherCodes.join(";"),
+    airport.name,
+    airport.city,
+    airport.aliases.join(";"),
+    groupIndex,
   ];
+  if (/[|\n]/.test(fields.join(""))) {
+    throw new Error(`a field of ${airport.icao} contains a separator`);
+  }
 
-  return weights.reduce((sum, weight) => sum + weight);
+  return fields.join("|");
 }
 
-function getAreaKey(airport: SourceAirport): string {
-  return [airport.subd, airport.country, airport.tz].join("|");
+function formatPosition({ lat, lon }: MergedAirport): number[] {
+  return [lat, lon].map((degrees) =>
+    Number(degrees.toFixed(COORDINATE_DECIMALS)),
+  );
 }
 
-const formerCodes = await readCsv(
-  "former-airport-codes.csv",
-  formerCodesSchema,
+const airports = (await mergeSources()).sort(
+  (left, right) => calculateProminence(right) - calculateProminence(left),
 );
-const airports = (await readCsv("airports.csv", sourceAirportSchema))
-  .filter((airport) => !airport.icao.startsWith("_"))
-  .sort((left, right) => estimateProminence(right) - estimateProminence(left));
 
-const areaKeys = [...new Set(airports.map(getAreaKey))];
-const areaIndexByKey = new Map(areaKeys.map((key, index) => [key, index]));
+const groups = [...new Set(airports.map(formatGroup))];
+const rows = airports.map((airport) =>
+  formatRow(airport, groups.indexOf(formatGroup(airport))),
+);
 
-const rows = airports.map((airport) => {
-  const { icao, lid, iata, name, city, lat, lon } = airport;
-  const former = formerCodes.find((codes) => codes.icao === icao);
-  const areaIndex = areaIndexByKey.get(getAreaKey(airport));
-
-  const faaCode = lid === icao ? "" : lid;
-
-  // The source gives a K prefix to US fields that have no official ICAO code. Their FAA codes contain a digit.
-  const displayCode = icao === `K${lid}` && /\d/.test(lid) ? lid : "";
-
-  return [
-    icao,
-    displayCode,
-    faaCode,
-    iata,
-    former?.formerIcao,
-    former?.formerIata,
-    name,
-    city,
-    lat,
-    lon,
-    areaIndex,
-  ].join("|");
-});
-
-const areas = areaKeys.map((key) => key.split("|"));
 await writeFile(
   new URL("airports.json", DATA_DIRECTORY),
-  `${JSON.stringify({ areas, rows })}\n`,
+  `{"groups":[${groups.join(",")}],"rows":${JSON.stringify(rows)}}\n`,
 );
+
+const positions = airports.map((airport) => [
+  airport.icao,
+  formatPosition(airport),
+]);
+await writeFile(
+  new URL("airport-positions.json", DATA_DIRECTORY),
+  `${JSON.stringify(Object.fromEntries(positions))}\n`,
+);
+
 console.log(`Wrote ${rows.length} airports.`);

@@ -1,16 +1,22 @@
 import type { Airport } from "../api/generated";
 
-type Area = [region: string, country: string, timeZone: string];
+type Group = [
+  region: string,
+  timeZone: string,
+  kind: Airport["kind"],
+  sizeRank: number,
+  otherRegion: string,
+];
 
 /** server/scripts/build-airport-table.ts defines the format. */
 export interface AirportTable {
-  areas: Area[];
+  groups: Group[];
   rows: string[];
 }
 
 export interface AirportRecord {
   airport: Airport;
-  /** ICAO, FAA, IATA, former ICAO and former IATA code. A missing one is empty. */
+  /** The ICAO, FAA and IATA codes, then former ones. A missing one is empty. */
   codes: string[];
 }
 
@@ -19,21 +25,27 @@ export function loadAirportTable(): AirportTable {
   return require("../../server/data/airports.json");
 }
 
-function getArea({ areas }: AirportTable, row: string): Area {
-  const area = areas[Number(row.slice(row.lastIndexOf("|") + 1))];
-  if (!area) {
-    throw new Error(`airport row "${row}" has an invalid areaIndex`);
+function getGroup({ groups }: AirportTable, row: string): Group {
+  const group = groups[Number(row.slice(row.lastIndexOf("|") + 1))];
+  if (!group) {
+    throw new Error(`airport row "${row}" has an invalid groupIndex`);
   }
 
-  return area;
+  return group;
 }
 
-/** The row's codes, name, city and region. It runs for every row, so it avoids the cost of `split`. */
-export function getSearchableText(table: AirportTable, row: string): string {
-  const lngOffset = row.lastIndexOf("|", row.lastIndexOf("|") - 1);
-  const latOffset = row.lastIndexOf("|", lngOffset - 1);
+/** From 0 for a private heliport to 6 for a large airport. */
+export function getSizeRank(table: AirportTable, row: string): number {
+  const [, , , sizeRank] = getGroup(table, row);
+  return sizeRank;
+}
 
-  return row.slice(0, latOffset + 1) + getArea(table, row)[0];
+/** The row's codes, names, kind and regions. It runs for every row, so it avoids the cost of `split`. */
+export function getSearchableText(table: AirportTable, row: string): string {
+  const [region, , kind, , otherRegion] = getGroup(table, row);
+  const fields = row.slice(0, row.lastIndexOf("|")).replaceAll("#", " ");
+
+  return `${fields}|${kind === "airport" ? "" : kind}|#${region}#${otherRegion}#`;
 }
 
 export function parseAirportRow(
@@ -43,17 +55,18 @@ export function parseAirportRow(
   const fields = row.split("|");
   const [icao = "", displayCode, ...otherCodes] = fields.slice(0, 6);
   const [name = "", city = ""] = fields.slice(6);
-  const [region, , timeZone] = getArea(table, row);
+  const [region, timeZone, kind] = getGroup(table, row);
 
   return {
     airport: {
       icao,
       displayCode: displayCode || icao,
+      kind,
       name,
       city,
       region,
       timeZone,
     },
-    codes: [icao, ...otherCodes],
+    codes: [icao, ...otherCodes.join(";").split(";")],
   };
 }

@@ -1,40 +1,110 @@
 import { foldText } from "./fold-text";
 import { REGIONS_BY_CODE } from "./region-codes";
+import { standardizeSpellings } from "./spellings";
 
-/** How most rows of the table spell these words. */
-const TABLE_SPELLINGS = new Map([
-  ["intl", "international"],
-  ["rgnl", "regional"],
-  ["fld", "field"],
-  ["ft", "fort"],
-  ["mt", "mount"],
-  ["saint", "st"],
-]);
+/** One possible meaning of a query. */
+export interface Interpretation {
+  prefixes: string[];
+  region?: string;
+  /** Added to the score of each match, in the units of `sizeRank`. */
+  weight: number;
+}
+
+const MAX_WORD_COUNT = 12;
+const MAX_WORD_LENGTH = 40;
+
+/** Words that people add to a name which does not contain them. */
+const GENERIC_WORDS = [
+  "airport",
+  "aerodrome",
+  "airfield",
+  "airpark",
+  "airstrip",
+  "field",
+  "international",
+  "municipal",
+  "regional",
+  "the",
+];
+
+/** "Columbus IN" means Indiana, however large Columbus International is. */
+const REGION_CODE_WEIGHT = 10;
+const REGION_NAME_WEIGHT = 1;
+
+/** "Austin Municipal" means the small airport of that name, not Austin's largest. */
+const OMITTED_WORD_WEIGHT = -5;
 
 export function splitWords(query: string): string[] {
-  return [...new Set(foldText(query).match(/[a-z0-9]+/g))];
+  const words = foldText(query).match(/[a-z0-9]+/g) ?? [];
+
+  return words
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH));
 }
 
-/** Reads a last word such as "tx" as a region first, and then as the start of any word. */
-function listRegionVariants(words: string[]): string[][] {
-  const region = REGIONS_BY_CODE.get(words.at(-1) ?? "");
-  if (region === undefined || words.length === 1) {
-    return [words];
+/** Reads the end of `words` as a state or province, if it can be one. */
+function interpretRegion(words: string[]): Interpretation[] {
+  const text = words.join(" ").replace(/ airport$/, "");
+
+  return [...REGIONS_BY_CODE].flatMap(([code, region]) =>
+    [
+      { suffix: ` ${code}`, weight: REGION_CODE_WEIGHT },
+      { suffix: ` ${region}`, weight: REGION_NAME_WEIGHT },
+    ]
+      .filter(({ suffix }) => text.endsWith(suffix))
+      .map(({ suffix, weight }) => ({
+        prefixes: text.slice(0, -suffix.length).split(" "),
+        region,
+        weight,
+      })),
+  );
+}
+
+function standardizeWords(interpretation: Interpretation): Interpretation {
+  const words = standardizeSpellings(interpretation.prefixes.join(" ")).split(
+    " ",
+  );
+  const prefixes = words.filter((word) => word !== "airport");
+
+  return {
+    ...interpretation,
+    prefixes: prefixes.length > 0 ? prefixes : words,
+  };
+}
+
+/** The last word may be incomplete, so the start of a generic word counts there too. */
+function omitGenericWords(interpretation: Interpretation): Interpretation[] {
+  const { prefixes, weight } = interpretation;
+  const specificPrefixes = prefixes.filter((prefix, index) =>
+    index === prefixes.length - 1
+      ? !GENERIC_WORDS.some((word) => word.startsWith(prefix))
+      : !GENERIC_WORDS.includes(prefix),
+  );
+  if ([0, prefixes.length].includes(specificPrefixes.length)) {
+    return [];
   }
 
-  // The region ends its line in the index, so the line break excludes a city of the same name.
-  return [[...words.slice(0, -1), `${region}\n`], words];
+  return [
+    {
+      ...interpretation,
+      prefixes: specificPrefixes,
+      weight: weight + OMITTED_WORD_WEIGHT,
+    },
+  ];
 }
 
-function applyTableSpellings(words: string[]): string[] {
-  return words.map((word) => TABLE_SPELLINGS.get(word) ?? word);
+/** "Air Park" also means "Airpark". The index handles the reverse. */
+function joinWords(interpretation: Interpretation): Interpretation[] {
+  const { prefixes } = interpretation;
+
+  return prefixes.length > 1
+    ? [{ ...interpretation, prefixes: [prefixes.join("")] }]
+    : [];
 }
 
-/** The lists of word prefixes to search for, with the most likely meaning of `words` first. */
-export function listQueryVariants(words: string[]): string[][] {
-  const variants = listRegionVariants(words).map(applyTableSpellings);
-
-  return words.some((word) => TABLE_SPELLINGS.has(word))
-    ? [...variants, words]
-    : variants;
+export function listInterpretations(words: string[]): Interpretation[] {
+  return [...interpretRegion(words), { prefixes: words, weight: 0 }]
+    .map(standardizeWords)
+    .flatMap((meaning) => [meaning, ...omitGenericWords(meaning)])
+    .flatMap((meaning) => [meaning, ...joinWords(meaning)]);
 }

@@ -36,8 +36,43 @@ it.each([
   ["denver in", "KDEN"],
   ["Ft. Lauderdale FL", "KFLL"],
   ["saint louis", "KSTL"],
+  ["McMinnville OR", "KMMV"],
+  ["Mc Minnville, Oregon", "KMMV"],
+  ["McCall Municipal", "KMYL"],
+  ["mccall", "KMYL"],
+  ["La Guardia", "KLGA"],
+  ["fortworth meacham", "KFTW"],
+  ["O Hare Chicago", "KORD"],
+  ["Reagan National", "KDCA"],
+  ["Grand Canyon National", "KGCN"],
+  ["Love Field airport", "KDAL"],
+  ["Pagosa Springs airport", "KPSO"],
+  ["Pagosa Springs airp", "KPSO"],
+  ["Teterboro Municipal Airfield", "KTEB"],
+  ["Austin Municipal", "KAUM"],
+  ["Idlewild", "KJFK"],
+  ["Manassas VA", "KHEF"],
+  ["UTTT", "UZTT"],
+  ["2V5", "KRYA"],
+  ["Teterbro", "KTEB"],
+  ["Scotsdale AZ", "KSDL"],
+  ["Van Nyus", "KVNY"],
+  ["Long Beech", "KLGB"],
+  ["Denver airprot", "KDEN"],
 ])("lists for %j the airport %s first", (query, expectedIcao) => {
   expect(searchIcaoCodes(query)[0]).toBe(expectedIcao);
+});
+
+it("lists a city's main airports before those of the state of the same name", () => {
+  expect(searchIcaoCodes("New York").slice(0, 2)).toEqual(["KJFK", "KLGA"]);
+});
+
+it.each([
+  ["KJRA", "heliport"],
+  ["Denver helipad", "heliport"],
+  ["W55", "seaplane_base"],
+])("marks the first result for %j as a %s", (query, expectedKind) => {
+  expect(searchAirports(query)[0].kind).toBe(expectedKind);
 });
 
 it("lists an FAA code's airport before the one with the same IATA code", () => {
@@ -56,6 +91,7 @@ it("returns the same fields as the server", () => {
     {
       icao: "KDEN",
       displayCode: "KDEN",
+      kind: "airport",
       name: "Denver International Airport",
       city: "Denver",
       region: "Colorado",
@@ -68,14 +104,14 @@ it.each([
   ["blank text", "  "],
   ["punctuation", "|.*("],
   ["an unknown word", "denver zzqx"],
-  ["the middle of a word", "entennial"],
-  ["a latitude", "39.8617"],
+  ["the middle of a word", "tennial"],
+  ["two typos", "Tetrbro"],
 ])("finds nothing for %s", (_description, query) => {
   expect(searchAirports(query)).toEqual([]);
 });
 
 it("maps each postal abbreviation to a region of the table", () => {
-  const regions = loadAirportTable().areas.map(([region]) => foldText(region));
+  const regions = loadAirportTable().groups.map(([region]) => foldText(region));
 
   expect(regions).toEqual(
     expect.arrayContaining([...REGIONS_BY_CODE.values()]),

@@ -1,11 +1,18 @@
 import type { Airport } from "../api/generated";
 import { loadAirportTable, parseAirportRow } from "./airport-table";
-import { listQueryVariants, splitWords } from "./parse-query";
-import { createSearchIndex, findRows, type SearchIndex } from "./search-index";
+import { listCorrections } from "./correct-typo";
+import { listInterpretations, splitWords } from "./parse-query";
+import { rankMatches } from "./rank-matches";
+import {
+  createSearchIndex,
+  findEntries,
+  type SearchIndex,
+} from "./search-index";
+import { standardizeSpellings } from "./spellings";
 
 export const MAX_RESULT_COUNT = 20;
 
-const CODE_PATTERN = /^[a-z0-9]{3,4}$/;
+const CODE_QUERY_PATTERN = /^([a-z0-9]{3,4})( airport)?$/;
 
 let searchIndex: SearchIndex | undefined;
 
@@ -16,17 +23,21 @@ export function loadSearchIndex(): SearchIndex {
 }
 
 /** Airports can share a code, so the rows are ordered by the kind of code, as `AirportRecord.codes` is. */
-function findRowsByCode(code: string): string[] {
-  if (!CODE_PATTERN.test(code)) {
+function findRowsByCode(words: string[]): string[] {
+  const [, code] = CODE_QUERY_PATTERN.exec(words.join(" ")) ?? [];
+  if (code === undefined) {
     return [];
   }
 
-  return findRows(loadSearchIndex(), [`${code} `], Infinity)
-    .filter((row) => row.includes(code.toUpperCase()))
-    .map((row) => ({
+  const upperCaseCode = code.toUpperCase();
+  const prefixes = standardizeSpellings(code).split(" ");
+
+  return findEntries(loadSearchIndex(), { prefixes }, Infinity)
+    .filter(({ row }) => row.includes(upperCaseCode))
+    .map(({ row }) => ({
       row,
       codeIndex: parseAirportRow(loadAirportTable(), row).codes.indexOf(
-        code.toUpperCase(),
+        upperCaseCode,
       ),
     }))
     .filter(({ codeIndex }) => codeIndex !== -1)
@@ -34,9 +45,20 @@ function findRowsByCode(code: string): string[] {
     .map(({ row }) => row);
 }
 
+function findRowsByName(words: string[]): string[] {
+  const index = loadSearchIndex();
+  const rows = rankMatches(index, listInterpretations(words));
+  if (rows.length > 0) {
+    return rows;
+  }
+
+  const corrections = listCorrections(words, index.wordRanks);
+  return rankMatches(index, corrections.flatMap(listInterpretations));
+}
+
 /**
- * Lists the airports whose code is `query`, then the most prominent ones in which each word of
- * `query` starts a code or a word of the name, city or region.
+ * Lists the airports whose code is `query`, then those whose names, city and region contain its
+ * words, largest and closest match first. If nothing matches, one typo is corrected.
  */
 export function searchAirports(query: string): Airport[] {
   const words = splitWords(query);
@@ -44,12 +66,7 @@ export function searchAirports(query: string): Airport[] {
     return [];
   }
 
-  const rows = new Set([
-    ...findRowsByCode(words.join(" ")),
-    ...listQueryVariants(words).flatMap((prefixes) =>
-      findRows(loadSearchIndex(), prefixes, MAX_RESULT_COUNT),
-    ),
-  ]);
+  const rows = new Set([...findRowsByCode(words), ...findRowsByName(words)]);
 
   return [...rows]
     .slice(0, MAX_RESULT_COUNT)

@@ -1,78 +1,131 @@
 import { getSearchableText, type AirportTable } from "./airport-table";
 import { foldText } from "./fold-text";
+import { standardizeSpellings } from "./spellings";
 
-/** Hermes has no JIT, so a native `indexOf` over one string is much faster than a loop over the rows. */
-export interface SearchIndex {
-  /** One line of folded text per row. A line break precedes and follows each line, and a space precedes each word. */
+export interface IndexEntry {
+  row: string;
+  /** Folded words, with a bar after each field and # around each region: " kapa | apa | centennial airport | denver | # colorado # ". */
   text: string;
-  /** Keyed by the offset of the line break that precedes the row's line. */
-  rowsByLineOffset: Map<number, string>;
 }
 
-const NOT_FOUND = -1;
-const PUNCTUATION_PATTERN = /[^a-z0-9 \n]+/g;
+/** Every list is in table order, which has the largest airports first. */
+export interface SearchIndex {
+  entries: IndexEntry[];
+  /** Keyed by the first `KEY_LENGTH` characters of each word. */
+  entriesByKey: Map<string, IndexEntry[]>;
+  /** For each word, the position of the first entry that has it. */
+  wordRanks: Map<string, number>;
+}
+
+const KEY_LENGTH = 3;
+
+/** A query with no word of `KEY_LENGTH` characters searches only this many of the largest airports. */
+const SHORT_QUERY_ENTRY_COUNT = 2_000;
+
+/** Hermes has no JIT, so each step is one native call on the text of the whole table. */
+function listEntryTexts(table: AirportTable): string[] {
+  const tableText = table.rows
+    .map((row) => ` ${getSearchableText(table, row)}`)
+    .join("\n")
+    // "McCall" and "O'Hare" become two words each, which a query can still join.
+    .replace(/([a-z])([A-Z])/g, "$1 $2")
+    .replace(/['’]/g, " ");
+
+  return standardizeSpellings(foldText(tableText))
+    .replace(/[^a-z0-9 |;#\n]+/g, " ")
+    .replace(/[|;]+/g, " | ")
+    .replace(/#+/g, " # ")
+    .replace(/ {2,}/g, " ")
+    .split("\n");
+}
+
+function addEntry(index: SearchIndex, entry: IndexEntry): void {
+  index.entries.push(entry);
+
+  const words = entry.text.split(" ");
+  words.forEach((word, wordIndex) => {
+    if (word === "" || word === "|" || word === "#") {
+      return;
+    }
+    if (!index.wordRanks.has(word)) {
+      index.wordRanks.set(word, index.entries.length);
+    }
+
+    // Most entries have this word and queries omit it, so it would only slow every search for "air".
+    if (word === "airport") {
+      return;
+    }
+
+    // The next word completes a short word's key, so that "laguardia" finds "la guardia".
+    const key = (
+      word.length < KEY_LENGTH ? words.slice(wordIndex).join("") : word
+    ).slice(0, KEY_LENGTH);
+    const entries = index.entriesByKey.get(key);
+    if (!entries) {
+      index.entriesByKey.set(key, [entry]);
+    } else if (entries[entries.length - 1] !== entry) {
+      entries.push(entry);
+    }
+  });
+}
 
 export function createSearchIndex(table: AirportTable): SearchIndex {
-  const lines = table.rows.map((row) => getSearchableText(table, row));
-  const text = foldText(`\n ${lines.join("\n ")}\n`).replace(
-    PUNCTUATION_PATTERN,
-    " ",
+  const index: SearchIndex = {
+    entries: [],
+    entriesByKey: new Map(),
+    wordRanks: new Map(),
+  };
+
+  const texts = listEntryTexts(table);
+  table.rows.forEach((row, rowIndex) => {
+    addEntry(index, { row, text: texts[rowIndex] ?? "" });
+  });
+
+  return index;
+}
+
+/** The source of a pattern that matches `prefix` from the start of a word, whatever the spaces in it. */
+export function createPrefixPattern(prefix: string): string {
+  return ` ${[...prefix].join(" ?")}`;
+}
+
+/** The shortest list that holds every entry that can match `prefixes`. */
+function selectCandidates(
+  { entries, entriesByKey }: SearchIndex,
+  prefixes: string[],
+): IndexEntry[] {
+  const [candidates] = prefixes
+    .filter((prefix) => prefix.length >= KEY_LENGTH)
+    .map((prefix) => entriesByKey.get(prefix.slice(0, KEY_LENGTH)) ?? [])
+    .sort((left, right) => left.length - right.length);
+
+  return candidates ?? entries.slice(0, SHORT_QUERY_ENTRY_COUNT);
+}
+
+/** The first `maxCount` entries in which each of `prefixes` starts a word, in `region` if one is given. */
+export function findEntries(
+  index: SearchIndex,
+  { prefixes, region }: { prefixes: string[]; region?: string },
+  maxCount: number,
+): IndexEntry[] {
+  const regionText = region === undefined ? "" : `# ${region} #`;
+  const patterns = prefixes.map(
+    (prefix) => new RegExp(createPrefixPattern(prefix)),
   );
 
-  const rowsByLineOffset = new Map<number, string>();
-  let lineOffset = 0;
-  for (const row of table.rows) {
-    rowsByLineOffset.set(lineOffset, row);
-    lineOffset = text.indexOf("\n", lineOffset + 1);
-  }
-
-  return { text, rowsByLineOffset };
-}
-
-/** Each prefix in turn skips to its next matching line, until all of them stop on the same line. */
-function findLineOffset(
-  text: string,
-  prefixes: string[],
-  startOffset: number,
-): number {
-  let lineOffset = startOffset;
-  let previousLineOffset: number;
-
-  do {
-    previousLineOffset = lineOffset;
-
-    for (const prefix of prefixes) {
-      const wordOffset = text.indexOf(` ${prefix}`, lineOffset);
-      if (wordOffset === NOT_FOUND) {
-        return NOT_FOUND;
-      }
-
-      lineOffset = text.lastIndexOf("\n", wordOffset);
+  const matches: IndexEntry[] = [];
+  for (const entry of selectCandidates(index, prefixes)) {
+    const { text } = entry;
+    if (
+      text.includes(regionText) &&
+      patterns.every((pattern) => pattern.test(text))
+    ) {
+      matches.push(entry);
     }
-  } while (lineOffset !== previousLineOffset);
-
-  return lineOffset;
-}
-
-/** The first `maxCount` rows, in table order, in which each of `prefixes` starts a word. */
-export function findRows(
-  { text, rowsByLineOffset }: SearchIndex,
-  prefixes: string[],
-  maxCount: number,
-): string[] {
-  const rows: string[] = [];
-  let startOffset = 0;
-
-  while (rows.length < maxCount) {
-    const lineOffset = findLineOffset(text, prefixes, startOffset);
-    const row = rowsByLineOffset.get(lineOffset);
-    if (row === undefined) {
+    if (matches.length === maxCount) {
       break;
     }
-
-    rows.push(row);
-    startOffset = text.indexOf("\n", lineOffset + 1);
   }
 
-  return rows;
+  return matches;
 }

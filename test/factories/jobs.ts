@@ -48,6 +48,7 @@ export function createJob(values = {}) {
     airport: {
       icao: "KDEN",
       displayCode: "KDEN",
+      kind: "airport",
       name: "Denver International Airport",
       city: "Denver",
       region: "Colorado",

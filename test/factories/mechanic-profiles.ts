@@ -39,6 +39,7 @@ export function createMechanicProfile(values = {}) {
     airport: {
       icao: "KAPA",
       displayCode: "KAPA",
+      kind: "airport",
       name: "Centennial Airport",
       city: "Denver",
       region: "Colorado",

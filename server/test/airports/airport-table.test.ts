@@ -1,12 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import { IANAZone } from "luxon";
 import { describe, expect, it } from "vitest";
-import {
-  calculateDistanceNm,
-  estimateDriveMinutes,
-} from "../../src/domain/airports/distance.ts";
+import { calculateDistanceNm } from "../../src/db/geography.ts";
+import { estimateDriveMinutes } from "../../src/domain/airports/distance.ts";
 import { loadAirports } from "../../src/modules/airports/load-airports.ts";
-import { findAirport } from "../../src/services/airports/queries.ts";
+import { findAirport } from "../../src/services/airports/find-airport.ts";
 import { airports } from "../../src/db/schema/airports.ts";
 import { context } from "../support/test-server.ts";
 
@@ -28,6 +26,13 @@ describe("airport table", () => {
     ["KC83", { displayCode: "C83" }],
     ["CYUL", { name: expect.stringContaining("Montréal") }],
     ["KPBI", { icao: "KDJT" }],
+    ["UTTT", { icao: "UZTT" }],
+    ["KMYL", { name: "McCall Municipal Airport", city: "McCall" }],
+    ["KJRA", { kind: "heliport", timeZone: "America/New_York" }],
+    [
+      "W55",
+      { icao: "KW55", kind: "seaplane_base", timeZone: "America/Los_Angeles" },
+    ],
   ])("resolves %s", async (icao, expectedAirport) => {
     expect(await findAirport(db, icao)).toMatchObject(expectedAirport);
   });

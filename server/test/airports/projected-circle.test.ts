@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import {
   calculateDistanceNm,
   createProjectedCircle,
-} from "../../src/domain/airports/distance.ts";
+} from "../../src/db/geography.ts";
 import { airports } from "../../src/db/schema/airports.ts";
 import { context } from "../support/test-server.ts";
 

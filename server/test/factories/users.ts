@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
-import { findAirport } from "../../src/services/airports/queries.ts";
+import { findAirport } from "../../src/services/airports/find-airport.ts";
 import { insertSession } from "../../src/services/auth/queries.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";

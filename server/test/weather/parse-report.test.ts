@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
-import { parseReport } from "../../src/modules/weather/parse-report.ts";
+import { parseReport } from "../../src/domain/weather/parse-report.ts";
 
 const NOW = new Date("2026-03-20T15:20:00Z");
 

@@ -13,7 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { createSearchVector } from "../text-search.ts";
-import { createProjectedCircle } from "../../domain/airports/distance.ts";
+import { createProjectedCircle } from "../geography.ts";
 import { airports } from "./airports.ts";
 import { users } from "./users.ts";
 

@@ -1,38 +1,91 @@
 import { readFile } from "node:fs/promises";
 import { sql } from "drizzle-orm";
+import { z } from "zod";
 import type { Database } from "../../db/database.ts";
+import { airportKind, type AirportRow } from "../../db/schema/airports.ts";
 
-const AIRPORT_TABLE_URL = new URL(
-  "../../../data/airports.json",
-  import.meta.url,
-);
+const DATA_DIRECTORY = new URL("../../../data/", import.meta.url);
 
-/**
- * Upserts the bundled table; scripts/build-airport-table.ts defines its format.
- * Airports that the file no longer lists stay, because jobs refer to them.
- */
-export async function loadAirports(db: Database): Promise<void> {
-  const tableJson = await readFile(AIRPORT_TABLE_URL, "utf8");
+// scripts/build-airport-table.ts defines the format of both files.
+const tableSchema = z.object({
+  groups: z.array(
+    z.tuple([
+      z.string(),
+      z.string(),
+      z.enum(airportKind.enumValues),
+      z.int(),
+      z.string(),
+    ]),
+  ),
+  rows: z.array(z.string()),
+});
+const positionsSchema = z.record(z.string(), z.tuple([z.number(), z.number()]));
 
+async function readDataFile(fileName: string): Promise<unknown> {
+  return JSON.parse(await readFile(new URL(fileName, DATA_DIRECTORY), "utf8"));
+}
+
+async function readAirports(): Promise<AirportRow[]> {
+  const { groups, rows } = tableSchema.parse(
+    await readDataFile("airports.json"),
+  );
+  const positions = positionsSchema.parse(
+    await readDataFile("airport-positions.json"),
+  );
+
+  return rows.map((row) => {
+    const [
+      icao = "",
+      displayCode,
+      ,
+      ,
+      formerIcao,
+      ,
+      name = "",
+      city = "",
+      ,
+      groupIndex,
+    ] = row.split("|");
+    const group = groups[Number(groupIndex)];
+    const position = positions[icao];
+    if (!group || !position) {
+      throw new Error(`airport row "${row}" has no group or no position`);
+    }
+
+    const [region, timeZone, kind] = group;
+    const [lat, lng] = position;
+
+    return {
+      icao,
+      displayCode: displayCode || icao,
+      formerIcao: formerIcao || null,
+      kind,
+      name,
+      city,
+      region,
+      lat,
+      lng,
+      timeZone,
+    };
+  });
+}
+
+/** One JSON parameter, because a statement cannot have a parameter for each of the values. */
+async function upsertAirports(db: Database, rows: AirportRow[]): Promise<void> {
   await db.execute(sql`
-    with source as (select ${tableJson}::jsonb as document),
-    areas as (
-      select position - 1 as area_index, area ->> 0 as region, area ->> 2 as time_zone
-      from source, jsonb_array_elements(document -> 'areas') with ordinality as element (area, position)
-    ),
-    rows as (
-      select string_to_array(row_text, '|') as fields
-      from source, jsonb_array_elements_text(document -> 'rows') as row_text
+    insert into airports (icao, display_code, former_icao, kind, name, city, region, lat, lng, time_zone)
+    select * from json_to_recordset(${JSON.stringify(rows)}::json) as airport (
+      icao text, "displayCode" text, "formerIcao" text, kind airport_kind, name text, city text,
+      region text, lat float, lng float, "timeZone" text
     )
-    insert into airports (icao, display_code, former_icao, name, city, lat, lng, region, time_zone)
-    select
-      fields[1], coalesce(nullif(fields[2], ''), fields[1]), nullif(fields[5], ''), fields[7], fields[8],
-      fields[9]::float, fields[10]::float, region, time_zone
-    from rows join areas on area_index = fields[11]::integer
     on conflict (icao) do update set
-      display_code = excluded.display_code, former_icao = excluded.former_icao, name = excluded.name,
-      city = excluded.city, lat = excluded.lat, lng = excluded.lng, region = excluded.region,
-      time_zone = excluded.time_zone`);
+      display_code = excluded.display_code, former_icao = excluded.former_icao, kind = excluded.kind,
+      name = excluded.name, city = excluded.city, region = excluded.region, lat = excluded.lat,
+      lng = excluded.lng, time_zone = excluded.time_zone`);
+}
 
+/** Loads the bundled table. Airports that it no longer lists stay, because jobs refer to them. */
+export async function loadAirports(db: Database): Promise<void> {
+  await upsertAirports(db, await readAirports());
   await db.execute(sql`vacuum analyze airports`);
 }

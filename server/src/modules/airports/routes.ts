@@ -4,13 +4,13 @@ import {
   qualificationListSchema,
   qualificationSchema,
 } from "../../domain/mechanics/qualification-schemas.ts";
-import { getCoverage } from "./get-coverage.ts";
-import { listRecentAirports } from "./list-recent-airports.ts";
+import { getCoverage } from "../../views/airports/get-coverage.ts";
+import { listRecentAirports } from "../../views/airports/list-recent-airports.ts";
 import {
   coverageSchema,
-  icaoParamsSchema,
   recentAirportsSchema,
-} from "../../domain/airports/schemas.ts";
+} from "../../views/airports/schemas.ts";
+import { icaoParamsSchema } from "../../domain/airports/icao-schema.ts";
 
 // Express parses a parameter that occurs once as a string, and a repeated one as an array.
 const coverageQuerySchema = z.object({

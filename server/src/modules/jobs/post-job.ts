@@ -11,7 +11,7 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { POSTED_JOB_LIFETIME_MS } from "../../domain/jobs/lifecycle.ts";
 import { createFieldError } from "../../errors.ts";
 import { upsertAircraft } from "../../services/aircraft/queries.ts";
-import { resolveAirportField } from "../../services/airports/queries.ts";
+import { resolveAirportField } from "../../services/airports/find-airport.ts";
 import { enqueueAlertRound } from "../../services/alerts/enqueue-alert-round.ts";
 import type { Actor } from "../../actor.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { icaoSchema } from "../../domain/airports/schemas.ts";
+import { icaoSchema } from "../../domain/airports/icao-schema.ts";
 import {
   aircraftTypeSchema,
   budgetCentsSchema,

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import { calculateDistanceNm } from "../../domain/airports/distance.ts";
+import { calculateDistanceNm } from "../../db/geography.ts";
 import type { Actor } from "../../actor.ts";
 import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";

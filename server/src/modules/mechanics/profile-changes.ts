@@ -1,5 +1,5 @@
 import type { Database } from "../../db/database.ts";
-import { resolveAirportField } from "../../services/airports/queries.ts";
+import { resolveAirportField } from "../../services/airports/find-airport.ts";
 import type {
   MechanicProfileRow,
   Qualification,

@@ -5,8 +5,8 @@ import {
   InvalidReportError,
   parseReport,
   type StationObservation,
-} from "./parse-report.ts";
-import { splitReports } from "./split-reports.ts";
+} from "../../domain/weather/parse-report.ts";
+import { splitReports } from "../../domain/weather/split-reports.ts";
 
 const QUOTED_TEXT_LENGTH = 40;
 

@@ -1,7 +1,7 @@
 import { defineRoute } from "../../http/define-route.ts";
-import { icaoParamsSchema } from "../../domain/airports/schemas.ts";
-import { getWeather } from "./get-weather.ts";
-import { airportWeatherSchema } from "./schemas.ts";
+import { icaoParamsSchema } from "../../domain/airports/icao-schema.ts";
+import { getWeather } from "../../views/weather/get-weather.ts";
+import { airportWeatherSchema } from "../../views/weather/schemas.ts";
 
 export const weatherRoutes = [
   defineRoute({

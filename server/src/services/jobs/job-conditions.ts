@@ -8,10 +8,7 @@ import {
 } from "drizzle-orm";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import {
-  isWithinLatitudeBand,
-  type SqlPosition,
-} from "../../domain/airports/distance.ts";
+import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
 import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
 
 export const jobPosition: SqlPosition = {

@@ -3,7 +3,7 @@ import {
   calculateDistanceNm,
   createProjectedCircle,
   type SqlPosition,
-} from "../../domain/airports/distance.ts";
+} from "../../db/geography.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 
 export const basePosition: SqlPosition = {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { paymentStatus } from "../../db/schema/payments.ts";
-import { airportSchema } from "../../domain/airports/schemas.ts";
+import { airportSchema } from "../airports/airport-view.ts";
 import { jobActionSchema } from "../../domain/jobs/job-action.ts";
 import {
   hiringModeSchema,

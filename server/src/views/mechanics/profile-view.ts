@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
+import { airportSelection } from "../airports/airport-view.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { users } from "../../db/schema/users.ts";
 import {

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { createLineSchema, idSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
-import { airportSchema, icaoSchema } from "../../domain/airports/schemas.ts";
+import { airportSchema } from "../airports/airport-view.ts";
+import { icaoSchema } from "../../domain/airports/icao-schema.ts";
 import {
   levelProgressSchema,
   payoutScheduleSchema,

@@ -8,7 +8,7 @@ import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
+import { airportSelection } from "../airports/airport-view.ts";
 import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
+import { airportSelection } from "../airports/airport-view.ts";
 import { airports } from "../../db/schema/airports.ts";
 import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";

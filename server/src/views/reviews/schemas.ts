@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { allowBlank, createTextSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
-import { airportSchema } from "../../domain/airports/schemas.ts";
+import { airportSchema } from "../airports/airport-view.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 

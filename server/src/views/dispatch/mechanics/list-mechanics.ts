@@ -10,7 +10,7 @@ import {
   type PageQuery,
 } from "../../../db/pagination.ts";
 import { matchesSearch } from "../../../db/text-search.ts";
-import { airportSelection } from "../../../services/airports/queries.ts";
+import { airportSelection } from "../../airports/airport-view.ts";
 import { airports } from "../../../db/schema/airports.ts";
 import { getPendingQualifications } from "../../mechanics/profile-view.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";

@@ -1,19 +1,9 @@
-import { eq, or, sql } from "drizzle-orm";
+import { desc, eq, or, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createFieldError, createNotFoundError } from "../../errors.ts";
-import { UNKNOWN_AIRPORT_MESSAGE } from "../../domain/airports/schemas.ts";
+import { UNKNOWN_AIRPORT_MESSAGE } from "../../domain/airports/icao-schema.ts";
 import { airports, type AirportRow } from "../../db/schema/airports.ts";
-
-/** Selects an `Airport` from a query that joins `airports`. */
-export const airportSelection = {
-  icao: airports.icao,
-  displayCode: airports.displayCode,
-  name: airports.name,
-  city: airports.city,
-  region: airports.region,
-  timeZone: airports.timeZone,
-};
 
 const airportQuery = definePreparedQuery((db) =>
   db
@@ -22,15 +12,18 @@ const airportQuery = definePreparedQuery((db) =>
     .where(
       or(
         eq(airports.icao, sql.placeholder("icao")),
+        eq(airports.displayCode, sql.placeholder("icao")),
         eq(airports.formerIcao, sql.placeholder("icao")),
       ),
     )
+    .orderBy(desc(eq(airports.icao, sql.placeholder("icao"))))
     .prepare("find_airport"),
 );
 
 // Only `db:migrate` writes the table, and the servers restart after it. Unknown codes are not cached.
 const airportsByIcao = new Map<string, AirportRow>();
 
+/** `icao` can also be a display code or a former ICAO code. */
 export async function findAirport(
   db: Database,
   icao: string,

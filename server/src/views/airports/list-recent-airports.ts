@@ -3,8 +3,8 @@ import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { airportSelection } from "../../services/airports/queries.ts";
-import type { RecentAirports } from "../../domain/airports/schemas.ts";
+import { airportSelection } from "./airport-view.ts";
+import type { RecentAirports } from "./schemas.ts";
 import { airports } from "../../db/schema/airports.ts";
 
 const MAX_AIRPORT_COUNT = 5;

@@ -2,7 +2,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { addMilliseconds, HOUR_MS } from "../../utils/time.ts";
-import { getAirport } from "../../services/airports/queries.ts";
+import { getAirport } from "../../services/airports/find-airport.ts";
 import type { AirportWeather } from "./schemas.ts";
 import { weatherObservations } from "../../db/schema/weather.ts";
 

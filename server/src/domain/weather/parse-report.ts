@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import { parseMetar, ParseError, type IMetar } from "metar-taf-parser";
 import { formatWeatherSummary } from "./format-weather-summary.ts";
-import type { WeatherObservation } from "./schemas.ts";
+import type { WeatherObservation } from "../../views/weather/schemas.ts";
 
 /** The negative lookahead excludes a forecast (TAF), whose validity period follows the time. */
 export const REPORT_HEADER_PATTERN =

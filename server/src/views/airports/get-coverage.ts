@@ -7,8 +7,8 @@ import {
   mechanicProfiles,
   type Qualification,
 } from "../../db/schema/mechanics.ts";
-import { getAirport } from "../../services/airports/queries.ts";
-import type { Coverage } from "../../domain/airports/schemas.ts";
+import { getAirport } from "../../services/airports/find-airport.ts";
+import type { Coverage } from "./schemas.ts";
 
 const airportPosition = {
   lat: sql`${sql.placeholder("lat")}::float`,
