@@ -5,6 +5,7 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
 import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
 import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import {
   awaitProcessorResult,
@@ -65,6 +66,12 @@ async function startRefund(
       })
       .returning(),
   );
+  await recordJobEvent(transaction, jobId, {
+    type: "refund_requested",
+    actorId: dispatcher.id,
+    refundId: refund.id,
+    dispatcherReason: reason,
+  });
   await recordAuditEvent(transaction, {
     dispatcherId: dispatcher.id,
     action: "refund",

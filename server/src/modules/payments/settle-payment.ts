@@ -3,6 +3,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import { formatCents } from "../../utils/format.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
@@ -91,6 +92,11 @@ export async function settlePayment(
     return false;
   }
 
+  await recordJobEvent(transaction, job.id, {
+    type: result.outcome === "succeeded" ? "paid" : "payment_failed",
+    actorId: null,
+    paymentId: payment.id,
+  });
   if (result.outcome === "succeeded") {
     await markJobPaid(transaction, job, operator);
     await recalculateLevel(transaction, payment.mechanicId);

@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatCents } from "../../utils/format.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
@@ -71,6 +72,11 @@ export async function settleRefund(
     return false;
   }
 
+  await recordJobEvent(transaction, job.id, {
+    type: result.outcome === "succeeded" ? "refunded" : "refund_failed",
+    actorId: null,
+    refundId: refund.id,
+  });
   if (result.outcome === "succeeded") {
     await markPaymentRefunded(transaction, job, payment);
   }

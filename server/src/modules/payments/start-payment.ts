@@ -20,6 +20,7 @@ import {
 } from "../../domain/pricing/calculate-price.ts";
 import { createConflictError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import {
@@ -127,5 +128,10 @@ export async function startPayment(
     ...cardSummary,
   });
   await updateJob(transaction, job);
+  await recordJobEvent(transaction, jobId, {
+    type: "payment_started",
+    actorId: actor.id,
+    paymentId: payment.id,
+  });
   return payment;
 }
