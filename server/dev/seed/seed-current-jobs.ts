@@ -35,7 +35,7 @@ async function seedDoneJob(
     problem: "Crew oxygen pressure dropped 400 psi overnight.",
   });
 
-  await acceptJob(context, topRatedMechanic, jobId);
+  await acceptJob(context, topRatedMechanic, jobId, {});
   await advanceToDone(
     context,
     topRatedMechanic,

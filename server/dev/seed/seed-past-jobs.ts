@@ -24,7 +24,7 @@ async function seedPaidJob(
   repair: PastRepair,
 ): Promise<void> {
   const jobId = await postSampleJob(context, operator, repair.job);
-  const { price } = await acceptJob(context, mechanic, jobId);
+  const { price } = await acceptJob(context, mechanic, jobId, {});
   await advanceToDone(context, mechanic, jobId, repair.workSummary);
 
   const card = {
@@ -73,12 +73,9 @@ async function seedUnfilledJobs(
     airportIcao: "KAPA",
     problem: "Ground power will not connect.",
   });
-  await cancelJob(
-    context,
-    operator,
-    cancelledJobId,
-    "The fault was in the power cart.",
-  );
+  await cancelJob(context, operator, cancelledJobId, {
+    reason: "The fault was in the power cart.",
+  });
 
   setClockBack(context, 3 * DAY_MS);
   await postSampleJob(context, operator, {

@@ -33,6 +33,35 @@ describe("posting a job", () => {
       ]);
     },
   );
+
+  it.each(["King Air B200", null])(
+    "keeps a type that was edited to %j",
+    async (editedType) => {
+      const { operator } = await createPostedBudgetJob({
+        aircraftType: "King Air",
+      });
+      const [aircraft] = await listAircraft(operator);
+      await operator.client
+        .patch(`/aircraft/${aircraft.id}`)
+        .send({ aircraftType: editedType });
+
+      await createPostedBudgetJob({ operator, aircraftType: "King Air" });
+
+      expect(await listAircraft(operator)).toMatchObject([
+        { aircraftType: editedType },
+      ]);
+    },
+  );
+
+  it("does not save a removed aircraft again", async () => {
+    const { operator } = await createPostedBudgetJob();
+    const [aircraft] = await listAircraft(operator);
+    await operator.client.delete(`/aircraft/${aircraft.id}`);
+
+    await createPostedBudgetJob({ operator });
+
+    expect(await listAircraft(operator)).toEqual([]);
+  });
 });
 
 describe("GET /aircraft", () => {
@@ -82,6 +111,40 @@ describe("POST /aircraft", () => {
       spentCents: 0,
     });
   });
+
+  it("refuses a saved tail number with another type, and keeps the saved one", async () => {
+    const operator = await createOperator();
+    const aircraft = await addAircraft(operator, {
+      aircraftType: "King Air B200",
+    });
+
+    const response = await operator.client
+      .post("/aircraft")
+      .send({ tailNumber: aircraft.tailNumber, aircraftType: "Cirrus SR22" });
+
+    expect(response.body.errors).toEqual([
+      {
+        field: "tailNumber",
+        message: "You have already saved this tail number, as King Air B200",
+      },
+    ]);
+    expect(await listAircraft(operator)).toEqual([aircraft]);
+  });
+
+  it.each([
+    ["King Air B200", null],
+    [null, "King Air B200"],
+  ])(
+    "has a type after adding it with %j and then %j",
+    async (firstType, secondType) => {
+      const operator = await createOperator();
+      await addAircraft(operator, { aircraftType: firstType });
+
+      expect(
+        await addAircraft(operator, { aircraftType: secondType }),
+      ).toMatchObject({ aircraftType: "King Air B200" });
+    },
+  );
 
   it("returns the same aircraft for a repeated request", async () => {
     const operator = await createOperator();

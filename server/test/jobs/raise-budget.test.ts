@@ -47,6 +47,40 @@ describe("PATCH /jobs/{id}", () => {
     ]);
   });
 
+  it.each([
+    [[800_01], 1],
+    [[879_99], 1],
+    [[880_00], 2],
+    [[840_00, 880_00], 2],
+    [[880_00, 967_99], 2],
+    [[880_00, 968_00], 3],
+  ])(
+    "raising $800 to %j cents leaves a mechanic with %i alerts",
+    async (budgets, expectedCount) => {
+      const mechanic = await createApprovedMechanic();
+      const { job, operator } = await createPostedBudgetJob();
+
+      for (const budgetCents of budgets) {
+        await raiseBudget(operator, job, budgetCents);
+      }
+
+      expect(await listNotifications(mechanic, "job_alert")).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it("stores a small raise, and keeps the budget from which mechanics are alerted again", async () => {
+    const { job, operator } = await createPostedBudgetJob();
+
+    const response = await raiseBudget(operator, job, 810_00);
+
+    expect(response.body).toMatchObject({
+      budgetCents: 810_00,
+      nextAlertBudgetCents: 880_00,
+    });
+  });
+
   it("counts a mechanic who is alerted in both rounds once", async () => {
     await createApprovedMechanic();
     const { job, operator } = await createPostedBudgetJob();

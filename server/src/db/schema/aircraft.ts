@@ -1,4 +1,11 @@
-import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { operatorAccounts } from "./accounts.ts";
 
@@ -12,6 +19,8 @@ export const aircraft = pgTable(
       .references(() => operatorAccounts.id),
     tailNumber: text().notNull(),
     aircraftType: text(),
+    /** True once the operator has set the type on the aircraft itself. A posted job then no longer replaces it. */
+    isTypeEdited: boolean().notNull().default(false),
     /** When it was added, or when its latest job was posted. */
     lastUsedAt: createTimestampColumn().notNull(),
   },
@@ -27,3 +36,5 @@ export const aircraft = pgTable(
     ),
   ],
 );
+
+export type AircraftRow = typeof aircraft.$inferSelect;

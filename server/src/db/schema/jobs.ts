@@ -51,6 +51,9 @@ export const jobs = pgTable(
     /** Can still be "posted" after `expiresAt`. Read it through `getEffectiveStatus`. */
     status: jobStatus().notNull().default("posted"),
     version: integer().notNull().default(1),
+    // The versions at which the status and the terms last changed, which `expectedVersion` is compared with.
+    statusVersion: integer().notNull().default(1),
+    termsVersion: integer().notNull().default(1),
 
     tailNumber: text().notNull(),
     aircraftType: text(),
@@ -69,6 +72,8 @@ export const jobs = pgTable(
     contactPhone: text(),
 
     alertRound: integer().notNull().default(1),
+    /** The budget with which the latest alert round started. */
+    alertedBudgetCents: integer(),
     /** Null until the first alert round has been sent. */
     alertedMechanicCount: integer(),
 
@@ -115,14 +120,16 @@ export const jobs = pgTable(
     ),
     index("jobs_operator_active_index")
       .on(table.operatorId, table.createdAt, table.id)
-      .where(sql`${table.status} <= 'done'`),
+      .where(
+        sql`${table.status} in ('posted', 'matched', 'en_route', 'working', 'done')`,
+      ),
     index("jobs_mechanic_index")
       .on(table.mechanicId, table.createdAt, table.id)
       .where(sql`${table.mechanicId} is not null`),
     index("jobs_mechanic_active_index")
       .on(table.mechanicId, table.createdAt, table.id)
       .where(
-        sql`${table.mechanicId} is not null and ${table.status} <= 'done'`,
+        sql`${table.mechanicId} is not null and ${table.status} in ('posted', 'matched', 'en_route', 'working', 'done')`,
       ),
     index("jobs_tail_number_index").on(
       table.tailNumber,

@@ -12,6 +12,9 @@ export const IN_PROGRESS_STATUSES: JobStatus[] = [
   "done",
 ];
 
+/** The statuses that are not final. The partial indexes on active jobs list the same values. */
+export const ACTIVE_STATUSES: JobStatus[] = ["posted", ...IN_PROGRESS_STATUSES];
+
 type TransitionActor = UserRole | "system";
 
 interface Transition {

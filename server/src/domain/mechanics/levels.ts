@@ -1,9 +1,8 @@
-import type { LevelProgress, LevelTerms } from "./level-schemas.ts";
-import {
-  mechanicLevel,
-  type MechanicLevel,
-  type MechanicProfileRow,
+import type {
+  MechanicLevel,
+  MechanicProfileRow,
 } from "../../db/schema/mechanics.ts";
+import type { LevelProgress, LevelTerms } from "./level-schemas.ts";
 
 type MechanicStatistics = Pick<
   MechanicProfileRow,
@@ -11,7 +10,7 @@ type MechanicStatistics = Pick<
 >;
 
 /** In ascending order. */
-export const LEVELS = mechanicLevel.enumValues;
+export const LEVELS: MechanicLevel[] = ["certified", "top_rated", "elite"];
 
 export const LEVEL_TERMS: Record<MechanicLevel, LevelTerms> = {
   certified: {

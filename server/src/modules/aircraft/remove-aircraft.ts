@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
+import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../actor.ts";
 import { aircraft } from "../../db/schema/aircraft.ts";
 
 /** Succeeds when no row matches, so a repeated request is harmless. The aircraft's jobs stay. */
@@ -12,6 +12,9 @@ export async function removeAircraft(
   await db
     .delete(aircraft)
     .where(
-      and(eq(aircraft.id, aircraftId), eq(aircraft.operatorId, operator.id)),
+      and(
+        eq(aircraft.id, aircraftId),
+        eq(aircraft.operatorId, getAccountId(operator)),
+      ),
     );
 }

@@ -1,17 +1,20 @@
+import { getAccountId } from "../../actor.ts";
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { jobPageSchema } from "../../views/jobs/job-schema.ts";
-import { addAircraft } from "./add-aircraft.ts";
-import { listAircraftJobs } from "./list-aircraft-jobs.ts";
-import { getAircraft, listAircraft } from "../../services/aircraft/queries.ts";
-import { removeAircraft } from "./remove-aircraft.ts";
 import {
-  addAircraftSchema,
+  getAircraft,
+  listAircraft,
+} from "../../views/aircraft/get-aircraft.ts";
+import { listAircraftJobs } from "../../views/aircraft/list-aircraft-jobs.ts";
+import {
   aircraftPageSchema,
   aircraftSchema,
-  updateAircraftSchema,
-} from "./schemas.ts";
+} from "../../views/aircraft/schemas.ts";
+import { jobPageSchema } from "../../views/jobs/job-schema.ts";
+import { addAircraft } from "./add-aircraft.ts";
+import { removeAircraft } from "./remove-aircraft.ts";
+import { addAircraftSchema, updateAircraftSchema } from "./schemas.ts";
 import { updateAircraft } from "./update-aircraft.ts";
 
 export const aircraftRoutes = [
@@ -24,12 +27,13 @@ export const aircraftRoutes = [
     request: { query: pageQuerySchema },
     response: aircraftPageSchema,
     handle: ({ context, user, query }) =>
-      listAircraft(context.db, user.id, query),
+      listAircraft(context.db, getAccountId(user), query),
   }),
 
   defineRoute({
     operationId: "addAircraft",
-    summary: "Save an aircraft. A tail number that is already saved is updated",
+    summary:
+      "Save an aircraft. A saved tail number is returned, or refused if its type differs",
     method: "post",
     path: "/aircraft",
     roles: ["operator"],
@@ -48,7 +52,7 @@ export const aircraftRoutes = [
     request: { params: idParamsSchema },
     response: aircraftSchema,
     handle: ({ context, user, params }) =>
-      getAircraft(context.db, user.id, params.id),
+      getAircraft(context.db, getAccountId(user), params.id),
   }),
 
   defineRoute({

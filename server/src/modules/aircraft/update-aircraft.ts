@@ -1,12 +1,13 @@
 import { DrizzleQueryError, eq } from "drizzle-orm";
 import pg from "pg";
+import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import { aircraft } from "../../db/schema/aircraft.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
-import { getAircraft } from "../../services/aircraft/queries.ts";
-import type { Aircraft, UpdateAircraftInput } from "./schemas.ts";
-import { aircraft } from "../../db/schema/aircraft.ts";
+import { getAircraft } from "../../views/aircraft/get-aircraft.ts";
+import type { Aircraft } from "../../views/aircraft/schemas.ts";
+import type { UpdateAircraftInput } from "./schemas.ts";
 
 function isDuplicateTailNumberError(error: unknown): boolean {
   return (
@@ -24,13 +25,22 @@ export function updateAircraft(
   changes: UpdateAircraftInput,
 ): Promise<Aircraft> {
   return runInTransaction(context, async ({ db }) => {
-    const savedAircraft = await getAircraft(db, operator.id, aircraftId);
+    const savedAircraft = await getAircraft(
+      db,
+      getAccountId(operator),
+      aircraftId,
+    );
     if (Object.keys(changes).length === 0) {
       return savedAircraft;
     }
 
+    const editMark =
+      changes.aircraftType === undefined ? {} : { isTypeEdited: true };
     try {
-      await db.update(aircraft).set(changes).where(eq(aircraft.id, aircraftId));
+      await db
+        .update(aircraft)
+        .set({ ...changes, ...editMark })
+        .where(eq(aircraft.id, aircraftId));
     } catch (error) {
       throw isDuplicateTailNumberError(error)
         ? createFieldError(
@@ -40,6 +50,6 @@ export function updateAircraft(
         : error;
     }
 
-    return getAircraft(db, operator.id, aircraftId);
+    return getAircraft(db, getAccountId(operator), aircraftId);
   });
 }

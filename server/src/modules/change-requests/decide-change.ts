@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   changeRequests,
@@ -9,8 +10,8 @@ import { getTermsAfterChange } from "../../domain/change-requests/change-amounts
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
 import { lockChangeRequest } from "../../services/change-requests/lock-change-request.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { formatCents } from "../../utils/format.ts";
@@ -73,6 +74,11 @@ export function decideChange(
       job,
       decision === "approved" ? getTermsAfterChange(change) : {},
     );
+    await recordJobEvent(transaction, job.id, {
+      type: `change_${decision}`,
+      changeRequestId: change.id,
+      actorId: operator.id,
+    });
 
     const changeRequest = await getChangeRequest(db, operator, change.id);
     await notifyMechanic(transaction, {

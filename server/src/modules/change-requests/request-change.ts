@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
 import {
@@ -15,7 +16,7 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { createChangeAmounts } from "../../domain/change-requests/change-amounts.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
@@ -84,6 +85,11 @@ export function requestChange(
       requestKey,
     );
     await updateJob(transaction, job);
+    await recordJobEvent(transaction, jobId, {
+      type: "change_requested",
+      changeRequestId: change.id,
+      actorId: mechanic.id,
+    });
 
     const changeRequest = await getChangeRequest(db, mechanic, change.id);
     await notifyOperator(transaction, {

@@ -1,9 +1,11 @@
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { assertJobUnchanged } from "../../domain/jobs/expected-version.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { getJobState } from "../../services/jobs/get-job-state.ts";
@@ -12,12 +14,14 @@ import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
 import { getUser } from "../../services/users/queries.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
+import type { AcceptJobInput } from "./schemas.ts";
 
 /** Throws the reason why the assignment matched no row, unless the mechanic had already won the job. */
 async function assertAlreadyAssigned(
   { db, now }: Transaction,
   jobId: string,
   mechanic: Actor,
+  expectedVersion: number | undefined,
 ): Promise<void> {
   const job = await getJobState(db, jobId);
   if (job.mechanicId === mechanic.id && job.status !== "cancelled") {
@@ -26,6 +30,7 @@ async function assertAlreadyAssigned(
 
   await assertEligible(db, jobId, mechanic.id);
   assertActionAllowed("accept", job, mechanic, now);
+  assertJobUnchanged(job, expectedVersion);
   throw new Error(
     `job ${jobId} allows accept, but was not assigned to mechanic ${mechanic.id}`,
   );
@@ -51,17 +56,32 @@ export async function acceptJob(
   context: ServerContext,
   mechanic: Actor,
   jobId: string,
+  { expectedVersion }: AcceptJobInput,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
     const profile = await lockMechanicProfile(transaction.db, mechanic.id);
 
     const job =
       profile &&
-      (await assignMechanic(transaction, { jobId, mode: "budget", profile }));
+      (await assignMechanic(transaction, {
+        jobId,
+        mode: "budget",
+        profile,
+        expectedVersion,
+      }));
     if (!job) {
-      return assertAlreadyAssigned(transaction, jobId, mechanic);
+      return assertAlreadyAssigned(
+        transaction,
+        jobId,
+        mechanic,
+        expectedVersion,
+      );
     }
 
+    await recordJobEvent(transaction, jobId, {
+      type: "matched",
+      actorId: mechanic.id,
+    });
     await notifyJobAccepted(transaction, job, mechanic);
   });
 

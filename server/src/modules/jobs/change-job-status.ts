@@ -1,9 +1,10 @@
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
-import { runInTransaction } from "../../db/transaction.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../services/jobs/mark-job-done.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
@@ -41,6 +42,32 @@ function getOccurrenceTime(
   return clampDate(reportedTime ?? now, previousStepTime, now);
 }
 
+async function advanceJob(
+  transaction: Transaction,
+  job: JobRow,
+  mechanic: Actor,
+  status: "en_route" | "working",
+  occurredAt: Date,
+): Promise<void> {
+  const { heading, body } = NOTIFICATION_TEXTS[status];
+
+  await updateJob(transaction, job, {
+    status,
+    [TIMESTAMP_COLUMNS[status]]: occurredAt,
+  });
+  await recordJobEvent(transaction, job.id, {
+    type: status,
+    actorId: mechanic.id,
+    occurredAt,
+  });
+  await notifyOperator(transaction, {
+    type: "job_status",
+    jobId: job.id,
+    title: `${heading}: ${formatJobLabel(job)}`,
+    body,
+  });
+}
+
 export async function changeJobStatus(
   context: ServerContext,
   mechanic: Actor,
@@ -48,41 +75,26 @@ export async function changeJobStatus(
   input: ChangeJobStatusInput,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
-    const job = await lockJobAsParty(transaction.db, jobId, mechanic);
-    const timestampColumn = TIMESTAMP_COLUMNS[input.status];
-    const isRepeatedRequest = job[timestampColumn] !== null;
+    const { db, now } = transaction;
+    const job = await lockJobAsParty(db, jobId, mechanic);
+    const isRepeatedRequest = job[TIMESTAMP_COLUMNS[input.status]] !== null;
     if (isRepeatedRequest) {
       return;
     }
 
-    assertActionAllowed(`mark_${input.status}`, job, mechanic, transaction.now);
+    assertActionAllowed(`mark_${input.status}`, job, mechanic, now);
 
-    const occurredAt = getOccurrenceTime(
-      job,
-      input.occurredAt,
-      transaction.now,
-    );
+    const occurredAt = getOccurrenceTime(job, input.occurredAt, now);
     if (input.status === "done") {
       const { workSummary, repairOutcome = null } = input;
-      return markJobDone(transaction, job, {
+      await markJobDone(transaction, job, mechanic, {
         workSummary,
         repairOutcome,
         doneAt: occurredAt,
       });
+    } else {
+      await advanceJob(transaction, job, mechanic, input.status, occurredAt);
     }
-
-    await updateJob(transaction, job, {
-      status: input.status,
-      [timestampColumn]: occurredAt,
-    });
-
-    const { heading, body } = NOTIFICATION_TEXTS[input.status];
-    await notifyOperator(transaction, {
-      type: "job_status",
-      jobId,
-      title: `${heading}: ${formatJobLabel(job)}`,
-      body,
-    });
   });
 
   return getJob(context, mechanic, jobId);

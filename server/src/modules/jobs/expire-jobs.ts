@@ -4,6 +4,7 @@ import { jobs } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { isTransitionAllowed } from "../../domain/jobs/lifecycle.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { markOfferedQuotesLost } from "../../services/jobs/mark-offered-quotes-lost.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
@@ -21,6 +22,11 @@ async function markJobExpired(
   }
 
   await updateJob(transaction, job, { status: "expired" });
+  await recordJobEvent(transaction, jobId, {
+    type: "expired",
+    actorId: null,
+    occurredAt: job.expiresAt,
+  });
   await markOfferedQuotesLost(
     transaction,
     job,

@@ -1,10 +1,12 @@
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { isAlertedRaise } from "../../domain/jobs/alert-rounds.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { createFieldError } from "../../errors.ts";
 import { startAlertRound } from "../../services/alerts/start-alert-round.ts";
-import type { Actor } from "../../actor.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
@@ -15,7 +17,7 @@ export async function raiseBudget(
   jobId: string,
   budgetCents: number,
 ): Promise<Job> {
-  // Each raise alerts every eligible mechanic, as a new job does.
+  // A raise can alert every eligible mechanic, as a new job does.
   await context.rateLimiter.consumeQuota("budgetRaisesPerUser", operator.id);
 
   await runInTransaction(context, async (transaction) => {
@@ -33,7 +35,11 @@ export async function raiseBudget(
       );
     }
 
-    await startAlertRound(transaction, job, { budgetCents });
+    if (isAlertedRaise(job, budgetCents)) {
+      await startAlertRound(transaction, job, { budgetCents });
+    } else {
+      await updateJob(transaction, job, { budgetCents });
+    }
   });
 
   return getJob(context, operator, jobId);

@@ -1,21 +1,22 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
+import { getJob } from "../../views/jobs/get-job.ts";
+import { jobListQuerySchema } from "../../views/jobs/job-list-query.ts";
+import { jobPageSchema, jobSchema } from "../../views/jobs/job-schema.ts";
+import { listNearbyJobs, listOwnJobs } from "../../views/jobs/list-jobs.ts";
 import { acceptJob } from "./accept-job.ts";
 import { cancelJob } from "./cancel-job.ts";
 import { changeJobStatus } from "./change-job-status.ts";
 import { postJob } from "./post-job.ts";
 import { raiseBudget } from "./raise-budget.ts";
 import {
+  acceptJobSchema,
   cancelJobSchema,
   changeJobStatusSchema,
   postJobSchema,
   raiseBudgetSchema,
 } from "./schemas.ts";
-import { jobListQuerySchema } from "../../views/jobs/job-list-query.ts";
-import { getJob } from "../../views/jobs/get-job.ts";
-import { jobPageSchema, jobSchema } from "../../views/jobs/job-schema.ts";
-import { listNearbyJobs, listOwnJobs } from "../../views/jobs/list-jobs.ts";
 
 export const jobRoutes = [
   defineRoute({
@@ -68,7 +69,7 @@ export const jobRoutes = [
   defineRoute({
     operationId: "raiseBudget",
     summary:
-      "Raise the budget of a posted job and alert eligible mechanics again",
+      "Raise the budget of a posted job. From 10% above the last alert round's, mechanics are alerted again",
     method: "patch",
     path: "/jobs/{id}",
     roles: ["operator"],
@@ -84,9 +85,10 @@ export const jobRoutes = [
     method: "post",
     path: "/jobs/{id}/accept",
     roles: ["mechanic"],
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, body: acceptJobSchema },
     response: jobSchema,
-    handle: ({ context, user, params }) => acceptJob(context, user, params.id),
+    handle: ({ context, user, params, body }) =>
+      acceptJob(context, user, params.id, body),
   }),
 
   defineRoute({
@@ -110,6 +112,6 @@ export const jobRoutes = [
     request: { params: idParamsSchema, body: cancelJobSchema },
     response: jobSchema,
     handle: ({ context, user, params, body }) =>
-      cancelJob(context, user, params.id, body.reason),
+      cancelJob(context, user, params.id, body),
   }),
 ];

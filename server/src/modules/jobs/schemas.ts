@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { icaoSchema } from "../../domain/airports/icao-schema.ts";
+import { expectedVersionSchema } from "../../domain/jobs/expected-version.ts";
 import {
   aircraftTypeSchema,
   budgetCentsSchema,
@@ -62,6 +63,10 @@ export const raiseBudgetSchema = z
   .object({ budgetCents: budgetCentsSchema })
   .meta({ id: "RaiseBudgetRequest" });
 
+export const acceptJobSchema = z
+  .object({ expectedVersion: expectedVersionSchema })
+  .meta({ id: "AcceptJobRequest" });
+
 export const changeJobStatusSchema = z
   .discriminatedUnion("status", [
     z.object({
@@ -82,9 +87,11 @@ export const cancelJobSchema = z
     reason: allowBlank(reasonSchema)
       .default(null)
       .describe("Required from a mechanic"),
+    expectedVersion: expectedVersionSchema,
   })
   .meta({ id: "CancelJobRequest" });
 
 export type PostJobInput = z.output<typeof postJobSchema>;
-
 export type ChangeJobStatusInput = z.output<typeof changeJobStatusSchema>;
+export type AcceptJobInput = z.output<typeof acceptJobSchema>;
+export type CancelJobInput = z.output<typeof cancelJobSchema>;

@@ -1,3 +1,4 @@
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { QuoteRow } from "../../db/schema/quotes.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
@@ -6,7 +7,7 @@ import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
 import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 import { markOfferedQuotesLost } from "../../services/jobs/mark-offered-quotes-lost.ts";
 import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
@@ -72,6 +73,10 @@ export async function hireQuote(
       job,
       "The operator hired another mechanic.",
     );
+    await recordJobEvent(transaction, job.id, {
+      type: "matched",
+      actorId: operator.id,
+    });
     await notifyMechanic(transaction, {
       type: "job_matched",
       jobId: job.id,

@@ -12,6 +12,7 @@ export async function startAlertRound(
   await updateJob(transaction, job, {
     ...changes,
     alertRound: job.alertRound + 1,
+    alertedBudgetCents: { ...job, ...changes }.budgetCents,
   });
   await enqueueAlertRound(transaction.db, job.id);
 }

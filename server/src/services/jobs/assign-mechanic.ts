@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -14,6 +14,8 @@ interface Assignment {
   mode: JobRow["mode"];
   /** Locked by the caller, which serializes the match with suspension and deletion. */
   profile: MechanicProfileRow;
+  /** A job whose terms changed after this version is not assigned. */
+  expectedVersion?: number;
 }
 
 /**
@@ -22,7 +24,7 @@ interface Assignment {
  */
 export async function assignMechanic(
   transaction: Transaction,
-  { jobId, mode, profile }: Assignment,
+  { jobId, mode, profile, expectedVersion }: Assignment,
   terms: JobChanges = {},
 ): Promise<JobRow | undefined> {
   const { db, now } = transaction;
@@ -30,19 +32,32 @@ export async function assignMechanic(
     return undefined;
   }
 
+  const nextVersion = sql`${jobs.version} + 1`;
+  const hasExpectedTerms =
+    expectedVersion === undefined
+      ? undefined
+      : lte(jobs.termsVersion, expectedVersion);
   const [job] = await db
     .update(jobs)
     .set({
       ...terms,
       status: "matched",
-      version: sql`${jobs.version} + 1`,
+      version: nextVersion,
+      statusVersion: nextVersion,
       matchedAt: now,
       mechanicId: profile.userId,
       mechanicLegalName: profile.legalName,
       mechanicCertNumber: profile.certNumber,
       feePercent: LEVEL_TERMS[profile.level].feePercent,
     })
-    .where(and(eq(jobs.id, jobId), eq(jobs.mode, mode), isJobPosted(now)))
+    .where(
+      and(
+        eq(jobs.id, jobId),
+        eq(jobs.mode, mode),
+        isJobPosted(now),
+        hasExpectedTerms,
+      ),
+    )
     .returning();
 
   if (job) {

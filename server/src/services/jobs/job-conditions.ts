@@ -1,14 +1,19 @@
 import {
   and,
   gt,
+  inArray,
   sql,
   type Placeholder,
   type SQL,
   type SQLWrapper,
 } from "drizzle-orm";
+import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
+import {
+  ACTIVE_STATUSES,
+  IN_PROGRESS_STATUSES,
+} from "../../domain/jobs/lifecycle.ts";
 import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
 
 export const jobPosition: SqlPosition = {
@@ -44,3 +49,15 @@ export const isAvailableToMechanic = and(
 export function selectOtherPartyId(partyId: SQLWrapper): SQL {
   return sql`case when ${jobs.operatorId} = ${partyId} then ${jobs.mechanicId} else ${jobs.operatorId} end`;
 }
+
+// A prepared statement can use the partial indexes on status only when the values are literals.
+export const isJobInProgress = inArray(
+  jobs.status,
+  IN_PROGRESS_STATUSES,
+).inlineParams();
+
+/** Includes a posted job whose expiry task has not run yet. */
+export const hasActiveStatus = inArray(
+  jobs.status,
+  ACTIVE_STATUSES,
+).inlineParams();

@@ -1,13 +1,7 @@
-import { and, eq, inArray, or, type SQL } from "drizzle-orm";
+import { and, eq, or, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
-import { IN_PROGRESS_STATUSES } from "../../domain/jobs/lifecycle.ts";
-
-// A prepared statement can use the partial indexes on status only when the values are literals.
-export const isJobInProgress = inArray(
-  jobs.status,
-  IN_PROGRESS_STATUSES,
-).inlineParams();
+import { isJobInProgress } from "./job-conditions.ts";
 
 export function hasJobParty(userId: string): SQL | undefined {
   return or(eq(jobs.operatorId, userId), eq(jobs.mechanicId, userId));

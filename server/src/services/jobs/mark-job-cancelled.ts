@@ -1,10 +1,11 @@
 import { and, eq } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { createExcerpt } from "../../utils/format.ts";
-import type { Actor } from "../../actor.ts";
+import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
 import { notifyOtherParticipants } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
@@ -20,18 +21,27 @@ function describeCancellation(actor: Actor, reason: string | null): string {
 }
 
 async function declinePendingChangeRequest(
-  { db, now }: Transaction,
+  transaction: Transaction,
   jobId: string,
 ): Promise<void> {
-  await db
+  const [change] = await transaction.db
     .update(changeRequests)
-    .set({ status: "declined", decidedAt: now })
+    .set({ status: "declined", decidedAt: transaction.now })
     .where(
       and(
         eq(changeRequests.jobId, jobId),
         eq(changeRequests.status, "pending"),
       ),
-    );
+    )
+    .returning({ id: changeRequests.id });
+
+  if (change) {
+    await recordJobEvent(transaction, jobId, {
+      type: "change_declined",
+      changeRequestId: change.id,
+      actorId: null,
+    });
+  }
 }
 
 /** The caller has locked the job and checked that `actor` may cancel it. */
@@ -49,6 +59,10 @@ export async function markJobCancelled(
   });
   await markOfferedQuotesLost(transaction, job, "The job was cancelled.");
   await declinePendingChangeRequest(transaction, job.id);
+  await recordJobEvent(transaction, job.id, {
+    type: "cancelled",
+    actorId: actor.id,
+  });
 
   await notifyOtherParticipants(transaction, actor, {
     type: "job_cancelled",

@@ -1,6 +1,8 @@
+import type { Actor } from "../../actor.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { notifyOperator } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
 
@@ -8,15 +10,24 @@ interface Completion {
   workSummary: string;
   repairOutcome: RepairOutcome | null;
   doneAt: Date;
+  /** Why a dispatcher acts in the mechanic's place. */
+  dispatcherReason?: string;
 }
 
 /** The caller has locked the job and checked that the action is allowed. */
 export async function markJobDone(
   transaction: Transaction,
   job: JobRow,
-  completion: Completion,
+  actor: Actor,
+  { dispatcherReason, ...completion }: Completion,
 ): Promise<void> {
   await updateJob(transaction, job, { status: "done", ...completion });
+  await recordJobEvent(transaction, job.id, {
+    type: "done",
+    actorId: actor.id,
+    occurredAt: completion.doneAt,
+    dispatcherReason,
+  });
   await notifyOperator(transaction, {
     type: "job_status",
     jobId: job.id,

@@ -1,10 +1,13 @@
 import { eq } from "drizzle-orm";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
+import { haveTermsChanged } from "../../domain/jobs/expected-version.ts";
 import { deleteJobLocation } from "./job-location.ts";
 import { publishJobChange } from "./publish-job-change.ts";
 
-export type JobChanges = Partial<Omit<JobRow, "id" | "version">>;
+export type JobChanges = Partial<
+  Omit<JobRow, "id" | "version" | "statusVersion" | "termsVersion">
+>;
 
 /**
  * Writes `changes` to a job that the caller has locked, increments its version and emits `job:status`.
@@ -15,19 +18,28 @@ export async function updateJob(
   job: JobRow,
   changes: JobChanges = {},
 ): Promise<JobRow> {
-  const values = { ...changes, version: job.version + 1 };
-  const updatedJob = { ...job, ...values };
-  const hasStatusChanged = updatedJob.status !== job.status;
-  const hasBudgetChanged = updatedJob.budgetCents !== job.budgetCents;
+  const { db } = transaction;
+  const version = job.version + 1;
+  const changedJob = { ...job, ...changes };
+  const hasNewStatus = changedJob.status !== job.status;
+  const hasNewTerms = haveTermsChanged(job, changedJob);
+  const versions = {
+    version,
+    statusVersion: hasNewStatus ? version : job.statusVersion,
+    termsVersion: hasNewTerms ? version : job.termsVersion,
+  };
 
-  await transaction.db.update(jobs).set(values).where(eq(jobs.id, job.id));
-  if (hasStatusChanged && job.status === "en_route") {
-    await deleteJobLocation(transaction.db, job.id);
+  await db
+    .update(jobs)
+    .set({ ...changes, ...versions })
+    .where(eq(jobs.id, job.id));
+  if (hasNewStatus && job.status === "en_route") {
+    await deleteJobLocation(db, job.id);
   }
 
+  const updatedJob = { ...changedJob, ...versions };
   await publishJobChange(transaction, updatedJob, {
-    includeCandidates:
-      job.status === "posted" && (hasStatusChanged || hasBudgetChanged),
+    includeCandidates: job.status === "posted" && (hasNewStatus || hasNewTerms),
   });
   return updatedJob;
 }

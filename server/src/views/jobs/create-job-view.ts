@@ -1,9 +1,10 @@
+import type { Actor } from "../../actor.ts";
 import { estimateDriveMinutes } from "../../domain/airports/distance.ts";
+import { getNextAlertBudgetCents } from "../../domain/jobs/alert-rounds.ts";
 import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
 import { getContactVisibility } from "../../domain/jobs/contact-visibility.ts";
 import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
-import type { Actor } from "../../actor.ts";
 import { createLocationView } from "../locations/location-view.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { createPriceView } from "../pricing/price-view.ts";
@@ -65,6 +66,8 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
 
     mode: job.mode,
     budgetCents: job.budgetCents,
+    nextAlertBudgetCents:
+      viewer.role === "mechanic" ? null : getNextAlertBudgetCents(job),
     repeatDiscount: rates.discountPercent > 0,
     price: terms && createPriceView(terms, rates, viewer.role),
     changeRequestCount: job.changeRequestCount,

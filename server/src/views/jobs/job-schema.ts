@@ -83,6 +83,12 @@ export const jobSchema = z
 
     mode: hiringModeSchema,
     budgetCents: z.int().nullable(),
+    nextAlertBudgetCents: z
+      .int()
+      .nullable()
+      .describe(
+        "The lowest raise that alerts mechanics again. Null for mechanics",
+      ),
     repeatDiscount: z.boolean(),
     price: priceSchema.or(z.null()),
     changeRequestCount: z.int(),

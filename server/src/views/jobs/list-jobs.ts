@@ -1,4 +1,5 @@
 import { and, eq, not, sql, type SQL } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   createPage,
@@ -11,8 +12,8 @@ import {
 } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import type { Actor } from "../../actor.ts";
 import {
+  hasActiveStatus,
   isAvailableToMechanic,
   isUnexpired,
 } from "../../services/jobs/job-conditions.ts";
@@ -27,8 +28,7 @@ import {
   type JobViewQuery,
 } from "./select-job-views.ts";
 
-// The status enum is declared in lifecycle order, and the partial indexes use this comparison.
-const isActive = sql`(${jobs.status} <= 'done' and (${jobs.status} <> 'posted' or ${isUnexpired}))`;
+const isActive = sql`(${hasActiveStatus} and (${jobs.status} <> 'posted' or ${isUnexpired}))`;
 
 export const isOwnedByViewer = eq(jobs.operatorId, viewerIdPlaceholder);
 const isAssignedToViewer = and(

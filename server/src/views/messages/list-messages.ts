@@ -13,7 +13,7 @@ import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
-import type { Actor } from "../../services/auth/authenticate-user.ts";
+import type { Actor } from "../../actor.ts";
 import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
 import type { MessagePage } from "./schemas.ts";
 import {

@@ -1,34 +1,52 @@
+import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
+import type { JobRow } from "../../../db/schema/jobs.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
+import { assertJobUnchanged } from "../../../domain/jobs/expected-version.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../../actor.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../../services/jobs/mark-job-done.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
-import type {
-  CompleteJobInput,
-  DispatchJob,
-} from "../../../views/dispatch/jobs/schemas.ts";
+import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
+import { assertNoOtherDecision } from "./assert-no-other-decision.ts";
+import type { CompleteJobInput } from "./schemas.ts";
+
+function hasSameCompletion(
+  job: JobRow,
+  { workSummary, repairOutcome }: CompleteJobInput,
+): boolean {
+  return (
+    job.workSummary === workSummary &&
+    (repairOutcome === undefined || job.repairOutcome === repairOutcome)
+  );
+}
 
 export async function completeJob(
   context: ServerContext,
   dispatcher: Actor,
   jobId: string,
-  { reason, workSummary, repairOutcome }: CompleteJobInput,
+  input: CompleteJobInput,
 ): Promise<DispatchJob> {
+  const { reason, workSummary, repairOutcome = null } = input;
+
   await runInTransaction(context, async (transaction) => {
-    const job = await lockJob(transaction.db, jobId);
-    if (job.doneAt !== null) {
+    const { db, now } = transaction;
+    const job = await lockJob(db, jobId);
+    const isRepeatedRequest = hasSameCompletion(job, input);
+    if (isRepeatedRequest) {
       return;
     }
 
-    assertActionAllowed("complete", job, dispatcher, transaction.now);
+    await assertNoOtherDecision(db, jobId, dispatcher, "complete_job");
+    assertJobUnchanged(job, input.expectedVersion);
+    assertActionAllowed("complete", job, dispatcher, now);
 
-    await markJobDone(transaction, job, {
+    await markJobDone(transaction, job, dispatcher, {
       workSummary,
-      repairOutcome: repairOutcome ?? null,
-      doneAt: transaction.now,
+      repairOutcome,
+      doneAt: now,
+      dispatcherReason: reason,
     });
     await recordAuditEvent(transaction, {
       dispatcherId: dispatcher.id,

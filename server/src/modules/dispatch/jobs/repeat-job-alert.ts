@@ -1,15 +1,18 @@
 import { and, eq, gt } from "drizzle-orm";
+import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
+import { assertJobUnchanged } from "../../../domain/jobs/expected-version.ts";
 import { startAlertRound } from "../../../services/alerts/start-alert-round.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
-import type { Actor } from "../../../actor.ts";
+import { recordJobEvent } from "../../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
+import type { RepeatJobAlertInput } from "./schemas.ts";
 
 const MIN_REPEAT_INTERVAL_MS = MINUTE_MS;
 
@@ -34,16 +37,22 @@ export async function repeatJobAlert(
   context: ServerContext,
   dispatcher: Actor,
   jobId: string,
+  { expectedVersion }: RepeatJobAlertInput,
 ): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
     assertActionAllowed("alert_again", job, dispatcher, transaction.now);
+    assertJobUnchanged(job, expectedVersion);
 
     if (await isRecentlyRepeated(transaction, jobId)) {
       return;
     }
 
     await startAlertRound(transaction, job);
+    await recordJobEvent(transaction, jobId, {
+      type: "alerted_again",
+      actorId: dispatcher.id,
+    });
     await recordAuditEvent(transaction, {
       dispatcherId: dispatcher.id,
       action: "alert_again",

@@ -1,19 +1,20 @@
 import { defineRoute } from "../../../http/define-route.ts";
-import {
-  idParamsSchema,
-  reasonBodySchema,
-} from "../../../http/field-schemas.ts";
-import { closeJob } from "./close-job.ts";
-import { completeJob } from "./complete-job.ts";
+import { idParamsSchema } from "../../../http/field-schemas.ts";
 import { getBoard } from "../../../views/dispatch/jobs/get-board.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
-import { repeatJobAlert } from "./repeat-job-alert.ts";
 import {
   boardQuerySchema,
   boardSchema,
-  completeJobSchema,
   dispatchJobSchema,
 } from "../../../views/dispatch/jobs/schemas.ts";
+import { closeJob } from "./close-job.ts";
+import { completeJob } from "./complete-job.ts";
+import { repeatJobAlert } from "./repeat-job-alert.ts";
+import {
+  closeJobSchema,
+  completeJobSchema,
+  repeatJobAlertSchema,
+} from "./schemas.ts";
 
 export const dispatchJobRoutes = [
   defineRoute({
@@ -47,10 +48,10 @@ export const dispatchJobRoutes = [
     method: "post",
     path: "/dispatch/jobs/{id}/alert-again",
     roles: ["dispatcher"],
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, body: repeatJobAlertSchema },
     response: dispatchJobSchema,
-    handle: ({ context, user, params }) =>
-      repeatJobAlert(context, user, params.id),
+    handle: ({ context, user, params, body }) =>
+      repeatJobAlert(context, user, params.id, body),
   }),
 
   defineRoute({
@@ -71,9 +72,9 @@ export const dispatchJobRoutes = [
     method: "post",
     path: "/dispatch/jobs/{id}/close",
     roles: ["dispatcher"],
-    request: { params: idParamsSchema, body: reasonBodySchema },
+    request: { params: idParamsSchema, body: closeJobSchema },
     response: dispatchJobSchema,
     handle: ({ context, user, params, body }) =>
-      closeJob(context, user, params.id, body.reason),
+      closeJob(context, user, params.id, body),
   }),
 ];

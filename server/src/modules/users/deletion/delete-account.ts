@@ -1,15 +1,16 @@
-import { and, eq, lte } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
+import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
-import { runInTransaction } from "../../../db/transaction.ts";
-import { createConflictError } from "../../../errors.ts";
-import type { Actor } from "../../../actor.ts";
-import { deleteSignInCode } from "../../../services/auth/queries.ts";
-import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { jobs, type JobRow } from "../../../db/schema/jobs.ts";
+import { retainedCertificates } from "../../../db/schema/mechanics.ts";
+import { runInTransaction } from "../../../db/transaction.ts";
+import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
+import { createConflictError } from "../../../errors.ts";
+import { deleteSignInCode } from "../../../services/auth/queries.ts";
+import { hasActiveStatus } from "../../../services/jobs/job-conditions.ts";
 import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
 import { lockMechanicProfile } from "../../../services/mechanics/queries.ts";
-import { retainedCertificates } from "../../../db/schema/mechanics.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
 import { lockActiveUser } from "../../../services/users/lock-user.ts";
 import {
@@ -26,7 +27,7 @@ function lockActiveOperatorJobs(
   return db
     .select()
     .from(jobs)
-    .where(and(eq(jobs.operatorId, operatorId), lte(jobs.status, "done")))
+    .where(and(eq(jobs.operatorId, operatorId), hasActiveStatus))
     .orderBy(jobs.id)
     .for("no key update");
 }

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../../context.ts";
 import { getFirstRow, type Database } from "../../../db/database.ts";
 import type { Page } from "../../../db/pagination.ts";
 import type { Actor } from "../../../actor.ts";
-import { isJobInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import { isJobInProgress } from "../../../services/jobs/job-conditions.ts";
 import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import type { Job } from "../../jobs/job-schema.ts";

@@ -1,12 +1,8 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../../../db/pagination.ts";
-import { allowBlank, reasonSchema } from "../../../http/field-schemas.ts";
+import { tailNumberSchema } from "../../../domain/jobs/schemas.ts";
+import { allowBlank } from "../../../http/field-schemas.ts";
 import { incidentReportSchema } from "../../incident-reports/schemas.ts";
-import {
-  repairOutcomeSchema,
-  tailNumberSchema,
-  workSummarySchema,
-} from "../../../domain/jobs/schemas.ts";
 import { jobSchema } from "../../jobs/job-schema.ts";
 import { refundSchema } from "../../payments/schemas.ts";
 
@@ -134,18 +130,9 @@ export const dispatchJobSchema = z
   })
   .meta({ id: "DispatchJob" });
 
-export const completeJobSchema = z
-  .object({
-    reason: reasonSchema,
-    workSummary: workSummarySchema,
-    repairOutcome: repairOutcomeSchema.optional(),
-  })
-  .meta({ id: "CompleteJobRequest" });
-
 export type AttentionReason = z.output<typeof attentionReasonSchema>;
 export type Board = z.output<typeof boardSchema>;
 export type BoardJob = z.output<typeof boardJobSchema>;
 export type BoardQuery = z.output<typeof boardQuerySchema>;
-export type CompleteJobInput = z.output<typeof completeJobSchema>;
 export type DispatchJob = z.output<typeof dispatchJobSchema>;
 export type JobHistoryEvent = z.output<typeof jobHistoryEventSchema>;

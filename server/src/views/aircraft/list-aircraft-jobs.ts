@@ -1,15 +1,15 @@
 import { eq, sql } from "drizzle-orm";
+import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
-import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import type { Job } from "../../views/jobs/job-schema.ts";
+import type { Job } from "../jobs/job-schema.ts";
 import {
   defineJobListQuery,
   fetchJobPage,
   isOwnedByViewer,
-} from "../../views/jobs/list-jobs.ts";
-import { getAircraft } from "../../services/aircraft/queries.ts";
+} from "../jobs/list-jobs.ts";
+import { getAircraft } from "./get-aircraft.ts";
 
 const aircraftJobsQuery = defineJobListQuery("list_aircraft_jobs", [
   isOwnedByViewer,
@@ -22,7 +22,11 @@ export async function listAircraftJobs(
   aircraftId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Job>> {
-  const { tailNumber } = await getAircraft(context.db, operator.id, aircraftId);
+  const { tailNumber } = await getAircraft(
+    context.db,
+    getAccountId(operator),
+    aircraftId,
+  );
 
   return fetchJobPage(context, operator, aircraftJobsQuery, {
     ...pageQuery,

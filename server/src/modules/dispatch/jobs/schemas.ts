@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { expectedVersionSchema } from "../../../domain/jobs/expected-version.ts";
+import {
+  repairOutcomeSchema,
+  workSummarySchema,
+} from "../../../domain/jobs/schemas.ts";
+import { reasonSchema } from "../../../http/field-schemas.ts";
+
+export const repeatJobAlertSchema = z
+  .object({ expectedVersion: expectedVersionSchema })
+  .meta({ id: "RepeatJobAlertRequest" });
+
+export const completeJobSchema = z
+  .object({
+    reason: reasonSchema,
+    workSummary: workSummarySchema,
+    repairOutcome: repairOutcomeSchema.optional(),
+    expectedVersion: expectedVersionSchema,
+  })
+  .meta({ id: "CompleteJobRequest" });
+
+export const closeJobSchema = z
+  .object({ reason: reasonSchema, expectedVersion: expectedVersionSchema })
+  .meta({ id: "CloseJobRequest" });
+
+export type RepeatJobAlertInput = z.output<typeof repeatJobAlertSchema>;
+export type CompleteJobInput = z.output<typeof completeJobSchema>;
+export type CloseJobInput = z.output<typeof closeJobSchema>;
