@@ -67,6 +67,9 @@ export function createFakePhotoAdapter(): PhotoAdapter {
     getPhotoUri,
     createUploadPart: async (fileName) =>
       (await fetch(getPhotoUri(fileName))).blob(),
+    async prefetchPhoto(url, headers) {
+      await (await fetch(url, { headers })).blob();
+    },
     deletePhoto: (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
 
     async deleteAllPhotos() {

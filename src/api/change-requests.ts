@@ -14,6 +14,7 @@ export type ChangeDecision = "approve" | "decline";
 /** All of the job's requests, newest first. */
 export function useChangeRequests(
   jobId: string,
+  { enabled = true } = {},
 ): UseQueryResult<ChangeRequest[]> {
   return useQuery({
     queryKey: getJobKey(jobId, "changeRequests"),
@@ -27,6 +28,7 @@ export function useChangeRequests(
     select: (page) => page.items,
     // Paying another job can add the repeat discount, with no event for this one.
     staleTime: 0,
+    enabled,
   });
 }
 

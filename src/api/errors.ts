@@ -11,6 +11,9 @@ const problemSchema: z.ZodType<Problem> = z.object({
     .optional(),
 });
 
+/** An edited request was not applied, because an earlier one had arrived. `message` tells the user its outcome. */
+export class EarlierRequestError extends Error {}
+
 /** The server's explanation. Undefined when there was no response, or it came from a proxy. */
 export function getProblem(error: unknown): Problem | undefined {
   return isAxiosError(error)
@@ -34,6 +37,10 @@ export function isNetworkError(error: unknown): boolean {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof EarlierRequestError) {
+    return error.message;
+  }
+
   if (isNetworkError(error)) {
     return "Cannot reach Rampside. Check your connection and retry.";
   }

@@ -19,7 +19,10 @@ export function useOwnIncidentReports(
 export function useReportIncident(
   jobId: string,
 ): UseMutationResult<IncidentReport, Error, string> {
-  const sendWithClientId = useClientId();
+  const sendWithClientId = useClientId<IncidentReport>(
+    () =>
+      "Your first report reached dispatch, without your later edit. They will reply on this job.",
+  );
 
   return useMutation({
     mutationFn: (description) =>

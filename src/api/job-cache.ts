@@ -6,6 +6,8 @@ import { flattenPages, type Page } from "./usePagedQuery";
 
 type JobPages = InfiniteData<Page<Job>>;
 
+export const ACTIVE_JOBS_KEY = [...queryKeys.jobLists, "active"];
+
 /** `resource` names something that belongs to the job, such as "quotes". */
 export function getJobKey(jobId: string, ...resource: string[]): QueryKey {
   return [...queryKeys.job, jobId, ...resource];
@@ -18,6 +20,17 @@ export function findListedJob(jobId: string): Job | undefined {
     .flatMap(([, pages]) => (pages ? flattenPages(pages) : []))
     .filter((job) => job.id === jobId)
     .sort((left, right) => right.version - left.version)[0];
+}
+
+export function findCachedJob(jobId: string): Job | undefined {
+  return (
+    queryClient.getQueryData<Job>(getJobKey(jobId)) ?? findListedJob(jobId)
+  );
+}
+
+export function listCachedActiveJobs(): Job[] {
+  const pages = queryClient.getQueryData<JobPages>(ACTIVE_JOBS_KEY);
+  return pages ? flattenPages(pages) : [];
 }
 
 /** Replaces every cached copy of the job. Other list items keep their identity, so their rows do not re-render. */

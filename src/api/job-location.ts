@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
 import type { Job, JobLocation, LocationEvent } from "./generated";
-import { findListedJob, getJobKey, updateCachedJob } from "./job-cache";
+import { findCachedJob, getJobKey, updateCachedJob } from "./job-cache";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 
@@ -25,9 +25,7 @@ export function storeJobLocation({ jobId, ...location }: LocationEvent): void {
   );
 
   // A response in flight can predate the first position, so the job is fetched again after it.
-  const cachedJob =
-    queryClient.getQueryData<Job>(getJobKey(jobId)) ?? findListedJob(jobId);
-  if (cachedJob?.location === null) {
+  if (findCachedJob(jobId)?.location === null) {
     refreshQueries(getJobKey(jobId), queryKeys.jobLists);
   }
 

@@ -6,9 +6,13 @@ import { getJobKey, refreshJob, storeJob } from "./job-cache";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
 /** Sorted by arrival time, without withdrawn quotes. A mechanic receives only their own. */
-export function useJobQuotes(jobId: string): PagedQuery<JobQuote> {
+export function useJobQuotes(
+  jobId: string,
+  { enabled = true } = {},
+): PagedQuery<JobQuote> {
   return usePagedQuery({
     queryKey: getJobKey(jobId, "quotes"),
+    enabled,
     fetchPage: (cursor) =>
       api.listJobQuotes({ path: { id: jobId }, query: { cursor } }),
   });

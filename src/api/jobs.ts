@@ -16,6 +16,7 @@ import type {
   PostJobRequest,
 } from "./generated";
 import {
+  ACTIVE_JOBS_KEY,
   findListedJob,
   getJobKey,
   refreshJob,
@@ -45,7 +46,8 @@ type JobGroup = "active" | "past";
 
 function getJobListOptions(group: JobGroup): PagedQueryOptions<Job> {
   return {
-    queryKey: [...queryKeys.jobLists, group],
+    queryKey:
+      group === "active" ? ACTIVE_JOBS_KEY : [...queryKeys.jobLists, group],
     fetchPage: (cursor) => api.listJobs({ query: { group, cursor } }),
   };
 }

@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { formatCents } from "../utils/money";
 import { api, getBody } from "./client";
 import type {
   OfferQuoteRequest,
@@ -80,10 +81,14 @@ export function useQuotePreview(
   });
 }
 
+function describeEarlierQuote({ price }: Quote): string {
+  return `Your first quote, ${formatCents(price.totalCents)}, reached the operator. Send this one to replace it.`;
+}
+
 export function useOfferQuote(
   jobId: string,
 ): UseMutationResult<Quote, Error, Omit<OfferQuoteRequest, "clientId">> {
-  const sendWithClientId = useClientId();
+  const sendWithClientId = useClientId(describeEarlierQuote);
 
   return useMutation({
     mutationFn: (quote) =>

@@ -38,14 +38,23 @@ export interface ChatHistory {
   loadEarlierMessages: () => void;
 }
 
-export function useChatHistory(jobId: string): ChatHistory {
-  const recentQuery = useQuery({
+export function useRecentMessages(
+  jobId: string,
+  options: { enabled?: boolean; staleTime?: number; refetchInterval?: number },
+): UseQueryResult<RecentMessages> {
+  return useQuery({
+    ...options,
     queryKey: getMessagesKey(jobId),
     queryFn: () => fetchRecentMessages(jobId),
-    staleTime: 0,
-    refetchInterval: CHAT_POLL_INTERVAL_MS,
     // It compares by index, so it would copy every message after one that arrives out of order.
     structuralSharing: false,
+  });
+}
+
+export function useChatHistory(jobId: string): ChatHistory {
+  const recentQuery = useRecentMessages(jobId, {
+    staleTime: 0,
+    refetchInterval: CHAT_POLL_INTERVAL_MS,
   });
   const recentMessages = recentQuery.data?.messages;
   const earlierCursor = recentQuery.data?.earlierCursor ?? null;

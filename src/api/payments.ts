@@ -7,11 +7,21 @@ import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { useClientId } from "./useClientId";
 
+export type PayJobMutation = UseMutationResult<
+  Payment,
+  Error,
+  Omit<PayJobRequest, "clientId">
+>;
+
+function describeEarlierPayment({ status, cardLast4 }: Payment): string {
+  const outcome =
+    status === "pending" ? "is still being confirmed" : "went through";
+  return `Your first payment, on the card ending in ${cardLast4}, ${outcome}. Nothing was charged a second time.`;
+}
+
 /** Resolves to a pending payment when the processor did not answer. */
-export function usePayJob(
-  jobId: string,
-): UseMutationResult<Payment, Error, Omit<PayJobRequest, "clientId">> {
-  const sendWithClientId = useClientId();
+export function usePayJob(jobId: string): PayJobMutation {
+  const sendWithClientId = useClientId(describeEarlierPayment);
 
   return useMutation({
     mutationFn: (request) =>

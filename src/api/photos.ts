@@ -1,6 +1,10 @@
+import { useQueries } from "@tanstack/react-query";
+import { useDeviceAdapters } from "../device/device-adapters";
 import type { PhotoAdapter } from "../device/interfaces";
 import { MINUTE_MS } from "../utils/time";
-import { api } from "./client";
+import { api, createAuthorizationHeader } from "./client";
+import { queryKeys } from "./query-keys";
+import { useSessionStore } from "./session-store";
 import { API_URL } from "./settings";
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -31,4 +35,26 @@ export async function uploadPhoto(
   });
 
   return data.key;
+}
+
+/** Downloads both sizes of each photo to the phone's image cache. */
+export function usePrefetchedPhotos(photoKeys: string[]): void {
+  const { photos } = useDeviceAdapters();
+  const token = useSessionStore((state) => state.token);
+  const urls = [...new Set(photoKeys)].flatMap((photoKey) => [
+    getPhotoUrl(photoKey, "thumbnail"),
+    getPhotoUrl(photoKey, "full"),
+  ]);
+
+  useQueries({
+    queries: urls.map((url) => ({
+      queryKey: [...queryKeys.device, "photo", url],
+      async queryFn() {
+        await photos.prefetchPhoto(url, createAuthorizationHeader(token));
+        return url;
+      },
+      staleTime: Infinity,
+      gcTime: 0,
+    })),
+  });
 }

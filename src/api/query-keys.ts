@@ -19,6 +19,6 @@ export const queryKeys = {
   notifications: ["notifications"],
   unreadCounts: ["unreadCounts"],
   dispatch: ["dispatch"],
-  /** This phone's permissions and push registration. */
+  /** This phone's permissions, push registration and downloaded photos. */
   device: ["device"],
 } as const;

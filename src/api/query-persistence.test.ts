@@ -4,7 +4,7 @@ import { createJob } from "../../test/factories/jobs";
 import { renderHookWithProviders } from "../../test/support/render";
 import { advanceTime } from "../../test/support/timers";
 import { DAY_MS } from "../utils/time";
-import { getJobKey } from "./job-cache";
+import { ACTIVE_JOBS_KEY, getJobKey } from "./job-cache";
 import { queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
 import {
@@ -35,6 +35,13 @@ async function cacheJobWithFailedRefetch() {
     queryKey: JOB_KEY,
     queryFn: () => Promise.reject(error),
     staleTime: 0,
+  });
+}
+
+function cacheActiveJobs(items) {
+  queryClient.setQueryData(ACTIVE_JOBS_KEY, {
+    pages: [{ items, nextCursor: null }],
+    pageParams: [null],
   });
 }
 
@@ -85,17 +92,73 @@ it("does not save data that is older than 14 days", async () => {
   expect(await readSavedCache()).not.toContain("N412KA");
 });
 
-it("restores the first two pages of a list", async () => {
+it("restores the first five pages of a list", async () => {
   queryClient.setQueryData(queryKeys.notifications, {
-    pages: ["first", "second", "third"],
-    pageParams: [null, "cursor-1", "cursor-2"],
+    pages: [1, 2, 3, 4, 5, 6],
+    pageParams: [null, "a", "b", "c", "d", "e"],
   });
 
   await restartApp();
 
   expect(queryClient.getQueryData(queryKeys.notifications)).toEqual({
-    pages: ["first", "second"],
-    pageParams: [null, "cursor-1"],
+    pages: [1, 2, 3, 4, 5],
+    pageParams: [null, "a", "b", "c", "d"],
+  });
+});
+
+describe("a cache of more than 2 MB", () => {
+  beforeEach(() => {
+    cacheActiveJobs([createJob()]);
+    queryClient.setQueryData(getJobKey("job-1", "quotes"), "active quotes", {
+      updatedAt: Date.now() - 10 * DAY_MS,
+    });
+
+    for (let ageDays = 0; ageDays < 10; ageDays++) {
+      queryClient.setQueryData(
+        getJobKey(`past-${ageDays}`),
+        { problem: "機".repeat(100_000) },
+        { updatedAt: Date.now() - ageDays * DAY_MS },
+      );
+    }
+  });
+
+  it("is saved in under 2 MB", async () => {
+    expect(Buffer.byteLength(await readSavedCache())).toBeLessThan(2_000_000);
+  });
+
+  it("loses its oldest past jobs", async () => {
+    await restartApp();
+
+    expect(queryClient.getQueryData(getJobKey("past-0"))).toBeDefined();
+    expect(queryClient.getQueryData(getJobKey("past-9"))).toBeUndefined();
+  });
+
+  it("keeps an active job's queries, however old", async () => {
+    await restartApp();
+
+    expect(queryClient.getQueryData(getJobKey("job-1", "quotes"))).toBe(
+      "active quotes",
+    );
+  });
+});
+
+describe("the other party's number", () => {
+  const job = createJob({
+    mechanicPhone: "+13035550142",
+    allowedActions: ["send_message"],
+  });
+
+  it("is saved for an active job", async () => {
+    cacheActiveJobs([job]);
+
+    expect(await readSavedCache()).toContain("+13035550142");
+  });
+
+  it("is not saved for a job that has left the active list", async () => {
+    queryClient.setQueryData(JOB_KEY, job);
+    cacheActiveJobs([]);
+
+    expect(await readSavedCache()).not.toContain("+13035550142");
   });
 });
 

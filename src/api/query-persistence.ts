@@ -4,7 +4,6 @@ import { matchQuery, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { useEffect } from "react";
 import { useSessionStore } from "./session-store";
@@ -12,12 +11,13 @@ import { SECOND_MS } from "../utils/time";
 import { isPagedData } from "./paged-data";
 import { CACHE_LIFETIME_MS, queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
+import { serializeQueryCache } from "./serialize-query-cache";
 
 /** Increment it when a cached response changes shape. The cache is then fetched again. */
 const CACHE_FORMAT_VERSION = 2;
 
-/** Android cannot read back a stored value of more than about 2 MB. */
-const MAX_PERSISTED_PAGE_COUNT = 2;
+/** Enough for the jobs that `ActiveJobSync` loads. A launch refetches every restored page. */
+const MAX_PERSISTED_PAGE_COUNT = 5;
 
 /** Dispatch responses hold other people's identity details. The others are useless later. */
 const MEMORY_ONLY_KEYS = [
@@ -28,25 +28,10 @@ const MEMORY_ONLY_KEYS = [
 
 const SAVE_INTERVAL_MS = SECOND_MS;
 
-/** A request's error holds its headers, and so the session token, which belongs in `TokenStorage` only. */
-function serializeWithoutErrors(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
-    ...query,
-    state: {
-      ...query.state,
-      status: "success",
-      error: null,
-      fetchFailureReason: null,
-    },
-  }));
-
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
-}
-
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: "rampside.queryCache",
-  serialize: serializeWithoutErrors,
+  serialize: serializeQueryCache,
   // This would throttle only the write. `useQueryCachePersistence` throttles the dehydration too.
   throttleTime: 0,
 });

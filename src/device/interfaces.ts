@@ -61,6 +61,8 @@ export interface PhotoAdapter {
   pickPhotos(request: PhotoRequest): Promise<PhotoPickResult>;
   getPhotoUri(fileName: string): string;
   createUploadPart(fileName: string): Promise<UploadPart>;
+  /** Downloads `url` to the cache from which photos are shown. Rejects if the download fails. */
+  prefetchPhoto(url: string, headers: Record<string, string>): Promise<void>;
   /** Does nothing when the file is missing. */
   deletePhoto(fileName: string): void;
   /** Deletes the stored photos and the cache of downloaded ones. */

@@ -93,6 +93,12 @@ export const photoAdapter: PhotoAdapter = {
     type: "image/jpeg",
   }),
 
+  async prefetchPhoto(url, headers) {
+    if (!(await Image.prefetch(url, { headers, cachePolicy: "disk" }))) {
+      throw new Error(`prefetching ${url} failed`);
+    }
+  },
+
   deletePhoto: (fileName) => deleteIfExists(getPhotoFile(fileName)),
 
   async deleteAllPhotos() {

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import { useCurrentUserRefresh } from "../session/auth";
+import { ActiveJobSync } from "../api/ActiveJobSync";
 import { prefetchMechanicJobs } from "../api/jobs";
 import { useQueryCachePersistence } from "../api/query-persistence";
 import { useLocationTracking } from "../location/useLocationTracking";
@@ -28,5 +29,10 @@ export function SessionServices(): ReactElement {
   useOutboxDelivery();
   useLocationTracking();
 
-  return <NotificationServices />;
+  return (
+    <>
+      {role !== "dispatcher" && <ActiveJobSync />}
+      <NotificationServices />
+    </>
+  );
 }

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { eraseContactDetails } from "../api/contact-details";
 import type { JobStatusEvent, NotificationEvent } from "../api/generated";
 import { refreshJob } from "../api/job-cache";
 import { storeJobLocation } from "../api/job-location";
@@ -10,7 +11,12 @@ import { socket } from "./socket";
 /** The server emits a job alert before it stores the inbox row. */
 const ALERT_STORAGE_DELAY_MS = 1_500;
 
-function handleJobStatus({ jobId }: JobStatusEvent): void {
+function handleJobStatus({ jobId, status }: JobStatusEvent): void {
+  // The signal can drop before the refetch is answered.
+  if (status === "cancelled") {
+    eraseContactDetails(jobId);
+  }
+
   refreshJob(jobId);
 }
 

@@ -1,15 +1,32 @@
+import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { setServerReachable, useIsDeviceOnline } from "../api/connectivity";
+import {
+  isServerReachable,
+  setServerReachable,
+  useIsDeviceOnline,
+} from "../api/connectivity";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
 import { SECOND_MS } from "../utils/time";
 import { socket } from "./socket";
 
 const REFUSED_CONNECTION_RETRY_MS = 3 * SECOND_MS;
+const FALLBACK_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Keeps the socket connected while the phone is online. */
+/** Keeps the socket connected while the phone is online, and polls while it delivers no events. */
 export function useSocketConnection(): void {
   const isDeviceOnline = useIsDeviceOnline();
+
+  useEffect(() => {
+    const pollTimer = setInterval(() => {
+      const isConnected = socket.connected && isServerReachable();
+      if (isDeviceOnline && focusManager.isFocused() && !isConnected) {
+        refreshQueries(queryKeys.all);
+      }
+    }, FALLBACK_POLL_INTERVAL_MS);
+
+    return () => clearInterval(pollTimer);
+  }, [isDeviceOnline]);
 
   useEffect(() => {
     if (!isDeviceOnline) {
@@ -37,9 +54,10 @@ export function useSocketConnection(): void {
       }
     }
 
+    // A network can block WebSockets and still pass HTTP, so a request decides whether the server is reachable.
     function handleConnectError(): void {
       if (socket.active) {
-        setServerReachable(false);
+        refreshQueries(queryKeys.currentUser);
       }
       retryIfInactive();
     }

@@ -38,6 +38,7 @@ export function createMockDeviceAdapters() {
         name: fileName,
         type: "image/jpeg",
       })),
+      prefetchPhoto: createAsyncMock(),
       deletePhoto: jest.fn(),
       deleteAllPhotos: createAsyncMock(),
     },

@@ -8,6 +8,7 @@ import {
 import { createNetworkError, mockRoute } from "../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../test/support/mock-device-adapters";
 import { renderWithProviders } from "../../../test/support/render";
+import { setServerReachable } from "../../api/connectivity";
 import { queryClient } from "../../api/query-client";
 import { PhotoField } from "./PhotoField";
 
@@ -79,6 +80,17 @@ it("reports the key when a failed upload is retried", async () => {
   await pickPhoto();
 
   await pressButton("Retry uploading Selfie");
+
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith("photo-key"));
+});
+
+it("uploads an interrupted photo when the signal returns", async () => {
+  const { onChange, uploadPhoto } = renderSelfieField();
+  uploadPhoto.mockRejectedValueOnce(createNetworkError());
+  await pickPhoto();
+  await screen.findByText("Waiting for a signal");
+
+  act(() => setServerReachable(true));
 
   await waitFor(() => expect(onChange).toHaveBeenCalledWith("photo-key"));
 });

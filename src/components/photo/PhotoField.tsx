@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { isNetworkError } from "../../api/errors";
 import { useSheet } from "../../hooks/useSheet";
 import { textColors, type TextColor } from "../../theme";
-import { Card, Column, FieldMessage, Row, Text, type IconName } from "../ui";
-import { describeUploadError } from "./describe-upload-error";
+import { Card, Column, Row, Text, type IconName } from "../ui";
 import {
   EmptyPhotoTile,
   PendingPhotoTile,
@@ -13,6 +13,7 @@ import {
   PhotoSourceSheet,
   type PhotoSourceSheetProps,
 } from "./PhotoSourceSheet";
+import { UploadMessage } from "./UploadMessage";
 import { usePhotoUploads, type PhotoUploads } from "./usePhotoUploads";
 
 interface PhotoFieldProps extends Pick<
@@ -35,6 +36,10 @@ function describeStatus(
   photoKey: string | null,
   uploads: PhotoUploads,
 ): { text: string; color: TextColor } {
+  if (isNetworkError(uploads.uploadError)) {
+    return { text: "Waiting for a signal", color: "secondary" };
+  }
+
   if (uploads.uploadError) {
     return { text: "Not uploaded", color: "danger" };
   }
@@ -75,13 +80,13 @@ export function PhotoField({
 
   const isEmpty = value === null && fileNames.length === 0;
   const status = describeStatus(value, uploads);
-  const message = describeUploadError(uploads.uploadError) ?? error;
+  const isInvalid = status.color === "danger" || error !== undefined;
 
   return (
     <Column gap="sm">
       <Card
         onPress={isEmpty ? openSheet : undefined}
-        style={message !== undefined && styles.invalidCard}
+        style={isInvalid && styles.invalidCard}
       >
         <Row gap="lg">
           {isEmpty && <EmptyPhotoTile icon={icon} />}
@@ -113,7 +118,7 @@ export function PhotoField({
           </Column>
         </Row>
       </Card>
-      <FieldMessage error={message} />
+      <UploadMessage uploadError={uploads.uploadError} error={error} />
       <PhotoSourceSheet
         {...sheetProps}
         {...sourceProps}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { isNetworkError } from "../../api/errors";
 import { colors, getToneStyle, radii, spacing, textColors } from "../../theme";
-import { Icon, ProgressBar, Text, Touchable, type IconName } from "../ui";
+import { Icon, ProgressBar, Row, Text, Touchable, type IconName } from "../ui";
 import { RemotePhoto } from "./RemotePhoto";
 import { StoredPhoto } from "./StoredPhoto";
 import type { PhotoUploads } from "./usePhotoUploads";
@@ -61,18 +62,86 @@ export function UploadedPhotoTile({
   );
 }
 
-/** A stored photo with its upload's progress, or Retry after a failure. */
-export function PendingPhotoTile({
+function UploadOverlay({
   fileName,
-  uploads,
-  label,
-  onRemove,
-}: RemovableTileProps & {
+  children,
+}: {
+  fileName: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      <StoredPhoto fileName={fileName} />
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>
+    </>
+  );
+}
+
+interface UploadTileProps {
+  label: string;
   fileName: string;
   uploads: PhotoUploads;
-}): ReactElement {
+}
+
+function UploadTile({
+  label,
+  fileName,
+  uploads,
+}: UploadTileProps): ReactElement {
   const { progress, error } = uploads.getUploadState(fileName);
   const percent = Math.round(progress * 100);
+  const retryProps = {
+    "aria-label": `Retry uploading ${label}`,
+    onPress: () => uploads.retryUpload(fileName),
+  };
+
+  if (isNetworkError(error)) {
+    return (
+      <Touchable {...retryProps} style={styles.tile}>
+        <UploadOverlay fileName={fileName}>
+          <Row justify="center">
+            <Icon name="cloud-offline-outline" size={24} />
+          </Row>
+        </UploadOverlay>
+      </Touchable>
+    );
+  }
+
+  if (error) {
+    return (
+      <Touchable {...retryProps} style={[styles.tile, styles.failedTile]}>
+        <Icon name="refresh" color="danger" />
+        <Text variant="smallStrong" color="danger" maxFontSizeMultiplier={1.5}>
+          Retry
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Uploading ${label}`}
+      aria-valuenow={percent}
+      style={styles.tile}
+    >
+      <UploadOverlay fileName={fileName}>
+        <Text variant="smallStrong" align="center" maxFontSizeMultiplier={1.5}>
+          {percent}%
+        </Text>
+        <ProgressBar fraction={progress} />
+      </UploadOverlay>
+    </View>
+  );
+}
+
+/** A stored photo that is uploading, is waiting for a signal, or offers Retry after a failure. */
+export function PendingPhotoTile({
+  onRemove,
+  ...tileProps
+}: RemovableTileProps & UploadTileProps): ReactElement {
+  const { label, fileName, uploads } = tileProps;
 
   function removePhoto(): void {
     onRemove();
@@ -81,42 +150,7 @@ export function PendingPhotoTile({
 
   return (
     <RemovableTile label={label} onRemove={removePhoto}>
-      {error ? (
-        <Touchable
-          aria-label={`Retry uploading ${label}`}
-          onPress={() => uploads.retryUpload(fileName)}
-          style={[styles.tile, styles.failedTile]}
-        >
-          <Icon name="refresh" color="danger" />
-          <Text
-            variant="smallStrong"
-            color="danger"
-            maxFontSizeMultiplier={1.5}
-          >
-            Retry
-          </Text>
-        </Touchable>
-      ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={`Uploading ${label}`}
-          aria-valuenow={percent}
-          style={styles.tile}
-        >
-          <StoredPhoto fileName={fileName} />
-          <View style={[StyleSheet.absoluteFill, styles.progressOverlay]}>
-            <Text
-              variant="smallStrong"
-              align="center"
-              maxFontSizeMultiplier={1.5}
-            >
-              {percent}%
-            </Text>
-            <ProgressBar fraction={progress} />
-          </View>
-        </View>
-      )}
+      <UploadTile {...tileProps} />
     </RemovableTile>
   );
 }
@@ -155,7 +189,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: textColors.danger,
   },
-  progressOverlay: {
+  overlay: {
     justifyContent: "center",
     gap: spacing.xs,
     padding: spacing.md,

@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useIsOffline } from "../../api/connectivity";
+import { isNetworkError } from "../../api/errors";
 import { uploadPhoto } from "../../api/photos";
 import { useDeviceAdapters } from "../../device/device-adapters";
 
@@ -20,12 +22,13 @@ export interface PhotoUploads {
 
 const INITIAL_STATE: UploadState = { progress: 0, error: null };
 
-/** Uploads each of `fileNames` once. A file is deleted after `onUploaded` has stored its key. */
+/** Uploads each of `fileNames`, and again when the signal returns. A file is deleted after `onUploaded` has stored its key. */
 export function usePhotoUploads(
   fileNames: string[],
   onUploaded: (fileName: string, photoKey: string) => Promise<void> | void,
 ): PhotoUploads {
   const { photos } = useDeviceAdapters();
+  const isOffline = useIsOffline();
   const startedFileNames = useRef(new Set<string>());
   const [statesByFileName, setStatesByFileName] = useState<
     Record<string, UploadState>
@@ -73,14 +76,28 @@ export function usePhotoUploads(
     fileNames.forEach((fileName) => startNewUpload(fileName));
   }, [fileNames]);
 
+  function retryUpload(fileName: string): void {
+    updateUploadState(fileName, INITIAL_STATE);
+    startUpload(fileName);
+  }
+
+  const retryInterruptedUploads = useEffectEvent(() =>
+    fileNames
+      .filter((fileName) => isNetworkError(getUploadState(fileName).error))
+      .forEach(retryUpload),
+  );
+
+  useEffect(() => {
+    if (!isOffline) {
+      retryInterruptedUploads();
+    }
+  }, [isOffline]);
+
   const states = fileNames.map(getUploadState);
 
   return {
     getUploadState,
-    retryUpload(fileName) {
-      updateUploadState(fileName, INITIAL_STATE);
-      startUpload(fileName);
-    },
+    retryUpload,
     discardUpload(fileName) {
       startedFileNames.current.delete(fileName);
       photos.deletePhoto(fileName);

@@ -1,5 +1,9 @@
 import type { ReactElement } from "react";
-import { getErrorMessage, isRefusal } from "../../api/errors";
+import {
+  EarlierRequestError,
+  getErrorMessage,
+  isRefusal,
+} from "../../api/errors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Banner } from "../ui";
 
@@ -19,6 +23,14 @@ export function RequestErrorBanner({
 
   if (!error) {
     return null;
+  }
+
+  if (error instanceof EarlierRequestError) {
+    return (
+      <Banner tone="info" icon="information-circle-outline">
+        {message}
+      </Banner>
+    );
   }
 
   return (

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import { EarlierRequestError } from "../../../api/errors";
 import { useJob } from "../../../api/jobs";
+import { usePayJob } from "../../../api/payments";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
@@ -10,6 +12,7 @@ import {
   ScrollContent,
 } from "../../../components/screen";
 import {
+  Banner,
   Button,
   Card,
   SkeletonCard,
@@ -27,6 +30,7 @@ export function PaymentScreen({
 }: ScreenProps<"Payment">): ReactElement {
   const { jobId } = route.params;
   const jobQuery = useJob(jobId);
+  const payJob = usePayJob(jobId);
   const cardSheet = useSheet();
   const job = jobQuery.data;
 
@@ -77,6 +81,11 @@ export function PaymentScreen({
         }
       >
         <ScrollContent onRefresh={jobQuery.refetch}>
+          {payJob.error instanceof EarlierRequestError && (
+            <Banner tone="info" icon="information-circle-outline">
+              {payJob.error.message}
+            </Banner>
+          )}
           <PaymentConfirmation
             price={job.price}
             isRefunded={job.paymentStatus === "refunded"}
@@ -108,7 +117,7 @@ export function PaymentScreen({
         <WorkSummaryCard job={job} />
       </ScrollContent>
       <CardSheet
-        jobId={jobId}
+        payJob={payJob}
         totalCents={job.price.totalCents}
         {...cardSheet.sheetProps}
       />

@@ -45,7 +45,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
     <>
       <PagedList
         query={quotes}
-        items={quotes.data}
+        items={quotes.data ?? (job.quoteCount === 0 ? [] : undefined)}
         layout="cards"
         keyExtractor={(quote) => quote.id}
         renderItem={({ item }) => (

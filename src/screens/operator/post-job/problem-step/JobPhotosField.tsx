@@ -1,16 +1,15 @@
 import type { ReactElement } from "react";
 import { LIMITS } from "../../../../api/generated/limits";
-import { describeUploadError } from "../../../../components/photo/describe-upload-error";
 import {
   EmptyPhotoTile,
   PendingPhotoTile,
   UploadedPhotoTile,
 } from "../../../../components/photo/photo-tiles";
 import { PhotoSourceSheet } from "../../../../components/photo/PhotoSourceSheet";
+import { UploadMessage } from "../../../../components/photo/UploadMessage";
 import type { PhotoUploads } from "../../../../components/photo/usePhotoUploads";
 import {
   Column,
-  FieldMessage,
   Row,
   SectionLabel,
   Touchable,
@@ -73,7 +72,7 @@ export function JobPhotosField({
           </Touchable>
         )}
       </Row>
-      <FieldMessage error={describeUploadError(uploads.uploadError) ?? error} />
+      <UploadMessage uploadError={uploads.uploadError} error={error} />
       <PhotoSourceSheet
         {...sheetProps}
         maxCount={remainingCount}
