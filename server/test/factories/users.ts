@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { findAirport } from "../../src/services/airports/find-airport.ts";
+import { operatorAccounts } from "../../src/db/schema/accounts.ts";
 import { insertSession } from "../../src/services/auth/queries.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";
@@ -32,12 +33,22 @@ export async function createUser(values = {}) {
   return createSession(await getUserView(context.db, user.id));
 }
 
-export function createOperator(values = {}) {
-  return createUser({
+export async function createOperator({ firstJobPaid = false, ...values } = {}) {
+  const operator = await createUser({
     role: "operator",
     displayName: "Front Range Charter",
     ...values,
   });
+  await updateOperatorAccount(operator, { firstJobPaid });
+
+  return operator;
+}
+
+export async function updateOperatorAccount(operator, values) {
+  await context.db
+    .update(operatorAccounts)
+    .set(values)
+    .where(eq(operatorAccounts.id, operator.accountId));
 }
 
 export function createDispatcher(values = {}) {

@@ -1,4 +1,11 @@
-import { index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { users } from "./users.ts";
 
@@ -10,6 +17,7 @@ export const operatorAccounts = pgTable("operator_accounts", {
   id: uuid().primaryKey(),
   /** While null, the account is shown under its primary member's name. */
   companyName: text(),
+  firstJobPaid: boolean().notNull().default(false),
   createdAt: createTimestampColumn().notNull(),
 });
 

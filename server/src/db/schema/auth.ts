@@ -1,13 +1,40 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { users } from "./users.ts";
 
-export const signInCodes = pgTable("sign_in_codes", {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull(),
-  expiresAt: createTimestampColumn().notNull(),
-});
+/** Each device has its own code for an address, so no other device can replace or exhaust it. */
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    email: text().notNull(),
+    /** Empty for a code that was requested with no `deviceId`. */
+    deviceHash: text().notNull().default(""),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.deviceHash] })],
+);
+
+/** The devices that have signed in to an account. Each has its own quota of codes and guesses. */
+export const knownDevices = pgTable(
+  "known_devices",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    deviceHash: text().notNull(),
+    signedInAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.deviceHash] })],
+);
 
 export const sessions = pgTable(
   "sessions",

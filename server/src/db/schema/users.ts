@@ -28,7 +28,6 @@ export const users = pgTable(
     role: userRole(),
     displayName: text().notNull().default(""),
     phone: text(),
-    firstJobPaid: boolean().notNull().default(false),
     notifyJobUpdates: boolean().notNull().default(true),
     notifyMessages: boolean().notNull().default(true),
     notifyMoney: boolean().notNull().default(true),

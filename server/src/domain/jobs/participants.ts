@@ -26,5 +26,5 @@ export function isJobParticipant(
   actor: Actor,
 ): boolean {
   const { accountId, mechanicId } = getJobParticipants(job);
-  return actor.id === accountId || actor.id === mechanicId;
+  return actor.accountId === accountId || actor.id === mechanicId;
 }

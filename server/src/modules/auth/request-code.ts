@@ -42,7 +42,10 @@ export async function requestCode(
   await context.db
     .insert(signInCodes)
     .values(row)
-    .onConflictDoUpdate({ target: signInCodes.email, set: row });
+    .onConflictDoUpdate({
+      target: [signInCodes.email, signInCodes.deviceHash],
+      set: row,
+    });
 
   // The email is not queued, because a task payload would store the code in plain text.
   try {

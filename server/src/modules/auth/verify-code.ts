@@ -5,13 +5,14 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { insertSession } from "../../services/auth/queries.ts";
+import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
 import type { VerifyCodeInput } from "./schemas.ts";
 import { hashCode, MAX_CODE_ATTEMPTS } from "./sign-in-code.ts";
 import { signInCodes } from "../../db/schema/auth.ts";
 
 interface Session {
   token: string;
-  user: UserRow;
+  user: UserView;
 }
 
 /** The update locks the row, so parallel attempts are counted one at a time and a code is used once. */
@@ -64,7 +65,7 @@ export async function verifyCode(
 
     const user = await upsertUser(transaction, input.email);
     return {
-      user,
+      user: await getUserView(transaction.db, user.id),
       token: await insertSession(transaction.db, user, transaction.now),
     };
   });

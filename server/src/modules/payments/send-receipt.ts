@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
@@ -12,6 +13,7 @@ import {
 } from "../../domain/jobs/job-price.ts";
 import { listPriceRows } from "../../domain/pricing/price-rows.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { selectPrimaryMemberId } from "../../services/accounts/account-members.ts";
 import { formatReceipt } from "./format-receipt.ts";
 
 /** A receipt is a record of the charge, so the notification settings do not turn it off. */
@@ -19,18 +21,23 @@ export async function sendReceipt(
   { db, mailer }: ServerContext,
   { paymentId }: TaskPayloads["send_receipt"],
 ): Promise<void> {
-  const { payment, job, airport, operator } = getFirstRow(
+  const { payment, job, airport, account, operator } = getFirstRow(
     await db
       .select({
         payment: payments,
         job: jobs,
         airport: airports,
+        account: operatorAccounts,
         operator: users,
       })
       .from(payments)
       .innerJoin(jobs, eq(jobs.id, payments.jobId))
       .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
-      .innerJoin(users, eq(users.id, payments.operatorId))
+      .innerJoin(operatorAccounts, eq(operatorAccounts.id, payments.operatorId))
+      .innerJoin(
+        users,
+        eq(users.id, selectPrimaryMemberId(payments.operatorId)),
+      )
       .where(eq(payments.id, paymentId)),
   );
   if (operator.email === null) {
@@ -40,7 +47,7 @@ export async function sendReceipt(
   const jobLabel = formatJobLabel(job);
   const rows = listPriceRows(
     getAgreedPriceTerms(job),
-    getPriceRates(job, operator),
+    getPriceRates(job, account),
     payment,
   );
   await mailer.sendEmail({

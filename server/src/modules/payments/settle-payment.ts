@@ -1,6 +1,11 @@
 import { and, eq } from "drizzle-orm";
+import {
+  operatorAccounts,
+  type OperatorAccountRow,
+} from "../../db/schema/accounts.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { formatCents } from "../../utils/format.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
@@ -13,8 +18,6 @@ import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";
 import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
 import { getDiscountPercent } from "../../domain/pricing/calculate-price.ts";
-import { lockUser } from "../../services/users/lock-user.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
 import { isPaymentPending } from "../../services/payments/payment-rows.ts";
 import { payments, type PaymentRow } from "../../db/schema/payments.ts";
@@ -22,7 +25,7 @@ import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 async function markJobPaid(
   transaction: Transaction,
   job: JobRow,
-  operator: UserRow,
+  operator: OperatorAccountRow,
 ): Promise<void> {
   // An operator has one pending payment, so `firstJobPaid` is as it was when the amounts were frozen.
   await updateJob(transaction, job, {
@@ -31,9 +34,9 @@ async function markJobPaid(
     discountPercent: getDiscountPercent(operator),
   });
   await transaction.db
-    .update(users)
+    .update(operatorAccounts)
     .set({ firstJobPaid: true })
-    .where(eq(users.id, operator.id));
+    .where(eq(operatorAccounts.id, operator.id));
 }
 
 async function creditMechanic(
@@ -83,7 +86,7 @@ export async function settlePayment(
   result: ProcessorResult,
 ): Promise<boolean> {
   const { db } = transaction;
-  const operator = await lockUser(db, payment.operatorId);
+  const operator = await lockOperatorAccount(db, payment.operatorId);
   await lockMechanicProfile(db, payment.mechanicId);
   const job = await lockJob(db, payment.jobId);
 

@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+import { getAccountId, type Actor } from "../../actor.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import {
   createRequestKey,
@@ -19,7 +20,7 @@ import {
   type PriceAmounts,
 } from "../../domain/pricing/calculate-price.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
+import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
@@ -27,7 +28,6 @@ import {
   getPayment,
   isPaymentPending,
 } from "../../services/payments/payment-rows.ts";
-import { lockUser } from "../../services/users/lock-user.ts";
 import { formatCents } from "../../utils/format.ts";
 import type { PayJobRequest } from "./schemas.ts";
 
@@ -95,7 +95,7 @@ export async function startPayment(
   { clientId, expectedTotalCents, card }: PayJobRequest,
 ): Promise<PaymentRow> {
   const { db, now } = transaction;
-  const operator = await lockUser(db, actor.id);
+  const operator = await lockOperatorAccount(db, getAccountId(actor));
   const job = await lockJobAsParty(db, jobId, actor);
 
   // A hash of the full card number could be reversed by brute force.

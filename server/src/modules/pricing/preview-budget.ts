@@ -1,7 +1,7 @@
+import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import type { Actor } from "../../actor.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
-import { getUser } from "../../services/users/queries.ts";
+import { getOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { createPriceView, type Price } from "../../views/pricing/price-view.ts";
 
 export async function previewBudget(
@@ -12,7 +12,7 @@ export async function previewBudget(
   const terms = { labour: { budgetCents }, calloutCents: 0, partsCents: 0 };
   const rates = getPriceRates(
     { feePercent: null, discountPercent: null },
-    await getUser(db, operator.id),
+    await getOperatorAccount(db, getAccountId(operator)),
   );
 
   return createPriceView(terms, rates, operator.role);

@@ -1,9 +1,9 @@
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { users } from "../../db/schema/users.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
@@ -19,12 +19,12 @@ const candidateJobQuery = definePreparedQuery((db) =>
   db
     .select({
       job: jobStateSelection,
-      operator: { firstJobPaid: users.firstJobPaid },
+      operator: { firstJobPaid: operatorAccounts.firstJobPaid },
       level: mechanicProfiles.level,
       isEligible: isEligibleForJob,
     })
     .from(jobs)
-    .innerJoin(users, eq(users.id, jobs.operatorId))
+    .innerJoin(operatorAccounts, eq(operatorAccounts.id, jobs.operatorId))
     .innerJoin(
       mechanicProfiles,
       eq(mechanicProfiles.userId, sql.placeholder("mechanicId")),

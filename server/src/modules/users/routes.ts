@@ -1,11 +1,11 @@
 import { defineRoute } from "../../http/define-route.ts";
+import { getUserView } from "../../views/users/get-user-view.ts";
 import { deleteAccount } from "./deletion/delete-account.ts";
 import {
   deletionPreviewSchema,
   getDeletionPreview,
 } from "./deletion/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
-import { getUser } from "../../services/users/queries.ts";
 import {
   pickRoleSchema,
   updateAccountSchema,
@@ -22,7 +22,7 @@ export const userRoutes = [
     roles: "any",
     request: {},
     response: userSchema,
-    handle: ({ context, user }) => getUser(context.db, user.id),
+    handle: ({ context, user }) => getUserView(context.db, user.id),
   }),
 
   defineRoute({

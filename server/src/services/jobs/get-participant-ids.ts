@@ -3,6 +3,7 @@ import { getFirstRow, type Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { getJobParticipants } from "../../domain/jobs/participants.ts";
+import { listMemberIds } from "../accounts/account-members.ts";
 import { jobStateSelection } from "./get-job-state.ts";
 
 export interface ParticipantIds {
@@ -32,7 +33,7 @@ export async function getParticipantIds(
   const { accountId, mechanicId } = getJobParticipants(job);
 
   return {
-    operatorIds: [accountId],
+    operatorIds: await listMemberIds(db, accountId),
     mechanicIds: mechanicId === null ? [] : [mechanicId],
   };
 }

@@ -3,8 +3,8 @@ import type { Database } from "../../db/database.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import type { PriceRates } from "../../domain/pricing/calculate-price.ts";
+import { getOperatorAccount } from "../accounts/operator-account.ts";
 import { getJobAsParty, getJobState } from "../jobs/get-job-state.ts";
-import { getUser } from "../users/queries.ts";
 
 export interface JobWithRates {
   job: JobRow;
@@ -22,5 +22,8 @@ export async function getJobWithRates(
       ? await getJobState(db, jobId)
       : await getJobAsParty(db, jobId, viewer);
 
-  return { job, rates: getPriceRates(job, await getUser(db, job.operatorId)) };
+  return {
+    job,
+    rates: getPriceRates(job, await getOperatorAccount(db, job.operatorId)),
+  };
 }

@@ -4,6 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { packColumns, packJoinedColumns } from "../../db/packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
 import { jobs } from "../../db/schema/jobs.ts";
@@ -13,6 +14,10 @@ import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
 import { calculateDistanceNm } from "../../db/geography.ts";
 import { airportSelection } from "../airports/airport-view.ts";
+import {
+  selectAccountName,
+  selectPrimaryMemberId,
+} from "../../services/accounts/account-members.ts";
 import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
 import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { basePosition } from "../../services/mechanics/eligibility.ts";
@@ -30,9 +35,9 @@ const jobViewSelection = {
   job: packColumns(jobStateSelection),
   airport: packColumns(airportSelection),
   operator: packColumns({
-    displayName: operators.displayName,
+    displayName: selectAccountName(operators),
     phone: operators.phone,
-    firstJobPaid: operators.firstJobPaid,
+    firstJobPaid: operatorAccounts.firstJobPaid,
   }),
   mechanic: packJoinedColumns(mechanics.id, {
     id: mechanics.id,
@@ -65,7 +70,11 @@ function prepareJobViewQuery(
     .select(jobViewSelection)
     .from(jobs)
     .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
-    .innerJoin(operators, eq(operators.id, jobs.operatorId))
+    .innerJoin(operatorAccounts, eq(operatorAccounts.id, jobs.operatorId))
+    .innerJoin(
+      operators,
+      eq(operators.id, selectPrimaryMemberId(jobs.operatorId)),
+    )
     .leftJoin(mechanics, eq(mechanics.id, jobs.mechanicId))
     .leftJoin(
       mechanicProfiles,

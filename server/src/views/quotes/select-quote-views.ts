@@ -1,8 +1,8 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
@@ -12,8 +12,6 @@ import { airportSelection } from "../airports/airport-view.ts";
 import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
-
-const operators = alias(users, "operators");
 
 /** A mechanic who is not approved sees no job, and so none of their own quotes. */
 export const isQuotedByViewer = sql`(${quotes.mechanicId} = ${sql.placeholder("viewerId")} and ${hasJobAccess(sql.placeholder("viewerId"))})`;
@@ -29,7 +27,7 @@ function prepareQuoteViewQuery(
       quote: quotes,
       job: jobs,
       airport: airportSelection,
-      operator: { firstJobPaid: operators.firstJobPaid },
+      operator: { firstJobPaid: operatorAccounts.firstJobPaid },
       mechanic: { id: users.id, displayName: users.displayName },
       profile: profileSummarySelection,
       isEligible: sql<boolean>`${isEligibleForJob} is true`,
@@ -37,7 +35,7 @@ function prepareQuoteViewQuery(
     .from(quotes)
     .innerJoin(jobs, eq(jobs.id, quotes.jobId))
     .innerJoin(airports, eq(airports.icao, jobs.airportIcao))
-    .innerJoin(operators, eq(operators.id, jobs.operatorId))
+    .innerJoin(operatorAccounts, eq(operatorAccounts.id, jobs.operatorId))
     .innerJoin(users, eq(users.id, quotes.mechanicId))
     .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, quotes.mechanicId))
     .where(and(...conditions))
