@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { findAirport } from "../../src/services/airports/find-airport.ts";
 import { operatorAccounts } from "../../src/db/schema/accounts.ts";
-import { insertSession } from "../../src/services/auth/queries.ts";
+import { insertSession } from "../../src/services/auth/insert-session.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";
 import { users } from "../../src/db/schema/users.ts";

@@ -4,7 +4,7 @@ import { getFirstRow } from "../../db/database.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
-import { insertSession } from "../../services/auth/queries.ts";
+import { insertSession } from "../../services/auth/insert-session.ts";
 import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
 import type { VerifyCodeInput } from "./schemas.ts";
 import { hashCode, MAX_CODE_ATTEMPTS } from "./sign-in-code.ts";

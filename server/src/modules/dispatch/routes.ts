@@ -1,6 +1,6 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
-import { listAuditEvents } from "../../views/audit/queries.ts";
+import { listAuditEvents } from "../../views/audit/list-audit-events.ts";
 import { auditEventPageSchema } from "../../views/audit/schemas.ts";
 import { dispatchJobRoutes } from "./jobs/routes.ts";
 import { dispatchMechanicRoutes } from "./mechanics/routes.ts";

@@ -13,7 +13,7 @@ import { notifyDispatchers } from "../../services/users/notify-dispatchers.ts";
 import {
   getIncidentReport,
   isReportedBy,
-} from "../../views/incident-reports/queries.ts";
+} from "../../views/incident-reports/list-incident-reports.ts";
 import type {
   IncidentReport,
   ReportIncidentInput,

@@ -8,7 +8,7 @@ import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { getIncidentReport } from "../../views/incident-reports/queries.ts";
+import { getIncidentReport } from "../../views/incident-reports/list-incident-reports.ts";
 import type { IncidentReport } from "../../views/incident-reports/schemas.ts";
 import { incidentReports } from "../../db/schema/incident-reports.ts";
 

@@ -1,7 +1,7 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import { listOwnIncidentReports } from "../../views/incident-reports/queries.ts";
+import { listOwnIncidentReports } from "../../views/incident-reports/list-incident-reports.ts";
 import { reportIncident } from "./report-incident.ts";
 import { resolveIncidentReport } from "./resolve-incident-report.ts";
 import {

@@ -8,7 +8,7 @@ import type { Actor } from "../../actor.ts";
 import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { addTravelEstimate } from "../../views/locations/location-view.ts";
 import { isLocationShared } from "../../services/jobs/job-location.ts";
 import type { LocationEvent, LocationPacket } from "./schemas.ts";

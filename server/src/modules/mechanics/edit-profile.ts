@@ -9,7 +9,7 @@ import {
   resolveBaseColumns,
 } from "./profile-changes.ts";
 import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
-import { lockExistingProfile } from "../../services/mechanics/queries.ts";
+import { lockExistingProfile } from "../../services/mechanics/lock-profile.ts";
 import type {
   MechanicProfile,
   UpdateProfileInput,

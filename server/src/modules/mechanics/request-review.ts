@@ -1,6 +1,6 @@
 import type { Transaction } from "../../db/transaction.ts";
 import { notifyDispatchers } from "../../services/users/notify-dispatchers.ts";
-import { getUser } from "../../services/users/queries.ts";
+import { getUser } from "../../services/users/get-user.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import {
   updateProfile,

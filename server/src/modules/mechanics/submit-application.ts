@@ -12,7 +12,7 @@ import {
   resolveBaseColumns,
 } from "./profile-changes.ts";
 import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import {
   ID_IMAGE_FIELDS,
   IDENTITY_FIELDS,

@@ -12,7 +12,7 @@ import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";

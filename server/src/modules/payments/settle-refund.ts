@@ -6,7 +6,7 @@ import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { reverseEarning } from "../../services/payouts/reverse-earning.ts";

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { createUnauthenticatedError } from "../../services/auth/authenticate-user.ts";
 import type { Actor } from "../../actor.ts";
-import { getUser } from "../../services/users/queries.ts";
+import { getUser } from "../../services/users/get-user.ts";
 import { encodePhoto } from "./encode-photo.ts";
 import {
   deletePhotoFiles,

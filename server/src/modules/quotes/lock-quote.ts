@@ -7,7 +7,7 @@ import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 
 /** Checks no access. Only a quote's status ever changes, and only under its job's lock. */
 async function getQuoteRow(db: Database, quoteId: string): Promise<QuoteRow> {

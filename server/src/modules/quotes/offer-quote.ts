@@ -19,7 +19,7 @@ import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { formatCents } from "../../utils/format.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
 import { getQuoteView } from "../../views/quotes/get-quote-view.ts";

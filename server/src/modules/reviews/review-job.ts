@@ -8,11 +8,11 @@ import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
-import { findReview } from "../../views/reviews/queries.ts";
+import { findReview } from "../../views/reviews/list-reviews.ts";
 import type { Review, ReviewJobInput } from "../../views/reviews/schemas.ts";
 import { reviews } from "../../db/schema/reviews.ts";
 

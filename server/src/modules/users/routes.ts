@@ -4,7 +4,7 @@ import { deleteAccount } from "./deletion/delete-account.ts";
 import {
   deletionPreviewSchema,
   getDeletionPreview,
-} from "./deletion/deletion-preview.ts";
+} from "../../views/users/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
 import {
   pickRoleSchema,

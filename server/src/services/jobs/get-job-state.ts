@@ -10,7 +10,7 @@ import type { JobState } from "../../domain/jobs/job-state.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
-import { hasJobAccess } from "../mechanics/has-job-access.ts";
+import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 
 /** Drizzle drops the table names from a selected expression's own columns, but not from a nested expression's. */
 function selectScalar<Value>(query: SQL): SQL<Value> {

@@ -5,7 +5,7 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
-import { hasJobAccess } from "../mechanics/has-job-access.ts";
+import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { listParticipantIds } from "./get-participant-ids.ts";
 
 /** The mechanics who were alerted to the job or opened it. */

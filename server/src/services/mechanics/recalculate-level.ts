@@ -10,7 +10,7 @@ import {
   LEVEL_TERMS,
   LEVELS,
 } from "../../domain/mechanics/levels.ts";
-import { lockMechanicProfile } from "./queries.ts";
+import { lockMechanicProfile } from "./lock-profile.ts";
 import {
   mechanicProfiles,
   type MechanicLevel,

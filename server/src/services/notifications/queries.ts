@@ -8,7 +8,7 @@ import {
   isAnyOfIds,
 } from "../../db/prepared-query.ts";
 import { createEnqueueExpression } from "../../queue/enqueue-tasks.ts";
-import { hasJobAccess } from "../mechanics/has-job-access.ts";
+import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { users } from "../../db/schema/users.ts";
 import { TYPES_VISIBLE_WITHOUT_JOB_ACCESS } from "../../domain/notifications/notification-types.ts";
 import type { NotificationEvent } from "../../domain/notifications/schemas.ts";

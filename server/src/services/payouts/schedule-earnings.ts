@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql, sum, type SQL } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
+import { lockMechanicProfile } from "../mechanics/lock-profile.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { getNextPayoutDate } from "../../domain/payouts/payout-dates.ts";

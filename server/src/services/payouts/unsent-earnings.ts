@@ -1,7 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { lockMechanicProfile } from "../mechanics/queries.ts";
+import { lockMechanicProfile } from "../mechanics/lock-profile.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { payouts } from "../../db/schema/payouts.ts";

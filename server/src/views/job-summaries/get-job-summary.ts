@@ -10,7 +10,7 @@ import { isPaymentActive } from "../../services/payments/payment-rows.ts";
 import { payments, refunds } from "../../db/schema/payments.ts";
 import { createPriceView } from "../pricing/price-view.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
-import { findReview } from "../reviews/queries.ts";
+import { findReview } from "../reviews/list-reviews.ts";
 import type { JobSummary } from "./schemas.ts";
 
 const MAINTENANCE_RECORD_NOTICE =

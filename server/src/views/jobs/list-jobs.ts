@@ -17,7 +17,7 @@ import {
   isAvailableToMechanic,
   isUnexpired,
 } from "../../services/jobs/job-conditions.ts";
-import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { createJobView } from "./create-job-view.ts";
 import type { JobListQuery } from "./job-list-query.ts";
 import type { Job } from "./job-schema.ts";

@@ -14,7 +14,7 @@ import {
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
 import { conversations, messages } from "../../db/schema/messages.ts";
-import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 
 /** A condition on `conversations`. */
 export function isVisibleToUser(userId: Placeholder): SQL | undefined {

@@ -10,7 +10,7 @@ import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
-import { hasJobAccess } from "../../services/mechanics/has-job-access.ts";
+import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
 
 /** A mechanic who is not approved sees no job, and so none of their own quotes. */

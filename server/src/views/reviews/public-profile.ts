@@ -14,7 +14,7 @@ import {
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
-import { fetchReviewPage } from "./queries.ts";
+import { fetchReviewPage } from "./list-reviews.ts";
 import type { PublicProfile, Review } from "./schemas.ts";
 
 const visibleProfileQuery = definePreparedQuery((db) => {

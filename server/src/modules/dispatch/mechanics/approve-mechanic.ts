@@ -2,7 +2,7 @@ import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { createFieldError } from "../../../errors.ts";
 import type { Actor } from "../../../actor.ts";
-import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import type {
   MechanicProfileRow,
   Qualification,
@@ -11,7 +11,7 @@ import {
   assertActionAllowed,
   assertApplicationUnchanged,
   isActionAllowed,
-} from "./allowed-actions.ts";
+} from "../../../domain/mechanics/decision-rules.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type {

@@ -1,15 +1,15 @@
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
-import { listMechanicDecisions } from "../../../views/audit/queries.ts";
+import { listMechanicDecisions } from "../../../views/audit/list-audit-events.ts";
 import type { Actor } from "../../../actor.ts";
-import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
 import {
   assertActionAllowed,
   assertApplicationUnchanged,
   isActionAllowed,
-} from "./allowed-actions.ts";
+} from "../../../domain/mechanics/decision-rules.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type {

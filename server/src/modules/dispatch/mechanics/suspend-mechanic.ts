@@ -6,15 +6,15 @@ import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import type { JobRow } from "../../../db/schema/jobs.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
 import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
-import { lockExistingProfile } from "../../../services/mechanics/queries.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import { notifyUsers } from "../../../services/notifications/notify-users.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
 import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
-import { assertActionAllowed } from "./allowed-actions.ts";
+import { assertActionAllowed } from "../../../domain/mechanics/decision-rules.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
-import { SUSPENSION_EFFECTS } from "./suspension-effect.ts";
+import { SUSPENSION_EFFECTS } from "../../../domain/mechanics/suspension-effect.ts";
 
 /** The operator is not told the reason for the suspension. */
 async function applySuspensionToJob(

@@ -7,16 +7,16 @@ import { retainedCertificates } from "../../../db/schema/mechanics.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { createConflictError } from "../../../errors.ts";
-import { deleteSignInCode } from "../../../services/auth/queries.ts";
+import { deleteSignInCode } from "../../../services/auth/insert-session.ts";
 import { hasActiveStatus } from "../../../services/jobs/job-conditions.ts";
 import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
-import { lockMechanicProfile } from "../../../services/mechanics/queries.ts";
+import { lockMechanicProfile } from "../../../services/mechanics/lock-profile.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
 import { lockActiveUser } from "../../../services/users/lock-user.ts";
 import {
   isCertNumberRetained,
   listDeletionBlockers,
-} from "./deletion-preview.ts";
+} from "../../../views/users/deletion-preview.ts";
 import { erasePersonalData } from "./erase-personal-data.ts";
 
 /** Keeps a posted job from being matched between the check for blockers and its cancellation. */

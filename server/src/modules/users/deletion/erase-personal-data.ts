@@ -6,7 +6,7 @@ import { createRateLimitKey } from "../../../rate-limit/rate-limiter.ts";
 import { rateLimits } from "../../../db/schema/rate-limits.ts";
 import { aircraft } from "../../../db/schema/aircraft.ts";
 import { jobViewers } from "../../../db/schema/alerts.ts";
-import { isDecisionOnMechanic } from "../../../views/audit/queries.ts";
+import { isDecisionOnMechanic } from "../../../views/audit/list-audit-events.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
 import { sessions } from "../../../db/schema/auth.ts";

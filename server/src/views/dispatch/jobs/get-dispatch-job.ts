@@ -1,10 +1,10 @@
 import type { ServerContext } from "../../../context.ts";
 import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../../actor.ts";
-import { listJobIncidentReports } from "../../incident-reports/queries.ts";
+import { listJobIncidentReports } from "../../incident-reports/list-incident-reports.ts";
 import { getJob } from "../../jobs/get-job.ts";
 import { listJobRefunds } from "../../../services/payments/payment-rows.ts";
-import { getUser } from "../../../services/users/queries.ts";
+import { getUser } from "../../../services/users/get-user.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
 import type { DispatchJob } from "./schemas.ts";

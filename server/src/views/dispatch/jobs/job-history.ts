@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 import type { Database } from "../../../db/database.ts";
-import { listJobAuditEvents } from "../../audit/queries.ts";
+import { listJobAuditEvents } from "../../audit/list-audit-events.ts";
 import type { AuditEvent } from "../../audit/schemas.ts";
 import type { AuditAction } from "../../../db/schema/audit.ts";
 import {

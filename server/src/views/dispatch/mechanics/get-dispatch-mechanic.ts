@@ -1,7 +1,7 @@
 import { and, eq, ne } from "drizzle-orm";
 import type { Database } from "../../../db/database.ts";
 import { LIMITS } from "../../../limits.ts";
-import { listMechanicDecisions } from "../../audit/queries.ts";
+import { listMechanicDecisions } from "../../audit/list-audit-events.ts";
 import { listJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import { getMechanicProfile } from "../../mechanics/profile-view.ts";
 import type { MechanicProfile } from "../../mechanics/schemas.ts";
@@ -10,10 +10,10 @@ import {
   retainedCertificates,
 } from "../../../db/schema/mechanics.ts";
 import { countOfferedQuotes } from "../../../services/quotes/count-offered-quotes.ts";
-import { getUser } from "../../../services/users/queries.ts";
-import { getMechanicActions } from "../../../modules/dispatch/mechanics/allowed-actions.ts";
+import { getUser } from "../../../services/users/get-user.ts";
+import { getMechanicActions } from "../../../domain/mechanics/decision-rules.ts";
 import type { DispatchMechanic } from "./schemas.ts";
-import { SUSPENSION_EFFECTS } from "../../../modules/dispatch/mechanics/suspension-effect.ts";
+import { SUSPENSION_EFFECTS } from "../../../domain/mechanics/suspension-effect.ts";
 
 async function findDuplicateCertificate(
   db: Database,

@@ -1,11 +1,11 @@
-import { createConflictError } from "../../../errors.ts";
-import { getPendingQualifications } from "../../../views/mechanics/profile-view.ts";
+import { createConflictError } from "../../errors.ts";
+import { getPendingQualifications } from "../../views/mechanics/profile-view.ts";
 import type {
   MechanicProfileRow,
   MechanicStatus,
   Qualification,
-} from "../../../db/schema/mechanics.ts";
-import type { MechanicAction } from "../../../views/dispatch/mechanics/schemas.ts";
+} from "../../db/schema/mechanics.ts";
+import type { MechanicAction } from "../../views/dispatch/mechanics/schemas.ts";
 
 const STATUS_CONFLICT_TITLES: Record<MechanicStatus, string> = {
   pending: "This mechanic is still under review",

@@ -1,5 +1,5 @@
-import type { JobStatus } from "../../../db/schema/jobs.ts";
-import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
+import type { JobStatus } from "../../db/schema/jobs.ts";
+import type { DispatchMechanic } from "../../views/dispatch/mechanics/schemas.ts";
 
 type SuspensionEffect =
   DispatchMechanic["affectedJobs"][number]["suspensionEffect"];

@@ -1,18 +1,18 @@
 import { and, eq } from "drizzle-orm";
 import { z } from "zod";
-import type { ServerContext } from "../../../context.ts";
-import type { Database } from "../../../db/database.ts";
-import type { Actor } from "../../../actor.ts";
-import { jobReferenceSchema } from "../../../views/jobs/job-schema.ts";
-import { listJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
-import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
-import { jobs } from "../../../db/schema/jobs.ts";
+import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import type { Actor } from "../../actor.ts";
+import { jobReferenceSchema } from "../jobs/job-schema.ts";
+import { listJobsInProgress } from "../../services/jobs/jobs-in-progress.ts";
+import { isJobPosted } from "../../services/jobs/job-conditions.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import {
   mechanicProfiles,
   type MechanicProfileRow,
-} from "../../../db/schema/mechanics.ts";
-import { hasUnsentEarnings } from "../../../services/payouts/unsent-earnings.ts";
-import { countOfferedQuotes } from "../../../services/quotes/count-offered-quotes.ts";
+} from "../../db/schema/mechanics.ts";
+import { hasUnsentEarnings } from "../../services/payouts/unsent-earnings.ts";
+import { countOfferedQuotes } from "../../services/quotes/count-offered-quotes.ts";
 
 const deletionBlockerSchema = z
   .object({
