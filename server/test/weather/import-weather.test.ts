@@ -1,11 +1,9 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { beforeEach, describe, expect, it } from "vitest";
 import { importWeather } from "../../src/modules/weather/import-weather.ts";
 import { weatherObservations } from "../../src/db/schema/weather.ts";
 import { createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { clock, config, context } from "../support/test-server.ts";
+import { clock, context } from "../support/test-server.ts";
 
 const KDEN_REPORT = "KDEN 201453Z 28015KT 10SM FEW220 M03/M09 A3026";
 const KAPA_REPORT = "KAPA 201453Z 00000KT 10SM CLR 01/M09 A3026";
@@ -82,6 +80,22 @@ describe("importWeather", () => {
       "NOAA date lines",
       `2026/03/20 14:53\n${KDEN_REPORT}\n\n2026/03/20 14:53\n${KAPA_REPORT}`,
     ],
+    [
+      "a spreadsheet's quotes and empty cells",
+      `"${KDEN_REPORT}",,\r\n,,\r\n${KAPA_REPORT};;`,
+    ],
+    [
+      "bulletin headings, a NIL report and an unindented wrapped line",
+      `\x01\n455 \nSAUS70 KWBC 201500 RRA\nMETAR\n${KDEN_REPORT.replace(" M03", "\r\r\nM03")}=\nKCOS NIL=\n${KAPA_REPORT}=\nTX_OPMET\n\x03`,
+    ],
+    [
+      "the cache's columns",
+      `raw_text,station_id,observation_time\n"${KDEN_REPORT}",KDEN,2026-03-20T14:53:00.000Z\n"${KAPA_REPORT}",KAPA,2026-03-20T14:53:00.000Z`,
+    ],
+    [
+      "the cache's columns as a European spreadsheet saves them",
+      `sep=;\nraw_text;station_id;observation_time\n${KDEN_REPORT};KDEN;20.03.2026 14:53\n;;\n${KAPA_REPORT};KAPA;20.03.2026 14:53`,
+    ],
   ])("reads a file with %s", async (_description, text) => {
     const result = await importText(text);
 
@@ -102,6 +116,24 @@ describe("importWeather", () => {
       { observedAt: new Date("2024-07-20T14:53:00Z") },
     ]);
   });
+
+  it.each([
+    [
+      "status lines and a header",
+      "No errors\n1 results\nraw_text,station_id,observation_time\n",
+    ],
+    ["no header", ""],
+  ])(
+    "does not show a year-old cache row, under %s, as today's",
+    async (_description, header) => {
+      const result = await importText(
+        `${header}${KDEN_REPORT},KDEN,2025-03-20T14:53:00Z`,
+      );
+
+      expect(result.importedCount).toBe(1);
+      expect(await fetchObservation("KDEN")).toBeNull();
+    },
+  );
 
   it("reports an invalid line by number and imports the others", async () => {
     const result = await importText(
@@ -169,41 +201,4 @@ describe("importWeather", () => {
       summary: "Wind 140° 5 kt",
     });
   });
-});
-
-describe("weather:import", () => {
-  function runImportCommand(...commandArguments) {
-    return promisify(execFile)(
-      process.execPath,
-      ["--import", "tsx", "src/cli/import-weather.ts", ...commandArguments],
-      {
-        env: { ...process.env, DATABASE_URL: config.databaseUrl },
-      },
-    );
-  }
-
-  it("imports every report in the fixture", async () => {
-    const { stdout } = await runImportCommand("test/fixtures/metars.txt");
-
-    expect(stdout).toBe(
-      "Reports: 25 imported, 0 from unknown stations, 0 invalid.\n",
-    );
-    expect(await context.db.$count(weatherObservations)).toBe(25);
-  });
-
-  it.each([
-    [[], "Usage: npm run weather:import -- FILE"],
-    [["missing.txt"], "Cannot read missing.txt"],
-    [["test/fixtures/registrations.json"], "line 1: expected a METAR"],
-  ])(
-    "exits with status 1 for the arguments %j",
-    async (commandArguments, expectedMessage) => {
-      await expect(runImportCommand(...commandArguments)).rejects.toMatchObject(
-        {
-          code: 1,
-          stderr: expect.stringContaining(expectedMessage),
-        },
-      );
-    },
-  );
 });

@@ -55,6 +55,29 @@ describe("summary", () => {
     ["2SM BCFG", "2 mi · Patchy fog"],
     ["9999 FEW030 12/05 TEMPO 3000 RA OVC008", "10+ km · Few clouds · 12 °C"],
     ["10SM 12/05 RMK CLR W", "10 mi · 12 °C"],
+    [
+      "22013KT 9999 21/12 Q1027 FM1230 20010KT 4000 SHRA",
+      "Wind 220° 13 kt · 10+ km · 21 °C",
+    ],
+    ["9999 21/12 FM1230 20010KT 4000 SHRA", "10+ km · 21 °C"],
+    ["9999 21/12 INTER 1200/1500 3000 RA", "10+ km · 21 °C"],
+    ["9999 21/12 Q1015 BLU 27015KT 5000 RA", "10+ km · 21 °C"],
+    ["M38/", "−38 °C"],
+    ["13///", "13 °C"],
+    ["M00/M02", "0 °C"],
+    ["4000E", "4 km"],
+    ["3000 0800S", "3 km"],
+    ["9999NDV", "10+ km"],
+    ["0000 FG VV///", "Under 0.05 km · Fog · Sky obscured"],
+    ["1/16SM", "1/16 mi"],
+    ["1 3/8SM", "1 3/8 mi"],
+    ["2 1/2SM", "2.5 mi"],
+    ["21/2SM BR", "Mist"],
+    ["270105G130KT", "Wind 270° 105 kt, gusts 130"],
+    ["///12KT", "Wind 12 kt"],
+    ["38010KT 10SM", "10 mi"],
+    ["27010 10SM", "10 mi"],
+    ["R24/12A 10SM RERA -TS", "10 mi · Thunderstorm"],
   ])("describes %s as %j", (groups, expectedSummary) => {
     expect(parseReport(`KDEN 201453Z ${groups}`, NOW).summary).toBe(
       expectedSummary,
@@ -81,6 +104,38 @@ describe("observation time", () => {
   });
 });
 
+describe("stated time", () => {
+  it.each([
+    "2025-03-04T14:53:00.000Z",
+    "2025-03-04 14:53:00",
+    "2025/03/04 15:02",
+    "3/4/2025 2:53 PM",
+    "04.03.2025 14:53",
+  ])("takes the month from %s", (statedTime) => {
+    const { observedAt } = parseReport("KDEN 041453Z 14005KT", NOW, statedTime);
+
+    expect(observedAt).toEqual(new Date("2025-03-04T14:53Z"));
+  });
+
+  it.each([
+    ["2025-03-09T14:53:00Z", "does not agree with the stated UTC time"],
+    ["", "does not agree with the stated UTC time"],
+    ["2027-03-04T14:53:00Z", "is in the future"],
+  ])("rejects %j", (statedTime, expectedMessage) => {
+    expect(() => parseReport("KDEN 041453Z 14005KT", NOW, statedTime)).toThrow(
+      expectedMessage,
+    );
+  });
+});
+
+it.each([
+  "KDEN 201453Z NIL",
+  "METAR KDEN NIL",
+  "KDEN 201453Z AUTO /////KT //// /////",
+])("returns no observation for %j", (text) => {
+  expect(parseReport(text, NOW)).toBeNull();
+});
+
 describe("invalid reports", () => {
   it.each([
     ["STATION LIST", "expected a METAR"],
@@ -88,10 +143,6 @@ describe("invalid reports", () => {
     ["KDEN 201453Z 2015/2118 14005KT P6SM", "expected a METAR"],
     ["KDEN 321453Z 14005KT", "321453Z is not a valid day, hour and minute"],
     ["KDEN 201461Z 14005KT", "201461Z is not a valid day, hour and minute"],
-    [
-      "KDEN 201453Z NIL",
-      "expected a wind, visibility, sky or temperature group",
-    ],
     ["KDEN 201453Z 14005KT\0", "expected only printable ASCII characters"],
     ["KDEN 201453Z 14005KT KAPA 201453Z 28030KT", "expected one report"],
   ])("rejects %j", (text, expectedMessage) => {

@@ -1,19 +1,15 @@
-import { sql } from "drizzle-orm";
+import { gte, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { createExcerpt } from "../../utils/format.ts";
+import { airports } from "../../db/schema/airports.ts";
+import { weatherObservations } from "../../db/schema/weather.ts";
 import {
-  InvalidReportError,
-  parseReport,
-  type StationObservation,
-} from "../../domain/weather/parse-report.ts";
-import { splitReports } from "../../domain/weather/split-reports.ts";
+  parseWeatherFile,
+  type NumberedObservation,
+  type SkippedLine,
+} from "../../domain/weather/parse-weather-file.ts";
 
-const QUOTED_TEXT_LENGTH = 40;
-
-export interface SkippedLine {
-  lineNumber: number;
-  reason: string;
-}
+/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 5_000;
 
 export interface WeatherImportResult {
   /** Valid reports from known airports, including those that a later report supersedes. */
@@ -22,75 +18,93 @@ export interface WeatherImportResult {
   unknownStationLines: SkippedLine[];
 }
 
-interface NumberedObservation extends StationObservation {
-  lineNumber: number;
+type ObservationRow = typeof weatherObservations.$inferInsert;
+
+/** A station can still report under its airport's former code. */
+async function loadIcaoByStation(db: Database): Promise<Map<string, string>> {
+  const rows = await db
+    .select({ icao: airports.icao, formerIcao: airports.formerIcao })
+    .from(airports);
+
+  return new Map([
+    ...rows.map(({ icao, formerIcao }) => [formerIcao ?? icao, icao] as const),
+    ...rows.map(({ icao }) => [icao, icao] as const),
+  ]);
 }
 
-/** Keeps each airport's latest observation, and returns the lines whose station is not an airport. */
-async function storeObservations(
-  db: Database,
+/** At equal times the later line wins, because a correction repeats the original's time. */
+function selectLatestPerAirport(
   observations: NumberedObservation[],
-): Promise<SkippedLine[]> {
-  // At equal times the later line or import wins, because a correction repeats the original's time.
-  const { rows } = await db.execute<{
-    lineNumber: number;
-    station: string;
-  }>(sql`
-    with reports as (
-      select report.*, airports.icao
-      from json_to_recordset(${JSON.stringify(observations)}::json)
-        as report ("lineNumber" integer, station text, "observedAt" timestamptz, summary text, metar text)
-      left join airports on airports.icao = station or airports.former_icao = station
-    ),
-    upsert as (
-      insert into weather_observations (airport_icao, observed_at, summary, metar)
-      select distinct on (icao) icao, "observedAt", summary, metar
-      from reports where icao is not null
-      order by icao, "observedAt" desc, "lineNumber" desc
-      on conflict (airport_icao) do update
-      set observed_at = excluded.observed_at, summary = excluded.summary, metar = excluded.metar
-      where excluded.observed_at >= weather_observations.observed_at
-    )
-    select "lineNumber", station from reports where icao is null order by "lineNumber"`);
+  icaoByStation: Map<string, string>,
+): ObservationRow[] {
+  const rowsByIcao = new Map<string, ObservationRow>();
 
-  return rows.map(({ lineNumber, station }) => ({
-    lineNumber,
-    reason: `station ${station} is not in the airport table`,
-  }));
+  for (const { station, observedAt, summary, metar } of observations) {
+    const airportIcao = icaoByStation.get(station);
+    if (airportIcao === undefined) {
+      continue;
+    }
+
+    const previousRow = rowsByIcao.get(airportIcao);
+    if (!previousRow || observedAt >= previousRow.observedAt) {
+      rowsByIcao.set(airportIcao, { airportIcao, observedAt, summary, metar });
+    }
+  }
+
+  return [...rowsByIcao.values()];
 }
 
-/** Imports the METAR and SPECI reports in `fileText`. A skipped line does not affect the others. */
+/** An older observation does not replace a stored one. */
+async function saveObservations(
+  db: Database,
+  rows: ObservationRow[],
+): Promise<void> {
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await db
+      .insert(weatherObservations)
+      .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
+      .onConflictDoUpdate({
+        target: weatherObservations.airportIcao,
+        set: {
+          observedAt: sql`excluded.observed_at`,
+          summary: sql`excluded.summary`,
+          metar: sql`excluded.metar`,
+        },
+        setWhere: gte(
+          sql`excluded.observed_at`,
+          weatherObservations.observedAt,
+        ),
+      });
+  }
+}
+
+function listUnknownStations(
+  observations: NumberedObservation[],
+  icaoByStation: Map<string, string>,
+): SkippedLine[] {
+  return observations
+    .filter(({ station }) => !icaoByStation.has(station))
+    .map(({ lineNumber, station }) => ({
+      lineNumber,
+      reason: `station ${station} is not in the airport table`,
+    }));
+}
+
+/** Imports the METAR and SPECI reports in `fileText`. */
 export async function importWeather(
   db: Database,
   fileText: string,
   now: Date,
 ): Promise<WeatherImportResult> {
-  const observations: NumberedObservation[] = [];
-  const invalidLines: SkippedLine[] = [];
+  const { observations, invalidLines } = parseWeatherFile(fileText, now);
+  const icaoByStation = await loadIcaoByStation(db);
 
-  for (const { lineNumber, text, issuedAt } of splitReports(fileText)) {
-    // An observation dated in the future would block every later import for its airport.
-    const referenceTime = issuedAt && issuedAt < now ? issuedAt : now;
+  await saveObservations(
+    db,
+    selectLatestPerAirport(observations, icaoByStation),
+  );
 
-    try {
-      observations.push({ ...parseReport(text, referenceTime), lineNumber });
-    } catch (error) {
-      if (!(error instanceof InvalidReportError)) {
-        throw error;
-      }
-
-      const quotedText = JSON.stringify(
-        createExcerpt(text, QUOTED_TEXT_LENGTH),
-      );
-      invalidLines.push({
-        lineNumber,
-        reason: `${error.message}: ${quotedText}`,
-      });
-    }
-  }
-
-  const unknownStationLines = await storeObservations(db, observations);
-
+  const unknownStationLines = listUnknownStations(observations, icaoByStation);
   return {
     importedCount: observations.length - unknownStationLines.length,
     invalidLines,

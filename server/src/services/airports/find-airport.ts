@@ -1,24 +1,8 @@
-import { desc, eq, or, sql } from "drizzle-orm";
+import { desc, eq, or } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createFieldError, createNotFoundError } from "../../errors.ts";
 import { UNKNOWN_AIRPORT_MESSAGE } from "../../domain/airports/icao-schema.ts";
 import { airports, type AirportRow } from "../../db/schema/airports.ts";
-
-const airportQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(airports)
-    .where(
-      or(
-        eq(airports.icao, sql.placeholder("icao")),
-        eq(airports.displayCode, sql.placeholder("icao")),
-        eq(airports.formerIcao, sql.placeholder("icao")),
-      ),
-    )
-    .orderBy(desc(eq(airports.icao, sql.placeholder("icao"))))
-    .prepare("find_airport"),
-);
 
 // Only `db:migrate` writes the table, and the servers restart after it. Unknown codes are not cached.
 const airportsByIcao = new Map<string, AirportRow>();
@@ -33,7 +17,17 @@ export async function findAirport(
     return cachedAirport;
   }
 
-  const [airport] = await airportQuery(db).execute({ icao });
+  const [airport] = await db
+    .select()
+    .from(airports)
+    .where(
+      or(
+        eq(airports.icao, icao),
+        eq(airports.displayCode, icao),
+        eq(airports.formerIcao, icao),
+      ),
+    )
+    .orderBy(desc(eq(airports.icao, icao)));
   if (airport) {
     airportsByIcao.set(icao, airport);
   }

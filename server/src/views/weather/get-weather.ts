@@ -1,6 +1,9 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { addMilliseconds, HOUR_MS } from "../../utils/time.ts";
 import { getAirport } from "../../services/airports/find-airport.ts";
 import type { AirportWeather } from "./schemas.ts";
@@ -8,17 +11,18 @@ import { weatherObservations } from "../../db/schema/weather.ts";
 
 const OBSERVATION_STALE_AFTER_MS = 2 * HOUR_MS;
 
-const observationQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(weatherObservations)
-    .where(
-      and(
-        eq(weatherObservations.airportIcao, sql.placeholder("icao")),
-        gt(weatherObservations.observedAt, sql.placeholder("cutoffTime")),
-      ),
-    )
-    .prepare("find_weather_observation"),
+const observationQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ icao: string; cutoffTime: Date }>) =>
+    db
+      .select()
+      .from(weatherObservations)
+      .where(
+        and(
+          eq(weatherObservations.airportIcao, placeholder("icao")),
+          gt(weatherObservations.observedAt, placeholder("cutoffTime")),
+        ),
+      )
+      .prepare("find_weather_observation"),
 );
 
 export async function getWeather(
