@@ -28,6 +28,13 @@ export async function listStoredMessages(account, job) {
   ).items;
 }
 
+export async function markChatRead(account, job) {
+  const { items } = await account.api.get(`/jobs/${job.id}/messages?limit=1`);
+  await account.api.post(`/jobs/${job.id}/messages/read`, {
+    sequence: items[0].sequence,
+  });
+}
+
 export function createNumberedTexts(count) {
   return Array.from({ length: count }, (_, index) => `Update ${index + 1}`);
 }

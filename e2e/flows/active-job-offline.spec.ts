@@ -12,6 +12,7 @@ import {
   disconnectNetwork,
   fillField,
   findField,
+  findSheet,
   findText,
   reconnectNetwork,
   tapButton,
@@ -71,8 +72,26 @@ test("refused status changes are explained and keep the work summary", async ({
   await expect(
     findText(page, "Not sent: On the way, Working, Done"),
   ).toBeVisible();
-  await expect(findText(page, "This job was cancelled")).toBeVisible();
+  await expect(
+    findText(page, "N412KA · KDEN · This job was cancelled"),
+  ).toBeVisible();
   await expect(findText(page, WORK_SUMMARY)).toBeVisible();
+});
+
+test("deleting an unsent Done returns to its summary", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openJobAndDisconnect(
+    openApp,
+    await createMatchedBudgetJob(server),
+  );
+  await tapThroughToDone(page);
+
+  await tapButton(page, "Delete unsent “Done”");
+  await tapButton(findSheet(page), "Delete");
+
+  await expect(findField(page, "Work Summary")).toHaveValue(WORK_SUMMARY);
 });
 
 test("a change request made offline is sent after reconnecting", async ({
@@ -85,7 +104,7 @@ test("a change request made offline is sent after reconnecting", async ({
   await fillField(page, "Added parts", "85");
   await fillField(page, "Reason", "New coupling");
   await tapButton(page, "Send for approval");
-  await expect(findText(page, "Waiting to send · +$85.00 parts")).toBeVisible();
+  await expect(findText(page, /^\+\$85\.00 parts/)).toBeVisible();
 
   await reconnectNetwork(page);
 

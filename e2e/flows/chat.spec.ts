@@ -2,6 +2,7 @@ import { createMatchedBudgetJob } from "../factories/jobs";
 import {
   createNumberedTexts,
   listStoredMessages,
+  markChatRead,
   sendMessages,
 } from "../factories/messages";
 import { attachChatPhoto, sendChatMessage } from "../support/chat-actions";
@@ -32,12 +33,13 @@ test("a photo with a caption reaches the other party live", async ({
     findText(operatorPage, "<b>Worn</b> brushes, Nguyễn"),
   ).toBeVisible();
   await expect(findButton(operatorPage, "View photo")).toBeVisible();
-  await expect(findText(mechanicPage, /M[SD]T · Delivered/)).toBeVisible();
+  await expect(findText(mechanicPage, /M[SD]T · Read/)).toBeVisible();
 });
 
 test("scrolling up loads earlier messages", async ({ server, openApp }) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   await sendMessages(server, mechanic, job, createNumberedTexts(120));
+  await markChatRead(operator, job);
   const page = await openApp(operator, `/jobs/${job.id}/chat`);
   await expect(findText(page, "Update 120")).toBeInViewport();
 

@@ -72,3 +72,20 @@ export async function failRequests(page, pathGlob) {
   );
   return () => page.unroute(API_ORIGIN + pathGlob);
 }
+
+/** Lets the next POST that matches `pathGlob` reach the server, and drops its response. */
+export async function dropNextResponse(page, apiUrl, pathGlob) {
+  let isDropped = false;
+
+  await page.route(API_ORIGIN + pathGlob, async (route) => {
+    if (isDropped || route.request().method() !== "POST") {
+      return route.fallback();
+    }
+
+    isDropped = true;
+    await route.fetch({
+      url: route.request().url().replace(API_ORIGIN, apiUrl),
+    });
+    await route.abort();
+  });
+}

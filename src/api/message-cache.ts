@@ -6,8 +6,13 @@ import { queryKeys } from "./query-keys";
 
 const MESSAGE_PAGE_SIZE = 50;
 
+type ReadPositions = Pick<
+  MessagePage,
+  "readSequence" | "otherPartyReadSequence"
+>;
+
 /** A chat's latest page and every message since. Earlier pages are a query of their own. */
-export interface RecentMessages {
+export interface RecentMessages extends ReadPositions {
   /** In order of `sequence`. */
   messages: Message[];
   earlierCursor: string | null;
@@ -61,10 +66,28 @@ function mergeMessages(
   return { ...recent, messages };
 }
 
-async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
-  const { items, nextCursor } = await fetchMessagePage(jobId);
+/** A position only advances, since a response can predate an event or a read on this phone. */
+function mergeReadPositions(
+  recent: RecentMessages,
+  positions: Partial<ReadPositions> = {},
+): RecentMessages {
+  const { readSequence = 0, otherPartyReadSequence = 0 } = positions;
 
   return {
+    ...recent,
+    readSequence: Math.max(recent.readSequence, readSequence),
+    otherPartyReadSequence: Math.max(
+      recent.otherPartyReadSequence,
+      otherPartyReadSequence,
+    ),
+  };
+}
+
+async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
+  const { items, nextCursor, ...readPositions } = await fetchMessagePage(jobId);
+
+  return {
+    ...readPositions,
     messages: [...items].reverse(),
     earlierCursor: nextCursor,
     fetchedSequence: items[0]?.sequence ?? null,
@@ -79,11 +102,15 @@ async function fetchMissedMessages(
     return fetchLatestMessages(jobId);
   }
 
-  const { items, nextCursor } = await fetchMessagePage(jobId, {
-    afterSequence: recent.fetchedSequence,
-  });
+  const { items, nextCursor, ...readPositions } = await fetchMessagePage(
+    jobId,
+    {
+      afterSequence: recent.fetchedSequence,
+    },
+  );
   const merged = {
     ...mergeMessages(recent, items),
+    ...readPositions,
     fetchedSequence: items.at(-1)?.sequence ?? recent.fetchedSequence,
   };
 
@@ -98,10 +125,20 @@ export async function fetchRecentMessages(
 
   // The result replaces the cached value, so it must include what the socket delivered during the request.
   const initialMessages = new Set(initial?.messages);
-  const currentMessages = findRecentMessages(jobId)?.messages ?? [];
-  return mergeMessages(
-    fetched,
-    currentMessages.filter((message) => !initialMessages.has(message)),
+  const current = findRecentMessages(jobId);
+  const deliveredMessages = (current?.messages ?? []).filter(
+    (message) => !initialMessages.has(message),
+  );
+  return mergeReadPositions(mergeMessages(fetched, deliveredMessages), current);
+}
+
+export function storeReadPosition(
+  jobId: string,
+  position: Partial<ReadPositions>,
+): void {
+  queryClient.setQueryData<RecentMessages>(
+    getMessagesKey(jobId),
+    (recent) => recent && mergeReadPositions(recent, position),
   );
 }
 

@@ -1,13 +1,11 @@
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { SECOND_MS } from "../utils/time";
-import { api, getBody } from "./client";
+import { api } from "./client";
 import type { Conversation, Message, MessagePage } from "./generated";
 import {
   fetchMessagePage,
@@ -16,7 +14,6 @@ import {
   resetFetchedSequence,
   type RecentMessages,
 } from "./message-cache";
-import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
@@ -91,22 +88,4 @@ export function useChatHistory(jobId: string): ChatHistory {
   }
 
   return { messages, recentQuery, earlierQuery, loadEarlierMessages };
-}
-
-/** Takes the highest sequence that the user has seen. */
-export function useMarkChatRead(
-  jobId: string,
-): UseMutationResult<void, Error, number> {
-  return useMutation({
-    mutationFn: (sequence) =>
-      api
-        .markChatRead({ path: { id: jobId }, body: { sequence } })
-        .then(getBody),
-    onSuccess: () =>
-      refreshQueries(
-        queryKeys.conversations,
-        queryKeys.unreadCounts,
-        queryKeys.notifications,
-      ),
-  });
 }

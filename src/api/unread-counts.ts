@@ -1,6 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { api, getBody } from "./client";
-import type { UnreadCounts } from "./generated";
+import type { ConversationPage, UnreadCounts } from "./generated";
+import { queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
 
 export function useUnreadCounts(): UseQueryResult<UnreadCounts> {
@@ -8,4 +13,45 @@ export function useUnreadCounts(): UseQueryResult<UnreadCounts> {
     queryKey: queryKeys.unreadCounts,
     queryFn: () => api.getUnreadCounts().then(getBody),
   });
+}
+
+export function useUnreadMessageCount(jobId: string): number | undefined {
+  return useUnreadCounts().data?.unreadChats.find(
+    (chat) => chat.jobId === jobId,
+  )?.unreadCount;
+}
+
+/** Shows a read on every badge before the server has it, which offline can take hours. */
+export function storeUnreadMessageCount(
+  jobId: string,
+  unreadCount: number,
+): void {
+  function updateChat<Chat extends { jobId: string }>(chat: Chat): Chat {
+    return chat.jobId === jobId ? { ...chat, unreadCount } : chat;
+  }
+
+  queryClient.setQueryData<UnreadCounts>(queryKeys.unreadCounts, (counts) => {
+    if (!counts) {
+      return undefined;
+    }
+
+    const unreadChats = counts.unreadChats.map(updateChat);
+    const messageCount = unreadChats.reduce(
+      (sum, chat) => sum + chat.unreadCount,
+      0,
+    );
+    return { ...counts, unreadChats, messageCount };
+  });
+
+  queryClient.setQueryData<InfiniteData<ConversationPage>>(
+    queryKeys.conversations,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.map(updateChat),
+        })),
+      },
+  );
 }

@@ -1,10 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createNetworkError, mockRoute } from "../../test/support/mock-api";
+import { createMatchedJob } from "../../test/factories/jobs";
+import {
+  createNetworkError,
+  createServerError,
+  mockRoute,
+} from "../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../test/support/mock-device-adapters";
 import {
   enqueueMessage,
   enqueueStatus,
   listEntries,
+  mockMessageRoute,
   mockMessageSend,
   runDelivery,
   stopDelivery,
@@ -54,24 +60,96 @@ describe("order", () => {
 
     expect(listSentTexts()).toEqual(["Other job"]);
   });
+
+  it("sends a status while the job's photo is uploading", async () => {
+    mockRoute("POST /photos").mockReturnValue(new Promise(() => {}));
+    mockRoute("POST /jobs/job-1/status", createMatchedJob());
+    await enqueueMessage({ photoFileName: "brushes.jpg" });
+    await enqueueStatus("working");
+
+    await runDelivery({ durationMs: 10 });
+
+    expect(listEntries()).toMatchObject([{ type: "message" }]);
+  });
+
+  it("sends a text past a photo whose upload failed", async () => {
+    mockRoute("POST /photos").mockRejectedValue(createServerError());
+    await enqueueMessage({ text: null, photoFileName: "brushes.jpg" });
+    await enqueueMessage({ text: "Next" });
+
+    await runDelivery();
+
+    expect(listSentTexts()).toEqual(["Next"]);
+  });
+
+  it("holds Done until Working is sent", async () => {
+    const statusRoute = mockRoute("POST /jobs/job-1/status").mockRejectedValue(
+      createServerError(),
+    );
+    await enqueueStatus("working");
+    await enqueueStatus("done");
+
+    await runDelivery({ durationMs: 1_000 });
+
+    expect(statusRoute.mock.calls.map(([{ body }]) => body.status)).toEqual([
+      "working",
+      "working",
+    ]);
+  });
+});
+
+describe("a message", () => {
+  it("is sent over HTTP while the socket is down", async () => {
+    socket.connected = false;
+    const messageRoute = mockMessageRoute();
+    await enqueueMessage({ text: "Hangar 3" });
+
+    await runDelivery();
+
+    expect(messageSend).not.toHaveBeenCalled();
+    expect(messageRoute.mock.calls).toMatchObject([
+      [{ body: { text: "Hangar 3" } }],
+    ]);
+  });
+
+  it("keeps its clientId when it falls back to HTTP", async () => {
+    messageSend.mockRejectedValue(new Error("operation has timed out"));
+    const messageRoute = mockMessageRoute();
+    await enqueueMessage();
+    const [{ clientId }] = listEntries();
+
+    await runDelivery();
+
+    expect(messageRoute.mock.calls).toMatchObject([[{ body: { clientId } }]]);
+  });
+
+  it("carries the time that it was written after a wait", async () => {
+    await enqueueMessage();
+    const [{ createdAt }] = listEntries();
+    jest.advanceTimersByTime(10 * 60_000);
+
+    await runDelivery();
+
+    expect(messageSend.mock.calls).toMatchObject([[{ writtenAt: createdAt }]]);
+  });
+
+  it("leaves the time to the server when it did not wait", async () => {
+    await enqueueMessage();
+
+    await runDelivery();
+
+    expect(messageSend.mock.lastCall[0].writtenAt).toBeUndefined();
+  });
 });
 
 describe("retries", () => {
-  it("does not emit on a disconnected socket", async () => {
-    socket.connected = false;
-    await enqueueMessage();
-
-    await runDelivery({ durationMs: 60_000 });
-
-    expect(messageSend).not.toHaveBeenCalled();
-  });
-
   it("doubles the delay between attempts up to 30 seconds", async () => {
     const startMs = Date.now();
     const attemptSeconds = [];
-    messageSend.mockImplementation(async () => {
+    socket.connected = false;
+    mockMessageRoute().mockImplementation(async () => {
       attemptSeconds.push((Date.now() - startMs) / 1_000);
-      throw new Error("operation has timed out");
+      throw createNetworkError();
     });
     await enqueueMessage();
 
@@ -114,6 +192,7 @@ describe("photos", () => {
   it("uploads once when the message is resent", async () => {
     const uploadRoute = mockRoute("POST /photos", { key: "photo-1" });
     messageSend.mockRejectedValueOnce(new Error("operation has timed out"));
+    mockMessageRoute().mockRejectedValue(createNetworkError());
     await enqueueMessage({ photoFileName: "brushes.jpg" });
 
     await runDelivery({ durationMs: 1_000 });

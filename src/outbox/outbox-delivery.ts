@@ -8,6 +8,11 @@ import type { DeviceAdapters } from "../device/device-adapters";
 import type { Unsubscribe } from "../device/interfaces";
 import { socket } from "../realtime/socket";
 import { SECOND_MS } from "../utils/time";
+import {
+  findBlockingEntry,
+  useDeliveryFailureStore,
+  type DeliveryFailure,
+} from "./delivery-order";
 import { isQueued, type OutboxEntry } from "./outbox-entry";
 import {
   flushOutbox,
@@ -20,20 +25,11 @@ import { sendEntry } from "./send-entry";
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-interface Backoff {
-  delayMs: number;
-  timer: ReturnType<typeof setTimeout>;
-}
-
-function listQueuedEntries(): OutboxEntry[] {
-  return useOutboxStore.getState().entries.filter(isQueued);
-}
-
-/** Sends `entry` and saves the result. Resolves to false if the attempt must be repeated later. */
+/** Sends `entry` and saves the result. Resolves to the cause if the attempt must be repeated later. */
 async function processEntry(
   deviceAdapters: DeviceAdapters,
   entry: OutboxEntry,
-): Promise<boolean> {
+): Promise<DeliveryFailure["cause"] | null> {
   const result = await sendEntry(deviceAdapters, entry);
 
   switch (result.type) {
@@ -41,100 +37,135 @@ async function processEntry(
       // React Query notifies screens in a later task. Until then only the entry shows the change.
       await new Promise<void>(notifyManager.schedule);
       await removeEntry(deviceAdapters.photos, entry);
-      return true;
+      return null;
     case "photo_uploaded":
       await updateEntry(entry.clientId, { photoKey: result.photoKey });
-      return true;
+      return null;
     case "refused":
       await updateEntry(entry.clientId, {
         refusalMessage: result.refusalMessage,
       });
       refreshJob(entry.jobId);
-      return true;
+      return null;
     case "retryable":
-      return false;
+      return result.cause;
   }
 }
 
-/** Sends each job's entries one at a time, oldest first. Jobs do not wait for each other. */
+/** Returns the delay before the next attempt. */
+function recordFailure(
+  clientId: string,
+  cause: DeliveryFailure["cause"],
+): number {
+  const previousCount =
+    useDeliveryFailureStore.getState()[clientId]?.count ?? 0;
+  useDeliveryFailureStore.setState({
+    [clientId]: { cause, count: previousCount + 1 },
+  });
+
+  return Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** previousCount,
+    MAX_RETRY_DELAY_MS,
+  );
+}
+
+function listUnblockedEntries(): OutboxEntry[] {
+  const { entries } = useOutboxStore.getState();
+  const failures = useDeliveryFailureStore.getState();
+
+  return entries.filter(
+    (entry) => isQueued(entry) && !findBlockingEntry(entry, entries, failures),
+  );
+}
+
+/** Sends each queued entry once `findBlockingEntry` finds nothing ahead of it, and retries with backoff. */
 export function startOutboxDelivery(
   deviceAdapters: DeviceAdapters,
 ): Unsubscribe {
-  const sendingJobIds = new Set<string>();
-  const backoffsByJobId = new Map<string, Backoff>();
+  const sendingClientIds = new Set<string>();
+  const retryTimersByClientId = new Map<
+    string,
+    ReturnType<typeof setTimeout>
+  >();
   let isStopped = false;
 
-  function scheduleRetry(jobId: string): void {
-    if (isStopped) {
-      return;
+  function scheduleRetry(clientId: string, delayMs: number): void {
+    if (!isStopped) {
+      const timer = setTimeout(() => {
+        retryTimersByClientId.delete(clientId);
+        sendReadyEntries();
+      }, delayMs);
+      retryTimersByClientId.set(clientId, timer);
     }
-
-    const previous = backoffsByJobId.get(jobId);
-    const delayMs = previous
-      ? Math.min(2 * previous.delayMs, MAX_RETRY_DELAY_MS)
-      : FIRST_RETRY_DELAY_MS;
-    backoffsByJobId.set(jobId, {
-      delayMs,
-      timer: setTimeout(() => void drainQueue(jobId), delayMs),
-    });
   }
 
-  async function findSendableEntry(
-    jobId: string,
-  ): Promise<OutboxEntry | undefined> {
-    await flushOutbox();
-
-    return isStopped || !onlineManager.isOnline()
-      ? undefined
-      : listQueuedEntries().find((entry) => entry.jobId === jobId);
-  }
-
-  async function drainQueue(jobId: string): Promise<void> {
-    if (sendingJobIds.has(jobId)) {
-      return;
-    }
-
-    sendingJobIds.add(jobId);
-    clearTimeout(backoffsByJobId.get(jobId)?.timer);
+  async function attemptDelivery(entry: OutboxEntry): Promise<void> {
+    const { clientId } = entry;
+    sendingClientIds.add(clientId);
 
     try {
-      let entry = await findSendableEntry(jobId);
-      while (entry && (await processEntry(deviceAdapters, entry))) {
-        backoffsByJobId.delete(jobId);
-        entry = await findSendableEntry(jobId);
-      }
+      await flushOutbox();
 
-      if (entry) {
-        scheduleRetry(jobId);
+      // The entry is withdrawn if its own save failed, and the user can delete it.
+      if (!isStopped && useOutboxStore.getState().entries.includes(entry)) {
+        const failureCause = await processEntry(deviceAdapters, entry);
+        if (failureCause) {
+          scheduleRetry(clientId, recordFailure(clientId, failureCause));
+        } else {
+          useDeliveryFailureStore.setState({ [clientId]: undefined });
+        }
       }
     } catch (storageError) {
       deviceAdapters.crashReporter.reportError(storageError);
-      scheduleRetry(jobId);
-    } finally {
-      sendingJobIds.delete(jobId);
+      scheduleRetry(clientId, MAX_RETRY_DELAY_MS);
+    }
+
+    sendingClientIds.delete(clientId);
+    sendReadyEntries();
+  }
+
+  function sendReadyEntries(): void {
+    if (isStopped || !onlineManager.isOnline()) {
+      return;
+    }
+
+    for (const entry of listUnblockedEntries()) {
+      if (
+        !sendingClientIds.has(entry.clientId) &&
+        !retryTimersByClientId.has(entry.clientId)
+      ) {
+        void attemptDelivery(entry);
+      }
     }
   }
 
-  function drainAllQueues(): void {
-    listQueuedEntries().forEach(({ jobId }) => void drainQueue(jobId));
+  function cancelRetries(): void {
+    retryTimersByClientId.forEach((timer) => clearTimeout(timer));
+    retryTimersByClientId.clear();
+  }
+
+  function retryAllEntries(): void {
+    cancelRetries();
+    sendReadyEntries();
   }
 
   const subscriptions = [
-    onlineManager.subscribe(drainAllQueues),
-    focusManager.subscribe(drainAllQueues),
+    onlineManager.subscribe(retryAllEntries),
+    focusManager.subscribe(retryAllEntries),
     useOutboxStore.subscribe((state, previousState) => {
       if (state.entries !== previousState.entries) {
-        drainAllQueues();
+        sendReadyEntries();
       }
     }),
   ];
-  socket.on("connect", drainAllQueues);
-  drainAllQueues();
+  socket.on("connect", retryAllEntries);
+  sendReadyEntries();
 
   return () => {
     isStopped = true;
-    socket.off("connect", drainAllQueues);
+    socket.off("connect", retryAllEntries);
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    backoffsByJobId.forEach(({ timer }) => clearTimeout(timer));
+    cancelRetries();
+    useDeliveryFailureStore.setState({}, true);
   };
 }

@@ -1,4 +1,4 @@
-import type { RepairOutcome } from "../api/generated";
+import type { JobAction, RepairOutcome } from "../api/generated";
 
 // These types are the saved format. Changing one needs a new version and a `migrate` step in outbox-store.ts.
 
@@ -32,6 +32,8 @@ export type EntryContent =
 interface EntryMetadata {
   clientId: string;
   jobId: string;
+  /** Names the job after the user has lost access to it. Null when the job was not cached. */
+  jobTitle: string | null;
   /** The time of the tap. */
   createdAt: string;
   /** Why the server refused the entry. A refused entry is kept, and sent again only on Retry. */
@@ -45,4 +47,26 @@ export type OutboxEntry = MessageEntry | ChangeRequestEntry | StatusEntry;
 
 export function isQueued(entry: OutboxEntry): boolean {
   return entry.refusalMessage === null;
+}
+
+export function isAwaitingUpload(
+  entry: OutboxEntry,
+): entry is MessageEntry & { photoFileName: string } {
+  return (
+    entry.type === "message" &&
+    entry.photoFileName !== null &&
+    entry.photoKey === null
+  );
+}
+
+/** The job's action that the server requires before it accepts `entry`. */
+export function getRequiredAction(entry: OutboxEntry): JobAction {
+  switch (entry.type) {
+    case "message":
+      return "send_message";
+    case "change_request":
+      return "request_change";
+    case "status":
+      return `mark_${entry.change.status}`;
+  }
 }

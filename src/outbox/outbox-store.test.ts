@@ -19,7 +19,9 @@ describe("an outbox saved by version 1", () => {
   });
 
   it("loads with every entry", () => {
-    expect(listEntries()).toEqual(savedOutbox.state.entries);
+    expect(listEntries()).toEqual(
+      savedOutbox.state.entries.map((entry) => ({ ...entry, jobTitle: null })),
+    );
   });
 
   it("is sent with everything that was entered", async () => {

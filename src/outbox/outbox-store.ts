@@ -1,13 +1,24 @@
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 import { useShallow } from "zustand/react/shallow";
+import { findCachedJob } from "../api/job-cache";
 import type { PhotoAdapter } from "../device/interfaces";
 import { createPersistedStore } from "../utils/create-persisted-store";
+import { joinDetails } from "../utils/text";
 import type { EntryContent, OutboxEntry } from "./outbox-entry";
+
+const savedOutboxSchema = z.object({ entries: z.array(z.looseObject({})) });
+
+/** Version 2 added `jobTitle`. */
+function migrateOutbox(savedOutbox: unknown): unknown {
+  const { entries } = savedOutboxSchema.parse(savedOutbox);
+  return { entries: entries.map((entry) => ({ jobTitle: null, ...entry })) };
+}
 
 /** `entries` is in the order of creation. */
 export const useOutboxStore = createPersistedStore<{ entries: OutboxEntry[] }>(
   { entries: [] },
-  { name: "rampside.outbox", version: 1 },
+  { name: "rampside.outbox", version: 2, migrate: migrateOutbox },
 );
 
 export function useJobEntries(jobId: string): OutboxEntry[] {
@@ -45,10 +56,12 @@ export async function enqueueEntry(
   jobId: string,
   content: EntryContent,
 ): Promise<void> {
+  const job = findCachedJob(jobId);
   const entry: OutboxEntry = {
     ...content,
     clientId: randomUUID(),
     jobId,
+    jobTitle: job ? joinDetails(job.tailNumber, job.airport.displayCode) : null,
     createdAt: new Date().toISOString(),
     refusalMessage: null,
   };

@@ -1,70 +1,19 @@
 import { isAxiosError } from "axios";
 import { api, getBody } from "../api/client";
-import { getProblem, isRefusalProblem } from "../api/errors";
-import type { Problem } from "../api/generated";
+import { getProblem } from "../api/errors";
 import { refreshJob, storeJob, updateCachedJob } from "../api/job-cache";
-import { storeMessage } from "../api/message-cache";
 import { uploadPhoto } from "../api/photos";
 import type { DeviceAdapters } from "../device/device-adapters";
 import type { PhotoAdapter } from "../device/interfaces";
-import { socket } from "../realtime/socket";
 import { deleteWorkSummaryDraft } from "../store/work-summary-drafts";
-import { SECOND_MS } from "../utils/time";
-import type {
-  ChangeRequestEntry,
-  MessageEntry,
-  OutboxEntry,
-  StatusEntry,
+import {
+  isAwaitingUpload,
+  type ChangeRequestEntry,
+  type OutboxEntry,
+  type StatusEntry,
 } from "./outbox-entry";
-
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 10 * SECOND_MS;
-
-/** After "retryable" the server may or may not have the entry. It ignores a repeat. */
-export type SendResult =
-  | { type: "delivered" }
-  | { type: "photo_uploaded"; photoKey: string }
-  | { type: "refused"; refusalMessage: string }
-  | { type: "retryable" };
-
-function classifyFailure(problem: Problem | undefined): SendResult {
-  // After an expired session, the entry is sent once the same account has signed in again.
-  if (
-    !problem ||
-    !isRefusalProblem(problem) ||
-    problem.code === "unauthenticated"
-  ) {
-    return { type: "retryable" };
-  }
-
-  return {
-    type: "refused",
-    refusalMessage: problem.errors?.[0]?.message ?? problem.title,
-  };
-}
-
-async function sendMessage({
-  jobId,
-  clientId,
-  text,
-  photoKey,
-}: MessageEntry): Promise<SendResult> {
-  // Socket.IO would buffer the packet and send it on reconnect, outside the queue's control.
-  if (!socket.connected) {
-    return { type: "retryable" };
-  }
-
-  // emitWithAck rejects only on a timeout or a disconnection.
-  const acknowledgement = await socket
-    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-    .emitWithAck("message:send", { jobId, clientId, text, photoKey })
-    .catch(() => undefined);
-  if (!acknowledgement?.ok) {
-    return classifyFailure(acknowledgement?.error);
-  }
-
-  storeMessage(acknowledgement.data);
-  return { type: "delivered" };
-}
+import { sendMessage } from "./send-message";
+import { classifyFailure, type SendResult } from "./send-result";
 
 async function sendChangeRequest({
   jobId,
@@ -126,7 +75,7 @@ async function sendNextRequest(
     case "change_request":
       return sendChangeRequest(entry);
     case "message":
-      return entry.photoFileName !== null && entry.photoKey === null
+      return isAwaitingUpload(entry)
         ? {
             type: "photo_uploaded",
             photoKey: await uploadPhoto(photos, entry.photoFileName),

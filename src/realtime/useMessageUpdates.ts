@@ -1,21 +1,41 @@
 import { useEffect } from "react";
-import type { Message } from "../api/generated";
-import { storeMessage } from "../api/message-cache";
+import type { Message, ServerEventMap } from "../api/generated";
+import { storeMessage, storeReadPosition } from "../api/message-cache";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
+import { useSessionStore } from "../api/session-store";
 import { socket } from "./socket";
+
+function refreshUnreadCounts(): void {
+  refreshQueries(queryKeys.conversations, queryKeys.unreadCounts);
+}
 
 function handleNewMessage(message: Message): void {
   storeMessage(message);
-  refreshQueries(queryKeys.conversations, queryKeys.unreadCounts);
+  refreshUnreadCounts();
+}
+
+function handleRead({
+  jobId,
+  readerId,
+  sequence,
+}: ServerEventMap["message:read"]): void {
+  if (readerId === useSessionStore.getState().user?.id) {
+    storeReadPosition(jobId, { readSequence: sequence });
+    refreshUnreadCounts();
+  } else {
+    storeReadPosition(jobId, { otherPartyReadSequence: sequence });
+  }
 }
 
 export function useMessageUpdates(): void {
   useEffect(() => {
-    socket.on("message:new", handleNewMessage);
+    socket.on("message:new", handleNewMessage).on("message:read", handleRead);
 
     return () => {
-      socket.off("message:new", handleNewMessage);
+      socket
+        .off("message:new", handleNewMessage)
+        .off("message:read", handleRead);
     };
   }, []);
 }

@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from "../device/device-adapters";
 import { useTrackingStore } from "../location/tracking-store";
 import { useOutboxStore } from "../outbox/outbox-store";
+import { useUnsentReadStore } from "../outbox/unsent-reads";
 import { useApplicationDraftStore } from "../store/application-draft";
 import {
   loadPersistedStore,
@@ -16,6 +17,7 @@ async function applyToAccountStores(
 ): Promise<void> {
   await Promise.all([
     operation(useOutboxStore),
+    operation(useUnsentReadStore),
     operation(useApplicationDraftStore),
     operation(useMessageDraftStore),
     operation(usePostJobDraftStore),

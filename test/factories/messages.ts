@@ -1,5 +1,7 @@
 /** A message from the mechanic, whose ids and text derive from `sequence`. */
 export function createMessage(sequence, values = {}) {
+  const sentAt = values.sentAt ?? "2027-01-09T17:00:00.000Z";
+
   return {
     id: `message-${sequence}`,
     jobId: "job-1",
@@ -8,7 +10,8 @@ export function createMessage(sequence, values = {}) {
     sequence,
     text: `Update ${sequence}`,
     photoKey: null,
-    sentAt: "2027-01-09T17:00:00.000Z",
+    writtenAt: sentAt,
+    sentAt,
     ...values,
   };
 }
@@ -17,5 +20,7 @@ export function createMessagePage(sequences, nextCursor = null) {
   return {
     items: sequences.map((sequence) => createMessage(sequence)),
     nextCursor,
+    readSequence: 0,
+    otherPartyReadSequence: 0,
   };
 }

@@ -1,11 +1,13 @@
 /** Importing this module gives each test an empty outbox, and stops its delivery afterwards. */
 import { startOutboxDelivery } from "../../src/outbox/outbox-delivery";
 import { enqueueEntry, useOutboxStore } from "../../src/outbox/outbox-store";
+import { useUnsentReadStore } from "../../src/outbox/unsent-reads";
 import { socket } from "../../src/realtime/socket";
 import { resetPersistedStore } from "../../src/utils/create-persisted-store";
 import { useMessageDraftStore } from "../../src/store/message-drafts";
 import { useWorkSummaryDraftStore } from "../../src/store/work-summary-drafts";
 import { createMessage } from "../factories/messages";
+import { mockRoute } from "./mock-api";
 import { createMockDeviceAdapters } from "./mock-device-adapters";
 import "./render";
 
@@ -13,9 +15,12 @@ const stopFunctions = [];
 
 beforeEach(() =>
   Promise.all(
-    [useOutboxStore, useMessageDraftStore, useWorkSummaryDraftStore].map(
-      resetPersistedStore,
-    ),
+    [
+      useOutboxStore,
+      useUnsentReadStore,
+      useMessageDraftStore,
+      useWorkSummaryDraftStore,
+    ].map(resetPersistedStore),
   ),
 );
 
@@ -43,6 +48,13 @@ export function mockMessageSend() {
     .spyOn(socket, "emitWithAck")
     .mockImplementation((_event, payload) => handlePacket(payload));
   return handlePacket;
+}
+
+/** Returns a mock of the HTTP route that a message falls back to. */
+export function mockMessageRoute() {
+  return mockRoute("POST /jobs/job-1/messages").mockImplementation(
+    async ({ body }) => createMessage(1, body),
+  );
 }
 
 export function listEntries() {

@@ -7,7 +7,7 @@ import { AppProviders } from "../../src/AppProviders";
 import { CurrentUserContext } from "../../src/session/current-user";
 import { useSessionStore } from "../../src/api/session-store";
 import { createUser } from "../factories/users";
-import "./mock-api";
+import { mockRoute } from "./mock-api";
 import { createMockDeviceAdapters } from "./mock-device-adapters";
 
 // React Query notifies components from a timer, outside any act() of the test.
@@ -31,6 +31,13 @@ beforeEach(() => {
   queryClient.clear();
   onlineManager.setOnline(true);
   setServerReachable(true);
+
+  // Every header and Chat button reads it.
+  mockRoute("GET /me/unread-counts", {
+    notificationCount: 0,
+    messageCount: 0,
+    unreadChats: [],
+  });
 });
 
 function createWrapper({

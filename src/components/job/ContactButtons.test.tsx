@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../test/factories/jobs";
 import { createMechanicUser, createUser } from "../../../test/factories/users";
+import { mockRoute } from "../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../test/support/mock-device-adapters";
 import { renderWithProviders } from "../../../test/support/render";
 import { ContactButtons } from "./ContactButtons";
@@ -44,4 +45,19 @@ it("omits Call when the other party has no phone number", () => {
   renderWithProviders(<ContactButtons job={{ ...job, mechanicPhone: null }} />);
 
   expect(screen.queryByRole("button", { name: "Call" })).toBeNull();
+});
+
+it("labels Chat with the job's unread count", async () => {
+  mockRoute("GET /me/unread-counts", {
+    unreadChats: [
+      { jobId: "job-2", unreadCount: 5 },
+      { jobId: job.id, unreadCount: 2 },
+    ],
+  });
+
+  renderWithProviders(<ContactButtons job={job} />);
+
+  expect(
+    await screen.findByRole("button", { name: "Chat, 2 unread" }),
+  ).toBeOnTheScreen();
 });

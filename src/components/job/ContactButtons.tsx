@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../api/generated";
+import { useUnreadMessageCount } from "../../api/unread-counts";
 import { useDeviceAdapters } from "../../device/device-adapters";
 import { useSheet } from "../../hooks/useSheet";
 import { useCurrentUser } from "../../session/current-user";
-import { formatPhoneNumber } from "../../utils/text";
+import { appendUnreadCount, formatPhoneNumber } from "../../utils/text";
 import { Button, ButtonRow, Sheet, Text } from "../ui";
 
 interface CallButtonProps {
@@ -48,6 +49,7 @@ export function CallButton({
 export function ContactButtons({ job }: { job: Job }): ReactElement | null {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
+  const unreadCount = useUnreadMessageCount(job.id);
   const phone = role === "operator" ? job.mechanicPhone : job.contactPhone;
 
   if (!job.allowedActions.includes("open_chat")) {
@@ -58,6 +60,8 @@ export function ContactButtons({ job }: { job: Job }): ReactElement | null {
     <ButtonRow>
       <Button
         label="Chat"
+        accessibilityLabel={appendUnreadCount("Chat", unreadCount)}
+        badgeCount={unreadCount}
         icon="chatbubble-outline"
         variant="secondary"
         fill

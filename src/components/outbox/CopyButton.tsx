@@ -6,7 +6,7 @@ import { Button, FieldMessage } from "../ui";
 
 interface CopyButtonProps extends Pick<
   ComponentProps<typeof Button>,
-  "label" | "variant"
+  "label" | "variant" | "fill"
 > {
   /** Also show it as selectable text, which the error message refers to. */
   text: string;
@@ -16,6 +16,7 @@ export function CopyButton({
   text,
   label,
   variant,
+  fill,
 }: CopyButtonProps): ReactElement {
   const {
     mutate: copyText,
@@ -33,6 +34,7 @@ export function CopyButton({
         label={isCopied ? "Copied" : label}
         icon={isCopied ? "checkmark" : "copy-outline"}
         variant={variant}
+        fill={fill}
         onPress={copyText}
       />
     </>

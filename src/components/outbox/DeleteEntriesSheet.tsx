@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useDeviceAdapters } from "../../device/device-adapters";
-import type { OutboxEntry } from "../../outbox/outbox-entry";
+import { isQueued, type OutboxEntry } from "../../outbox/outbox-entry";
 import { useOutboxStore } from "../../outbox/outbox-store";
 import { useEntryActions } from "../../outbox/useEntryActions";
 import {
@@ -16,11 +16,12 @@ interface DeleteEntriesSheetProps {
   onClose: () => void;
 }
 
-/** False for a draft that was edited after Done, since it holds text that the entry does not. */
-function hasIdenticalDraft(entry: OutboxEntry): boolean {
+/** The draft stays after a queued Done, which returns to its form, and if it was edited since. */
+function hasRedundantDraft(entry: OutboxEntry): boolean {
   return (
+    !isQueued(entry) &&
     findWorkSummaryDraft(entry.jobId)?.workSummary.trim() ===
-    getEntryWorkSummary(entry)
+      getEntryWorkSummary(entry)
   );
 }
 
@@ -32,11 +33,13 @@ export function DeleteEntriesSheet({
   const { crashReporter } = useDeviceAdapters();
   const { deleteEntries } = useEntryActions(entries);
   const isOpen = useOutboxStore((outbox) =>
-    entries.some((entry) => outbox.entries.includes(entry)),
+    entries.some(({ clientId }) =>
+      outbox.entries.some((entry) => entry.clientId === clientId),
+    ),
   );
 
   function confirmDeletion(): void {
-    for (const { jobId } of entries.filter(hasIdenticalDraft)) {
+    for (const { jobId } of entries.filter(hasRedundantDraft)) {
       deleteWorkSummaryDraft(jobId).catch(crashReporter.reportError);
     }
 

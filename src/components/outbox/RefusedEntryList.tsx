@@ -1,15 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import type { OutboxEntry } from "../../outbox/outbox-entry";
+import { getRequiredAction, type OutboxEntry } from "../../outbox/outbox-entry";
 import { useEntryActions } from "../../outbox/useEntryActions";
 import { getToneStyle } from "../../theme";
+import { joinDetails } from "../../utils/text";
 import { Button, ButtonRow, Card, CardInset, ListRow, Text } from "../ui";
+import { CopyButton } from "./CopyButton";
 import { DeleteEntriesSheet } from "./DeleteEntriesSheet";
 import { describeEntry } from "./describe-entry";
+import { useEntryJob } from "./useEntryJob";
 
 interface RefusedGroup {
   key: string;
-  refusalMessage: string;
+  firstEntry: OutboxEntry;
   entries: OutboxEntry[];
 }
 
@@ -22,7 +25,7 @@ function groupRefusedEntries(entries: OutboxEntry[]): RefusedGroup[] {
       const key = entry.type === "status" ? entry.jobId : entry.clientId;
       const group = groups.get(key) ?? {
         key,
-        refusalMessage: entry.refusalMessage,
+        firstEntry: entry,
         entries: [],
       };
       groups.set(key, { ...group, entries: [...group.entries, entry] });
@@ -45,13 +48,18 @@ function RefusedGroupCard({
   const writtenText = descriptions.find(({ text }) => text !== null)?.text;
   useAnnouncement(title);
 
+  const { job, jobTitle } = useEntryJob(group.firstEntry);
+  const canRetry = job?.allowedActions.includes(
+    getRequiredAction(group.firstEntry),
+  );
+
   return (
     <Card style={{ borderColor: getToneStyle("danger").borderColor }}>
       <ListRow
         icon="alert-circle"
         tone="danger"
         title={title}
-        subtitle={group.refusalMessage}
+        subtitle={joinDetails(jobTitle, group.firstEntry.refusalMessage)}
       />
       {writtenText ? (
         <CardInset>
@@ -59,13 +67,23 @@ function RefusedGroupCard({
         </CardInset>
       ) : null}
       <ButtonRow>
-        <Button
-          label="Retry"
-          icon="refresh"
-          variant="secondary"
-          fill
-          onPress={retryEntries}
-        />
+        {canRetry && (
+          <Button
+            label="Retry"
+            icon="refresh"
+            variant="secondary"
+            fill
+            onPress={retryEntries}
+          />
+        )}
+        {!canRetry && writtenText ? (
+          <CopyButton
+            label="Copy text"
+            variant="secondary"
+            fill
+            text={writtenText}
+          />
+        ) : null}
         <Button
           label="Delete"
           icon="trash-outline"
@@ -78,7 +96,7 @@ function RefusedGroupCard({
   );
 }
 
-/** Explains those of `entries` that the server refused. */
+/** Explains those of `entries` that the server refused. Retry is offered only while the job allows the action. */
 export function RefusedEntryList({
   entries,
 }: {

@@ -7,7 +7,7 @@ import { joinDetails } from "../../utils/text";
 import { JOB_STATUS_APPEARANCE } from "../job/job-labels";
 
 /** "+2 h · +$85.00 parts" */
-export function formatAddedWork({
+function formatAddedWork({
   addHours,
   addPartsCents,
 }: ChangeRequestEntry): string {

@@ -8,6 +8,7 @@ import {
   textColors,
   type TextColor,
 } from "../../theme";
+import { CountBadge } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./layout";
 import { Text } from "./Text";
@@ -49,6 +50,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares the width of a `ButtonRow`. */
   fill?: boolean;
+  badgeCount?: number;
   accessibilityLabel?: string;
 }
 
@@ -60,6 +62,7 @@ export function Button({
   isBusy = false,
   disabled = false,
   fill = false,
+  badgeCount,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { surface, color } = disabled
@@ -81,6 +84,7 @@ export function Button({
       <Text variant="button" color={color} align="center" style={styles.label}>
         {label}
       </Text>
+      <CountBadge count={badgeCount} />
     </Touchable>
   );
 }

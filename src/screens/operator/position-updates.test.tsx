@@ -53,7 +53,6 @@ async function renderWithTrackedJob(ScreenComponent) {
     items: [],
     nextCursor: null,
   });
-  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
 
   function ConnectedScreen(props) {
     useCacheUpdates();

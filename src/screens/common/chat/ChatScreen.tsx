@@ -23,8 +23,8 @@ import { joinDetails } from "../../../utils/text";
 import { useChatItems } from "./chat-items";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
+import { OfflineGapNote } from "./OfflineGapNote";
 import { ReadOnlyNotice } from "./ReadOnlyNotice";
-import { useReadReceipts } from "./useReadReceipts";
 
 function ChatSkeleton(): ReactElement {
   return (
@@ -52,8 +52,7 @@ function Chat({
     role === "operator" && job.mechanic
       ? job.mechanic.displayName
       : job.operatorName;
-  const items = useChatItems(job, history.messages);
-  useReadReceipts(job.id, history.messages);
+  const items = useChatItems(job, history);
 
   const isWritable = job.allowedActions.includes("send_message");
 
@@ -80,21 +79,26 @@ function Chat({
         // Queued messages show before the history has loaded. The list then starts again from the bottom.
         <MessageList
           key={history.messages ? "loaded" : "loading"}
+          jobId={job.id}
           items={items}
+          isChatWritable={isWritable}
           history={history}
         />
       ) : (
         <ScrollContent>
           {history.messages ? (
-            <StateMessage
-              icon="chatbubbles-outline"
-              title={isWritable ? "No messages yet" : "No messages"}
-              message={
-                isWritable
-                  ? `Send ${otherPartyName} a message or a photo about ${job.tailNumber}.`
-                  : "This job has no messages to show."
-              }
-            />
+            <>
+              <StateMessage
+                icon="chatbubbles-outline"
+                title={isWritable ? "No messages yet" : "No messages"}
+                message={
+                  isWritable
+                    ? `Send ${otherPartyName} a message or a photo about ${job.tailNumber}.`
+                    : "This job has no messages to show."
+                }
+              />
+              <OfflineGapNote />
+            </>
           ) : (
             <QueryFallback
               query={history.recentQuery}

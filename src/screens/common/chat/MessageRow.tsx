@@ -4,25 +4,31 @@ import { Column, Text } from "../../../components/ui";
 import type { OutboxEntry } from "../../../outbox/outbox-entry";
 import { spacing } from "../../../theme";
 import { joinDetails } from "../../../utils/text";
-import { formatAirportTime, parseTimestamp } from "../../../utils/time";
+import { parseTimestamp } from "../../../utils/time";
 import { getMessageTime, isUnsent, type ChatItem } from "./chat-items";
 import { DaySeparator } from "./DaySeparator";
+import { describeMessageTime } from "./describe-message-time";
 import { MessageBubble } from "./MessageBubble";
+import { UnreadSeparator } from "./unread-markers";
 import { UnsentMessageStatus } from "./UnsentMessageStatus";
 
 interface MessageRowProps extends ChatItem {
+  isFirstUnread: boolean;
+  isChatWritable: boolean;
   onDelete: (entries: OutboxEntry[]) => void;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   isOwn,
+  isRead,
+  isFirstUnread,
+  isChatWritable,
   previousTime,
   timeZone,
   onDelete,
 }: MessageRowProps): ReactElement {
-  const time = getMessageTime(message);
-  const dateTime = parseTimestamp(time, timeZone);
+  const dateTime = parseTimestamp(getMessageTime(message), timeZone);
   const isFirstOfDay =
     previousTime === undefined ||
     !dateTime.hasSame(parseTimestamp(previousTime, timeZone), "day");
@@ -34,15 +40,20 @@ export const MessageRow = memo(function MessageRow({
       style={styles.row}
     >
       {isFirstOfDay && <DaySeparator day={dateTime} />}
+      {isFirstUnread && <UnreadSeparator />}
       <MessageBubble message={message} isOwn={isOwn} />
       {isUnsent(message) ? (
         <UnsentMessageStatus
           entry={message}
+          isChatWritable={isChatWritable}
           onDelete={() => onDelete([message])}
         />
       ) : (
         <Text variant="caption" color="secondary">
-          {joinDetails(formatAirportTime(time, timeZone), isOwn && "Delivered")}
+          {joinDetails(
+            describeMessageTime(message, timeZone),
+            isOwn && (isRead ? "Read" : "Sent"),
+          )}
         </Text>
       )}
     </Column>

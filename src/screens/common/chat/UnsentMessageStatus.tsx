@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useIsOffline } from "../../../api/connectivity";
 import {
   Column,
   Icon,
@@ -12,6 +11,7 @@ import {
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import type { MessageEntry } from "../../../outbox/outbox-entry";
 import { useEntryActions } from "../../../outbox/useEntryActions";
+import { useWaitingReason } from "../../../outbox/useWaitingReason";
 import type { Tone } from "../../../theme";
 
 function StatusLine({
@@ -35,12 +35,14 @@ function StatusLine({
 
 export function UnsentMessageStatus({
   entry,
+  isChatWritable,
   onDelete,
 }: {
   entry: MessageEntry;
+  isChatWritable: boolean;
   onDelete: () => void;
 }): ReactElement {
-  const isOffline = useIsOffline();
+  const waitingReason = useWaitingReason(entry);
   const { retryEntries } = useEntryActions([entry]);
   const failureText =
     entry.refusalMessage === null
@@ -57,25 +59,23 @@ export function UnsentMessageStatus({
       <Column gap="none" align="flex-end" style={styles.line}>
         <StatusLine icon="alert-circle" tone="danger" text={failureText} />
         <Row>
-          <TextButton label="Retry" size="small" onPress={retryEntries} />
+          {isChatWritable && (
+            <TextButton label="Retry" size="small" onPress={retryEntries} />
+          )}
           {deleteButton}
         </Row>
       </Column>
     );
   }
 
-  // Until its photo is uploaded the message has not left the phone, and it delays everything queued after it.
-  const isAwaitingUpload =
-    entry.photoFileName !== null && entry.photoKey === null;
-
   return (
     <Row gap="sm" style={styles.line}>
       <StatusLine
         icon="time-outline"
         tone="secondary"
-        text={isOffline ? "Sends when you are back online" : "Sending…"}
+        text={waitingReason ?? "Sending…"}
       />
-      {isAwaitingUpload && deleteButton}
+      {waitingReason !== null && deleteButton}
     </Row>
   );
 }

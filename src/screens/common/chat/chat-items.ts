@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import type { Job, Message } from "../../../api/generated";
+import type { ChatHistory } from "../../../api/messages";
 import type { MessageEntry, OutboxEntry } from "../../../outbox/outbox-entry";
 import { useJobEntries } from "../../../outbox/outbox-store";
 import { useCurrentUser } from "../../../session/current-user";
@@ -11,6 +12,8 @@ export type ChatMessage = Message | MessageEntry;
 export interface ChatItem {
   message: ChatMessage;
   isOwn: boolean;
+  /** True for an own message that the other party has seen. */
+  isRead: boolean;
   /** The time of the message above, which decides whether a day separator is shown. */
   previousTime: string | undefined;
   timeZone: string;
@@ -45,26 +48,43 @@ function appendUnsentMessages(
 
 export function useChatItems(
   job: Job,
-  messages: Message[] | undefined,
+  { messages, recentQuery }: ChatHistory,
 ): ChatItem[] {
   const userId = useCurrentUser().id;
   const entries = useJobEntries(job.id);
   const { timeZone } = job.airport;
+  const otherPartyReadSequence = recentQuery.data?.otherPartyReadSequence ?? 0;
 
   return useMemo(
     () =>
       appendUnsentMessages(messages ?? [], entries).map(
         (message, index, chatMessages) => {
           const previousMessage = chatMessages[index - 1];
+          const isOwn = isUnsent(message) || message.senderId === userId;
 
           return {
             message,
-            isOwn: isUnsent(message) || message.senderId === userId,
+            isOwn,
+            isRead:
+              isOwn &&
+              !isUnsent(message) &&
+              message.sequence <= otherPartyReadSequence,
             previousTime: previousMessage && getMessageTime(previousMessage),
             timeZone,
           };
         },
       ),
-    [messages, entries, userId, timeZone],
+    [messages, entries, userId, timeZone, otherPartyReadSequence],
+  );
+}
+
+/** The first received message after `readSequence`. */
+export function findFirstUnreadItem(
+  items: ChatItem[],
+  readSequence: number,
+): ChatItem | undefined {
+  return items.find(
+    ({ message, isOwn }) =>
+      !isOwn && !isUnsent(message) && message.sequence > readSequence,
   );
 }

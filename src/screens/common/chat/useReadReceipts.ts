@@ -1,32 +1,62 @@
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
-import { useIsOffline } from "../../../api/connectivity";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import type { Message } from "../../../api/generated";
-import { useMarkChatRead } from "../../../api/messages";
+import { storeReadPosition } from "../../../api/message-cache";
+import type { ChatHistory } from "../../../api/messages";
+import { storeUnreadMessageCount } from "../../../api/unread-counts";
+import { useDeviceAdapters } from "../../../device/device-adapters";
+import { enqueueRead } from "../../../outbox/unsent-reads";
 import { useCurrentUser } from "../../../session/current-user";
 
-/** Marks received messages read while the chat is on screen, and again after a reconnect. */
+interface ReadReceipts {
+  /** Received messages that are not read and have not come into view, oldest first. */
+  unseenMessages: Message[];
+  isFirstUnseenAbove: boolean;
+  setVisibleSequences: (sequences: number[]) => void;
+}
+
+/** Marks received messages read as they come into view, while the chat is on screen. */
 export function useReadReceipts(
   jobId: string,
-  messages: Message[] | undefined,
-): void {
+  { messages = [], recentQuery }: ChatHistory,
+): ReadReceipts {
+  const { crashReporter } = useDeviceAdapters();
   const userId = useCurrentUser().id;
-  const { mutate: markChatRead } = useMarkChatRead(jobId);
+  const [visibleSequences, setVisibleSequences] = useState<number[]>([]);
   const isScreenFocused = useIsFocused();
   const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   );
-  const isOffline = useIsOffline();
 
-  const lastReceivedSequence = messages?.findLast(
-    ({ senderId }) => senderId !== userId,
-  )?.sequence;
-  const canMarkRead = isScreenFocused && isAppInForeground && !isOffline;
+  const readSequence = recentQuery.data?.readSequence ?? 0;
+  const unreadMessages = messages.filter(
+    ({ senderId, sequence }) => senderId !== userId && sequence > readSequence,
+  );
+
+  // A read position covers everything before it, so it cannot pass a message that the list has skipped.
+  const firstUnseenIndex = unreadMessages.findIndex(
+    ({ sequence }) => !visibleSequences.includes(sequence),
+  );
+  const seenCount =
+    firstUnseenIndex === -1 ? unreadMessages.length : firstUnseenIndex;
+  const seenSequence = unreadMessages[seenCount - 1]?.sequence;
+  const unseenMessages = unreadMessages.slice(seenCount);
+  const unseenCount = unseenMessages.length;
+  const isOnScreen = isScreenFocused && isAppInForeground;
 
   useEffect(() => {
-    if (canMarkRead && lastReceivedSequence !== undefined) {
-      markChatRead(lastReceivedSequence);
+    if (isOnScreen && seenSequence !== undefined) {
+      storeReadPosition(jobId, { readSequence: seenSequence });
+      storeUnreadMessageCount(jobId, unseenCount);
+      enqueueRead(jobId, seenSequence).catch(crashReporter.reportError);
     }
-  }, [canMarkRead, lastReceivedSequence, markChatRead]);
+  }, [jobId, isOnScreen, seenSequence, unseenCount, crashReporter]);
+
+  const firstUnseen = unseenMessages[0];
+  const isFirstUnseenAbove =
+    firstUnseen !== undefined &&
+    visibleSequences.some((sequence) => sequence > firstUnseen.sequence);
+
+  return { unseenMessages, isFirstUnseenAbove, setVisibleSequences };
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 import { createMessage } from "../../../../test/factories/messages";
 import { mockRoute } from "../../../../test/support/mock-api";
@@ -26,7 +27,7 @@ const conversation = {
 
 function renderInbox(conversations) {
   mockRoute("GET /conversations", { items: conversations, nextCursor: null });
-  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 2 });
+  mockRoute("GET /jobs/job-1").mockReturnValue(new Promise(() => {}));
   renderWithProviders(<ConversationsScreen />);
 }
 
@@ -58,6 +59,15 @@ it("shows the text of a refused entry whose job is no longer listed", async () =
 
   renderInbox([]);
 
-  await screen.findByText("No messages yet");
-  expect(screen.getByText("Replaced the brushes")).toBeOnTheScreen();
+  expect(await screen.findByText("Replaced the brushes")).toBeOnTheScreen();
+});
+
+it("lists a waiting message while offline with no cached conversations", async () => {
+  await enqueueMessage({ text: "Hangar 3" });
+  onlineManager.setOnline(false);
+
+  renderInbox([]);
+
+  expect(screen.getByText("Hangar 3")).toBeOnTheScreen();
+  expect(screen.queryByText(/^No (messages yet|connection)$/)).toBeNull();
 });

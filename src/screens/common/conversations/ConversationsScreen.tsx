@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useConversations } from "../../../api/messages";
 import { useUnreadCounts } from "../../../api/unread-counts";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
+import { WaitingEntryList } from "../../../components/outbox/WaitingEntryList";
 import { DrawerHeader, PagedList, Screen } from "../../../components/screen";
 import {
   Button,
@@ -20,8 +21,13 @@ export function ConversationsScreen(): ReactElement {
   const conversations = useConversations();
   const unreadCounts = useUnreadCounts().data;
 
-  // Listed here too, because the job of a refused entry may no longer open.
+  // Listed here too, because an entry's job may have no conversation yet, or may no longer open.
   const entries = useOutboxStore((state) => state.entries);
+  const hasUnsentEntries = entries.length > 0;
+  const listedJobIds = new Set(conversations.data?.map(({ jobId }) => jobId));
+  const entriesWithoutRow = entries.filter(
+    ({ type, jobId }) => type !== "message" || !listedJobIds.has(jobId),
+  );
 
   return (
     <Screen
@@ -36,10 +42,18 @@ export function ConversationsScreen(): ReactElement {
     >
       <PagedList
         query={conversations}
-        items={conversations.data}
+        items={
+          conversations.data ??
+          (hasUnsentEntries && conversations.isPaused ? [] : undefined)
+        }
         layout="rows"
         header={
-          !entries.every(isQueued) && <RefusedEntryList entries={entries} />
+          (!entries.every(isQueued) || entriesWithoutRow.length > 0) && (
+            <>
+              <RefusedEntryList entries={entries} />
+              <WaitingEntryList entries={entriesWithoutRow} />
+            </>
+          )
         }
         keyExtractor={(conversation) => conversation.jobId}
         renderItem={({ item, index }) => (
@@ -52,17 +66,23 @@ export function ConversationsScreen(): ReactElement {
         )}
         skeleton={<SkeletonRows rowCount={4} />}
         emptyState={
-          <StateMessage
-            icon="chatbubbles-outline"
-            title="No messages yet"
-            message="Each job has its own chat, which opens as soon as the job is matched."
-          >
-            <Button
-              label="Go to jobs"
-              variant="secondary"
-              onPress={() => navigation.navigate("Drawer", { screen: "Home" })}
-            />
-          </StateMessage>
+          hasUnsentEntries ? (
+            <></>
+          ) : (
+            <StateMessage
+              icon="chatbubbles-outline"
+              title="No messages yet"
+              message="Each job has its own chat, which opens as soon as the job is matched."
+            >
+              <Button
+                label="Go to jobs"
+                variant="secondary"
+                onPress={() =>
+                  navigation.navigate("Drawer", { screen: "Home" })
+                }
+              />
+            </StateMessage>
+          )
         }
       />
     </Screen>

@@ -7,6 +7,7 @@ import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { LocationSharingCard } from "../../../components/location/LocationSharingCard";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
+import { WaitingEntryList } from "../../../components/outbox/WaitingEntryList";
 import {
   Screen,
   ScreenHeader,
@@ -80,6 +81,9 @@ export function ActiveJobScreen({
         )}
         <LogbookCard job={job} profile={profile} />
         <OperatorCard job={job} />
+        <WaitingEntryList
+          entries={entries.filter(({ type }) => type === "change_request")}
+        />
         <ChangeRequestRows job={job} entries={entries} />
         <IncidentReportList jobId={job.id} />
         <ProblemCard job={job} />

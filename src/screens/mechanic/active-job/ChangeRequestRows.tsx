@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
-import { formatAddedWork } from "../../../components/outbox/describe-entry";
 import { ListRow, RowGroup } from "../../../components/ui";
 import { isQueued, type OutboxEntry } from "../../../outbox/outbox-entry";
 import { formatCents } from "../../../utils/money";
-import { formatCount, joinDetails } from "../../../utils/text";
+import { formatCount } from "../../../utils/text";
 
 export function ChangeRequestRows({
   job,
@@ -15,18 +14,18 @@ export function ChangeRequestRows({
   entries: OutboxEntry[];
 }): ReactElement | null {
   const navigation = useNavigation();
-  const queuedRequests = entries
-    .filter((entry) => entry.type === "change_request")
-    .filter(isQueued);
+  const isRequestQueued = entries.some(
+    (entry) => entry.type === "change_request" && isQueued(entry),
+  );
   const isPending = job.pendingChangeRequestId !== null;
   const hasHistory = isPending || job.changeRequestCount > 0;
   const canRequest =
     job.allowedActions.includes("request_change") &&
     !isPending &&
-    queuedRequests.length === 0;
+    !isRequestQueued;
   const netCents = job.price?.mechanicNetCents;
 
-  if (!canRequest && !hasHistory && queuedRequests.length === 0) {
+  if (!canRequest && !hasHistory) {
     return null;
   }
 
@@ -46,15 +45,6 @@ export function ChangeRequestRows({
           }
         />
       )}
-      {queuedRequests.map((request) => (
-        <ListRow
-          key={request.clientId}
-          icon="time-outline"
-          tone="emphasis"
-          title="Change request"
-          subtitle={joinDetails("Waiting to send", formatAddedWork(request))}
-        />
-      ))}
       {hasHistory && (
         <ListRow
           icon={isPending ? "hourglass-outline" : "list-outline"}

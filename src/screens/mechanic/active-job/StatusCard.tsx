@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useIsOffline } from "../../../api/connectivity";
 import type { Job } from "../../../api/generated";
 import { useJobLocation } from "../../../api/job-location";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
@@ -11,6 +10,7 @@ import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { describeStatus } from "./describe-status";
 import { InsetNote } from "./InsetNote";
+import { UnsentStatusNote } from "./UnsentStatusNote";
 
 function DirectionsButton({ job }: { job: Job }): ReactElement {
   const { externalApps } = useDeviceAdapters();
@@ -43,7 +43,6 @@ export function StatusCard({
   job: Job;
   isStatusUnsent: boolean;
 }): ReactElement | null {
-  const isOffline = useIsOffline();
   const location = useJobLocation(job);
   const heading = describeStatus({ ...job, location }, useCurrentTime());
 
@@ -68,13 +67,7 @@ export function StatusCard({
       {(job.status === "matched" || job.status === "en_route") && (
         <DirectionsButton job={job} />
       )}
-      {isStatusUnsent && (
-        <InsetNote icon="time-outline" color="emphasis">
-          {isOffline
-            ? "Waiting to send. The operator is told when you are back online."
-            : "Waiting to send"}
-        </InsetNote>
-      )}
+      {isStatusUnsent && <UnsentStatusNote jobId={job.id} />}
       {job.status === "done" && !isStatusUnsent && (
         <InsetNote icon="card-outline">
           Waiting for the operator to pay.

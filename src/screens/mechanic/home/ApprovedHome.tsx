@@ -19,6 +19,7 @@ import { ActiveJobsSection } from "./ActiveJobsSection";
 import { DutyCard } from "./DutyCard";
 import { HomeHeader } from "./HomeHeader";
 import { NearbyJobCard } from "./NearbyJobCard";
+import { RefusedWorkList } from "./RefusedWorkList";
 import type { StatusHomeProps } from "./status-home-props";
 
 function renderNearbyJob({ item }: { item: Job }): ReactElement {
@@ -49,6 +50,7 @@ export function ApprovedHome({
         }
         header={
           <>
+            <RefusedWorkList />
             {hasActiveJobs && <ActiveJobsSection jobs={activeJobs.data} />}
             {activeJobs.isLoadingError && (
               <RequestErrorBanner

@@ -7,12 +7,13 @@ import {
   createProblemError,
   mockRoute,
 } from "../../../../test/support/mock-api";
-import { enqueueStatus } from "../../../../test/support/outbox";
+import { enqueueStatus, listEntries } from "../../../../test/support/outbox";
 import { renderWithProviders } from "../../../../test/support/render";
+import { storeJob } from "../../../api/job-cache";
+import { updateEntry } from "../../../outbox/outbox-store";
 import { MechanicHomeScreen } from "./MechanicHomeScreen";
 
 beforeEach(() => {
-  mockRoute("GET /me/unread-counts", { notificationCount: 0, messageCount: 0 });
   mockRoute("GET /mechanic/profile", createMechanicProfile());
   mockRoute("GET /jobs", { items: [], nextCursor: null });
   mockRoute("GET /mechanic/nearby-jobs", { items: [], nextCursor: null });
@@ -58,6 +59,35 @@ it("shows an active job's unsent status", async () => {
 
   expect(await screen.findByText("Waiting to send")).toBeOnTheScreen();
   expect(screen.getByLabelText("Step 3 of 5: On the way")).toBeOnTheScreen();
+});
+
+describe("a refused Done whose job no longer opens", () => {
+  beforeEach(async () => {
+    storeJob(createMatchedJob());
+    await enqueueStatus("done");
+    await updateEntry(listEntries()[0].clientId, {
+      refusalMessage: "Job not found",
+    });
+    mockRoute("GET /jobs/job-1").mockRejectedValue(
+      createProblemError({
+        status: 404,
+        code: "not_found",
+        title: "Job not found",
+      }),
+    );
+
+    renderHome();
+    await screen.findByText("No open jobs nearby");
+  });
+
+  it("names its job and shows its text", () => {
+    expect(screen.getByText("N412KA · KDEN · Job not found")).toBeOnTheScreen();
+    expect(screen.getByText("Replaced the brushes")).toBeOnTheScreen();
+  });
+
+  it("offers no Retry", () => {
+    expect(screen.queryByText("Retry")).toBeNull();
+  });
 });
 
 it("stays on duty when switching off fails", async () => {

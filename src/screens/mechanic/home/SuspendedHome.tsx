@@ -4,6 +4,7 @@ import { Screen, ScrollContent } from "../../../components/screen";
 import { Button, StateMessage } from "../../../components/ui";
 import { DispatchReasonCard } from "./DispatchReasonCard";
 import { HomeHeader } from "./HomeHeader";
+import { RefusedWorkList } from "./RefusedWorkList";
 import type { StatusHomeProps } from "./status-home-props";
 
 export function SuspendedHome({
@@ -32,6 +33,7 @@ export function SuspendedHome({
           message="You cannot see or take jobs until dispatch reinstates you. What you have earned is still paid."
         />
         <DispatchReasonCard reason={profile.suspendReason} />
+        <RefusedWorkList />
       </ScrollContent>
     </Screen>
   );
