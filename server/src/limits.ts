@@ -22,7 +22,7 @@ export const LIMITS = {
   maxChangeRequestsPerJob: 20,
   maxPhotosPerJob: 6,
   maxPhotoBytes: 10 * 1024 * 1024,
-  maxPhotoPixels: 50_000_000,
+  maxPhotoPixels: 51_000_000,
   maxUploadEdgePixels: 20_000,
   maxPhotoEdgePixels: 1_600,
   maxRequestBytes: 100_000,

@@ -18,8 +18,6 @@ export async function uploadSamplePhoto(
   uploader: Actor,
   name: "engine" | "id-card" | "portrait" | "tire",
 ): Promise<string> {
-  const file = await readFile(
-    new URL(`../sample-photos/${name}.jpg`, import.meta.url),
-  );
-  return (await uploadPhoto(context, uploader, file)).key;
+  const fileUrl = new URL(`../sample-photos/${name}.jpg`, import.meta.url);
+  return (await uploadPhoto(context, uploader, () => readFile(fileUrl))).key;
 }

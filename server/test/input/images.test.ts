@@ -31,7 +31,7 @@ function getPeakMemoryMegabytes() {
 }
 
 it.each([
-  [50_000, 50_000, "Use a photo of at most 50 megapixels"],
+  [50_000, 50_000, "Use a photo of at most 51 megapixels"],
   [1_000_000, 50, "Use a photo of at most 20,000 pixels a side"],
   [1, 20_001, "Use a photo of at most 20,000 pixels a side"],
 ])(

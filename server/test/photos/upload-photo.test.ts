@@ -26,6 +26,20 @@ async function createPaddedJpeg(byteCount) {
   return Buffer.concat([await createImage().jpeg().toBuffer()], byteCount);
 }
 
+const START_OF_SCAN_MARKER = Buffer.from([0xff, 0xda]);
+
+function insertBytesBeforeScan(jpeg) {
+  const scanOffset = jpeg.indexOf(START_OF_SCAN_MARKER);
+  return Buffer.concat([jpeg.subarray(0, scanOffset), Buffer.alloc(3), jpeg.subarray(scanOffset)]);
+}
+
+/** Some phones write zeros for the last three bytes of the scan header. */
+function clearScanParameters(jpeg) {
+  const lengthOffset = jpeg.indexOf(START_OF_SCAN_MARKER) + 2;
+  const headerEndOffset = lengthOffset + jpeg.readUInt16BE(lengthOffset);
+  return Buffer.from(jpeg).fill(0, headerEndOffset - 3, headerEndOffset);
+}
+
 describe("POST /photos", () => {
   it("writes both sizes before it returns the key", async () => {
     const key = await uploadPhoto(await createOperator());
@@ -61,6 +75,23 @@ describe("POST /photos", () => {
       });
     },
   );
+
+  it("accepts the 8160 × 6144 pixels of a 50-megapixel camera", async () => {
+    const image = createImage({ width: 8_160, height: 6_144 }).jpeg();
+
+    expect(await getStoredMetadata(image)).toMatchObject({ width: 1_600 });
+  });
+
+  it.each([
+    ["extraneous bytes before a marker", insertBytesBeforeScan],
+    ["invalid scan parameters", clearScanParameters],
+  ])("accepts a JPEG with %s", async (_name, addFault) => {
+    const file = addFault(await createImage().jpeg().toBuffer());
+
+    const response = await postPhoto(await createOperator(), file);
+
+    expect(response.status).toBe(201);
+  });
 
   it("applies the EXIF orientation", async () => {
     const image = createImage({ width: 64, height: 48 })
@@ -98,17 +129,17 @@ describe("POST /photos", () => {
     },
   );
 
-  it("refuses more than 50 megapixels from the header alone", async () => {
+  it("refuses more than 51 megapixels from the header alone", async () => {
     const file = await createImage().jpeg().toBuffer();
     const frameHeaderOffset = file.indexOf(Buffer.from([0xff, 0xc0]));
-    file.writeUInt16BE(5_001, frameHeaderOffset + 5);
+    file.writeUInt16BE(5_101, frameHeaderOffset + 5);
     file.writeUInt16BE(10_000, frameHeaderOffset + 7);
 
     const response = await postPhoto(await createOperator(), file);
 
     expect(response.body).toMatchObject({
       status: 413,
-      title: "Use a photo of at most 50 megapixels",
+      title: "Use a photo of at most 51 megapixels",
     });
   });
 

@@ -1,36 +1,10 @@
-import { z } from "zod";
-import type { ServerContext } from "../../context.ts";
-import { ApiError } from "../../errors.ts";
 import { definePublicRoute } from "../../http/define-route.ts";
-import { getOldestDueTaskAgeSeconds } from "../../queue/maintenance.ts";
-
-const healthSchema = z
-  .object({ status: z.literal("ok"), oldestDueTaskAgeSeconds: z.int() })
-  .meta({ id: "Health" });
-
-async function checkHealth({
-  db,
-  logger,
-}: ServerContext): Promise<z.output<typeof healthSchema>> {
-  try {
-    return {
-      status: "ok",
-      oldestDueTaskAgeSeconds: await getOldestDueTaskAgeSeconds(db),
-    };
-  } catch (error) {
-    logger.error({ error }, "health check query failed");
-    throw new ApiError({
-      status: 503,
-      code: "database_unavailable",
-      title: "The database is not responding",
-    });
-  }
-}
+import { checkHealth, healthSchema } from "./check-health.ts";
 
 export const healthRoutes = [
   definePublicRoute({
     operationId: "getHealth",
-    summary: "Check the database and the task queue",
+    summary: "Check the database, the task queue and the photo directory",
     method: "get",
     path: "/health",
     request: {},

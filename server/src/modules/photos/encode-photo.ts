@@ -1,11 +1,21 @@
+import pLimit from "p-limit";
 import sharp from "sharp";
-import { ApiError } from "../../errors.ts";
+import type { EncodedPhoto } from "../../domain/photos/photo-size.ts";
 import { LIMITS } from "../../limits.ts";
-import type { PhotoSize } from "./schemas.ts";
+import { createTooLargeError, createUnsupportedError } from "./photo-errors.ts";
 
 const THUMBNAIL_EDGE_PIXELS = 480;
 
-export type EncodedPhoto = Record<PhotoSize, Buffer>;
+/** The app uploads smaller photos than this. */
+const LARGE_IMAGE_PIXELS = 4_000_000;
+
+// Decoding a large image takes seconds and up to 8 bytes a pixel, so small images have their own queue.
+// Together they leave two of libuv's four threads free for reading photo files.
+const largeImageLimit = pLimit(1);
+const smallImageLimit = pLimit(1);
+
+// sharp's default also refuses a file for a warning, such as a header fault that browsers ignore.
+const DECODER_OPTIONS = { failOn: "error", limitInputPixels: false } as const;
 
 // libvips selects a loader from the content and would also parse SVG, TIFF and more. The block is process-wide.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -27,18 +37,13 @@ async function runDecoder<Result>(
   try {
     return await decodeImage();
   } catch (error) {
-    throw new ApiError({
-      status: 415,
-      code: "unsupported_photo",
-      title: "This photo could not be read. Use a JPEG, PNG or WebP image.",
-      message: `image decoding failed: ${String(error)}`,
-    });
+    throw createUnsupportedError(error);
   }
 }
 
 /** Re-encoding drops all metadata, GPS tags included. */
 function encodeJpeg(image: Buffer, maxEdgePixels: number): Promise<Buffer> {
-  return sharp(image)
+  return sharp(image, DECODER_OPTIONS)
     .autoOrient()
     .resize(maxEdgePixels, maxEdgePixels, {
       fit: "inside",
@@ -49,19 +54,7 @@ function encodeJpeg(image: Buffer, maxEdgePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
-export function createTooLargeError(limitText: string): ApiError {
-  return new ApiError({
-    status: 413,
-    code: "photo_too_large",
-    title: `Use a photo of at most ${limitText}`,
-  });
-}
-
-export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
-  // This reads the header only, so an oversized image is refused before any pixel is decoded.
-  const { width, height } = await runDecoder(() =>
-    sharp(upload, { limitInputPixels: false }).metadata(),
-  );
+function assertSizeAllowed(width: number, height: number): void {
   if (width * height > LIMITS.maxPhotoPixels) {
     throw createTooLargeError(
       `${LIMITS.maxPhotoPixels / 1_000_000} megapixels`,
@@ -74,9 +67,18 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
       `${LIMITS.maxUploadEdgePixels.toLocaleString("en-US")} pixels a side`,
     );
   }
+}
 
-  const full = await runDecoder(() =>
-    encodeJpeg(upload, LIMITS.maxPhotoEdgePixels),
-  );
+async function encodeSizes(upload: Buffer): Promise<EncodedPhoto> {
+  const full = await runDecoder(() => encodeJpeg(upload, LIMITS.maxPhotoEdgePixels));
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_EDGE_PIXELS) };
+}
+
+export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
+  // This reads the header only, so an oversized image is refused before any pixel is decoded.
+  const { width, height } = await runDecoder(() => sharp(upload, DECODER_OPTIONS).metadata());
+  assertSizeAllowed(width, height);
+
+  const limit = width * height > LARGE_IMAGE_PIXELS ? largeImageLimit : smallImageLimit;
+  return limit(() => encodeSizes(upload));
 }

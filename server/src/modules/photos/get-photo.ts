@@ -1,26 +1,14 @@
-import { eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createNotFoundError } from "../../errors.ts";
-import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
 import type { Actor } from "../../actor.ts";
-import { canViewPhoto } from "./photo-access.ts";
+import type { ServerContext } from "../../context.ts";
+import type { PhotoSize } from "../../domain/photos/photo-size.ts";
+import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
 import { readPhotoFile } from "../../services/photos/photo-files.ts";
-import type { PhotoSize } from "./schemas.ts";
-import { photos } from "../../db/schema/photos.ts";
+import { getVisiblePhoto } from "../../views/photos/get-visible-photo.ts";
 
 interface PhotoDownload {
   jpeg: Buffer;
   isCacheable: boolean;
 }
-
-const photoQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(photos)
-    .where(eq(photos.key, sql.placeholder("key")))
-    .prepare("get_photo"),
-);
 
 export async function getPhoto(
   context: ServerContext,
@@ -30,10 +18,7 @@ export async function getPhoto(
 ): Promise<PhotoDownload> {
   const { db, clock, config } = context;
 
-  const [photo] = await photoQuery(db).execute({ key });
-  if (!photo || !(await canViewPhoto(context, viewer, photo))) {
-    throw createNotFoundError("Photo");
-  }
+  const photo = await getVisiblePhoto(context, viewer, key);
 
   if (photo.purpose === "identity" && viewer.role === "dispatcher") {
     await recordAuditEvent(

@@ -3,11 +3,14 @@ import type { Request, Response } from "express";
 import multer from "multer";
 import { createFieldError, type ApiError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
-import { createTooLargeError } from "./encode-photo.ts";
+import { createTooLargeError } from "./photo-errors.ts";
 
 export const UPLOAD_FIELD = "file";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** A phone that lost its signal must not keep its upload slot. */
+const INACTIVITY_TIMEOUT_MS = 30_000;
 
 const parseMultipartBody = promisify(
   multer({
@@ -24,6 +27,12 @@ export async function readUpload(
   request: Request,
   response: Response,
 ): Promise<Buffer> {
+  // multer would wait forever for a client that disconnected before this call.
+  if (request.destroyed) {
+    throw createMalformedUploadError();
+  }
+
+  request.setTimeout(INACTIVITY_TIMEOUT_MS);
   try {
     await parseMultipartBody(request, response);
   } catch (error) {
@@ -38,7 +47,9 @@ export async function readUpload(
 
     // Memory storage does no I/O, so every other error is caused by the request.
     throw createMalformedUploadError();
-  }
+  } finally {
+ request.setTimeout(0);
+ }
 
   if (!request.file) {
     throw createMalformedUploadError();

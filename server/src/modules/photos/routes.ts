@@ -19,8 +19,8 @@ export const photoRoutes = [
     uploadField: UPLOAD_FIELD,
     status: 201,
     response: uploadedPhotoSchema,
-    handle: async ({ context, user, request, response }) =>
-      uploadPhoto(context, user, await readUpload(request, response)),
+    handle: ({ context, user, request, response }) =>
+      uploadPhoto(context, user, () => readUpload(request, response)),
   }),
 
   defineRoute({

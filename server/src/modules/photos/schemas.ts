@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { photoSizeSchema } from "../../domain/photos/photo-size.ts";
 import { idSchema } from "../../http/field-schemas.ts";
 
 export const uploadedPhotoSchema = z
@@ -6,10 +7,6 @@ export const uploadedPhotoSchema = z
   .meta({ id: "UploadedPhoto" });
 
 export type UploadedPhoto = z.output<typeof uploadedPhotoSchema>;
-
-export const photoSizeSchema = z.enum(["full", "thumbnail"]);
-
-export type PhotoSize = z.output<typeof photoSizeSchema>;
 
 export const photoParamsSchema = z.object({ key: idSchema });
 

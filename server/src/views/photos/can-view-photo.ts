@@ -1,0 +1,70 @@
+import { eq, sql } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
+import type { ServerContext } from "../../context.ts";
+import { definePreparedQuery, type PlaceholderFactory } from "../../db/prepared-query.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { messages } from "../../db/schema/messages.ts";
+import type { PhotoRow } from "../../db/schema/photos.ts";
+import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import { isJobParticipant } from "../../domain/jobs/participants.ts";
+import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
+import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
+
+// A reposted job shares its photos with the original. The first condition selects the partial index.
+const jobsByJobPhotoQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ key: string; viewerId: string }>) =>
+    db
+      .select({ ...jobStateSelection, isEligible: sql<boolean>`${isEligibleForJob} is true` })
+      .from(jobs)
+      .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, placeholder("viewerId")))
+      .where(
+        sql`${jobs.photoKeys} <> '{}' and ${jobs.photoKeys} @> array[${placeholder("key")}::uuid]`,
+      )
+      .prepare("find_jobs_by_job_photo"),
+);
+
+const jobsByMessagePhotoQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ key: string }>) =>
+    db
+      .select(jobStateSelection)
+      .from(messages)
+      .innerJoin(jobs, eq(jobs.id, messages.jobId))
+      .where(eq(messages.photoKey, placeholder("key")))
+      .prepare("find_jobs_by_message_photo"),
+);
+
+async function canViewJobPhoto({ db, clock }: ServerContext, viewer: Actor, key: string): Promise<boolean> {
+  const photoJobs = await jobsByJobPhotoQuery(db).execute({ key, viewerId: viewer.id });
+
+  return photoJobs.some(
+    (job) =>
+      isJobParticipant(job, viewer) ||
+      (job.isEligible && getEffectiveStatus(job, clock.now()) === "posted"),
+  );
+}
+
+async function canViewMessagePhoto({ db }: ServerContext, viewer: Actor, key: string): Promise<boolean> {
+  const photoJobs = await jobsByMessagePhotoQuery(db).execute({ key });
+
+  return photoJobs.some((job) => isJobParticipant(job, viewer));
+}
+
+export async function canViewPhoto(context: ServerContext, viewer: Actor, photo: PhotoRow): Promise<boolean> {
+  if (photo.uploaderId === viewer.id) {
+    return true;
+  }
+
+  switch (photo.purpose) {
+    case null:
+      return false;
+    case "profile":
+      return true;
+    case "identity":
+      return viewer.role === "dispatcher";
+    case "message":
+      return canViewMessagePhoto(context, viewer, photo.key);
+    case "job":
+      return viewer.role === "dispatcher" || canViewJobPhoto(context, viewer, photo.key);
+  }
+}
