@@ -109,6 +109,7 @@ describe("a write during the account's deletion", () => {
     expect(await findStoredValues([operator.id])).toEqual({
       [operator.id]: ["public.users"],
     });
+    await waitForIdleQueue();
     expect(await readdir(config.photoDirectory)).toEqual([]);
   });
 

@@ -1,11 +1,10 @@
 import supertest from "supertest";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { signInCodes } from "../../src/db/schema/auth.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createEmailAddress, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
 import { exhaustQuota } from "../support/rate-limits.ts";
-import { interceptNextSessionQuery } from "../support/intercept-query.ts";
 import {
   createWrongCode,
   requestSignInCode,
@@ -82,10 +81,11 @@ describe("the code limit per IP address", () => {
 
 it("closes a socket whose session ended during its handshake", async () => {
   const operator = await createOperator();
-  interceptNextSessionQuery(async (runQuery) => {
-    const staleResult = await runQuery();
+  const { authenticateUser } = context.authenticator;
+  vi.spyOn(context.authenticator, "authenticateUser").mockImplementationOnce(async (token, roles) => {
+    const staleUser = await authenticateUser(token, roles);
     await getSuccessBody(operator.client.post("/auth/sign-out"));
-    return staleResult;
+    return staleUser;
   });
 
   const { socket } = await connectSocket(operator);

@@ -58,7 +58,7 @@ describe("POST /jobs/{id}/accept", () => {
         .set({ status: "suspended", onDuty: false })
         .where(eq(mechanicProfiles.userId, mechanic.id));
       const pendingAcceptance = Promise.resolve(postAcceptance(mechanic, job));
-      await waitForBlockedStatement("%");
+      await waitForBlockedStatement();
       return { acceptance: pendingAcceptance };
     });
 

@@ -11,7 +11,6 @@ import {
   sendOperation,
 } from "../operations/operations.ts";
 import { anonymousClient, connectSocket } from "../support/clients.ts";
-import { interceptNextSessionQuery } from "../support/intercept-query.ts";
 import { context, logLines, waitForIdleQueue } from "../support/test-server.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "../support/wait-until.ts";
@@ -121,9 +120,7 @@ describe("the log", () => {
 
   it("omits the token of a socket whose authentication query failed", async () => {
     const operator = await createOperator();
-    interceptNextSessionQuery(() =>
-      Promise.reject(new Error("read ECONNRESET")),
-    );
+    vi.spyOn(context.pool, "query").mockRejectedValue(new Error("read ECONNRESET"));
 
     await expect(connectSocket(operator)).rejects.toThrow();
 

@@ -52,7 +52,7 @@ it("finishes a request whose client has disconnected", async () => {
   const unlockRateLimits = await lockTable("rate_limits");
   const request = submitPayment({ job, operator: routeUser(operator, server) });
   const outcome = Promise.allSettled([request]);
-  await waitForBlockedStatement("%insert into%rate_limits%");
+  await waitForBlockedStatement();
   request.abort();
   await outcome;
 
@@ -73,7 +73,7 @@ it("acknowledges and relays a socket packet in progress", async () => {
     "message:send",
     createMessagePacket(job),
   );
-  await waitForBlockedStatement('%insert into "messages"%');
+  await waitForBlockedStatement();
 
   await server.sendSigterm();
   await unlockMessages();

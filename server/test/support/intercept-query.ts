@@ -19,7 +19,3 @@ export function interceptNextQuery(sqlFragment, handleQuery) {
       return handleQuery(() => runQuery(query, ...queryArguments));
     });
 }
-
-export function interceptNextSessionQuery(handleQuery) {
-  interceptNextQuery('from "sessions"', handleQuery);
-}

@@ -66,15 +66,12 @@ export function routeUser(user, server) {
   return { ...user, client: createHttpClient(user.token, server.url) };
 }
 
-/**
- * Terminates the server processes' connections to the test file's database whose latest statement
- * matches the ILIKE `statementPattern`. Returns their count.
- */
-export async function dropConnections(statementPattern = "%") {
+/** Terminates the server processes' connections to the test file's database. Returns their count. */
+export async function dropConnections() {
   const { rowCount } = await context.pool.query(
     `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and application_name = $1 and query ilike $2`,
-    [APPLICATION_NAME, statementPattern],
+     where datname = current_database() and application_name = $1`,
+    [APPLICATION_NAME],
   );
   return rowCount;
 }

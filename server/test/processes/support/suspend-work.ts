@@ -8,29 +8,44 @@ import { createOperator } from "../../factories/users.ts";
 import { config, context, pushSender } from "../../support/test-server.ts";
 import { waitUntil } from "../../support/wait-until.ts";
 
-/** Blocks writes to a table, or to a view's tables, until the returned function is called. */
-export async function lockTable(tableName) {
-  // A connection of the server's pool would time out while it holds the lock.
+/** Keeps the locks that `statement` takes, until the returned function rolls it back. */
+async function holdLocks(statement) {
+  // A connection of the server's pool would time out while it holds them.
   const client = new pg.Client(config.databaseUrl);
   await client.connect();
-  await client.query(`begin; lock table ${tableName} in exclusive mode`);
+  await client.query(`begin; ${statement}`);
 
-  return async () => {
-    await client.query("commit");
-    await client.end();
-  };
+  return () => client.end();
 }
 
-/** Waits until a statement that matches the ILIKE `statementPattern` is waiting for a lock. */
-export function waitForBlockedStatement(statementPattern) {
+/** Blocks writes to a table, or to a view's tables, until the returned function is called. */
+export function lockTable(tableName) {
+  return holdLocks(`lock table ${tableName} in exclusive mode`);
+}
+
+/** Blocks storing the results of the running tasks, until the returned function is called. */
+export function lockRunningTasks() {
+  return holdLocks(
+    "select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs",
+  );
+}
+
+/** Returns the process ids of the connections that are waiting for a lock, once there is one. */
+export function waitForBlockedStatement() {
   return waitUntil(async () => {
-    const { rowCount } = await context.pool.query(
-      `select from pg_stat_activity
-       where datname = current_database() and wait_event_type = 'Lock' and query ilike $1`,
-      [statementPattern],
+    const { rows } = await context.pool.query(
+      `select pid from pg_stat_activity
+       where datname = current_database() and wait_event_type = 'Lock'`,
     );
-    return rowCount > 0;
+    return rows.length > 0 && rows.map((row) => row.pid);
   });
+}
+
+export async function interruptBlockedStatements() {
+  await context.pool.query(
+    "select pg_terminate_backend(pid) from unnest($1::integer[]) as pid",
+    [await waitForBlockedStatement()],
+  );
 }
 
 /** Enqueues a task that pushes to a new user. Returns the push token. */
