@@ -14,9 +14,9 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps every message in memory. */
+/** Starts an SMTP server on a free loopback port that keeps every message in memory. It replies after `onEmail` settles. */
 export async function startSmtpInbox(
-  onEmail?: (email: Email) => void,
+  onEmail?: (email: Email) => Promise<void> | void,
 ): Promise<SmtpInbox> {
   const emails: Email[] = [];
 
@@ -24,11 +24,11 @@ export async function startSmtpInbox(
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = "", text = "" }) => {
+      simpleParser(stream).then(async ({ subject = "", text = "" }) => {
         for (const recipient of session.envelope.rcptTo) {
           const email = { to: recipient.address, subject, text };
           emails.push(email);
-          onEmail?.(email);
+          await onEmail?.(email);
         }
         callback();
       }, callback);

@@ -82,11 +82,13 @@ describe("the code limit per IP address", () => {
 it("closes a socket whose session ended during its handshake", async () => {
   const operator = await createOperator();
   const { authenticateUser } = context.authenticator;
-  vi.spyOn(context.authenticator, "authenticateUser").mockImplementationOnce(async (token, roles) => {
-    const staleUser = await authenticateUser(token, roles);
-    await getSuccessBody(operator.client.post("/auth/sign-out"));
-    return staleUser;
-  });
+  vi.spyOn(context.authenticator, "authenticateUser").mockImplementationOnce(
+    async (token, roles) => {
+      const staleUser = await authenticateUser(token, roles);
+      await getSuccessBody(operator.client.post("/auth/sign-out"));
+      return staleUser;
+    },
+  );
 
   const { socket } = await connectSocket(operator);
 

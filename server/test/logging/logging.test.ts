@@ -120,7 +120,9 @@ describe("the log", () => {
 
   it("omits the token of a socket whose authentication query failed", async () => {
     const operator = await createOperator();
-    vi.spyOn(context.pool, "query").mockRejectedValue(new Error("read ECONNRESET"));
+    vi.spyOn(context.pool, "query").mockRejectedValue(
+      new Error("read ECONNRESET"),
+    );
 
     await expect(connectSocket(operator)).rejects.toThrow();
 

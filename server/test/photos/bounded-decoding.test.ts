@@ -3,7 +3,14 @@ import { afterEach, expect, it, vi } from "vitest";
 import { encodePhoto } from "../../src/modules/photos/encode-photo.ts";
 
 function createPng(edgePixels) {
-  return sharp({ create: { width: edgePixels, height: edgePixels, channels: 3, background: "orange" } })
+  return sharp({
+    create: {
+      width: edgePixels,
+      height: edgePixels,
+      channels: 3,
+      background: "orange",
+    },
+  })
     .png()
     .toBuffer();
 }

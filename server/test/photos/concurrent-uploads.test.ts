@@ -33,9 +33,14 @@ async function readResponseBody(request) {
 
 /** Resolves when the server has refused the one upload that exceeds the user's limit. */
 async function exceedUploadLimit(user) {
-  const requests = Array.from({ length: MAX_UPLOADS_PER_USER + 1 }, () => startStalledUpload(user));
+  const requests = Array.from({ length: MAX_UPLOADS_PER_USER + 1 }, () =>
+    startStalledUpload(user),
+  );
 
-  return { requests, problem: await Promise.any(requests.map(readResponseBody)) };
+  return {
+    requests,
+    problem: await Promise.any(requests.map(readResponseBody)),
+  };
 }
 
 it("refuses a user over quota before the body arrives", async () => {
@@ -56,7 +61,10 @@ it("refuses one concurrent upload too many before its body arrives", async () =>
 it("accepts a photo while another user's uploads are stalled", async () => {
   await exceedUploadLimit(await createOperator());
 
-  const response = await postPhoto(await createOperator(), await createImage().jpeg().toBuffer());
+  const response = await postPhoto(
+    await createOperator(),
+    await createImage().jpeg().toBuffer(),
+  );
 
   expect(response.status).toBe(201);
 });
@@ -68,7 +76,10 @@ it("frees the slots of uploads whose client disconnected", async () => {
   requests.forEach((request) => request.destroy());
   await waitUntil(() => restoreQuota.mock.calls.length === requests.length);
 
-  const response = await postPhoto(operator, await createImage().jpeg().toBuffer());
+  const response = await postPhoto(
+    operator,
+    await createImage().jpeg().toBuffer(),
+  );
 
   expect(response.status).toBe(201);
 });

@@ -4,7 +4,12 @@ import { afterEach, describe, expect, it } from "vitest";
 import { photos } from "../../src/db/schema/photos.ts";
 import { purgeExhaustedTasks } from "../../src/queue/maintenance.ts";
 import { deletePhotos } from "../../src/services/photos/delete-photos.ts";
-import { createImage, listPhotoFiles, postPhoto, uploadPhoto } from "../factories/photos.ts";
+import {
+  createImage,
+  listPhotoFiles,
+  postPhoto,
+  uploadPhoto,
+} from "../factories/photos.ts";
 import { createOperator } from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
 import { runRetries } from "../support/run-retries.ts";
@@ -25,7 +30,7 @@ async function runFailingAttempts(attemptCount) {
   for (let index = 0; index < attemptCount; index++) {
     await waitForIdleQueue();
     await context.pool.query(
-      "select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs; notify \"jobs:insert\"",
+      'select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs; notify "jobs:insert"',
     );
   }
   await waitForIdleQueue();
@@ -42,7 +47,10 @@ describe("while the photo directory cannot be written", () => {
   it("an upload is refused with a 503 that names the cause", async () => {
     const response = await postPhotoWithoutDirectory(await createOperator());
 
-    expect(response.body).toMatchObject({ status: 503, code: "photo_storage_unavailable" });
+    expect(response.body).toMatchObject({
+      status: 503,
+      code: "photo_storage_unavailable",
+    });
   });
 
   it("an upload leaves no row", async () => {
@@ -57,7 +65,10 @@ describe("while the photo directory cannot be written", () => {
     await postPhotoWithoutDirectory(operator);
     restorePhotoDirectory();
 
-    const response = await postPhoto(operator, await createImage().jpeg().toBuffer());
+    const response = await postPhoto(
+      operator,
+      await createImage().jpeg().toBuffer(),
+    );
 
     expect(response.status).toBe(201);
   });
@@ -67,7 +78,10 @@ describe("while the photo directory cannot be written", () => {
 
     const response = await anonymousClient.get("/health");
 
-    expect(response.body).toMatchObject({ status: 503, code: "photo_storage_unavailable" });
+    expect(response.body).toMatchObject({
+      status: 503,
+      code: "photo_storage_unavailable",
+    });
   });
 
   it("a deletion is retried until it succeeds", async () => {

@@ -30,7 +30,11 @@ const START_OF_SCAN_MARKER = Buffer.from([0xff, 0xda]);
 
 function insertBytesBeforeScan(jpeg) {
   const scanOffset = jpeg.indexOf(START_OF_SCAN_MARKER);
-  return Buffer.concat([jpeg.subarray(0, scanOffset), Buffer.alloc(3), jpeg.subarray(scanOffset)]);
+  return Buffer.concat([
+    jpeg.subarray(0, scanOffset),
+    Buffer.alloc(3),
+    jpeg.subarray(scanOffset),
+  ]);
 }
 
 /** Some phones write zeros for the last three bytes of the scan header. */

@@ -89,7 +89,9 @@ describe("socket adapter", () => {
       await waitUntil(() => connection.socket.disconnected);
     }
 
-    expect(await waitForRelayedEvent(operator, connection)).toMatchObject({ type: "job_matched" });
+    expect(await waitForRelayedEvent(operator, connection)).toMatchObject({
+      type: "job_matched",
+    });
   });
 
   it("keeps one client after its LISTEN statement was interrupted", async () => {

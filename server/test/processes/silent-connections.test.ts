@@ -56,7 +56,9 @@ describe("after every database connection goes silent, a server", () => {
 
     proxy.suspendConnections();
 
-    expect(await waitForRelayedEvent(operator, connection)).toMatchObject({ type: "job_matched" });
+    expect(await waitForRelayedEvent(operator, connection)).toMatchObject({
+      type: "job_matched",
+    });
   });
 
   it("leaves no lock of an interrupted transaction", async () => {

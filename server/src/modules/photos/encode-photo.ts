@@ -70,15 +70,20 @@ function assertSizeAllowed(width: number, height: number): void {
 }
 
 async function encodeSizes(upload: Buffer): Promise<EncodedPhoto> {
-  const full = await runDecoder(() => encodeJpeg(upload, LIMITS.maxPhotoEdgePixels));
+  const full = await runDecoder(() =>
+    encodeJpeg(upload, LIMITS.maxPhotoEdgePixels),
+  );
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_EDGE_PIXELS) };
 }
 
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   // This reads the header only, so an oversized image is refused before any pixel is decoded.
-  const { width, height } = await runDecoder(() => sharp(upload, DECODER_OPTIONS).metadata());
+  const { width, height } = await runDecoder(() =>
+    sharp(upload, DECODER_OPTIONS).metadata(),
+  );
   assertSizeAllowed(width, height);
 
-  const limit = width * height > LARGE_IMAGE_PIXELS ? largeImageLimit : smallImageLimit;
+  const limit =
+    width * height > LARGE_IMAGE_PIXELS ? largeImageLimit : smallImageLimit;
   return limit(() => encodeSizes(upload));
 }

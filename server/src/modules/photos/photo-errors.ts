@@ -4,7 +4,11 @@ const TOO_LARGE_CODE = "photo_too_large";
 const UNSUPPORTED_CODE = "unsupported_photo";
 
 export function createTooLargeError(limitText: string): ApiError {
-  return new ApiError({ status: 413, code: TOO_LARGE_CODE, title: `Use a photo of at most ${limitText}` });
+  return new ApiError({
+    status: 413,
+    code: TOO_LARGE_CODE,
+    title: `Use a photo of at most ${limitText}`,
+  });
 }
 
 export function createUnsupportedError(decoderError: unknown): ApiError {
@@ -18,5 +22,8 @@ export function createUnsupportedError(decoderError: unknown): ApiError {
 
 /** True when the file itself was refused, so that the same upload would be refused again. */
 export function isFileRefusal(error: unknown): boolean {
-  return error instanceof ApiError && [TOO_LARGE_CODE, UNSUPPORTED_CODE].includes(error.code);
+  return (
+    error instanceof ApiError &&
+    [TOO_LARGE_CODE, UNSUPPORTED_CODE].includes(error.code)
+  );
 }

@@ -48,8 +48,8 @@ export async function readUpload(
     // Memory storage does no I/O, so every other error is caused by the request.
     throw createMalformedUploadError();
   } finally {
- request.setTimeout(0);
- }
+    request.setTimeout(0);
+  }
 
   if (!request.file) {
     throw createMalformedUploadError();

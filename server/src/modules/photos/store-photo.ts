@@ -11,7 +11,10 @@ import { writePhotoFiles } from "../../services/photos/photo-files.ts";
 import { getUser } from "../../services/users/get-user.ts";
 
 /** An account deletion that committed during the upload can have missed the row or the files. */
-async function assertUploaderExists(db: Database, uploaderId: string): Promise<void> {
+async function assertUploaderExists(
+  db: Database,
+  uploaderId: string,
+): Promise<void> {
   const { deletedAt } = await getUser(db, uploaderId);
   if (deletedAt !== null) {
     throw createUnauthenticatedError();
@@ -27,12 +30,23 @@ function discardPhoto(context: ServerContext, key: string): Promise<void> {
 }
 
 /** Returns the key of the new, unattached photo. */
-export async function storePhoto(context: ServerContext, uploaderId: string, photo: EncodedPhoto): Promise<string> {
+export async function storePhoto(
+  context: ServerContext,
+  uploaderId: string,
+  photo: EncodedPhoto,
+): Promise<string> {
   const { db, clock } = context;
   const key = randomUUID();
 
   // The row is inserted first, so that the purge of unattached photos finds the files of an interrupted write.
-  await db.insert(photos).values({ key, uploaderId, bytes: photo.full.length, createdAt: clock.now() });
+  await db
+    .insert(photos)
+    .values({
+      key,
+      uploaderId,
+      bytes: photo.full.length,
+      createdAt: clock.now(),
+    });
 
   try {
     await writePhotoFiles(context, key, photo);

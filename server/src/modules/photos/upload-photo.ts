@@ -15,7 +15,9 @@ export async function uploadPhoto(
   await context.rateLimiter.consumeQuota("photosPerUser", uploader.id);
 
   try {
-    const photo = await runInUploadSlot(uploader.id, async () => encodePhoto(await readFile()));
+    const photo = await runInUploadSlot(uploader.id, async () =>
+      encodePhoto(await readFile()),
+    );
     return { key: await storePhoto(context, uploader.id, photo) };
   } catch (error) {
     // The app repeats an upload that was interrupted or could not be stored, which must not spend the quota.

@@ -23,7 +23,10 @@ export async function runInUploadSlot<Result>(
   userId: string,
   processUpload: () => Promise<Result>,
 ): Promise<Result> {
-  const uploads = uploadsByUserId.get(userId) ?? { limit: pLimit(MAX_SLOTS_PER_USER), uploadCount: 0 };
+  const uploads = uploadsByUserId.get(userId) ?? {
+    limit: pLimit(MAX_SLOTS_PER_USER),
+    uploadCount: 0,
+  };
   if (uploads.uploadCount >= MAX_UPLOADS_PER_USER) {
     throw new ApiError({
       status: 429,

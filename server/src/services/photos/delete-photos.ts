@@ -7,8 +7,13 @@ import { photos } from "../../db/schema/photos.ts";
 const MAX_DELETION_ATTEMPTS = 32_767;
 
 /** The task is retried for as long as the photo directory refuses the deletion. */
-export function enqueuePhotoFileDeletion(db: Database, photoKeys: string[]): Promise<void> {
-  return enqueueTasks(db, "delete_photo_files", [{ photoKeys }], { maxAttempts: MAX_DELETION_ATTEMPTS });
+export function enqueuePhotoFileDeletion(
+  db: Database,
+  photoKeys: string[],
+): Promise<void> {
+  return enqueueTasks(db, "delete_photo_files", [{ photoKeys }], {
+    maxAttempts: MAX_DELETION_ATTEMPTS,
+  });
 }
 
 /** Deletes the rows that match `condition`. A task deletes their files after the transaction of `db` commits. */
@@ -22,6 +27,9 @@ export async function deletePhotos(
     .returning({ key: photos.key });
 
   if (deletedPhotos.length > 0) {
-    await enqueuePhotoFileDeletion(db, deletedPhotos.map((photo) => photo.key));
+    await enqueuePhotoFileDeletion(
+      db,
+      deletedPhotos.map((photo) => photo.key),
+    );
   }
 }

@@ -2,7 +2,11 @@ import { randomUUID } from "node:crypto";
 import { open, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { ServerContext } from "../../context.ts";
-import { photoSizeSchema, type EncodedPhoto, type PhotoSize } from "../../domain/photos/photo-size.ts";
+import {
+  photoSizeSchema,
+  type EncodedPhoto,
+  type PhotoSize,
+} from "../../domain/photos/photo-size.ts";
 import { ApiError } from "../../errors.ts";
 
 const FILE_MODE = 0o640;
@@ -29,7 +33,10 @@ async function flushDirectory(directory: string): Promise<void> {
 }
 
 /** Turns a failure, such as a full or read-only volume, into a 503. */
-async function runWrite({ logger }: ServerContext, writeFiles: () => Promise<void>): Promise<void> {
+async function runWrite(
+  { logger }: ServerContext,
+  writeFiles: () => Promise<void>,
+): Promise<void> {
   try {
     await writeFiles();
   } catch (error) {
@@ -43,19 +50,28 @@ async function runWrite({ logger }: ServerContext, writeFiles: () => Promise<voi
 }
 
 /** Resolves when every size is on stable storage. */
-export function writePhotoFiles(context: ServerContext, key: string, photo: EncodedPhoto): Promise<void> {
+export function writePhotoFiles(
+  context: ServerContext,
+  key: string,
+  photo: EncodedPhoto,
+): Promise<void> {
   const { photoDirectory } = context.config;
 
   return runWrite(context, async () => {
     for (const size of photoSizeSchema.options) {
-      await writeFile(getPhotoPath(photoDirectory, key, size), photo[size], { mode: FILE_MODE, flush: true });
+      await writeFile(getPhotoPath(photoDirectory, key, size), photo[size], {
+        mode: FILE_MODE,
+        flush: true,
+      });
     }
     await flushDirectory(photoDirectory);
   });
 }
 
 /** Writes and deletes a file, and throws as `writePhotoFiles` would. */
-export function assertPhotoDirectoryWritable(context: ServerContext): Promise<void> {
+export function assertPhotoDirectoryWritable(
+  context: ServerContext,
+): Promise<void> {
   const path = join(context.config.photoDirectory, `${randomUUID()}.probe`);
 
   return runWrite(context, () =>
@@ -82,7 +98,7 @@ export async function deletePhotoFiles(
     ),
   );
   for (const path of paths) {
- await rm(path, { force: true });
- }
+    await rm(path, { force: true });
+  }
   await flushDirectory(photoDirectory);
 }

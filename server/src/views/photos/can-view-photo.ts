@@ -1,7 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery, type PlaceholderFactory } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { messages } from "../../db/schema/messages.ts";
@@ -15,9 +18,15 @@ import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 const jobsByJobPhotoQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ key: string; viewerId: string }>) =>
     db
-      .select({ ...jobStateSelection, isEligible: sql<boolean>`${isEligibleForJob} is true` })
+      .select({
+        ...jobStateSelection,
+        isEligible: sql<boolean>`${isEligibleForJob} is true`,
+      })
       .from(jobs)
-      .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, placeholder("viewerId")))
+      .leftJoin(
+        mechanicProfiles,
+        eq(mechanicProfiles.userId, placeholder("viewerId")),
+      )
       .where(
         sql`${jobs.photoKeys} <> '{}' and ${jobs.photoKeys} @> array[${placeholder("key")}::uuid]`,
       )
@@ -34,8 +43,15 @@ const jobsByMessagePhotoQuery = definePreparedQuery(
       .prepare("find_jobs_by_message_photo"),
 );
 
-async function canViewJobPhoto({ db, clock }: ServerContext, viewer: Actor, key: string): Promise<boolean> {
-  const photoJobs = await jobsByJobPhotoQuery(db).execute({ key, viewerId: viewer.id });
+async function canViewJobPhoto(
+  { db, clock }: ServerContext,
+  viewer: Actor,
+  key: string,
+): Promise<boolean> {
+  const photoJobs = await jobsByJobPhotoQuery(db).execute({
+    key,
+    viewerId: viewer.id,
+  });
 
   return photoJobs.some(
     (job) =>
@@ -44,13 +60,21 @@ async function canViewJobPhoto({ db, clock }: ServerContext, viewer: Actor, key:
   );
 }
 
-async function canViewMessagePhoto({ db }: ServerContext, viewer: Actor, key: string): Promise<boolean> {
+async function canViewMessagePhoto(
+  { db }: ServerContext,
+  viewer: Actor,
+  key: string,
+): Promise<boolean> {
   const photoJobs = await jobsByMessagePhotoQuery(db).execute({ key });
 
   return photoJobs.some((job) => isJobParticipant(job, viewer));
 }
 
-export async function canViewPhoto(context: ServerContext, viewer: Actor, photo: PhotoRow): Promise<boolean> {
+export async function canViewPhoto(
+  context: ServerContext,
+  viewer: Actor,
+  photo: PhotoRow,
+): Promise<boolean> {
   if (photo.uploaderId === viewer.id) {
     return true;
   }
@@ -65,6 +89,9 @@ export async function canViewPhoto(context: ServerContext, viewer: Actor, photo:
     case "message":
       return canViewMessagePhoto(context, viewer, photo.key);
     case "job":
-      return viewer.role === "dispatcher" || canViewJobPhoto(context, viewer, photo.key);
+      return (
+        viewer.role === "dispatcher" ||
+        canViewJobPhoto(context, viewer, photo.key)
+      );
   }
 }
