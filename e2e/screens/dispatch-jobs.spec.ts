@@ -134,6 +134,24 @@ test("a reported job in progress", async ({ server, openApp }) => {
   await captureScreen(page, "dispatch-jobs/mark-done-invalid");
 });
 
+test("a job that changed behind the Close sheet", async ({
+  server,
+  openApp,
+}) => {
+  const hiredJob = await createHiredJob(server);
+  const page = await openApp(
+    await createDispatcher(server),
+    `/jobs/${hiredJob.job.id}`,
+  );
+  await tapButton(page, "Close job");
+  await fillField(page, "Reason", "The mechanic has not left.");
+  await advanceJob(hiredJob, "en_route");
+
+  await tapButton(findSheet(page), "Close job");
+  await expect(findButton(page, "Review job")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/close-job-changed");
+});
+
 test("a refund", async ({ server, openApp }) => {
   const { job } = await advanceJob(await createHiredJob(server), "paid");
 

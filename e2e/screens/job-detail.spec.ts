@@ -46,6 +46,10 @@ test("a budget job from posted to expired", async ({ server, openApp }) => {
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "job-detail/raise-budget-invalid");
 
+  await fillField(page, "New budget", "820");
+  await expect(findText(page, "Raise without an alert")).toBeVisible();
+  await captureScreen(page, "job-detail/raise-budget-small");
+
   await server.advanceTime(DAY_MS);
   await page.reload();
   await expect(findText(page, "This job expired")).toBeVisible();

@@ -13,6 +13,7 @@ import type {
   Board,
   BoardCounts,
   BoardJob,
+  CloseJobRequest,
   CompleteJobRequest,
   DispatchJob,
   ReasonRequest,
@@ -84,9 +85,12 @@ function useJobCommand<Request>(
   });
 }
 
-export function useRepeatJobAlert(jobId: string): DispatchJobMutation {
-  return useJobCommand(jobId, () =>
-    api.repeatJobAlert({ path: { id: jobId } }),
+export function useRepeatJobAlert(job: BoardJob): DispatchJobMutation {
+  return useJobCommand(job.id, () =>
+    api.repeatJobAlert({
+      path: { id: job.id },
+      body: { expectedVersion: job.version },
+    }),
   );
 }
 
@@ -98,7 +102,9 @@ export function useCompleteJob(
   );
 }
 
-export function useCloseJob(jobId: string): DispatchJobMutation<ReasonRequest> {
+export function useCloseJob(
+  jobId: string,
+): DispatchJobMutation<CloseJobRequest> {
   return useJobCommand(jobId, (body) =>
     api.closeJob({ path: { id: jobId }, body }),
   );

@@ -112,16 +112,23 @@ export function usePostJob(): UseMutationResult<Job, Error, PostJobRequest> {
   });
 }
 
+/** Accepts the terms of `shownJob`. The server refuses them if they have changed. */
 export function useAcceptJob(
-  jobId: string,
+  shownJob: Job,
 ): UseMutationResult<Job, Error, void> {
   return useMutation({
-    mutationFn: () => api.acceptJob({ path: { id: jobId } }).then(getBody),
+    mutationFn: () =>
+      api
+        .acceptJob({
+          path: { id: shownJob.id },
+          body: { expectedVersion: shownJob.version },
+        })
+        .then(getBody),
     onSuccess(job) {
       storeJob(job);
       void playSuccessHaptic();
     },
-    onError: () => refreshJob(jobId),
+    onError: () => refreshJob(shownJob.id),
   });
 }
 
@@ -132,6 +139,7 @@ export function useCancelJob(
     mutationFn: (body) =>
       api.cancelJob({ path: { id: jobId }, body }).then(getBody),
     onSuccess: storeJob,
+    onError: () => refreshJob(jobId),
   });
 }
 

@@ -78,6 +78,7 @@ export function createJob(values = {}) {
     location: null,
     mode: "budget",
     budgetCents: 80_000,
+    nextAlertBudgetCents: 88_000,
     repeatDiscount: false,
     price: createPrice(),
     changeRequestCount: 0,

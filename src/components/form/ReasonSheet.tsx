@@ -36,18 +36,29 @@ export function ReasonSheet({
     defaultValues: { reason: "" },
   });
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(
-    form,
-    async ({ reason }) => {
-      await onSubmit(reason);
-      sheetProps.onClose();
-      form.resetField("reason");
-    },
-    { reason: "reason", description: "reason", note: "reason" },
-  );
+  const { submitForm, isSubmitting, submitError, clearSubmitError } =
+    useFormSubmission(
+      form,
+      async ({ reason }) => {
+        await onSubmit(reason);
+        sheetProps.onClose();
+        form.resetField("reason");
+      },
+      { reason: "reason", description: "reason", note: "reason" },
+    );
+
+  function dismissSheet(): void {
+    clearSubmitError();
+    sheetProps.onClose();
+  }
 
   return (
-    <ConfirmSheet {...sheetProps} isBusy={isSubmitting} onConfirm={submitForm}>
+    <ConfirmSheet
+      {...sheetProps}
+      onClose={dismissSheet}
+      isBusy={isSubmitting}
+      onConfirm={submitForm}
+    >
       {children}
       <FormTextField
         control={form.control}

@@ -7,6 +7,8 @@ interface FormSubmission {
   isSubmitting: boolean;
   /** A failure that belongs to no field. Show it in a `RequestErrorBanner`. */
   submitError: Error | null;
+  /** For a sheet, which stays mounted and would show the error again when it reopens. */
+  clearSubmitError: () => void;
 }
 
 /**
@@ -52,5 +54,10 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     }
   }
 
-  return { submitForm, isSubmitting: form.formState.isSubmitting, submitError };
+  return {
+    submitForm,
+    isSubmitting: form.formState.isSubmitting,
+    submitError,
+    clearSubmitError: () => setSubmitError(null),
+  };
 }

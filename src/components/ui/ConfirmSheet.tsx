@@ -1,7 +1,15 @@
 import type { ReactElement } from "react";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Sheet, type SheetProps } from "./Sheet";
 import { Text } from "./Text";
+
+export interface SheetRefusal {
+  title: string;
+  message: string;
+  dismissLabel: string;
+}
 
 export interface ConfirmSheetProps extends SheetProps {
   message: string;
@@ -10,6 +18,8 @@ export interface ConfirmSheetProps extends SheetProps {
   onConfirm: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
+  /** Replaces the question and its buttons once it no longer applies. */
+  refusal?: SheetRefusal;
 }
 
 export function ConfirmSheet({
@@ -19,9 +29,23 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive = false,
   isBusy,
+  refusal,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
+  useAnnouncement(refusal?.message);
+
+  if (refusal) {
+    return (
+      <Sheet {...sheetProps} title={refusal.title}>
+        <Banner tone="emphasis" icon="information-circle">
+          {refusal.message}
+        </Banner>
+        <Button label={refusal.dismissLabel} onPress={sheetProps.onClose} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet {...sheetProps}>
       <Text color="secondary">{message}</Text>

@@ -43,7 +43,7 @@ function CallPartyButton({ job }: { job: BoardJob }): ReactElement | null {
 export function TopPriorityJobCard({ job }: { job: BoardJob }): ReactElement {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
-  const repeatAlert = useRepeatJobAlert(job.id);
+  const repeatAlert = useRepeatJobAlert(job);
 
   const [attention] = job.attentionItems;
   const canAlertAgain = job.allowedActions.includes("alert_again");

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useCompleteJob } from "../../../api/dispatch-jobs";
-import type { RepairOutcome } from "../../../api/generated";
+import type { DispatchJob, RepairOutcome } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import { RepairOutcomeChips } from "../../../components/job/RepairOutcomeChips";
+import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet } from "../../../components/ui";
 import { createTextSchema } from "../../../components/form/field-schemas";
@@ -21,34 +22,53 @@ const completionSchema = z.object({
 });
 
 interface CompleteJobSheetProps {
-  jobId: string;
+  job: DispatchJob;
   isOpen: boolean;
   onClose: () => void;
 }
 
 export function CompleteJobSheet({
-  jobId,
+  job,
   ...sheetProps
 }: CompleteJobSheetProps): ReactElement {
-  const completeJob = useCompleteJob(jobId);
+  const completeJob = useCompleteJob(job.id);
+  const { confirmCommand, refusal } = useJobConfirmation(
+    job.version,
+    sheetProps.isOpen,
+    "Your summary was not saved",
+  );
   const [repairOutcome, setRepairOutcome] = useState<RepairOutcome>();
   const form = useForm({
     resolver: zodResolver(completionSchema),
     defaultValues: { workSummary: "", reason: "" },
   });
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(
-    form,
-    async (values) => {
-      await completeJob.mutateAsync({ ...values, repairOutcome });
-      sheetProps.onClose();
-    },
-    { workSummary: "workSummary", reason: "reason" },
-  );
+  const { submitForm, isSubmitting, submitError, clearSubmitError } =
+    useFormSubmission(
+      form,
+      async (values) => {
+        await confirmCommand((expectedVersion) =>
+          completeJob.mutateAsync({
+            ...values,
+            repairOutcome,
+            expectedVersion,
+          }),
+        );
+        sheetProps.onClose();
+      },
+      { workSummary: "workSummary", reason: "reason" },
+    );
+
+  function dismissSheet(): void {
+    clearSubmitError();
+    sheetProps.onClose();
+  }
 
   return (
     <ConfirmSheet
       {...sheetProps}
+      onClose={dismissSheet}
+      refusal={refusal}
       title="Mark this job done?"
       message="For finished work that the mechanic cannot mark. The operator is then asked to pay."
       confirmLabel="Mark done"

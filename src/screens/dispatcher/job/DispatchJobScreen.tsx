@@ -1,9 +1,5 @@
 import { useState, type ReactElement } from "react";
-import {
-  useCloseJob,
-  useDispatchJob,
-  useRefundPayment,
-} from "../../../api/dispatch-jobs";
+import { useDispatchJob, useRefundPayment } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import {
@@ -21,6 +17,7 @@ import type { ScreenProps } from "../../../navigation/routes";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { HeaderBadge } from "../common/HeaderBadge";
+import { CloseJobSheet } from "./CloseJobSheet";
 import { CompleteJobSheet } from "./CompleteJobSheet";
 import { DispatchJobDetails } from "./DispatchJobDetails";
 import { hasFooterAction, JobActionFooter } from "./JobActionFooter";
@@ -57,7 +54,6 @@ interface LoadedJobProps {
 }
 
 function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
-  const closeJob = useCloseJob(job.id);
   const refundPayment = useRefundPayment(job.id);
   const [actionToConfirm, setActionToConfirm] = useState<JobAction | null>(
     null,
@@ -93,19 +89,14 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
       </ScrollContent>
 
       <CompleteJobSheet
-        jobId={job.id}
+        job={job}
         isOpen={actionToConfirm === "complete"}
         onClose={closeSheet}
       />
-      <ReasonSheet
+      <CloseJobSheet
+        job={job}
         isOpen={actionToConfirm === "close"}
         onClose={closeSheet}
-        title="Close this job?"
-        message="The job is cancelled and nobody is charged or paid. Both parties see your reason, and the operator can repost."
-        placeholder="Why the job cannot go on"
-        confirmLabel="Close job"
-        isDestructive
-        onSubmit={(reason) => closeJob.mutateAsync({ reason })}
       />
       {job.price && (
         <ReasonSheet

@@ -27,7 +27,7 @@ export function JobActionFooter({
   job,
   onRequestConfirmation,
 }: JobActionFooterProps): ReactElement {
-  const repeatAlert = useRepeatJobAlert(job.id);
+  const repeatAlert = useRepeatJobAlert(job);
   const canAlertAgain = job.allowedActions.includes("alert_again");
 
   return (

@@ -14,7 +14,7 @@ export function AcceptFooter({
   job: Job;
   budgetCents: number;
 }): ReactElement {
-  const acceptJob = useAcceptJob(job.id);
+  const acceptJob = useAcceptJob(job);
   const isCompact = useIsCompactWidth();
 
   return (

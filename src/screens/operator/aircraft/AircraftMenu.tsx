@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useRemoveAircraft, useUpdateAircraft } from "../../../api/aircraft";
-import type { Aircraft } from "../../../api/generated";
+import type { AddAircraftRequest, Aircraft } from "../../../api/generated";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet, IconButton, MenuSheet } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
@@ -18,6 +18,18 @@ export function AircraftMenu({
   const menuSheet = useSheet();
   const editSheet = useSheet();
   const removeSheet = useSheet();
+
+  /** An unedited field is left out, because another phone can have changed it. */
+  function saveEditedFields({
+    tailNumber,
+    aircraftType,
+  }: AddAircraftRequest): Promise<Aircraft> {
+    return updateAircraft.mutateAsync({
+      tailNumber: tailNumber === aircraft.tailNumber ? undefined : tailNumber,
+      aircraftType:
+        aircraftType === aircraft.aircraftType ? undefined : aircraftType,
+    });
+  }
 
   function confirmRemoval(): void {
     removeAircraft.mutate(undefined, {
@@ -55,7 +67,7 @@ export function AircraftMenu({
       <AircraftFormSheet
         {...editSheet.sheetProps}
         aircraft={aircraft}
-        onSubmit={updateAircraft.mutateAsync}
+        onSubmit={saveEditedFields}
       />
       <ConfirmSheet
         {...removeSheet.sheetProps}

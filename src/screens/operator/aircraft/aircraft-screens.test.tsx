@@ -1,4 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { createJob } from "../../../../test/factories/jobs";
 import {
   createNetworkError,
@@ -7,6 +13,7 @@ import {
 import { renderWithProviders } from "../../../../test/support/render";
 import { AircraftDetailScreen } from "./AircraftDetailScreen";
 import { AircraftListScreen } from "./AircraftListScreen";
+import { AircraftMenu } from "./AircraftMenu";
 
 const KING_AIR = {
   id: "aircraft-1",
@@ -16,6 +23,14 @@ const KING_AIR = {
   jobCount: 2,
   spentCents: 124_000,
 };
+
+/** On iOS a menu runs its item once its modal has been dismissed. */
+async function selectMenuItem(title) {
+  await userEvent.press(screen.getByText(title));
+  screen
+    .UNSAFE_getAllByType(Modal)
+    .forEach((modal) => fireEvent(modal, "dismiss"));
+}
 
 function renderDetailScreen() {
   mockRoute("GET /aircraft/aircraft-1/jobs", {
@@ -54,4 +69,17 @@ it("shows no amount when the aircraft cannot load", async () => {
 
   expect(await screen.findByText("Could not load")).toBeOnTheScreen();
   expect(screen.queryByText(/\$/)).toBeNull();
+});
+
+it("sends only the edited field", async () => {
+  const updateAircraft = mockRoute("PATCH /aircraft/aircraft-1", KING_AIR);
+  renderWithProviders(<AircraftMenu aircraft={KING_AIR} />);
+  await userEvent.press(screen.getByLabelText("More actions"));
+  await selectMenuItem("Edit aircraft");
+
+  await userEvent.paste(await screen.findByLabelText("Tail number"), "N88SR");
+  await userEvent.press(screen.getByText("Save"));
+
+  await waitFor(() => expect(updateAircraft).toHaveBeenCalled());
+  expect(updateAircraft.mock.calls[0][0].body).toEqual({ tailNumber: "N88SR" });
 });

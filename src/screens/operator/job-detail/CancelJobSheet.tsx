@@ -7,6 +7,7 @@ import { LIMITS } from "../../../api/generated/limits";
 import { useCancelJob } from "../../../api/jobs";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet } from "../../../components/ui";
 import {
@@ -29,27 +30,42 @@ export function CancelJobSheet({
   ...sheetProps
 }: CancelJobSheetProps): ReactElement {
   const cancelJob = useCancelJob(job.id);
+  const { confirmCommand, refusal } = useJobConfirmation(
+    job.version,
+    sheetProps.isOpen,
+    "The job was not cancelled",
+  );
   const form = useForm({
     resolver: zodResolver(cancelFormSchema),
     defaultValues: { reason: "" },
   });
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(
-    form,
-    async (values) => {
-      await cancelJob.mutateAsync(values);
-      sheetProps.onClose();
-    },
-    { reason: "reason" },
-  );
+  const { submitForm, isSubmitting, submitError, clearSubmitError } =
+    useFormSubmission(
+      form,
+      async (values) => {
+        await confirmCommand((expectedVersion) =>
+          cancelJob.mutateAsync({ ...values, expectedVersion }),
+        );
+        sheetProps.onClose();
+      },
+      { reason: "reason" },
+    );
 
   const consequence = job.mechanic
     ? `We tell ${job.mechanic.displayName} at once.`
     : "Mechanics stop seeing it.";
 
+  function dismissSheet(): void {
+    clearSubmitError();
+    sheetProps.onClose();
+  }
+
   return (
     <ConfirmSheet
       {...sheetProps}
+      onClose={dismissSheet}
+      refusal={refusal}
       title="Cancel this job?"
       message={`${consequence} You pay nothing, and you can repost it later.`}
       confirmLabel="Cancel job"

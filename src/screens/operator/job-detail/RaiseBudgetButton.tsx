@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
@@ -17,6 +17,8 @@ import { formatCentsCompact } from "../../../utils/money";
 interface RaiseBudgetSheetProps {
   jobId: string;
   currentBudgetCents: number;
+  /** A lower amount alerts nobody. */
+  nextAlertBudgetCents: number;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -24,6 +26,7 @@ interface RaiseBudgetSheetProps {
 function RaiseBudgetSheet({
   jobId,
   currentBudgetCents,
+  nextAlertBudgetCents,
   ...sheetProps
 }: RaiseBudgetSheetProps): ReactElement {
   const raiseBudget = useRaiseBudget(jobId);
@@ -41,6 +44,13 @@ function RaiseBudgetSheet({
     defaultValues: { budgetCents: "" },
   });
 
+  const typedBudget = useWatch({ control: form.control, name: "budgetCents" });
+  const typedRaise = budgetFormSchema.safeParse({
+    budgetCents: typedBudget,
+  }).data;
+  const isBelowAlertBudget =
+    typedRaise !== undefined && typedRaise.budgetCents < nextAlertBudgetCents;
+
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
     form,
     async (values) => {
@@ -55,8 +65,10 @@ function RaiseBudgetSheet({
     <ConfirmSheet
       {...sheetProps}
       title="Raise the budget"
-      message={`It is ${currentBudget} now. Mechanics are alerted again with the new amount, which cannot be lowered later.`}
-      confirmLabel="Raise and alert again"
+      message={`It is ${currentBudget} now, and cannot be lowered later. At ${formatCentsCompact(nextAlertBudgetCents)} or more, mechanics are alerted again.`}
+      confirmLabel={
+        isBelowAlertBudget ? "Raise without an alert" : "Raise and alert again"
+      }
       isBusy={isSubmitting}
       onConfirm={submitForm}
     >
@@ -79,7 +91,7 @@ function RaiseBudgetSheet({
 export function RaiseBudgetButton({ job }: { job: Job }): ReactElement | null {
   const { openSheet, sheetProps } = useSheet();
 
-  if (job.budgetCents === null) {
+  if (job.budgetCents === null || job.nextAlertBudgetCents === null) {
     return null;
   }
 
@@ -94,6 +106,7 @@ export function RaiseBudgetButton({ job }: { job: Job }): ReactElement | null {
       <RaiseBudgetSheet
         jobId={job.id}
         currentBudgetCents={job.budgetCents}
+        nextAlertBudgetCents={job.nextAlertBudgetCents}
         {...sheetProps}
       />
     </>

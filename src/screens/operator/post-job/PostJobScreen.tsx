@@ -22,6 +22,36 @@ const FALLBACK_PROPS = {
   ),
 };
 
+/**
+ * A saved aircraft's current type replaces the template's, which can be an old job's. The type is
+ * optional, so the form also opens when the list cannot load.
+ */
+function PostJobFromTemplate({
+  template,
+}: {
+  template: DraftTemplate;
+}): ReactElement {
+  const aircraftList = useAircraftList();
+
+  if (aircraftList.isLoading && !aircraftList.isFetched) {
+    return <QueryFallbackScreen {...FALLBACK_PROPS} query={aircraftList} />;
+  }
+
+  const savedAircraft = aircraftList.data?.find(
+    (aircraft) => aircraft.tailNumber === template.tailNumber,
+  );
+
+  return (
+    <DraftSelector
+      template={
+        savedAircraft
+          ? { ...template, aircraftType: savedAircraft.aircraftType ?? "" }
+          : template
+      }
+    />
+  );
+}
+
 function PostJobFromJob({
   jobId,
   createTemplate,
@@ -35,30 +65,8 @@ function PostJobFromJob({
     return <QueryFallbackScreen {...FALLBACK_PROPS} query={jobQuery} />;
   }
 
-  return <DraftSelector key={jobId} template={createTemplate(jobQuery.data)} />;
-}
-
-/** The saved aircraft only supplies the optional type, so the form also opens when the list cannot load. */
-function PostJobForAircraft({
-  tailNumber,
-}: {
-  tailNumber: string;
-}): ReactElement {
-  const aircraftList = useAircraftList();
-
-  if (aircraftList.isLoading && !aircraftList.isFetched) {
-    return <QueryFallbackScreen {...FALLBACK_PROPS} query={aircraftList} />;
-  }
-
-  const savedAircraft = aircraftList.data?.find(
-    (aircraft) => aircraft.tailNumber === tailNumber,
-  );
-
   return (
-    <DraftSelector
-      key={tailNumber}
-      template={{ tailNumber, aircraftType: savedAircraft?.aircraftType ?? "" }}
-    />
+    <PostJobFromTemplate key={jobId} template={createTemplate(jobQuery.data)} />
   );
 }
 
@@ -84,7 +92,7 @@ export function PostJobScreen({ route }: ScreenProps<"PostJob">): ReactElement {
   }
 
   return tailNumber ? (
-    <PostJobForAircraft tailNumber={tailNumber} />
+    <PostJobFromTemplate key={tailNumber} template={{ tailNumber }} />
   ) : (
     <DraftSelector />
   );

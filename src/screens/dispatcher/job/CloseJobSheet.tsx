@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useCloseJob } from "../../../api/dispatch-jobs";
+import type { DispatchJob } from "../../../api/generated";
+import { ReasonSheet } from "../../../components/form/ReasonSheet";
+import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
+
+interface CloseJobSheetProps {
+  job: DispatchJob;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CloseJobSheet({
+  job,
+  ...sheetProps
+}: CloseJobSheetProps): ReactElement {
+  const closeJob = useCloseJob(job.id);
+  const { confirmCommand, refusal } = useJobConfirmation(
+    job.version,
+    sheetProps.isOpen,
+    "You did not close this job",
+  );
+
+  return (
+    <ReasonSheet
+      {...sheetProps}
+      refusal={refusal}
+      title="Close this job?"
+      message="The job is cancelled and nobody is charged or paid. Both parties see your reason, and the operator can repost."
+      placeholder="Why the job cannot go on"
+      confirmLabel="Close job"
+      isDestructive
+      onSubmit={(reason) =>
+        confirmCommand((expectedVersion) =>
+          closeJob.mutateAsync({ reason, expectedVersion }),
+        )
+      }
+    />
+  );
+}
