@@ -123,4 +123,18 @@ module.exports = defineConfig(
       ],
     },
   },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: ["src/native/**", "src/components/ui/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportSpecifier[imported.name='Platform']",
+          message:
+            "Branch on the platform in src/native or src/components/ui, whose tests also run on Android.",
+        },
+      ],
+    },
+  },
 );

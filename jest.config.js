@@ -1,8 +1,8 @@
-function createProject(platform) {
+function createProject(platform, roots) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ["<rootDir>/src", "<rootDir>/test"],
+    roots: roots.map((root) => `<rootDir>/${root}`),
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
@@ -16,6 +16,10 @@ process.env.EXPO_PUBLIC_API_URL = "https://api.rampside.example";
 process.env.TZ = "America/New_York";
 
 module.exports = {
-  projects: [createProject("ios"), createProject("android")],
+  projects: [
+    createProject("ios", ["src", "test"]),
+    // ESLint keeps Platform inside these directories, so no other code differs on Android.
+    createProject("android", ["src/native", "src/components/ui"]),
+  ],
   testTimeout: 60_000,
 };
