@@ -2,24 +2,7 @@ import js from "@eslint/js";
 import { importX } from "eslint-plugin-import-x";
 import { defineConfig } from "eslint/config";
 import tseslint from "typescript-eslint";
-
-const importBoundaries = [
-  {
-    target: "./src",
-    from: ["./dev", "./test", "./bench"],
-    message: "Pass the stand-in to startServer from the dev entry.",
-  },
-  {
-    target: ["./src/realtime/emitter.ts", "./src/queue", "./src/mail"],
-    from: "./src/modules",
-    message: "Take the value as a parameter.",
-  },
-  {
-    target: "./src/modules/*/**",
-    from: "./src/modules/*/{routes,tasks,socket-events}.ts",
-    message: "Import the module's queries or pure functions.",
-  },
-];
+import { importBoundaries } from "./import-boundaries.js";
 
 export default defineConfig(
   { ignores: ["dist"] },

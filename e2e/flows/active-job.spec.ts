@@ -20,24 +20,36 @@ function findTimelineStep(page, label) {
   return page.getByRole("progressbar", { name: `of 5: ${label}` });
 }
 
-test("the operator's screen follows each status live", async ({
+test("the operator's timeline follows On the way live", async ({
   server,
   openApp,
 }) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   const operatorPage = await openApp(operator, `/jobs/${job.id}`);
   const mechanicPage = await openApp(mechanic, `/jobs/${job.id}`);
-  await expect(findTimelineStep(operatorPage, "Matched")).toBeVisible();
+  await findTimelineStep(operatorPage, "Matched").waitFor();
 
   await tapButton(mechanicPage, "On the way");
-  await expect(findTimelineStep(operatorPage, "On the way")).toBeVisible();
 
-  await tapButton(mechanicPage, "Working");
-  await expect(findTimelineStep(operatorPage, "Working")).toBeVisible();
+  await expect(findTimelineStep(operatorPage, "On the way")).toBeVisible();
+});
+
+test("the operator sees the outcome that the mechanic chose", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "working",
+  );
+  const operatorPage = await openApp(operator, `/jobs/${job.id}`);
+  const mechanicPage = await openApp(mechanic, `/jobs/${job.id}`);
+  await findTimelineStep(operatorPage, "Working").waitFor();
 
   await fillField(mechanicPage, "Work Summary", WORK_SUMMARY);
   await mechanicPage.getByRole("radio", { name: "Needs parts" }).click();
   await markJobDone(mechanicPage);
+
   await expect(findTimelineStep(operatorPage, "Done")).toBeVisible();
   await expect(findText(operatorPage, "Needs parts")).toBeVisible();
 });

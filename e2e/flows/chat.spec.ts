@@ -73,11 +73,11 @@ test("reading a chat clears its unread count in Messages", async ({
 }) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   const page = await openApp(operator, "/messages");
-  await expect(findText(page, "No messages yet")).toBeVisible();
+  await findText(page, "No messages yet").waitFor();
   await sendMessages(server, mechanic, job, ["At the FBO", "Which hangar?"]);
 
   await tapButton(page, /^Dana Ortiz, 2 unread/);
-  await expect(findText(page, "At the FBO")).toBeVisible();
+  await findText(page, "At the FBO").waitFor();
   await tapButton(page, "Back");
 
   await expect(findText(page, "All caught up")).toBeVisible();
