@@ -97,7 +97,7 @@ test("a removed aircraft leaves the list", async ({ server, openApp }) => {
   await expect(findText(page, "No aircraft yet")).toBeVisible();
 });
 
-test("removing one of five aircraft keeps the other four", async ({
+test("removing the last of five aircraft keeps the other four", async ({
   server,
   openApp,
 }) => {
@@ -106,7 +106,7 @@ test("removing one of five aircraft keeps the other four", async ({
     await operator.api.post("/aircraft", { tailNumber });
   }
   const page = await openApp(operator, "/aircraft");
-  await tapButton(page, /^N3AB/);
+  await tapButton(page, /^N5AB/);
 
   await selectMenuItem(page, "Remove aircraft");
   await tapButton(page, "Remove");

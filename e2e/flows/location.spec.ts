@@ -1,3 +1,4 @@
+import { sharePosition } from "../factories/hiring";
 import { advanceJob, createMatchedBudgetJob } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
 import {
@@ -55,12 +56,30 @@ test("shows location paused two minutes after the last position", async ({
   server,
   openApp,
 }) => {
-  const { operatorPage, mechanicPage } = await openSharedJob(server, openApp);
+  await server.advanceTime(-121_000);
+  const { job, operator, mechanic } = await createEnRouteJob(server);
+  await sharePosition(mechanic, job);
 
-  await setDeviceState(mechanicPage, { position: null });
-  await operatorPage.clock.setSystemTime(Date.now() + 121_000);
+  const page = await openApp(operator, `/jobs/${job.id}`);
 
-  await expect(findText(operatorPage, "location paused")).toBeVisible();
+  await expect(findText(page, "location paused")).toBeVisible();
+});
+
+test("shows a live position between a slow phone and a fast one", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await createEnRouteJob(server);
+  const openWithClockError = (account, errorMs) =>
+    openApp(account, `/jobs/${job.id}`, {
+      beforeLoad: (page) => page.clock.setSystemTime(Date.now() + errorMs),
+    });
+  const operatorPage = await openWithClockError(operator, 180_000);
+  const mechanicPage = await openWithClockError(mechanic, -180_000);
+
+  await findToggle(mechanicPage).click();
+
+  await expect(findText(operatorPage, "Live")).toBeVisible();
 });
 
 test("stops tracking when Working is tapped offline", async ({

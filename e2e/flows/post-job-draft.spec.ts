@@ -150,6 +150,22 @@ test("posting an edit after a lost response leads to the job that was posted", a
   await tapButton(page, "See jobs");
 
   await expect(findText(page, "$800 budget")).toBeVisible();
+  await expect(findButton(page, "Resume")).toBeHidden();
+});
+
+test("posting again after that warning creates a second job", async ({
+  server,
+  openApp,
+}) => {
+  const { page, operator } = await openFilledForm(server, openApp);
+  await postWithLostResponse(page, operator);
+  await fillField(page, "Budget", "900");
+  await tapPost(page);
+  await findButton(page, "See jobs").waitFor();
+
+  await postJob(page, operator);
+
+  expect(await listActiveJobs(operator)).toHaveLength(2);
 });
 
 test("Repost posts the same details and photos as a new job", async ({

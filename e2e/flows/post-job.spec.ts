@@ -126,6 +126,26 @@ test("a due time is picked in the airport's time zone", async ({
   });
 });
 
+test("changing the airport keeps the due time's local time", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createOperator(server), "/post-job");
+  await completeAircraftStep(page);
+  await fillField(page, "Problem", "Annual inspection");
+  await findOption(page, "Scheduled").click();
+  await tapButton(page, "Set date and time");
+  await tapButton(page, "Set time");
+  await tapButton(page, "Back");
+
+  await tapButton(page, /^Change/);
+  await fillField(page, "Search airports", "KTEB");
+  await tapButton(page, /^KTEB ·/);
+  await tapButton(page, "Next");
+
+  await expect(findButton(page, /9:00 AM E[SD]T$/)).toBeVisible();
+});
+
 test("the access note, contact phone and requirements are posted", async ({
   server,
   openApp,

@@ -190,6 +190,21 @@ test("deletion is refused during a job, which the screen links to", async ({
   await expect(page).toHaveURL(`/jobs/${job.id}`);
 });
 
+test("deletion is offered once the blocking job is cancelled", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await createMatchedBudgetJob(server);
+  const page = await openApp(operator, "/profile/delete");
+  await expect(findButton(page, "Delete account")).toBeDisabled();
+
+  await mechanic.api.post(`/jobs/${job.id}/cancel`, {
+    reason: "Van broke down",
+  });
+
+  await expect(findButton(page, "Delete account")).toBeEnabled();
+});
+
 test("deletion is refused when a job is matched after the preview", async ({
   server,
   openApp,

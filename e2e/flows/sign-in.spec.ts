@@ -56,6 +56,20 @@ test("requesting a code with no connection offers a retry", async ({
   await expect(findText(page, "Check your email")).toBeVisible();
 });
 
+test("a connection error gives way once the server answers again", async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  await disconnectNetwork(page);
+  await requestCode(page, createEmailAddress());
+  await findText(page, /^Cannot reach Rampside/).waitFor();
+
+  await reconnectNetwork(page);
+
+  await expect(findText(page, /^You are back online/)).toBeVisible();
+  await expect(findText(page, "Offline")).toBeHidden();
+});
+
 test("the session survives a restart", async ({ server, openApp }) => {
   const operator = await createOperator(server);
   const page = await openApp(null);
@@ -118,7 +132,7 @@ test("a sign-out with no signal ends the server's session when the signal return
   await expect(operator.api.get("/me")).rejects.toThrow("responded 401");
 });
 
-test("a session that is ended elsewhere returns to Welcome", async ({
+test("a session that is ended elsewhere says so on Welcome", async ({
   server,
   openApp,
 }) => {
@@ -128,5 +142,5 @@ test("a session that is ended elsewhere returns to Welcome", async ({
 
   await operator.api.post("/auth/sign-out-everywhere");
 
-  await expect(findButton(page, "Continue with email")).toBeVisible();
+  await expect(findText(page, "You were signed out")).toBeVisible();
 });

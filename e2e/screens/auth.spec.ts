@@ -1,4 +1,4 @@
-import { createAccount } from "../factories/accounts";
+import { createAccount, createOperator } from "../factories/accounts";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import {
@@ -17,6 +17,15 @@ test("Welcome and How it works", async ({ openApp }) => {
   await tapButton(page, "How it works");
   await expect(findText(page, "1. Post the problem")).toBeVisible();
   await captureScreen(page, "auth/how-it-works");
+});
+
+test("Welcome after a session ended elsewhere", async ({ server, openApp }) => {
+  const operator = await createOperator(server);
+  await operator.api.post("/auth/sign-out-everywhere");
+
+  const page = await openApp(operator);
+  await expect(findText(page, "You were signed out")).toBeVisible();
+  await captureScreen(page, "auth/welcome-signed-out");
 });
 
 test("Email and Code", async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { sharePosition } from "../factories/hiring";
 import { advanceJob, createMatchedBudgetJob } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
@@ -26,4 +27,24 @@ test("sharing denied, on, and offline", async ({ server, openApp }) => {
   await disconnectNetwork(page);
   await expect(findText(page, "Waiting for a signal")).toBeVisible();
   await captureScreen(page, "location/offline");
+
+  await page.clock.setSystemTime(Date.now() + 180_000);
+  await findText(page, /^The operator sees/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "location/paused");
+});
+
+test("sharing from another phone that has stopped", async ({
+  server,
+  openApp,
+}) => {
+  await server.advanceTime(-180_000);
+  const { job, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "en_route",
+  );
+  await sharePosition(mechanic, job);
+
+  const page = await openApp(mechanic, `/jobs/${job.id}`);
+  await findText(page, /^The operator sees/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "location/other-phone-paused");
 });

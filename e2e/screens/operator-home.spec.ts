@@ -46,7 +46,14 @@ test("with jobs, and offline", async ({ server, openApp }) => {
   );
   await offerQuote(
     mechanic,
-    (await createPostedOpenJob(server, { ...cirrus, airportIcao: "KAPA" })).job,
+    (
+      await createPostedOpenJob(server, {
+        ...cirrus,
+        airportIcao: "KAPA",
+        urgency: "scheduled",
+        dueAt: new Date(Date.now() + 86_400_000).toISOString(),
+      })
+    ).job,
   );
 
   const page = await openApp(operator);

@@ -20,7 +20,11 @@ export function createDevRouter(
 ): Router {
   const router = Router();
   router.use(
-    cors({ origin: LOOPBACK_ORIGIN_PATTERN, maxAge: 3_600 }),
+    cors({
+      origin: LOOPBACK_ORIGIN_PATTERN,
+      exposedHeaders: ["Date"],
+      maxAge: 3_600,
+    }),
     crossOriginResourcePolicy({ policy: "cross-origin" }),
   );
 

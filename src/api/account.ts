@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "@react-navigation/native";
+import { SECOND_MS } from "../utils/time";
 import { updateSessionUser } from "./session-store";
 import { api, getBody } from "./client";
 import type { DeletionPreview, UpdateAccountRequest, User } from "./generated";
@@ -12,6 +13,7 @@ import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 
 const DELETION_PREVIEW_KEY = [...queryKeys.currentUser, "deletionPreview"];
+const BLOCKER_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 export function useUpdateAccount(): UseMutationResult<
   User,
@@ -26,7 +28,7 @@ export function useUpdateAccount(): UseMutationResult<
   });
 }
 
-/** Refetches whenever its screen gains focus, since the user leaves it to clear a blocker. */
+/** Refetches whenever its screen gains focus, since the user leaves it to clear a blocker, and polls while blocked. */
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   return useQuery({
     queryKey: DELETION_PREVIEW_KEY,
@@ -34,6 +36,8 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
     enabled: useIsFocused(),
     staleTime: 0,
     gcTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.blockers.length ? BLOCKER_POLL_INTERVAL_MS : false,
   });
 }
 

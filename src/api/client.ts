@@ -4,6 +4,7 @@ import { SECOND_MS } from "../utils/time";
 import { setServerReachable } from "./connectivity";
 import { getProblem } from "./errors";
 import { client } from "./generated/client.gen";
+import { recordServerTime } from "./server-clock";
 import { API_URL } from "./settings";
 
 /** One function for each OpenAPI operation. The `auth` option replaces the session's token. */
@@ -41,6 +42,7 @@ function getSentToken({ config }: AxiosError): string | null {
 httpClient.interceptors.response.use(
   (response) => {
     setServerReachable(true);
+    recordServerTime(response.headers.date);
     return response;
   },
   (error: unknown) => {

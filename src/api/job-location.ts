@@ -3,6 +3,7 @@ import type { Job, JobLocation, LocationEvent } from "./generated";
 import { findCachedJob, getJobKey, updateCachedJob } from "./job-cache";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
+import { useServerClockStore } from "./server-clock";
 
 function getLocationKey(jobId: string): QueryKey {
   return [...queryKeys.jobLocations, jobId];
@@ -35,12 +36,19 @@ export function storeJobLocation({ jobId, ...location }: LocationEvent): void {
   );
 }
 
-/** The newer of the job's position and the latest one from the socket. */
+/** The newer of the job's position and the latest one from the socket. Its `recordedAt` is by this phone's clock. */
 export function useJobLocation(job: Job): JobLocation | null {
   const { data: receivedLocation } = useQuery<JobLocation>({
     queryKey: getLocationKey(job.id),
     queryFn: skipToken,
   });
+  const offsetMs = useServerClockStore((state) => state.offsetMs);
 
-  return job.location && selectNewerLocation(job.location, receivedLocation);
+  if (!job.location) {
+    return null;
+  }
+
+  const location = selectNewerLocation(job.location, receivedLocation);
+  const recordedAtMs = Date.parse(location.recordedAt) - offsetMs;
+  return { ...location, recordedAt: new Date(recordedAtMs).toISOString() };
 }

@@ -19,6 +19,13 @@ export const useSessionStore = createPersistedStore<SessionState>(
   },
 );
 
+/** True when the session ended without a sign-out on this phone, which would have erased the local data. */
+export function useHasSessionExpired(): boolean {
+  return useSessionStore(
+    ({ user, localDataOwnerId }) => user === null && localDataOwnerId !== null,
+  );
+}
+
 /** Ignores a response that arrives after its user has signed out. */
 export function updateSessionUser(user: User): void {
   if (useSessionStore.getState().user?.id === user.id) {

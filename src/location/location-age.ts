@@ -3,7 +3,10 @@ import { MINUTE_MS } from "../utils/time";
 
 const LOCATION_STALE_AFTER_MS = 2 * MINUTE_MS;
 
-export function isLocationStale(location: JobLocation, nowMs: number): boolean {
+export function isLocationStale(
+  location: Pick<JobLocation, "recordedAt">,
+  nowMs: number,
+): boolean {
   return nowMs - Date.parse(location.recordedAt) > LOCATION_STALE_AFTER_MS;
 }
 

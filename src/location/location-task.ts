@@ -1,3 +1,4 @@
+import { useServerClockStore } from "../api/server-clock";
 import type { DeviceAdapters } from "../device/device-adapters";
 import type { DevicePosition } from "../device/interfaces";
 import { loadPersistedStore } from "../utils/create-persisted-store";
@@ -5,7 +6,11 @@ import { SECOND_MS } from "../utils/time";
 import { sendPosition } from "./send-position";
 import { syncSharingChanges } from "./sync-sharing";
 import { removeTrackedJob } from "./tracking-commands";
-import { getJobTracking, useTrackingStore } from "./tracking-store";
+import {
+  getJobTracking,
+  useLastSentStore,
+  useTrackingStore,
+} from "./tracking-store";
 
 const SEND_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -29,9 +34,16 @@ async function reportPosition(
 
   await syncSharingChanges(location, token);
 
-  const recordedAt = new Date(recordedAtMs).toISOString();
+  const { offsetMs } = useServerClockStore.getState();
+  const recordedAt = new Date(recordedAtMs + offsetMs).toISOString();
   for (const jobId of jobIds.filter(isSharingActive)) {
     const result = await sendPosition(token, { jobId, lat, lng, recordedAt });
+
+    if (result === "sent") {
+      useLastSentStore.setState({
+        [jobId]: { recordedAt: new Date().toISOString() },
+      });
+    }
 
     // A refusal does not apply if sharing was switched on again during the request.
     if (result === "refused" && isSharingActive(jobId)) {

@@ -1,5 +1,6 @@
 import { isAxiosError } from "axios";
 import { getProblem, isRefusal } from "../api/errors";
+import { updateCachedJob } from "../api/job-cache";
 import { putLocationSharing } from "../api/locations";
 import type { LocationAdapter } from "../device/interfaces";
 import { removeTrackedJob } from "./tracking-commands";
@@ -34,6 +35,15 @@ async function syncJob(
       await removeTrackedJob(location, jobId);
     }
     return;
+  }
+
+  // Until its refetch, the cached job would look shared from another phone.
+  if (!isTracked) {
+    updateCachedJob(jobId, (job) => ({
+      ...job,
+      isLocationShared: false,
+      location: null,
+    }));
   }
 
   // The toggle can change again during the request.

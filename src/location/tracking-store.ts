@@ -1,3 +1,4 @@
+import { create } from "zustand";
 import { createPersistedStore } from "../utils/create-persisted-store";
 
 interface TrackingState {
@@ -11,6 +12,11 @@ interface TrackingState {
 export const useTrackingStore = createPersistedStore<TrackingState>(
   { jobIds: [], unsyncedJobIds: [] },
   { name: "rampside.tracking", version: 1 },
+);
+
+/** When the server last accepted a position from this phone, by job id. With no socket, no event says so. */
+export const useLastSentStore = create<Record<string, { recordedAt: string }>>(
+  () => ({}),
 );
 
 export interface JobTracking {

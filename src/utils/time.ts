@@ -13,6 +13,18 @@ export function parseTimestamp(timestamp: string, timeZone?: string): DateTime {
   return DateTime.fromISO(timestamp, { zone: timeZone, locale: "en-US" });
 }
 
+/** The instant at which clocks in `toTimeZone` show what those in `fromTimeZone` show at `timestamp`. */
+export function moveToTimeZone(
+  timestamp: string,
+  fromTimeZone: string,
+  toTimeZone: string,
+): string {
+  return parseTimestamp(timestamp, fromTimeZone)
+    .setZone(toTimeZone, { keepLocalTime: true })
+    .toJSDate()
+    .toISOString();
+}
+
 /** "10:26 AM MST" */
 export function formatAirportTime(timestamp: string, timeZone: string): string {
   // Luxon's "ZZZZ" token reads `formatToParts`, in which Hermes on iOS cuts "GMT+9" to "GMT".

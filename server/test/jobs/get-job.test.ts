@@ -125,6 +125,21 @@ describe("visibility", () => {
   });
 });
 
+describe("clientId", () => {
+  it("is shown to the operator who posted the job", async () => {
+    const clientId = randomUUID();
+    const { job, operator } = await createPostedBudgetJob({ clientId });
+
+    expect(await fetchJob(operator, job)).toMatchObject({ clientId });
+  });
+
+  it("is hidden from the mechanic", async () => {
+    const { job, mechanic } = await createMatchedBudgetJob();
+
+    expect(await fetchJob(mechanic, job)).toMatchObject({ clientId: null });
+  });
+});
+
 describe("allowedActions", () => {
   const PARTY_ACTIONS = ["open_chat", "send_message", "report_incident"];
 

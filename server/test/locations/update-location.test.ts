@@ -52,6 +52,18 @@ describe("PUT /jobs/{id}/location", () => {
     });
   });
 
+  it("dates a position from a slow phone clock by the server's clock", async () => {
+    const { job, operator, mechanic } = await createJobWithLocationSharing();
+    const sentAtMs = clock.now().getTime();
+
+    await putLocation(mechanic, job, {
+      recordedAt: addMilliseconds(clock.now(), -3 * MINUTE_MS),
+    });
+
+    const { location } = await fetchJob(operator, job);
+    expect(Date.parse(location.recordedAt)).toBeGreaterThanOrEqual(sentAtMs);
+  });
+
   it("refuses a position that arrives after the work has started", async () => {
     const { job, mechanic } = await advanceJob(
       await createJobWithLocationSharing(),

@@ -8,29 +8,58 @@ import {
   disableSharing,
   enableSharing,
 } from "../../location/tracking-commands";
-import { useTrackingStore } from "../../location/tracking-store";
+import {
+  useSharingStatus,
+  type SharingStatus,
+} from "../../location/useSharingStatus";
+import type { Tone } from "../../theme";
 import { Banner, Button, Card, ToggleRow } from "../ui";
+import { PausedSharingBanner } from "./PausedSharingBanner";
 
-function describeSharing(isOn: boolean, isOffline: boolean): string {
-  if (!isOn) {
-    return "Show the operator your ETA";
+const POSITION_LABELS: Record<SharingStatus["position"], string> = {
+  none: "Finding your position",
+  live: "Stops when you start work",
+  paused: "No position for over 2 min",
+};
+
+function describeSharing(
+  { source, position }: SharingStatus,
+  isOffline: boolean,
+): string {
+  switch (source) {
+    case null:
+      return "Show the operator your ETA";
+    case "other_phone":
+      return "Sharing from your other phone";
+    case "this_phone":
+      return isOffline ? "Waiting for a signal" : POSITION_LABELS[position];
   }
-
-  return isOffline ? "Waiting for a signal" : "Stops when you start work";
 }
 
-function SharingControls({ jobId }: { jobId: string }): ReactElement {
+function getTone(
+  { source, position }: SharingStatus,
+  isOffline: boolean,
+): Tone {
+  if (source === null) {
+    return "secondary";
+  }
+
+  return position === "live" && !isOffline ? "success" : "emphasis";
+}
+
+function SharingControls({ job }: { job: Job }): ReactElement {
   const { location, crashReporter } = useDeviceAdapters();
   const { status, requestPermission, openSettings } = usePermission("location");
-  const isOn = useTrackingStore((state) => state.jobIds.includes(jobId));
+  const sharing = useSharingStatus(job);
+  const isOtherPhone = sharing.source === "other_phone";
   const isOffline = useIsOffline();
 
   const setSharing = useMutation({
     async mutationFn(isEnabled: boolean) {
       if (!isEnabled) {
-        await disableSharing(location, jobId);
+        await disableSharing(location, job.id);
       } else if ((await requestPermission()) === "granted") {
-        await enableSharing(location, jobId);
+        await enableSharing(location, job.id);
       }
     },
     onError: (error) => crashReporter.reportError(error),
@@ -40,13 +69,23 @@ function SharingControls({ jobId }: { jobId: string }): ReactElement {
     <Card>
       <ToggleRow
         title="Share my location"
-        subtitle={describeSharing(isOn, isOffline)}
+        subtitle={describeSharing(sharing, isOffline)}
         icon="locate"
-        tone={isOn ? "success" : "secondary"}
-        isOn={isOn}
+        tone={getTone(sharing, isOffline)}
+        isOn={sharing.source !== null}
         isBusy={setSharing.isPending}
         onChange={setSharing.mutate}
       />
+      {sharing.position === "paused" && (
+        <PausedSharingBanner isOtherPhone={isOtherPhone} />
+      )}
+      {isOtherPhone && sharing.position !== "live" && (
+        <Button
+          label="Share from this phone"
+          variant="secondary"
+          onPress={() => setSharing.mutate(true)}
+        />
+      )}
       {status === "denied" && (
         <>
           <Banner
@@ -78,7 +117,7 @@ function SharingControls({ jobId }: { jobId: string }): ReactElement {
 export function LocationSharingCard({
   job,
 }: {
-  job: Pick<Job, "id" | "status">;
+  job: Job;
 }): ReactElement | null {
-  return job.status === "en_route" ? <SharingControls jobId={job.id} /> : null;
+  return job.status === "en_route" ? <SharingControls job={job} /> : null;
 }

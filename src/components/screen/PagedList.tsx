@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { spacing, textColors } from "../../theme";
 import { Column } from "../ui";
 import { useContentBottomPadding } from "./footer-height";
+import { ListCell } from "./ListCell";
 import { QueryFallback } from "./QueryFallback";
 import { RequestErrorBanner } from "./RequestErrorBanner";
 import { useNextPageLoader } from "./useNextPageLoader";
@@ -75,6 +76,7 @@ export function PagedList<Item>({
     <FlashList
       {...listProps}
       data={items}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         header ? <Column style={styles.header}>{header}</Column> : null
       }

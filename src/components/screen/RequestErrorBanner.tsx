@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
+import { useIsOffline } from "../../api/connectivity";
 import {
   EarlierRequestError,
   getErrorMessage,
+  isNetworkError,
   isRefusal,
 } from "../../api/errors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Banner } from "../ui";
+
+const RECONNECTED_MESSAGE = "You are back online. Retry to finish.";
 
 interface RequestErrorBannerProps {
   error: Error | null;
@@ -18,8 +22,10 @@ export function RequestErrorBanner({
   error,
   onRetry,
 }: RequestErrorBannerProps): ReactElement | null {
-  const message = error ? getErrorMessage(error) : undefined;
-  useAnnouncement(message);
+  const isOffline = useIsOffline();
+  const isReconnected = isNetworkError(error) && !isOffline;
+  const message = isReconnected ? RECONNECTED_MESSAGE : getErrorMessage(error);
+  useAnnouncement(error ? message : undefined);
 
   if (!error) {
     return null;
@@ -35,8 +41,8 @@ export function RequestErrorBanner({
 
   return (
     <Banner
-      tone="danger"
-      icon="alert-circle"
+      tone={isReconnected ? "info" : "danger"}
+      icon={isReconnected ? "cloud-done-outline" : "alert-circle"}
       action={
         isRefusal(error) ? undefined : { label: "Retry", onPress: onRetry }
       }

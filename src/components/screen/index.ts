@@ -1,4 +1,5 @@
 export * from "./DrawerHeader";
+export * from "./ListCell";
 export * from "./PagedList";
 export * from "./QueryFallback";
 export * from "./RequestErrorBanner";

@@ -4,7 +4,8 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import welcomeImage from "../../../assets/welcome.webp";
-import { Button, Text, Wordmark } from "../../components/ui";
+import { useHasSessionExpired } from "../../api/session-store";
+import { Banner, Button, Text, Wordmark } from "../../components/ui";
 import type { ScreenProps } from "../../navigation/routes";
 import { applyOpacity, colors, spacing } from "../../theme";
 
@@ -12,6 +13,7 @@ export function WelcomeScreen({
   navigation,
 }: ScreenProps<"Welcome">): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasSessionExpired = useHasSessionExpired();
 
   return (
     <View style={styles.screen}>
@@ -53,10 +55,21 @@ export function WelcomeScreen({
               {"in\u00A0the\u00A0air"}
             </Text>
           </Text>
-          <Text color="secondary" style={styles.description}>
-            Post the problem in a minute. Verified A&P mechanics near the field
-            are alerted at once.
-          </Text>
+          {hasSessionExpired ? (
+            <Banner
+              tone="info"
+              icon="log-out-outline"
+              title="You were signed out"
+            >
+              Your session ended on another phone, or expired. Sign in again,
+              and anything unsent is still here.
+            </Banner>
+          ) : (
+            <Text color="secondary" style={styles.description}>
+              Post the problem in a minute. Verified A&P mechanics near the
+              field are alerted at once.
+            </Text>
+          )}
           <Button
             label="Continue with email"
             onPress={() => navigation.navigate("Email")}

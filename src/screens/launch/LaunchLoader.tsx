@@ -6,6 +6,7 @@ import {
 import { useEffect, type ReactNode } from "react";
 import { iconFontAssets } from "../../components/ui";
 import { useConnectivityMonitor } from "../../hooks/useConnectivityMonitor";
+import { useReachabilityProbe } from "../../hooks/useReachabilityProbe";
 import { useSessionRestore } from "../../session/useSessionRestore";
 import { fontAssets } from "../../theme";
 import { RecoveryScreen } from "./RecoveryScreen";
@@ -20,6 +21,7 @@ export function LaunchLoader({ children }: { children: ReactNode }): ReactNode {
   });
   const { restoreStatus, runRestore } = useSessionRestore();
   useConnectivityMonitor();
+  useReachabilityProbe();
 
   const isReady =
     (areFontsLoaded || fontError !== null) && restoreStatus !== "pending";

@@ -19,7 +19,11 @@ export const updateLocationSchema = z
   .object({
     lat: createCoordinateSchema(90),
     lng: createCoordinateSchema(180),
-    recordedAt: timestampInputSchema.optional(),
+    recordedAt: timestampInputSchema
+      .optional()
+      .describe(
+        "A time in the future or over 90 s in the past is replaced by the server's",
+      ),
   })
   .meta({ id: "UpdateLocationRequest" });
 

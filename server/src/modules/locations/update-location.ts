@@ -9,6 +9,7 @@ import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
+import { resolveRecordedAt } from "./resolve-recorded-at.ts";
 import { addTravelEstimate } from "../../views/locations/location-view.ts";
 import { isLocationShared } from "../../services/jobs/job-location.ts";
 import type { LocationEvent, LocationPacket } from "./schemas.ts";
@@ -69,12 +70,10 @@ export async function updateLocation(
   mechanic: Actor,
   { jobId, lat, lng, recordedAt }: LocationPacket,
 ): Promise<void> {
-  // A future timestamp from the phone's clock would block every later position.
-  const now = context.clock.now();
   const position = {
     lat,
     lng,
-    recordedAt: recordedAt && recordedAt < now ? recordedAt : now,
+    recordedAt: resolveRecordedAt(recordedAt, context.clock.now()),
   };
 
   const [row] = await updatePositionQuery(context.db).execute({

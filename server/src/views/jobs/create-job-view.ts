@@ -21,6 +21,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
 
   return {
     id: job.id,
+    clientId: viewer.role === "operator" ? job.clientId : null,
     version: job.version,
     status,
     allowedActions: getAllowedActions(job, viewer, now),

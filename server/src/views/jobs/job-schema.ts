@@ -25,6 +25,12 @@ export const paymentStatusSchema = z
 export const jobSchema = z
   .object({
     id: z.string(),
+    clientId: z
+      .string()
+      .nullable()
+      .describe(
+        "The clientId that the job was posted with. Null except for operators",
+      ),
     version: z.int(),
     status: jobStatusSchema,
     allowedActions: z.array(jobActionSchema),

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useDeletionPreview } from "../../../api/account";
 import { useDeleteAccount } from "../../../session/auth";
+import { isRefusal } from "../../../api/errors";
 import { UnsentItemsWarning } from "../../../components/account/UnsentItemsWarning";
 import {
   QueryFallbackScreen,
@@ -33,6 +34,10 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   const { blockers } = preview.data;
+  const isRefusalOutdated =
+    isRefusal(deleteAccount.error) &&
+    blockers.length === 0 &&
+    preview.dataUpdatedAt > deleteAccount.submittedAt;
 
   function requestConfirmation(): void {
     deleteAccount.reset();
@@ -70,7 +75,7 @@ export function DeleteAccountScreen(): ReactElement {
       >
         <UnsentItemsWarning />
         <RequestErrorBanner
-          error={deleteAccount.error}
+          error={isRefusalOutdated ? null : deleteAccount.error}
           onRetry={deleteAccount.mutate}
         />
       </ConfirmSheet>

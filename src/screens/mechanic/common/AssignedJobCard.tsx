@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { JobStatusBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
+import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { JobTimeline } from "../../../components/job/JobTimeline";
 import { Card, HighlightedCard, Text } from "../../../components/ui";
@@ -50,6 +51,7 @@ export const AssignedJobCard = memo(function AssignedJobCard({
         subtitle={joinDetails(job.aircraftType, job.operatorName)}
         badge={<JobStatusBadge job={job} />}
       />
+      <DueTimeLine job={job} />
       {isHighlighted && <JobTimeline status={job.status} />}
       <CardSummaryRow
         detail={isStatusUnsent ? "Waiting to send" : describeNextStep(job)}

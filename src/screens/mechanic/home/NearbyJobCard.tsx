@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
+import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { Card, Icon, Row, Text } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCentsCompact } from "../../../utils/money";
@@ -61,6 +62,7 @@ export const NearbyJobCard = memo(function NearbyJobCard({
         badge={<UrgencyBadge urgency={job.urgency} />}
       />
       <Text numberOfLines={3}>{job.problem}</Text>
+      <DueTimeLine job={job} />
       <HiringTermsRow job={job} />
     </Card>
   );

@@ -5,6 +5,7 @@ import type { Job } from "../../../api/generated";
 import { useJobLocation } from "../../../api/job-location";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
+import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { JobTimeline } from "../../../components/job/JobTimeline";
 import {
@@ -48,6 +49,7 @@ export const ActiveJobCard = memo(function ActiveJobCard({
           )}
           badge={<UrgencyBadge urgency={job.urgency} />}
         />
+        <DueTimeLine job={job} />
         <Column gap="none">
           <Text variant="small" color="secondary">
             {detail}
@@ -68,6 +70,7 @@ export const ActiveJobCard = memo(function ActiveJobCard({
         subtitle={joinDetails(job.aircraftType, job.problem)}
         badge={<JobStatusBadge job={job} />}
       />
+      <DueTimeLine job={job} />
       <Row gap="sm" wrap>
         <Text variant="small" color="secondary" style={styles.detail}>
           {detail}

@@ -57,3 +57,26 @@ it("offers to resume a saved draft", async () => {
 
   expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
 });
+
+it("deletes a draft whose job is listed", async () => {
+  const draft = createDraft();
+  await usePostJobDraftStore.setState({ draft });
+
+  renderHome({ active: [createJob({ clientId: draft.clientId })], past: [] });
+  await screen.findByText("N412KA · KDEN");
+
+  expect(usePostJobDraftStore.getState().draft).toBeNull();
+});
+
+it("shows a scheduled job's due time in the airport's time zone", async () => {
+  const job = createJob({
+    urgency: "scheduled",
+    dueAt: "2040-01-09T16:00:00Z",
+  });
+
+  renderHome({ active: [job], past: [] });
+
+  expect(
+    await screen.findByText("Needed by Jan 9, 2040, 9:00 AM MST"),
+  ).toBeOnTheScreen();
+});

@@ -18,13 +18,13 @@ import {
   SkeletonRows,
 } from "../../../components/ui";
 import { usePermission } from "../../../hooks/usePermission";
-import { usePostJobDraftStore } from "../../../store/post-job-draft";
 import { spacing } from "../../../theme";
 import { formatLoadedCount } from "../../../utils/text";
 import { ActiveJobCard } from "./ActiveJobCard";
 import { DraftBanner } from "./DraftBanner";
 import { createHomeItems, type HomeItem } from "./home-items";
 import { NoJobsMessage } from "./NoJobsMessage";
+import { useHasUnpostedDraft } from "./useHasUnpostedDraft";
 
 function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
   switch (item.type) {
@@ -57,7 +57,10 @@ export function OperatorHomeScreen(): ReactElement {
   const activeJobs = useJobList("active");
   const pastJobs = useJobList("past");
   const notificationPermission = usePermission("notifications");
-  const hasDraft = usePostJobDraftStore((state) => state.draft !== null);
+  const hasDraft = useHasUnpostedDraft([
+    ...(activeJobs.data ?? []),
+    ...(pastJobs.data ?? []),
+  ]);
 
   const hasActiveJobs = Boolean(activeJobs.data?.length);
   const needsNotifications = hasActiveJobs && notificationPermission.isMissing;

@@ -44,19 +44,21 @@ export function useDraftSubmission({
   }>();
 
   async function postDraft(details: JobDetails): Promise<void> {
+    // Only a deliberate second post gets a new id. Until then, the old one links the draft to its job.
+    const clientId = isAlreadyPostedError(postJob.error)
+      ? randomUUID()
+      : draft.clientId;
+    await updateDraft({ clientId });
+
     try {
       const job = await postJob.mutateAsync({
         ...details,
-        clientId: draft.clientId,
+        clientId,
         photoKeys: getPhotoKeys(draft.photos),
       });
       await deleteDraft(photoAdapter).catch(crashReporter.reportError);
       navigation.dispatch(StackActions.replace("Job", { jobId: job.id }));
     } catch (error) {
-      if (isAlreadyPostedError(error)) {
-        await updateDraft({ clientId: randomUUID() });
-      }
-
       const photoFieldError = getProblem(error)?.errors?.find(
         ({ field }) => field === "photoKeys",
       );
