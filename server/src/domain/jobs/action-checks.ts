@@ -1,6 +1,5 @@
 import type { JobRow, JobStatus } from "../../db/schema/jobs.ts";
 import type { UserRole } from "../../db/schema/users.ts";
-import { ApiError, createConflictError } from "../../errors.ts";
 import type { JobState } from "./job-state.ts";
 import { isTransitionAllowed } from "./lifecycle.ts";
 
@@ -93,12 +92,4 @@ export function requirePosted({
   }
 
   return status === "posted" ? null : getStatusRefusal(status);
-}
-
-export function createStatusConflictError(
-  status: JobStatus,
-  message: string,
-): ApiError {
-  const { code, title } = getStatusRefusal(status);
-  return createConflictError(code, title, message);
 }

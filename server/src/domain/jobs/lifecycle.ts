@@ -12,6 +12,12 @@ export const IN_PROGRESS_STATUSES: JobStatus[] = [
   "done",
 ];
 
+/** A mechanic is assigned and has not reached the aircraft. */
+export const BEFORE_ARRIVAL_STATUSES: JobStatus[] = ["matched", "en_route"];
+
+/** The mechanic has set off and not finished, so neither party can cancel. */
+export const UNDER_WAY_STATUSES: JobStatus[] = ["en_route", "working"];
+
 /** The statuses that are not final. The partial indexes on active jobs list the same values. */
 export const ACTIVE_STATUSES: JobStatus[] = ["posted", ...IN_PROGRESS_STATUSES];
 

@@ -1,6 +1,10 @@
 import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments, type PaymentStatus } from "../../db/schema/payments.ts";
@@ -9,7 +13,7 @@ import { users } from "../../db/schema/users.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
+import { selectPrimaryMemberId } from "../accounts/account-members.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 
 /** Drizzle drops the table names from a selected expression's own columns, but not from a nested expression's. */
@@ -22,7 +26,7 @@ export const jobStateSelection = {
   ...getTableColumns(jobs),
   hasMechanicAccess: selectScalar<boolean>(hasJobAccess(jobs.mechanicId)),
   hasDeletedParty: selectScalar<boolean>(
-    sql`exists (select from ${users} where ${users.id} in (${jobs.operatorId}, ${jobs.mechanicId}) and ${users.deletedAt} is not null)`,
+    sql`exists (select from ${users} where ${users.id} in (${selectPrimaryMemberId(jobs.operatorId)}, ${jobs.mechanicId}) and ${users.deletedAt} is not null)`,
   ),
   paymentStatus: selectScalar<PaymentStatus | null>(
     sql`select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed'`,
@@ -38,12 +42,13 @@ export const jobStateSelection = {
   ),
 };
 
-const jobStateQuery = definePreparedQuery((db) =>
-  db
-    .select(jobStateSelection)
-    .from(jobs)
-    .where(eq(jobs.id, sql.placeholder("jobId")))
-    .prepare("get_job_state"),
+const jobStateQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ jobId: string }>) =>
+    db
+      .select(jobStateSelection)
+      .from(jobs)
+      .where(eq(jobs.id, placeholder("jobId")))
+      .prepare("get_job_state"),
 );
 
 /** Checks no access. */

@@ -1,6 +1,9 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { getJobParticipants } from "../../domain/jobs/participants.ts";
 import { listMemberIds } from "../accounts/account-members.ts";
@@ -12,16 +15,17 @@ export interface ParticipantIds {
   mechanicIds: string[];
 }
 
-const participationQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      operatorId: jobs.operatorId,
-      mechanicId: jobs.mechanicId,
-      hasMechanicAccess: jobStateSelection.hasMechanicAccess,
-    })
-    .from(jobs)
-    .where(eq(jobs.id, sql.placeholder("jobId")))
-    .prepare("get_job_participation"),
+const participationQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ jobId: string }>) =>
+    db
+      .select({
+        operatorId: jobs.operatorId,
+        mechanicId: jobs.mechanicId,
+        hasMechanicAccess: jobStateSelection.hasMechanicAccess,
+      })
+      .from(jobs)
+      .where(eq(jobs.id, placeholder("jobId")))
+      .prepare("get_job_participation"),
 );
 
 /** The users behind `getJobParticipants`, as they are at this point of the caller's transaction. */

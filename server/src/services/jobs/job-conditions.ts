@@ -27,9 +27,6 @@ export const isEligibleForJob = isMechanicEligible(
   jobs.requiredQualifications,
 );
 
-/** Execute its query with `now`. */
-export const isUnexpired = sql`${jobs.expiresAt} > ${sql.placeholder("now")}`;
-
 /** The SQL counterpart of `getEffectiveStatus` returning "posted". `now` defaults to a placeholder. */
 export function isJobPosted(
   now: Date | Placeholder = sql.placeholder("now"),

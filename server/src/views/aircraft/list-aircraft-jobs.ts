@@ -1,20 +1,21 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
+import { defineJobListQuery, fetchJobPage } from "../jobs/fetch-job-page.ts";
 import type { Job } from "../jobs/job-schema.ts";
-import {
-  defineJobListQuery,
-  fetchJobPage,
-  isOwnedByViewer,
-} from "../jobs/list-jobs.ts";
 import { getAircraft } from "./get-aircraft.ts";
 
-const aircraftJobsQuery = defineJobListQuery("list_aircraft_jobs", [
-  isOwnedByViewer,
-  eq(jobs.tailNumber, sql.placeholder("tailNumber")),
-]);
+const aircraftJobsQuery = defineJobListQuery<{
+  accountId: string;
+  tailNumber: string;
+}>("list_aircraft_jobs", (placeholder) =>
+  and(
+    eq(jobs.operatorId, placeholder("accountId")),
+    eq(jobs.tailNumber, placeholder("tailNumber")),
+  ),
+);
 
 export async function listAircraftJobs(
   context: ServerContext,
@@ -22,14 +23,11 @@ export async function listAircraftJobs(
   aircraftId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Job>> {
-  const { tailNumber } = await getAircraft(
-    context.db,
-    getAccountId(operator),
-    aircraftId,
-  );
+  const accountId = getAccountId(operator);
+  const { tailNumber } = await getAircraft(context.db, accountId, aircraftId);
 
-  return fetchJobPage(context, operator, aircraftJobsQuery, {
-    ...pageQuery,
+  return fetchJobPage(context, operator, aircraftJobsQuery, pageQuery, {
+    accountId,
     tailNumber,
   });
 }

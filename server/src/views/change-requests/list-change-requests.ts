@@ -1,4 +1,5 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   createPage,
@@ -7,28 +8,32 @@ import {
   isBeforeCursor,
   rowLimitPlaceholder,
   type Page,
+  type PageParameters,
   type PageQuery,
 } from "../../db/pagination.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../actor.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
+import { changeRequests } from "../../db/schema/change-requests.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { createChangeRequestView } from "./change-request-view.ts";
 import type { ChangeRequest } from "./schemas.ts";
-import { changeRequests } from "../../db/schema/change-requests.ts";
 
-const changeRequestPageQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(changeRequests)
-    .where(
-      and(
-        eq(changeRequests.jobId, sql.placeholder("jobId")),
-        isBeforeCursor(changeRequests.createdAt, changeRequests.id),
-      ),
-    )
-    .orderBy(desc(changeRequests.createdAt), desc(changeRequests.id))
-    .limit(rowLimitPlaceholder)
-    .prepare("list_change_requests"),
+const changeRequestPageQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<PageParameters & { jobId: string }>) =>
+    db
+      .select()
+      .from(changeRequests)
+      .where(
+        and(
+          eq(changeRequests.jobId, placeholder("jobId")),
+          isBeforeCursor(changeRequests.createdAt, changeRequests.id),
+        ),
+      )
+      .orderBy(desc(changeRequests.createdAt), desc(changeRequests.id))
+      .limit(rowLimitPlaceholder)
+      .prepare("list_change_requests"),
 );
 
 export async function listChangeRequests(

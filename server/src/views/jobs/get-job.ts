@@ -1,18 +1,27 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { createJobView } from "./create-job-view.ts";
 import type { Job } from "./job-schema.ts";
-import { defineJobViewQuery } from "./select-job-views.ts";
+import {
+  prepareJobViewQuery,
+  type JobViewParameters,
+} from "./select-job-views.ts";
 
-const jobViewQuery = defineJobViewQuery(
-  "get_job",
-  eq(jobs.id, sql.placeholder("jobId")),
+const jobViewQuery = definePreparedQuery(
+  (
+    db,
+    placeholder: PlaceholderFactory<JobViewParameters & { jobId: string }>,
+  ) => prepareJobViewQuery(db, "get_job", eq(jobs.id, placeholder("jobId"))),
 );
 
 /** Visible to its parties, to dispatchers and, while it is posted, to eligible mechanics. */

@@ -1,9 +1,9 @@
 import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
+import { calculateDistanceNm } from "../../db/geography.ts";
 import { packColumns, packJoinedColumns } from "../../db/packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
@@ -12,8 +12,6 @@ import { jobLocations } from "../../db/schema/locations.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
-import { calculateDistanceNm } from "../../db/geography.ts";
-import { airportSelection } from "../airports/airport-view.ts";
 import {
   selectAccountName,
   selectPrimaryMemberId,
@@ -21,7 +19,10 @@ import {
 import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
 import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { basePosition } from "../../services/mechanics/eligibility.ts";
+import { airportSelection } from "../airports/airport-view.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
+
+export type JobViewParameters = { viewerId: string; rowLimit: number };
 
 export const viewerIdPlaceholder = sql.placeholder("viewerId");
 export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
@@ -60,8 +61,11 @@ const jobViewSelection = {
   }),
 };
 
-/** `profile` is the assigned mechanic's or, before the match, the viewer's own. */
-function prepareJobViewQuery(
+/**
+ * Selects what `createJobView` needs, newest job first, and takes `JobViewParameters`. `profile` is the
+ * assigned mechanic's or, before the match, the viewer's own.
+ */
+export function prepareJobViewQuery(
   db: Database,
   statementName: string,
   condition: SQL | undefined,
@@ -90,20 +94,6 @@ function prepareJobViewQuery(
     .prepare(statementName);
 }
 
-export type JobViewQuery = (
-  db: Database,
-) => Pick<ReturnType<typeof prepareJobViewQuery>, "execute">;
-
 export type JobViewRow = Awaited<
-  ReturnType<ReturnType<JobViewQuery>["execute"]>
+  ReturnType<ReturnType<typeof prepareJobViewQuery>["execute"]>
 >[number];
-
-/** Selects what `createJobView` needs, newest job first. Execute it with `viewerId` and `rowLimit`. */
-export function defineJobViewQuery(
-  statementName: string,
-  condition: SQL | undefined,
-): JobViewQuery {
-  return definePreparedQuery((db) =>
-    prepareJobViewQuery(db, statementName, condition),
-  );
-}

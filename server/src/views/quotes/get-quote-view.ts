@@ -1,15 +1,11 @@
-import { eq, sql } from "drizzle-orm";
-import { getFirstRow } from "../../db/database.ts";
-import type { Transaction } from "../../db/transaction.ts";
+import { eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
-import type { Quote } from "./schemas.ts";
+import { getFirstRow } from "../../db/database.ts";
 import { quotes } from "../../db/schema/quotes.ts";
+import type { Transaction } from "../../db/transaction.ts";
 import { createQuoteView } from "./create-quote-view.ts";
-import { defineQuoteViewQuery } from "./select-quote-views.ts";
-
-const quoteViewQuery = defineQuoteViewQuery("get_quote", [
-  eq(quotes.id, sql.placeholder("quoteId")),
-]);
+import type { Quote } from "./schemas.ts";
+import { selectQuoteViews } from "./select-quote-views.ts";
 
 /** Call it only for a viewer whose access to the quote has been checked. */
 export async function getQuoteView(
@@ -17,6 +13,6 @@ export async function getQuoteView(
   viewer: Actor,
   quoteId: string,
 ): Promise<Quote> {
-  const rows = await quoteViewQuery(db).execute({ quoteId, rowLimit: 1 });
+  const rows = await selectQuoteViews(db).where(eq(quotes.id, quoteId));
   return createQuoteView(getFirstRow(rows), viewer, now);
 }

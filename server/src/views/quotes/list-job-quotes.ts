@@ -1,26 +1,31 @@
-import { asc, eq, sql } from "drizzle-orm";
+import { and, asc, eq, sql, type SQL } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import {
   createPage,
   getPageParameters,
   type Cursor,
   type Page,
+  type PageParameters,
   type PageQuery,
 } from "../../db/pagination.ts";
-import { createNotFoundError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
-import { checkEligibility } from "../../services/jobs/check-eligibility.ts";
-import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
-import type { JobQuote, Quote } from "./schemas.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { quotes } from "../../db/schema/quotes.ts";
+import { assertEligible } from "../../services/jobs/check-eligibility.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { createQuoteView } from "./create-quote-view.ts";
 import {
   findQuoteMinimums,
   type QuoteMinimums,
 } from "./find-quote-minimums.ts";
+import type { JobQuote, Quote } from "./schemas.ts";
 import {
-  defineQuoteViewQuery,
-  isQuotedByViewer,
+  isQuotedBy,
+  selectQuoteViews,
   type QuoteViewRow,
 } from "./select-quote-views.ts";
 
@@ -34,30 +39,50 @@ const MIN_CURSOR: Cursor = {
   id: "00000000-0000-0000-0000-000000000000",
 };
 
-const pageConditions = [
-  eq(quotes.jobId, sql.placeholder("jobId")),
-  sql`${quotes.status} <> 'withdrawn'`,
-  sql`(${quotes.etaAt}, ${quotes.id}) > (${sql.placeholder("cursorTimestamp")}, ${sql.placeholder("cursorId")})`,
-];
-const arrivalOrder = [asc(quotes.etaAt), asc(quotes.id)];
+type QuotePageParameters = PageParameters & { jobId: string };
 
-const allQuotesQuery = defineQuoteViewQuery(
-  "list_job_quotes",
-  pageConditions,
-  arrivalOrder,
+function selectQuotePage(
+  db: Database,
+  placeholder: PlaceholderFactory<QuotePageParameters>,
+  condition?: SQL,
+) {
+  return selectQuoteViews(db)
+    .where(
+      and(
+        condition,
+        eq(quotes.jobId, placeholder("jobId")),
+        sql`${quotes.status} <> 'withdrawn'`,
+        sql`(${quotes.etaAt}, ${quotes.id}) > (${placeholder("cursorTimestamp")}, ${placeholder("cursorId")})`,
+      ),
+    )
+    .orderBy(asc(quotes.etaAt), asc(quotes.id))
+    .limit(placeholder("rowLimit"));
+}
+
+const allQuotesQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<QuotePageParameters>) =>
+    selectQuotePage(db, placeholder).prepare("list_job_quotes"),
 );
 
-const ownQuotesQuery = defineQuoteViewQuery(
-  "list_own_job_quotes",
-  [...pageConditions, isQuotedByViewer],
-  arrivalOrder,
+const ownQuotesQuery = definePreparedQuery(
+  (
+    db,
+    placeholder: PlaceholderFactory<
+      QuotePageParameters & { mechanicId: string }
+    >,
+  ) =>
+    selectQuotePage(
+      db,
+      placeholder,
+      isQuotedBy(placeholder("mechanicId")),
+    ).prepare("list_own_job_quotes"),
 );
 
 async function fetchAllQuotes(
   { db, clock }: ServerContext,
   viewer: Actor,
   jobId: string,
-  pageParameters: Record<string, unknown>,
+  pageParameters: PageParameters,
 ): Promise<VisibleQuotes> {
   const jobWithRates = await getJobWithRates(db, jobId, viewer);
 
@@ -72,15 +97,15 @@ async function fetchOwnQuotes(
   { db }: ServerContext,
   mechanic: Actor,
   jobId: string,
-  pageParameters: Record<string, unknown>,
+  pageParameters: PageParameters,
 ): Promise<VisibleQuotes> {
   const rows = await ownQuotesQuery(db).execute({
     ...pageParameters,
     jobId,
-    viewerId: mechanic.id,
+    mechanicId: mechanic.id,
   });
-  if (rows.length === 0 && !(await checkEligibility(db, jobId, mechanic.id))) {
-    throw createNotFoundError("Job");
+  if (rows.length === 0) {
+    await assertEligible(db, jobId, mechanic.id);
   }
 
   return { rows, minimums: null };

@@ -1,4 +1,5 @@
-import { desc, sql } from "drizzle-orm";
+import { and, desc, gt, sql } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   createPage,
@@ -6,27 +7,38 @@ import {
   getPageParameters,
   isBeforeCursor,
   type Page,
+  type PageParameters,
   type PageQuery,
 } from "../../db/pagination.ts";
-import type { Actor } from "../../actor.ts";
-import { isUnexpired } from "../../services/jobs/job-conditions.ts";
-import type { OpenQuote } from "./schemas.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { createQuoteView } from "./create-quote-view.ts";
-import {
-  defineQuoteViewQuery,
-  isQuotedByViewer,
-} from "./select-quote-views.ts";
+import type { OpenQuote } from "./schemas.ts";
+import { isQuotedBy, selectQuoteViews } from "./select-quote-views.ts";
 
-const openQuotesQuery = defineQuoteViewQuery(
-  "list_open_quotes",
-  [
-    isQuotedByViewer,
-    sql`${quotes.status} = 'offered'`,
-    isUnexpired,
-    isBeforeCursor(quotes.createdAt, quotes.id),
-  ],
-  [desc(quotes.createdAt), desc(quotes.id)],
+const openQuotesQuery = definePreparedQuery(
+  (
+    db,
+    placeholder: PlaceholderFactory<
+      PageParameters & { mechanicId: string; now: Date }
+    >,
+  ) =>
+    selectQuoteViews(db)
+      .where(
+        and(
+          isQuotedBy(placeholder("mechanicId")),
+          sql`${quotes.status} = 'offered'`,
+          gt(jobs.expiresAt, placeholder("now")),
+          isBeforeCursor(quotes.createdAt, quotes.id),
+        ),
+      )
+      .orderBy(desc(quotes.createdAt), desc(quotes.id))
+      .limit(placeholder("rowLimit"))
+      .prepare("list_open_quotes"),
 );
 
 export async function listOpenQuotes(
@@ -37,7 +49,7 @@ export async function listOpenQuotes(
   const now = clock.now();
   const rows = await openQuotesQuery(db).execute({
     ...getPageParameters(pageQuery),
-    viewerId: mechanic.id,
+    mechanicId: mechanic.id,
     now,
   });
 

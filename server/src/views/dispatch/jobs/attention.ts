@@ -12,14 +12,18 @@ import {
 import { unionAll } from "drizzle-orm/pg-core";
 import { getFirstRow, type Database } from "../../../db/database.ts";
 import { createPage, type Page } from "../../../db/pagination.ts";
-import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import { incidentReports } from "../../../db/schema/incident-reports.ts";
-import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
-import type { Job } from "../../jobs/job-schema.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
-import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { payments } from "../../../db/schema/payments.ts";
+import {
+  BEFORE_ARRIVAL_STATUSES,
+  UNDER_WAY_STATUSES,
+} from "../../../domain/jobs/lifecycle.ts";
+import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
+import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
+import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
+import type { Job } from "../../jobs/job-schema.ts";
 import {
   attentionReasonSchema,
   type AttentionReason,
@@ -76,7 +80,7 @@ function selectAttentionItems(db: Database, now: Date) {
       .innerJoin(mechanicProfiles, eq(mechanicProfiles.userId, jobs.mechanicId))
       .where(
         and(
-          inArray(jobs.status, ["en_route", "working"]),
+          inArray(jobs.status, UNDER_WAY_STATUSES),
           eq(mechanicProfiles.status, "suspended"),
         ),
       ),
@@ -96,7 +100,7 @@ function selectAttentionItems(db: Database, now: Date) {
       .from(jobs)
       .where(
         and(
-          inArray(jobs.status, ["matched", "en_route"]),
+          inArray(jobs.status, BEFORE_ARRIVAL_STATUSES),
           lte(jobs.etaAt, now),
         ),
       ),

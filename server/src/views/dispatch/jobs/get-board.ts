@@ -1,18 +1,19 @@
-import { and, count, eq, sql, type SQL } from "drizzle-orm";
-import type { ServerContext } from "../../../context.ts";
-import { getFirstRow, type Database } from "../../../db/database.ts";
-import type { Page } from "../../../db/pagination.ts";
+import { and, eq, sql } from "drizzle-orm";
 import type { Actor } from "../../../actor.ts";
-import { isJobInProgress } from "../../../services/jobs/job-conditions.ts";
-import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
+import type { ServerContext } from "../../../context.ts";
+import type { Page } from "../../../db/pagination.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
-import type { Job } from "../../jobs/job-schema.ts";
+import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
+import {
+  isJobInProgress,
+  isJobPosted,
+} from "../../../services/jobs/job-conditions.ts";
 import {
   defineJobListQuery,
   fetchJobPage,
   selectJobPageIds,
-} from "../../jobs/list-jobs.ts";
-import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
+} from "../../jobs/fetch-job-page.ts";
+import type { Job } from "../../jobs/job-schema.ts";
 import {
   addAttentionItems,
   countAttentionJobs,
@@ -20,27 +21,33 @@ import {
 } from "./attention.ts";
 import type { Board, BoardQuery } from "./schemas.ts";
 
-const isUnfilled = isJobPosted();
-
 const groupQueries = {
-  unfilled: defineJobListQuery("list_unfilled_jobs", [isUnfilled]),
-  in_progress: defineJobListQuery("list_jobs_in_progress", [isJobInProgress]),
+  unfilled: defineJobListQuery("list_unfilled_jobs", (placeholder) =>
+    isJobPosted(placeholder("now")),
+  ),
+  in_progress: defineJobListQuery(
+    "list_jobs_in_progress",
+    () => isJobInProgress,
+  ),
 };
 
-const tailNumberPlaceholder = sql.placeholder("tailNumber");
-const hasTailNumberPart = sql`strpos(${jobs.tailNumber}, ${tailNumberPlaceholder}) > 0`;
+const searchQuery = defineJobListQuery<{ tailNumber: string }>(
+  "search_jobs_by_tail_number",
+  (placeholder) => {
+    const hasTailNumberPart = sql`strpos(${jobs.tailNumber}, ${placeholder("tailNumber")}) > 0`;
 
-const searchQuery = defineJobListQuery("search_jobs_by_tail_number", [
-  sql`${jobs.id} = any(array(
-    ${selectJobPageIds(eq(jobs.tailNumber, tailNumberPlaceholder))}
-    union all ${selectJobPageIds(and(isUnfilled, hasTailNumberPart))}
+    return sql`${jobs.id} = any(array(
+    ${selectJobPageIds(eq(jobs.tailNumber, placeholder("tailNumber")))}
+    union all ${selectJobPageIds(and(isJobPosted(placeholder("now")), hasTailNumberPart))}
     union all ${selectJobPageIds(and(isJobInProgress, hasTailNumberPart))}
-  ))`,
-]);
+  ))`;
+  },
+);
 
-const jobsByIdQuery = defineJobListQuery("list_board_jobs_by_id", [
-  sql`${jobs.id} = any(${sql.placeholder("jobIds")})`,
-]);
+const jobsByIdQuery = defineJobListQuery<{ jobIds: string[] }>(
+  "list_board_jobs_by_id",
+  (placeholder) => sql`${jobs.id} = any(${placeholder("jobIds")})`,
+);
 
 async function listAttentionJobs(
   context: ServerContext,
@@ -52,10 +59,13 @@ async function listAttentionJobs(
     context.clock.now(),
     query,
   );
-  const { items } = await fetchJobPage(context, dispatcher, jobsByIdQuery, {
-    jobIds,
-    limit: query.limit,
-  });
+  const { items } = await fetchJobPage(
+    context,
+    dispatcher,
+    jobsByIdQuery,
+    { limit: query.limit },
+    { jobIds },
+  );
 
   items.sort(
     (first, second) => jobIds.indexOf(first.id) - jobIds.indexOf(second.id),
@@ -69,28 +79,17 @@ function listBoardJobs(
   query: BoardQuery,
 ): Promise<Page<Job>> {
   const { group, tailNumber, cursor, limit } = query;
-  const parameters = { tailNumber, cursor: cursor?.position, limit };
+  const pageQuery = { cursor: cursor?.position, limit };
 
   if (tailNumber) {
-    return fetchJobPage(context, dispatcher, searchQuery, parameters);
+    return fetchJobPage(context, dispatcher, searchQuery, pageQuery, {
+      tailNumber,
+    });
   }
 
   return group === "attention"
     ? listAttentionJobs(context, dispatcher, query)
-    : fetchJobPage(context, dispatcher, groupQueries[group], parameters);
-}
-
-async function countJobs(
-  db: Database,
-  now: Date,
-  condition: SQL,
-): Promise<number> {
-  const rows = await db
-    .select({ jobCount: count() })
-    .from(jobs)
-    .where(condition)
-    .execute({ now });
-  return getFirstRow(rows).jobCount;
+    : fetchJobPage(context, dispatcher, groupQueries[group], pageQuery, {});
 }
 
 export async function getBoard(
@@ -104,8 +103,8 @@ export async function getBoard(
   const [page, attention, unfilled, inProgress, toReview] = await Promise.all([
     listBoardJobs(context, dispatcher, query),
     countAttentionJobs(db, now),
-    countJobs(db, now, isUnfilled),
-    countJobs(db, now, isJobInProgress),
+    db.$count(jobs, isJobPosted(now)),
+    db.$count(jobs, isJobInProgress),
     db.$count(mechanicProfiles, eq(mechanicProfiles.isAwaitingReview, true)),
   ]);
 
