@@ -6,7 +6,13 @@ export interface RateLimit {
 }
 
 export const DEFAULT_RATE_LIMITS = {
-  codesPerEmail: { maxCount: 5, windowSeconds: 3_600 },
+  codesPerKnownDevice: { maxCount: 5, windowSeconds: 3_600 },
+  guessesPerKnownDevice: { maxCount: 50, windowSeconds: 86_400 },
+  // An IP address gets a quarter of an email address's quota, so it cannot spend it even across two windows.
+  codesPerEmailAndIpAddress: { maxCount: 5, windowSeconds: 3_600 },
+  codesPerEmail: { maxCount: 20, windowSeconds: 3_600 },
+  guessesPerEmailAndIpAddress: { maxCount: 25, windowSeconds: 86_400 },
+  guessesPerEmail: { maxCount: 100, windowSeconds: 86_400 },
   codesPerIpAddress: { maxCount: 60, windowSeconds: 3_600 },
   jobPostsPerUser: { maxCount: 30, windowSeconds: 3_600 },
   budgetRaisesPerUser: { maxCount: 30, windowSeconds: 3_600 },
@@ -30,7 +36,8 @@ export interface ServerConfig {
   smtpUrl: string;
   mailFrom: string;
   photoDirectory: string;
-  trustProxyHops: number;
+  /** Undefined trusts the proxies on a loopback address, and no others. */
+  trustProxyHops?: number;
   logLevel: string;
   rateLimits: Record<RateLimitName, RateLimit>;
   /** Production runs "all_tasks". Tests leave out periodic tasks, and benchmarks can pause the worker. */
@@ -54,7 +61,7 @@ const environmentSchema = z.object({
   PHOTO_DIRECTORY: z
     .string("must be a directory path")
     .min(1, "must be a directory path"),
-  TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  TRUST_PROXY_HOPS: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z
     .enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"])
     .default("info"),

@@ -29,6 +29,8 @@ export const LIMITS = {
   defaultPageSize: 20,
   maxPageSize: 100,
   signInCodeLength: 6,
+  signInCodeLifetimeMinutes: 10,
+  maxSignInCodeAttempts: 5,
 } as const;
 
 export interface Range {

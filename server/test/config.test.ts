@@ -17,7 +17,7 @@ describe("readServerConfig", () => {
     expect(readServerConfig(REQUIRED_SETTINGS)).toMatchObject({
       host: "127.0.0.1",
       port: 4000,
-      trustProxyHops: 0,
+      trustProxyHops: undefined,
       rateLimits: DEFAULT_RATE_LIMITS,
     });
   });

@@ -63,7 +63,7 @@ export function createApp(
   middleware: RequestHandler[],
 ): Express {
   const app = express();
-  app.set("trust proxy", context.config.trustProxyHops);
+  app.set("trust proxy", context.config.trustProxyHops ?? "loopback");
   app.set("etag", false);
 
   app.use(

@@ -59,12 +59,14 @@ describe("50 parallel submissions", () => {
 
 describe("the code limit per IP address", () => {
   it.each([
+    [undefined, "203.0.113.1", "203.0.113.9, 203.0.113.1", 429],
+    [undefined, "127.0.0.1", "203.0.113.9", 204],
     [0, "127.0.0.1", "203.0.113.9", 429],
     [1, "203.0.113.1", "203.0.113.1", 429],
     [1, "203.0.113.1", "203.0.113.9, 203.0.113.1", 429],
     [1, "203.0.113.1", "203.0.113.1, 203.0.113.9", 204],
   ])(
-    "with %i trusted hops and %s at the limit answers X-Forwarded-For %j with %i",
+    "with %s trusted hops and %s at the limit answers X-Forwarded-For %j with %i",
     async (trustProxyHops, limitedAddress, forwardedFor, expectedStatus) => {
       const client = await startServerBehindProxies(trustProxyHops);
       await exhaustQuota("codesPerIpAddress", limitedAddress);

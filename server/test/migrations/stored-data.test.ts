@@ -1,4 +1,4 @@
-/** If a new migration fails these tests, fix the migration. The fixture represents deployed data. */
+/** The fixture is the dev seed plus sessions, a refund and two deleted accounts, with rows in every table. */
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import supertest from "supertest";
@@ -9,20 +9,22 @@ import {
 } from "../../dev/database-admin.ts";
 import { createDevConfig } from "../../dev/dev-config.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
-import { runWithDatabase } from "../../src/db/database.ts";
 import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { startServer } from "../../src/start-server.ts";
 import manifest from "../fixtures/initial-schema/manifest.json" with { type: "json" };
 import {
+  countRows,
+  getFixturePath,
   getSessionToken,
   loadFixture,
-  PHOTO_DIRECTORY,
-} from "./initial-schema-fixture.ts";
+} from "./load-fixture.ts";
+
+const PHOTO_DIRECTORY = getFixturePath("initial-schema", "photos");
 
 const databaseUrl = await createTemporaryDatabase();
 
 beforeAll(async () => {
-  await loadFixture(databaseUrl);
+  await loadFixture(databaseUrl, "initial-schema", manifest);
   await migrateDatabase(databaseUrl);
 });
 
@@ -33,11 +35,7 @@ describe("the migrated database", () => {
   it.each(Object.entries(manifest.rowCounts))(
     "keeps every row of %s",
     async (tableName, expectedRowCount) => {
-      const { rowCount } = await runWithDatabase(databaseUrl, (db) =>
-        db.execute(`select from ${tableName}`),
-      );
-
-      expect(rowCount).toBe(expectedRowCount);
+      expect(await countRows(databaseUrl, tableName)).toBe(expectedRowCount);
     },
   );
 });

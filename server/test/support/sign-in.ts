@@ -1,16 +1,27 @@
 import { anonymousClient, getSuccessBody } from "./clients.ts";
 import { inbox } from "./test-server.ts";
 
+/** The test client connects from loopback, so the server trusts its X-Forwarded-For by default. */
+function postFromSender(path, body, { deviceId, ipAddress } = {}) {
+  return anonymousClient
+    .post(path)
+    .set(ipAddress ? { "X-Forwarded-For": ipAddress } : {})
+    .send({ ...body, deviceId });
+}
+
+/** `sender` is `{ deviceId, ipAddress }`, each optional. */
+export function postCodeRequest(email, sender) {
+  return postFromSender("/auth/request-code", { email }, sender);
+}
+
 /** Requests a code and reads it from the SMTP inbox. */
-export async function requestSignInCode(email) {
-  await getSuccessBody(
-    anonymousClient.post("/auth/request-code").send({ email }),
-  );
+export async function requestSignInCode(email, sender) {
+  await getSuccessBody(postCodeRequest(email, sender));
   return inbox.listEmails(email)[0].text.match(/\d{6}/)[0];
 }
 
-export function submitSignInCode(email, code) {
-  return anonymousClient.post("/auth/verify").send({ email, code });
+export function submitSignInCode(email, code, sender) {
+  return postFromSender("/auth/verify", { email, code }, sender);
 }
 
 export function createWrongCode(code) {

@@ -33,7 +33,6 @@ export const config = {
   smtpUrl: inbox.url,
   mailFrom: "Rampside <no-reply@rampside.example>",
   photoDirectory: await mkdtemp(join(tmpdir(), "rampside-photos-")),
-  trustProxyHops: 0,
   logLevel: "debug",
   rateLimits: { ...RELAXED_RATE_LIMITS },
   // Tests call periodic commands directly, so that none starts in the middle of a test.

@@ -1,51 +1,6 @@
 import { z } from "zod";
-import {
-  allowBlank,
-  nameSchema,
-  phoneSchema,
-} from "../../http/field-schemas.ts";
 import { userRole } from "../../db/schema/users.ts";
 
 export const userRoleSchema = z
   .enum(userRole.enumValues)
   .meta({ id: "UserRole" });
-
-export const userSchema = z
-  .object({
-    id: z.string(),
-    email: z.string().nullable(),
-    role: userRoleSchema.or(z.null()),
-    displayName: z.string(),
-    phone: z.string().nullable(),
-    firstJobPaid: z.boolean(),
-    notifyJobUpdates: z.boolean(),
-    notifyMessages: z.boolean(),
-    notifyMoney: z.boolean(),
-    notifyByEmail: z.boolean(),
-    createdAt: z.date(),
-  })
-  .meta({ id: "User" });
-
-export const pickRoleSchema = z
-  .object({
-    role: z.enum(["operator", "mechanic"], "Pick operator or mechanic"),
-    displayName: nameSchema,
-  })
-  .meta({ id: "PickRoleRequest" });
-
-export const updateAccountSchema = z
-  .object({
-    displayName: nameSchema,
-    phone: allowBlank(phoneSchema).describe(
-      "Null or blank text removes the number",
-    ),
-    notifyJobUpdates: z.boolean(),
-    notifyMessages: z.boolean(),
-    notifyMoney: z.boolean(),
-    notifyByEmail: z.boolean(),
-  })
-  .partial()
-  .meta({ id: "UpdateAccountRequest" });
-
-export type UpdateAccountInput = z.output<typeof updateAccountSchema>;
-export type PickRoleInput = z.output<typeof pickRoleSchema>;

@@ -1,13 +1,17 @@
 import type { ServerContext } from "../../context.ts";
+import { signInCodes } from "../../db/schema/auth.ts";
+import { runInTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
+import { LIMITS } from "../../limits.ts";
 import type { Email } from "../../mail/mailer.ts";
 import { addMilliseconds, MINUTE_MS } from "../../utils/time.ts";
+import type { SignInClient } from "./sign-in-client.ts";
+import { generateCode, hashCode } from "./sign-in-code.ts";
 import {
-  CODE_LIFETIME_MINUTES,
-  generateCode,
-  hashCode,
-} from "./sign-in-code.ts";
-import { signInCodes } from "../../db/schema/auth.ts";
+  consumeQuotas,
+  getSignInQuotas,
+  restoreQuotas,
+} from "./sign-in-quotas.ts";
 
 function createCodeEmail(to: string, code: string): Email {
   return {
@@ -15,47 +19,59 @@ function createCodeEmail(to: string, code: string): Email {
     subject: `${code} is your Rampside sign-in code`,
     text: [
       `Your Rampside sign-in code is ${code}.`,
-      `It works once and expires in ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, you can ignore this email.`,
+      `It works once and expires in ${LIMITS.signInCodeLifetimeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
     ].join("\n\n"),
   };
 }
 
-/** Does not read `users`, so neither the response nor its timing shows whether an account exists. */
-export async function requestCode(
-  context: ServerContext,
-  email: string,
-  ipAddress: string,
+/** Replaces the device's previous code for the address. */
+async function storeCode(
+  { db, clock }: ServerContext,
+  { email, deviceHash }: SignInClient,
+  code: string,
 ): Promise<void> {
-  await context.rateLimiter.consumeQuota("codesPerIpAddress", ipAddress);
-  await context.rateLimiter.consumeQuota("codesPerEmail", email);
-
-  const code = generateCode();
-  const row = {
-    email,
+  const values = {
     codeHash: hashCode(email, code),
     attemptCount: 0,
     expiresAt: addMilliseconds(
-      context.clock.now(),
-      CODE_LIFETIME_MINUTES * MINUTE_MS,
+      clock.now(),
+      LIMITS.signInCodeLifetimeMinutes * MINUTE_MS,
     ),
   };
-  await context.db
+
+  await db
     .insert(signInCodes)
-    .values(row)
+    .values({ email, deviceHash, ...values })
     .onConflictDoUpdate({
       target: [signInCodes.email, signInCodes.deviceHash],
-      set: row,
+      set: values,
     });
+}
+
+/** Takes the same steps for an address with no account, so the response does not show whether one exists. */
+export async function requestCode(
+  context: ServerContext,
+  client: SignInClient,
+): Promise<void> {
+  const { codeQuotas } = await getSignInQuotas(context.db, client);
+  await runInTransaction(context, (transaction) =>
+    consumeQuotas(context, transaction, codeQuotas),
+  );
 
   // The email is not queued, because a task payload would store the code in plain text.
+  const code = generateCode();
   try {
-    await context.mailer.sendEmail(createCodeEmail(email, code));
+    await context.mailer.sendEmail(createCodeEmail(client.email, code));
   } catch (error) {
     context.logger.error({ error }, "sending the sign-in code failed");
+    await restoreQuotas(context, codeQuotas);
     throw new ApiError({
       status: 503,
       code: "email_unavailable",
       title: "We could not send the code. Check the address and try again.",
     });
   }
+
+  // Storing it last keeps the previous code valid when the send fails.
+  await storeCode(context, client, code);
 }

@@ -1,10 +1,8 @@
 import { definePublicRoute, defineRoute } from "../../http/define-route.ts";
+import { sessionSchema } from "../../views/users/schemas.ts";
 import { requestCode } from "./request-code.ts";
-import {
-  requestCodeSchema,
-  sessionSchema,
-  verifyCodeSchema,
-} from "./schemas.ts";
+import { requestCodeSchema, verifyCodeSchema } from "./schemas.ts";
+import { getSignInClient } from "./sign-in-client.ts";
 import { signOut, signOutEverywhere } from "./sign-out.ts";
 import { verifyCode } from "./verify-code.ts";
 
@@ -15,9 +13,8 @@ export const authRoutes = [
     method: "post",
     path: "/auth/request-code",
     request: { body: requestCodeSchema },
-    // `request.ip` is undefined when the client has already disconnected.
     handle: ({ context, request, body }) =>
-      requestCode(context, body.email, request.ip ?? "unknown"),
+      requestCode(context, getSignInClient(request, body)),
   }),
 
   definePublicRoute({
@@ -27,7 +24,8 @@ export const authRoutes = [
     path: "/auth/verify",
     request: { body: verifyCodeSchema },
     response: sessionSchema,
-    handle: ({ context, body }) => verifyCode(context, body),
+    handle: ({ context, request, body }) =>
+      verifyCode(context, getSignInClient(request, body), body.code),
   }),
 
   defineRoute({

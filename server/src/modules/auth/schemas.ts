@@ -1,7 +1,6 @@
 import { z } from "zod";
-import { emailSchema } from "../../http/field-schemas.ts";
+import { clientIdSchema, emailSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
-import { userSchema } from "../../domain/users/schemas.ts";
 
 const INVALID_FORMAT_MESSAGE = `Enter the ${LIMITS.signInCodeLength}-digit code`;
 
@@ -13,16 +12,16 @@ const codeSchema = z
     INVALID_FORMAT_MESSAGE,
   );
 
+const deviceIdSchema = clientIdSchema
+  .optional()
+  .describe(
+    "A random id that the phone keeps across sign-outs. A code requested with it can be used, replaced or exhausted only with it",
+  );
+
 export const requestCodeSchema = z
-  .object({ email: emailSchema })
+  .object({ email: emailSchema, deviceId: deviceIdSchema })
   .meta({ id: "RequestCodeRequest" });
 
 export const verifyCodeSchema = z
-  .object({ email: emailSchema, code: codeSchema })
+  .object({ email: emailSchema, code: codeSchema, deviceId: deviceIdSchema })
   .meta({ id: "VerifyCodeRequest" });
-
-export const sessionSchema = z
-  .object({ token: z.string(), user: userSchema })
-  .meta({ id: "Session" });
-
-export type VerifyCodeInput = z.output<typeof verifyCodeSchema>;

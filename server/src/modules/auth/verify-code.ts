@@ -1,43 +1,54 @@
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, eq, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { getFirstRow } from "../../db/database.ts";
+import { signInCodes } from "../../db/schema/auth.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { ApiError } from "../../errors.ts";
-import { users, type UserRow } from "../../db/schema/users.ts";
+import { LIMITS } from "../../limits.ts";
 import { insertSession } from "../../services/auth/insert-session.ts";
-import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
-import type { VerifyCodeInput } from "./schemas.ts";
-import { hashCode, MAX_CODE_ATTEMPTS } from "./sign-in-code.ts";
-import { signInCodes } from "../../db/schema/auth.ts";
+import { getUserView } from "../../views/users/get-user-view.ts";
+import type { Session } from "../../views/users/schemas.ts";
+import { saveKnownDevice } from "./known-devices.ts";
+import type { SignInClient } from "./sign-in-client.ts";
+import { hashCode } from "./sign-in-code.ts";
+import { consumeQuotas, getSignInQuotas } from "./sign-in-quotas.ts";
 
-interface Session {
-  token: string;
-  user: UserView;
+function isCodeOfClient({ email, deviceHash }: SignInClient): SQL | undefined {
+  return and(
+    eq(signInCodes.email, email),
+    eq(signInCodes.deviceHash, deviceHash),
+  );
 }
 
-/** The update locks the row, so parallel attempts are counted one at a time and a code is used once. */
-async function consumeCode(
+/** The lock makes parallel attempts count one at a time, and lets a code be used once. */
+async function lockUsableCode(
   { db, now }: Transaction,
-  { email, code }: VerifyCodeInput,
-): Promise<boolean> {
+  client: SignInClient,
+): Promise<{ codeHash: string } | undefined> {
   const [storedCode] = await db
-    .update(signInCodes)
-    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .select({ codeHash: signInCodes.codeHash })
+    .from(signInCodes)
     .where(
       and(
-        eq(signInCodes.email, email),
-        lt(signInCodes.attemptCount, MAX_CODE_ATTEMPTS),
+        isCodeOfClient(client),
+        lt(signInCodes.attemptCount, LIMITS.maxSignInCodeAttempts),
         gt(signInCodes.expiresAt, now),
       ),
     )
-    .returning();
+    .for("update");
 
-  if (storedCode?.codeHash !== hashCode(email, code)) {
-    return false;
-  }
+  return storedCode;
+}
 
-  await db.delete(signInCodes).where(eq(signInCodes.email, email));
-  return true;
+async function countWrongAttempt(
+  { db }: Transaction,
+  client: SignInClient,
+): Promise<void> {
+  await db
+    .update(signInCodes)
+    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .where(isCodeOfClient(client));
 }
 
 async function upsertUser(
@@ -53,21 +64,42 @@ async function upsertUser(
   );
 }
 
+async function startSession(
+  transaction: Transaction,
+  client: SignInClient,
+): Promise<Session> {
+  const { db, now } = transaction;
+  const user = await upsertUser(transaction, client.email);
+  await saveKnownDevice(transaction, user.id, client);
+
+  return {
+    token: await insertSession(db, user, now),
+    user: await getUserView(db, user.id),
+  };
+}
+
 export async function verifyCode(
   context: ServerContext,
-  input: VerifyCodeInput,
+  client: SignInClient,
+  code: string,
 ): Promise<Session> {
+  const { guessQuotas } = await getSignInQuotas(context.db, client);
+
+  // An invalid code returns null, because throwing would roll back the attempt's counts.
   const session = await runInTransaction(context, async (transaction) => {
-    // Throwing here would roll back the attempt count.
-    if (!(await consumeCode(transaction, input))) {
+    const storedCode = await lockUsableCode(transaction, client);
+    if (!storedCode) {
       return null;
     }
 
-    const user = await upsertUser(transaction, input.email);
-    return {
-      user: await getUserView(transaction.db, user.id),
-      token: await insertSession(transaction.db, user, transaction.now),
-    };
+    await consumeQuotas(context, transaction, guessQuotas);
+    if (storedCode.codeHash !== hashCode(client.email, code)) {
+      await countWrongAttempt(transaction, client);
+      return null;
+    }
+
+    await transaction.db.delete(signInCodes).where(isCodeOfClient(client));
+    return startSession(transaction, client);
   });
 
   if (!session) {

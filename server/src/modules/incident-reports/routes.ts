@@ -7,9 +7,11 @@ import { resolveIncidentReport } from "./resolve-incident-report.ts";
 import {
   incidentReportPageSchema,
   incidentReportSchema,
+} from "../../views/incident-reports/schemas.ts";
+import {
   reportIncidentSchema,
   resolveIncidentReportSchema,
-} from "../../views/incident-reports/schemas.ts";
+} from "./schemas.ts";
 
 export const incidentReportRoutes = [
   defineRoute({

@@ -1,46 +1,49 @@
-import type { ServerContext } from "../../context.ts";
-import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError, createNotFoundError } from "../../errors.ts";
-import { createExcerpt } from "../../utils/format.ts";
 import type { Actor } from "../../actor.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { getJobState } from "../../services/jobs/get-job-state.ts";
-import { lockJob } from "../../services/jobs/lock-job.ts";
+import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
+import { reviews } from "../../db/schema/reviews.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
+import { createExcerpt } from "../../utils/format.ts";
 import { findReview } from "../../views/reviews/list-reviews.ts";
-import type { Review, ReviewJobInput } from "../../views/reviews/schemas.ts";
-import { reviews } from "../../db/schema/reviews.ts";
+import type { Review } from "../../views/reviews/schemas.ts";
+import type { ReviewJobInput } from "./schemas.ts";
 
-/** Needs no lock, since neither the status nor the mechanic of a paid job can change. */
-function getReviewableMechanicId(job: JobRow, operator: Actor): string {
-  if (job.operatorId !== operator.id) {
-    throw createNotFoundError("Job");
-  }
+type NewReview = Review & { operatorId: string; mechanicId: string };
 
-  if (job.status !== "paid" || job.mechanicId === null) {
-    throw createConflictError(
-      "job_not_paid",
-      "You can review a job once it is paid",
-      `job ${job.id} has status ${job.status}, expected paid`,
+function getAssignedMechanicId(job: JobRow): string {
+  if (job.mechanicId === null) {
+    throw new Error(
+      `job ${job.id} with status ${job.status} has no mechanicId`,
     );
   }
 
   return job.mechanicId;
 }
 
-function assertSameReview(review: Review, input: ReviewJobInput): void {
-  if (review.stars !== input.stars || review.text !== input.text) {
-    throw createConflictError(
-      "already_reviewed",
-      "You have already reviewed this job",
-      `job ${review.jobId} has a different review`,
-    );
-  }
+function notifyReviewReceived(
+  transaction: Transaction,
+  job: JobRow,
+  { operatorId, mechanicId, operatorName, stars, text }: NewReview,
+): Promise<void> {
+  return notifyUsers(transaction, [mechanicId], {
+    type: "review",
+    jobId: job.id,
+    sourceUserId: operatorId,
+    title: `${stars}-star review: ${formatJobLabel(job)}`,
+    body:
+      text === null
+        ? `${operatorName} rated your work.`
+        : `${operatorName}: ${createExcerpt(text)}`,
+  });
 }
 
 export async function reviewJob(
@@ -49,41 +52,38 @@ export async function reviewJob(
   jobId: string,
   input: ReviewJobInput,
 ): Promise<Review> {
-  const mechanicId = getReviewableMechanicId(
-    await getJobState(context.db, jobId),
-    operator,
-  );
+  // A profile is locked before a job, so the mechanic is read first.
+  const { mechanicId } = await getJobAsParty(context.db, jobId, operator);
 
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const { displayName: operatorName } = await lockActiveUser(db, operator.id);
-    await lockMechanicProfile(db, mechanicId);
+    const { displayName } = await lockActiveUser(db, operator.id);
+    if (mechanicId !== null) {
+      await lockMechanicProfile(db, mechanicId);
+    }
     const job = await lockJob(db, jobId);
 
-    const existingReview = await findReview(db, jobId);
-    if (existingReview) {
-      assertSameReview(existingReview, input);
-      return existingReview;
+    const storedReview = await findReview(db, jobId);
+    if (
+      storedReview?.stars === input.stars &&
+      storedReview.text === input.text
+    ) {
+      return storedReview;
     }
+    assertActionAllowed("review", job, operator, now);
 
-    const review = { ...input, jobId, createdAt: now };
-    await db
-      .insert(reviews)
-      .values({ ...review, operatorId: operator.id, mechanicId });
-    await updateJob(transaction, job);
-
-    await notifyUsers(transaction, [mechanicId], {
-      type: "review",
+    const review = {
+      ...input,
       jobId,
-      sourceUserId: operator.id,
-      title: `${input.stars}-star review: ${formatJobLabel(job)}`,
-      body:
-        input.text === null
-          ? `${operatorName} rated your work.`
-          : `${operatorName}: ${createExcerpt(input.text)}`,
-    });
-    await recalculateLevel(transaction, mechanicId);
-
-    return { ...review, operatorName };
+      operatorId: operator.id,
+      operatorName: displayName,
+      mechanicId: getAssignedMechanicId(job),
+      createdAt: now,
+    };
+    await db.insert(reviews).values(review);
+    await updateJob(transaction, job);
+    await notifyReviewReceived(transaction, job, review);
+    await recalculateLevel(transaction, review.mechanicId);
+    return review;
   });
 }

@@ -11,10 +11,10 @@ import {
 import { reviewJob } from "./review-job.ts";
 import {
   publicProfileSchema,
-  reviewJobSchema,
   reviewPageSchema,
   reviewSchema,
 } from "../../views/reviews/schemas.ts";
+import { reviewJobSchema } from "./schemas.ts";
 
 export const reviewRoutes = [
   defineRoute({

@@ -2,11 +2,11 @@ import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { PickRoleInput } from "../../domain/users/schemas.ts";
 import { createConflictError } from "../../errors.ts";
 import { createOperatorAccount } from "../../services/accounts/create-operator-account.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
+import type { PickRoleInput } from "./schemas.ts";
 
 function assertNoRole(user: UserRow): void {
   if (user.role !== null) {

@@ -1,16 +1,13 @@
 import { defineRoute } from "../../http/define-route.ts";
 import { getUserView } from "../../views/users/get-user-view.ts";
+import { userSchema } from "../../views/users/schemas.ts";
 import { deleteAccount } from "./deletion/delete-account.ts";
 import {
   deletionPreviewSchema,
   getDeletionPreview,
 } from "../../views/users/deletion-preview.ts";
 import { pickRole } from "./pick-role.ts";
-import {
-  pickRoleSchema,
-  updateAccountSchema,
-  userSchema,
-} from "../../domain/users/schemas.ts";
+import { pickRoleSchema, updateAccountSchema } from "./schemas.ts";
 import { updateAccount } from "./update-account.ts";
 
 export const userRoutes = [

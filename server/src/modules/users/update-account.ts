@@ -3,8 +3,8 @@ import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { getUserView, type UserView } from "../../views/users/get-user-view.ts";
-import type { UpdateAccountInput } from "../../domain/users/schemas.ts";
 import { users } from "../../db/schema/users.ts";
+import type { UpdateAccountInput } from "./schemas.ts";
 
 export async function updateAccount(
   context: ServerContext,

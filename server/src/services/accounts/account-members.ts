@@ -1,6 +1,7 @@
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
+import { users, type UserRow } from "../../db/schema/users.ts";
 
 /** A subquery for the account's longest-standing member, whose name and contact details stand for it. */
 export function selectPrimaryMemberId(
@@ -11,6 +12,18 @@ export function selectPrimaryMemberId(
     where ${accountMembers.accountId} = ${accountId}
     order by ${accountMembers.joinedAt}, ${accountMembers.userId} limit 1
   )`;
+}
+
+export async function getPrimaryMember(
+  db: Database,
+  accountId: string,
+): Promise<UserRow> {
+  return getFirstRow(
+    await db
+      .select()
+      .from(users)
+      .where(eq(users.id, selectPrimaryMemberId(accountId))),
+  );
 }
 
 /** For a query that joins `operatorAccounts` and its primary member. */

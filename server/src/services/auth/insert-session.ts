@@ -1,11 +1,9 @@
 import { randomBytes } from "node:crypto";
-import { eq, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { hashText } from "../../utils/hash.ts";
 import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
-import { users } from "../../db/schema/users.ts";
 import type { Actor } from "../../actor.ts";
-import { sessions, signInCodes } from "../../db/schema/auth.ts";
+import { sessions } from "../../db/schema/auth.ts";
 
 const TOKEN_BYTES = 32;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -29,16 +27,4 @@ export async function insertSession(
     expiresAt: addMilliseconds(now, lifetimeMs),
   });
   return token;
-}
-
-export async function deleteSignInCode(
-  db: Database,
-  userId: string,
-): Promise<void> {
-  const userEmail = db
-    .select({ email: users.email })
-    .from(users)
-    .where(eq(users.id, userId));
-
-  await db.delete(signInCodes).where(inArray(signInCodes.email, userEmail));
 }

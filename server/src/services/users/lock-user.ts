@@ -1,24 +1,20 @@
 import { eq } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
-import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
-
-export async function lockUser(db: Database, userId: string): Promise<UserRow> {
-  return getFirstRow(
-    await db
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for("no key update"),
-  );
-}
+import { createUnauthenticatedError } from "../auth/authenticate-user.ts";
 
 /** Serializes a command with account deletion, and throws 401 if the deletion committed first. */
 export async function lockActiveUser(
   db: Database,
   userId: string,
 ): Promise<UserRow & { email: string }> {
-  const user = await lockUser(db, userId);
+  const user = getFirstRow(
+    await db
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for("no key update"),
+  );
   if (user.email === null) {
     throw createUnauthenticatedError();
   }

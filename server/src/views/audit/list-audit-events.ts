@@ -54,13 +54,6 @@ export async function listAuditEvents(
   return createPage(rows, pageQuery.limit, getCreationCursor);
 }
 
-export function listJobAuditEvents(
-  db: Database,
-  jobId: string,
-): Promise<AuditEvent[]> {
-  return selectAuditEvents(db, eq(auditEvents.jobId, jobId));
-}
-
 export function isDecisionOnMechanic(mechanicId: string): SQL | undefined {
   return and(
     eq(auditEvents.mechanicId, mechanicId),

@@ -1,7 +1,5 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import { clientIdSchema, createTextSchema } from "../../http/field-schemas.ts";
-import { LIMITS } from "../../limits.ts";
 
 export const incidentReportSchema = z
   .object({
@@ -26,21 +24,4 @@ export const incidentReportPageSchema = createPageSchema(
   incidentReportSchema,
 );
 
-export const reportIncidentSchema = z
-  .object({
-    clientId: clientIdSchema,
-    description: createTextSchema(LIMITS.noteLength, "Tell us what went wrong"),
-  })
-  .meta({ id: "ReportIncidentRequest" });
-
-export const resolveIncidentReportSchema = z
-  .object({
-    note: createTextSchema(
-      LIMITS.noteLength,
-      "Write a note for the person who reported this",
-    ),
-  })
-  .meta({ id: "ResolveIncidentReportRequest" });
-
 export type IncidentReport = z.output<typeof incidentReportSchema>;
-export type ReportIncidentInput = z.output<typeof reportIncidentSchema>;

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import {
   createPage,
@@ -6,9 +6,13 @@ import {
   isBeforeCursor,
   rowLimitPlaceholder,
   type Page,
+  type PageParameters,
   type PageQuery,
 } from "../../db/pagination.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { users } from "../../db/schema/users.ts";
 import type { Review } from "./schemas.ts";
 import { reviews } from "../../db/schema/reviews.ts";
@@ -21,36 +25,35 @@ const reviewSelection = {
   createdAt: reviews.createdAt,
 };
 
-const reviewQuery = definePreparedQuery((db) =>
-  db
-    .select(reviewSelection)
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.operatorId))
-    .where(eq(reviews.jobId, sql.placeholder("jobId")))
-    .prepare("find_review"),
-);
-
-const reviewPageQuery = definePreparedQuery((db) =>
-  db
-    .select(reviewSelection)
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.operatorId))
-    .where(
-      and(
-        eq(reviews.mechanicId, sql.placeholder("mechanicId")),
-        isBeforeCursor(reviews.createdAt, reviews.jobId),
-      ),
-    )
-    .orderBy(desc(reviews.createdAt), desc(reviews.jobId))
-    .limit(rowLimitPlaceholder)
-    .prepare("list_mechanic_reviews"),
+const reviewPageQuery = definePreparedQuery(
+  (
+    db,
+    placeholder: PlaceholderFactory<{ mechanicId: string } & PageParameters>,
+  ) =>
+    db
+      .select(reviewSelection)
+      .from(reviews)
+      .innerJoin(users, eq(users.id, reviews.operatorId))
+      .where(
+        and(
+          eq(reviews.mechanicId, placeholder("mechanicId")),
+          isBeforeCursor(reviews.createdAt, reviews.jobId),
+        ),
+      )
+      .orderBy(desc(reviews.createdAt), desc(reviews.jobId))
+      .limit(rowLimitPlaceholder)
+      .prepare("list_mechanic_reviews"),
 );
 
 export async function findReview(
   db: Database,
   jobId: string,
 ): Promise<Review | undefined> {
-  const [review] = await reviewQuery(db).execute({ jobId });
+  const [review] = await db
+    .select(reviewSelection)
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.operatorId))
+    .where(eq(reviews.jobId, jobId));
   return review;
 }
 

@@ -1,7 +1,7 @@
-import { and, eq, exists, or, sql } from "drizzle-orm";
+import { and, eq, exists, or, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { airports } from "../../db/schema/airports.ts";
@@ -17,29 +17,39 @@ import { users } from "../../db/schema/users.ts";
 import { fetchReviewPage } from "./list-reviews.ts";
 import type { PublicProfile, Review } from "./schemas.ts";
 
-const visibleProfileQuery = definePreparedQuery((db) => {
-  const viewerId = sql.placeholder("viewerId");
-  const mechanicId = sql.placeholder("mechanicId");
+/** An operator sees a mechanic who has had a job with their account or has quoted on one. */
+function isVisibleTo(
+  db: Database,
+  viewer: Actor,
+  mechanicId: string,
+): SQL | undefined {
+  if (viewer.role === "dispatcher") {
+    return undefined;
+  }
+  if (viewer.accountId === null) {
+    return eq(users.id, viewer.id);
+  }
 
+  const isAccountJob = eq(jobs.operatorId, viewer.accountId);
   const sharedJobs = db
     .select({ id: jobs.id })
     .from(jobs)
-    .where(and(eq(jobs.operatorId, viewerId), eq(jobs.mechanicId, mechanicId)));
+    .where(and(isAccountJob, eq(jobs.mechanicId, mechanicId)));
   const receivedQuotes = db
     .select({ id: quotes.id })
     .from(quotes)
     .innerJoin(jobs, eq(jobs.id, quotes.jobId))
-    .where(
-      and(eq(jobs.operatorId, viewerId), eq(quotes.mechanicId, mechanicId)),
-    );
-  const isVisible = or(
-    sql.placeholder("isDispatcher"),
-    eq(users.id, viewerId),
-    exists(sharedJobs),
-    exists(receivedQuotes),
-  );
+    .where(and(isAccountJob, eq(quotes.mechanicId, mechanicId)));
 
-  return db
+  return or(exists(sharedJobs), exists(receivedQuotes));
+}
+
+export async function getPublicProfile(
+  { db }: ServerContext,
+  viewer: Actor,
+  mechanicId: string,
+): Promise<PublicProfile> {
+  const [row] = await db
     .select({
       user: { id: users.id, displayName: users.displayName },
       joinedAt: users.createdAt,
@@ -50,21 +60,13 @@ const visibleProfileQuery = definePreparedQuery((db) => {
     .from(users)
     .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, users.id))
     .leftJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
-    .where(and(eq(users.id, mechanicId), eq(users.role, "mechanic"), isVisible))
-    .prepare("get_mechanic_public_profile");
-});
-
-/** Visible to the mechanic, to dispatchers, and to operators who have had a quote from or a job with them. */
-export async function getPublicProfile(
-  { db }: ServerContext,
-  viewer: Actor,
-  mechanicId: string,
-): Promise<PublicProfile> {
-  const [row] = await visibleProfileQuery(db).execute({
-    mechanicId,
-    viewerId: viewer.id,
-    isDispatcher: viewer.role === "dispatcher",
-  });
+    .where(
+      and(
+        eq(users.id, mechanicId),
+        eq(users.role, "mechanic"),
+        isVisibleTo(db, viewer, mechanicId),
+      ),
+    );
   if (!row) {
     throw createNotFoundError("Mechanic");
   }

@@ -42,12 +42,15 @@ export function isCertNumberRetained(profile: MechanicProfileRow): boolean {
 
 export async function listDeletionBlockers(
   db: Database,
-  userId: string,
+  user: Actor,
   profile: MechanicProfileRow | undefined,
 ): Promise<DeletionBlocker[]> {
   const blockers: DeletionBlocker[] = [];
 
-  const jobsInProgress = await listJobsInProgress(db, userId);
+  const jobsInProgress = await listJobsInProgress(
+    db,
+    user.accountId ?? user.id,
+  );
   if (jobsInProgress.length > 0) {
     const isSuspended = profile?.status === "suspended";
     blockers.push({
@@ -59,7 +62,7 @@ export async function listDeletionBlockers(
     });
   }
 
-  if (profile && (await hasUnsentEarnings(db, userId))) {
+  if (profile && (await hasUnsentEarnings(db, user.id))) {
     blockers.push({
       code: "unsent_earnings",
       title:
@@ -73,6 +76,16 @@ export async function listDeletionBlockers(
   return blockers;
 }
 
+async function countPostedJobs(
+  db: Database,
+  { accountId }: Actor,
+  now: Date,
+): Promise<number> {
+  return accountId === null
+    ? 0
+    : db.$count(jobs, and(eq(jobs.operatorId, accountId), isJobPosted(now)));
+}
+
 export async function getDeletionPreview(
   { db, clock }: ServerContext,
   user: Actor,
@@ -83,11 +96,8 @@ export async function getDeletionPreview(
     .where(eq(mechanicProfiles.userId, user.id));
 
   return {
-    blockers: await listDeletionBlockers(db, user.id, profile),
-    postedJobCount: await db.$count(
-      jobs,
-      and(eq(jobs.operatorId, user.id), isJobPosted(clock.now())),
-    ),
+    blockers: await listDeletionBlockers(db, user, profile),
+    postedJobCount: await countPostedJobs(db, user, clock.now()),
     offeredQuoteCount: await countOfferedQuotes(db, user.id),
     isCertNumberRetained:
       profile !== undefined && isCertNumberRetained(profile),

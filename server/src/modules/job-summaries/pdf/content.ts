@@ -1,6 +1,6 @@
 import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
 import type { RepairOutcome } from "../../../db/schema/jobs.ts";
-import { MAX_STARS } from "../../../views/reviews/schemas.ts";
+import { MAX_STARS } from "../../../domain/reviews/stars.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 
 export interface LabelledValue {

@@ -1,13 +1,17 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
+import { signInCodes } from "../../../db/schema/auth.ts";
 import { jobs, type JobRow } from "../../../db/schema/jobs.ts";
-import { retainedCertificates } from "../../../db/schema/mechanics.ts";
-import { runInTransaction } from "../../../db/transaction.ts";
+import {
+  retainedCertificates,
+  type MechanicProfileRow,
+} from "../../../db/schema/mechanics.ts";
+import { users } from "../../../db/schema/users.ts";
+import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { createConflictError } from "../../../errors.ts";
-import { deleteSignInCode } from "../../../services/auth/insert-session.ts";
 import { hasActiveStatus } from "../../../services/jobs/job-conditions.ts";
 import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
 import { lockMechanicProfile } from "../../../services/mechanics/lock-profile.ts";
@@ -19,17 +23,65 @@ import {
 } from "../../../views/users/deletion-preview.ts";
 import { erasePersonalData } from "./erase-personal-data.ts";
 
+async function deleteSignInCodes(db: Database, userId: string): Promise<void> {
+  const userEmail = db
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+
+  await db.delete(signInCodes).where(inArray(signInCodes.email, userEmail));
+}
+
 /** Keeps a posted job from being matched between the check for blockers and its cancellation. */
-function lockActiveOperatorJobs(
+async function lockActiveAccountJobs(
   db: Database,
-  operatorId: string,
+  { accountId }: Actor,
 ): Promise<JobRow[]> {
+  if (accountId === null) {
+    return [];
+  }
+
   return db
     .select()
     .from(jobs)
-    .where(and(eq(jobs.operatorId, operatorId), hasActiveStatus))
+    .where(and(eq(jobs.operatorId, accountId), hasActiveStatus))
     .orderBy(jobs.id)
     .for("no key update");
+}
+
+async function assertDeletionAllowed(
+  db: Database,
+  actor: Actor,
+  profile: MechanicProfileRow | undefined,
+): Promise<void> {
+  const [blocker] = await listDeletionBlockers(db, actor, profile);
+  if (blocker) {
+    throw createConflictError(blocker.code, blocker.title);
+  }
+}
+
+async function cancelPostedJobs(
+  transaction: Transaction,
+  actor: Actor,
+  activeJobs: JobRow[],
+): Promise<void> {
+  for (const job of activeJobs) {
+    if (getEffectiveStatus(job, transaction.now) === "posted") {
+      await markJobCancelled(transaction, job, actor, null);
+    }
+  }
+}
+
+async function retainSuspendedCertNumber(
+  db: Database,
+  profile: MechanicProfileRow | undefined,
+): Promise<void> {
+  if (profile && isCertNumberRetained(profile)) {
+    await db
+      .insert(retainedCertificates)
+      .values({ certNumber: profile.certNumber })
+      .onConflictDoNothing();
+  }
 }
 
 export async function deleteAccount(
@@ -37,34 +89,19 @@ export async function deleteAccount(
   actor: Actor,
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
-    const { db, now } = transaction;
+    const { db } = transaction;
 
     // Sign-in locks the code before the user. The opposite order here could deadlock with it.
-    await deleteSignInCode(db, actor.id);
-    const user = await lockActiveUser(db, actor.id);
+    await deleteSignInCodes(db, actor.id);
+    const { email } = await lockActiveUser(db, actor.id);
     const profile = await lockMechanicProfile(db, actor.id);
-    const activeJobs = await lockActiveOperatorJobs(db, actor.id);
+    const activeJobs = await lockActiveAccountJobs(db, actor);
+    await assertDeletionAllowed(db, actor, profile);
 
-    const [blocker] = await listDeletionBlockers(db, actor.id, profile);
-    if (blocker) {
-      throw createConflictError(blocker.code, blocker.title);
-    }
-
-    const postedJobs = activeJobs.filter(
-      (job) => getEffectiveStatus(job, now) === "posted",
-    );
-    for (const job of postedJobs) {
-      await markJobCancelled(transaction, job, actor, null);
-    }
+    await cancelPostedJobs(transaction, actor, activeJobs);
     await withdrawOfferedQuotes(transaction, actor.id);
-
-    if (profile && isCertNumberRetained(profile)) {
-      await db
-        .insert(retainedCertificates)
-        .values({ certNumber: profile.certNumber })
-        .onConflictDoNothing();
-    }
-    await erasePersonalData(transaction, { ...actor, email: user.email });
+    await retainSuspendedCertNumber(db, profile);
+    await erasePersonalData(transaction, { ...actor, email });
   });
 
   context.emitter.disconnectUser(actor.id);

@@ -1,6 +1,7 @@
 import { and, eq, inArray, or, sql } from "drizzle-orm";
 import { DEFAULT_RATE_LIMITS } from "../../../config.ts";
 import type { Database } from "../../../db/database.ts";
+import { operatorAccounts } from "../../../db/schema/accounts.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { createRateLimitKey } from "../../../rate-limit/rate-limiter.ts";
 import { rateLimits } from "../../../db/schema/rate-limits.ts";
@@ -9,7 +10,7 @@ import { jobViewers } from "../../../db/schema/alerts.ts";
 import { isDecisionOnMechanic } from "../../../views/audit/list-audit-events.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
-import { sessions } from "../../../db/schema/auth.ts";
+import { knownDevices, sessions } from "../../../db/schema/auth.ts";
 import { incidentReports } from "../../../db/schema/incident-reports.ts";
 import { hasJobParty } from "../../../services/jobs/jobs-in-progress.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
@@ -28,10 +29,12 @@ const DELETED_USER_NAME = "Deleted user";
 async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
   const version = sql`${jobs.version} + 1`;
 
-  await db
-    .update(jobs)
-    .set({ accessNote: null, contactPhone: null, photoKeys: [], version })
-    .where(eq(jobs.operatorId, user.id));
+  if (user.accountId !== null) {
+    await db
+      .update(jobs)
+      .set({ accessNote: null, contactPhone: null, photoKeys: [], version })
+      .where(eq(jobs.operatorId, user.accountId));
+  }
   await db
     .update(jobs)
     .set({ mechanicLegalName: null, mechanicCertNumber: null, version })
@@ -41,7 +44,12 @@ async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
     await db
       .update(jobs)
       .set({ cancelReason: null })
-      .where(and(hasJobParty(user.id), eq(jobs.cancelledBy, user.role)));
+      .where(
+        and(
+          hasJobParty(user.accountId ?? user.id),
+          eq(jobs.cancelledBy, user.role),
+        ),
+      );
   }
 }
 
@@ -79,9 +87,9 @@ async function eraseFreeText(db: Database, userId: string): Promise<void> {
 
 async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
   await db.delete(mechanicProfiles).where(eq(mechanicProfiles.userId, userId));
-  await db.delete(aircraft).where(eq(aircraft.operatorId, userId));
   await db.delete(jobViewers).where(eq(jobViewers.mechanicId, userId));
   await db.delete(messages).where(eq(messages.senderId, userId));
+  await db.delete(knownDevices).where(eq(knownDevices.userId, userId));
   await db.delete(sessions).where(eq(sessions.userId, userId));
   await db
     .delete(notifications)
@@ -92,6 +100,18 @@ async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
       ),
     );
   await deletePhotos(db, eq(photos.uploaderId, userId));
+}
+
+/** The member's row stays, so the account's jobs show "Deleted user". */
+async function eraseOperatorAccount(
+  db: Database,
+  accountId: string,
+): Promise<void> {
+  await db.delete(aircraft).where(eq(aircraft.operatorId, accountId));
+  await db
+    .update(operatorAccounts)
+    .set({ companyName: null })
+    .where(eq(operatorAccounts.id, accountId));
 }
 
 async function deleteRateLimitCounters(
@@ -123,5 +143,8 @@ export async function erasePersonalData(
 
   await eraseFreeText(db, user.id);
   await deleteOwnedRows(db, user.id);
+  if (user.accountId !== null) {
+    await eraseOperatorAccount(db, user.accountId);
+  }
   await deleteRateLimitCounters(db, [user.id, user.email]);
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../../context.ts";
 import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../../actor.ts";
+import { getPrimaryMember } from "../../../services/accounts/account-members.ts";
 import { listJobIncidentReports } from "../../incident-reports/list-incident-reports.ts";
 import { getJob } from "../../jobs/get-job.ts";
 import { listJobRefunds } from "../../../services/payments/payment-rows.ts";
@@ -21,11 +22,11 @@ export async function getDispatchJob(
 
   return {
     ...getFirstRow(await addAttentionItems(db, clock.now(), [job])),
-    operatorContact: await getUser(db, job.operatorId),
+    operatorContact: await getPrimaryMember(db, job.operatorId),
     mechanicContact:
       job.mechanicId === null ? null : await getUser(db, job.mechanicId),
     isRefundPending: refunds.some((refund) => refund.status === "pending"),
-    history: await getJobHistory(db, job, incidentReports, refunds),
+    history: await getJobHistory(db, job),
     incidentReports,
   };
 }

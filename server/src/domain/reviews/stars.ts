@@ -1,0 +1,1 @@
+export const MAX_STARS = 5;
