@@ -67,6 +67,9 @@ describe("GET /jobs/{id}/quotes as the operator", () => {
       discountPercent: 5,
       discountCents: 2_250,
       totalCents: 62_750,
+      rows: ["labour", "callout", "parts", "discount"].map((type) =>
+        expect.objectContaining({ type }),
+      ),
     });
   });
 

@@ -42,5 +42,3 @@ export const locationEventSchema = z
     id: "LocationEvent",
     description: "Payload of location:update from the server",
   });
-
-export type LocationEvent = z.output<typeof locationEventSchema>;

@@ -1,20 +1,20 @@
-import type { ServerContext } from "../../../context.ts";
-import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import type { Actor } from "../../../actor.ts";
-import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
-import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import type { ServerContext } from "../../../context.ts";
 import type { JobRow } from "../../../db/schema/jobs.ts";
-import { updateJob } from "../../../services/jobs/update-job.ts";
-import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
-import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
-import { notifyUsers } from "../../../services/notifications/notify-users.ts";
-import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
-import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
+import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
+import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { assertActionAllowed } from "../../../domain/mechanics/decision-rules.ts";
-import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
-import { recordDecision } from "./record-decision.ts";
-import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
 import { SUSPENSION_EFFECTS } from "../../../domain/mechanics/suspension-effect.ts";
+import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
+import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
+import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
+import { notifyOperator } from "../../../services/jobs/notify-participants.ts";
+import { updateJob } from "../../../services/jobs/update-job.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
+import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
+import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
+import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
+import { recordDecision } from "./record-decision.ts";
 
 /** The operator is not told the reason for the suspension. */
 async function applySuspensionToJob(
@@ -35,7 +35,7 @@ async function applySuspensionToJob(
   await updateJob(transaction, job);
   if (effect === "sent_to_board") {
     await deleteJobLocation(transaction.db, job.id);
-    await notifyUsers(transaction, [job.operatorId], {
+    await notifyOperator(transaction, {
       type: "job_status",
       jobId: job.id,
       title: `Mechanic unavailable: ${formatJobLabel(job)}`,
