@@ -1,3 +1,2 @@
 CREATE TYPE "public"."airport_kind" AS ENUM('airport', 'heliport', 'seaplane_base');--> statement-breakpoint
-ALTER TABLE "airports" ADD COLUMN "kind" "airport_kind" DEFAULT 'airport' NOT NULL;--> statement-breakpoint
-ALTER TABLE "airports" ADD CONSTRAINT "airports_display_code_key" UNIQUE("display_code");
+ALTER TABLE "airports" ADD COLUMN "kind" "airport_kind" DEFAULT 'airport' NOT NULL;

@@ -9,7 +9,6 @@ export const LIMITS = {
   noteLength: { min: 1, max: 1_000 },
   partDescriptionLength: { min: 1, max: 120 },
   certNumberLength: { min: 4, max: 12 },
-  phoneDigitCount: { min: 10, max: 15 },
   radiusNm: { min: 10, max: 300 },
   budgetCents: { min: 100_00, max: 50_000_00 },
   quoteHours: { min: 0.1, max: 200 },

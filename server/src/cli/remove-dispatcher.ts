@@ -1,6 +1,6 @@
 import { ConfigError, readDatabaseUrl } from "../config.ts";
 import { runWithDatabase } from "../db/database.ts";
-import { emailSchema } from "../http/field-schemas.ts";
+import { emailSchema } from "../http/contact-schemas.ts";
 import { parseInput } from "../http/problem.ts";
 import { removeDispatcher } from "../modules/users/dispatcher-accounts.ts";
 import { runCommand } from "./run-command.ts";

@@ -26,6 +26,14 @@ function isStorableText(text: string): boolean {
   return !text.includes("\0") && text.isWellFormed();
 }
 
+/** Control and format characters, combining marks, and the fillers and braille blank that draw nothing. */
+const INVISIBLE_PATTERN =
+  /[\p{Cc}\p{Cf}\p{Mark}\u115f\u1160\u2800\u3164\uffa0]/gu;
+
+function isBlank(text: string): boolean {
+  return text.replace(INVISIBLE_PATTERN, "").trim() === "";
+}
+
 /** Free text, trimmed and otherwise kept as typed. Length is counted in code points. */
 export function createTextSchema(
   { min, max }: Range,
@@ -34,9 +42,12 @@ export function createTextSchema(
   return z
     .string(emptyMessage)
     .trim()
-    .refine((text) => text !== "", { error: emptyMessage, abort: true })
+    .refine((text) => !isBlank(text), { error: emptyMessage, abort: true })
     .refine(isStorableText, "Remove the unreadable character")
-    .refine((text) => [...text].length >= min, `Use at least ${min} characters`)
+    .refine(
+      (text) => [...text.replace(/\p{Cf}/gu, "").trim()].length >= min,
+      `Use at least ${min} characters`,
+    )
     .refine(
       (text) => [...text].length <= max,
       `Use at most ${max.toLocaleString("en-US")} characters`,
@@ -54,14 +65,14 @@ export function createLineSchema(
   );
 }
 
-/** An optional text field. Empty and whitespace-only input become null. */
+/** An optional text field. Input with no visible character becomes null. */
 export function allowBlank(
   schema: z.ZodString,
 ): z.ZodType<string | null, string | null> {
   return z
     .string()
     .nullable()
-    .transform((text) => (text?.trim() ? text : null))
+    .transform((text) => (text === null || isBlank(text) ? null : text))
     .pipe(schema.nullable());
 }
 
@@ -75,24 +86,6 @@ export const reasonSchema = createTextSchema(
 export const reasonBodySchema = z
   .object({ reason: reasonSchema })
   .meta({ id: "ReasonRequest" });
-
-export const emailSchema = z
-  .string("Enter your email address")
-  .trim()
-  .toLowerCase()
-  .max(254, { error: "Use at most 254 characters", abort: true })
-  .regex(z.regexes.email, "Enter an email address such as name@example.com");
-
-/** Stored as digits with an optional leading plus sign. */
-export const phoneSchema = z
-  .string()
-  .overwrite((text) => text.replace(/[\s().\p{Dash}\p{Cf}]/gu, ""))
-  .regex(
-    new RegExp(
-      `^\\+?\\d{${LIMITS.phoneDigitCount.min},${LIMITS.phoneDigitCount.max}}$`,
-    ),
-    "Enter a phone number with its area code and no extension",
-  );
 
 export function createCentsSchema({ min, max }: Range): z.ZodInt {
   const rangeMessage = `Enter an amount from ${formatCentsCompact(min)} to ${formatCentsCompact(max)}`;

@@ -50,6 +50,15 @@ describe("GET /dispatch/mechanics", () => {
     "skip",
     "34567",
     "kcos",
+    "COS",
+    "Lukasz",
+    "obrien",
+    "o’brien",
+    "brien",
+    "lukasz cos",
+    "A&P 3456789",
+    "03456789",
+    "345-6789AP",
   ])("finds a mechanic by %j", async (search) => {
     const mechanic = await createApprovedMechanic({
       displayName: "Skip",
@@ -118,21 +127,24 @@ describe("GET /dispatch/mechanics/{userId}", () => {
     });
   });
 
-  it("warns of another mechanic with the same certificate number", async () => {
-    const otherMechanic = await createApprovedMechanic({
-      certNumber: "3456789",
-    });
-    const applicant = await createMechanicWithStatus("pending", {
-      certNumber: "3456789",
-    });
+  it.each(["3456789", "3456789AP", "03456789", "AP3456789"])(
+    "warns that %s is the certificate number of another mechanic",
+    async (certNumber) => {
+      const otherMechanic = await createApprovedMechanic({
+        certNumber: "3456789",
+      });
+      const applicant = await createMechanicWithStatus("pending", {
+        certNumber,
+      });
 
-    const { duplicateCertificate } = await fetchMechanic(applicant);
+      const { duplicateCertificate } = await fetchMechanic(applicant);
 
-    expect(duplicateCertificate).toMatchObject({
-      mechanics: [{ userId: otherMechanic.id, status: "approved" }],
-      isRetained: false,
-    });
-  });
+      expect(duplicateCertificate).toMatchObject({
+        mechanics: [{ userId: otherMechanic.id, status: "approved" }],
+        isRetained: false,
+      });
+    },
+  );
 
   it.each([
     { status: "suspended", expected: { mechanics: [], isRetained: true } },

@@ -69,6 +69,7 @@ describe("rejected input", () => {
     ["tailNumber", "N", "Use 2 to 10 characters"],
     ["tailNumber", "N1234567890", "Use 2 to 10 characters"],
     ["tailNumber", "N123/AB", "Use only letters, digits and hyphens"],
+    ["tailNumber", "--", "Enter the tail number, such as N123AB"],
     ["airportIcao", "ZZZZ", "Pick an airport from the list"],
     ["airportIcao", "HND", "Pick an airport from the list"],
     ["problem", "          ", "Describe the problem"],

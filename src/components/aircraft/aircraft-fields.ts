@@ -23,6 +23,10 @@ export const tailNumberSchema: FieldSchema<string> = z
   .refine(
     (text) => /^[A-Z0-9-]*$/.test(text),
     "Use only letters, digits and hyphens",
+  )
+  .refine(
+    (text) => /\w-*\w/.test(text),
+    "Enter the tail number, such as N123AB",
   );
 
 export const aircraftTypeSchema = allowBlank(

@@ -11,7 +11,15 @@ interface Range {
 /** Turns the text of a form field into its value. */
 export type FieldSchema<Value> = z.ZodType<Value, string>;
 
-/** Length is counted in code points, as on the server. */
+/** Control and format characters, combining marks, and the fillers and braille blank that draw nothing. */
+const INVISIBLE_PATTERN =
+  /[\p{Cc}\p{Cf}\p{Mark}\u115f\u1160\u2800\u3164\uffa0]/gu;
+
+function isBlank(text: string): boolean {
+  return text.replace(INVISIBLE_PATTERN, "").trim() === "";
+}
+
+/** Forms that work offline cannot wait for the server's check. Length is counted in code points, as on the server. */
 export function createTextSchema(
   { min, max }: Range,
   emptyMessage: string,
@@ -19,7 +27,7 @@ export function createTextSchema(
   return z
     .string()
     .trim()
-    .refine((text) => text !== "", emptyMessage)
+    .refine((text) => !isBlank(text), emptyMessage)
     .refine((text) => [...text].length >= min, `Use at least ${min} characters`)
     .refine(
       (text) => [...text].length <= max,
@@ -33,7 +41,7 @@ export function allowBlank<Value>(
 ): FieldSchema<Value | null> {
   return z
     .string()
-    .transform((text) => (text.trim() === "" ? null : text))
+    .transform((text) => (isBlank(text) ? null : text))
     .pipe(schema.nullable());
 }
 
@@ -102,15 +110,3 @@ export function createHoursSchema({ min, max }: Range): FieldSchema<number> {
 }
 
 export const nameSchema = createTextSchema(LIMITS.nameLength, "Enter a name");
-
-export const phoneSchema: FieldSchema<string> = z
-  .string()
-  .trim()
-  .refine((text) => {
-    const digitCount = text.replace(/\D/g, "").length;
-    return (
-      !/[a-z]/i.test(text) &&
-      digitCount >= LIMITS.phoneDigitCount.min &&
-      digitCount <= LIMITS.phoneDigitCount.max
-    );
-  }, "Enter a phone number with its area code and no extension");

@@ -17,11 +17,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { AuthIntro } from "./AuthIntro";
 
 const emailFormSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .pipe(z.email("Enter an email address such as name@example.com")),
+  email: z.string().trim().toLowerCase(),
 });
 
 export function EmailScreen({

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -7,9 +8,10 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { createTailNumberKey } from "../tail-number-key.ts";
 import { operatorAccounts } from "./accounts.ts";
 
-/** An operator's saved aircraft. Its jobs are those with the same operator and tail number. */
+/** An operator's saved aircraft. Its jobs are those with the same operator and `aircraftKey`. */
 export const aircraft = pgTable(
   "aircraft",
   {
@@ -18,6 +20,9 @@ export const aircraft = pgTable(
       .notNull()
       .references(() => operatorAccounts.id),
     tailNumber: text().notNull(),
+    aircraftKey: text()
+      .notNull()
+      .generatedAlwaysAs(createTailNumberKey(sql`tail_number`)),
     aircraftType: text(),
     /** True once the operator has set the type on the aircraft itself. A posted job then no longer replaces it. */
     isTypeEdited: boolean().notNull().default(false),
@@ -27,7 +32,7 @@ export const aircraft = pgTable(
   (table) => [
     uniqueIndex("aircraft_tail_number_key").on(
       table.operatorId,
-      table.tailNumber,
+      table.aircraftKey,
     ),
     index("aircraft_last_used_index").on(
       table.operatorId,

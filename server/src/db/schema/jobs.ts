@@ -12,6 +12,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { createTailNumberKey } from "../tail-number-key.ts";
 import { operatorAccounts } from "./accounts.ts";
 import { airports } from "./airports.ts";
 import { qualification } from "./mechanics.ts";
@@ -55,7 +56,15 @@ export const jobs = pgTable(
     statusVersion: integer().notNull().default(1),
     termsVersion: integer().notNull().default(1),
 
+    /** As posted. */
     tailNumber: text().notNull(),
+    /** Set when the operator corrects the aircraft's tail number, so that the job stays with the aircraft. */
+    correctedTailNumber: text(),
+    aircraftKey: text()
+      .notNull()
+      .generatedAlwaysAs(
+        createTailNumberKey(sql`coalesce(corrected_tail_number, tail_number)`),
+      ),
     aircraftType: text(),
     airportIcao: text()
       .notNull()
@@ -131,8 +140,14 @@ export const jobs = pgTable(
       .where(
         sql`${table.mechanicId} is not null and ${table.status} in ('posted', 'matched', 'en_route', 'working', 'done')`,
       ),
+    index("jobs_aircraft_index").on(
+      table.operatorId,
+      table.aircraftKey,
+      table.createdAt,
+      table.id,
+    ),
     index("jobs_tail_number_index").on(
-      table.tailNumber,
+      createTailNumberKey(table.tailNumber),
       table.createdAt,
       table.id,
     ),

@@ -11,6 +11,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
+import { createCertificateKey } from "../certificate-key.ts";
 import { createTimestampColumn } from "../columns.ts";
 import { createSearchVector } from "../text-search.ts";
 import { createProjectedCircle } from "../geography.ts";
@@ -92,12 +93,15 @@ export const mechanicProfiles = pgTable(
     index("mechanic_profiles_review_queue_index")
       .on(table.appliedAt, table.userId)
       .where(sql`${table.isAwaitingReview}`),
-    index("mechanic_profiles_cert_number_index").on(table.certNumber),
+    index("mechanic_profiles_cert_number_index").on(
+      createCertificateKey(table.certNumber),
+    ),
     index("mechanic_profiles_search_index").using(
       "gin",
       createSearchVector([
         table.legalName,
         table.certNumber,
+        createCertificateKey(table.certNumber),
         table.baseAirport,
       ]),
     ),

@@ -39,7 +39,14 @@ export const tailNumberSchema = z
   )
   .min(LIMITS.tailNumberLength.min, TAIL_NUMBER_LENGTH_MESSAGE)
   .max(LIMITS.tailNumberLength.max, TAIL_NUMBER_LENGTH_MESSAGE)
-  .regex(/^[A-Z0-9-]*$/, "Use only letters, digits and hyphens");
+  .regex(/^[A-Z0-9-]*$/, {
+    error: "Use only letters, digits and hyphens",
+    abort: true,
+  })
+  .refine(
+    (text) => text.length < LIMITS.tailNumberLength.min || /\w-*\w/.test(text),
+    "Enter the tail number, such as N123AB",
+  );
 
 export const aircraftTypeSchema = allowBlank(
   createLineSchema(LIMITS.aircraftTypeLength),

@@ -46,7 +46,7 @@ async function upsertAircraft(
       ...typeColumns,
     })
     .onConflictDoUpdate({
-      target: [aircraft.operatorId, aircraft.tailNumber],
+      target: [aircraft.operatorId, aircraft.aircraftKey],
       set: { lastUsedAt: now, ...typeColumns },
     })
     .returning({ id: aircraft.id });
@@ -65,7 +65,7 @@ export function addAircraft(
 
     const savedAircraft = await lockSavedAircraft(
       db,
-      operator.id,
+      getAccountId(operator),
       input.tailNumber,
     );
     if (savedAircraft) {

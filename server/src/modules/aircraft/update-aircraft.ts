@@ -1,10 +1,12 @@
-import { DrizzleQueryError, eq } from "drizzle-orm";
+import { and, DrizzleQueryError, eq } from "drizzle-orm";
 import pg from "pg";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { aircraft } from "../../db/schema/aircraft.ts";
+import type { Database } from "../../db/database.ts";
+import { aircraft, type AircraftRow } from "../../db/schema/aircraft.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { createFieldError } from "../../errors.ts";
+import { createFieldError, createNotFoundError } from "../../errors.ts";
 import { getAircraft } from "../../views/aircraft/get-aircraft.ts";
 import type { Aircraft } from "../../views/aircraft/schemas.ts";
 import type { UpdateAircraftInput } from "./schemas.ts";
@@ -17,39 +19,89 @@ function isDuplicateTailNumberError(error: unknown): boolean {
   );
 }
 
-/** Jobs keep the tail number and type with which they were posted. */
+async function lockAircraft(
+  db: Database,
+  operatorId: string,
+  aircraftId: string,
+): Promise<AircraftRow> {
+  const [savedAircraft] = await db
+    .select()
+    .from(aircraft)
+    .where(
+      and(eq(aircraft.operatorId, operatorId), eq(aircraft.id, aircraftId)),
+    )
+    .for("update");
+  if (!savedAircraft) {
+    throw createNotFoundError("Aircraft");
+  }
+
+  return savedAircraft;
+}
+
+async function saveAircraftType(
+  db: Database,
+  aircraftId: string,
+  aircraftType: string | null,
+): Promise<void> {
+  await db
+    .update(aircraft)
+    .set({ aircraftType, isTypeEdited: true })
+    .where(eq(aircraft.id, aircraftId));
+}
+
+async function saveTailNumber(
+  db: Database,
+  aircraftId: string,
+  tailNumber: string,
+): Promise<void> {
+  try {
+    await db
+      .update(aircraft)
+      .set({ tailNumber })
+      .where(eq(aircraft.id, aircraftId));
+  } catch (error) {
+    throw isDuplicateTailNumberError(error)
+      ? createFieldError(
+          "tailNumber",
+          "You have already saved this tail number",
+        )
+      : error;
+  }
+}
+
+/** The jobs still show the tail number with which they were posted. */
+async function keepJobsWithAircraft(
+  db: Database,
+  { operatorId, aircraftKey }: AircraftRow,
+  correctedTailNumber: string,
+): Promise<void> {
+  await db
+    .update(jobs)
+    .set({ correctedTailNumber })
+    .where(
+      and(eq(jobs.operatorId, operatorId), eq(jobs.aircraftKey, aircraftKey)),
+    );
+}
+
 export function updateAircraft(
   context: ServerContext,
   operator: Actor,
   aircraftId: string,
-  changes: UpdateAircraftInput,
+  { tailNumber, aircraftType }: UpdateAircraftInput,
 ): Promise<Aircraft> {
+  const operatorId = getAccountId(operator);
+
   return runInTransaction(context, async ({ db }) => {
-    const savedAircraft = await getAircraft(
-      db,
-      getAccountId(operator),
-      aircraftId,
-    );
-    if (Object.keys(changes).length === 0) {
-      return savedAircraft;
+    const savedAircraft = await lockAircraft(db, operatorId, aircraftId);
+
+    if (aircraftType !== undefined) {
+      await saveAircraftType(db, aircraftId, aircraftType);
+    }
+    if (tailNumber !== undefined && tailNumber !== savedAircraft.tailNumber) {
+      await saveTailNumber(db, aircraftId, tailNumber);
+      await keepJobsWithAircraft(db, savedAircraft, tailNumber);
     }
 
-    const editMark =
-      changes.aircraftType === undefined ? {} : { isTypeEdited: true };
-    try {
-      await db
-        .update(aircraft)
-        .set({ ...changes, ...editMark })
-        .where(eq(aircraft.id, aircraftId));
-    } catch (error) {
-      throw isDuplicateTailNumberError(error)
-        ? createFieldError(
-            "tailNumber",
-            "You have already saved this tail number",
-          )
-        : error;
-    }
-
-    return getAircraft(db, getAccountId(operator), aircraftId);
+    return getAircraft(db, operatorId, aircraftId);
   });
 }

@@ -37,9 +37,9 @@ async function readAirports(): Promise<AirportRow[]> {
     const [
       icao = "",
       displayCode,
-      ,
-      ,
-      formerIcao,
+      faaCode = "",
+      iata = "",
+      formerIcao = "",
       ,
       name = "",
       city = "",
@@ -59,6 +59,7 @@ async function readAirports(): Promise<AirportRow[]> {
       icao,
       displayCode: displayCode || icao,
       formerIcao: formerIcao || null,
+      otherCodes: [faaCode, iata, formerIcao].filter((code) => code !== ""),
       kind,
       name,
       city,
@@ -73,13 +74,14 @@ async function readAirports(): Promise<AirportRow[]> {
 /** One JSON parameter, because a statement cannot have a parameter for each of the values. */
 async function upsertAirports(db: Database, rows: AirportRow[]): Promise<void> {
   await db.execute(sql`
-    insert into airports (icao, display_code, former_icao, kind, name, city, region, lat, lng, time_zone)
+    insert into airports (icao, display_code, former_icao, other_codes, kind, name, city, region, lat, lng, time_zone)
     select * from json_to_recordset(${JSON.stringify(rows)}::json) as airport (
-      icao text, "displayCode" text, "formerIcao" text, kind airport_kind, name text, city text,
-      region text, lat float, lng float, "timeZone" text
+      icao text, "displayCode" text, "formerIcao" text, "otherCodes" text[], kind airport_kind,
+      name text, city text, region text, lat float, lng float, "timeZone" text
     )
     on conflict (icao) do update set
-      display_code = excluded.display_code, former_icao = excluded.former_icao, kind = excluded.kind,
+      display_code = excluded.display_code, former_icao = excluded.former_icao,
+      other_codes = excluded.other_codes, kind = excluded.kind,
       name = excluded.name, city = excluded.city, region = excluded.region, lat = excluded.lat,
       lng = excluded.lng, time_zone = excluded.time_zone`);
 }

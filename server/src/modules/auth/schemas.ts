@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { clientIdSchema, emailSchema } from "../../http/field-schemas.ts";
+import { clientIdSchema } from "../../http/field-schemas.ts";
+import { emailSchema } from "../../http/contact-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 
 const INVALID_FORMAT_MESSAGE = `Enter the ${LIMITS.signInCodeLength}-digit code`;

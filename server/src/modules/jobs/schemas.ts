@@ -16,10 +16,10 @@ import {
   clientIdSchema,
   createTextSchema,
   idSchema,
-  phoneSchema,
   reasonSchema,
   timestampInputSchema,
 } from "../../http/field-schemas.ts";
+import { phoneSchema } from "../../http/contact-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 
 export const postJobSchema = z

@@ -1,9 +1,6 @@
 import { z } from "zod";
-import {
-  allowBlank,
-  nameSchema,
-  phoneSchema,
-} from "../../http/field-schemas.ts";
+import { allowBlank, nameSchema } from "../../http/field-schemas.ts";
+import { phoneSchema } from "../../http/contact-schemas.ts";
 
 export const pickRoleSchema = z
   .object({

@@ -1,8 +1,9 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { aircraft, type AircraftRow } from "../../db/schema/aircraft.ts";
+import { createTailNumberKey } from "../../db/tail-number-key.ts";
 
-/** Undefined unless the account has saved `tailNumber`. */
+/** Undefined unless the account has saved `tailNumber`, with or without its hyphens. */
 export async function lockSavedAircraft(
   db: Database,
   operatorId: string,
@@ -14,7 +15,7 @@ export async function lockSavedAircraft(
     .where(
       and(
         eq(aircraft.operatorId, operatorId),
-        eq(aircraft.tailNumber, tailNumber),
+        eq(aircraft.aircraftKey, createTailNumberKey(tailNumber)),
       ),
     )
     .for("no key update");

@@ -15,7 +15,7 @@ async function isFirstJobOfAircraft(
     .where(
       and(
         eq(jobs.operatorId, job.operatorId),
-        eq(jobs.tailNumber, job.tailNumber),
+        eq(jobs.aircraftKey, job.aircraftKey),
         ne(jobs.id, job.id),
       ),
     )

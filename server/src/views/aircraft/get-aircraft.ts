@@ -35,7 +35,7 @@ function selectAircraftWithTotals(db: Database) {
     .where(
       and(
         eq(jobs.operatorId, aircraft.operatorId),
-        eq(jobs.tailNumber, aircraft.tailNumber),
+        eq(jobs.aircraftKey, aircraft.aircraftKey),
       ),
     )
     .as("totals");

@@ -3,6 +3,7 @@ import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
+import { createTailNumberKey } from "../../db/tail-number-key.ts";
 import { defineJobListQuery, fetchJobPage } from "../jobs/fetch-job-page.ts";
 import type { Job } from "../jobs/job-schema.ts";
 import { getAircraft } from "./get-aircraft.ts";
@@ -13,7 +14,7 @@ const aircraftJobsQuery = defineJobListQuery<{
 }>("list_aircraft_jobs", (placeholder) =>
   and(
     eq(jobs.operatorId, placeholder("accountId")),
-    eq(jobs.tailNumber, placeholder("tailNumber")),
+    eq(jobs.aircraftKey, createTailNumberKey(placeholder("tailNumber"))),
   ),
 );
 

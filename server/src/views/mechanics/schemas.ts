@@ -32,9 +32,10 @@ const certNumberSchema = z
   .string("Enter your certificate number")
   .overwrite((text) =>
     text
+      .normalize("NFKC")
       .toUpperCase()
-      .replace(/[\s#\p{Dash}\p{Cf}]/gu, "")
-      .replace(/^A&P|A&P$/, ""),
+      .replace(/[\s#.,/\p{Dash}\p{Cf}]/gu, "")
+      .replace(/A&P/g, ""),
   )
   .regex(
     new RegExp(

@@ -61,7 +61,7 @@ export function AircraftFormSheet({
         name="tailNumber"
         hint={
           aircraft?.jobCount
-            ? `Jobs already posted stay under ${aircraft.tailNumber}.`
+            ? "If you correct it, its jobs stay with this aircraft."
             : undefined
         }
         onSubmitEditing={() => form.setFocus("aircraftType")}

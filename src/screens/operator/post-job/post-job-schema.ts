@@ -16,13 +16,24 @@ import {
   allowBlank,
   createMoneySchema,
   createTextSchema,
-  phoneSchema,
 } from "../../../components/form/field-schemas";
+
+const DOMESTIC_PHONE_DIGIT_COUNT = 10;
 
 export const budgetSchema = createMoneySchema(
   LIMITS.budgetCents,
   "Enter a budget",
 );
+
+/** The server reads the number. This only catches a missing area code while the draft is offline. */
+const contactPhoneSchema = z
+  .string()
+  .refine(
+    (text) =>
+      text.includes("+") ||
+      text.replace(/\P{Nd}/gu, "").length >= DOMESTIC_PHONE_DIGIT_COUNT,
+    "Enter a phone number with its area code",
+  );
 
 const fieldsSchema = z.object({
   tailNumber: tailNumberSchema,
@@ -45,7 +56,7 @@ const fieldsSchema = z.object({
   accessNote: allowBlank(
     createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft"),
   ),
-  contactPhone: allowBlank(phoneSchema),
+  contactPhone: allowBlank(contactPhoneSchema),
   requiredQualifications: z.custom<Qualification[]>(),
 });
 

@@ -4,6 +4,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { Page } from "../../../db/pagination.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
+import { createTailNumberKey } from "../../../db/tail-number-key.ts";
 import {
   isJobInProgress,
   isJobPosted,
@@ -34,10 +35,12 @@ const groupQueries = {
 const searchQuery = defineJobListQuery<{ tailNumber: string }>(
   "search_jobs_by_tail_number",
   (placeholder) => {
-    const hasTailNumberPart = sql`strpos(${jobs.tailNumber}, ${placeholder("tailNumber")}) > 0`;
+    const jobKey = createTailNumberKey(jobs.tailNumber);
+    const searchKey = createTailNumberKey(placeholder("tailNumber"));
+    const hasTailNumberPart = sql`strpos(${jobKey}, ${searchKey}) > 0`;
 
     return sql`${jobs.id} = any(array(
-    ${selectJobPageIds(eq(jobs.tailNumber, placeholder("tailNumber")))}
+    ${selectJobPageIds(eq(jobKey, searchKey))}
     union all ${selectJobPageIds(and(isJobPosted(placeholder("now")), hasTailNumberPart))}
     union all ${selectJobPageIds(and(isJobInProgress, hasTailNumberPart))}
   ))`;

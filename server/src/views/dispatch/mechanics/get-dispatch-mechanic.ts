@@ -1,4 +1,5 @@
 import { and, eq, ne } from "drizzle-orm";
+import { createCertificateKey } from "../../../db/certificate-key.ts";
 import type { Database } from "../../../db/database.ts";
 import { LIMITS } from "../../../limits.ts";
 import { listMechanicDecisions } from "../../audit/list-audit-events.ts";
@@ -28,7 +29,10 @@ async function findDuplicateCertificate(
     .from(mechanicProfiles)
     .where(
       and(
-        eq(mechanicProfiles.certNumber, certNumber),
+        eq(
+          createCertificateKey(mechanicProfiles.certNumber),
+          createCertificateKey(certNumber),
+        ),
         ne(mechanicProfiles.userId, userId),
       ),
     )
@@ -36,7 +40,10 @@ async function findDuplicateCertificate(
     .limit(LIMITS.defaultPageSize);
   const retainedCount = await db.$count(
     retainedCertificates,
-    eq(retainedCertificates.certNumber, certNumber),
+    eq(
+      createCertificateKey(retainedCertificates.certNumber),
+      createCertificateKey(certNumber),
+    ),
   );
 
   const isRetained = retainedCount > 0;

@@ -1,5 +1,4 @@
 import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
-import { union } from "drizzle-orm/pg-core";
 import type { Database } from "../../../db/database.ts";
 import {
   createPage,
@@ -9,37 +8,15 @@ import {
   type Page,
   type PageQuery,
 } from "../../../db/pagination.ts";
-import { matchesSearch } from "../../../db/text-search.ts";
 import { airportSelection } from "../../airports/airport-view.ts";
 import { airports } from "../../../db/schema/airports.ts";
 import { getPendingQualifications } from "../../mechanics/profile-view.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
 import { users } from "../../../db/schema/users.ts";
 import type { MechanicListItem, MechanicListQuery } from "./schemas.ts";
+import { createSearchCondition } from "./search-mechanics.ts";
 
-const { userId, appliedAt, legalName, certNumber, baseAirport } =
-  mechanicProfiles;
-
-function isSearchResult(db: Database, searchText: string): SQL {
-  const matchingIds = union(
-    db
-      .select({ id: userId })
-      .from(mechanicProfiles)
-      .where(matchesSearch([legalName, certNumber, baseAirport], searchText)),
-    db
-      .select({ id: users.id })
-      .from(users)
-      .where(
-        and(
-          eq(users.role, "mechanic"),
-          matchesSearch([users.displayName, users.email], searchText),
-        ),
-      ),
-  );
-
-  // With `in`, the planner overestimates prefix matches and scans `users` for the join.
-  return sql`${userId} = any(array${matchingIds})`;
-}
+const { userId, appliedAt, baseAirport } = mechanicProfiles;
 
 async function fetchMechanicPage(
   db: Database,
@@ -73,13 +50,13 @@ async function fetchMechanicPage(
   }));
 }
 
-export function listMechanics(
+export async function listMechanics(
   db: Database,
   query: MechanicListQuery,
 ): Promise<Page<MechanicListItem>> {
   const condition = and(
     query.status && eq(mechanicProfiles.status, query.status),
-    query.search ? isSearchResult(db, query.search) : undefined,
+    query.search ? await createSearchCondition(db, query.search) : undefined,
     isBeforeCursor(appliedAt, userId),
   );
 

@@ -21,7 +21,7 @@ export const mechanicListQuerySchema = pageQuerySchema.extend({
     )
     .optional()
     .describe(
-      "The start of a name, email address, certificate number or base airport's ICAO code",
+      "The start of a name, email address, certificate number or base airport's code",
     ),
 });
 

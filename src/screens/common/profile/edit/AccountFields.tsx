@@ -5,16 +5,11 @@ import type { User, UserRole } from "../../../../api/generated";
 import { FormTextField } from "../../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../../components/form/input-presets";
 import { useCurrentUser } from "../../../../session/current-user";
-import {
-  allowBlank,
-  nameSchema,
-  phoneSchema,
-} from "../../../../components/form/field-schemas";
 import { formatPhoneNumber } from "../../../../utils/text";
 
 export const accountFormSchema = z.object({
-  displayName: nameSchema,
-  phone: allowBlank(phoneSchema),
+  displayName: z.string(),
+  phone: z.string(),
 });
 
 type AccountFormValues = z.input<typeof accountFormSchema>;
