@@ -24,7 +24,7 @@ import { mechanicRoutes } from "./modules/mechanics/routes.ts";
 import { messageRoutes } from "./modules/messages/routes.ts";
 import { messageSocketEvents } from "./modules/messages/socket-events.ts";
 import { notificationRoutes } from "./modules/notifications/routes.ts";
-import { notificationEventSchema } from "./domain/notifications/schemas.ts";
+import { inboxChangedEventSchema, notificationEventSchema } from "./views/notifications/schemas.ts";
 import { notificationTasks } from "./modules/notifications/tasks.ts";
 import { paymentRoutes } from "./modules/payments/routes.ts";
 import { paymentTasks } from "./modules/payments/tasks.ts";
@@ -85,6 +85,7 @@ export const socketEvents: SocketEvent[] = [
 
 /** Every event that the server emits, with its payload. */
 export const serverEventSchemas = {
+  "inbox:changed": inboxChangedEventSchema,
   "job:status": jobStatusEventSchema,
   "location:update": locationEventSchema,
   "message:new": messageSchema,

@@ -82,7 +82,7 @@ export async function startServer(
     db,
     authenticator: createAuthenticator(db, clock),
     emitter: createEmitter(socketServer.io, serverEventSchemas),
-    mailer: createMailer(config.smtpUrl, config.mailFrom),
+    mailer: createMailer(config.smtpUrl, config.mailFrom, logger),
     rateLimiter: createRateLimiter(pool, config.rateLimits),
     pushSender,
     paymentProcessor,

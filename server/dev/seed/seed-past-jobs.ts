@@ -3,7 +3,7 @@ import type { Actor } from "../../src/actor.ts";
 import { acceptJob } from "../../src/modules/jobs/accept-job.ts";
 import { cancelJob } from "../../src/modules/jobs/cancel-job.ts";
 import { expireJobs } from "../../src/modules/jobs/expire-jobs.ts";
-import { markAllNotificationsRead } from "../../src/modules/notifications/mark-notifications-read.ts";
+import { markInboxRead } from "../../src/modules/notifications/mark-inbox-read.ts";
 import { payJob } from "../../src/modules/payments/pay-job.ts";
 import { payJobSchema } from "../../src/modules/payments/schemas.ts";
 import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
@@ -126,6 +126,6 @@ export async function seedPastJobs(
   setClockBack(context, 0);
   await sendDuePayouts(context);
   for (const member of Object.values(members)) {
-    await markAllNotificationsRead(context, member);
+    await markInboxRead(context, member);
   }
 }

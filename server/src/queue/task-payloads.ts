@@ -6,6 +6,8 @@ const payloadSchemas = {
   send_missed_alerts: z.object({ mechanicId: z.string() }),
   update_alerted_count: z.object({ jobId: z.string() }),
   deliver_notifications: z.object({ notificationIds: z.array(z.string()) }),
+  push_notifications: z.object({ notificationIds: z.array(z.string()) }),
+  release_deferred_emails: z.object({ notificationIds: z.array(z.string()) }),
   retry_push: z.object({ notificationId: z.string(), sessionId: z.string() }),
   send_notification_email: z.object({ notificationId: z.string() }),
   send_receipt: z.object({ paymentId: z.string() }),

@@ -1,4 +1,6 @@
-/** Rejects when `promise` has not settled within `timeoutMs`. The underlying call is not cancelled. */
+export class TimeoutError extends Error {}
+
+/** Rejects with a `TimeoutError` when `promise` has not settled within `timeoutMs`. The underlying call is not cancelled. */
 export async function awaitWithTimeout<Result>(
   promise: Promise<Result>,
   timeoutMs: number,
@@ -8,7 +10,7 @@ export async function awaitWithTimeout<Result>(
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
       () =>
-        reject(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
+        reject(new TimeoutError(`${operationName} timed out after ${timeoutMs} ms`)),
       timeoutMs,
     );
   });

@@ -1,8 +1,7 @@
-import type { NotificationType } from "../db/schema/notifications.ts";
-
 export interface PushData {
   notificationId: string;
-  type: NotificationType;
+  /** A `NotificationType` of the OpenAPI document. */
+  type: string;
   jobId: string | null;
 }
 

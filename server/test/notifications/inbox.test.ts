@@ -65,6 +65,17 @@ describe("GET /notifications", () => {
     });
   });
 
+  it("lists one job's unread notifications", async () => {
+    const { job, operator } = await createMatchedBudgetJob();
+    await operator.client.post("/notifications/read");
+    await notifyUser(operator, { jobId: job.id, title: "This job" });
+    await notifyUser(operator, { title: "No job" });
+
+    const { items } = await fetchNotificationPage(operator, { jobId: job.id, status: "unread" });
+
+    expect(items).toMatchObject([{ title: "This job" }]);
+  });
+
   it("omits another user's notifications", async () => {
     await notifyUser(await createOperator());
 
@@ -156,6 +167,23 @@ describe("POST /notifications/read", () => {
     expect(await fetchUnreadCounts(operator)).toMatchObject({
       notificationCount: 0,
     });
+  });
+
+  it("marks only the listed notifications", async () => {
+    const { operator, latestNotification } = await createOperatorWithNotifications();
+
+    await operator.client.post("/notifications/read").send({ notificationIds: [latestNotification.id] });
+
+    expect(await fetchUnreadCounts(operator)).toMatchObject({ notificationCount: 2 });
+  });
+
+  it("ignores a listed notification of another user", async () => {
+    const { operator, latestNotification } = await createOperatorWithNotifications();
+    const otherOperator = await createOperator();
+
+    await otherOperator.client.post("/notifications/read").send({ notificationIds: [latestNotification.id] });
+
+    expect(await fetchUnreadCounts(operator)).toMatchObject({ notificationCount: 3 });
   });
 
   it("leaves another user's notifications unread", async () => {

@@ -57,7 +57,7 @@ export const notifications = pgTable(
     body: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),
-    /** True while no device has accepted the push and an email waits for the outcome of the retries. */
+    /** True while an email waits for a device to accept the push. */
     isEmailDeferred: boolean().notNull().default(false),
   },
   (table) => [

@@ -1,5 +1,6 @@
 import type { UserRow } from "../../db/schema/users.ts";
 import type { NotificationType } from "../../db/schema/notifications.ts";
+import type { NotificationContent } from "./notification-content.ts";
 
 interface DeliveryPolicy {
   /** The user setting that turns off push and email for this type. Null when none does. */
@@ -7,33 +8,33 @@ interface DeliveryPolicy {
     keyof UserRow,
     "notifyJobUpdates" | "notifyMessages" | "notifyMoney"
   > | null;
-  /** An urgent notification is emailed to a user whom push cannot reach. */
-  isUrgent: boolean;
+  /** Set for an urgent type, which is emailed to a user whom push cannot reach. It starts the subject. */
+  emailHeading?: string;
 }
 
 export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
-  job_alert: { setting: null, isUrgent: true },
-  first_quote: { setting: "notifyJobUpdates", isUrgent: true },
-  new_quote: { setting: "notifyJobUpdates", isUrgent: false },
-  quote_lost: { setting: "notifyJobUpdates", isUrgent: false },
-  job_matched: { setting: "notifyJobUpdates", isUrgent: true },
-  job_status: { setting: "notifyJobUpdates", isUrgent: false },
-  job_cancelled: { setting: "notifyJobUpdates", isUrgent: true },
-  job_expired: { setting: "notifyJobUpdates", isUrgent: false },
-  change_request: { setting: "notifyJobUpdates", isUrgent: true },
-  change_decision: { setting: "notifyJobUpdates", isUrgent: false },
-  review: { setting: "notifyJobUpdates", isUrgent: false },
-  message: { setting: "notifyMessages", isUrgent: false },
-  payment_reminder: { setting: "notifyMoney", isUrgent: false },
-  payment_failed: { setting: "notifyMoney", isUrgent: false },
-  job_paid: { setting: "notifyMoney", isUrgent: false },
-  refund: { setting: "notifyMoney", isUrgent: false },
-  payout: { setting: "notifyMoney", isUrgent: false },
-  level_change: { setting: "notifyMoney", isUrgent: false },
-  verification_result: { setting: null, isUrgent: true },
-  new_application: { setting: "notifyJobUpdates", isUrgent: false },
-  incident_report: { setting: "notifyJobUpdates", isUrgent: false },
-  incident_resolved: { setting: "notifyJobUpdates", isUrgent: false },
+  job_alert: { setting: null, emailHeading: "New job" },
+  first_quote: { setting: "notifyJobUpdates", emailHeading: "Quote" },
+  new_quote: { setting: "notifyJobUpdates" },
+  quote_lost: { setting: "notifyJobUpdates" },
+  job_matched: { setting: "notifyJobUpdates", emailHeading: "Matched" },
+  job_status: { setting: "notifyJobUpdates" },
+  job_cancelled: { setting: "notifyJobUpdates", emailHeading: "Cancelled" },
+  job_expired: { setting: "notifyJobUpdates" },
+  change_request: { setting: "notifyJobUpdates", emailHeading: "Change request" },
+  change_decision: { setting: "notifyJobUpdates" },
+  review: { setting: "notifyJobUpdates" },
+  message: { setting: "notifyMessages" },
+  payment_reminder: { setting: "notifyMoney" },
+  payment_failed: { setting: "notifyMoney" },
+  job_paid: { setting: "notifyMoney" },
+  refund: { setting: "notifyMoney" },
+  payout: { setting: "notifyMoney" },
+  level_change: { setting: "notifyMoney" },
+  verification_result: { setting: null, emailHeading: "Your Rampside account" },
+  new_application: { setting: "notifyJobUpdates" },
+  incident_report: { setting: "notifyJobUpdates" },
+  incident_resolved: { setting: "notifyJobUpdates" },
 };
 
 /** These can name a job, but they concern a mechanic's own earnings or reports. */
@@ -44,3 +45,19 @@ export const TYPES_VISIBLE_WITHOUT_JOB_ACCESS: NotificationType[] = [
   "level_change",
   "incident_resolved",
 ];
+
+export function requiresJobAccess({ type, jobId }: NotificationContent): boolean {
+  return jobId !== null && !TYPES_VISIBLE_WITHOUT_JOB_ACCESS.includes(type);
+}
+
+/** False when the recipient has turned off push and email for `type`. */
+export function isTypeEnabled(type: NotificationType, recipient: UserRow): boolean {
+  const { setting } = DELIVERY_POLICIES[type];
+  return setting === null || recipient[setting];
+}
+
+/** Where to email a notification that push cannot deliver. Null unless it is urgent and the recipient allows email. */
+export function getFallbackAddress(type: NotificationType, recipient: UserRow): string | null {
+  const isUrgent = DELIVERY_POLICIES[type].emailHeading !== undefined;
+  return isUrgent && recipient.notifyByEmail ? recipient.email : null;
+}

@@ -1,4 +1,5 @@
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
@@ -6,6 +7,12 @@ import type { Actor } from "../../actor.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
+
+/** Returns false if the mechanic had already opened the job. */
+async function addJobViewer(db: Database, jobId: string, mechanicId: string): Promise<boolean> {
+  const { rowCount } = await db.insert(jobViewers).values({ jobId, mechanicId }).onConflictDoNothing();
+  return rowCount === 1;
+}
 
 export async function recordJobView(
   context: ServerContext,
@@ -18,12 +25,8 @@ export async function recordJobView(
     const job = await lockJob(db, jobId);
     assertJobPosted(job, now);
 
-    const insertedRows = await db
-      .insert(jobViewers)
-      .values({ jobId, mechanicId: mechanic.id })
-      .onConflictDoNothing()
-      .returning();
-    if (insertedRows.length > 0) {
+    const isFirstView = await addJobViewer(db, jobId, mechanic.id);
+    if (isFirstView) {
       await updateJob(transaction, job);
     }
   });

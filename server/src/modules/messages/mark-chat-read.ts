@@ -7,8 +7,8 @@ import {
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
 import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
-import { markMessageNotificationRead } from "../../services/notifications/message-notification.ts";
 import { advanceReadPosition } from "./conversations.ts";
+import { markMessageNotificationRead } from "./message-notification.ts";
 
 async function emitReadPosition(
   { db, emitAfterCommit }: Transaction,

@@ -10,6 +10,7 @@ import {
 import { messages } from "../../db/schema/messages.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
@@ -17,7 +18,7 @@ import { getMessage } from "../../views/messages/get-message.ts";
 import type { Message } from "../../views/messages/schemas.ts";
 import { advanceConversations, markOwnMessageRead } from "./conversations.ts";
 import { insertMessage } from "./insert-message.ts";
-import { emitMessage, notifyRecipients } from "./publish-message.ts";
+import { notifyRecipients } from "./message-notification.ts";
 import type { SendMessageInput } from "./schemas.ts";
 
 /** Omits `writtenAt`, which a phone can correct between two copies of a message. */
@@ -85,8 +86,9 @@ export async function sendMessage(
     await advanceConversations(db, job, message);
     await markOwnMessageRead(db, message);
 
-    await emitMessage(transaction, message);
-    await notifyRecipients(transaction, job, sender, message);
+    const participantIds = await listParticipantIds(db, job.id);
+ transaction.emitAfterCommit(participantIds, "message:new", message);
+ await notifyRecipients(transaction, participantIds, { job, sender, message });
     return message;
   });
 }

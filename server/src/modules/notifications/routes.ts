@@ -1,19 +1,10 @@
-import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
-import {
-  getUnreadCounts,
-  listNotifications,
-} from "../../views/notifications/inbox-queries.ts";
-import {
-  markAllNotificationsRead,
-  markNotificationRead,
-} from "./mark-notifications-read.ts";
-import {
-  notificationPageSchema,
-  pushTokenSchema,
-  unreadCountsSchema,
-} from "../../domain/notifications/schemas.ts";
+import { getUnreadCounts } from "../../views/notifications/get-unread-counts.ts";
+import { listNotifications } from "../../views/notifications/list-notifications.ts";
+import { notificationPageSchema, unreadCountsSchema } from "../../views/notifications/schemas.ts";
+import { markInboxRead, markNotificationRead } from "./mark-inbox-read.ts";
+import { markInboxReadSchema, notificationListQuerySchema, pushTokenSchema } from "./schemas.ts";
 import { setPushToken } from "./set-push-token.ts";
 
 export const notificationRoutes = [
@@ -23,7 +14,7 @@ export const notificationRoutes = [
     method: "get",
     path: "/notifications",
     roles: "any",
-    request: { query: pageQuerySchema },
+    request: { query: notificationListQuerySchema },
     response: notificationPageSchema,
     handle: ({ context, user, query }) =>
       listNotifications(context.db, user.id, query),
@@ -42,12 +33,12 @@ export const notificationRoutes = [
 
   defineRoute({
     operationId: "markAllNotificationsRead",
-    summary: "Mark all of the caller's notifications read",
+    summary: "Mark all of the caller's notifications read, or the listed ones",
     method: "post",
     path: "/notifications/read",
     roles: "any",
-    request: {},
-    handle: ({ context, user }) => markAllNotificationsRead(context, user),
+    request: { body: markInboxReadSchema },
+    handle: ({ context, user, body }) => markInboxRead(context, user, body.notificationIds),
   }),
 
   defineRoute({

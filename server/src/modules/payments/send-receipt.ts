@@ -12,6 +12,7 @@ import {
   getPriceRates,
 } from "../../domain/jobs/job-price.ts";
 import { listPriceRows } from "../../domain/pricing/price-rows.ts";
+import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
 import { selectPrimaryMemberId } from "../../services/accounts/account-members.ts";
 import { formatReceipt } from "./format-receipt.ts";
@@ -54,5 +55,5 @@ export async function sendReceipt(
     to: operator.email,
     subject: `Your Rampside receipt: ${jobLabel}`,
     text: formatReceipt({ jobLabel, rows, payment, airport }),
-  });
+  }, QUEUED_EMAIL_TIMEOUT_MS);
 }

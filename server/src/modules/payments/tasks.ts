@@ -9,7 +9,7 @@ import { sendPaymentReminders } from "./send-payment-reminders.ts";
 import { sendReceipt } from "./send-receipt.ts";
 
 export const paymentTasks = [
-  defineTask("send_receipt", sendReceipt),
+  defineTask("send_receipt", sendReceipt, { lane: "email" }),
   definePeriodicTask("reconcile_payments", EVERY_MINUTE, reconcilePayments),
   definePeriodicTask("reconcile_refunds", EVERY_MINUTE, reconcileRefunds),
   definePeriodicTask(

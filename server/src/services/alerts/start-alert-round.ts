@@ -9,10 +9,10 @@ export async function startAlertRound(
   job: JobRow,
   changes: JobChanges = {},
 ): Promise<void> {
-  await updateJob(transaction, job, {
+  const updatedJob = await updateJob(transaction, job, {
     ...changes,
     alertRound: job.alertRound + 1,
     alertedBudgetCents: { ...job, ...changes }.budgetCents,
   });
-  await enqueueAlertRound(transaction.db, job.id);
+  await enqueueAlertRound(transaction.db, updatedJob);
 }

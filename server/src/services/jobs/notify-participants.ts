@@ -1,7 +1,7 @@
 import type { Transaction } from "../../db/transaction.ts";
 import type { Actor } from "../../actor.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import type { NotificationContent } from "../notifications/queries.ts";
+import type { NotificationContent } from "../../domain/notifications/notification-content.ts";
 import {
   getParticipantIds,
   listParticipantIds,

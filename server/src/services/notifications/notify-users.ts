@@ -1,6 +1,6 @@
 import type { Transaction } from "../../db/transaction.ts";
-import { storeNotifications, type NotificationContent } from "./queries.ts";
-import { notificationEventSchema } from "../../domain/notifications/schemas.ts";
+import type { NotificationContent } from "../../domain/notifications/notification-content.ts";
+import { storeNotifications } from "./store-notifications.ts";
 
 /** Stores the notification in the caller's transaction. After commit it is emitted, then pushed or emailed. */
 export async function notifyUsers(
@@ -8,19 +8,9 @@ export async function notifyUsers(
   userIds: string[],
   content: NotificationContent,
 ): Promise<void> {
-  if (userIds.length === 0) {
-    return;
-  }
+  const rows = await storeNotifications(transaction, userIds, content);
 
-  const recipientIds = await storeNotifications(
-    transaction.db,
-    userIds,
-    content,
-    transaction.now,
-  );
-  transaction.emitAfterCommit(
-    recipientIds,
-    "notification:new",
-    notificationEventSchema.parse(content),
-  );
+  for (const { id, userId } of rows) {
+    transaction.emitAfterCommit([userId], "notification:new", { id, ...content });
+  }
 }

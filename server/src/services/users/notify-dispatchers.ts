@@ -1,7 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { Transaction } from "../../db/transaction.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
-import type { NotificationContent } from "../notifications/queries.ts";
+import type { NotificationContent } from "../../domain/notifications/notification-content.ts";
 import { users } from "../../db/schema/users.ts";
 
 export async function notifyDispatchers(

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { notificationType } from "../../db/schema/notifications.ts";
+import { urgencySchema } from "../../domain/jobs/schemas.ts";
 
 const notificationTypeSchema = z
   .enum(notificationType.enumValues)
@@ -8,6 +9,7 @@ const notificationTypeSchema = z
 
 export const notificationEventSchema = z
   .object({
+    id: z.string().optional().describe("Absent from a job alert, which is emitted before it is stored"),
     type: notificationTypeSchema,
     jobId: z.string().nullable(),
     title: z.string(),
@@ -18,18 +20,17 @@ export const notificationEventSchema = z
       .describe(
         "With jobId, identifies a job alert, which can be emitted more than once",
       ),
+    urgency: urgencySchema.optional().describe("Set on a job alert"),
   })
   .meta({
     id: "NotificationEvent",
     description: "Payload of notification:new",
   });
 
-export type NotificationEvent = z.output<typeof notificationEventSchema>;
-
 const inboxNotificationSchema = z
   .object({
     id: z.string(),
-    ...notificationEventSchema.omit({ alertRound: true }).shape,
+    ...notificationEventSchema.pick({ type: true, jobId: true, title: true, body: true }).shape,
     createdAt: z.date(),
     readAt: z.date().nullable(),
   })
@@ -54,17 +55,7 @@ export const unreadCountsSchema = z
 
 export type UnreadCounts = z.output<typeof unreadCountsSchema>;
 
-export const pushTokenSchema = z
-  .object({
-    token: z
-      .string()
-      .regex(
-        /^[\x21-\x7e]{1,1024}$/,
-        "Use 1 to 1,024 printable ASCII characters",
-      )
-      .nullable()
-      .describe(
-        "Send null when the permission is revoked, so that urgent notifications are emailed",
-      ),
-  })
-  .meta({ id: "PushTokenRequest" });
+export const inboxChangedEventSchema = z.object({}).meta({
+  id: "InboxChangedEvent",
+  description: "Payload of inbox:changed, which follows each stored or read notification",
+});

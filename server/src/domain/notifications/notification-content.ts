@@ -1,0 +1,15 @@
+import type { NotificationType } from "../../db/schema/notifications.ts";
+
+export interface NotificationContent {
+  type: NotificationType;
+  jobId: string | null;
+  title: string;
+  body: string;
+  /**
+   * Required when `title` or `body` quotes another user's name or words. An email then shows the text
+   * as theirs, and deleting their account deletes it.
+   */
+  sourceUserId?: string;
+  /** Set on job alerts only. */
+  alertRound?: number;
+}

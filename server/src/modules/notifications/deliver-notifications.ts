@@ -1,0 +1,42 @@
+import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { deferEmails } from "./deferred-emails.ts";
+import { enqueueEmails } from "./enqueue-emails.ts";
+import { findDeliveries, type Delivery } from "./find-deliveries.ts";
+
+function canPush(delivery: Delivery): boolean {
+  return delivery.pushTargets.length > 0;
+}
+
+function canEmail(delivery: Delivery): boolean {
+  return delivery.emailAddress !== null;
+}
+
+function getNotificationIds(deliveries: Delivery[]): string[] {
+  return deliveries.map(({ notification }) => notification.id);
+}
+
+async function enqueuePushes(db: Database, notificationIds: string[]): Promise<void> {
+  if (notificationIds.length > 0) {
+    await enqueueTasks(db, "push_notifications", [{ notificationIds }]);
+  }
+}
+
+/** Chooses each notification's channel. It calls no vendor, so a slow channel never delays the other. */
+export async function deliverNotifications(
+  context: ServerContext,
+  { notificationIds }: TaskPayloads["deliver_notifications"],
+): Promise<void> {
+  const deliveries = await findDeliveries(context, notificationIds);
+  const pushDeliveries = deliveries.filter(canPush);
+  const emailDeliveries = deliveries.filter((delivery) => !canPush(delivery) && canEmail(delivery));
+
+  await runInTransaction(context, async ({ db }) => {
+    await enqueuePushes(db, getNotificationIds(pushDeliveries));
+    await deferEmails(db, getNotificationIds(pushDeliveries.filter(canEmail)));
+    await enqueueEmails(db, emailDeliveries.map(({ notification }) => notification));
+  });
+}
