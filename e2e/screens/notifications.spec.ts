@@ -1,4 +1,4 @@
-import { createOperator } from "../factories/accounts";
+import { createOperator  } from "../factories/accounts";
 import {
   advanceJob,
   createHiredJob,
@@ -79,4 +79,15 @@ test("banners for an update and a job alert", async ({ server, openApp }) => {
   await createPostedBudgetJob(server);
   await expect(mechanicPage.getByRole("alert")).toBeVisible();
   await captureScreen(mechanicPage, "notifications/job-alert-banner");
+});
+
+test("a declined change on the job", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await advanceJob(await createHiredJob(server), "working");
+  const change = await requestChange(mechanic, job);
+  const page = await openConnectedApp(openApp, mechanic, `/jobs/${job.id}`);
+
+  await operator.api.post(`/change-requests/${change.id}/decline`);
+
+  await expect(page.getByText("Change declined")).toBeVisible();
+  await captureScreen(page, "notifications/job-notice");
 });

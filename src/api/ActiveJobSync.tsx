@@ -5,6 +5,7 @@ import type { Job } from "./generated";
 import { useJobQuotes } from "./job-quotes";
 import { useJobList } from "./jobs";
 import { useConversations, useRecentMessages } from "./messages";
+import { useUnreadJobNotifications } from "./notifications";
 import { usePrefetchedPhotos } from "./photos";
 
 const MAX_SYNCED_JOB_COUNT = 100;
@@ -17,6 +18,7 @@ const JobSync = memo(function JobSync({ job }: { job: Job }): null {
   useChangeRequests(job.id, {
     enabled: job.changeRequestCount > 0 || job.pendingChangeRequestId !== null,
   });
+  useUnreadJobNotifications(job.id, { enabled: job.changeRequestCount > 0 });
   useJobQuotes(job.id, { enabled: Boolean(job.quoteCount) });
   usePrefetchedPhotos([
     ...job.photoKeys,

@@ -1,13 +1,11 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { api, getBody } from "./client";
-import type { InboxNotification, NotificationEvent } from "./generated";
-import { refreshQueries } from "./query-client";
+import type { InboxNotification } from "./generated";
+import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
-/** A socket event has no id, because a job alert is emitted before its inbox row is stored. */
-export type NotificationReference =
-  Pick<InboxNotification, "id" | "type" | "jobId"> | NotificationEvent;
+const UNREAD_BY_JOB_KEY = [...queryKeys.notifications, "unreadByJob"];
 
 export function refreshInbox(): void {
   refreshQueries(queryKeys.notifications, queryKeys.unreadCounts);
@@ -20,30 +18,35 @@ export function useNotifications(): PagedQuery<InboxNotification> {
   });
 }
 
-async function findNotificationId(
-  event: NotificationEvent,
-): Promise<string | undefined> {
-  const { items } = await api.listNotifications().then(getBody);
-  return items.find(
-    ({ type, jobId }) => type === event.type && jobId === event.jobId,
-  )?.id;
+/** The first page, newest first. Marking it read brings the next. */
+export function useUnreadJobNotifications(
+  jobId: string,
+  { enabled = true } = {},
+): UseQueryResult<InboxNotification[]> {
+  return useQuery({
+    queryKey: [...UNREAD_BY_JOB_KEY, jobId],
+    async queryFn() {
+      const page = await api.listNotifications({ query: { jobId, status: "unread" } }).then(getBody);
+      return page.items;
+    },
+    enabled,
+  });
 }
 
-export function useMarkNotificationRead(): UseMutationResult<
-  void,
-  Error,
-  NotificationReference
-> {
+function removeUnreadNotifications(notificationIds: string[]): void {
+  queryClient.setQueriesData<InboxNotification[]>({ queryKey: UNREAD_BY_JOB_KEY }, (notifications) =>
+    notifications?.some(({ id }) => notificationIds.includes(id))
+      ? notifications.filter(({ id }) => !notificationIds.includes(id))
+      : undefined,
+  );
+}
+
+/** Offline, the request waits for a connection. It lists ids, so it never marks a later notification. */
+export function useMarkNotificationsRead(): UseMutationResult<void, Error, string[]> {
   return useMutation({
-    async mutationFn(notification) {
-      const id =
-        "id" in notification
-          ? notification.id
-          : await findNotificationId(notification);
-      if (id !== undefined) {
-        await api.markNotificationRead({ path: { id } });
-      }
-    },
+    networkMode: "online",
+    mutationFn: (notificationIds) => api.markAllNotificationsRead({ body: { notificationIds } }).then(getBody),
+    onMutate: removeUnreadNotifications,
     onSuccess: refreshInbox,
   });
 }

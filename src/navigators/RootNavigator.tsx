@@ -11,6 +11,7 @@ import { useSessionRevocation } from "../session/useSessionRevocation";
 import { useSessionStore } from "../api/session-store";
 import { colors } from "../theme";
 import { linking } from "../navigation/linking";
+import { renderScreenLayout } from "../notifications/JobScreenLayout";
 import { getStackScreens, Stack } from "./stack-screens";
 
 const navigationTheme: Theme = {
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
         linking={{ ...linking, enabled: hasRole }}
       >
         <Stack.Navigator
+ screenLayout={renderScreenLayout}
           screenOptions={{
             headerShown: false,
             animation: isMotionReduced ? "none" : "default",

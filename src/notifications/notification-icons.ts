@@ -14,6 +14,7 @@ export const NOTIFICATION_ICONS: Record<
   job_status: { icon: "construct-outline", tone: "accent" },
   job_cancelled: { icon: "close-circle-outline", tone: "danger" },
   job_expired: { icon: "time-outline", tone: "secondary" },
+  mechanic_unavailable: { icon: "person-remove-outline", tone: "danger" },
   change_request: { icon: "swap-horizontal", tone: "emphasis" },
   change_decision: { icon: "swap-horizontal", tone: "info" },
   review: { icon: "star-outline", tone: "emphasis" },

@@ -1,13 +1,13 @@
 import type { NotificationEvent, UserRole } from "../api/generated";
 import type { DrawerParamList, StackParamList } from "../navigation/routes";
 
-type NotificationSubject = Pick<NotificationEvent, "type" | "jobId">;
+export type NotificationSubject = Pick<NotificationEvent, "type" | "jobId">;
 
 type StackRoute = {
   [Name in keyof StackParamList]: { name: Name; params: StackParamList[Name] };
 }[keyof StackParamList];
 
-interface OpenRoute {
+export interface OpenRoute {
   name: string;
   params?: object;
 }
@@ -62,25 +62,12 @@ export function getNotificationRoute(
   return jobId === null ? createDrawerRoute("Home") : getJobRoute(type, jobId);
 }
 
-function getRouteJobId({ params }: OpenRoute): unknown {
-  return params && "jobId" in params ? params.jobId : undefined;
+export function getRouteJobId({ params }: OpenRoute): string | undefined {
+  return params && "jobId" in params && typeof params.jobId === "string" ? params.jobId : undefined;
 }
 
 export function isSameRoute(left: OpenRoute, right: OpenRoute): boolean {
   return (
     left.name === right.name && getRouteJobId(left) === getRouteJobId(right)
   );
-}
-
-/** A job's chat shows its messages. Its other screens show everything else, except a reply from dispatch. */
-export function isSubjectOnScreen(
-  { type, jobId }: NotificationSubject,
-  openRoute: OpenRoute,
-): boolean {
-  if (getRouteJobId(openRoute) !== jobId || type === "incident_resolved") {
-    return false;
-  }
-
-  const isChatOpen = openRoute.name === "Chat";
-  return type === "message" ? isChatOpen : !isChatOpen;
 }

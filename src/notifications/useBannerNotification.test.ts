@@ -11,9 +11,11 @@ const JOB_ALERT = {
   type: "job_alert",
   jobId: "job-1",
   alertRound: 1,
+  urgency: "aog_now",
   title: "N412KA at KDEN",
   body: "Flat tire",
 };
+const TODAY_ALERT = { ...JOB_ALERT, jobId: "job-3", urgency: "today" };
 const MESSAGE = {
   type: "message",
   jobId: "job-2",
@@ -64,4 +66,37 @@ it("keeps a job alert when a message arrives", async () => {
   await receiveSocketEvent("notification:new", MESSAGE);
 
   expect(banner.current.notification).toEqual(JOB_ALERT);
+});
+
+it("keeps an AOG now alert when a Today alert arrives", async () => {
+  const banner = await showBanner(JOB_ALERT);
+
+  await receiveSocketEvent("notification:new", TODAY_ALERT);
+
+  expect(banner.current.notification).toEqual(JOB_ALERT);
+});
+
+it("shows a Today alert after the AOG now alert that it waited for", async () => {
+  const banner = await showBanner(JOB_ALERT);
+  await receiveSocketEvent("notification:new", TODAY_ALERT);
+
+  act(banner.current.dismissNotification);
+
+  expect(banner.current.notification).toEqual(TODAY_ALERT);
+});
+
+it("shows an AOG now alert ahead of a Today alert", async () => {
+  const banner = await showBanner(TODAY_ALERT);
+
+  await receiveSocketEvent("notification:new", JOB_ALERT);
+
+  expect(banner.current.notification).toEqual(JOB_ALERT);
+});
+
+it("hides the alert of a job that is taken", async () => {
+  const banner = await showBanner(JOB_ALERT);
+
+  await receiveSocketEvent("job:status", { jobId: "job-1", status: "matched" });
+
+  expect(banner.current.notification).toBeNull();
 });

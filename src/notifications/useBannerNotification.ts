@@ -1,32 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import type { NotificationEvent } from "../api/generated";
+import type { JobStatusEvent, NotificationEvent } from "../api/generated";
 import { socket } from "../realtime/socket";
 import { SECOND_MS } from "../utils/time";
-import { isSubjectOnScreen } from "./notification-routes";
+import { enqueueBanner, removeJobAlerts } from "./banner-queue";
+import { isSubjectOnScreen } from "./notification-visibility";
 
 // The banner covers the header's controls, so it hides by itself. The inbox keeps the notification.
 const DEFAULT_DURATION_MS = 5 * SECOND_MS;
 const JOB_ALERT_DURATION_MS = 10 * SECOND_MS;
-
-/** Only another job alert replaces a job alert. */
-function selectNotification(
-  shown: NotificationEvent | null,
-  received: NotificationEvent,
-): NotificationEvent {
-  return shown?.type === "job_alert" && received.type !== "job_alert"
-    ? shown
-    : received;
-}
 
 export function useBannerNotification(): {
   notification: NotificationEvent | null;
   dismissNotification: () => void;
 } {
   const navigation = useNavigation();
-  const [notification, setNotification] = useState<NotificationEvent | null>(
-    null,
-  );
+  const [queue, setQueue] = useState<NotificationEvent[]>([]);
+  const notification = queue[0] ?? null;
 
   useEffect(() => {
     const receivedAlertKeys = new Set<string>();
@@ -42,13 +32,19 @@ export function useBannerNotification(): {
 
       const openRoute = navigation.getState()?.routes.at(-1);
       if (!openRoute || !isSubjectOnScreen(event, openRoute)) {
-        setNotification((shown) => selectNotification(shown, event));
+        setQueue((banners) => enqueueBanner(banners, event));
       }
     }
 
-    socket.on("notification:new", handleNotification);
+    function handleJobStatus({ jobId, status }: JobStatusEvent): void {
+      if (status !== "posted") {
+        setQueue((banners) => removeJobAlerts(banners, jobId));
+      }
+    }
+
+    socket.on("notification:new", handleNotification).on("job:status", handleJobStatus);
     return () => {
-      socket.off("notification:new", handleNotification);
+      socket.off("notification:new", handleNotification).off("job:status", handleJobStatus);
     };
   }, [navigation]);
 
@@ -58,13 +54,11 @@ export function useBannerNotification(): {
     }
 
     const timer = setTimeout(
-      () => setNotification(null),
-      notification.type === "job_alert"
-        ? JOB_ALERT_DURATION_MS
-        : DEFAULT_DURATION_MS,
+      () => setQueue((banners) => banners.slice(1)),
+      notification.type === "job_alert" ? JOB_ALERT_DURATION_MS : DEFAULT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notification]);
 
-  return { notification, dismissNotification: () => setNotification(null) };
+  return { notification, dismissNotification: () => setQueue((banners) => banners.slice(1)) };
 }

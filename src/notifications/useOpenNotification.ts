@@ -1,18 +1,19 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import {
-  useMarkNotificationRead,
-  type NotificationReference,
-} from "../api/notifications";
+import type { NotificationEvent } from "../api/generated";
+import { useMarkNotificationsRead } from "../api/notifications";
 import { useCurrentUser } from "../session/current-user";
 import { getNotificationRoute, isSameRoute } from "./notification-routes";
+import { isJobScreen } from "./notification-visibility";
 
-/** Opens a notification's screen and marks it read. With no signal it stays unread. */
+type NotificationReference = Pick<NotificationEvent, "id" | "type" | "jobId">;
+
+/** Opens a notification's screen and marks it read. */
 export function useOpenNotification(): (
   notification: NotificationReference,
 ) => void {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const markRead = useMarkNotificationRead();
+  const markRead = useMarkNotificationsRead();
 
   return (notification) => {
     const route = getNotificationRoute(notification, role);
@@ -25,6 +26,9 @@ export function useOpenNotification(): (
       navigation.dispatch(StackActions.push(route.name, route.params));
     }
 
-    markRead.mutate(notification);
+    // A job's screen marks its notifications itself, once it has shown them.
+    if (notification.id !== undefined && !isJobScreen(route.name)) {
+      markRead.mutate([notification.id]);
+    }
   };
 }

@@ -8,9 +8,6 @@ import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
 import { socket } from "./socket";
 
-/** The server emits a job alert before it stores the inbox row. */
-const ALERT_STORAGE_DELAY_MS = 1_500;
-
 function handleJobStatus({ jobId, status }: JobStatusEvent): void {
   // The signal can drop before the refetch is answered.
   if (status === "cancelled") {
@@ -21,12 +18,6 @@ function handleJobStatus({ jobId, status }: JobStatusEvent): void {
 }
 
 function handleNotification({ type, jobId }: NotificationEvent): void {
-  if (type === "job_alert") {
-    setTimeout(refreshInbox, ALERT_STORAGE_DELAY_MS);
-  } else {
-    refreshInbox();
-  }
-
   if (jobId === null) {
     // A verification result, level or payout can change what every screen shows.
     refreshQueries(queryKeys.all);
@@ -39,12 +30,14 @@ function handleNotification({ type, jobId }: NotificationEvent): void {
 export function useCacheUpdates(): void {
   useEffect(() => {
     socket
+      .on("inbox:changed", refreshInbox)
       .on("job:status", handleJobStatus)
       .on("location:update", storeJobLocation)
       .on("notification:new", handleNotification);
 
     return () => {
       socket
+        .off("inbox:changed", refreshInbox)
         .off("job:status", handleJobStatus)
         .off("location:update", storeJobLocation)
         .off("notification:new", handleNotification);

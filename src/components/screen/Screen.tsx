@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { use, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { useSessionStore } from "../../api/session-store";
 import { animation, colors, spacing } from "../../theme";
 import { RadialGlow } from "../ui";
 import { FooterHeightContext } from "./footer-height";
+import { PinnedNoticeContext } from "./pinned-notice";
 import { StaleDataBar } from "./StaleDataBar";
 
 const FADE_IN_ANIMATION = {
@@ -29,6 +30,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isStaff = useSessionStore((state) => state.user?.role === "dispatcher");
+  const pinnedNotice = use(PinnedNoticeContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -47,6 +49,7 @@ export function Screen({
       />
       {header}
       <StaleDataBar />
+      {pinnedNotice}
 
       <FooterHeightContext value={footer ? footerHeight : 0}>
         <Animated.View

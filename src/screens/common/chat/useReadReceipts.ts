@@ -1,11 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 import type { Message } from "../../../api/generated";
 import { storeReadPosition } from "../../../api/message-cache";
 import type { ChatHistory } from "../../../api/messages";
 import { storeUnreadMessageCount } from "../../../api/unread-counts";
 import { useDeviceAdapters } from "../../../device/device-adapters";
+import { useIsOnScreen } from "../../../hooks/useIsOnScreen";
 import { enqueueRead } from "../../../outbox/unsent-reads";
 import { useCurrentUser } from "../../../session/current-user";
 
@@ -24,10 +23,7 @@ export function useReadReceipts(
   const { crashReporter } = useDeviceAdapters();
   const userId = useCurrentUser().id;
   const [visibleSequences, setVisibleSequences] = useState<number[]>([]);
-  const isScreenFocused = useIsFocused();
-  const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isOnScreen = useIsOnScreen();
 
   const readSequence = recentQuery.data?.readSequence ?? 0;
   const unreadMessages = messages.filter(
@@ -43,7 +39,6 @@ export function useReadReceipts(
   const seenSequence = unreadMessages[seenCount - 1]?.sequence;
   const unseenMessages = unreadMessages.slice(seenCount);
   const unseenCount = unseenMessages.length;
-  const isOnScreen = isScreenFocused && isAppInForeground;
 
   useEffect(() => {
     if (isOnScreen && seenSequence !== undefined) {

@@ -1,0 +1,52 @@
+import type { NotificationType } from "../api/generated";
+import { getRouteJobId, type NotificationSubject, type OpenRoute } from "./notification-routes";
+
+/** Decisions and failures, which no job status shows. Each stays on its job's screens until it is seen. */
+const PINNED_TYPES: NotificationType[] = [
+  "change_decision",
+  "incident_resolved",
+  "mechanic_unavailable",
+  "payment_failed",
+  "refund",
+];
+
+/** Opening one of these screens opens its job. Each lists the types that its own content shows at once. */
+const TYPES_BY_JOB_SCREEN: Partial<Record<string, NotificationType[]>> = {
+  Job: [
+    "job_alert",
+    "first_quote",
+    "new_quote",
+    "job_matched",
+    "job_status",
+    "job_cancelled",
+    "job_expired",
+    "job_paid",
+    "change_request",
+    "payment_reminder",
+  ],
+  ChangeRequests: ["change_request"],
+  Payment: ["change_request", "payment_reminder"],
+  JobSummary: [],
+};
+
+export function isPinnedType(type: NotificationType): boolean {
+  return PINNED_TYPES.includes(type);
+}
+
+export function isJobScreen(routeName: string): boolean {
+  return routeName in TYPES_BY_JOB_SCREEN;
+}
+
+/** True only if `openRoute` shows the event itself, so that a banner would repeat it. */
+export function isSubjectOnScreen({ type, jobId }: NotificationSubject, openRoute: OpenRoute): boolean {
+  if (getRouteJobId(openRoute) !== jobId) {
+    return false;
+  }
+
+  if (type === "message") {
+    return openRoute.name === "Chat";
+  }
+
+  const shownTypes = TYPES_BY_JOB_SCREEN[openRoute.name];
+  return shownTypes !== undefined && (shownTypes.includes(type) || isPinnedType(type));
+}
