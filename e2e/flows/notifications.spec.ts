@@ -23,7 +23,9 @@ async function listPushes(server) {
 }
 
 function waitForUnreadCount(account, notificationCount) {
-  return expect.poll(() => account.api.get("/me/unread-counts")).toMatchObject({ notificationCount });
+  return expect
+    .poll(() => account.api.get("/me/unread-counts"))
+    .toMatchObject({ notificationCount });
 }
 
 test("alerts the on-duty mechanic in range, and not the off-duty one", async ({

@@ -1,4 +1,4 @@
-import { createOperator  } from "../factories/accounts";
+import { createOperator } from "../factories/accounts";
 import {
   advanceJob,
   createHiredJob,
@@ -82,7 +82,10 @@ test("banners for an update and a job alert", async ({ server, openApp }) => {
 });
 
 test("a declined change on the job", async ({ server, openApp }) => {
-  const { job, operator, mechanic } = await advanceJob(await createHiredJob(server), "working");
+  const { job, operator, mechanic } = await advanceJob(
+    await createHiredJob(server),
+    "working",
+  );
   const change = await requestChange(mechanic, job);
   const page = await openConnectedApp(openApp, mechanic, `/jobs/${job.id}`);
 

@@ -24,7 +24,10 @@ import { mechanicRoutes } from "./modules/mechanics/routes.ts";
 import { messageRoutes } from "./modules/messages/routes.ts";
 import { messageSocketEvents } from "./modules/messages/socket-events.ts";
 import { notificationRoutes } from "./modules/notifications/routes.ts";
-import { inboxChangedEventSchema, notificationEventSchema } from "./views/notifications/schemas.ts";
+import {
+  inboxChangedEventSchema,
+  notificationEventSchema,
+} from "./views/notifications/schemas.ts";
 import { notificationTasks } from "./modules/notifications/tasks.ts";
 import { paymentRoutes } from "./modules/payments/routes.ts";
 import { paymentTasks } from "./modules/payments/tasks.ts";

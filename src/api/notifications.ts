@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { api, getBody } from "./client";
 import type { InboxNotification } from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
@@ -26,7 +31,9 @@ export function useUnreadJobNotifications(
   return useQuery({
     queryKey: [...UNREAD_BY_JOB_KEY, jobId],
     async queryFn() {
-      const page = await api.listNotifications({ query: { jobId, status: "unread" } }).then(getBody);
+      const page = await api
+        .listNotifications({ query: { jobId, status: "unread" } })
+        .then(getBody);
       return page.items;
     },
     enabled,
@@ -34,18 +41,25 @@ export function useUnreadJobNotifications(
 }
 
 function removeUnreadNotifications(notificationIds: string[]): void {
-  queryClient.setQueriesData<InboxNotification[]>({ queryKey: UNREAD_BY_JOB_KEY }, (notifications) =>
-    notifications?.some(({ id }) => notificationIds.includes(id))
-      ? notifications.filter(({ id }) => !notificationIds.includes(id))
-      : undefined,
+  queryClient.setQueriesData<InboxNotification[]>(
+    { queryKey: UNREAD_BY_JOB_KEY },
+    (notifications) =>
+      notifications?.some(({ id }) => notificationIds.includes(id))
+        ? notifications.filter(({ id }) => !notificationIds.includes(id))
+        : undefined,
   );
 }
 
 /** Offline, the request waits for a connection. It lists ids, so it never marks a later notification. */
-export function useMarkNotificationsRead(): UseMutationResult<void, Error, string[]> {
+export function useMarkNotificationsRead(): UseMutationResult<
+  void,
+  Error,
+  string[]
+> {
   return useMutation({
     networkMode: "online",
-    mutationFn: (notificationIds) => api.markAllNotificationsRead({ body: { notificationIds } }).then(getBody),
+    mutationFn: (notificationIds) =>
+      api.markAllNotificationsRead({ body: { notificationIds } }).then(getBody),
     onMutate: removeUnreadNotifications,
     onSuccess: refreshInbox,
   });

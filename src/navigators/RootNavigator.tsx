@@ -37,7 +37,7 @@ export function RootNavigator(): ReactElement {
         linking={{ ...linking, enabled: hasRole }}
       >
         <Stack.Navigator
- screenLayout={renderScreenLayout}
+          screenLayout={renderScreenLayout}
           screenOptions={{
             headerShown: false,
             animation: isMotionReduced ? "none" : "default",

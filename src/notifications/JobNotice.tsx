@@ -21,7 +21,12 @@ export function JobNotice({ notice, onDismiss }: JobNoticeProps): ReactElement {
   useAnnouncement(`${title}. ${body}`);
 
   return (
-    <Row role="status" align="flex-start" gap="none" style={[styles.notice, getToneStyle(tone)]}>
+    <Row
+      role="status"
+      align="flex-start"
+      gap="none"
+      style={[styles.notice, getToneStyle(tone)]}
+    >
       <Row align="flex-start" fill style={styles.content}>
         <Icon name={icon} color={tone} />
         <Column gap="xxs" fill>
@@ -36,7 +41,12 @@ export function JobNotice({ notice, onDismiss }: JobNoticeProps): ReactElement {
           </Text>
         </Column>
       </Row>
-      <IconButton icon="close" label="Dismiss notice" color="secondary" onPress={onDismiss} />
+      <IconButton
+        icon="close"
+        label="Dismiss notice"
+        color="secondary"
+        onPress={onDismiss}
+      />
     </Row>
   );
 }

@@ -10,7 +10,15 @@ import { renderScreenLayout } from "./JobScreenLayout";
 const Stack = createNativeStackNavigator();
 
 function createNotification(type, title = type) {
-  return { id: `${type}-id`, type, jobId: "job-1", title, body: "Details", createdAt: "2027-01-09T16:05:00.000Z", readAt: null };
+  return {
+    id: `${type}-id`,
+    type,
+    jobId: "job-1",
+    title,
+    body: "Details",
+    createdAt: "2027-01-09T16:05:00.000Z",
+    readAt: null,
+  };
 }
 
 const DECLINE = createNotification("change_decision", "Change declined");
@@ -34,11 +42,17 @@ function openJob(notifications) {
     items: notifications.filter(({ id }) => !readIds.includes(id)),
     nextCursor: null,
   }));
-  mockRoute("POST /notifications/read").mockImplementation(async ({ body }) => void readIds.push(...body.notificationIds));
+  mockRoute("POST /notifications/read").mockImplementation(
+    async ({ body }) => void readIds.push(...body.notificationIds),
+  );
 
   renderWithProviders(
     <Stack.Navigator screenLayout={renderScreenLayout}>
-      <Stack.Screen name="Job" component={JobScreen} initialParams={{ jobId: "job-1" }} />
+      <Stack.Screen
+        name="Job"
+        component={JobScreen}
+        initialParams={{ jobId: "job-1" }}
+      />
       <Stack.Screen name="Home" component={HomeScreen} />
     </Stack.Navigator>,
   );
@@ -52,7 +66,11 @@ async function pressButton(name) {
 afterEach(() => focusManager.setFocused(undefined));
 
 it("marks the job's notifications read, except a message and a decision", async () => {
-  const readIds = openJob([createNotification("message"), DECLINE, createNotification("job_matched")]);
+  const readIds = openJob([
+    createNotification("message"),
+    DECLINE,
+    createNotification("job_matched"),
+  ]);
 
   await waitFor(() => expect(readIds).toEqual(["job_matched-id"]));
 });
@@ -66,14 +84,17 @@ it("marks nothing read while the app is in the background", async () => {
   expect(readIds).toEqual([]);
 });
 
-it.each(["Dismiss notice", "Leave"])("marks the shown decision read after %s", async (buttonName) => {
-  const readIds = openJob([DECLINE]);
-  await screen.findByText("Change declined");
+it.each(["Dismiss notice", "Leave"])(
+  "marks the shown decision read after %s",
+  async (buttonName) => {
+    const readIds = openJob([DECLINE]);
+    await screen.findByText("Change declined");
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  await waitFor(() => expect(readIds).toEqual([DECLINE.id]));
-});
+    await waitFor(() => expect(readIds).toEqual([DECLINE.id]));
+  },
+);
 
 it("shows an earlier decision once the latest is dismissed", async () => {
   openJob([createNotification("payment_failed", "Payment failed"), DECLINE]);
@@ -88,7 +109,9 @@ it("sends an offline dismissal on reconnect", async () => {
   await screen.findByText("Change declined");
   act(() => onlineManager.setOnline(false));
   await pressButton("Dismiss notice");
-  await waitFor(() => expect(screen.queryByText("Change declined")).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText("Change declined")).not.toBeOnTheScreen(),
+  );
 
   act(() => onlineManager.setOnline(true));
 

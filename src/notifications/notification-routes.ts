@@ -63,7 +63,9 @@ export function getNotificationRoute(
 }
 
 export function getRouteJobId({ params }: OpenRoute): string | undefined {
-  return params && "jobId" in params && typeof params.jobId === "string" ? params.jobId : undefined;
+  return params && "jobId" in params && typeof params.jobId === "string"
+    ? params.jobId
+    : undefined;
 }
 
 export function isSameRoute(left: OpenRoute, right: OpenRoute): boolean {

@@ -1,5 +1,9 @@
 import type { NotificationType } from "../api/generated";
-import { getRouteJobId, type NotificationSubject, type OpenRoute } from "./notification-routes";
+import {
+  getRouteJobId,
+  type NotificationSubject,
+  type OpenRoute,
+} from "./notification-routes";
 
 /** Decisions and failures, which no job status shows. Each stays on its job's screens until it is seen. */
 const PINNED_TYPES: NotificationType[] = [
@@ -38,7 +42,10 @@ export function isJobScreen(routeName: string): boolean {
 }
 
 /** True only if `openRoute` shows the event itself, so that a banner would repeat it. */
-export function isSubjectOnScreen({ type, jobId }: NotificationSubject, openRoute: OpenRoute): boolean {
+export function isSubjectOnScreen(
+  { type, jobId }: NotificationSubject,
+  openRoute: OpenRoute,
+): boolean {
   if (getRouteJobId(openRoute) !== jobId) {
     return false;
   }
@@ -48,5 +55,8 @@ export function isSubjectOnScreen({ type, jobId }: NotificationSubject, openRout
   }
 
   const shownTypes = TYPES_BY_JOB_SCREEN[openRoute.name];
-  return shownTypes !== undefined && (shownTypes.includes(type) || isPinnedType(type));
+  return (
+    shownTypes !== undefined &&
+    (shownTypes.includes(type) || isPinnedType(type))
+  );
 }

@@ -42,9 +42,13 @@ export function useBannerNotification(): {
       }
     }
 
-    socket.on("notification:new", handleNotification).on("job:status", handleJobStatus);
+    socket
+      .on("notification:new", handleNotification)
+      .on("job:status", handleJobStatus);
     return () => {
-      socket.off("notification:new", handleNotification).off("job:status", handleJobStatus);
+      socket
+        .off("notification:new", handleNotification)
+        .off("job:status", handleJobStatus);
     };
   }, [navigation]);
 
@@ -55,10 +59,15 @@ export function useBannerNotification(): {
 
     const timer = setTimeout(
       () => setQueue((banners) => banners.slice(1)),
-      notification.type === "job_alert" ? JOB_ALERT_DURATION_MS : DEFAULT_DURATION_MS,
+      notification.type === "job_alert"
+        ? JOB_ALERT_DURATION_MS
+        : DEFAULT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notification]);
 
-  return { notification, dismissNotification: () => setQueue((banners) => banners.slice(1)) };
+  return {
+    notification,
+    dismissNotification: () => setQueue((banners) => banners.slice(1)),
+  };
 }

@@ -1,7 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import type { InboxNotification } from "../api/generated";
-import { useMarkNotificationsRead, useUnreadJobNotifications } from "../api/notifications";
+import {
+  useMarkNotificationsRead,
+  useUnreadJobNotifications,
+} from "../api/notifications";
 import { useIsOnScreen } from "../hooks/useIsOnScreen";
 import { isPinnedType } from "./notification-visibility";
 
@@ -20,7 +23,9 @@ export function useJobNotice(jobId: string): {
   const notice = unreadNotifications?.find(({ type }) => isPinnedType(type));
 
   useEffect(() => {
-    const seenNotifications = unreadNotifications?.filter(({ type }) => type !== "message" && !isPinnedType(type));
+    const seenNotifications = unreadNotifications?.filter(
+      ({ type }) => type !== "message" && !isPinnedType(type),
+    );
     if (isOnScreen && seenNotifications?.length) {
       markRead(seenNotifications.map(({ id }) => id));
     }

@@ -25,9 +25,17 @@ export interface Mailer {
   sendEmail(email: Email, timeoutMs?: number): Promise<void>;
 }
 
-export function createMailer(smtpUrl: string, from: string, logger: Logger): Mailer {
+export function createMailer(
+  smtpUrl: string,
+  from: string,
+  logger: Logger,
+): Mailer {
   /** The encoded message passes through `messageStream` once the server is ready for it. */
-  function transmitEmail(email: Email, messageStream: PassThrough, timeoutMs: number): Promise<unknown> {
+  function transmitEmail(
+    email: Email,
+    messageStream: PassThrough,
+    timeoutMs: number,
+  ): Promise<unknown> {
     const transport = nodemailer.createTransport({
       url: smtpUrl,
       connectionTimeout: timeoutMs,
@@ -35,7 +43,9 @@ export function createMailer(smtpUrl: string, from: string, logger: Logger): Mai
       socketTimeout: SOCKET_TIMEOUT_MS,
     });
     transport.use("stream", ({ message }, next) => {
-      message.processFunc((encodedMessage) => encodedMessage.pipe(messageStream));
+      message.processFunc((encodedMessage) =>
+        encodedMessage.pipe(messageStream),
+      );
       next();
     });
 
@@ -57,7 +67,10 @@ export function createMailer(smtpUrl: string, from: string, logger: Logger): Mai
         }
 
         confirmation.catch((lateError: unknown) =>
-          logger.error({ error: lateError }, "SMTP server did not confirm a transmitted email"),
+          logger.error(
+            { error: lateError },
+            "SMTP server did not confirm a transmitted email",
+          ),
         );
       }
     },

@@ -10,7 +10,9 @@ export async function awaitWithTimeout<Result>(
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
       () =>
-        reject(new TimeoutError(`${operationName} timed out after ${timeoutMs} ms`)),
+        reject(
+          new TimeoutError(`${operationName} timed out after ${timeoutMs} ms`),
+        ),
       timeoutMs,
     );
   });

@@ -183,7 +183,11 @@ describe("send_job_alerts", () => {
     const pushToken = await registerPushToken(await createApprovedMechanic());
     const { job } = await createPostedBudgetJob();
 
-    await sendJobAlerts(context, { jobId: job.id, alertRound: 1 }, { attemptNumber: 2 });
+    await sendJobAlerts(
+      context,
+      { jobId: job.id, alertRound: 1 },
+      { attemptNumber: 2 },
+    );
     await waitForIdleQueue();
 
     expect(pushSender.listPushes(pushToken)).toHaveLength(1);

@@ -50,7 +50,9 @@ describe("send_missed_alerts", () => {
   it("repeats an update of alertedMechanicCount that failed after the alert was stored", async () => {
     const { job, operator } = await createPostedBudgetJob();
     const mechanic = await createApprovedMechanic();
-    await context.pool.query("alter table jobs add constraint no_alerts check (alerted_mechanic_count = 0)");
+    await context.pool.query(
+      "alter table jobs add constraint no_alerts check (alerted_mechanic_count = 0)",
+    );
     await runMissedAlertsTask(mechanic);
     await context.pool.query("alter table jobs drop constraint no_alerts");
 

@@ -37,7 +37,10 @@ describe("a suspension", () => {
 
     await applyDecision(mechanic, "suspend");
 
-    const notifications = await listNotifications(operator, "job_status");
+    const notifications = await listNotifications(
+      operator,
+      "mechanic_unavailable",
+    );
     expect(notifications.at(-1).title).toBe(
       "Mechanic unavailable: N123AB at KDEN",
     );

@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { createMatchedBudgetJob, createPostedBudgetJob, postCancellation } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  postCancellation,
+} from "../factories/jobs.ts";
 import { notifyUser } from "../factories/notifications.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
 import { inbox, waitForIdleQueue } from "../support/test-server.ts";
@@ -45,13 +49,17 @@ describe("a job update's email", () => {
 
     await notifyUser(operator, { jobId: job.id, title: USER_TEXT });
 
-    expect(inbox.listEmails(operator.email)[0].subject).toBe("Matched: N123AB at KDEN");
+    expect(inbox.listEmails(operator.email)[0].subject).toBe(
+      "Matched: N123AB at KDEN",
+    );
   });
 
   it("quotes a cancellation's reason as the other party's", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
 
-    await postCancellation(operator, job).send({ reason: USER_TEXT }).expect(200);
+    await postCancellation(operator, job)
+      .send({ reason: USER_TEXT })
+      .expect(200);
     await waitForIdleQueue();
 
     expect(inbox.listEmails(mechanic.email)[0].text).toMatch(

@@ -1,7 +1,14 @@
 import { describe, expect, it } from "vitest";
-import { createOperator, createApprovedMechanic, createSession } from "../factories/users.ts";
+import {
+  createOperator,
+  createApprovedMechanic,
+  createSession,
+} from "../factories/users.ts";
 import { postJob } from "../factories/jobs.ts";
-import { fetchNotificationPage, notifyUser } from "../factories/notifications.ts";
+import {
+  fetchNotificationPage,
+  notifyUser,
+} from "../factories/notifications.ts";
 import { connectSocket } from "../support/clients.ts";
 
 describe("inbox:changed", () => {
@@ -35,6 +42,8 @@ describe("notification:new", () => {
     await notifyUser(operator);
 
     const { items } = await fetchNotificationPage(operator);
-    expect(await waitForEvent("notification:new")).toMatchObject({ id: items[0].id });
+    expect(await waitForEvent("notification:new")).toMatchObject({
+      id: items[0].id,
+    });
   });
 });

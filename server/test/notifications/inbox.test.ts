@@ -1,11 +1,16 @@
 import { describe, expect, it } from "vitest";
-import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createDoneJob, createMatchedBudgetJob } from "../factories/jobs.ts";
 import {
   fetchNotificationPage,
   fetchUnreadCounts,
   notifyUser,
 } from "../factories/notifications.ts";
-import { createOperator, setMechanicStatus } from "../factories/users.ts";
+import { postPayment } from "../factories/payments.ts";
+import {
+  createOperator,
+  listNotifications,
+  setMechanicStatus,
+} from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
 
 async function createOperatorWithNotifications() {
@@ -71,7 +76,10 @@ describe("GET /notifications", () => {
     await notifyUser(operator, { jobId: job.id, title: "This job" });
     await notifyUser(operator, { title: "No job" });
 
-    const { items } = await fetchNotificationPage(operator, { jobId: job.id, status: "unread" });
+    const { items } = await fetchNotificationPage(operator, {
+      jobId: job.id,
+      status: "unread",
+    });
 
     expect(items).toMatchObject([{ title: "This job" }]);
   });
@@ -123,6 +131,19 @@ describe("a suspended mechanic", () => {
   });
 });
 
+describe("a payment failure", () => {
+  it("is marked read when the operator pays again", async () => {
+    const { job, operator } = await createDoneJob();
+    await notifyUser(operator, { type: "payment_failed", jobId: job.id });
+
+    await postPayment(operator, job);
+
+    expect(await listNotifications(operator, "payment_failed")).toMatchObject([
+      { readAt: expect.any(Date) },
+    ]);
+  });
+});
+
 describe("POST /notifications/{id}/read", () => {
   it("marks only that notification read", async () => {
     const { operator, latestNotification } =
@@ -170,20 +191,30 @@ describe("POST /notifications/read", () => {
   });
 
   it("marks only the listed notifications", async () => {
-    const { operator, latestNotification } = await createOperatorWithNotifications();
+    const { operator, latestNotification } =
+      await createOperatorWithNotifications();
 
-    await operator.client.post("/notifications/read").send({ notificationIds: [latestNotification.id] });
+    await operator.client
+      .post("/notifications/read")
+      .send({ notificationIds: [latestNotification.id] });
 
-    expect(await fetchUnreadCounts(operator)).toMatchObject({ notificationCount: 2 });
+    expect(await fetchUnreadCounts(operator)).toMatchObject({
+      notificationCount: 2,
+    });
   });
 
   it("ignores a listed notification of another user", async () => {
-    const { operator, latestNotification } = await createOperatorWithNotifications();
+    const { operator, latestNotification } =
+      await createOperatorWithNotifications();
     const otherOperator = await createOperator();
 
-    await otherOperator.client.post("/notifications/read").send({ notificationIds: [latestNotification.id] });
+    await otherOperator.client
+      .post("/notifications/read")
+      .send({ notificationIds: [latestNotification.id] });
 
-    expect(await fetchUnreadCounts(operator)).toMatchObject({ notificationCount: 3 });
+    expect(await fetchUnreadCounts(operator)).toMatchObject({
+      notificationCount: 3,
+    });
   });
 
   it("leaves another user's notifications unread", async () => {

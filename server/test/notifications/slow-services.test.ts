@@ -1,6 +1,9 @@
 import { describe, expect, it, vi } from "vitest";
 import { postJob } from "../factories/jobs.ts";
-import { commitNotification, registerPushToken } from "../factories/notifications.ts";
+import {
+  commitNotification,
+  registerPushToken,
+} from "../factories/notifications.ts";
 import { createApprovedMechanic, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
 import { context, inbox, pushSender } from "../support/test-server.ts";
@@ -15,7 +18,11 @@ function suspendMethod(target, methodName) {
   const resumption = new Promise((resolve) => (resume = resolve));
   const spy = vi.spyOn(target, methodName).mockReturnValue(resumption);
 
-  return { resume, waitForCalls: (callCount) => waitUntil(() => spy.mock.calls.length >= callCount) };
+  return {
+    resume,
+    waitForCalls: (callCount) =>
+      waitUntil(() => spy.mock.calls.length >= callCount),
+  };
 }
 
 async function commitBacklog(user) {
@@ -71,7 +78,9 @@ describe("while push does not respond", () => {
 
     await runDelayedTasksNow();
 
-    const email = await waitUntil(() => inbox.listEmails(operator.email)[0]).finally(resume);
+    const email = await waitUntil(
+      () => inbox.listEmails(operator.email)[0],
+    ).finally(resume);
     expect(email.subject).toBe("Matched: N123AB at KDEN");
   });
 });

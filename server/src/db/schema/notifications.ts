@@ -36,6 +36,7 @@ export const notificationType = pgEnum("notification_type", [
   "new_application",
   "incident_report",
   "incident_resolved",
+  "mechanic_unavailable",
 ]);
 
 export type NotificationType = (typeof notificationType.enumValues)[number];

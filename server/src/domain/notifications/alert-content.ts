@@ -11,7 +11,14 @@ const URGENCY_LABELS: Record<Urgency, string> = {
 
 export type AlertJob = Pick<
   JobRow,
-  "id" | "alertRound" | "tailNumber" | "aircraftType" | "airportCode" | "problem" | "urgency" | "budgetCents"
+  | "id"
+  | "alertRound"
+  | "tailNumber"
+  | "aircraftType"
+  | "airportCode"
+  | "problem"
+  | "urgency"
+  | "budgetCents"
 >;
 
 export interface AlertContent extends NotificationContent {
@@ -21,7 +28,9 @@ export interface AlertContent extends NotificationContent {
 /** "AOG now · $800 budget" */
 export function describeAlertTerms({ urgency, budgetCents }: AlertJob): string {
   const offer =
-    budgetCents === null ? "Open for quotes" : `${formatCentsCompact(budgetCents)} budget`;
+    budgetCents === null
+      ? "Open for quotes"
+      : `${formatCentsCompact(budgetCents)} budget`;
 
   return `${URGENCY_LABELS[urgency]} · ${offer}`;
 }
@@ -36,7 +45,8 @@ export function createAlertContent(job: AlertJob): AlertContent {
     jobId: job.id,
     alertRound: job.alertRound,
     urgency: job.urgency,
-    title: job.aircraftType === null ? jobLabel : `${job.aircraftType} ${jobLabel}`,
+    title:
+      job.aircraftType === null ? jobLabel : `${job.aircraftType} ${jobLabel}`,
     body: `${problem} · ${describeAlertTerms(job)}`,
   };
 }

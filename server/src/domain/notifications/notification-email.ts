@@ -32,18 +32,27 @@ function quoteUserText(introduction: string, text: string): string {
 function createAlertEmail(job: AlertJob): EmailContent {
   const jobLabel = formatJobLabel(job);
   const operatorText =
-    job.aircraftType === null ? job.problem : `${job.aircraftType}\n${job.problem}`;
+    job.aircraftType === null
+      ? job.problem
+      : `${job.aircraftType}\n${job.problem}`;
 
   return {
     subject: jobLabel,
     paragraphs: [
       `${jobLabel} needs a mechanic.\n${describeAlertTerms(job)}`,
-      quoteUserText("The operator wrote this, and Rampside has not checked it:", operatorText),
+      quoteUserText(
+        "The operator wrote this, and Rampside has not checked it:",
+        operatorText,
+      ),
     ],
   };
 }
 
-function createUpdateEmail({ notification, job, sourceRole }: EmailSource): EmailContent {
+function createUpdateEmail({
+  notification,
+  job,
+  sourceRole,
+}: EmailSource): EmailContent {
   const { type, title, body } = notification;
   const heading = DELIVERY_POLICIES[type].emailHeading ?? "Rampside";
   const subject = job ? `${heading}: ${formatJobLabel(job)}` : heading;
@@ -57,13 +66,19 @@ function createUpdateEmail({ notification, job, sourceRole }: EmailSource): Emai
     subject,
     paragraphs: [
       subject,
-      quoteUserText(`This includes the ${sourceRole}'s own words, which Rampside has not checked:`, body),
+      quoteUserText(
+        `This includes the ${sourceRole}'s own words, which Rampside has not checked:`,
+        body,
+      ),
     ],
   };
 }
 
 /** The subject holds only fixed text and validated fields. Free text appears in the body, as a quotation. */
-export function createNotificationEmail(source: EmailSource): { subject: string; text: string } {
+export function createNotificationEmail(source: EmailSource): {
+  subject: string;
+  text: string;
+} {
   const { subject, paragraphs } =
     source.notification.type === "job_alert" && source.job
       ? createAlertEmail(source.job)

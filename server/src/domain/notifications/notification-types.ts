@@ -21,7 +21,11 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   job_status: { setting: "notifyJobUpdates" },
   job_cancelled: { setting: "notifyJobUpdates", emailHeading: "Cancelled" },
   job_expired: { setting: "notifyJobUpdates" },
-  change_request: { setting: "notifyJobUpdates", emailHeading: "Change request" },
+  mechanic_unavailable: { setting: "notifyJobUpdates" },
+  change_request: {
+    setting: "notifyJobUpdates",
+    emailHeading: "Change request",
+  },
   change_decision: { setting: "notifyJobUpdates" },
   review: { setting: "notifyJobUpdates" },
   message: { setting: "notifyMessages" },
@@ -46,18 +50,27 @@ export const TYPES_VISIBLE_WITHOUT_JOB_ACCESS: NotificationType[] = [
   "incident_resolved",
 ];
 
-export function requiresJobAccess({ type, jobId }: NotificationContent): boolean {
+export function requiresJobAccess({
+  type,
+  jobId,
+}: NotificationContent): boolean {
   return jobId !== null && !TYPES_VISIBLE_WITHOUT_JOB_ACCESS.includes(type);
 }
 
 /** False when the recipient has turned off push and email for `type`. */
-export function isTypeEnabled(type: NotificationType, recipient: UserRow): boolean {
+export function isTypeEnabled(
+  type: NotificationType,
+  recipient: UserRow,
+): boolean {
   const { setting } = DELIVERY_POLICIES[type];
   return setting === null || recipient[setting];
 }
 
 /** Where to email a notification that push cannot deliver. Null unless it is urgent and the recipient allows email. */
-export function getFallbackAddress(type: NotificationType, recipient: UserRow): string | null {
+export function getFallbackAddress(
+  type: NotificationType,
+  recipient: UserRow,
+): string | null {
   const isUrgent = DELIVERY_POLICIES[type].emailHeading !== undefined;
   return isUrgent && recipient.notifyByEmail ? recipient.email : null;
 }

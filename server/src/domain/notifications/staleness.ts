@@ -38,11 +38,13 @@ const hasQuoteToHire: JobRule = (job) =>
 
 /** What must hold for a notification to be current. The other types report a fact that stays true. */
 const JOB_RULES: Partial<Record<NotificationType, JobRule>> = {
-  job_alert: (job, isRecipientOnDuty) => job.status === "posted" && isRecipientOnDuty,
+  job_alert: (job, isRecipientOnDuty) =>
+    job.status === "posted" && isRecipientOnDuty,
   first_quote: hasQuoteToHire,
   new_quote: hasQuoteToHire,
   job_matched: hasStatus("matched", "en_route", "working"),
   job_status: hasStatus("matched", "en_route", "working", "done"),
+  mechanic_unavailable: hasStatus("en_route", "working"),
   change_request: (job) => job.hasPendingChangeRequest,
   payment_reminder: hasStatus("done"),
   payment_failed: hasStatus("done"),
@@ -61,5 +63,9 @@ export function isNotificationStale({
   }
 
   const isCurrent = JOB_RULES[type];
-  return job !== null && isCurrent !== undefined && !isCurrent(job, isRecipientOnDuty);
+  return (
+    job !== null &&
+    isCurrent !== undefined &&
+    !isCurrent(job, isRecipientOnDuty)
+  );
 }

@@ -1,9 +1,15 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery, type PlaceholderFactory } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { isJobPosted, jobPosition } from "../../services/jobs/job-conditions.ts";
+import {
+  isJobPosted,
+  jobPosition,
+} from "../../services/jobs/job-conditions.ts";
 import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
 
 type RoundParameters = { jobId: string; alertRound: number; now: Date };
@@ -13,18 +19,22 @@ const alertableMechanicIds = sql`array(
   where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)}
 )`;
 
-const currentRoundQuery = definePreparedQuery((db, placeholder: PlaceholderFactory<RoundParameters>) =>
-  db
-    .select({ job: jobs, mechanicIds: sql<string[]>`to_json(${alertableMechanicIds})` })
-    .from(jobs)
-    .where(
-      and(
-        eq(jobs.id, placeholder("jobId")),
-        eq(jobs.alertRound, placeholder("alertRound")),
-        isJobPosted(placeholder("now")),
-      ),
-    )
-    .prepare("find_current_alert_round"),
+const currentRoundQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<RoundParameters>) =>
+    db
+      .select({
+        job: jobs,
+        mechanicIds: sql<string[]>`to_json(${alertableMechanicIds})`,
+      })
+      .from(jobs)
+      .where(
+        and(
+          eq(jobs.id, placeholder("jobId")),
+          eq(jobs.alertRound, placeholder("alertRound")),
+          isJobPosted(placeholder("now")),
+        ),
+      )
+      .prepare("find_current_alert_round"),
 );
 
 /** The job and the mechanics to alert. Undefined once the job is no longer posted, or a later round has started. */

@@ -9,8 +9,15 @@ import { lockJob } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 
 /** Returns false if the mechanic had already opened the job. */
-async function addJobViewer(db: Database, jobId: string, mechanicId: string): Promise<boolean> {
-  const { rowCount } = await db.insert(jobViewers).values({ jobId, mechanicId }).onConflictDoNothing();
+async function addJobViewer(
+  db: Database,
+  jobId: string,
+  mechanicId: string,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .insert(jobViewers)
+    .values({ jobId, mechanicId })
+    .onConflictDoNothing();
   return rowCount === 1;
 }
 

@@ -13,7 +13,11 @@ export async function sendJobAlerts(
   { jobId, alertRound }: TaskPayloads["send_job_alerts"],
   { attemptNumber }: TaskAttempt,
 ): Promise<void> {
-  const round = await findCurrentRound(context.db, { jobId, alertRound, now: context.clock.now() });
+  const round = await findCurrentRound(context.db, {
+    jobId,
+    alertRound,
+    now: context.clock.now(),
+  });
   if (!round) {
     // An earlier attempt can have stored alerts and failed before it counted them.
     if (attemptNumber > 1) {
@@ -26,6 +30,8 @@ export async function sendJobAlerts(
   const content = createAlertContent(round.job);
   context.emitter.emitToUsers(round.mechanicIds, "notification:new", content);
 
-  await runInTransaction(context, (transaction) => storeNotifications(transaction, round.mechanicIds, content));
+  await runInTransaction(context, (transaction) =>
+    storeNotifications(transaction, round.mechanicIds, content),
+  );
   await updateAlertedCount(context, jobId);
 }

@@ -11,7 +11,11 @@ import type { TaskPayloads } from "../../queue/task-payloads.ts";
 import { isAvailableToMechanic } from "../../services/jobs/job-conditions.ts";
 import { storeNotifications } from "../../services/notifications/store-notifications.ts";
 
-function listMissedJobs(db: Database, mechanicId: string, now: Date): Promise<JobRow[]> {
+function listMissedJobs(
+  db: Database,
+  mechanicId: string,
+  now: Date,
+): Promise<JobRow[]> {
   const currentRoundAlerts = db
     .select()
     .from(notifications)
@@ -28,19 +32,31 @@ function listMissedJobs(db: Database, mechanicId: string, now: Date): Promise<Jo
     .select(getTableColumns(jobs))
     .from(mechanicProfiles)
     .innerJoin(jobs, isAvailableToMechanic)
-    .where(and(eq(mechanicProfiles.userId, mechanicId), mechanicProfiles.onDuty, notExists(currentRoundAlerts)))
+    .where(
+      and(
+        eq(mechanicProfiles.userId, mechanicId),
+        mechanicProfiles.onDuty,
+        notExists(currentRoundAlerts),
+      ),
+    )
     .orderBy(jobs.createdAt)
     .execute({ now });
 }
 
-async function sendMissedAlert(context: ServerContext, mechanicId: string, job: JobRow): Promise<void> {
+async function sendMissedAlert(
+  context: ServerContext,
+  mechanicId: string,
+  job: JobRow,
+): Promise<void> {
   const content = createAlertContent(job);
   context.emitter.emitToUsers([mechanicId], "notification:new", content);
 
   // A retry skips a stored alert, so the task that counts it is committed with it.
   await runInTransaction(context, async (transaction) => {
     await storeNotifications(transaction, [mechanicId], content);
-    await enqueueTasks(transaction.db, "update_alerted_count", [{ jobId: job.id }]);
+    await enqueueTasks(transaction.db, "update_alerted_count", [
+      { jobId: job.id },
+    ]);
   });
 }
 
@@ -49,7 +65,11 @@ export async function sendMissedAlerts(
   context: ServerContext,
   { mechanicId }: TaskPayloads["send_missed_alerts"],
 ): Promise<void> {
-  const missedJobs = await listMissedJobs(context.db, mechanicId, context.clock.now());
+  const missedJobs = await listMissedJobs(
+    context.db,
+    mechanicId,
+    context.clock.now(),
+  );
 
   for (const job of missedJobs) {
     await sendMissedAlert(context, mechanicId, job);

@@ -17,13 +17,22 @@ function isMessageNotification(jobId: string): SQL | undefined {
 export async function notifyRecipients(
   transaction: Transaction,
   participantIds: string[],
-  { job, sender, message }: { job: JobRow; sender: UserRow; message: MessageRow },
+  {
+    job,
+    sender,
+    message,
+  }: { job: JobRow; sender: UserRow; message: MessageRow },
 ): Promise<void> {
   const recipientIds = participantIds.filter((userId) => userId !== sender.id);
 
   await transaction.db
     .delete(notifications)
-    .where(and(isMessageNotification(job.id), inArray(notifications.userId, recipientIds)));
+    .where(
+      and(
+        isMessageNotification(job.id),
+        inArray(notifications.userId, recipientIds),
+      ),
+    );
   await notifyUsers(transaction, recipientIds, {
     type: "message",
     jobId: job.id,
@@ -38,5 +47,9 @@ export function markMessageNotificationRead(
   readerId: string,
   jobId: string,
 ): Promise<void> {
-  return markNotificationsRead(transaction, readerId, isMessageNotification(jobId));
+  return markNotificationsRead(
+    transaction,
+    readerId,
+    isMessageNotification(jobId),
+  );
 }

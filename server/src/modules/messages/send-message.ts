@@ -87,8 +87,12 @@ export async function sendMessage(
     await markOwnMessageRead(db, message);
 
     const participantIds = await listParticipantIds(db, job.id);
- transaction.emitAfterCommit(participantIds, "message:new", message);
- await notifyRecipients(transaction, participantIds, { job, sender, message });
+    transaction.emitAfterCommit(participantIds, "message:new", message);
+    await notifyRecipients(transaction, participantIds, {
+      job,
+      sender,
+      message,
+    });
     return message;
   });
 }

@@ -1,7 +1,10 @@
 import { and, inArray } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
-import { notifications, type NotificationRow } from "../../db/schema/notifications.ts";
+import {
+  notifications,
+  type NotificationRow,
+} from "../../db/schema/notifications.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
@@ -11,7 +14,10 @@ import { PUSH_TIMEOUT_MS } from "./send-push.ts";
 const EMAIL_DELAY_MS = 2 * PUSH_TIMEOUT_MS;
 
 /** Each email is sent after `EMAIL_DELAY_MS`, however slow push is, unless a device accepts its push first. */
-export async function deferEmails(db: Database, notificationIds: string[]): Promise<void> {
+export async function deferEmails(
+  db: Database,
+  notificationIds: string[],
+): Promise<void> {
   if (notificationIds.length === 0) {
     return;
   }
@@ -20,7 +26,9 @@ export async function deferEmails(db: Database, notificationIds: string[]): Prom
     .update(notifications)
     .set({ isEmailDeferred: true })
     .where(inArray(notifications.id, notificationIds));
-  await enqueueTasks(db, "release_deferred_emails", [{ notificationIds }], { delayMs: EMAIL_DELAY_MS });
+  await enqueueTasks(db, "release_deferred_emails", [{ notificationIds }], {
+    delayMs: EMAIL_DELAY_MS,
+  });
 }
 
 /** Returns each row to the first caller only, so a notification becomes at most one email. */
@@ -31,7 +39,12 @@ export function clearDeferredEmails(
   return db
     .update(notifications)
     .set({ isEmailDeferred: false })
-    .where(and(inArray(notifications.id, notificationIds), notifications.isEmailDeferred))
+    .where(
+      and(
+        inArray(notifications.id, notificationIds),
+        notifications.isEmailDeferred,
+      ),
+    )
     .returning({ id: notifications.id, type: notifications.type });
 }
 
@@ -40,7 +53,10 @@ export function releaseDeferredEmails(
   { notificationIds }: TaskPayloads["release_deferred_emails"],
 ): Promise<void> {
   return runInTransaction(context, async ({ db }) => {
-    const unpushedNotifications = await clearDeferredEmails(db, notificationIds);
+    const unpushedNotifications = await clearDeferredEmails(
+      db,
+      notificationIds,
+    );
     await enqueueEmails(db, unpushedNotifications);
   });
 }

@@ -19,7 +19,10 @@ function getNotificationIds(deliveries: Delivery[]): string[] {
   return deliveries.map(({ notification }) => notification.id);
 }
 
-async function enqueuePushes(db: Database, notificationIds: string[]): Promise<void> {
+async function enqueuePushes(
+  db: Database,
+  notificationIds: string[],
+): Promise<void> {
   if (notificationIds.length > 0) {
     await enqueueTasks(db, "push_notifications", [{ notificationIds }]);
   }
@@ -32,11 +35,16 @@ export async function deliverNotifications(
 ): Promise<void> {
   const deliveries = await findDeliveries(context, notificationIds);
   const pushDeliveries = deliveries.filter(canPush);
-  const emailDeliveries = deliveries.filter((delivery) => !canPush(delivery) && canEmail(delivery));
+  const emailDeliveries = deliveries.filter(
+    (delivery) => !canPush(delivery) && canEmail(delivery),
+  );
 
   await runInTransaction(context, async ({ db }) => {
     await enqueuePushes(db, getNotificationIds(pushDeliveries));
     await deferEmails(db, getNotificationIds(pushDeliveries.filter(canEmail)));
-    await enqueueEmails(db, emailDeliveries.map(({ notification }) => notification));
+    await enqueueEmails(
+      db,
+      emailDeliveries.map(({ notification }) => notification),
+    );
   });
 }

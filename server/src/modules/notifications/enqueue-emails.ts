@@ -9,7 +9,11 @@ const ALERT_EMAIL_PRIORITY = 10;
 
 type EmailedNotification = Pick<NotificationRow, "id" | "type">;
 
-function enqueueWithPriority(db: Database, rows: EmailedNotification[], priority: number): Promise<void> {
+function enqueueWithPriority(
+  db: Database,
+  rows: EmailedNotification[],
+  priority: number,
+): Promise<void> {
   return enqueueTasks(
     db,
     "send_notification_email",
@@ -18,7 +22,10 @@ function enqueueWithPriority(db: Database, rows: EmailedNotification[], priority
   );
 }
 
-export async function enqueueEmails(db: Database, rows: EmailedNotification[]): Promise<void> {
+export async function enqueueEmails(
+  db: Database,
+  rows: EmailedNotification[],
+): Promise<void> {
   const alerts = rows.filter((row) => row.type === "job_alert");
   const updates = rows.filter((row) => row.type !== "job_alert");
 

@@ -5,7 +5,10 @@ import type { Database } from "../../db/database.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { notifications, type NotificationRow } from "../../db/schema/notifications.ts";
+import {
+  notifications,
+  type NotificationRow,
+} from "../../db/schema/notifications.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
@@ -33,7 +36,12 @@ function selectNotificationStates(db: Database, notificationIds: string[]) {
   const pendingChangeRequests = db
     .select()
     .from(changeRequests)
-    .where(and(eq(changeRequests.jobId, jobs.id), eq(changeRequests.status, "pending")));
+    .where(
+      and(
+        eq(changeRequests.jobId, jobs.id),
+        eq(changeRequests.status, "pending"),
+      ),
+    );
 
   return db
     .select({
@@ -49,7 +57,9 @@ function selectNotificationStates(db: Database, notificationIds: string[]) {
     .innerJoin(users, eq(users.id, notifications.userId))
     .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, users.id))
     .leftJoin(jobs, eq(jobs.id, notifications.jobId))
-    .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient));
+    .where(
+      and(inArray(notifications.id, notificationIds), isVisibleToRecipient),
+    );
 }
 
 /** Omits a notification that was deleted, is stale, or that its recipient can no longer see. */
@@ -61,13 +71,24 @@ export async function findCurrentNotifications(
   const now = clock.now();
 
   return rows.filter(
-    ({ notification, onDuty, job, isSuperseded, hasOfferedQuote, hasPendingChangeRequest }) =>
+    ({
+      notification,
+      onDuty,
+      job,
+      isSuperseded,
+      hasOfferedQuote,
+      hasPendingChangeRequest,
+    }) =>
       !isNotificationStale({
         type: notification.type,
         isRead: notification.readAt !== null,
         isSuperseded,
         isRecipientOnDuty: onDuty === true,
-        job: job && { status: getEffectiveStatus(job, now), hasOfferedQuote, hasPendingChangeRequest },
+        job: job && {
+          status: getEffectiveStatus(job, now),
+          hasOfferedQuote,
+          hasPendingChangeRequest,
+        },
       }),
   );
 }

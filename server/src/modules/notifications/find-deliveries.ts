@@ -2,7 +2,10 @@ import { and, gt, inArray } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import { sessions } from "../../db/schema/auth.ts";
 import type { NotificationRow } from "../../db/schema/notifications.ts";
-import { getFallbackAddress, isTypeEnabled } from "../../domain/notifications/notification-types.ts";
+import {
+  getFallbackAddress,
+  isTypeEnabled,
+} from "../../domain/notifications/notification-types.ts";
 import { findCurrentNotifications } from "./find-current-notifications.ts";
 
 interface PushTarget {
@@ -29,9 +32,18 @@ async function findPushTargetsByUser(
   }
 
   const rows = await db
-    .select({ userId: sessions.userId, sessionId: sessions.id, pushToken: sessions.pushToken })
+    .select({
+      userId: sessions.userId,
+      sessionId: sessions.id,
+      pushToken: sessions.pushToken,
+    })
     .from(sessions)
-    .where(and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, clock.now())));
+    .where(
+      and(
+        inArray(sessions.userId, userIds),
+        gt(sessions.expiresAt, clock.now()),
+      ),
+    );
 
   for (const { userId, sessionId, pushToken } of rows) {
     if (pushToken !== null) {
@@ -48,10 +60,15 @@ export async function findDeliveries(
   notificationIds: string[],
 ): Promise<Delivery[]> {
   const rows = await findCurrentNotifications(context, notificationIds);
-  const targetsByUser = await findPushTargetsByUser(context, rows.map(({ recipient }) => recipient.id));
+  const targetsByUser = await findPushTargetsByUser(
+    context,
+    rows.map(({ recipient }) => recipient.id),
+  );
 
   return rows
-    .filter(({ notification, recipient }) => isTypeEnabled(notification.type, recipient))
+    .filter(({ notification, recipient }) =>
+      isTypeEnabled(notification.type, recipient),
+    )
     .map(({ notification, recipient }) => ({
       notification,
       pushTargets: targetsByUser.get(recipient.id) ?? [],

@@ -8,10 +8,17 @@ import { createNotFoundError } from "../../errors.ts";
 import { isVisibleToRecipient } from "../../services/notifications/is-visible-to-recipient.ts";
 import { markNotificationsRead } from "../../services/notifications/mark-notifications-read.ts";
 
-async function assertOwnNotification(db: Database, reader: Actor, notificationId: string): Promise<void> {
+async function assertOwnNotification(
+  db: Database,
+  reader: Actor,
+  notificationId: string,
+): Promise<void> {
   const rowCount = await db.$count(
     notifications,
-    and(eq(notifications.id, notificationId), eq(notifications.userId, reader.id)),
+    and(
+      eq(notifications.id, notificationId),
+      eq(notifications.userId, reader.id),
+    ),
   );
   if (rowCount === 0) {
     throw createNotFoundError("Notification");
@@ -25,7 +32,11 @@ export function markNotificationRead(
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await assertOwnNotification(transaction.db, reader, notificationId);
-    await markNotificationsRead(transaction, reader.id, eq(notifications.id, notificationId));
+    await markNotificationsRead(
+      transaction,
+      reader.id,
+      eq(notifications.id, notificationId),
+    );
   });
 }
 
@@ -35,7 +46,11 @@ export function markInboxRead(
   reader: Actor,
   notificationIds?: string[],
 ): Promise<void> {
-  const condition = notificationIds ? inArray(notifications.id, notificationIds) : isVisibleToRecipient;
+  const condition = notificationIds
+    ? inArray(notifications.id, notificationIds)
+    : isVisibleToRecipient;
 
-  return runInTransaction(context, (transaction) => markNotificationsRead(transaction, reader.id, condition));
+  return runInTransaction(context, (transaction) =>
+    markNotificationsRead(transaction, reader.id, condition),
+  );
 }

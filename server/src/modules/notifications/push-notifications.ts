@@ -14,7 +14,10 @@ interface PushResult {
   isAccepted: boolean;
 }
 
-function pushToDevices(context: ServerContext, { notification, pushTargets }: Delivery): Promise<PushResult>[] {
+function pushToDevices(
+  context: ServerContext,
+  { notification, pushTargets }: Delivery,
+): Promise<PushResult>[] {
   return pushTargets.map(async ({ sessionId, pushToken }) => {
     const push = { notificationId: notification.id, sessionId };
     try {
@@ -33,13 +36,19 @@ export async function pushNotifications(
   { notificationIds }: TaskPayloads["push_notifications"],
 ): Promise<void> {
   const deliveries = await findDeliveries(context, notificationIds);
-  const results = await Promise.all(deliveries.flatMap((delivery) => pushToDevices(context, delivery)));
+  const results = await Promise.all(
+    deliveries.flatMap((delivery) => pushToDevices(context, delivery)),
+  );
 
-  const pushedIds = results.filter((result) => result.isAccepted).map((result) => result.notificationId);
+  const pushedIds = results
+    .filter((result) => result.isAccepted)
+    .map((result) => result.notificationId);
   await clearDeferredEmails(context.db, pushedIds);
 
   const failedPushes = results
     .filter((result) => !result.isAccepted)
     .map(({ notificationId, sessionId }) => ({ notificationId, sessionId }));
-  await enqueueTasks(context.db, "retry_push", failedPushes, { priority: RETRY_PRIORITY });
+  await enqueueTasks(context.db, "retry_push", failedPushes, {
+    priority: RETRY_PRIORITY,
+  });
 }

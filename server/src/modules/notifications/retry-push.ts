@@ -1,7 +1,10 @@
 import type { ServerContext } from "../../context.ts";
 import type { TaskAttempt } from "../../queue/define-task.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
-import { clearDeferredEmails, releaseDeferredEmails } from "./deferred-emails.ts";
+import {
+  clearDeferredEmails,
+  releaseDeferredEmails,
+} from "./deferred-emails.ts";
 import { findDeliveries } from "./find-deliveries.ts";
 import { sendPush } from "./send-push.ts";
 
@@ -19,7 +22,9 @@ export async function retryPush(
     return;
   }
 
-  const target = delivery.pushTargets.find((pushTarget) => pushTarget.sessionId === sessionId);
+  const target = delivery.pushTargets.find(
+    (pushTarget) => pushTarget.sessionId === sessionId,
+  );
   if (!target || attemptNumber > PUSH_RETRY_COUNT) {
     context.logger.warn({ notificationId, sessionId }, "push dropped");
     return releaseDeferredEmails(context, { notificationIds });

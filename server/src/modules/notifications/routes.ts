@@ -2,9 +2,16 @@ import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
 import { getUnreadCounts } from "../../views/notifications/get-unread-counts.ts";
 import { listNotifications } from "../../views/notifications/list-notifications.ts";
-import { notificationPageSchema, unreadCountsSchema } from "../../views/notifications/schemas.ts";
+import {
+  notificationPageSchema,
+  unreadCountsSchema,
+} from "../../views/notifications/schemas.ts";
 import { markInboxRead, markNotificationRead } from "./mark-inbox-read.ts";
-import { markInboxReadSchema, notificationListQuerySchema, pushTokenSchema } from "./schemas.ts";
+import {
+  markInboxReadSchema,
+  notificationListQuerySchema,
+  pushTokenSchema,
+} from "./schemas.ts";
 import { setPushToken } from "./set-push-token.ts";
 
 export const notificationRoutes = [
@@ -38,7 +45,8 @@ export const notificationRoutes = [
     path: "/notifications/read",
     roles: "any",
     request: { body: markInboxReadSchema },
-    handle: ({ context, user, body }) => markInboxRead(context, user, body.notificationIds),
+    handle: ({ context, user, body }) =>
+      markInboxRead(context, user, body.notificationIds),
   }),
 
   defineRoute({

@@ -4,12 +4,18 @@ import type { Database } from "../../db/database.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 import { users } from "../../db/schema/users.ts";
-import { createNotificationEmail, type EmailSource } from "../../domain/notifications/notification-email.ts";
+import {
+  createNotificationEmail,
+  type EmailSource,
+} from "../../domain/notifications/notification-email.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
 import type { TaskPayloads } from "../../queue/task-payloads.ts";
 import { findDeliveries } from "./find-deliveries.ts";
 
-async function findEmailSource(db: Database, notificationId: string): Promise<EmailSource | undefined> {
+async function findEmailSource(
+  db: Database,
+  notificationId: string,
+): Promise<EmailSource | undefined> {
   const [source] = await db
     .select({ notification: notifications, job: jobs, sourceRole: users.role })
     .from(notifications)

@@ -14,7 +14,11 @@ export async function sendPush(
   }
 
   await awaitWithTimeout(
-    pushSender.send(pushToken, title, body, { notificationId: id, type, jobId }),
+    pushSender.send(pushToken, title, body, {
+      notificationId: id,
+      type,
+      jobId,
+    }),
     PUSH_TIMEOUT_MS,
     `push of notification ${id}`,
   );

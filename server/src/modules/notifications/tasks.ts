@@ -10,5 +10,7 @@ export const notificationTasks = [
   defineTask("release_deferred_emails", releaseDeferredEmails),
   defineTask("push_notifications", pushNotifications, { lane: "push" }),
   defineTask("retry_push", retryPush, { lane: "push" }),
-  defineTask("send_notification_email", sendNotificationEmail, { lane: "email" }),
+  defineTask("send_notification_email", sendNotificationEmail, {
+    lane: "email",
+  }),
 ];

@@ -51,9 +51,12 @@ export async function sendReceipt(
     getPriceRates(job, account),
     payment,
   );
-  await mailer.sendEmail({
-    to: operator.email,
-    subject: `Your Rampside receipt: ${jobLabel}`,
-    text: formatReceipt({ jobLabel, rows, payment, airport }),
-  }, QUEUED_EMAIL_TIMEOUT_MS);
+  await mailer.sendEmail(
+    {
+      to: operator.email,
+      subject: `Your Rampside receipt: ${jobLabel}`,
+      text: formatReceipt({ jobLabel, rows, payment, airport }),
+    },
+    QUEUED_EMAIL_TIMEOUT_MS,
+  );
 }

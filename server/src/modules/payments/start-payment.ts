@@ -7,6 +7,7 @@ import {
   type RequestKey,
 } from "../../db/idempotency.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
+import { notifications } from "../../db/schema/notifications.ts";
 import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
@@ -24,6 +25,7 @@ import { lockOperatorAccount } from "../../services/accounts/operator-account.ts
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
+import { markNotificationsRead } from "../../services/notifications/mark-notifications-read.ts";
 import {
   getPayment,
   isPaymentPending,
@@ -87,6 +89,22 @@ async function insertPendingPayment(
   return getFirstRow(rows);
 }
 
+/** The app shows a failure on its job until it is read, which would contradict the new attempt. */
+function dismissPaymentFailures(
+  transaction: Transaction,
+  payer: Actor,
+  jobId: string,
+): Promise<void> {
+  return markNotificationsRead(
+    transaction,
+    payer.id,
+    and(
+      eq(notifications.jobId, jobId),
+      eq(notifications.type, "payment_failed"),
+    ),
+  );
+}
+
 /** Inserts a pending payment with frozen amounts. A repeated request returns its first payment. */
 export async function startPayment(
   transaction: Transaction,
@@ -128,6 +146,7 @@ export async function startPayment(
     ...cardSummary,
   });
   await updateJob(transaction, job);
+  await dismissPaymentFailures(transaction, actor, jobId);
   await recordJobEvent(transaction, jobId, {
     type: "payment_started",
     actorId: actor.id,

@@ -8,5 +8,7 @@ export function enqueueAlertRound(
   db: Database,
   { id, alertRound }: Pick<JobRow, "id" | "alertRound">,
 ): Promise<void> {
-  return enqueueTasks(db, "send_job_alerts", [{ jobId: id, alertRound }], { priority: ALERT_TASK_PRIORITY });
+  return enqueueTasks(db, "send_job_alerts", [{ jobId: id, alertRound }], {
+    priority: ALERT_TASK_PRIORITY,
+  });
 }

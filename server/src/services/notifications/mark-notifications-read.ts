@@ -11,7 +11,13 @@ export async function markNotificationsRead(
   const { rowCount } = await db
     .update(notifications)
     .set({ readAt: now })
-    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), condition));
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isNull(notifications.readAt),
+        condition,
+      ),
+    );
 
   if (rowCount !== 0) {
     emitAfterCommit([userId], "inbox:changed", {});

@@ -11,6 +11,9 @@ export async function notifyUsers(
   const rows = await storeNotifications(transaction, userIds, content);
 
   for (const { id, userId } of rows) {
-    transaction.emitAfterCommit([userId], "notification:new", { id, ...content });
+    transaction.emitAfterCommit([userId], "notification:new", {
+      id,
+      ...content,
+    });
   }
 }

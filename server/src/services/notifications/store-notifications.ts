@@ -67,8 +67,14 @@ export async function storeNotifications(
 
   const rows = await insertNotifications(db, userIds, content, now);
   if (rows.length > 0) {
-    await enqueueTasks(db, "deliver_notifications", [{ notificationIds: rows.map((row) => row.id) }]);
-    emitAfterCommit(rows.map((row) => row.userId), "inbox:changed", {});
+    await enqueueTasks(db, "deliver_notifications", [
+      { notificationIds: rows.map((row) => row.id) },
+    ]);
+    emitAfterCommit(
+      rows.map((row) => row.userId),
+      "inbox:changed",
+      {},
+    );
   }
 
   return rows;

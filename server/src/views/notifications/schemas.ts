@@ -9,7 +9,12 @@ const notificationTypeSchema = z
 
 export const notificationEventSchema = z
   .object({
-    id: z.string().optional().describe("Absent from a job alert, which is emitted before it is stored"),
+    id: z
+      .string()
+      .optional()
+      .describe(
+        "Absent from a job alert, which is emitted before it is stored",
+      ),
     type: notificationTypeSchema,
     jobId: z.string().nullable(),
     title: z.string(),
@@ -30,7 +35,12 @@ export const notificationEventSchema = z
 const inboxNotificationSchema = z
   .object({
     id: z.string(),
-    ...notificationEventSchema.pick({ type: true, jobId: true, title: true, body: true }).shape,
+    ...notificationEventSchema.pick({
+      type: true,
+      jobId: true,
+      title: true,
+      body: true,
+    }).shape,
     createdAt: z.date(),
     readAt: z.date().nullable(),
   })
@@ -57,5 +67,6 @@ export type UnreadCounts = z.output<typeof unreadCountsSchema>;
 
 export const inboxChangedEventSchema = z.object({}).meta({
   id: "InboxChangedEvent",
-  description: "Payload of inbox:changed, which follows each stored or read notification",
+  description:
+    "Payload of inbox:changed, which follows each stored or read notification",
 });

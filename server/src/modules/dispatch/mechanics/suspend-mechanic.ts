@@ -36,7 +36,7 @@ async function applySuspensionToJob(
   if (effect === "sent_to_board") {
     await deleteJobLocation(transaction.db, job.id);
     await notifyOperator(transaction, {
-      type: "job_status",
+      type: "mechanic_unavailable",
       jobId: job.id,
       title: `Mechanic unavailable: ${formatJobLabel(job)}`,
       body: "Your mechanic cannot continue on Rampside. Dispatch is looking into this job.",
