@@ -33,6 +33,8 @@ test("a text field's error is clear of the footer", async ({
   openApp,
 }) => {
   const page = await openWorkingJob(server, openApp);
+  // At this height the footer crosses the field, which the browser does not scroll for.
+  await page.setViewportSize({ width: 320, height: 450 });
 
   await tapButton(page, "Done");
 

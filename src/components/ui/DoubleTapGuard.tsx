@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { useDoubleTapStore, useGuardedPress } from "./double-tap-guard";
 
-export const DOUBLE_TAP_TIMEOUT_MS = 650;
+const DOUBLE_TAP_TIMEOUT_MS = 650;
 
 /** Wider than the drift between two taps, and short of the center of an adjacent control. */
 const GUARDED_RADIUS = 32;
