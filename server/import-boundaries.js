@@ -27,13 +27,14 @@ const DOMAIN_ORDER = [
   "mechanics",
   "messages",
   "notifications",
-  "payments",
   "photos",
   "pricing",
+  "reviews",
   "users",
   "weather",
   "change-requests",
   "jobs",
+  "payments",
   "payouts",
   "quotes",
 ];
@@ -62,11 +63,9 @@ const SERVICE_ORDER = [
 
 const VIEW_ORDER = [
   "airports",
-  "audit",
   "incident-reports",
   "locations",
   "messages",
-  "payouts",
   "photos",
   "pricing",
   "weather",
@@ -79,8 +78,10 @@ const VIEW_ORDER = [
   "payments",
   "quotes",
   "users",
-  "dispatch",
+  "audit",
   "job-summaries",
+  "payouts",
+  "dispatch",
 ];
 
 const ENTRY_POINTS = [

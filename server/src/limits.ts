@@ -16,6 +16,8 @@ export const LIMITS = {
   rateCents: { min: 1_00, max: 1_000_00 },
   calloutCents: { min: 0, max: 10_000_00 },
   partsCents: { min: 0, max: 250_000_00 },
+  /** The labour and call-out from which a job counts toward a level. */
+  minLevelJobCents: 100_00,
   maxPartsLineCount: 20,
   maxArrivalDays: 30,
   maxChangeRequestsPerJob: 20,

@@ -35,7 +35,7 @@ export interface PaymentProcessor {
   chargeCard(
     charge: ProcessorOperation & { card: Card },
   ): Promise<ProcessorResult>;
-  /** `orderId` is that of the charge. A charge is refunded at most once. */
+  /** `orderId` is that of the charge. A charge can be refunded in several parts, up to its amount. */
   refundCharge(
     refund: ProcessorOperation & { orderId: string },
   ): Promise<ProcessorResult>;

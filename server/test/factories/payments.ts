@@ -59,3 +59,17 @@ export function submitRefund(user, job, reason = "The fault came back.") {
 export async function refundJob(job) {
   return getSuccessBody(submitRefund(await createDispatcher(), job));
 }
+
+export async function submitPartialRefund(job, amountCents, values) {
+  const dispatcher = await createDispatcher();
+  return dispatcher.client.post(`/dispatch/jobs/${job.id}/refund`).send({
+    reason: "One hour was billed twice.",
+    clientId: randomUUID(),
+    amountCents,
+    ...values,
+  });
+}
+
+export function refundPart(job, amountCents, values) {
+  return getSuccessBody(submitPartialRefund(job, amountCents, values));
+}

@@ -38,9 +38,9 @@ export async function createScheduledPayout(accountValues) {
   });
 }
 
-/** `createScheduledPayout` with the clock moved to the payout date. */
+/** `createScheduledPayout` with the clock moved to the start of the payout date in Denver. */
 export async function createDuePayout(accountValues) {
   const paidJob = await createScheduledPayout(accountValues);
-  clock.setTime(new Date("2027-01-08T00:00:00Z"));
+  clock.setTime(new Date("2027-01-08T00:00:00-07:00"));
   return paidJob;
 }

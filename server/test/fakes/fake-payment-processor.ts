@@ -16,6 +16,8 @@ export interface LedgerEntry {
   type: "charge" | "refund" | "payout" | "void";
   amountCents: number;
   result: ProcessorResult;
+  /** The charge that a refund is of. */
+  orderId?: string;
 }
 
 export interface FakePaymentProcessor extends PaymentProcessor {
@@ -27,7 +29,6 @@ export interface FakePaymentProcessor extends PaymentProcessor {
 export function createFakePaymentProcessor(): FakePaymentProcessor {
   const ledger = new Map<string, LedgerEntry>();
   const closedAccountIds = new Set<string>();
-  const refundedOrderIds = new Set<string>();
 
   /** The first entry for a key is final. */
   function recordEntry(
@@ -41,16 +42,36 @@ export function createFakePaymentProcessor(): FakePaymentProcessor {
 
   function recordOperation(
     type: LedgerEntry["type"],
-    { idempotencyKey, amountCents }: ProcessorOperation,
+    {
+      idempotencyKey,
+      amountCents,
+      orderId,
+    }: ProcessorOperation & { orderId?: string },
     isDeclined: boolean,
   ): ProcessorResult {
     return recordEntry(idempotencyKey, {
       type,
       amountCents,
+      orderId,
       result: isDeclined
         ? { outcome: "declined" }
         : { outcome: "succeeded", orderId: `${type}_${randomUUID()}` },
     });
+  }
+
+  /** A charge that is not in the ledger, as after a restart of the dev server, has no limit. */
+  function getRefundableCents(orderId: string): number {
+    let chargedCents = Infinity;
+    let refundedCents = 0;
+
+    for (const { result, ...entry } of ledger.values()) {
+      if (result.outcome === "succeeded" && result.orderId === orderId) {
+        chargedCents = entry.amountCents;
+      } else if (result.outcome === "succeeded" && entry.orderId === orderId) {
+        refundedCents += entry.amountCents;
+      }
+    }
+    return chargedCents - refundedCents;
   }
 
   return {
@@ -65,16 +86,11 @@ export function createFakePaymentProcessor(): FakePaymentProcessor {
     },
 
     async refundCharge(refund) {
-      const result = recordOperation(
+      return recordOperation(
         "refund",
         refund,
-        refundedOrderIds.has(refund.orderId),
+        refund.amountCents > getRefundableCents(refund.orderId),
       );
-      if (result.outcome === "succeeded") {
-        refundedOrderIds.add(refund.orderId);
-      }
-
-      return result;
     },
 
     async createPayoutAccount({ accountNumber }) {

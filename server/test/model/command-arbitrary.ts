@@ -4,6 +4,7 @@ import { context, paymentProcessor } from "../support/test-server.ts";
 import { dispatchCommands } from "./commands/dispatch.ts";
 import { hiringCommands } from "./commands/hiring.ts";
 import { moneyCommands } from "./commands/money.ts";
+import { refundCommands } from "./commands/refunds.ts";
 import { workCommands } from "./commands/work.ts";
 import { pickItem } from "./model.ts";
 
@@ -16,6 +17,7 @@ const COMMAND_DEFINITIONS = {
   ...hiringCommands,
   ...workCommands,
   ...moneyCommands,
+  ...refundCommands,
   ...dispatchCommands,
 };
 

@@ -28,9 +28,20 @@ const REQUIRED_STATES = [
   ...["held", "scheduled", "sending", "sent", "reversed"].map(
     (state) => `earnings:${state}`,
   ),
+  "refunds:partial",
+  "refunds:borne_by_platform",
   "payouts:failed",
   "mechanic_profiles:suspended",
 ];
+
+function listRefundStates(job) {
+  return [
+    job.refundedCents > 0 &&
+      job.lastPayment.status === "captured" &&
+      "refunds:partial",
+    job.deductedCents < job.refundShareCents && "refunds:borne_by_platform",
+  ].filter(Boolean);
+}
 
 async function runSequence(commands) {
   await deleteAllData(context.pool);
@@ -58,7 +69,11 @@ it(
       const earningStates = model.jobs.map(
         (job) => `earnings:${job.earningState}`,
       );
-      for (const state of [...earningStates, ...(await listStoredStates())]) {
+      for (const state of [
+        ...earningStates,
+        ...model.jobs.flatMap(listRefundStates),
+        ...(await listStoredStates()),
+      ]) {
         unreachedStates.delete(state);
       }
     });

@@ -8,11 +8,14 @@ const COMMON_TABLES = `
   operations (id, type, amount_cents, is_succeeded, is_pending) as (
     select id, 'charge', total_cents, status in ('captured', 'refunded'), status = 'pending' from payments
     union all
-    select refunds.id, 'refund', total_cents, refunds.status = 'refunded', refunds.status = 'pending'
-    from refunds join payments on payments.id = payment_id
+    select id, 'refund', amount_cents, status = 'refunded', status = 'pending' from refunds
     union all
     select id, 'payout', amount_cents, status = 'sent', status = 'scheduled' and sending_started_at is not null
     from payouts
+  ),
+  refund_totals as (
+    select payment_id as id, sum(amount_cents) as refunded_cents, sum(mechanic_share_cents) as share_cents
+    from refunds where status = 'refunded' group by payment_id
   )`;
 
 /** Each query selects the ids of the rows that violate its invariant. */
@@ -27,8 +30,13 @@ const INVARIANTS = {
   "a job is charged at most once": `
     select job_id from payments join ledger using (id) group by job_id having count(*) > 1`,
 
-  "a payment is refunded at most once": `
-    select payment_id from refunds join ledger using (id) group by payment_id having count(*) > 1`,
+  "the processor refunds at most the total of a payment": `
+    select payments.id from payments join refunds on payment_id = payments.id join ledger on ledger.id = refunds.id
+    group by payments.id having sum("amountCents") > total_cents`,
+
+  "a payment is refunded when all of it is, and its shares then equal its net": `
+    select id from payments left join refund_totals using (id)
+    where (status = 'refunded') <> coalesce(refunded_cents = total_cents and share_cents = mechanic_net_cents, false)`,
 
   "each ledger entry is a succeeded or pending operation of the same amount": `
     select id from ledger left join operations using (id, type)
@@ -37,14 +45,38 @@ const INVARIANTS = {
   "each succeeded operation is in the ledger": `
     select id from operations where is_succeeded and id not in (select id from ledger)`,
 
-  "a payout equals the nets that it carries, and a failed payout carries none": `
-    select payouts.id from payouts left join payments on payout_id = payouts.id
-    group by payouts.id
-    having coalesce(sum(mechanic_net_cents), 0) <> case payouts.status when 'failed' then 0 else amount_cents end`,
+  "a captured payment has a credit of its net, and no other payment has one": `
+    select payments.id from payments left join earning_entries on payment_id = payments.id and refund_id is null
+    where amount_cents is distinct from case when status in ('captured', 'refunded') then mechanic_net_cents end`,
 
-  "a net is held only while its mechanic has no payout account": `
-    select id from payments join mechanic_profiles on user_id = mechanic_id
-    where payments.status = 'captured' and payout_id is null and payout_account_id is not null`,
+  "a debit is the share of a succeeded refund": `
+    select refunds.id from earning_entries join refunds on refunds.id = refund_id
+    where status <> 'refunded' or earning_entries.amount_cents <> -mechanic_share_cents`,
+
+  "unsent earnings bear the share of every refund": `
+    select payments.id from payments join refund_totals using (id)
+    join earning_entries on payment_id = payments.id left join payouts on payouts.id = payout_id
+    where sending_started_at is null
+    group by payments.id, share_cents having sum(earning_entries.amount_cents) <> mechanic_net_cents - share_cents`,
+
+  "the entries of a payment are in one payout": `
+    select payment_id from (select distinct payment_id, payout_id from earning_entries) as pairs
+    group by payment_id having count(*) > 1`,
+
+  "a payout equals the entries that it carries, and a failed payout carries none": `
+    select payouts.id from payouts left join earning_entries on payout_id = payouts.id
+    group by payouts.id
+    having coalesce(sum(earning_entries.amount_cents), 0) <> case status when 'failed' then 0 else payouts.amount_cents end`,
+
+  "funds are held only while their mechanic has no payout account": `
+    select user_id from earning_entries join mechanic_profiles on user_id = mechanic_id
+    where payout_id is null and payout_account_id is not null
+    group by user_id having sum(amount_cents) <> 0`,
+
+  "a level counts the captured payments with $100 of labor and call-out": `
+    select user_id from mechanic_profiles where completed_jobs <> (
+      select count(*) from payments
+      where mechanic_id = user_id and status = 'captured' and labour_cents + callout_cents >= 10000)`,
 };
 
 const VIOLATIONS_QUERY = `with ${COMMON_TABLES} ${Object.entries(INVARIANTS)
@@ -68,16 +100,16 @@ export async function findInvariantViolations() {
   return rows;
 }
 
-/** The net of each captured or refunded payment, with its state: held, scheduled, sending, sent or reversed. */
+/** The sum of each job's earning entries, with its state: held, scheduled, sending, sent or reversed. */
 export async function listEarnings() {
   const { rows } = await context.pool.query(`
-    select job_id as "jobId", mechanic_net_cents as "netCents", case
-        when payout_id is null and payments.status = 'captured' then 'held'
-        when payout_id is null then 'reversed'
-        when payouts.status = 'scheduled' and sending_started_at is not null then 'sending'
-        else payouts.status::text
+    select job_id as "jobId", sum(earning_entries.amount_cents)::integer as "netCents", case
+        when sum(earning_entries.amount_cents) = 0 then 'reversed'
+        when payouts.id is null then 'held'
+        when status = 'scheduled' and sending_started_at is not null then 'sending'
+        else status::text
       end as state
-    from payments left join payouts on payouts.id = payout_id
-    where payments.status in ('captured', 'refunded')`);
+    from earning_entries left join payouts on payouts.id = payout_id
+    group by job_id, payouts.id`);
   return rows;
 }

@@ -40,7 +40,12 @@ export function createModelJob({ id, mode, budgetCents, expiresAt }, operator) {
     quotes: [],
     lastChange: null,
     lastPayment: null,
-    pendingRefundId: null,
+    lastRefund: null,
+    // The totals of the refunds that have succeeded.
+    refundedCents: 0,
+    refundShareCents: 0,
+    // The part of refundShareCents that the mechanic bears.
+    deductedCents: 0,
     earningState: "unpaid",
   };
 }
@@ -59,6 +64,10 @@ export function hasPendingChange(job) {
 
 export function hasPendingPayment(job) {
   return job.lastPayment?.status === "pending";
+}
+
+export function hasPendingRefund(job) {
+  return job.lastRefund?.status === "pending";
 }
 
 export function isActiveMechanic(model, job, mechanic) {
@@ -95,6 +104,17 @@ export function calculateTotalCents(model, job) {
 
 export function calculateNetCents(job) {
   return deductPercent(job, FEE_PERCENT);
+}
+
+export function calculateEarnedCents(job) {
+  return calculateNetCents(job) - job.deductedCents;
+}
+
+/** The mechanic bears every refund share until sending starts, and again after a payout fails. */
+export function deductRefundShares(job) {
+  if (!["sending", "sent"].includes(job.earningState)) {
+    job.deductedCents = job.refundShareCents;
+  }
 }
 
 /** Asserts that the server accepted the request if `isAllowed`, and refused it otherwise. */

@@ -78,6 +78,19 @@ export function describePaymentProcessorContract(
     });
   });
 
+  it("refunds one charge in several parts", async () => {
+    const { orderId } = await createRefund();
+    await processor.refundCharge(
+      createOperation({ orderId, amountCents: 30_000 }),
+    );
+
+    const result = await processor.refundCharge(
+      createOperation({ orderId, amountCents: 50_000 }),
+    );
+
+    expect(result.outcome).toBe("succeeded");
+  });
+
   describe("findOrVoidOperation", () => {
     it("voids an unknown key", async () => {
       expect(await processor.findOrVoidOperation(randomUUID())).toEqual({
@@ -104,13 +117,14 @@ export function describePaymentProcessorContract(
       expect(result).toEqual({ outcome: "declined" });
     });
 
-    it("is returned for a second refund of one charge", async () => {
+    it("is returned for a refund above what is left of its charge", async () => {
       const refund = await createRefund();
       await processor.refundCharge(refund);
 
       const result = await processor.refundCharge({
         ...refund,
         idempotencyKey: randomUUID(),
+        amountCents: 1,
       });
 
       expect(result).toEqual({ outcome: "declined" });

@@ -64,6 +64,17 @@ describe("GET /mechanic/earnings", () => {
     });
   });
 
+  it("pays Thursday evening at the mechanic's base on the next day", async () => {
+    clock.setTime(new Date("2027-01-07T17:01:00-07:00"));
+    const { mechanic } = await createPaidJob();
+
+    await submitPayoutAccount(mechanic);
+
+    expect(await fetchEarnings(mechanic)).toMatchObject({
+      nextPayoutDate: "2027-01-08",
+    });
+  });
+
   it("sums the net of each of the last six weeks", async () => {
     clock.setTime(MONDAY_NOON);
     const mechanic = await createApprovedMechanic();

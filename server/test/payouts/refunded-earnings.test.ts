@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
-import { createPaidJob, refundJob } from "../factories/payments.ts";
+import { fetchJob } from "../factories/jobs.ts";
+import { createPaidJob, refundJob, refundPart } from "../factories/payments.ts";
 import {
   createDuePayout,
   createScheduledPayout,
@@ -57,6 +58,38 @@ describe("a refund before sending starts", () => {
     expect(await fetchPayouts(mechanic)).toEqual([]);
   });
 
+  it("removes only the share of a partial refund from the payout", async () => {
+    const { job, mechanic } = await createScheduledPayout();
+
+    await refundPart(job, 20_000);
+
+    expect(await fetchPayouts(mechanic)).toMatchObject([
+      {
+        amountCents: 51_000,
+        jobs: [{ deductedCents: 17_000, mechanicNetCents: 51_000 }],
+      },
+    ]);
+  });
+
+  it("has its own line in the earnings", async () => {
+    const { job, mechanic } = await createPaidJob();
+
+    await refundJob(job);
+
+    expect((await fetchEarnings(mechanic)).recentRefunds).toMatchObject([
+      { jobId: job.id, mechanicShareCents: 68_000, shareBorneBy: "mechanic" },
+    ]);
+  });
+
+  it("leaves no earnings in the job's summary", async () => {
+    const { job, mechanic } = await createPaidJob();
+    await refundJob(job);
+
+    const response = await mechanic.client.get(`/jobs/${job.id}/summary`);
+
+    expect(response.body.earnings).toMatchObject({ earnedCents: 0 });
+  });
+
   it("notifies the mechanic of the removed amount", async () => {
     const { job, mechanic } = await createScheduledPayout();
 
@@ -69,11 +102,13 @@ describe("a refund before sending starts", () => {
 });
 
 describe("a refund after sending starts", () => {
-  async function refundDuringSending(job) {
+  const closedAccount = { accountNumber: CLOSED_ACCOUNT_NUMBER };
+
+  async function refundDuringSending(job, amountCents) {
     const deliverPayout = await suspendProcessorCall("sendPayout", () =>
       sendDuePayouts(context),
     );
-    await refundJob(job);
+    await refundPart(job, amountCents);
     await deliverPayout();
   }
 
@@ -97,15 +132,44 @@ describe("a refund after sending starts", () => {
     });
   });
 
-  it("leaves the net to be rescheduled if the payout fails", async () => {
-    const { job, mechanic } = await createDuePayout({
-      accountNumber: CLOSED_ACCOUNT_NUMBER,
+  it("is borne by the platform", async () => {
+    const { job, mechanic } = await createDuePayout();
+
+    await refundDuringSending(job, 20_000);
+
+    expect((await fetchJob(mechanic, job)).earnings).toEqual({
+      earnedCents: 68_000,
+      deductedCents: 0,
+      platformBorneCents: 17_000,
     });
+  });
+
+  it("tells the mechanic that the platform bears it", async () => {
+    const { job, mechanic } = await createDuePayout();
 
     await refundDuringSending(job);
 
+    expect(await listNotifications(mechanic, "refund")).toMatchObject([
+      { body: expect.stringContaining("Rampside covers your share") },
+    ]);
+  });
+
+  it("is not paid out again if the payout fails", async () => {
+    const { job, mechanic } = await createDuePayout(closedAccount);
+
+    await refundDuringSending(job);
+
+    expect(await fetchPayouts(mechanic)).toMatchObject([{ status: "failed" }]);
+  });
+
+  it("leaves the rest of the net to be rescheduled if the payout fails", async () => {
+    const { job, mechanic } = await createDuePayout(closedAccount);
+    await refundPart(job, 10_000);
+
+    await refundDuringSending(job, 20_000);
+
     expect(await fetchEarnings(mechanic)).toMatchObject({
-      nextPayoutCents: 68_000,
+      nextPayoutCents: 42_500,
     });
   });
 });

@@ -31,7 +31,7 @@ describe("sendDuePayouts", () => {
 
   it("sends nothing before that date", async () => {
     await createScheduledPayout();
-    clock.setTime(new Date("2027-01-07T23:58:00Z"));
+    clock.setTime(new Date("2027-01-07T23:58:00-07:00"));
 
     await sendDuePayouts(context);
 

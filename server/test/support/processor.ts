@@ -12,6 +12,12 @@ export function listLedgerAmounts(type) {
     .map((entry) => entry.amountCents);
 }
 
+export function hasProcessorSucceeded(idempotencyKey) {
+  return (
+    paymentProcessor.ledger.get(idempotencyKey)?.result.outcome === "succeeded"
+  );
+}
+
 /** The next call rejects without reaching the processor. */
 export function dropNextRequest(methodName) {
   vi.spyOn(paymentProcessor, methodName).mockRejectedValueOnce(

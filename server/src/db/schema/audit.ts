@@ -1,6 +1,7 @@
 import { index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { jobs } from "./jobs.ts";
+import { refunds } from "./payments.ts";
 import { users } from "./users.ts";
 
 export const auditAction = pgEnum("audit_action", [
@@ -30,6 +31,7 @@ export const auditEvents = pgTable(
     action: auditAction().notNull(),
     jobId: uuid().references(() => jobs.id),
     mechanicId: uuid().references(() => users.id),
+    refundId: uuid().references(() => refunds.id),
     reason: text(),
     createdAt: createTimestampColumn().notNull(),
   },

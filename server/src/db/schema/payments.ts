@@ -12,7 +12,6 @@ import {
 import { createTimestampColumn } from "../columns.ts";
 import { operatorAccounts } from "./accounts.ts";
 import { jobs } from "./jobs.ts";
-import { payouts } from "./payouts.ts";
 import { users } from "./users.ts";
 
 export const paymentStatus = pgEnum("payment_status", [
@@ -66,8 +65,6 @@ export const payments = pgTable(
     cardLast4: text().notNull(),
     processorOrderId: text(),
     failureReason: paymentFailureReason(),
-    /** The scheduled or sent payout that carries the net. Without one, a captured net is held and a refunded net is reversed. */
-    payoutId: uuid().references(() => payouts.id),
     createdAt: createTimestampColumn().notNull(),
     capturedAt: createTimestampColumn(),
   },
@@ -80,16 +77,6 @@ export const payments = pgTable(
       .on(table.operatorId)
       .where(sql`${table.status} = 'pending'`),
     index("payments_mechanic_index").on(table.mechanicId, table.capturedAt),
-    index("payments_held_index")
-      .on(table.mechanicId, table.capturedAt)
-      .where(sql`${table.status} = 'captured' and ${table.payoutId} is null`),
-    index("payments_payout_index")
-      .on(table.payoutId)
-      .where(sql`${table.payoutId} is not null`),
-    check(
-      "payments_payout_check",
-      sql`${table.payoutId} is null or ${table.status} in ('captured', 'refunded')`,
-    ),
     check(
       "payments_total_check",
       sql`${table.totalCents} = ${table.mechanicNetCents} + ${table.platformFeeCents} - ${table.discountCents}`,
@@ -97,7 +84,7 @@ export const payments = pgTable(
   ],
 );
 
-/** A refund is always of the payment's total. The dispatcher's reason is in the audit log. */
+/** A refund of part or all of a payment, which is "refunded" once nothing is left. The dispatcher's reason is in the audit log. */
 export const refunds = pgTable(
   "refunds",
   {
@@ -108,17 +95,25 @@ export const refunds = pgTable(
     dispatcherId: uuid()
       .notNull()
       .references(() => users.id),
+    clientId: text().notNull(),
+    requestHash: text().notNull(),
     status: refundStatus().notNull(),
+    amountCents: integer().notNull(),
+    /** The platform bears it unless `earningEntries` has a debit for the refund. */
+    mechanicShareCents: integer().notNull(),
     processorOrderId: text(),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
-    uniqueIndex("refunds_payment_key")
+    uniqueIndex("refunds_client_id_key").on(table.paymentId, table.clientId),
+    uniqueIndex("refunds_pending_key")
       .on(table.paymentId)
-      .where(sql`${table.status} <> 'failed'`),
-    index("refunds_pending_index")
-      .on(table.createdAt)
       .where(sql`${table.status} = 'pending'`),
+    index("refunds_created_index").on(table.createdAt),
+    check(
+      "refunds_amount_check",
+      sql`${table.amountCents} > 0 and ${table.mechanicShareCents} >= 0`,
+    ),
   ],
 );
 

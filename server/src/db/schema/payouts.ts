@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import {
   bigint,
   check,
+  date,
   index,
   pgEnum,
   pgTable,
@@ -18,6 +19,14 @@ export const payoutStatus = pgEnum("payout_status", [
   "failed",
 ]);
 
+export const payoutFailureReason = pgEnum("payout_failure_reason", [
+  "declined",
+  "voided",
+]);
+
+export type PayoutFailureReason =
+  (typeof payoutFailureReason.enumValues)[number];
+
 export const payouts = pgTable(
   "payouts",
   {
@@ -26,26 +35,30 @@ export const payouts = pgTable(
       .notNull()
       .references(() => users.id),
     status: payoutStatus().notNull(),
-    /** The sum of several payments can exceed a 32-bit integer. */
+    /** The sum of its earning entries, which can exceed a 32-bit integer. A failed payout keeps the amount but not the entries. */
     amountCents: bigint({ mode: "number" }).notNull(),
-    /** Midnight UTC at the start of the payout date. */
-    scheduledFor: createTimestampColumn().notNull(),
+    /** The payout date at the mechanic's base. */
+    scheduledFor: date().notNull(),
+    /** When that date starts there. */
+    dueAt: createTimestampColumn().notNull(),
     /** Once set, the amount is frozen. The status stays "scheduled" until the processor answers. */
     sendingStartedAt: createTimestampColumn(),
     processorOrderId: text(),
+    failureReason: payoutFailureReason(),
+    /** When the mechanic replaced the account, or a later payout was sent. */
+    failureResolvedAt: createTimestampColumn(),
   },
   (table) => [
     uniqueIndex("payouts_open_key")
       .on(table.scheduledFor, table.mechanicId)
       .where(sql`${table.sendingStartedAt} is null`),
-    index("payouts_mechanic_index").on(
-      table.mechanicId,
-      table.scheduledFor,
-      table.id,
-    ),
+    index("payouts_mechanic_index").on(table.mechanicId, table.dueAt, table.id),
     index("payouts_unsent_index")
-      .on(table.mechanicId, table.scheduledFor)
-      .where(sql`${table.status} = 'scheduled'`),
+      .on(table.mechanicId, table.dueAt)
+      .where(sql`${table.status} <> 'sent'`),
+    index("payouts_due_index")
+      .on(table.dueAt)
+      .where(sql`${table.sendingStartedAt} is null`),
     index("payouts_sending_index")
       .on(table.sendingStartedAt)
       .where(

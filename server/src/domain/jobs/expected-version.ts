@@ -46,6 +46,9 @@ export function haveTermsChanged(job: JobRow, updatedJob: JobRow): boolean {
 }
 
 function describeTermsChange({ status, budgetCents }: JobRow): string {
+  if (status === "paid") {
+    return "a refund was made";
+  }
   if (status !== "posted") {
     return "the operator approved a change request";
   }

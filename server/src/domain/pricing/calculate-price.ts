@@ -22,9 +22,15 @@ export interface PriceAmounts {
   mechanicNetCents: number;
 }
 
-/** Divides non-negative integers, rounding half up. */
-function divideRoundingHalfUp(dividend: number, divisor: number): number {
-  return Math.floor((2 * dividend + divisor) / (2 * divisor));
+/** `value` × `numerator` ÷ `denominator` for non-negative integers, rounded half up. The product can exceed 2^53. */
+export function multiplyByRatio(
+  value: number,
+  numerator: number,
+  denominator: number,
+): number {
+  const product = BigInt(value) * BigInt(numerator);
+  const divisor = BigInt(denominator);
+  return Number((2n * product + divisor) / (2n * divisor));
 }
 
 export function getDiscountPercent(operator: {
@@ -44,17 +50,15 @@ export function calculatePrice(
   const labourCents =
     "budgetCents" in labour
       ? labour.budgetCents
-      : divideRoundingHalfUp(labour.hoursTenths * labour.rateCents, 10);
+      : multiplyByRatio(labour.rateCents, labour.hoursTenths, 10);
 
   const serviceCents = labourCents + calloutCents;
-  const discountCents = divideRoundingHalfUp(
-    serviceCents * rates.discountPercent,
+  const discountCents = multiplyByRatio(
+    serviceCents,
+    rates.discountPercent,
     100,
   );
-  const platformFeeCents = divideRoundingHalfUp(
-    serviceCents * rates.feePercent,
-    100,
-  );
+  const platformFeeCents = multiplyByRatio(serviceCents, rates.feePercent, 100);
 
   return {
     labourCents,

@@ -1,8 +1,8 @@
 import { defineRoute } from "../../http/define-route.ts";
-import { idParamsSchema, reasonBodySchema } from "../../http/field-schemas.ts";
+import { idParamsSchema } from "../../http/field-schemas.ts";
 import { payJob } from "./pay-job.ts";
 import { refundPayment } from "./refund-payment.ts";
-import { payJobSchema } from "./schemas.ts";
+import { payJobSchema, refundRequestSchema } from "./schemas.ts";
 import { paymentSchema, refundSchema } from "../../views/payments/schemas.ts";
 
 export const paymentRoutes = [
@@ -23,13 +23,13 @@ export const paymentRoutes = [
   defineRoute({
     operationId: "refundPayment",
     summary:
-      "Refund a job's payment in full. The refund is pending if the processor did not answer",
+      "Refund part or all of a job's payment. The refund is pending if the processor did not answer",
     method: "post",
     path: "/dispatch/jobs/{id}/refund",
     roles: ["dispatcher"],
-    request: { params: idParamsSchema, body: reasonBodySchema },
+    request: { params: idParamsSchema, body: refundRequestSchema },
     response: refundSchema,
     handle: ({ context, user, params, body }) =>
-      refundPayment(context, user, params.id, body.reason),
+      refundPayment(context, user, params.id, body),
   }),
 ];

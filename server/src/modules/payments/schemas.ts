@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { expectedVersionSchema } from "../../domain/jobs/expected-version.ts";
 import { cardSchema } from "../../domain/payments/card.ts";
-import { clientIdSchema } from "../../http/field-schemas.ts";
+import { clientIdSchema, reasonSchema } from "../../http/field-schemas.ts";
 
 export const payJobSchema = z
   .object({
@@ -14,3 +15,26 @@ export const payJobSchema = z
   .meta({ id: "PayJobRequest" });
 
 export type PayJobRequest = z.output<typeof payJobSchema>;
+
+export const refundRequestSchema = z
+  .object({
+    reason: reasonSchema,
+    amountCents: z
+      .int("Enter an amount in whole cents")
+      .positive("Enter an amount above zero")
+      .optional()
+      .describe("Defaults to all that has not been refunded yet"),
+    clientId: clientIdSchema.optional().describe("Required with amountCents"),
+    expectedVersion: expectedVersionSchema,
+  })
+  .refine(
+    ({ amountCents, clientId }) =>
+      amountCents === undefined || clientId !== undefined,
+    {
+      path: ["clientId"],
+      error: "Send a clientId with amountCents, so that a retry refunds once",
+    },
+  )
+  .meta({ id: "RefundRequest" });
+
+export type RefundRequest = z.output<typeof refundRequestSchema>;

@@ -16,6 +16,7 @@ import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";
+import { creditPaymentNet } from "../../services/payouts/record-earnings.ts";
 import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
 import { getDiscountPercent } from "../../domain/pricing/calculate-price.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
@@ -42,8 +43,10 @@ async function markJobPaid(
 async function creditMechanic(
   transaction: Transaction,
   job: JobRow,
-  { mechanicId, mechanicNetCents }: PaymentRow,
+  payment: PaymentRow,
 ): Promise<void> {
+  const { mechanicId, mechanicNetCents } = payment;
+  await creditPaymentNet(transaction, payment);
   const payoutDate = await scheduleHeldEarnings(transaction, mechanicId);
 
   const nextStep = payoutDate

@@ -1,52 +1,65 @@
 import { and, eq } from "drizzle-orm";
-import type { Transaction } from "../../db/transaction.ts";
-import { formatCents } from "../../utils/format.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
-import { lockJob } from "../../services/jobs/lock-job.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
-import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
-import { notifyOperator } from "../../services/jobs/notify-participants.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import { reverseEarning } from "../../services/payouts/reverse-earning.ts";
-import type { ProcessorResult } from "../../vendors/payment-processor.ts";
-import { getPayment } from "../../services/payments/payment-rows.ts";
 import {
   payments,
   refunds,
   type PaymentRow,
   type RefundRow,
 } from "../../db/schema/payments.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import { updateJob } from "../../services/jobs/update-job.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
+import { recalculateLevel } from "../../services/mechanics/recalculate-level.ts";
+import { getPayment } from "../../services/payments/payment-rows.ts";
+import { getRefundableAmounts } from "../../services/payments/refund-rows.ts";
+import { deductRefundShare } from "../../services/payouts/record-earnings.ts";
+import type { ProcessorResult } from "../../vendors/payment-processor.ts";
+import { notifyRefund } from "./notify-refund.ts";
+
+/** Returns false if the refund is no longer pending. */
+async function storeRefundResult(
+  { db }: Transaction,
+  refundId: string,
+  result: ProcessorResult,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(refunds)
+    .set(
+      result.outcome === "succeeded"
+        ? { status: "refunded", processorOrderId: result.orderId }
+        : { status: "failed" },
+    )
+    .where(and(eq(refunds.id, refundId), eq(refunds.status, "pending")));
+  return rowCount === 1;
+}
 
 async function markPaymentRefunded(
+  { db }: Transaction,
+  paymentId: string,
+): Promise<void> {
+  await db
+    .update(payments)
+    .set({ status: "refunded" })
+    .where(eq(payments.id, paymentId));
+}
+
+async function applyRefund(
   transaction: Transaction,
   job: JobRow,
   payment: PaymentRow,
+  refund: RefundRow,
 ): Promise<void> {
-  await transaction.db
-    .update(payments)
-    .set({ status: "refunded" })
-    .where(eq(payments.id, payment.id));
-  await updateJob(transaction, job);
-
-  const title = `Refunded: ${formatJobLabel(job)}`;
-  await notifyOperator(transaction, {
-    type: "refund",
-    jobId: job.id,
-    title,
-    body: `${formatCents(payment.totalCents)} is going back to your ${payment.cardBrand} ending ${payment.cardLast4}.`,
-  });
-
-  const isReversed = await reverseEarning(transaction, payment.id);
-  if (isReversed) {
-    await notifyUsers(transaction, [payment.mechanicId], {
-      type: "refund",
-      jobId: job.id,
-      title,
-      body: `Rampside dispatch refunded this job, so ${formatCents(payment.mechanicNetCents)} was removed from your earnings.`,
-    });
+  const refundable = await getRefundableAmounts(transaction.db, payment);
+  if (refundable.amountCents === 0) {
+    await markPaymentRefunded(transaction, payment.id);
+    await recalculateLevel(transaction, payment.mechanicId);
   }
+
+  const deductedCents = await deductRefundShare(transaction, job.id, refund);
+  await updateJob(transaction, job, {}, { hasTermsChanged: true });
+  await notifyRefund(transaction, job, { payment, refund, deductedCents });
 }
 
 /** Applies the processor's result to a pending refund. Returns false if it was already settled. */
@@ -60,15 +73,8 @@ export async function settleRefund(
   await lockMechanicProfile(db, payment.mechanicId);
   const job = await lockJob(db, payment.jobId);
 
-  const { rowCount } = await db
-    .update(refunds)
-    .set(
-      result.outcome === "succeeded"
-        ? { status: "refunded", processorOrderId: result.orderId }
-        : { status: "failed" },
-    )
-    .where(and(eq(refunds.id, refund.id), eq(refunds.status, "pending")));
-  if (rowCount === 0) {
+  const wasPending = await storeRefundResult(transaction, refund.id, result);
+  if (!wasPending) {
     return false;
   }
 
@@ -78,7 +84,7 @@ export async function settleRefund(
     refundId: refund.id,
   });
   if (result.outcome === "succeeded") {
-    await markPaymentRefunded(transaction, job, payment);
+    await applyRefund(transaction, job, payment, refund);
   }
   return true;
 }

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { runInTransaction } from "../../db/transaction.ts";
+import type { Database } from "../../db/database.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import {
   ApiError,
   createConflictError,
@@ -13,6 +14,7 @@ import type { BankAccount } from "../../vendors/payment-processor.ts";
 import { getEarnings } from "../../views/payouts/get-earnings.ts";
 import type { Earnings } from "../../views/payouts/schemas.ts";
 import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
+import { resolvePayoutFailures } from "./payout-failures.ts";
 
 /** Returns the processor's id for the account. */
 async function registerBankAccount(
@@ -45,31 +47,43 @@ async function registerBankAccount(
   return result.accountId;
 }
 
+async function assertHasApplied(db: Database, userId: string): Promise<void> {
+  const profileCount = await db.$count(
+    mechanicProfiles,
+    eq(mechanicProfiles.userId, userId),
+  );
+  if (profileCount === 0) {
+    throw createConflictError(
+      "application_required",
+      "Send your application before you set up payouts",
+      `user ${userId} has no mechanic profile`,
+    );
+  }
+}
+
+async function storePayoutAccount(
+  { db }: Transaction,
+  mechanicId: string,
+  payoutAccountId: string,
+  { accountNumber }: BankAccount,
+): Promise<void> {
+  await db
+    .update(mechanicProfiles)
+    .set({ payoutAccountId, payoutAccountLast4: accountNumber.slice(-4) })
+    .where(eq(mechanicProfiles.userId, mechanicId));
+}
+
 export async function connectPayoutAccount(
   context: ServerContext,
   mechanic: Actor,
   bankAccount: BankAccount,
 ): Promise<Earnings> {
-  const isOwnProfile = eq(mechanicProfiles.userId, mechanic.id);
-  const profileCount = await context.db.$count(mechanicProfiles, isOwnProfile);
-  if (profileCount === 0) {
-    throw createConflictError(
-      "application_required",
-      "Send your application before you set up payouts",
-      `user ${mechanic.id} has no mechanic profile`,
-    );
-  }
-
-  const payoutAccountId = await registerBankAccount(context, bankAccount);
+  await assertHasApplied(context.db, mechanic.id);
+  const accountId = await registerBankAccount(context, bankAccount);
 
   await runInTransaction(context, async (transaction) => {
-    await transaction.db
-      .update(mechanicProfiles)
-      .set({
-        payoutAccountId,
-        payoutAccountLast4: bankAccount.accountNumber.slice(-4),
-      })
-      .where(isOwnProfile);
+    await storePayoutAccount(transaction, mechanic.id, accountId, bankAccount);
+    await resolvePayoutFailures(transaction, mechanic.id);
     await scheduleHeldEarnings(transaction, mechanic.id);
   });
 

@@ -9,7 +9,7 @@ import {
   MAX_BATCH_SIZE,
   processBatch,
 } from "../../services/payments/process-batch.ts";
-import { lockPayeeProfile } from "../../services/payouts/unsent-earnings.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
 import { settlePayout } from "./settle-payout.ts";
 
@@ -20,15 +20,23 @@ async function startPayout(
   { db, now }: Transaction,
   { id, mechanicId }: DuePayout,
 ): Promise<(PayoutRow & { accountId: string }) | undefined> {
-  const { payoutAccountId } = await lockPayeeProfile(db, mechanicId);
+  const profile = await lockMechanicProfile(db, mechanicId);
 
   const [payout] = await db
     .update(payouts)
     .set({ sendingStartedAt: now })
     .where(and(eq(payouts.id, id), isNull(payouts.sendingStartedAt)))
     .returning();
+  if (!payout) {
+    return undefined;
+  }
+  if (!profile?.payoutAccountId) {
+    throw new Error(
+      `mechanic ${mechanicId} has a payout but no payoutAccountId`,
+    );
+  }
 
-  return payout && { ...payout, accountId: payoutAccountId };
+  return { ...payout, accountId: profile.payoutAccountId };
 }
 
 async function sendPayout(
@@ -64,10 +72,10 @@ export async function sendDuePayouts(context: ServerContext): Promise<void> {
     .where(
       and(
         isNull(payouts.sendingStartedAt),
-        lte(payouts.scheduledFor, context.clock.now()),
+        lte(payouts.dueAt, context.clock.now()),
       ),
     )
-    .orderBy(payouts.scheduledFor)
+    .orderBy(payouts.dueAt)
     .limit(MAX_BATCH_SIZE);
 
   await processBatch(context, duePayouts, (duePayout) =>

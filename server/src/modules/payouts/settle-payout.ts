@@ -1,21 +1,44 @@
 import { and, eq } from "drizzle-orm";
-import type { Transaction } from "../../db/transaction.ts";
-import { formatCents } from "../../utils/format.ts";
-import { notifyUsers } from "../../services/notifications/notify-users.ts";
-import type { ProcessorResult } from "../../vendors/payment-processor.ts";
-import { payments } from "../../db/schema/payments.ts";
-import { formatPayoutDate } from "../../domain/payouts/payout-dates.ts";
-import {
-  isPayoutScheduled,
-  lockPayeeProfile,
-} from "../../services/payouts/unsent-earnings.ts";
 import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
-import { scheduleEarnings } from "../../services/payouts/schedule-earnings.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
+import { notifyUsers } from "../../services/notifications/notify-users.ts";
+import { isPayoutScheduled } from "../../services/payouts/unsent-earnings.ts";
+import { formatCents } from "../../utils/format.ts";
+import type { ProcessorResult } from "../../vendors/payment-processor.ts";
+import {
+  rescheduleFailedPayout,
+  resolvePayoutFailures,
+} from "./payout-failures.ts";
 
-const FAILURE_TEXTS = {
-  declined: "Check your payout account.",
-  voided: "The problem was on our side, and your money is safe.",
-};
+/** Returns false if the payout is no longer being sent. */
+async function storePayoutResult(
+  { db }: Transaction,
+  payoutId: string,
+  result: ProcessorResult,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(payouts)
+    .set(
+      result.outcome === "succeeded"
+        ? { status: "sent", processorOrderId: result.orderId }
+        : { status: "failed", failureReason: result.outcome },
+    )
+    .where(and(eq(payouts.id, payoutId), isPayoutScheduled));
+  return rowCount === 1;
+}
+
+function notifyPayoutSent(
+  transaction: Transaction,
+  payout: PayoutRow,
+): Promise<void> {
+  return notifyUsers(transaction, [payout.mechanicId], {
+    type: "payout",
+    jobId: null,
+    title: `Payout sent: ${formatCents(payout.amountCents)}`,
+    body: "It is on its way to your bank account.",
+  });
+}
 
 /** Applies the processor's result to a payout that is being sent. Does nothing if it was already settled. */
 export async function settlePayout(
@@ -23,40 +46,17 @@ export async function settlePayout(
   payout: PayoutRow,
   result: ProcessorResult,
 ): Promise<void> {
-  const profile = await lockPayeeProfile(transaction.db, payout.mechanicId);
+  await lockMechanicProfile(transaction.db, payout.mechanicId);
 
-  const { rowCount } = await transaction.db
-    .update(payouts)
-    .set(
-      result.outcome === "succeeded"
-        ? { status: "sent", processorOrderId: result.orderId }
-        : { status: "failed" },
-    )
-    .where(and(eq(payouts.id, payout.id), isPayoutScheduled));
-  if (rowCount === 0) {
+  const wasSending = await storePayoutResult(transaction, payout.id, result);
+  if (!wasSending) {
     return;
   }
 
-  const amount = formatCents(payout.amountCents);
   if (result.outcome === "succeeded") {
-    await notifyUsers(transaction, [payout.mechanicId], {
-      type: "payout",
-      jobId: null,
-      title: `Payout sent: ${amount}`,
-      body: "It is on its way to your bank account.",
-    });
-    return;
+    await resolvePayoutFailures(transaction, payout.mechanicId);
+    await notifyPayoutSent(transaction, payout);
+  } else {
+    await rescheduleFailedPayout(transaction, payout, result.outcome);
   }
-
-  const nextDate = await scheduleEarnings(
-    transaction,
-    profile,
-    eq(payments.payoutId, payout.id),
-  );
-  await notifyUsers(transaction, [payout.mechanicId], {
-    type: "payout",
-    jobId: null,
-    title: `Payout failed: ${amount}`,
-    body: `${FAILURE_TEXTS[result.outcome]} We will try again on ${formatPayoutDate(nextDate)}.`,
-  });
 }

@@ -6,6 +6,7 @@ interface NewAuditEvent {
   action: AuditAction;
   jobId?: string;
   mechanicId?: string;
+  refundId?: string;
   reason?: string;
 }
 

@@ -11,18 +11,20 @@ export type JobChanges = Partial<
 
 /**
  * Writes `changes` to a job that the caller has locked, increments its version and emits `job:status`.
- * Pass no changes when only a related row, such as a quote, has changed.
+ * Pass no changes when only a related row, such as a quote, has changed. Set `hasTermsChanged` if that
+ * row makes an earlier `expectedVersion` stale.
  */
 export async function updateJob(
   transaction: Transaction,
   job: JobRow,
   changes: JobChanges = {},
+  { hasTermsChanged = false } = {},
 ): Promise<JobRow> {
   const { db } = transaction;
   const version = job.version + 1;
   const changedJob = { ...job, ...changes };
   const hasNewStatus = changedJob.status !== job.status;
-  const hasNewTerms = haveTermsChanged(job, changedJob);
+  const hasNewTerms = hasTermsChanged || haveTermsChanged(job, changedJob);
   const versions = {
     version,
     statusVersion: hasNewStatus ? version : job.statusVersion,

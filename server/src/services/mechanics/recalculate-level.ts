@@ -1,7 +1,8 @@
-import { and, count, eq, sql } from "drizzle-orm";
-import { getFirstRow } from "../../db/database.ts";
+import { and, count, eq, gte, sql } from "drizzle-orm";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { jobs } from "../../db/schema/jobs.ts";
+import { payments } from "../../db/schema/payments.ts";
+import { LIMITS } from "../../limits.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import { reviews } from "../../db/schema/reviews.ts";
 import type { PayoutSchedule } from "../../domain/mechanics/level-schemas.ts";
@@ -47,6 +48,33 @@ async function notifyLevelChange(
   });
 }
 
+/** A paid job counts, with its review, if it was large enough and was not refunded in full. */
+async function getLevelStatistics(
+  db: Database,
+  mechanicId: string,
+): Promise<
+  Pick<MechanicProfileRow, "completedJobs" | "ratingAvg" | "ratingCount">
+> {
+  const serviceCents = sql`${payments.labourCents} + ${payments.calloutCents}`;
+
+  const rows = await db
+    .select({
+      completedJobs: count(),
+      ratingAvg: sql<number | null>`round(avg(${reviews.stars}), 2)::float`,
+      ratingCount: count(reviews.stars),
+    })
+    .from(payments)
+    .leftJoin(reviews, eq(reviews.jobId, payments.jobId))
+    .where(
+      and(
+        eq(payments.mechanicId, mechanicId),
+        eq(payments.status, "captured"),
+        gte(serviceCents, LIMITS.minLevelJobCents),
+      ),
+    );
+  return getFirstRow(rows);
+}
+
 /**
  * Recounts the mechanic's paid jobs and reviews and stores the resulting level. The caller must lock
  * the profile before any job. Does nothing for a deleted mechanic, who has no profile.
@@ -61,24 +89,11 @@ export async function recalculateLevel(
     return;
   }
 
-  const completedJobs = await db.$count(
-    jobs,
-    and(eq(jobs.mechanicId, mechanicId), eq(jobs.status, "paid")),
-  );
-  const rating = getFirstRow(
-    await db
-      .select({
-        ratingAvg: sql<number | null>`round(avg(${reviews.stars}), 2)::float`,
-        ratingCount: count(),
-      })
-      .from(reviews)
-      .where(eq(reviews.mechanicId, mechanicId)),
-  );
-
-  const level = calculateLevel({ completedJobs, ...rating });
+  const statistics = await getLevelStatistics(db, mechanicId);
+  const level = calculateLevel(statistics);
   await db
     .update(mechanicProfiles)
-    .set({ completedJobs, ...rating, level })
+    .set({ ...statistics, level })
     .where(eq(mechanicProfiles.userId, mechanicId));
 
   if (level !== profile.level) {

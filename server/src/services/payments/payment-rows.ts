@@ -1,17 +1,8 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
-import {
-  payments,
-  refunds,
-  type PaymentRow,
-  type RefundRow,
-} from "../../db/schema/payments.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 
-/** A literal, so that the partial indexes also serve prepared queries. */
-export const isPaymentPending = sql`${payments.status} = 'pending'`;
-
-/** Pending, captured or refunded. A job has at most one such payment. */
-export const isPaymentActive = sql`${payments.status} <> 'failed'`;
+export const isPaymentPending = eq(payments.status, "pending");
 
 export async function getPayment(
   db: Database,
@@ -22,7 +13,7 @@ export async function getPayment(
   );
 }
 
-/** The job's pending, captured or refunded payment. */
+/** The job's pending, captured or refunded payment. It has at most one. */
 export async function findJobPayment(
   db: Database,
   jobId: string,
@@ -30,17 +21,20 @@ export async function findJobPayment(
   const [payment] = await db
     .select()
     .from(payments)
-    .where(and(eq(payments.jobId, jobId), isPaymentActive));
+    .where(and(eq(payments.jobId, jobId), ne(payments.status, "failed")));
   return payment;
 }
 
-export async function listJobRefunds(
+export async function getJobPayment(
   db: Database,
   jobId: string,
-): Promise<RefundRow[]> {
-  return db
-    .select(getTableColumns(refunds))
-    .from(refunds)
-    .innerJoin(payments, eq(payments.id, refunds.paymentId))
-    .where(eq(payments.jobId, jobId));
+): Promise<PaymentRow> {
+  const payment = await findJobPayment(db, jobId);
+  if (!payment) {
+    throw new Error(
+      `job ${jobId} has no pending, captured or refunded payment`,
+    );
+  }
+
+  return payment;
 }

@@ -1,69 +1,87 @@
-import { and, eq, isNull, sql, sum, type SQL } from "drizzle-orm";
+import { eq, isNull, sql } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
-import type { Transaction } from "../../db/transaction.ts";
-import { lockMechanicProfile } from "../mechanics/lock-profile.ts";
+import { earningEntries } from "../../db/schema/earnings.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
-import { payments } from "../../db/schema/payments.ts";
-import { getNextPayoutDate } from "../../domain/payouts/payout-dates.ts";
-import { isEarningHeld } from "./unsent-earnings.ts";
-import { payouts } from "../../db/schema/payouts.ts";
+import { payouts, type PayoutRow } from "../../db/schema/payouts.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { getNextPayoutDay } from "../../domain/payouts/payout-dates.ts";
+import { getAirport } from "../airports/find-airport.ts";
+import { lockMechanicProfile } from "../mechanics/lock-profile.ts";
+import { isHeldFor, sumEntryCents } from "./earning-totals.ts";
 
-/**
- * Moves the mechanic's payments that match `paymentCondition` into the payout for the next date,
- * and returns that date. The caller has locked `profile`, and at least one payment matches.
- */
-export async function scheduleEarnings(
+async function addToNextPayout(
   { db, now }: Transaction,
   profile: MechanicProfileRow,
-  paymentCondition: SQL,
-): Promise<Date> {
-  const isSelected = and(
-    eq(payments.mechanicId, profile.userId),
-    paymentCondition,
-  );
-  const { amountCents } = getFirstRow(
-    await db
-      .select({ amountCents: sum(payments.mechanicNetCents).mapWith(Number) })
-      .from(payments)
-      .where(isSelected),
-  );
+  amountCents: number,
+): Promise<PayoutRow> {
+  const { timeZone } = await getAirport(db, profile.baseAirport);
 
-  const payout = getFirstRow(
-    await db
-      .insert(payouts)
-      .values({
-        mechanicId: profile.userId,
-        status: "scheduled",
-        amountCents,
-        scheduledFor: getNextPayoutDate(profile.level, now),
-      })
-      .onConflictDoUpdate({
-        target: [payouts.scheduledFor, payouts.mechanicId],
-        targetWhere: isNull(payouts.sendingStartedAt),
-        set: { amountCents: sql`${payouts.amountCents} + ${amountCents}` },
-      })
-      .returning(),
-  );
-
-  await db.update(payments).set({ payoutId: payout.id }).where(isSelected);
-  return payout.scheduledFor;
+  const rows = await db
+    .insert(payouts)
+    .values({
+      mechanicId: profile.userId,
+      status: "scheduled",
+      amountCents,
+      ...getNextPayoutDay(profile.level, timeZone, now),
+    })
+    .onConflictDoUpdate({
+      target: [payouts.scheduledFor, payouts.mechanicId],
+      targetWhere: isNull(payouts.sendingStartedAt),
+      set: { amountCents: sql`${payouts.amountCents} + ${amountCents}` },
+    })
+    .returning();
+  return getFirstRow(rows);
 }
 
-/** Returns the payout date, or null if the mechanic has no payout account or no held funds. */
+/** Returns the payout's date, or null if the mechanic has no payout account or no held funds. */
 export async function scheduleHeldEarnings(
   transaction: Transaction,
   mechanicId: string,
-): Promise<Date | null> {
-  const profile = await lockMechanicProfile(transaction.db, mechanicId);
-  if (!profile?.payoutAccountId) {
+): Promise<string | null> {
+  const { db } = transaction;
+  const profile = await lockMechanicProfile(db, mechanicId);
+  const heldCents = await sumEntryCents(db, isHeldFor(mechanicId));
+  if (!profile?.payoutAccountId || heldCents === 0) {
     return null;
   }
 
-  const heldCount = await transaction.db.$count(
-    payments,
-    and(eq(payments.mechanicId, mechanicId), isEarningHeld),
+  const payout = await addToNextPayout(transaction, profile, heldCents);
+  await db
+    .update(earningEntries)
+    .set({ payoutId: payout.id })
+    .where(isHeldFor(mechanicId));
+  return payout.scheduledFor;
+}
+
+/** Makes the payout's entries held again. */
+export async function releasePayoutEntries(
+  { db }: Transaction,
+  payoutId: string,
+): Promise<void> {
+  await db
+    .update(earningEntries)
+    .set({ payoutId: null })
+    .where(eq(earningEntries.payoutId, payoutId));
+}
+
+/** Sets an unsent payout to the sum of its entries, and deletes it if that is zero. */
+export async function recalculatePayout(
+  transaction: Transaction,
+  payoutId: string,
+): Promise<void> {
+  const { db } = transaction;
+  const amountCents = await sumEntryCents(
+    db,
+    eq(earningEntries.payoutId, payoutId),
   );
-  return heldCount === 0
-    ? null
-    : scheduleEarnings(transaction, profile, isEarningHeld);
+
+  if (amountCents === 0) {
+    await releasePayoutEntries(transaction, payoutId);
+    await db.delete(payouts).where(eq(payouts.id, payoutId));
+  } else {
+    await db
+      .update(payouts)
+      .set({ amountCents })
+      .where(eq(payouts.id, payoutId));
+  }
 }

@@ -17,15 +17,17 @@ import { aircraft } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { createNotFoundError } from "../../errors.ts";
+import { settlementSelection } from "../pricing/settlement-view.ts";
 import type { Aircraft } from "./schemas.ts";
 
 function selectAircraftWithTotals(db: Database) {
   const totals = db
     .select({
       jobCount: sql<number>`count(*)::integer`.as("job_count"),
-      spentCents: sql`coalesce(sum(${payments.totalCents}), 0)`
-        .mapWith(Number)
-        .as("spent_cents"),
+      spentCents:
+        sql`coalesce(sum(${payments.totalCents} - ${settlementSelection.refundedCents}), 0)`
+          .mapWith(Number)
+          .as("spent_cents"),
     })
     .from(jobs)
     .leftJoin(

@@ -11,6 +11,7 @@ import {
   type PageQuery,
 } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
+import { refunds } from "../../db/schema/payments.ts";
 import { users } from "../../db/schema/users.ts";
 import type { AuditEvent } from "./schemas.ts";
 import { auditEvents } from "../../db/schema/audit.ts";
@@ -29,6 +30,7 @@ function selectAuditEvents(db: Database, condition: SQL | undefined) {
       job: { tailNumber: jobs.tailNumber, airportCode: jobs.airportCode },
       mechanicId: auditEvents.mechanicId,
       mechanicName: mechanics.displayName,
+      refund: { amountCents: refunds.amountCents, status: refunds.status },
       reason: auditEvents.reason,
       createdAt: auditEvents.createdAt,
     })
@@ -36,6 +38,7 @@ function selectAuditEvents(db: Database, condition: SQL | undefined) {
     .innerJoin(users, eq(users.id, auditEvents.dispatcherId))
     .leftJoin(jobs, eq(jobs.id, auditEvents.jobId))
     .leftJoin(mechanics, eq(mechanics.id, auditEvents.mechanicId))
+    .leftJoin(refunds, eq(refunds.id, auditEvents.refundId))
     .where(condition)
     .orderBy(desc(auditEvents.createdAt), desc(auditEvents.id));
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { auditAction } from "../../db/schema/audit.ts";
+import { refundSchema } from "../payments/schemas.ts";
 
 export const auditEventSchema = z
   .object({
@@ -14,6 +15,7 @@ export const auditEventSchema = z
       .nullable(),
     mechanicId: z.string().nullable(),
     mechanicName: z.string().nullable(),
+    refund: refundSchema.pick({ amountCents: true, status: true }).nullable(),
     reason: z.string().nullable(),
     createdAt: z.date(),
   })

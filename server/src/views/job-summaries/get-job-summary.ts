@@ -1,50 +1,40 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
+import { refunds } from "../../db/schema/payments.ts";
 import { getAgreedPriceTerms } from "../../domain/jobs/job-price.ts";
-import { getJob } from "../jobs/get-job.ts";
-import { isPaymentActive } from "../../services/payments/payment-rows.ts";
-import { payments, refunds } from "../../db/schema/payments.ts";
-import { createPriceView } from "../pricing/price-view.ts";
+import { createConflictError } from "../../errors.ts";
+import { findJobPayment } from "../../services/payments/payment-rows.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
+import { getJob } from "../jobs/get-job.ts";
+import { listRefundViews } from "../payments/refund-views.ts";
+import { createPriceView } from "../pricing/price-view.ts";
 import { findReview } from "../reviews/list-reviews.ts";
 import type { JobSummary } from "./schemas.ts";
 
 const MAINTENANCE_RECORD_NOTICE =
   "This is not the aircraft maintenance record. The mechanic makes that entry in the aircraft’s logbooks.";
 
-const settlementQuery = definePreparedQuery((db) =>
-  db
-    .select({ payment: payments, refund: refunds })
-    .from(payments)
-    .leftJoin(
-      refunds,
-      and(
-        eq(refunds.paymentId, payments.id),
-        sql`${refunds.status} <> 'failed'`,
-      ),
-    )
-    .where(and(eq(payments.jobId, sql.placeholder("jobId")), isPaymentActive))
-    .prepare("find_job_settlement"),
-);
-
-async function getSettlement(
+async function getPaymentWithRefunds(
   db: Database,
+  viewer: Actor,
   jobId: string,
-): Promise<Pick<JobSummary, "payment" | "refund">> {
-  const [row] = await settlementQuery(db).execute({ jobId });
-  if (!row) {
-    return { payment: null, refund: null };
+): Promise<Pick<JobSummary, "payment" | "refunds" | "refund">> {
+  const payment = await findJobPayment(db, jobId);
+  if (!payment) {
+    return { payment: null, refunds: [], refund: null };
   }
 
-  const { payment, refund } = row;
-  return {
-    payment,
-    refund: refund && { ...refund, jobId, amountCents: payment.totalCents },
-  };
+  const refundViews = await listRefundViews(
+    db,
+    viewer,
+    and(eq(refunds.paymentId, payment.id), ne(refunds.status, "failed")),
+  );
+  const fullRefund = refundViews.find(
+    (refund) => refund.amountCents === payment.totalCents,
+  );
+  return { payment, refunds: refundViews, refund: fullRefund ?? null };
 }
 
 export async function getJobSummary(
@@ -53,9 +43,9 @@ export async function getJobSummary(
   jobId: string,
 ): Promise<JobSummary> {
   const { job, rates } = await getJobWithRates(context.db, jobId, viewer);
-  const [jobView, settlement, review = null] = await Promise.all([
+  const [jobView, paymentWithRefunds, review = null] = await Promise.all([
     getJob(context, viewer, jobId),
-    getSettlement(context.db, jobId),
+    getPaymentWithRefunds(context.db, viewer, jobId),
     findReview(context.db, jobId),
   ]);
 
@@ -70,7 +60,7 @@ export async function getJobSummary(
 
   return {
     ...jobView,
-    ...settlement,
+    ...paymentWithRefunds,
     jobId,
     notice: MAINTENANCE_RECORD_NOTICE,
     workSummary,

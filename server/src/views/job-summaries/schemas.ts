@@ -15,6 +15,8 @@ const jobFieldsSchema = jobSchema.pick({
   operatorName: true,
   createdAt: true,
   paidAt: true,
+  refundedCents: true,
+  earnings: true,
 });
 
 export const jobSummarySchema = z
@@ -33,7 +35,12 @@ export const jobSummarySchema = z
       .describe("Null after the mechanic has deleted their account"),
     price: priceSchema,
     payment: paymentSchema.or(z.null()),
-    refund: refundSchema.or(z.null()),
+    refunds: z
+      .array(refundSchema)
+      .describe("Pending and succeeded refunds, oldest first"),
+    refund: refundSchema
+      .or(z.null())
+      .describe("The refund of the whole payment at once, if there is one"),
     review: reviewSchema.or(z.null()),
   })
   .meta({ id: "JobSummary" });

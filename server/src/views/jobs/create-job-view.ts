@@ -8,6 +8,7 @@ import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
 import { createLocationView } from "../locations/location-view.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { createPriceView } from "../pricing/price-view.ts";
+import { createPaidEarnings } from "../pricing/settlement-view.ts";
 import type { Job } from "./job-schema.ts";
 import type { JobViewRow } from "./select-job-views.ts";
 
@@ -18,6 +19,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const status = getEffectiveStatus(job, now);
   const terms = findPriceTerms(job);
   const rates = getPriceRates(job, operator, profile?.level);
+  const price = terms && createPriceView(terms, rates, viewer.role);
 
   return {
     id: job.id,
@@ -70,7 +72,9 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     nextAlertBudgetCents:
       viewer.role === "mechanic" ? null : getNextAlertBudgetCents(job),
     repeatDiscount: rates.discountPercent > 0,
-    price: terms && createPriceView(terms, rates, viewer.role),
+    price,
+    refundedCents: computedValues.refundedCents,
+    earnings: createPaidEarnings(price, computedValues),
     changeRequestCount: job.changeRequestCount,
     pendingChangeRequestId: job.pendingChangeRequestId,
     paymentStatus: job.paymentStatus,

@@ -14,6 +14,7 @@ import { userRoleSchema } from "../../domain/users/schemas.ts";
 import { jobLocationSchema } from "../locations/location-view.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { priceSchema } from "../pricing/price-view.ts";
+import { paidEarningsSchema } from "../pricing/settlement-view.ts";
 
 const SHARED_WHILE_CHAT_IS_WRITABLE =
   "The other party gets null unless the job's chat is writable";
@@ -97,6 +98,10 @@ export const jobSchema = z
       ),
     repeatDiscount: z.boolean(),
     price: priceSchema.or(z.null()),
+    refundedCents: z.int(),
+    earnings: paidEarningsSchema
+      .or(z.null())
+      .describe("Null for operators, and until the job is paid"),
     changeRequestCount: z.int(),
     pendingChangeRequestId: z.string().nullable(),
     paymentStatus: paymentStatusSchema.or(z.null()),

@@ -21,6 +21,7 @@ import { jobPosition } from "../../services/jobs/job-conditions.ts";
 import { basePosition } from "../../services/mechanics/eligibility.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
+import { settlementSelection } from "../pricing/settlement-view.ts";
 
 export type JobViewParameters = { viewerId: string; rowLimit: number };
 
@@ -51,6 +52,7 @@ const jobViewSelection = {
     getTableColumns(jobLocations),
   ),
   computedValues: packColumns({
+    ...settlementSelection,
     baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
     locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
     viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { paymentStatusSchema } from "../jobs/job-schema.ts";
+import { HIDDEN_FROM_OPERATORS } from "../pricing/price-view.ts";
 import { refundStatus } from "../../db/schema/payments.ts";
 
 /** The operator's view, which omits the fee and the net. */
@@ -25,8 +26,17 @@ export const refundSchema = z
   .object({
     id: z.string(),
     jobId: z.string(),
+    tailNumber: z.string(),
     status: z.enum(refundStatus.enumValues).meta({ id: "RefundStatus" }),
     amountCents: z.int(),
+    mechanicShareCents: z.int().optional().describe(HIDDEN_FROM_OPERATORS),
+    shareBorneBy: z
+      .enum(["mechanic", "platform"])
+      .nullable()
+      .optional()
+      .describe(
+        `The platform bears the share once the job's payout has left. Null until the refund succeeds, and for a share of 0. ${HIDDEN_FROM_OPERATORS}`,
+      ),
     createdAt: z.date(),
   })
   .meta({ id: "Refund" });

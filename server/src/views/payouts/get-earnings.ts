@@ -1,109 +1,128 @@
-import { and, count, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, gte, isNull } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import type { Database } from "../../db/database.ts";
+import { earningEntries } from "../../db/schema/earnings.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { payments, refunds } from "../../db/schema/payments.ts";
+import { payouts } from "../../db/schema/payouts.ts";
+import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
-import type { Actor } from "../../actor.ts";
-import { jobs } from "../../db/schema/jobs.ts";
-import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
-import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { payments } from "../../db/schema/payments.ts";
-import { listEarningsWeeks } from "./list-earnings-weeks.ts";
-import { formatIsoDate } from "../../domain/payouts/payout-dates.ts";
-import {
-  isEarningHeld,
-  isPayoutScheduled,
-  jobEarningSelection,
-  mechanicIdPlaceholder,
-} from "../../services/payouts/unsent-earnings.ts";
-import type { Earnings } from "./schemas.ts";
-import { payouts } from "../../db/schema/payouts.ts";
+import { isHeldFor } from "../../services/payouts/earning-totals.ts";
+import { isPayoutScheduled } from "../../services/payouts/unsent-earnings.ts";
+import { listRefundViews } from "../payments/refund-views.ts";
+import { getFirstWeekStart, listEarningsWeeks } from "./list-earnings-weeks.ts";
+import { listJobEarnings } from "./list-job-earnings.ts";
+import type { Earnings, JobEarning } from "./schemas.ts";
 
-const isHeldForMechanic = and(
-  eq(payments.mechanicId, mechanicIdPlaceholder),
-  isEarningHeld,
-);
+function sumNetCents(jobEarnings: JobEarning[]): number {
+  return jobEarnings.reduce((sum, job) => sum + job.mechanicNetCents, 0);
+}
 
-const payoutSettingsQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      level: mechanicProfiles.level,
-      payoutAccountLast4: mechanicProfiles.payoutAccountLast4,
-    })
+async function getPayoutSettings(
+  db: Database,
+  mechanicId: string,
+): Promise<Pick<Earnings, "payoutSchedule" | "payoutAccountLast4">> {
+  const [profile] = await db
+    .select()
     .from(mechanicProfiles)
-    .where(eq(mechanicProfiles.userId, mechanicIdPlaceholder))
-    .prepare("get_payout_settings"),
-);
-
-const nextPayoutQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      scheduledFor: payouts.scheduledFor,
-      amountCents: payouts.amountCents,
-      jobCount: db.$count(payments, eq(payments.payoutId, payouts.id)),
-    })
-    .from(payouts)
-    .where(
-      and(eq(payouts.mechanicId, mechanicIdPlaceholder), isPayoutScheduled),
-    )
-    .orderBy(payouts.scheduledFor)
-    .limit(1)
-    .prepare("find_next_payout"),
-);
-
-const heldTotalsQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      heldCents: sql`coalesce(sum(${payments.mechanicNetCents}), 0)`.mapWith(
-        Number,
-      ),
-      heldJobCount: count(),
-    })
-    .from(payments)
-    .where(isHeldForMechanic)
-    .prepare("sum_held_earnings"),
-);
-
-const heldJobsQuery = definePreparedQuery((db) =>
-  db
-    .select(jobEarningSelection)
-    .from(payments)
-    .innerJoin(jobs, eq(jobs.id, payments.jobId))
-    .where(isHeldForMechanic)
-    .orderBy(desc(payments.capturedAt))
-    .limit(LIMITS.maxPageSize)
-    .prepare("list_held_jobs"),
-);
-
-export async function getEarnings(
-  { db, clock }: ServerContext,
-  { id: mechanicId }: Actor,
-): Promise<Earnings> {
-  const [[settings], [nextPayout], heldTotals, heldJobs, weeks] =
-    await Promise.all([
-      payoutSettingsQuery(db).execute({ mechanicId }),
-      nextPayoutQuery(db).execute({ mechanicId }),
-      heldTotalsQuery(db).execute({ mechanicId }),
-      heldJobsQuery(db).execute({ mechanicId }),
-      listEarningsWeeks(db, mechanicId, clock.now()),
-    ]);
-  if (!settings) {
+    .where(eq(mechanicProfiles.userId, mechanicId));
+  if (!profile) {
     throw createNotFoundError("Mechanic profile");
   }
 
   return {
-    payoutSchedule: LEVEL_TERMS[settings.level].payoutSchedule,
-    payoutAccountLast4: settings.payoutAccountLast4,
-    nextPayoutDate: nextPayout ? formatIsoDate(nextPayout.scheduledFor) : null,
-    nextPayoutCents: nextPayout ? nextPayout.amountCents : 0,
-    nextPayoutJobCount: nextPayout ? nextPayout.jobCount : 0,
-    ...getFirstRow(heldTotals),
-    heldJobs,
-    weeks,
-    weeksTotalCents: weeks.reduce(
-      (totalCents, week) => totalCents + week.netCents,
-      0,
+    payoutSchedule: LEVEL_TERMS[profile.level].payoutSchedule,
+    payoutAccountLast4: profile.payoutAccountLast4,
+  };
+}
+
+async function findNextPayout(
+  db: Database,
+  mechanicId: string,
+): Promise<{ date: string | null; jobs: JobEarning[] }> {
+  const [payout] = await db
+    .select()
+    .from(payouts)
+    .where(and(eq(payouts.mechanicId, mechanicId), isPayoutScheduled))
+    .orderBy(payouts.dueAt)
+    .limit(1);
+  if (!payout) {
+    return { date: null, jobs: [] };
+  }
+
+  return {
+    date: payout.scheduledFor,
+    jobs: await listJobEarnings(db, eq(earningEntries.payoutId, payout.id)),
+  };
+}
+
+async function findFailedPayout(
+  db: Database,
+  mechanicId: string,
+): Promise<Earnings["failedPayout"]> {
+  const [payout] = await db
+    .select()
+    .from(payouts)
+    .where(
+      and(
+        eq(payouts.mechanicId, mechanicId),
+        eq(payouts.status, "failed"),
+        isNull(payouts.failureResolvedAt),
+      ),
+    )
+    .orderBy(desc(payouts.dueAt))
+    .limit(1);
+
+  return payout?.failureReason
+    ? { ...payout, failureReason: payout.failureReason }
+    : null;
+}
+
+async function listRecentRefunds(
+  db: Database,
+  mechanic: Actor,
+  since: Date,
+): Promise<Earnings["recentRefunds"]> {
+  const refundViews = await listRefundViews(
+    db,
+    mechanic,
+    and(
+      eq(payments.mechanicId, mechanic.id),
+      eq(refunds.status, "refunded"),
+      gte(refunds.createdAt, since),
     ),
+  );
+  return refundViews.toReversed();
+}
+
+export async function getEarnings(
+  { db, clock }: ServerContext,
+  mechanic: Actor,
+): Promise<Earnings> {
+  const firstWeekStart = getFirstWeekStart(clock.now());
+  const [settings, nextPayout, failedPayout, heldJobs, weeks, recentRefunds] =
+    await Promise.all([
+      getPayoutSettings(db, mechanic.id),
+      findNextPayout(db, mechanic.id),
+      findFailedPayout(db, mechanic.id),
+      listJobEarnings(db, isHeldFor(mechanic.id)),
+      listEarningsWeeks(db, mechanic.id, firstWeekStart),
+      listRecentRefunds(db, mechanic, firstWeekStart.toJSDate()),
+    ]);
+
+  return {
+    ...settings,
+    failedPayout,
+    nextPayoutDate: nextPayout.date,
+    nextPayoutCents: sumNetCents(nextPayout.jobs),
+    nextPayoutJobCount: nextPayout.jobs.length,
+    heldCents: sumNetCents(heldJobs),
+    heldJobCount: heldJobs.length,
+    heldJobs: heldJobs.slice(0, LIMITS.maxPageSize),
+    weeks,
+    weeksTotalCents: weeks.reduce((sum, week) => sum + week.netCents, 0),
+    recentRefunds,
   };
 }

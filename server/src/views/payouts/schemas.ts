@@ -2,7 +2,8 @@ import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { LIMITS } from "../../limits.ts";
 import { payoutScheduleSchema } from "../../domain/mechanics/level-schemas.ts";
-import { payoutStatus } from "../../db/schema/payouts.ts";
+import { payoutFailureReason, payoutStatus } from "../../db/schema/payouts.ts";
+import { refundSchema } from "../payments/schemas.ts";
 
 const jobEarningSchema = z
   .object({
@@ -14,7 +15,10 @@ const jobEarningSchema = z
       .int()
       .describe("Labour, call-out and parts, before any discount"),
     platformFeeCents: z.int(),
-    mechanicNetCents: z.int(),
+    deductedCents: z.int().describe("The mechanic's shares of refunds"),
+    mechanicNetCents: z
+      .int()
+      .describe("The gross, less the fee and deductedCents"),
   })
   .meta({ id: "JobEarning" });
 
@@ -25,6 +29,16 @@ const earningsWeekSchema = z
   })
   .meta({ id: "EarningsWeek" });
 
+const failedPayoutSchema = z
+  .object({
+    amountCents: z.int(),
+    scheduledFor: z.iso.date(),
+    failureReason: z
+      .enum(payoutFailureReason.enumValues)
+      .meta({ id: "PayoutFailureReason" }),
+  })
+  .meta({ id: "FailedPayout" });
+
 export const earningsSchema = z
   .object({
     payoutSchedule: payoutScheduleSchema,
@@ -32,6 +46,11 @@ export const earningsSchema = z
       .string()
       .nullable()
       .describe("Null until an account is connected"),
+    failedPayout: failedPayoutSchema
+      .or(z.null())
+      .describe(
+        "The latest failure, until the account is replaced or a later payout is sent",
+      ),
     nextPayoutDate: z.iso
       .date()
       .nullable()
@@ -47,6 +66,9 @@ export const earningsSchema = z
       .array(earningsWeekSchema)
       .describe("Oldest first, ending with the current week"),
     weeksTotalCents: z.int(),
+    recentRefunds: z
+      .array(refundSchema)
+      .describe("The refunds made during weeks, newest first"),
   })
   .meta({ id: "Earnings" });
 
@@ -59,7 +81,9 @@ const payoutSchema = z
       .boolean()
       .describe("True while a scheduled payout awaits the processor's result"),
     amountCents: z.int(),
-    scheduledFor: z.iso.date(),
+    scheduledFor: z.iso
+      .date()
+      .describe("In the time zone of the mechanic's base"),
     jobs: z
       .array(jobEarningSchema)
       .describe(
@@ -70,6 +94,7 @@ const payoutSchema = z
 
 export const payoutPageSchema = createPageSchema("PayoutPage", payoutSchema);
 
+export type JobEarning = z.output<typeof jobEarningSchema>;
 export type EarningsWeek = z.output<typeof earningsWeekSchema>;
 export type Earnings = z.output<typeof earningsSchema>;
 export type Payout = z.output<typeof payoutSchema>;

@@ -1,3 +1,5 @@
+import { formatCents } from "../../../utils/format.ts";
+import type { Refund } from "../../../views/payments/schemas.ts";
 import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
 import type { RepairOutcome } from "../../../db/schema/jobs.ts";
 import { MAX_STARS } from "../../../domain/reviews/stars.ts";
@@ -46,8 +48,21 @@ export function listDetailRows(summary: JobSummary): LabelledValue[] {
   });
 }
 
+function describeRefund(refund: Refund, summary: JobSummary): string {
+  const date = formatAirportTime(refund.createdAt, summary.airport, "date");
+  const amount = formatCents(refund.amountCents);
+
+  if (refund.status === "pending") {
+    return `Refund of ${amount} started ${date}`;
+  }
+
+  return refund.amountCents === summary.price.totalCents
+    ? `Refunded in full ${date}`
+    : `Refunded ${amount} on ${date}`;
+}
+
 export function listPaymentNotes(summary: JobSummary): string[] {
-  const { status, payment, paidAt, refund } = summary;
+  const { status, payment, paidAt, refunds, refundedCents } = summary;
   if (payment === null) {
     return [status === "cancelled" ? "Closed without payment" : "Not paid yet"];
   }
@@ -56,20 +71,14 @@ export function listPaymentNotes(summary: JobSummary): string[] {
     return ["Confirming payment"];
   }
 
-  const paymentNote = `Paid ${formatAirportTime(paidAt, summary.airport, "date")} with ${payment.cardBrand} ending ${payment.cardLast4}`;
-  if (refund === null) {
-    return [paymentNote];
-  }
-
-  const refundDate = formatAirportTime(
-    refund.createdAt,
-    summary.airport,
-    "date",
-  );
-  return [
-    paymentNote,
-    refund.status === "refunded"
-      ? `Refunded in full ${refundDate}`
-      : `Refund started ${refundDate}`,
+  const notes = [
+    `Paid ${formatAirportTime(paidAt, summary.airport, "date")} with ${payment.cardBrand} ending ${payment.cardLast4}`,
+    ...refunds.map((refund) => describeRefund(refund, summary)),
   ];
+  return refundedCents === 0
+    ? notes
+    : [
+        ...notes,
+        `Paid after refunds: ${formatCents(payment.totalCents - refundedCents)}`,
+      ];
 }

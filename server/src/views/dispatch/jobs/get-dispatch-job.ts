@@ -4,7 +4,8 @@ import type { Actor } from "../../../actor.ts";
 import { getPrimaryMember } from "../../../services/accounts/account-members.ts";
 import { listJobIncidentReports } from "../../incident-reports/list-incident-reports.ts";
 import { getJob } from "../../jobs/get-job.ts";
-import { listJobRefunds } from "../../../services/payments/payment-rows.ts";
+import { listJobRefunds } from "../../../services/payments/refund-rows.ts";
+import { findUnsentCredit } from "../../../services/payouts/unsent-earnings.ts";
 import { getUser } from "../../../services/users/get-user.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
@@ -26,6 +27,7 @@ export async function getDispatchJob(
     mechanicContact:
       job.mechanicId === null ? null : await getUser(db, job.mechanicId),
     isRefundPending: refunds.some((refund) => refund.status === "pending"),
+    hasUnsentEarnings: (await findUnsentCredit(db, jobId)) !== undefined,
     history: await getJobHistory(db, job),
     incidentReports,
   };

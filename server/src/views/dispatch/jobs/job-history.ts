@@ -78,6 +78,7 @@ function describeEvent(
       return {
         type: "refund",
         note: payload.dispatcherReason,
+        amountCents: refund?.amountCents,
         refundStatus: refund?.status,
       };
     case "refund_failed":

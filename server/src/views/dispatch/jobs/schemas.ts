@@ -113,7 +113,9 @@ const jobHistoryEventSchema = z
     amountCents: z
       .int()
       .optional()
-      .describe("A payment's total, or a change request's added parts"),
+      .describe(
+        "A payment's total, a refund's amount, or a change request's added parts",
+      ),
     addHours: z.number().optional(),
     refundStatus: refundSchema.shape.status.optional(),
   })
@@ -125,6 +127,11 @@ export const dispatchJobSchema = z
     operatorContact: contactSchema,
     mechanicContact: contactSchema.or(z.null()),
     isRefundPending: z.boolean(),
+    hasUnsentEarnings: z
+      .boolean()
+      .describe(
+        "True while the mechanic, not the platform, would bear a refund's share",
+      ),
     history: z.array(jobHistoryEventSchema).describe("Oldest first"),
     incidentReports: z.array(incidentReportSchema).describe("Newest first"),
   })
