@@ -1,6 +1,6 @@
 import type { z } from "zod";
 import type { Route } from "./http/define-route.ts";
-import type { Task } from "./queue/define-task.ts";
+import type { Task } from "./queue/task.ts";
 import { createEventMapSchemas } from "./realtime/event-map-schemas.ts";
 import type { SocketEvent } from "./realtime/define-socket-event.ts";
 import { aircraftRoutes } from "./modules/aircraft/routes.ts";

@@ -11,14 +11,9 @@ import {
   type OperationTracker,
 } from "../utils/operation-tracker.ts";
 import { MINUTE_MS } from "../utils/time.ts";
-import {
-  definePeriodicTask,
-  EVERY_HOUR,
-  type Task,
-  type TaskLane,
-} from "./define-task.ts";
 import { purgeExhaustedTasks, releaseStaleLocks } from "./maintenance.ts";
 import { superviseRunner } from "./supervise-runner.ts";
+import type { Task, TaskLane } from "./task.ts";
 
 const CONCURRENCY_BY_LANE: Record<TaskLane, number> = {
   default: 10,
@@ -42,11 +37,12 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-const purgeTask = definePeriodicTask(
-  "purge_exhausted_tasks",
-  EVERY_HOUR,
-  ({ db }) => purgeExhaustedTasks(db),
-);
+const purgeTask: Task = {
+  name: "purge_exhausted_tasks",
+  lane: "default",
+  cronSchedule: "0 * * * *",
+  run: ({ db }) => purgeExhaustedTasks(db),
+};
 
 async function runTask(
   context: ServerContext,

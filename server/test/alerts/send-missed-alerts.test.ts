@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { enqueueTasks } from "../../src/queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../../src/services/tasks/enqueue-tasks.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
 import {
   createJobWithStatus,

@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished, vi } from "vitest";
-import { enqueueTasks } from "../../src/queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../../src/services/tasks/enqueue-tasks.ts";
 import { startWorker } from "../../src/queue/start-worker.ts";
 import { context, waitForIdleQueue } from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";

@@ -1,8 +1,8 @@
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createAlertContent } from "../../domain/notifications/alert-content.ts";
-import type { TaskAttempt } from "../../queue/define-task.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import type { TaskAttempt } from "../../queue/task.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { storeNotifications } from "../../services/notifications/store-notifications.ts";
 import { findCurrentRound } from "./find-current-round.ts";
 import { updateAlertedCount } from "./update-alerted-count.ts";

@@ -6,8 +6,8 @@ import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createAlertContent } from "../../domain/notifications/alert-content.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { isAvailableToMechanic } from "../../services/jobs/job-conditions.ts";
 import { storeNotifications } from "../../services/notifications/store-notifications.ts";
 

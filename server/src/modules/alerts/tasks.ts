@@ -1,4 +1,4 @@
-import { defineTask } from "../../queue/define-task.ts";
+import { defineTask } from "../../services/tasks/define-task.ts";
 import { sendJobAlerts } from "./send-job-alerts.ts";
 import { sendMissedAlerts } from "./send-missed-alerts.ts";
 import { updateAlertedCount } from "./update-alerted-count.ts";

@@ -1,4 +1,7 @@
-import { definePeriodicTask, EVERY_MINUTE } from "../../queue/define-task.ts";
+import {
+  definePeriodicTask,
+  EVERY_MINUTE,
+} from "../../services/tasks/define-task.ts";
 import { expireJobs } from "./expire-jobs.ts";
 
 export const jobTasks = [

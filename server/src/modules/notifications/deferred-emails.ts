@@ -6,8 +6,8 @@ import {
   type NotificationRow,
 } from "../../db/schema/notifications.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { enqueueEmails } from "./enqueue-emails.ts";
 import { PUSH_TIMEOUT_MS } from "./send-push.ts";
 

@@ -1,8 +1,8 @@
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { deferEmails } from "./deferred-emails.ts";
 import { enqueueEmails } from "./enqueue-emails.ts";
 import { findDeliveries, type Delivery } from "./find-deliveries.ts";

@@ -1,6 +1,6 @@
 import type { Database } from "../../db/database.ts";
 import type { NotificationRow } from "../../db/schema/notifications.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
 
 /** The queue's backoff spreads these over about 30 minutes. A later email would be out of date. */
 const MAX_EMAIL_ATTEMPTS = 8;

@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { clearDeferredEmails } from "./deferred-emails.ts";
 import { findDeliveries, type Delivery } from "./find-deliveries.ts";
 import { sendPush } from "./send-push.ts";

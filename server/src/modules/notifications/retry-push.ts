@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../context.ts";
-import type { TaskAttempt } from "../../queue/define-task.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import type { TaskAttempt } from "../../queue/task.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import {
   clearDeferredEmails,
   releaseDeferredEmails,

@@ -9,7 +9,7 @@ import {
   type EmailSource,
 } from "../../domain/notifications/notification-email.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { findDeliveries } from "./find-deliveries.ts";
 
 async function findEmailSource(

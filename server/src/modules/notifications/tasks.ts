@@ -1,4 +1,4 @@
-import { defineTask } from "../../queue/define-task.ts";
+import { defineTask } from "../../services/tasks/define-task.ts";
 import { releaseDeferredEmails } from "./deferred-emails.ts";
 import { deliverNotifications } from "./deliver-notifications.ts";
 import { pushNotifications } from "./push-notifications.ts";

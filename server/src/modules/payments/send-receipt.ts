@@ -13,7 +13,7 @@ import {
 } from "../../domain/jobs/job-price.ts";
 import { listPriceRows } from "../../domain/pricing/price-rows.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
-import type { TaskPayloads } from "../../queue/task-payloads.ts";
+import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { selectPrimaryMemberId } from "../../services/accounts/account-members.ts";
 import { formatReceipt } from "./format-receipt.ts";
 

@@ -4,7 +4,7 @@ import {
   type OperatorAccountRow,
 } from "../../db/schema/accounts.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
 import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { formatCents } from "../../utils/format.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";

@@ -2,7 +2,7 @@ import {
   definePeriodicTask,
   defineTask,
   EVERY_MINUTE,
-} from "../../queue/define-task.ts";
+} from "../../services/tasks/define-task.ts";
 import { reconcilePayments } from "./reconcile-payments.ts";
 import { reconcileRefunds } from "./reconcile-refunds.ts";
 import { sendPaymentReminders } from "./send-payment-reminders.ts";

@@ -1,4 +1,7 @@
-import { definePeriodicTask, EVERY_MINUTE } from "../../queue/define-task.ts";
+import {
+  definePeriodicTask,
+  EVERY_MINUTE,
+} from "../../services/tasks/define-task.ts";
 import { reconcilePayouts } from "./reconcile-payouts.ts";
 import { sendDuePayouts } from "./send-due-payouts.ts";
 

@@ -2,7 +2,7 @@ import {
   definePeriodicTask,
   defineTask,
   EVERY_MINUTE,
-} from "../../queue/define-task.ts";
+} from "../../services/tasks/define-task.ts";
 import { deletePhotoFiles } from "../../services/photos/photo-files.ts";
 import { purgeUnattachedPhotos } from "./purge-unattached-photos.ts";
 

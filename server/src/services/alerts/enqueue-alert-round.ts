@@ -1,6 +1,6 @@
 import type { Database } from "../../db/database.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../tasks/enqueue-tasks.ts";
 
 const ALERT_TASK_PRIORITY = -1;
 

@@ -1,5 +1,5 @@
 import { and, eq, gt } from "drizzle-orm";
-import type { Actor, AllowedRoles, SessionUser } from "../../actor.ts";
+import type { AllowedRoles, SessionUser } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   definePreparedQuery,
@@ -10,8 +10,6 @@ import { hashText } from "../../utils/hash.ts";
 import { users } from "../../db/schema/users.ts";
 import { accountMembers } from "../../db/schema/accounts.ts";
 import { sessions } from "../../db/schema/auth.ts";
-
-export type { Actor, AllowedRoles, SessionUser };
 
 const sessionUserQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ tokenHash: string; now: Date }>) =>

@@ -1,28 +1,9 @@
-import { and, gt } from "drizzle-orm";
+import { and, gt, sql } from "drizzle-orm";
 import type { Authenticator } from "../../actor.ts";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
-import {
-  definePreparedQuery,
-  isAnyOfIds,
-  type PlaceholderFactory,
-} from "../../db/prepared-query.ts";
 import { sessions } from "../../db/schema/auth.ts";
 import { authenticateUser } from "./authenticate-user.ts";
-
-const activeSessionsQuery = definePreparedQuery(
-  (db, placeholder: PlaceholderFactory<{ sessionIds: string[]; now: Date }>) =>
-    db
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(
-        and(
-          isAnyOfIds(sessions.id, placeholder("sessionIds")),
-          gt(sessions.expiresAt, placeholder("now")),
-        ),
-      )
-      .prepare("list_active_sessions"),
-);
 
 export function createAuthenticator(db: Database, clock: Clock): Authenticator {
   return {
@@ -30,10 +11,17 @@ export function createAuthenticator(db: Database, clock: Clock): Authenticator {
       authenticateUser({ db, clock }, token, allowedRoles),
 
     async listActiveSessionIds(sessionIds) {
-      const activeSessions = await activeSessionsQuery(db).execute({
-        sessionIds,
-        now: clock.now(),
-      });
+      const activeSessions = await db
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(
+          and(
+            // One array parameter, because a process can hold more sockets than a statement can have parameters.
+            sql`${sessions.id} = any(${sql.param(sessionIds)})`,
+            gt(sessions.expiresAt, clock.now()),
+          ),
+        );
+
       return activeSessions.map((session) => session.id);
     },
   };

@@ -1,7 +1,7 @@
 import { eq, inArray } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../tasks/enqueue-tasks.ts";
 import { deletePhotos } from "../photos/delete-photos.ts";
 import { photos } from "../../db/schema/photos.ts";
 import {

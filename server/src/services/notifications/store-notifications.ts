@@ -5,7 +5,7 @@ import { users } from "../../db/schema/users.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import type { NotificationContent } from "../../domain/notifications/notification-content.ts";
 import { requiresJobAccess } from "../../domain/notifications/notification-types.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../tasks/enqueue-tasks.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 
 interface StoredNotification {

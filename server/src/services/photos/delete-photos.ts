@@ -1,6 +1,6 @@
 import type { SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { enqueueTasks } from "../../queue/enqueue-tasks.ts";
+import { enqueueTasks } from "../tasks/enqueue-tasks.ts";
 import { photos } from "../../db/schema/photos.ts";
 
 /** The queue's maximum. The backoff stops growing at six hours, so the attempts last for years. */

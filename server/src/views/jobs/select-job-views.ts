@@ -2,7 +2,7 @@ import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { calculateDistanceNm } from "../../db/geography.ts";
-import { packColumns, packJoinedColumns } from "../../db/packed-columns.ts";
+import { packColumns, packJoinedColumns } from "./packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";

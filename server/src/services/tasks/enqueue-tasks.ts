@@ -1,30 +1,15 @@
-import { sql, type Placeholder, type SQL } from "drizzle-orm";
-import type { Database } from "../db/database.ts";
+import { sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
 import type { TaskName, TaskPayloads } from "./task-payloads.ts";
 
 const DEFAULT_MAX_ATTEMPTS = 12;
 
-interface EnqueueOptions<Value = number> {
-  maxAttempts?: Value;
+interface EnqueueOptions {
+  maxAttempts?: number;
   /** Lower values run first. The default is 0. */
-  priority?: Value;
-}
-
-/** An expression that adds one task, for a statement that computes the payload itself. */
-export function createEnqueueExpression(
-  name: TaskName | Placeholder,
-  payload: SQL,
-  {
-    maxAttempts = DEFAULT_MAX_ATTEMPTS,
-    priority = 0,
-  }: EnqueueOptions<number | Placeholder> = {},
-): SQL {
-  // A random key never matches, so nothing is deduplicated. This mode only skips the default mode's
-  // update of the tasks with the same key, whose cached plan can scan the whole queue.
-  return sql`(graphile_worker.add_job(
-    ${name}, ${payload}, max_attempts => ${maxAttempts}, priority => ${priority},
-    job_key => gen_random_uuid()::text, job_key_mode => 'unsafe_dedupe'
-  )).id`;
+  priority?: number;
+  /** The time before the first attempt. The default is 0. */
+  delayMs?: number;
 }
 
 /** Adds one task per payload. Pass a transaction's `db` to commit them with its other writes. */
@@ -36,7 +21,7 @@ export async function enqueueTasks<Name extends TaskName>(
     maxAttempts = DEFAULT_MAX_ATTEMPTS,
     priority = 0,
     delayMs = 0,
-  }: EnqueueOptions & { delayMs?: number } = {},
+  }: EnqueueOptions = {},
 ): Promise<void> {
   if (payloads.length === 0) {
     return;

@@ -1,6 +1,9 @@
 import { eq, getTableColumns } from "drizzle-orm";
 import { expect, it } from "vitest";
-import { packColumns, packJoinedColumns } from "../../src/db/packed-columns.ts";
+import {
+  packColumns,
+  packJoinedColumns,
+} from "../../src/views/jobs/packed-columns.ts";
 import { jobs } from "../../src/db/schema/jobs.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { createDoneJob, createPostedBudgetJob } from "../factories/jobs.ts";
