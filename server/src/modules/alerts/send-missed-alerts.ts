@@ -31,7 +31,7 @@ function listMissedJobs(
   return db
     .select(getTableColumns(jobs))
     .from(mechanicProfiles)
-    .innerJoin(jobs, isAvailableToMechanic)
+    .innerJoin(jobs, isAvailableToMechanic(now))
     .where(
       and(
         eq(mechanicProfiles.userId, mechanicId),
@@ -39,8 +39,7 @@ function listMissedJobs(
         notExists(currentRoundAlerts),
       ),
     )
-    .orderBy(jobs.createdAt)
-    .execute({ now });
+    .orderBy(jobs.createdAt);
 }
 
 async function sendMissedAlert(

@@ -27,20 +27,22 @@ export const isEligibleForJob = isMechanicEligible(
   jobs.requiredQualifications,
 );
 
-/** The SQL counterpart of `getEffectiveStatus` returning "posted". `now` defaults to a placeholder. */
-export function isJobPosted(
-  now: Date | Placeholder = sql.placeholder("now"),
-): SQL {
+/** The SQL counterpart of `getEffectiveStatus` returning "posted". */
+export function isJobPosted(now: Date | Placeholder): SQL {
   // A literal status lets a prepared statement use the partial indexes on posted jobs.
   return sql`(${jobs.status} = 'posted' and ${gt(jobs.expiresAt, now)})`;
 }
 
-/** The posted jobs for which the joined `mechanicProfiles` row is eligible. Execute its query with `now`. */
-export const isAvailableToMechanic = and(
-  isJobPosted(),
-  isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
-  isEligibleForJob,
-);
+/** The posted jobs for which the joined `mechanicProfiles` row is eligible. */
+export function isAvailableToMechanic(
+  now: Date | Placeholder,
+): SQL | undefined {
+  return and(
+    isJobPosted(now),
+    isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
+    isEligibleForJob,
+  );
+}
 
 /** The id of the job's operator or mechanic, whichever is not `partyId`. */
 export function selectOtherPartyId(partyId: SQLWrapper): SQL {

@@ -16,7 +16,7 @@ import type { Job } from "./job-schema.ts";
 const nearbyJobsQuery = defineJobListQuery(
   "list_nearby_jobs",
   (placeholder) => sql`${jobs.id} = any(array(
-    select page.id from ${mechanicProfiles}, lateral ${selectJobPageIds(isAvailableToMechanic)} as page
+    select page.id from ${mechanicProfiles}, lateral ${selectJobPageIds(isAvailableToMechanic(placeholder("now")))} as page
     where ${mechanicProfiles.userId} = ${placeholder("viewerId")}
   ))`,
 );

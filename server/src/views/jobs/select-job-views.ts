@@ -4,6 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { calculateDistanceNm } from "../../db/geography.ts";
 import { packColumns, packJoinedColumns } from "./packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
+import type { PreparedQuery } from "../../db/prepared-query.ts";
 import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { airports } from "../../db/schema/airports.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
@@ -25,7 +26,7 @@ import { settlementSelection } from "../pricing/settlement-view.ts";
 
 export type JobViewParameters = { viewerId: string; rowLimit: number };
 
-export const viewerIdPlaceholder = sql.placeholder("viewerId");
+const viewerIdPlaceholder = sql.placeholder("viewerId");
 export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
 
 const operators = alias(users, "operators");
@@ -63,15 +64,8 @@ const jobViewSelection = {
   }),
 };
 
-/**
- * Selects what `createJobView` needs, newest job first, and takes `JobViewParameters`. `profile` is the
- * assigned mechanic's or, before the match, the viewer's own.
- */
-export function prepareJobViewQuery(
-  db: Database,
-  statementName: string,
-  condition: SQL | undefined,
-) {
+/** `profile` is the assigned mechanic's or, before the match, the viewer's own. */
+function selectJobViews(db: Database) {
   return db
     .select(jobViewSelection)
     .from(jobs)
@@ -89,13 +83,20 @@ export function prepareJobViewQuery(
         sql`coalesce(${jobs.mechanicId}, ${viewerIdPlaceholder})`,
       ),
     )
-    .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id))
+    .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id));
+}
+
+export type JobViewRow = Awaited<ReturnType<typeof selectJobViews>>[number];
+
+/** Selects what `createJobView` needs, newest job first. It takes `JobViewParameters` and those of `condition`. */
+export function prepareJobViewQuery(
+  db: Database,
+  statementName: string,
+  condition: SQL | undefined,
+): PreparedQuery<Record<string, unknown>, JobViewRow[]> {
+  return selectJobViews(db)
     .where(condition)
     .orderBy(newestJobFirst)
     .limit(rowLimitPlaceholder)
     .prepare(statementName);
 }
-
-export type JobViewRow = Awaited<
-  ReturnType<ReturnType<typeof prepareJobViewQuery>["execute"]>
->[number];

@@ -17,6 +17,7 @@ export function isQuotedBy(mechanicId: Placeholder): SQL | undefined {
 }
 
 /** Selects what `createQuoteView` needs. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- only inference can spell a Drizzle builder's type
 export function selectQuoteViews(db: Database) {
   return db
     .select({
