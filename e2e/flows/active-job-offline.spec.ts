@@ -45,7 +45,9 @@ test("a job finished offline is sent after a restart, with the time of the tap",
   const finishedAtMs = Date.now();
 
   await page.reload();
-  await expect(findText(page, /^Waiting to send/)).toBeVisible();
+  await expect(
+    findText(page, /^The operator does not have this yet/),
+  ).toBeVisible();
   await server.advanceTime(2 * HOUR_MS);
   await reconnectNetwork(page);
 

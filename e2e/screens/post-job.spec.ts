@@ -17,11 +17,13 @@ import {
   findButton,
   findSheet,
   findText,
+  reconnectNetwork,
   suspendRequests,
   tapButton,
 } from "../support/page-actions";
 import {
   addPhotos,
+  completeAircraftStep,
   completeProblemStep,
   findOption,
   findUploadedPhotos,
@@ -182,4 +184,17 @@ test("a large fleet, and a restored draft with a long problem", async ({
   await tapButton(page, "Start over");
   await expect(findSheet(page)).toBeVisible();
   await captureScreen(page, "post-job/draft-discard");
+});
+
+test("a photo that waits for a signal", async ({ server, openApp }) => {
+  const page = await openApp(await createOperator(server), "/post-job");
+  await completeAircraftStep(page);
+  await disconnectNetwork(page);
+
+  await addPhotos(page, ["engine"]);
+  await findText(page, /^Photos upload as soon/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "post-job/photo-offline");
+
+  await reconnectNetwork(page);
+  await expect(findUploadedPhotos(page)).toHaveCount(1);
 });

@@ -11,10 +11,6 @@ export function setServerReachable(isServerReachable: boolean): void {
   useReachabilityStore.setState({ isServerReachable });
 }
 
-export function isServerReachable(): boolean {
-  return useReachabilityStore.getState().isServerReachable;
-}
-
 /** Queries the system again, and resolves to whether the phone is online. */
 export async function refreshConnectivity(
   connectivity: ConnectivityAdapter,

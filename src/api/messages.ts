@@ -17,7 +17,7 @@ import {
 import { queryKeys } from "./query-keys";
 import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
-/** Socket events can be lost, so an open chat is also polled. */
+/** Socket events can be lost, so an open chat is also polled, as is one whose last request failed. */
 const CHAT_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export function useConversations(): PagedQuery<Conversation> {
@@ -40,6 +40,7 @@ export function useRecentMessages(
   options: { enabled?: boolean; staleTime?: number; refetchInterval?: number },
 ): UseQueryResult<RecentMessages> {
   return useQuery({
+    refetchInterval: ({ state }) => (state.error ? CHAT_POLL_INTERVAL_MS : false),
     ...options,
     queryKey: getMessagesKey(jobId),
     queryFn: () => fetchRecentMessages(jobId),

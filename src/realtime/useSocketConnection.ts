@@ -1,7 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import {
-  isServerReachable,
   setServerReachable,
   useIsDeviceOnline,
 } from "../api/connectivity";
@@ -19,8 +18,7 @@ export function useSocketConnection(): void {
 
   useEffect(() => {
     const pollTimer = setInterval(() => {
-      const isConnected = socket.connected && isServerReachable();
-      if (isDeviceOnline && focusManager.isFocused() && !isConnected) {
+      if (isDeviceOnline && focusManager.isFocused() && !socket.connected) {
         refreshQueries(queryKeys.all);
       }
     }, FALLBACK_POLL_INTERVAL_MS);

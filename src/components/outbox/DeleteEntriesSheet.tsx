@@ -8,7 +8,7 @@ import {
   findWorkSummaryDraft,
 } from "../../store/work-summary-drafts";
 import { DeleteUnsentSheet } from "./DeleteUnsentSheet";
-import { getEntryWorkSummary } from "./describe-entry";
+import { formatEntryLabels, getEntryWorkSummary } from "./describe-entry";
 
 interface DeleteEntriesSheetProps {
   /** The sheet is open while one of these is in the outbox, so it closes if they are sent meanwhile. */
@@ -49,6 +49,9 @@ export function DeleteEntriesSheet({
 
   return (
     <DeleteUnsentSheet
+      title={
+        entries.length > 1 ? `Delete ${formatEntryLabels(entries)}?` : undefined
+      }
       isOpen={isOpen}
       onClose={onClose}
       onConfirm={confirmDeletion}

@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
 import { ConfirmSheet, type ConfirmSheetProps } from "../ui";
 
-export function DeleteUnsentSheet(
-  props: Pick<ConfirmSheetProps, "isOpen" | "onClose" | "onConfirm">,
-): ReactElement {
+export function DeleteUnsentSheet({
+  title = "Delete without sending?",
+  ...props
+}: Pick<ConfirmSheetProps, "isOpen" | "onClose" | "onConfirm"> & {
+  title?: string;
+}): ReactElement {
   return (
     <ConfirmSheet
       {...props}
-      title="Delete without sending?"
+      title={title}
       message="It is saved only on this phone, so it cannot be recovered."
       confirmLabel="Delete"
       dismissLabel="Keep it"

@@ -7,7 +7,7 @@ import { joinDetails } from "../../utils/text";
 import { Button, ButtonRow, Card, CardInset, ListRow, Text } from "../ui";
 import { CopyButton } from "./CopyButton";
 import { DeleteEntriesSheet } from "./DeleteEntriesSheet";
-import { describeEntry } from "./describe-entry";
+import { describeEntry, formatEntryLabels } from "./describe-entry";
 import { useEntryJob } from "./useEntryJob";
 
 interface RefusedGroup {
@@ -44,7 +44,7 @@ function RefusedGroupCard({
 }): ReactElement {
   const { retryEntries } = useEntryActions(group.entries);
   const descriptions = group.entries.map(describeEntry);
-  const title = `Not sent: ${descriptions.map(({ label }) => label).join(", ")}`;
+  const title = `Not sent: ${formatEntryLabels(group.entries)}`;
   const writtenText = descriptions.find(({ text }) => text !== null)?.text;
   useAnnouncement(title);
 

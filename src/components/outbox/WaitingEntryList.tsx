@@ -3,6 +3,7 @@ import { isQueued, type OutboxEntry } from "../../outbox/outbox-entry";
 import { useWaitingReason } from "../../outbox/useWaitingReason";
 import { joinDetails } from "../../utils/text";
 import {
+  CardInset,
   Column,
   IconButton,
   ListRow,
@@ -26,7 +27,7 @@ function WaitingEntryRow({
   const { label, text } = describeEntry(entry);
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <ListRow
         icon="time-outline"
         tone="emphasis"
@@ -42,9 +43,11 @@ function WaitingEntryRow({
         }
       />
       {text !== null && (
-        <Text variant="small" numberOfLines={2}>
-          {text}
-        </Text>
+        <CardInset>
+          <Text variant="small" numberOfLines={2}>
+            {text}
+          </Text>
+        </CardInset>
       )}
     </Column>
   );

@@ -47,3 +47,8 @@ export function describeEntry(entry: OutboxEntry): {
       };
   }
 }
+
+/** "On the way, Working, Done" */
+export function formatEntryLabels(entries: OutboxEntry[]): string {
+  return entries.map((entry) => describeEntry(entry).label).join(", ");
+}

@@ -13,6 +13,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import type { ChatHistory } from "../../../api/messages";
 import { DeleteEntriesSheet } from "../../../components/outbox/DeleteEntriesSheet";
+import { ListCell } from "../../../components/screen";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import type { OutboxEntry } from "../../../outbox/outbox-entry";
 import {
@@ -37,9 +38,9 @@ const SCROLL_BEHAVIOR = {
   animateAutoScrollToBottom: false,
 };
 
-/** The longest message is ten viewports tall on a small phone. */
+/** About one line of text. A share of the row would never be met by a message taller than the screen. */
 const VIEWABILITY_CONFIG = {
-  itemVisiblePercentThreshold: 10,
+  viewAreaCoveragePercentThreshold: 5,
   minimumViewTime: 0,
 };
 
@@ -85,6 +86,9 @@ export function MessageList({
     }
   }, [lastUnsentId]);
 
+  // FlashList reports changed indexes only, and a refetch can put other messages at the same ones.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [items]);
+
   function handleViewableItems({
     viewableItems,
   }: {
@@ -122,6 +126,7 @@ export function MessageList({
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
+        CellRendererComponent={ListCell}
         ListFooterComponent={OfflineGapNote}
         renderScrollComponent={ChatScrollView}
         initialScrollIndex={firstUnread?.index}

@@ -35,7 +35,9 @@ export function ConversationsScreen(): ReactElement {
         <DrawerHeader
           title="Messages"
           subtitle={
-            unreadCounts && describeUnreadCount(unreadCounts.messageCount)
+            hasUnsentEntries && !unreadCounts?.messageCount
+              ? `${entries.length} not sent`
+              : unreadCounts && describeUnreadCount(unreadCounts.messageCount)
           }
         />
       }

@@ -21,7 +21,7 @@ function WaitingNote({
       <InsetNote icon="time-outline" color="emphasis">
         {waitingReason === null
           ? "Waiting to send"
-          : `Waiting to send. ${waitingReason}.`}
+          : `The operator does not have this yet. ${waitingReason}.`}
       </InsetNote>
       {waitingReason !== null && (
         <TextButton
