@@ -163,3 +163,24 @@ test("the logbook draft can be copied after an offline restart", async ({
   expect(copiedText).toContain("Name: Dana María Ortiz");
   expect(copiedText).toContain("Certificate number: 3812457");
 });
+
+test("the access note of a job that was cancelled offline leaves the saved cache", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator, mechanic } = await createMatchedBudgetJob(server, {
+    accessNote: "Gate code 4417",
+  });
+  const page = await openJobAndDisconnect(openApp, { job, mechanic });
+  await waitForSavedCache(page, "Gate code 4417");
+  await tapButton(page, "Back");
+  await operator.api.post(`/jobs/${job.id}/cancel`);
+
+  await reconnectNetwork(page);
+
+  await expect
+    .poll(() =>
+      page.evaluate(() => localStorage.getItem("rampside.queryCache")),
+    )
+    .not.toContain("Gate code 4417");
+});

@@ -40,7 +40,8 @@ export function useRecentMessages(
   options: { enabled?: boolean; staleTime?: number; refetchInterval?: number },
 ): UseQueryResult<RecentMessages> {
   return useQuery({
-    refetchInterval: ({ state }) => (state.error ? CHAT_POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.error ? CHAT_POLL_INTERVAL_MS : false,
     ...options,
     queryKey: getMessagesKey(jobId),
     queryFn: () => fetchRecentMessages(jobId),

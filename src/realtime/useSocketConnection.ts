@@ -1,9 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import {
-  setServerReachable,
-  useIsDeviceOnline,
-} from "../api/connectivity";
+import { setServerReachable, useIsDeviceOnline } from "../api/connectivity";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
 import { SECOND_MS } from "../utils/time";

@@ -85,17 +85,36 @@ it("keeps the card's details when the sheet is reopened", async () => {
 });
 
 it("says that the first payment went through when the card is edited after a lost response", async () => {
-  mockRoute("POST /jobs/job-1/payments", { status: "captured", cardLast4: "4242" })
+  mockRoute("POST /jobs/job-1/payments", {
+    status: "captured",
+    cardLast4: "4242",
+  })
     .mockRejectedValueOnce(createNetworkError())
-    .mockRejectedValueOnce(createProblemError({ status: 409, code: "client_id_reused", title: "Already sent" }));
+    .mockRejectedValueOnce(
+      createProblemError({
+        status: 409,
+        code: "client_id_reused",
+        title: "Already sent",
+      }),
+    );
   await renderFilledCardSheet();
   await pressButton("Pay $800.00");
   await screen.findByText("Retry");
-  mockRoute("GET /jobs/job-1", createMatchedJob({ status: "paid", paymentStatus: "captured", version: 9 }));
+  mockRoute(
+    "GET /jobs/job-1",
+    createMatchedJob({ status: "paid", paymentStatus: "captured", version: 9 }),
+  );
 
-  await userEvent.paste(screen.getByLabelText("Card number"), "5555555555554444");
+  await userEvent.paste(
+    screen.getByLabelText("Card number"),
+    "5555555555554444",
+  );
   await pressButton("Pay $800.00");
 
   await screen.findByText("Payment complete");
-  expect(screen.getByText(/^Your first payment, on the card ending in 4242, went through/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      /^Your first payment, on the card ending in 4242, went through/,
+    ),
+  ).toBeOnTheScreen();
 });
