@@ -25,7 +25,7 @@ import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import type { Job } from "../../jobs/job-schema.ts";
 import {
-  attentionReasonSchema,
+  ATTENTION_REASONS_WORST_FIRST,
   type AttentionReason,
   type BoardJob,
   type BoardQuery,
@@ -41,7 +41,7 @@ function createSelection(
   jobId: SQLWrapper,
   since: SQLWrapper,
 ) {
-  const rank = attentionReasonSchema.options.indexOf(reason);
+  const rank = ATTENTION_REASONS_WORST_FIRST.indexOf(reason);
 
   return {
     jobId: sql<string>`${jobId}`.as("job_id"),

@@ -6,16 +6,18 @@ import { incidentReportSchema } from "../../incident-reports/schemas.ts";
 import { jobSchema } from "../../jobs/job-schema.ts";
 import { refundSchema } from "../../payments/schemas.ts";
 
+export const ATTENTION_REASONS_WORST_FIRST = [
+  "nobody_alerted",
+  "unfilled",
+  "mechanic_suspended",
+  "incident_reported",
+  "mechanic_late",
+  "payment_unconfirmed",
+  "unpaid",
+] as const;
+
 export const attentionReasonSchema = z
-  .enum([
-    "nobody_alerted",
-    "unfilled",
-    "mechanic_suspended",
-    "incident_reported",
-    "mechanic_late",
-    "payment_unconfirmed",
-    "unpaid",
-  ])
+  .enum(ATTENTION_REASONS_WORST_FIRST)
   .meta({ id: "AttentionReason", description: "Declared worst first" });
 
 const boardJobSchema = z
@@ -60,7 +62,7 @@ const boardCursorSchema = z
         .number()
         .int()
         .min(0)
-        .max(attentionReasonSchema.options.length)
+        .max(ATTENTION_REASONS_WORST_FIRST.length)
         .default(0),
     }),
   );
