@@ -10,8 +10,8 @@ const INFRASTRUCTURE_ORDER = [
   "errors.ts",
   "limits.ts",
   "logger.ts",
-  "vendors",
   "utils",
+  "vendors",
   "db",
   "mail",
   "rate-limit",
@@ -65,6 +65,7 @@ const SERVICE_ORDER = [
 const VIEW_ORDER = [
   "airports",
   "incident-reports",
+  "job-events",
   "locations",
   "messages",
   "photos",

@@ -13,6 +13,7 @@ import { changeRequestRoutes } from "./modules/change-requests/routes.ts";
 import { dispatchRoutes } from "./modules/dispatch/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
 import { incidentReportRoutes } from "./modules/incident-reports/routes.ts";
+import { jobEventRoutes } from "./modules/job-events/routes.ts";
 import { jobSummaryRoutes } from "./modules/job-summaries/routes.ts";
 import { jobRoutes } from "./modules/jobs/routes.ts";
 import { jobStatusEventSchema } from "./domain/jobs/schemas.ts";
@@ -56,6 +57,7 @@ export const routes: Route[] = [
   ...dispatchRoutes,
   ...healthRoutes,
   ...incidentReportRoutes,
+  ...jobEventRoutes,
   ...jobSummaryRoutes,
   ...locationRoutes,
   ...mechanicRoutes,

@@ -71,6 +71,7 @@ listJobs                 ok       ok       403        empty         empty   empt
 listNearbyJobs           403      ok       403        403           ok      empty      empty   empty    empty     403    401     401       401
 getJob/posted            ok       ok       ok         404           ok      404        404     404      404       403    401     401       401
 getJob/matched           ok       ok       ok         404           409     404        404     404      404       403    401     401       401
+listJobEvents            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 recordJobView            403      ok       403        403           ok      404        404     404      404       403    401     401       401
 raiseBudget              ok       403      403        404           403     403        403     403      403       403    401     401       401
 acceptJob                403      ok       403        403           ok      404        404     404      404       403    401     401       401

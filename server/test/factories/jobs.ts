@@ -40,6 +40,13 @@ export function fetchJob(user, job) {
   return getSuccessBody(user.client.get(`/jobs/${job.id}`));
 }
 
+export async function fetchActivity(user, job) {
+  const { items } = await getSuccessBody(
+    user.client.get(`/jobs/${job.id}/events`),
+  );
+  return items;
+}
+
 /** An $800 budget job at KDEN whose alerts have been sent. */
 export async function createPostedBudgetJob({
   operator: existingOperator,

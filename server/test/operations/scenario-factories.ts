@@ -44,6 +44,7 @@ export const SCENARIO_FACTORIES = {
   listNearbyJobs: createPostedBudgetJob,
   "getJob/posted": createPostedBudgetJob,
   "getJob/matched": createMatchedBudgetJob,
+  listJobEvents: createMatchedBudgetJob,
   recordJobView: createPostedBudgetJob,
   raiseBudget: createPostedBudgetJob,
   acceptJob: createPostedBudgetJob,

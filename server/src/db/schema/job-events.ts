@@ -11,6 +11,10 @@ export type JobEventPayload =
   | { type: "posted" }
   | { type: "alerted_again" }
   | { type: "matched" }
+  | { type: "arrival_changed"; etaAt: string }
+  | { type: "mechanic_unavailable" }
+  | { type: "mechanic_reinstated" }
+  | { type: "replaced" }
   | { type: "en_route" }
   | { type: "working" }
   | { type: "done"; dispatcherReason?: string }

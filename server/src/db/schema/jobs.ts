@@ -10,6 +10,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { createTailNumberKey } from "../tail-number-key.ts";
@@ -91,7 +92,18 @@ export const jobs = pgTable(
     mechanicLegalName: text(),
     mechanicCertNumber: text(),
     acceptedQuoteId: uuid(),
+    /** The promised arrival. Null before the match, and for a budget job that release 1.0 matched. */
     etaAt: createTimestampColumn(),
+    /** The first value of `etaAt`, which a later change does not move. */
+    firstEtaAt: createTimestampColumn(),
+    /** When the mechanic was told that the current `etaAt` is overdue. */
+    arrivalPromptedAt: createTimestampColumn(),
+
+    // A replacement is a new job, because a job is one engagement with one mechanic.
+    previousJobId: uuid().references((): AnyPgColumn => jobs.id),
+    nextJobId: uuid().references((): AnyPgColumn => jobs.id),
+    /** The mechanics of the earlier jobs in the replacement chain. They are not eligible. */
+    formerMechanicIds: uuid().array().notNull().default([]),
 
     // The agreed terms: the budget or the hired quote, plus approved change requests.
     mode: hiringMode().notNull(),
@@ -122,6 +134,9 @@ export const jobs = pgTable(
   },
   (table) => [
     uniqueIndex("jobs_client_id_key").on(table.operatorId, table.clientId),
+    uniqueIndex("jobs_previous_job_key")
+      .on(table.previousJobId)
+      .where(sql`${table.previousJobId} is not null`),
     index("jobs_operator_index").on(
       table.operatorId,
       table.createdAt,

@@ -37,6 +37,10 @@ export const notificationType = pgEnum("notification_type", [
   "incident_report",
   "incident_resolved",
   "mechanic_unavailable",
+  "mechanic_reinstated",
+  "job_replaced",
+  "arrival_changed",
+  "arrival_overdue",
 ]);
 
 export type NotificationType = (typeof notificationType.enumValues)[number];

@@ -22,6 +22,13 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   job_cancelled: { setting: "notifyJobUpdates", emailHeading: "Cancelled" },
   job_expired: { setting: "notifyJobUpdates" },
   mechanic_unavailable: { setting: "notifyJobUpdates" },
+  mechanic_reinstated: { setting: "notifyJobUpdates" },
+  job_replaced: {
+    setting: "notifyJobUpdates",
+    emailHeading: "Finding another mechanic",
+  },
+  arrival_changed: { setting: "notifyJobUpdates" },
+  arrival_overdue: { setting: "notifyJobUpdates" },
   change_request: {
     setting: "notifyJobUpdates",
     emailHeading: "Change request",

@@ -21,6 +21,10 @@ interface EventAppearance {
 const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   ...JOB_STATUS_APPEARANCE,
   alerted_again: { label: "Alerted again", tone: "emphasis" },
+  arrival_changed: { label: "Arrival changed", tone: "emphasis" },
+  mechanic_unavailable: { label: "Mechanic suspended", tone: "danger" },
+  mechanic_reinstated: { label: "Mechanic reinstated", tone: "success" },
+  replaced: { label: "Replacement posted", tone: "info" },
   change_requested: { label: "Change requested", tone: "emphasis" },
   change_approved: { label: "Change approved", tone: "success" },
   change_declined: { label: "Change declined", tone: "secondary" },

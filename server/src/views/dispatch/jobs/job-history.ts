@@ -1,48 +1,14 @@
-import { eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../../db/database.ts";
-import { changeRequests } from "../../../db/schema/change-requests.ts";
-import { incidentReports } from "../../../db/schema/incident-reports.ts";
-import { jobEvents } from "../../../db/schema/job-events.ts";
-import { payments, refunds } from "../../../db/schema/payments.ts";
-import { users } from "../../../db/schema/users.ts";
+import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
 import { convertTenthsToHours } from "../../../domain/pricing/hours.ts";
+import {
+  listEventRows,
+  type EventRow,
+} from "../../job-events/list-event-rows.ts";
 import type { Job } from "../../jobs/job-schema.ts";
 import type { JobHistoryEvent } from "./schemas.ts";
 
-type EventRow = Awaited<ReturnType<typeof listEventRows>>[number];
 type EventDetails = Omit<JobHistoryEvent, "occurredAt">;
-
-function selectPayloadId(key: string): SQL {
-  return sql`(${jobEvents.payload} ->> ${key})::uuid`;
-}
-
-/** Each event with its actor's name and the row that its payload refers to, oldest first. */
-function listEventRows(db: Database, jobId: string) {
-  return db
-    .select({
-      payload: jobEvents.payload,
-      occurredAt: jobEvents.occurredAt,
-      actorName: users.displayName,
-      changeRequest: changeRequests,
-      payment: payments,
-      refund: refunds,
-      report: incidentReports,
-    })
-    .from(jobEvents)
-    .leftJoin(users, eq(users.id, jobEvents.actorId))
-    .leftJoin(
-      changeRequests,
-      eq(changeRequests.id, selectPayloadId("changeRequestId")),
-    )
-    .leftJoin(payments, eq(payments.id, selectPayloadId("paymentId")))
-    .leftJoin(refunds, eq(refunds.id, selectPayloadId("refundId")))
-    .leftJoin(
-      incidentReports,
-      eq(incidentReports.id, selectPayloadId("incidentReportId")),
-    )
-    .where(eq(jobEvents.jobId, jobId))
-    .orderBy(jobEvents.occurredAt, jobEvents.id);
-}
 
 /** A payment or a refund is one entry that shows its current state, so its other events return null. */
 function describeEvent(
@@ -54,6 +20,15 @@ function describeEvent(
   switch (type) {
     case "matched":
       return { type, actorName: job.mechanic?.displayName };
+    case "arrival_changed":
+      return {
+        type,
+        note: formatAirportTime(
+          new Date(payload.etaAt),
+          job.airport,
+          "dayTime",
+        ),
+      };
     case "done":
       return { type, note: payload.dispatcherReason };
     case "cancelled":

@@ -1,0 +1,111 @@
+import type { Actor } from "../../actor.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import { formatAirportTime } from "../../domain/airports/airport-time.ts";
+import { formatCents } from "../../utils/format.ts";
+import type { EventRow } from "./list-event-rows.ts";
+
+export interface ActivityScope {
+  job: JobRow;
+  airport: { timeZone: string };
+  viewer: Actor;
+}
+
+interface ActivityText {
+  text: string;
+  note?: string | null;
+}
+
+/** The parties are never told which dispatcher acted. */
+function formatActorName(event: EventRow, viewer: Actor): string {
+  if (event.actorId === viewer.id) {
+    return "You";
+  }
+
+  return event.actorRole === "dispatcher"
+    ? "Dispatch"
+    : (event.actorName ?? "Rampside");
+}
+
+/** Words one event for `viewer`, or returns null if `viewer` may not see it. */
+export function describeActivity(
+  event: EventRow,
+  { job, airport, viewer }: ActivityScope,
+): ActivityText | null {
+  const { payload, changeRequest, payment, refund, report } = event;
+  const actor = formatActorName(event, viewer);
+  const isMechanic = viewer.role === "mechanic";
+  const mechanic = isMechanic ? "you" : event.mechanicName;
+  const isOwnSideReport =
+    (report?.reporterId === job.mechanicId) === isMechanic;
+
+  switch (payload.type) {
+    case "posted":
+      return job.previousJobId === null || isMechanic
+        ? {
+            text: isMechanic ? "The job was posted" : `${actor} posted the job`,
+          }
+        : { text: "The search for another mechanic began" };
+    case "alerted_again":
+      return isMechanic ? null : { text: "Mechanics were alerted again" };
+    case "matched":
+      return job.acceptedQuoteId === null
+        ? { text: `${actor} accepted the job` }
+        : { text: `${actor} hired ${mechanic}` };
+    case "arrival_changed":
+      return {
+        text: `${actor} changed the arrival to ${formatAirportTime(new Date(payload.etaAt), airport, "dayTime")}`,
+      };
+    case "mechanic_unavailable":
+      return isMechanic ? null : { text: `${mechanic} became unavailable` };
+    case "mechanic_reinstated":
+      return isMechanic ? null : { text: `${mechanic} became available again` };
+    case "replaced":
+      // The replacement's own posted event says it.
+      return null;
+    case "en_route":
+      return { text: `${actor} left for the airport` };
+    case "working":
+      return { text: `${actor} started work` };
+    case "done":
+      return { text: `${actor} marked the work done` };
+    case "cancelled":
+      return {
+        text: `${actor} ${event.actorRole === "dispatcher" ? "closed" : "cancelled"} the job`,
+        note: job.cancelReason,
+      };
+    case "expired":
+      return { text: "The job expired" };
+
+    case "change_requested":
+      return {
+        text: `${actor} asked for a change`,
+        note: changeRequest?.reason,
+      };
+    case "change_approved":
+      return { text: `${actor} approved the change` };
+    case "change_declined":
+      return event.actorId === null
+        ? { text: "The change request was closed" }
+        : { text: `${actor} declined the change` };
+
+    case "payment_failed":
+      return isMechanic ? null : { text: "The payment did not go through" };
+    case "paid":
+      return payment && !isMechanic
+        ? { text: `${formatCents(payment.totalCents)} was paid` }
+        : { text: "The job was paid" };
+    case "refunded":
+      return (
+        refund && { text: `${formatCents(refund.amountCents)} was refunded` }
+      );
+    case "payment_started":
+    case "refund_requested":
+    case "refund_failed":
+      return null;
+
+    case "incident_reported":
+      return isOwnSideReport ? { text: `${actor} reported a problem` } : null;
+    case "incident_resolved":
+      return isOwnSideReport ? { text: `${actor} resolved the report` } : null;
+  }
+}
