@@ -183,6 +183,6 @@ test("a declined refund", async ({ server, openApp }) => {
   await captureScreen(page, "dispatch-jobs/refund-declined");
 
   await tapButton(findSheet(page), "Not now");
-  await findText(page, "Refund failed").scrollIntoViewIfNeeded();
+  await findText(page, /^Refund failed/).scrollIntoViewIfNeeded();
   await captureScreen(page, "dispatch-jobs/job-refund-failed");
 });

@@ -56,7 +56,7 @@ test("a failed payout", async ({ server, openApp }) => {
   });
 
   const page = await openApp(mechanic, "/earnings");
-  await findText(page, /^Not delivered/).scrollIntoViewIfNeeded();
+  await expect(findText(page, /payout failed$/)).toBeInViewport();
   await captureScreen(page, "earnings/failed-payout");
 
   await tapButton(page, "Check account");
@@ -91,4 +91,10 @@ test("before applying", async ({ server, openApp }) => {
   const page = await openApp(await createNewMechanic(server), "/earnings");
   await expect(findText(page, "Apply to start earning")).toBeVisible();
   await captureScreen(page, "earnings/not-applied");
+});
+
+test("which jobs count toward a level", async ({ server, openApp }) => {
+  const page = await openApp(await createApprovedMechanic(server), "/levels");
+  await findText(page, "Levels can fall").scrollIntoViewIfNeeded();
+  await captureScreen(page, "earnings/level-rules");
 });

@@ -8,6 +8,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { formatCents } from "../utils/money";
 import { api, getBody } from "./client";
 import type {
   Board,
@@ -16,12 +17,13 @@ import type {
   CloseJobRequest,
   CompleteJobRequest,
   DispatchJob,
-  ReasonRequest,
   Refund,
+  RefundRequest,
 } from "./generated";
 import { refreshJob } from "./job-cache";
 import { queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
+import { useClientId } from "./useClientId";
 import { useDispatchPolling } from "./useDispatchPolling";
 import { flattenPages } from "./usePagedQuery";
 
@@ -112,10 +114,22 @@ export function useCloseJob(
 
 export function useRefundPayment(
   jobId: string,
-): UseMutationResult<Refund, Error, ReasonRequest> {
+): UseMutationResult<Refund, Error, Omit<RefundRequest, "clientId">> {
+  const sendWithClientId = useClientId<Refund>(
+    ({ amountCents }) =>
+      `Your first attempt arrived, so ${formatCents(amountCents)} is being refunded. The new amount was not.`,
+  );
+
   return useMutation({
-    mutationFn: (body) =>
-      api.refundPayment({ path: { id: jobId }, body }).then(getBody),
+    mutationFn: (request) =>
+      sendWithClientId((clientId) =>
+        api
+          .refundPayment({
+            path: { id: jobId },
+            body: { ...request, clientId },
+          })
+          .then(getBody),
+      ),
     onSettled: () => refreshJob(jobId),
   });
 }

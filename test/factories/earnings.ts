@@ -3,6 +3,7 @@ export function createEarnings(values = {}) {
   return {
     payoutSchedule: "weekly",
     payoutAccountLast4: "6789",
+    failedPayout: null,
     nextPayoutDate: "2027-01-15",
     nextPayoutCents: 126_250,
     nextPayoutJobCount: 2,
@@ -11,6 +12,7 @@ export function createEarnings(values = {}) {
     heldJobs: [],
     weeks: [{ startDate: "2027-01-04", netCents: 194_250 }],
     weeksTotalCents: 194_250,
+    recentRefunds: [],
     ...values,
   };
 }

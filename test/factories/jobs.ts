@@ -81,6 +81,8 @@ export function createJob(values = {}) {
     nextAlertBudgetCents: 88_000,
     repeatDiscount: false,
     price: createPrice(),
+    refundedCents: 0,
+    earnings: null,
     changeRequestCount: 0,
     pendingChangeRequestId: null,
     paymentStatus: null,

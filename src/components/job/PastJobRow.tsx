@@ -16,7 +16,7 @@ function getEndTime(job: Job): string {
   );
 }
 
-/** Shows an operator what they paid, and a mechanic what they earned. */
+/** Shows an operator what they paid, and a mechanic what they earned, after any refund. */
 export const PastJobRow = memo(function PastJobRow({
   job,
 }: {
@@ -44,7 +44,8 @@ export const PastJobRow = memo(function PastJobRow({
             paidPrice && (
               <Text variant="bodyStrong">
                 {formatCents(
-                  paidPrice.mechanicNetCents ?? paidPrice.totalCents,
+                  job.earnings?.earnedCents ??
+                    paidPrice.totalCents - job.refundedCents,
                 )}
               </Text>
             )

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import type { Price, PriceRow } from "../../api/generated";
+import type { PaidEarnings, Price, PriceRow } from "../../api/generated";
 import { formatCents, formatDeduction } from "../../utils/money";
-import { Column, Divider, TotalRow, ValueRow } from "../ui";
+import { Column, Divider, Text, TotalRow, ValueRow } from "../ui";
 
 /** Omits the rows that cost nothing. */
 function PriceRows({ rows }: { rows: PriceRow[] }): ReactElement {
@@ -22,23 +22,67 @@ function PriceRows({ rows }: { rows: PriceRow[] }): ReactElement {
   );
 }
 
+interface PriceBreakdownProps {
+  price: Price;
+  refundedCents?: number;
+}
+
 /** What the operator pays. */
-export function PriceBreakdown({ price }: { price: Price }): ReactElement {
+export function PriceBreakdown({
+  price,
+  refundedCents = 0,
+}: PriceBreakdownProps): ReactElement {
   return (
     <Column>
       <PriceRows rows={price.rows} />
       <Divider />
       <TotalRow label="Total" value={formatCents(price.totalCents)} />
+      {refundedCents > 0 && (
+        <>
+          <ValueRow
+            label="Refunds"
+            value={formatDeduction(refundedCents)}
+            valueColor="info"
+          />
+          <ValueRow
+            label="Paid after refunds"
+            value={formatCents(price.totalCents - refundedCents)}
+          />
+        </>
+      )}
     </Column>
   );
+}
+
+/** Renders nothing unless a refund came after the mechanic's payout had left. */
+export function PlatformBorneNote({
+  earnings,
+}: {
+  earnings: PaidEarnings | null;
+}): ReactElement | null {
+  if (!earnings || earnings.platformBorneCents === 0) {
+    return null;
+  }
+
+  return (
+    <Text variant="small" color="secondary">
+      The payout had already left, so Rampside covers the{" "}
+      {formatCents(earnings.platformBorneCents)} share of refunds.
+    </Text>
+  );
+}
+
+interface EarningsBreakdownProps {
+  price: Price;
+  /** Set once the job is paid. */
+  earnings?: PaidEarnings | null;
 }
 
 /** What the mechanic earns. Renders nothing for an operator, whose price has no fee or net. */
 export function EarningsBreakdown({
   price,
-}: {
-  price: Price;
-}): ReactElement | null {
+  earnings = null,
+}: EarningsBreakdownProps): ReactElement | null {
   if (
     price.platformFeeCents === undefined ||
     price.mechanicNetCents === undefined
@@ -56,8 +100,25 @@ export function EarningsBreakdown({
         label={`Fee · ${price.feePercent}%`}
         value={formatDeduction(price.platformFeeCents)}
       />
+      {earnings && earnings.deductedCents > 0 && (
+        <ValueRow
+          label="Your share of refunds"
+          value={formatDeduction(earnings.deductedCents)}
+        />
+      )}
       <Divider />
-      <TotalRow label="You earn" value={formatCents(price.mechanicNetCents)} />
+      {earnings ? (
+        <TotalRow
+          label="You earned"
+          value={formatCents(earnings.earnedCents)}
+        />
+      ) : (
+        <TotalRow
+          label="You earn"
+          value={formatCents(price.mechanicNetCents)}
+        />
+      )}
+      <PlatformBorneNote earnings={earnings} />
     </Column>
   );
 }

@@ -11,15 +11,28 @@ import { useCurrentUser } from "../../../session/current-user";
 import { formatCents } from "../../../utils/money";
 import { ChangeRequestCard } from "./ChangeRequestCard";
 
-function AgreedPriceCard({ price }: { price: Price }): ReactElement {
+function AgreedPriceCard({
+  price,
+  earnings,
+}: {
+  price: Price;
+  earnings: Job["earnings"];
+}): ReactElement {
   return (
     <Card>
-      <TotalRow
-        label={
-          price.mechanicNetCents === undefined ? "Agreed total" : "You earn"
-        }
-        value={formatCents(price.mechanicNetCents ?? price.totalCents)}
-      />
+      {earnings ? (
+        <TotalRow
+          label="You earned"
+          value={formatCents(earnings.earnedCents)}
+        />
+      ) : (
+        <TotalRow
+          label={
+            price.mechanicNetCents === undefined ? "Agreed total" : "You earn"
+          }
+          value={formatCents(price.mechanicNetCents ?? price.totalCents)}
+        />
+      )}
     </Card>
   );
 }
@@ -50,7 +63,7 @@ export function ChangeHistory({
   return (
     <>
       {job.price && job.status !== "cancelled" && (
-        <AgreedPriceCard price={job.price} />
+        <AgreedPriceCard price={job.price} earnings={job.earnings} />
       )}
       {job.mode === "budget" && <BudgetHoursNote />}
       <SectionLabel>Newest first</SectionLabel>

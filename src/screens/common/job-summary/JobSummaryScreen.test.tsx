@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { createJob } from "../../../../test/factories/jobs";
+import { createJob, createPrice } from "../../../../test/factories/jobs";
 import { mockRoute } from "../../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
 import { renderScreen } from "../../../../test/support/render-screen";
@@ -24,7 +24,7 @@ async function renderSummary(values, deviceAdapters) {
     mechanicName: "Dana Ortiz",
     certNumber: "3456789",
     payment: null,
-    refund: null,
+    refunds: [],
     review: null,
     ...values,
   });
@@ -39,17 +39,44 @@ it.each([
   [/^Confirming payment$/, { payment }],
   [/^Paid Jan 9.* with Visa ending 1881$/, { payment, paidAt: DONE_AT }],
   [
-    /Refund started Jan 9/,
+    /Refund of \$200.00 started Jan 9/,
     {
       payment,
       paidAt: DONE_AT,
-      refund: { status: "pending", createdAt: DONE_AT },
+      refunds: [{ status: "pending", amountCents: 20_000, createdAt: DONE_AT }],
     },
   ],
 ])("describes the payment as %s", async (expectedText, values) => {
   await renderSummary(values);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ["a closed job", { status: "cancelled" }, "$0.00"],
+  [
+    "a partly refunded job",
+    {
+      earnings: {
+        earnedCents: 51_000,
+        deductedCents: 17_000,
+        platformBorneCents: 0,
+      },
+    },
+    "$510.00",
+  ],
+])("shows what is left of the earnings of %s", async (_, values, amount) => {
+  const price = createPrice({
+    feePercent: 15,
+    platformFeeCents: 12_000,
+    mechanicNetCents: 68_000,
+  });
+
+  await renderSummary({ price, ...values });
+
+  expect(
+    screen.getByLabelText(`Mechanic's earnings: ${amount}`),
+  ).toBeOnTheScreen();
 });
 
 it("names the shared PDF by the completion date at the airport", async () => {

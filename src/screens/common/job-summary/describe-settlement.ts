@@ -1,12 +1,29 @@
-import type { JobSummary } from "../../../api/generated";
+import type { JobSummary, Refund } from "../../../api/generated";
+import { formatCents } from "../../../utils/money";
 import { formatDate } from "../../../utils/time";
+
+function describeRefund(
+  { status, amountCents, createdAt }: Refund,
+  totalCents: number,
+  timeZone: string,
+): string {
+  const date = formatDate(createdAt, timeZone);
+  if (status === "pending") {
+    return `Refund of ${formatCents(amountCents)} started ${date}`;
+  }
+
+  return amountCents === totalCents
+    ? `Refunded in full ${date}`
+    : `Refunded ${formatCents(amountCents)} on ${date}`;
+}
 
 /** "Paid Jan 9 with Visa ending 1881" */
 export function describeSettlement({
   status,
   payment,
   paidAt,
-  refund,
+  refunds,
+  price,
   airport,
 }: JobSummary): string {
   if (payment === null) {
@@ -18,11 +35,10 @@ export function describeSettlement({
   }
 
   const paymentText = `Paid ${formatDate(paidAt, airport.timeZone)} with ${payment.cardBrand} ending ${payment.cardLast4}`;
-  if (refund === null) {
-    return paymentText;
-  }
-
-  const refundLabel =
-    refund.status === "refunded" ? "Refunded in full" : "Refund started";
-  return `${paymentText}. ${refundLabel} ${formatDate(refund.createdAt, airport.timeZone)}.`;
+  const refundTexts = refunds.map((refund) =>
+    describeRefund(refund, price.totalCents, airport.timeZone),
+  );
+  return refunds.length === 0
+    ? paymentText
+    : `${[paymentText, ...refundTexts].join(". ")}.`;
 }

@@ -1,5 +1,9 @@
 import type { ReactElement } from "react";
-import type { AuditAction, AuditEvent } from "../../../api/generated";
+import type {
+  AuditAction,
+  AuditEvent,
+  RefundStatus,
+} from "../../../api/generated";
 import {
   CardInset,
   Column,
@@ -7,6 +11,7 @@ import {
   Text,
   type ListRowContent,
 } from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { formatDate, parseTimestamp } from "../../../utils/time";
 
@@ -61,6 +66,21 @@ const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
   },
 };
 
+function getAppearance({ action, refund }: AuditEvent): ListRowContent {
+  const appearance = ACTION_APPEARANCE[action];
+  if (!refund) {
+    return appearance;
+  }
+
+  const amount = formatCents(refund.amountCents);
+  const outcomes: Record<RefundStatus, ListRowContent> = {
+    pending: { title: `Refund of ${amount} pending`, tone: "emphasis" },
+    refunded: { title: `Refunded ${amount}` },
+    failed: { title: `Refund of ${amount} failed`, tone: "danger" },
+  };
+  return { ...appearance, ...outcomes[refund.status] };
+}
+
 interface AuditEventRowProps {
   event: AuditEvent;
   /** The job or mechanic that the action concerns, unless the screen already names it. */
@@ -73,7 +93,7 @@ export function AuditEventRow({
   subject,
   onPress,
 }: AuditEventRowProps): ReactElement {
-  const { title, icon, tone } = ACTION_APPEARANCE[event.action];
+  const { title, icon, tone } = getAppearance(event);
   const time = parseTimestamp(event.createdAt).toFormat("h:mm a");
 
   return (

@@ -68,3 +68,44 @@ it("keeps the reason when the refund fails", async () => {
   expect(await screen.findByText("Refund refused")).toBeOnTheScreen();
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Fault came back");
 });
+
+it("sends the typed amount of a partial refund", async () => {
+  const sendRefund = mockRoute(REFUND_ROUTE, { status: "refunded" });
+  renderPaidJob();
+  await userEvent.press(await screen.findByText("Refund"));
+  await userEvent.paste(screen.getByLabelText("Amount"), "$125.50");
+  await userEvent.paste(screen.getByLabelText("Reason"), "Billed twice");
+
+  await userEvent.press(screen.getByText("Refund $125.50"));
+
+  expect(sendRefund).toHaveBeenCalledWith({
+    body: {
+      amountCents: 12_550,
+      reason: "Billed twice",
+      clientId: expect.any(String),
+      expectedVersion: 1,
+    },
+  });
+});
+
+it("proposes what is left after an earlier refund", async () => {
+  renderPaidJob({ refundedCents: 20_000 });
+
+  await userEvent.press(await screen.findByText("Refund"));
+
+  expect(screen.getByText("Refund $600.00")).toBeOnTheScreen();
+});
+
+it.each([
+  [true, /comes out of their earnings/],
+  [false, /Rampside bears their share/],
+])(
+  "with hasUnsentEarnings %s says %s",
+  async (hasUnsentEarnings, expectedText) => {
+    renderPaidJob({ hasUnsentEarnings });
+
+    await userEvent.press(await screen.findByText("Refund"));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { useDispatchJob, useRefundPayment } from "../../../api/dispatch-jobs";
+import { useDispatchJob } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
-import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import {
   formatJobTitle,
   getJobAppearance,
@@ -14,13 +13,13 @@ import {
 } from "../../../components/screen";
 import { SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { HeaderBadge } from "../common/HeaderBadge";
 import { CloseJobSheet } from "./CloseJobSheet";
 import { CompleteJobSheet } from "./CompleteJobSheet";
 import { DispatchJobDetails } from "./DispatchJobDetails";
 import { hasFooterAction, JobActionFooter } from "./JobActionFooter";
+import { RefundSheet } from "./RefundSheet";
 
 export function DispatchJobScreen({ route }: ScreenProps<"Job">): ReactElement {
   const { jobId } = route.params;
@@ -54,7 +53,6 @@ interface LoadedJobProps {
 }
 
 function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
-  const refundPayment = useRefundPayment(job.id);
   const [actionToConfirm, setActionToConfirm] = useState<JobAction | null>(
     null,
   );
@@ -99,15 +97,11 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
         onClose={closeSheet}
       />
       {job.price && (
-        <ReasonSheet
+        <RefundSheet
+          job={job}
+          totalCents={job.price.totalCents}
           isOpen={actionToConfirm === "refund"}
           onClose={closeSheet}
-          title="Refund in full?"
-          message="The money goes back to the operator's card. The mechanic loses their share, unless it is already on its way to them."
-          placeholder="Why the operator is refunded"
-          confirmLabel={`Refund ${formatCents(job.price.totalCents)}`}
-          isDestructive
-          onSubmit={(reason) => refundPayment.mutateAsync({ reason })}
         />
       )}
     </Screen>

@@ -53,6 +53,7 @@ export function JobActionFooter({
             label={label}
             variant={variant}
             fill
+            disabled={action === "refund" && job.isRefundPending}
             onPress={() => onRequestConfirmation(action)}
           />
         ))}

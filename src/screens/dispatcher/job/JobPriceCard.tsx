@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 import type { DispatchJob, PaymentStatus } from "../../../api/generated";
-import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
+import {
+  PlatformBorneNote,
+  PriceBreakdown,
+} from "../../../components/job/PriceBreakdown";
 import {
   Card,
   CardInset,
@@ -10,7 +13,7 @@ import {
   ValueRow,
   type StatusBadgeProps,
 } from "../../../components/ui";
-import { formatCents } from "../../../utils/money";
+import { formatCents, formatDeduction } from "../../../utils/money";
 
 const PAYMENT_APPEARANCE: Record<PaymentStatus, StatusBadgeProps> = {
   pending: { label: "Confirming payment", tone: "emphasis" },
@@ -19,13 +22,26 @@ const PAYMENT_APPEARANCE: Record<PaymentStatus, StatusBadgeProps> = {
   refunded: { label: "Refunded in full", tone: "info" },
 };
 
+function getPaymentBadge({
+  paymentStatus,
+  refundedCents,
+}: DispatchJob): StatusBadgeProps {
+  if (paymentStatus === null) {
+    return { label: "Not charged", tone: "secondary" };
+  }
+
+  return paymentStatus === "captured" && refundedCents > 0
+    ? { label: "Partly refunded", tone: "info" }
+    : PAYMENT_APPEARANCE[paymentStatus];
+}
+
 /** Renders nothing while the job has no price. */
 export function JobPriceCard({
   job,
 }: {
   job: DispatchJob;
 }): ReactElement | null {
-  const { price, paymentStatus } = job;
+  const { price, earnings } = job;
   if (price === null) {
     return null;
   }
@@ -34,24 +50,30 @@ export function JobPriceCard({
     <Card>
       <Row justify="space-between" wrap>
         <SectionLabel>Price</SectionLabel>
-        {paymentStatus === null ? (
-          <StatusBadge label="Not charged" tone="secondary" />
-        ) : (
-          <StatusBadge {...PAYMENT_APPEARANCE[paymentStatus]} />
-        )}
+        <StatusBadge {...getPaymentBadge(job)} />
       </Row>
-      <PriceBreakdown price={price} />
-      {price.mechanicNetCents !== undefined &&
+      <PriceBreakdown price={price} refundedCents={job.refundedCents} />
+      {job.status !== "cancelled" &&
+        price.mechanicNetCents !== undefined &&
         price.platformFeeCents !== undefined && (
           <CardInset>
-            <ValueRow
-              label="Mechanic's share"
-              value={formatCents(price.mechanicNetCents)}
-            />
             <ValueRow
               label={`Fee · ${price.feePercent}%`}
               value={formatCents(price.platformFeeCents)}
             />
+            {earnings && earnings.deductedCents > 0 && (
+              <ValueRow
+                label="Share of refunds"
+                value={formatDeduction(earnings.deductedCents)}
+              />
+            )}
+            <ValueRow
+              label="Mechanic's earnings"
+              value={formatCents(
+                earnings ? earnings.earnedCents : price.mechanicNetCents,
+              )}
+            />
+            <PlatformBorneNote earnings={earnings} />
           </CardInset>
         )}
     </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { EarningsBreakdown } from "../../../components/job/PriceBreakdown";
-import { Button, Card, SectionLabel, Text } from "../../../components/ui";
+import { Button, Card, SectionLabel } from "../../../components/ui";
 
 export function EarningsCard({ job }: { job: Job }): ReactElement | null {
   const navigation = useNavigation();
@@ -14,14 +14,7 @@ export function EarningsCard({ job }: { job: Job }): ReactElement | null {
   return (
     <Card>
       <SectionLabel>Your pay</SectionLabel>
-      {job.paymentStatus === "refunded" ? (
-        <Text>
-          The operator was refunded. Earnings shows whether this job is in a
-          payout.
-        </Text>
-      ) : (
-        <EarningsBreakdown price={job.price} />
-      )}
+      <EarningsBreakdown price={job.price} earnings={job.earnings} />
       {job.status === "paid" && (
         <Button
           label="View earnings"

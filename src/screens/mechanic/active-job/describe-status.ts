@@ -31,7 +31,6 @@ export function describeStatus(
   nowMs: number,
 ): { title: string; subtitle: string } | undefined {
   const { displayCode } = job.airport;
-  const netCents = job.price?.mechanicNetCents;
 
   function describeTime(label: string, timestamp: string | null): string {
     return (
@@ -64,10 +63,13 @@ export function describeStatus(
     case "paid":
       return {
         title:
-          job.paymentStatus === "refunded" || netCents === undefined
-            ? "Job closed"
-            : `You earned ${formatCents(netCents)}`,
-        subtitle: describeTime("Operator paid", job.paidAt),
+          job.earnings && job.earnings.earnedCents > 0
+            ? `You earned ${formatCents(job.earnings.earnedCents)}`
+            : "Job closed",
+        subtitle:
+          job.refundedCents > 0
+            ? `The operator was refunded ${formatCents(job.refundedCents)}`
+            : describeTime("Operator paid", job.paidAt),
       };
     default:
       return undefined;

@@ -67,3 +67,50 @@ it("shows no amount when the earnings fail to load", async () => {
   expect(await screen.findByText("Could not load")).toBeOnTheScreen();
   expect(screen.queryByText(/\$/)).toBeNull();
 });
+
+it.each([
+  ["declined", 1],
+  ["voided", 0],
+])(
+  "reports a %s payout, with %i button to check the account",
+  async (failureReason, expectedButtonCount) => {
+    mockRoute(
+      "GET /mechanic/earnings",
+      createEarnings({ failedPayout: { amountCents: 68_000, failureReason } }),
+    );
+
+    renderEarnings();
+
+    expect(
+      await screen.findByText("Your $680.00 payout failed"),
+    ).toBeOnTheScreen();
+    expect(screen.queryAllByText("Check account")).toHaveLength(
+      expectedButtonCount,
+    );
+  },
+);
+
+it.each([
+  ["mechanic", "−$170.00"],
+  ["platform", "$200.00 refunded · Rampside covers your share"],
+])(
+  "lists a refund that the %s bears as %j",
+  async (shareBorneBy, expectedText) => {
+    const refund = {
+      id: "refund-1",
+      tailNumber: "N27TB",
+      amountCents: 20_000,
+      mechanicShareCents: 17_000,
+      shareBorneBy,
+      createdAt: "2027-01-09T16:00:00.000Z",
+    };
+    mockRoute(
+      "GET /mechanic/earnings",
+      createEarnings({ recentRefunds: [refund] }),
+    );
+
+    renderEarnings();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -20,7 +20,9 @@ import {
 import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
 import { BalanceCard } from "./BalanceCard";
 import { PAYOUT_SCHEDULE_TEXTS } from "../common/payout-labels";
+import { FailedPayoutBanner } from "./FailedPayoutBanner";
 import { PayoutRow } from "./PayoutRow";
+import { RecentRefunds } from "./RecentRefunds";
 import { WeeklyChart } from "./WeeklyChart";
 
 export function EarningsScreen(): ReactElement {
@@ -64,14 +66,15 @@ export function EarningsScreen(): ReactElement {
   }
 
   const hasPayoutAccount = earnings.payoutAccountLast4 !== null;
+  const isAccountDeclined = earnings.failedPayout?.failureReason === "declined";
 
   return (
     <Screen
       header={header}
       footer={
-        !hasPayoutAccount && (
+        (!hasPayoutAccount || isAccountDeclined) && (
           <Button
-            label="Set up payouts"
+            label={hasPayoutAccount ? "Check account" : "Set up payouts"}
             icon="wallet-outline"
             onPress={openPayoutAccount}
           />
@@ -96,6 +99,12 @@ export function EarningsScreen(): ReactElement {
         }
         header={
           <>
+            {earnings.failedPayout && (
+              <FailedPayoutBanner
+                payout={earnings.failedPayout}
+                retryDate={earnings.nextPayoutDate}
+              />
+            )}
             <BalanceCard
               earnings={earnings}
               onOpenAccount={hasPayoutAccount ? openPayoutAccount : undefined}
@@ -104,6 +113,7 @@ export function EarningsScreen(): ReactElement {
               weeks={earnings.weeks}
               totalCents={earnings.weeksTotalCents}
             />
+            <RecentRefunds refunds={earnings.recentRefunds} />
             <SectionLabel>Payouts</SectionLabel>
           </>
         }

@@ -5,9 +5,13 @@ import { formatCents } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 
 function JobEarningRow({ job }: { job: JobEarning }): ReactElement {
+  const refundText =
+    job.deductedCents > 0
+      ? ` and ${formatCents(job.deductedCents)} for refunds`
+      : "";
   const label = joinDetails(
     job.tailNumber,
-    `${formatCents(job.grossCents)} less ${formatCents(job.platformFeeCents)} fee`,
+    `${formatCents(job.grossCents)} less ${formatCents(job.platformFeeCents)} fee${refundText}`,
   );
   const net = formatCents(job.mechanicNetCents);
 

@@ -1,15 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRecyclingState } from "@shopify/flash-list";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Payout } from "../../../api/generated";
 import {
-  Banner,
   Column,
   Icon,
   ListRow,
   StatusBadge,
-  TextButton,
+  Text,
   Touchable,
   type IconName,
 } from "../../../components/ui";
@@ -39,7 +37,6 @@ export const PayoutRow = memo(function PayoutRow({
 }: {
   payout: Payout;
 }): ReactElement {
-  const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useRecyclingState(
     payout.status === "scheduled",
     [payout.id],
@@ -47,15 +44,11 @@ export const PayoutRow = memo(function PayoutRow({
 
   if (payout.status === "failed") {
     return (
-      <Column gap="sm">
+      <Column gap="xs">
         <PayoutHeading payout={payout} />
-        <Banner tone="danger" icon="alert-circle">
-          Not delivered. The money moved to a later payout.
-        </Banner>
-        <TextButton
-          label="Check account"
-          onPress={() => navigation.navigate("PayoutAccount")}
-        />
+        <Text variant="small" color="secondary">
+          Not delivered. The money went back to your earnings.
+        </Text>
       </Column>
     );
   }

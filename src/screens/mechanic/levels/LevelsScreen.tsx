@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { LIMITS } from "../../../api/generated/limits";
 import { useLevels } from "../../../api/levels";
 import { useMechanicProfile } from "../../../api/mechanic-profile";
 import {
@@ -7,7 +8,13 @@ import {
   ScreenHeader,
   ScrollContent,
 } from "../../../components/screen";
-import { SkeletonCard, Text } from "../../../components/ui";
+import {
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  SkeletonCard,
+} from "../../../components/ui";
+import { formatCentsCompact } from "../../../utils/money";
 import { LevelCard } from "./LevelCard";
 
 export function LevelsScreen(): ReactElement {
@@ -42,11 +49,24 @@ export function LevelsScreen(): ReactElement {
         {levels.data.map((terms) => (
           <LevelCard key={terms.level} terms={terms} profile={profile.data} />
         ))}
-        <Text variant="small" color="secondary">
-          The fee is taken from labour and call-out, never from parts, and is
-          fixed when you are matched. A job counts once it is paid. Your level
-          can fall if your rating does.
-        </Text>
+        <SectionLabel>How levels work</SectionLabel>
+        <RowGroup>
+          <ListRow
+            icon="checkmark-circle-outline"
+            title="Which jobs count"
+            subtitle={`Paid jobs with ${formatCentsCompact(LIMITS.minLevelJobCents)} or more of labor and call-out that were not refunded in full. Only their reviews count toward your rating.`}
+          />
+          <ListRow
+            icon="pricetag-outline"
+            title="The fee"
+            subtitle="Taken from labor and call-out, never from parts. It is fixed when you are matched."
+          />
+          <ListRow
+            icon="swap-vertical-outline"
+            title="Levels can fall"
+            subtitle="A lower rating or a full refund can take you below your level."
+          />
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );

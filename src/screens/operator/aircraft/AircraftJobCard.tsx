@@ -27,7 +27,10 @@ export const AircraftJobCard = memo(function AircraftJobCard({
         badge={<JobStatusBadge job={job} />}
       />
       {job.price && job.paymentStatus === "captured" && (
-        <ValueRow label="Total" value={formatCents(job.price.totalCents)} />
+        <ValueRow
+          label={job.refundedCents > 0 ? "Paid after refunds" : "Total"}
+          value={formatCents(job.price.totalCents - job.refundedCents)}
+        />
       )}
     </Card>
   );

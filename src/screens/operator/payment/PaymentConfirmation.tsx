@@ -18,21 +18,33 @@ const REFUNDED_MESSAGE = {
   message: "The full amount went back to your card.",
 } as const;
 
+const PARTLY_REFUNDED_MESSAGE = {
+  ...REFUNDED_MESSAGE,
+  title: "Payment partly refunded",
+  message: "Part of the amount went back to your card.",
+} as const;
+
+interface PaymentConfirmationProps {
+  price: Price;
+  refundedCents: number;
+}
+
 export function PaymentConfirmation({
   price,
-  isRefunded,
-}: {
-  price: Price;
-  isRefunded: boolean;
-}): ReactElement {
-  const message = isRefunded ? REFUNDED_MESSAGE : PAID_MESSAGE;
+  refundedCents,
+}: PaymentConfirmationProps): ReactElement {
+  const refundMessage =
+    refundedCents === price.totalCents
+      ? REFUNDED_MESSAGE
+      : PARTLY_REFUNDED_MESSAGE;
+  const message = refundedCents === 0 ? PAID_MESSAGE : refundMessage;
   useAnnouncement(message.title);
 
   return (
     <>
       <StateMessage {...message} />
       <Card>
-        <PriceBreakdown price={price} />
+        <PriceBreakdown price={price} refundedCents={refundedCents} />
       </Card>
     </>
   );

@@ -88,7 +88,7 @@ export function PaymentScreen({
           )}
           <PaymentConfirmation
             price={job.price}
-            isRefunded={job.paymentStatus === "refunded"}
+            refundedCents={job.refundedCents}
           />
         </ScrollContent>
       </Screen>

@@ -39,6 +39,13 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     };
   }
 
+  if (job.price && job.refundedCents > 0) {
+    return {
+      headline: "Partly refunded",
+      detail: `${formatCents(job.refundedCents)} of ${formatCents(job.price.totalCents)} went back to your card.`,
+    };
+  }
+
   switch (job.status) {
     case "matched":
       return { headline: "Getting ready", detail: describeArrival(job, nowMs) };
