@@ -60,6 +60,7 @@ it("catches up on an unopened chat after a reconnect", async () => {
 });
 
 it("caches a job's change requests", async () => {
+  mockRoute("GET /notifications", { items: [], nextCursor: null });
   const page = { items: [{ id: "change-1" }], nextCursor: null };
   mockRoute("GET /jobs/job-1/change-requests", page);
 

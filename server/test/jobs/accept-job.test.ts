@@ -160,6 +160,7 @@ describe("POST /jobs/{id}/accept", () => {
     await postAcceptance(mechanic, job);
 
     expect(await connection.waitForEvent("notification:new")).toEqual({
+      id: expect.any(String),
       type: "job_matched",
       jobId: job.id,
       title: "Matched: N123AB at KDEN",

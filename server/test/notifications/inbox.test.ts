@@ -5,7 +5,7 @@ import {
   fetchUnreadCounts,
   notifyUser,
 } from "../factories/notifications.ts";
-import { postPayment } from "../factories/payments.ts";
+import { submitPayment } from "../factories/payments.ts";
 import {
   createOperator,
   listNotifications,
@@ -136,7 +136,7 @@ describe("a payment failure", () => {
     const { job, operator } = await createDoneJob();
     await notifyUser(operator, { type: "payment_failed", jobId: job.id });
 
-    await postPayment(operator, job);
+    await submitPayment({ job, operator });
 
     expect(await listNotifications(operator, "payment_failed")).toMatchObject([
       { readAt: expect.any(Date) },
