@@ -124,6 +124,10 @@ test("a first job, with the airport search and what can go wrong", async ({
   await expect(findText(page, "No airport found")).toBeVisible();
   await captureScreen(page, "post-job/search-no-match");
 
+  await fillField(page, "Search airports", "seattle");
+  await expect(findButton(page, /Seaplane base/).first()).toBeVisible();
+  await captureScreen(page, "post-job/search-landing-sites");
+
   await fillField(page, "Search airports", "montreal");
   await expect(findButton(page, /^CYUL/)).toBeVisible();
   await captureScreen(page, "post-job/search-results");

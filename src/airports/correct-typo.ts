@@ -2,7 +2,7 @@ const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 
 /** A shorter word is one edit away from too many others. */
 const MIN_WORD_LENGTH = 3;
-const MAX_CORRECTION_COUNT = 8;
+const MAX_CORRECTION_COUNT = 6;
 
 /** Every string that one transposition, insertion, deletion or substitution makes of `word`. */
 function listEdits(word: string): string[] {

@@ -44,7 +44,7 @@ export function splitWords(query: string): string[] {
 
 /** Reads the end of `words` as a state or province, if it can be one. */
 function interpretRegion(words: string[]): Interpretation[] {
-  const text = words.join(" ").replace(/ airport$/, "");
+  const text = words.join(" ").replace(/( airport| usa?| united states| canada)+$/, "");
 
   return [...REGIONS_BY_CODE].flatMap(([code, region]) =>
     [
@@ -102,9 +102,13 @@ function joinWords(interpretation: Interpretation): Interpretation[] {
     : [];
 }
 
-export function listInterpretations(words: string[]): Interpretation[] {
+/** The meanings of `words` as they are spaced. */
+export function interpretWords(words: string[]): Interpretation[] {
   return [...interpretRegion(words), { prefixes: words, weight: 0 }]
     .map(standardizeWords)
-    .flatMap((meaning) => [meaning, ...omitGenericWords(meaning)])
-    .flatMap((meaning) => [meaning, ...joinWords(meaning)]);
+    .flatMap((meaning) => [meaning, ...omitGenericWords(meaning)]);
+}
+
+export function listInterpretations(words: string[]): Interpretation[] {
+  return interpretWords(words).flatMap((meaning) => [meaning, ...joinWords(meaning)]);
 }

@@ -54,6 +54,8 @@ it.each([
   ["Manassas VA", "KHEF"],
   ["UTTT", "UZTT"],
   ["2V5", "KRYA"],
+  ["Denver, CO, USA", "KDEN"],
+  ["McAlen", "KMFE"],
   ["Teterbro", "KTEB"],
   ["Scotsdale AZ", "KSDL"],
   ["Van Nyus", "KVNY"],

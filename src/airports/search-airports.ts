@@ -1,7 +1,7 @@
 import type { Airport } from "../api/generated";
 import { loadAirportTable, parseAirportRow } from "./airport-table";
 import { listCorrections } from "./correct-typo";
-import { listInterpretations, splitWords } from "./parse-query";
+import { interpretWords, listInterpretations, splitWords } from "./parse-query";
 import { rankMatches } from "./rank-matches";
 import {
   createSearchIndex,
@@ -53,7 +53,7 @@ function findRowsByName(words: string[]): string[] {
   }
 
   const corrections = listCorrections(words, index.wordRanks);
-  return rankMatches(index, corrections.flatMap(listInterpretations));
+  return rankMatches(index, corrections.flatMap(interpretWords));
 }
 
 /**

@@ -39,34 +39,47 @@ function listEntryTexts(table: AirportTable): string[] {
     .split("\n");
 }
 
+/** Nearly a quarter of the entries are heliports. Their own key keeps them out of a search for Helena. */
+function getKey(word: string): string {
+  return word.startsWith("heli") ? "heli" : word.slice(0, KEY_LENGTH);
+}
+
+function joinToKeyLength(words: string[]): string {
+  return words.reduce((text, word) => (text.length < KEY_LENGTH ? text + word : text));
+}
+
+function addWord(index: SearchIndex, word: string, entry: IndexEntry): void {
+  if (!index.wordRanks.has(word)) {
+    index.wordRanks.set(word, index.entries.length);
+  }
+
+  // Most entries have this word and queries omit it, so it would only slow every search for "air".
+  if (word === "airport") {
+    return;
+  }
+
+  const key = getKey(word);
+  const entries = index.entriesByKey.get(key);
+  if (!entries) {
+    index.entriesByKey.set(key, [entry]);
+  } else if (entries[entries.length - 1] !== entry) {
+    entries.push(entry);
+  }
+}
+
 function addEntry(index: SearchIndex, entry: IndexEntry): void {
-  index.entries.push(entry);
+  const words = entry.text.match(/[a-z0-9]+/g) ?? [];
 
-  const words = entry.text.split(" ");
   words.forEach((word, wordIndex) => {
-    if (word === "" || word === "|" || word === "#") {
-      return;
-    }
-    if (!index.wordRanks.has(word)) {
-      index.wordRanks.set(word, index.entries.length);
-    }
+    addWord(index, word, entry);
 
-    // Most entries have this word and queries omit it, so it would only slow every search for "air".
-    if (word === "airport") {
-      return;
-    }
-
-    // The next word completes a short word's key, so that "laguardia" finds "la guardia".
-    const key = (
-      word.length < KEY_LENGTH ? words.slice(wordIndex).join("") : word
-    ).slice(0, KEY_LENGTH);
-    const entries = index.entriesByKey.get(key);
-    if (!entries) {
-      index.entriesByKey.set(key, [entry]);
-    } else if (entries[entries.length - 1] !== entry) {
-      entries.push(entry);
+    // A short word is also indexed with what follows it, so that "laguardia" finds "la guardia".
+    if (word.length < KEY_LENGTH) {
+      addWord(index, joinToKeyLength(words.slice(wordIndex)), entry);
     }
   });
+
+  index.entries.push(entry);
 }
 
 export function createSearchIndex(table: AirportTable): SearchIndex {
@@ -96,7 +109,7 @@ function selectCandidates(
 ): IndexEntry[] {
   const [candidates] = prefixes
     .filter((prefix) => prefix.length >= KEY_LENGTH)
-    .map((prefix) => entriesByKey.get(prefix.slice(0, KEY_LENGTH)) ?? [])
+    .map((prefix) => entriesByKey.get(getKey(prefix)) ?? [])
     .sort((left, right) => left.length - right.length);
 
   return candidates ?? entries.slice(0, SHORT_QUERY_ENTRY_COUNT);
