@@ -44,7 +44,9 @@ export function splitWords(query: string): string[] {
 
 /** Reads the end of `words` as a state or province, if it can be one. */
 function interpretRegion(words: string[]): Interpretation[] {
-  const text = words.join(" ").replace(/( airport| usa?| united states| canada)+$/, "");
+  const text = words
+    .join(" ")
+    .replace(/( airport| usa?| united states| canada)+$/, "");
 
   return [...REGIONS_BY_CODE].flatMap(([code, region]) =>
     [
@@ -110,5 +112,8 @@ export function interpretWords(words: string[]): Interpretation[] {
 }
 
 export function listInterpretations(words: string[]): Interpretation[] {
-  return interpretWords(words).flatMap((meaning) => [meaning, ...joinWords(meaning)]);
+  return interpretWords(words).flatMap((meaning) => [
+    meaning,
+    ...joinWords(meaning),
+  ]);
 }

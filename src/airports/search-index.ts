@@ -45,7 +45,9 @@ function getKey(word: string): string {
 }
 
 function joinToKeyLength(words: string[]): string {
-  return words.reduce((text, word) => (text.length < KEY_LENGTH ? text + word : text));
+  return words.reduce((text, word) =>
+    text.length < KEY_LENGTH ? text + word : text,
+  );
 }
 
 function addWord(index: SearchIndex, word: string, entry: IndexEntry): void {

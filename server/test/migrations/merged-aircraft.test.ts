@@ -6,7 +6,8 @@ import {
 import { runWithDatabase } from "../../src/db/database.ts";
 import { applyMigrations } from "../../src/db/migrate.ts";
 import { listAircraft } from "../../src/views/aircraft/get-aircraft.ts";
-import { loadFixture } from "./initial-schema-fixture.ts";
+import manifest from "../fixtures/initial-schema/manifest.json" with { type: "json" };
+import { loadFixture } from "./load-fixture.ts";
 
 const OPERATOR_ID = "b5bd3ac6-18f7-45aa-847f-c1c2e52dd5ea";
 
@@ -24,7 +25,7 @@ async function saveAircraftTwice(db) {
   return rows.length;
 }
 
-beforeAll(() => loadFixture(databaseUrl));
+beforeAll(() => loadFixture(databaseUrl, "initial-schema", manifest));
 
 afterAll(() => dropDatabase(databaseUrl));
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { z } from "zod";
 import type { User, UserRole } from "../../../../api/generated";
+import { allowBlank } from "../../../../components/form/field-schemas";
 import { FormTextField } from "../../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../../components/form/input-presets";
 import { useCurrentUser } from "../../../../session/current-user";
@@ -9,7 +10,7 @@ import { formatPhoneNumber } from "../../../../utils/text";
 
 export const accountFormSchema = z.object({
   displayName: z.string(),
-  phone: z.string(),
+  phone: allowBlank(z.string()),
 });
 
 type AccountFormValues = z.input<typeof accountFormSchema>;
