@@ -106,9 +106,12 @@ describe("a write during the account's deletion", () => {
     );
 
     expect(response.status).toBe(401);
-    expect(await findStoredValues([operator.id])).toEqual({
-      [operator.id]: ["public.users"],
-    });
+    const { [operator.id]: tableNames } = await findStoredValues([operator.id]);
+    expect(tableNames.sort()).toEqual([
+      "public.account_members",
+      "public.operator_accounts",
+      "public.users",
+    ]);
     await waitForIdleQueue();
     expect(await readdir(config.photoDirectory)).toEqual([]);
   });
