@@ -4,7 +4,7 @@ import { approveMechanic } from "../../src/modules/dispatch/mechanics/approve-me
 import { rejectMechanic } from "../../src/modules/dispatch/mechanics/reject-mechanic.ts";
 import { suspendMechanic } from "../../src/modules/dispatch/mechanics/suspend-mechanic.ts";
 import { editProfile } from "../../src/modules/mechanics/edit-profile.ts";
-import type { ApplicationInput } from "../../src/views/mechanics/schemas.ts";
+import type { ApplicationInput } from "../../src/modules/mechanics/schemas.ts";
 import { submitApplication } from "../../src/modules/mechanics/submit-application.ts";
 import { connectPayoutAccount } from "../../src/modules/payouts/connect-payout-account.ts";
 import { createDispatcher } from "../../src/modules/users/dispatcher-accounts.ts";

@@ -55,6 +55,7 @@ getPhoto/profile         ok       ok       ok         ok            ok      ok  
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
 submitApplication        403      ok       403        403           400     400        ok      ok       409       403    401     401       401
+editApplication          403      ok       403        403           ok      ok         ok      ok       409       403    401     401       401
 getMechanicProfile       403      ok       403        403           ok      ok         ok      ok       ok        403    401     401       401
 updateMechanicProfile    403      ok       403        403           ok      ok         409     409      409       403    401     401       401
 getMechanicPublicProfile ok       ok       ok         404           404     404        ok      ok       ok        403    401     401       401

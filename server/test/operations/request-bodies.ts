@@ -39,6 +39,10 @@ export const BODY_FACTORIES = {
     ...mechanic.application,
     qualifications,
   }),
+  editApplication: () => ({
+    radiusNm: 60,
+    removeQualifications: qualifications,
+  }),
   updateMechanicProfile: () => ({
     onDuty: true,
     baseAirport: "KAPA",

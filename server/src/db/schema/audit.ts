@@ -2,6 +2,7 @@ import { index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
 import { jobs } from "./jobs.ts";
 import { refunds } from "./payments.ts";
+import { qualification } from "./mechanics.ts";
 import { users } from "./users.ts";
 
 export const auditAction = pgEnum("audit_action", [
@@ -33,6 +34,9 @@ export const auditEvents = pgTable(
     mechanicId: uuid().references(() => users.id),
     refundId: uuid().references(() => refunds.id),
     reason: text(),
+    // The pending qualifications that a decision on a mechanic settled.
+    approvedQualifications: qualification().array().notNull().default([]),
+    refusedQualifications: qualification().array().notNull().default([]),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
@@ -41,3 +45,5 @@ export const auditEvents = pgTable(
     index("audit_events_mechanic_index").on(table.mechanicId, table.action),
   ],
 );
+
+export type AuditEventRow = typeof auditEvents.$inferSelect;

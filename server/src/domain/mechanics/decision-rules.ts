@@ -1,6 +1,10 @@
 import { z } from "zod";
 import type { AuditAction, AuditEventRow } from "../../db/schema/audit.ts";
-import type { MechanicProfileRow, MechanicStatus, Qualification } from "../../db/schema/mechanics.ts";
+import type {
+  MechanicProfileRow,
+  MechanicStatus,
+  Qualification,
+} from "../../db/schema/mechanics.ts";
 import { createConflictError } from "../../errors.ts";
 import { getPendingQualifications } from "./qualifications.ts";
 
@@ -8,7 +12,8 @@ export const mechanicActionSchema = z
   .enum(["approve", "reject", "suspend", "reinstate"])
   .meta({
     id: "MechanicAction",
-    description: "On an approved mechanic, approve and reject decide pendingQualifications",
+    description:
+      "On an approved mechanic, approve and reject decide pendingQualifications",
   });
 
 export type MechanicAction = z.output<typeof mechanicActionSchema>;
@@ -51,7 +56,9 @@ export function getMechanicActions(
     case "pending":
       return ["approve", "reject"];
     case "approved":
-      return pendingQualifications.length > 0 ? ["approve", "reject", "suspend"] : ["suspend"];
+      return pendingQualifications.length > 0
+        ? ["approve", "reject", "suspend"]
+        : ["suspend"];
     case "rejected":
       return [];
     case "suspended":
@@ -59,12 +66,21 @@ export function getMechanicActions(
   }
 }
 
-export function isDecisionAllowed(action: MechanicAction, profile: MechanicProfileRow): boolean {
-  return getMechanicActions(profile.status, getPendingQualifications(profile)).includes(action);
+export function isDecisionAllowed(
+  action: MechanicAction,
+  profile: MechanicProfileRow,
+): boolean {
+  return getMechanicActions(
+    profile.status,
+    getPendingQualifications(profile),
+  ).includes(action);
 }
 
 /** A pending mechanic's latest decision, if any, was on an earlier application. */
-function describeConflict(status: MechanicStatus, latestDecision: StoredDecision | undefined): string {
+function describeConflict(
+  status: MechanicStatus,
+  latestDecision: StoredDecision | undefined,
+): string {
   return latestDecision && status !== "pending"
     ? `${latestDecision.dispatcherName} already ${DECISION_PHRASES[latestDecision.action]}, so your decision was not saved.`
     : STATUS_CONFLICT_TITLES[status];
@@ -89,7 +105,10 @@ export function assertApplicationUnchanged(
   profile: MechanicProfileRow,
   expectedVersion: number | undefined,
 ): void {
-  if (expectedVersion !== undefined && expectedVersion !== profile.applicationVersion) {
+  if (
+    expectedVersion !== undefined &&
+    expectedVersion !== profile.applicationVersion
+  ) {
     throw createConflictError(
       "application_changed",
       "This application changed after you opened it. Review it again.",

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
-import { mechanicLevelSchema } from "../../views/mechanics/mechanic-summary.ts";
+import { mechanicLevelSchema } from "./schemas.ts";
 
 export const payoutScheduleSchema = z
   .enum(["weekly", "twice_weekly", "daily"])

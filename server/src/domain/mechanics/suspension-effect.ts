@@ -1,8 +1,12 @@
 import type { JobStatus } from "../../db/schema/jobs.ts";
-import type { DispatchMechanic } from "../../views/dispatch/mechanics/schemas.ts";
 
-type SuspensionEffect =
-  DispatchMechanic["affectedJobs"][number]["suspensionEffect"];
+export const SUSPENSION_EFFECT_NAMES = [
+  "cancelled",
+  "sent_to_board",
+  "stays_payable",
+] as const;
+
+type SuspensionEffect = (typeof SUSPENSION_EFFECT_NAMES)[number];
 
 export const SUSPENSION_EFFECTS: Partial<Record<JobStatus, SuspensionEffect>> =
   {

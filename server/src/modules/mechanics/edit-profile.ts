@@ -1,61 +1,48 @@
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
-import { attachPhotos } from "../../services/photos/attach-photos.ts";
-import {
-  createDeclarationChanges,
-  hasNewQualification,
-  resolveBaseColumns,
-} from "./profile-changes.ts";
-import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
 import { lockExistingProfile } from "../../services/mechanics/lock-profile.ts";
-import type {
-  MechanicProfile,
-  UpdateProfileInput,
-} from "../../views/mechanics/schemas.ts";
-import { requestReview } from "./request-review.ts";
-import { updateProfile } from "../../services/mechanics/update-profile.ts";
+import { attachPhotos } from "../../services/photos/attach-photos.ts";
+import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
+import type { MechanicProfile } from "../../views/mechanics/schemas.ts";
+import { createProfileChanges, saveProfileEdit } from "./save-profile-edit.ts";
+import type { UpdateProfileInput } from "./schemas.ts";
+
+function assertCanGoOnDuty({ userId, status }: MechanicProfileRow): void {
+  if (status !== "approved") {
+    throw createConflictError(
+      "mechanic_not_approved",
+      "Only an approved mechanic can go on duty",
+      `mechanic ${userId} has status ${status}, expected approved`,
+    );
+  }
+}
 
 export async function editProfile(
   context: ServerContext,
   mechanic: Actor,
-  { baseAirport, qualifications, ...columns }: UpdateProfileInput,
+  input: UpdateProfileInput,
 ): Promise<MechanicProfile> {
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     const profile = await lockExistingProfile(db, mechanic.id);
-    if (columns.onDuty && profile.status !== "approved") {
-      throw createConflictError(
-        "mechanic_not_approved",
-        "Only an approved mechanic can go on duty",
-        `mechanic ${mechanic.id} has status ${profile.status}, expected approved`,
-      );
+    if (input.onDuty) {
+      assertCanGoOnDuty(profile);
     }
 
-    if (columns.profilePhotoKey) {
+    if (input.profilePhotoKey) {
       await attachPhotos(db, {
         uploaderId: mechanic.id,
-        photoKeys: [columns.profilePhotoKey],
+        photoKeys: [input.profilePhotoKey],
         purpose: "profile",
         field: "profilePhotoKey",
       });
     }
 
-    const baseColumns =
-      baseAirport === undefined
-        ? {}
-        : await resolveBaseColumns(db, baseAirport);
-    const changes = {
-      ...columns,
-      ...baseColumns,
-      ...createDeclarationChanges(profile, qualifications),
-    };
-    if (hasNewQualification(profile, qualifications)) {
-      await requestReview(transaction, profile, changes);
-    } else {
-      await updateProfile(transaction, profile, changes);
-    }
+    const changes = await createProfileChanges(db, profile, input);
+    await saveProfileEdit(transaction, profile, changes);
   });
 
   return getMechanicProfile(context.db, mechanic.id);

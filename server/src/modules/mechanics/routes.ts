@@ -1,13 +1,15 @@
 import { defineRoute } from "../../http/define-route.ts";
+import { editApplication } from "./edit-application.ts";
 import { editProfile } from "./edit-profile.ts";
 import { levelPageSchema } from "../../domain/mechanics/level-schemas.ts";
 import { LEVEL_TERMS, LEVELS } from "../../domain/mechanics/levels.ts";
 import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
+import { mechanicProfileSchema } from "../../views/mechanics/schemas.ts";
 import {
   applicationSchema,
-  mechanicProfileSchema,
+  editApplicationSchema,
   updateProfileSchema,
-} from "../../views/mechanics/schemas.ts";
+} from "./schemas.ts";
 import { submitApplication } from "./submit-application.ts";
 
 export const mechanicRoutes = [
@@ -21,6 +23,18 @@ export const mechanicRoutes = [
     request: { body: applicationSchema },
     response: mechanicProfileSchema,
     handle: ({ context, user, body }) => submitApplication(context, user, body),
+  }),
+
+  defineRoute({
+    operationId: "editApplication",
+    summary:
+      "Change only the given fields of an application. A rejected one is resubmitted",
+    method: "patch",
+    path: "/mechanic/application",
+    roles: ["mechanic"],
+    request: { body: editApplicationSchema },
+    response: mechanicProfileSchema,
+    handle: ({ context, user, body }) => editApplication(context, user, body),
   }),
 
   defineRoute({

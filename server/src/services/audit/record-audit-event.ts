@@ -1,3 +1,4 @@
+import type { Qualification } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { auditEvents, type AuditAction } from "../../db/schema/audit.ts";
 
@@ -8,6 +9,8 @@ interface NewAuditEvent {
   mechanicId?: string;
   refundId?: string;
   reason?: string;
+  approvedQualifications?: Qualification[];
+  refusedQualifications?: Qualification[];
 }
 
 /** Call it in the action's own transaction, so that neither commits without the other. */

@@ -1,27 +1,21 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import {
   mechanicProfiles,
   type MechanicProfileRow,
 } from "../../db/schema/mechanics.ts";
 
-const lockProfileQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(mechanicProfiles)
-    .where(eq(mechanicProfiles.userId, sql.placeholder("userId")))
-    .for("no key update")
-    .prepare("lock_mechanic_profile"),
-);
-
 /** Serializes a command with suspension and deletion. Undefined before the mechanic has applied. */
 export async function lockMechanicProfile(
   db: Database,
   userId: string,
 ): Promise<MechanicProfileRow | undefined> {
-  const [profile] = await lockProfileQuery(db).execute({ userId });
+  const [profile] = await db
+    .select()
+    .from(mechanicProfiles)
+    .where(eq(mechanicProfiles.userId, userId))
+    .for("no key update");
   return profile;
 }
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, type SQL } from "drizzle-orm";
+import { desc, eq, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import {
@@ -13,6 +13,7 @@ import {
 import { jobs } from "../../db/schema/jobs.ts";
 import { refunds } from "../../db/schema/payments.ts";
 import { users } from "../../db/schema/users.ts";
+import { isDecisionOnMechanic } from "../../services/audit/mechanic-decisions.ts";
 import type { AuditEvent } from "./schemas.ts";
 import { auditEvents } from "../../db/schema/audit.ts";
 
@@ -55,20 +56,6 @@ export async function listAuditEvents(
     .execute(getPageParameters(pageQuery));
 
   return createPage(rows, pageQuery.limit, getCreationCursor);
-}
-
-export function isDecisionOnMechanic(mechanicId: string): SQL | undefined {
-  return and(
-    eq(auditEvents.mechanicId, mechanicId),
-    inArray(auditEvents.action, [
-      "approve_mechanic",
-      "reject_mechanic",
-      "suspend_mechanic",
-      "reinstate_mechanic",
-      "approve_qualifications",
-      "reject_qualifications",
-    ]),
-  );
 }
 
 export function listMechanicDecisions(

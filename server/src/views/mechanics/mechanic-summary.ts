@@ -1,13 +1,9 @@
 import { z } from "zod";
 import {
-  mechanicLevel,
   mechanicProfiles,
   type MechanicProfileRow,
 } from "../../db/schema/mechanics.ts";
-
-export const mechanicLevelSchema = z
-  .enum(mechanicLevel.enumValues)
-  .meta({ id: "MechanicLevel" });
+import { mechanicLevelSchema } from "../../domain/mechanics/schemas.ts";
 
 /** What an operator may know about a mechanic. */
 export const mechanicSummarySchema = z

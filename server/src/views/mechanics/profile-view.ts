@@ -1,6 +1,11 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
+import { IDENTITY_FIELDS } from "../../domain/mechanics/identity-fields.ts";
+import { getPendingQualifications } from "../../domain/mechanics/qualifications.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { airports } from "../../db/schema/airports.ts";
@@ -9,34 +14,23 @@ import {
   getLevelProgress,
   LEVEL_TERMS,
 } from "../../domain/mechanics/levels.ts";
-import { IDENTITY_FIELDS, type MechanicProfile } from "./schemas.ts";
-import {
-  mechanicProfiles,
-  type MechanicProfileRow,
-  type Qualification,
-} from "../../db/schema/mechanics.ts";
+import type { MechanicProfile } from "./schemas.ts";
+import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 
-const profileQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      profile: mechanicProfiles,
-      airport: airportSelection,
-      displayName: users.displayName,
-    })
-    .from(mechanicProfiles)
-    .innerJoin(users, eq(users.id, mechanicProfiles.userId))
-    .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
-    .where(eq(mechanicProfiles.userId, sql.placeholder("userId")))
-    .prepare("get_mechanic_profile_view"),
+const profileQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ userId: string }>) =>
+    db
+      .select({
+        profile: mechanicProfiles,
+        airport: airportSelection,
+        displayName: users.displayName,
+      })
+      .from(mechanicProfiles)
+      .innerJoin(users, eq(users.id, mechanicProfiles.userId))
+      .innerJoin(airports, eq(airports.icao, mechanicProfiles.baseAirport))
+      .where(eq(mechanicProfiles.userId, placeholder("userId")))
+      .prepare("get_mechanic_profile_view"),
 );
-
-export function getPendingQualifications(
-  profile: MechanicProfileRow,
-): Qualification[] {
-  return profile.declaredQualifications.filter(
-    (qualification) => !profile.approvedQualifications.includes(qualification),
-  );
-}
 
 /** For the mechanic and for dispatchers only: it holds the certificate number and ID image keys. */
 export async function getMechanicProfile(

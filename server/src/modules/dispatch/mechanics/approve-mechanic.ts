@@ -1,79 +1,105 @@
-import type { ServerContext } from "../../../context.ts";
-import { runInTransaction } from "../../../db/transaction.ts";
-import { createFieldError } from "../../../errors.ts";
 import type { Actor } from "../../../actor.ts";
-import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
+import type { ServerContext } from "../../../context.ts";
 import type {
   MechanicProfileRow,
   Qualification,
 } from "../../../db/schema/mechanics.ts";
+import { runInTransaction } from "../../../db/transaction.ts";
 import {
-  assertActionAllowed,
   assertApplicationUnchanged,
-  isActionAllowed,
+  assertDecisionAllowed,
+  isDecisionAllowed,
+  type StoredDecision,
 } from "../../../domain/mechanics/decision-rules.ts";
+import { getPendingQualifications } from "../../../domain/mechanics/qualifications.ts";
+import { createFieldError } from "../../../errors.ts";
+import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
-import { recordDecision } from "./record-decision.ts";
-import type {
-  ApproveMechanicInput,
-  DispatchMechanic,
-} from "../../../views/dispatch/mechanics/schemas.ts";
+import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
+import { recordDecision, type Decision } from "./record-decision.ts";
+import type { ApproveMechanicInput } from "./schemas.ts";
 
-/** The declared qualifications that were approved earlier or are in `selection`. */
-function getQualificationsAfterApproval(
-  profile: MechanicProfileRow,
-  selection: Qualification[] = profile.declaredQualifications,
-): Qualification[] {
-  const qualifications = profile.declaredQualifications.filter(
-    (qualification) =>
-      profile.approvedQualifications.includes(qualification) ||
-      selection.includes(qualification),
+/** An undefined `selection` approves every pending qualification. */
+function isSelected(
+  qualification: Qualification,
+  selection: Qualification[] | undefined,
+): boolean {
+  return selection === undefined || selection.includes(qualification);
+}
+
+function isSameApproval(
+  decision: StoredDecision | undefined,
+  selection: Qualification[] | undefined,
+): boolean {
+  return (
+    (decision?.action === "approve_mechanic" ||
+      decision?.action === "approve_qualifications") &&
+    decision.approvedQualifications.every((item) =>
+      isSelected(item, selection),
+    ) &&
+    !decision.refusedQualifications.some((item) => isSelected(item, selection))
   );
-  if (
-    profile.status === "approved" &&
-    qualifications.length === profile.approvedQualifications.length
-  ) {
+}
+
+/** The pending qualifications outside `selection` are refused, and are no longer declared. */
+function createApproval(
+  profile: MechanicProfileRow,
+  selection: Qualification[] | undefined,
+): Decision {
+  const pending = getPendingQualifications(profile);
+  const approved = pending.filter((item) => isSelected(item, selection));
+  const refused = pending.filter((item) => !isSelected(item, selection));
+  if (profile.status === "approved" && approved.length === 0) {
     throw createFieldError(
       "qualifications",
       "Pick a qualification to approve, or reject the request",
     );
   }
 
-  return qualifications;
+  const qualifications = profile.declaredQualifications.filter(
+    (item) => !refused.includes(item),
+  );
+  return {
+    action:
+      profile.status === "approved"
+        ? "approve_qualifications"
+        : "approve_mechanic",
+    changes: {
+      status: "approved",
+      declaredQualifications: qualifications,
+      approvedQualifications: qualifications,
+    },
+    approvedQualifications: approved,
+    refusedQualifications: refused,
+  };
 }
 
 export async function approveMechanic(
   context: ServerContext,
   dispatcher: Actor,
   mechanicId: string,
-  input: ApproveMechanicInput = {},
+  { applicationVersion, qualifications }: ApproveMechanicInput = {},
 ): Promise<DispatchMechanic> {
   await runInTransaction(context, async (transaction) => {
     const profile = await lockExistingProfile(transaction.db, mechanicId);
-    assertApplicationUnchanged(profile, input.applicationVersion);
+    assertApplicationUnchanged(profile, applicationVersion);
 
+    const latestDecision = await findLatestDecision(transaction.db, mechanicId);
     const isRepeatedRequest =
-      profile.status === "approved" && !isActionAllowed(profile, "approve");
+      !isDecisionAllowed("approve", profile) &&
+      isSameApproval(latestDecision, qualifications);
     if (isRepeatedRequest) {
       return;
     }
+    assertDecisionAllowed("approve", profile, latestDecision);
 
-    assertActionAllowed(profile, "approve");
-    const qualifications = getQualificationsAfterApproval(
+    await recordDecision(
+      transaction,
+      dispatcher,
       profile,
-      input.qualifications,
+      createApproval(profile, qualifications),
     );
-    await recordDecision(transaction, dispatcher, profile, {
-      action:
-        profile.status === "approved"
-          ? "approve_qualifications"
-          : "approve_mechanic",
-      changes: {
-        status: "approved",
-        declaredQualifications: qualifications,
-        approvedQualifications: qualifications,
-      },
-    });
   });
 
   return getDispatchMechanic(context.db, mechanicId);

@@ -1,14 +1,21 @@
 import type { Transaction } from "../../../db/transaction.ts";
+import type { DecisionAction } from "../../../domain/mechanics/decision-rules.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import type { Actor } from "../../../actor.ts";
-import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
+import type {
+  MechanicProfileRow,
+  Qualification,
+} from "../../../db/schema/mechanics.ts";
 import {
   updateProfile,
   type ProfileChanges,
 } from "../../../services/mechanics/update-profile.ts";
 import { notifyUsers } from "../../../services/notifications/notify-users.ts";
 
-const NOTIFICATION_TEXTS = {
+const NOTIFICATION_TEXTS: Record<
+  DecisionAction,
+  { title: string; body: string }
+> = {
   approve_mechanic: {
     title: "You are verified",
     body: "Go on duty to be alerted to jobs near your base.",
@@ -35,10 +42,12 @@ const NOTIFICATION_TEXTS = {
   },
 };
 
-interface Decision {
-  action: keyof typeof NOTIFICATION_TEXTS;
+export interface Decision {
+  action: DecisionAction;
   changes: ProfileChanges;
   reason?: string;
+  approvedQualifications?: Qualification[];
+  refusedQualifications?: Qualification[];
 }
 
 /** Updates a locked profile, adds the audit event and notifies the mechanic. */
@@ -46,16 +55,16 @@ export async function recordDecision(
   transaction: Transaction,
   dispatcher: Actor,
   profile: MechanicProfileRow,
-  { action, changes, reason }: Decision,
+  { changes, ...decision }: Decision,
 ): Promise<void> {
   await updateProfile(transaction, profile, changes);
   await recordAuditEvent(transaction, {
+    ...decision,
     dispatcherId: dispatcher.id,
-    action,
     mechanicId: profile.userId,
-    reason,
   });
 
+  const { action, reason } = decision;
   const { title, body } = NOTIFICATION_TEXTS[action];
   await notifyUsers(transaction, [profile.userId], {
     type: "verification_result",

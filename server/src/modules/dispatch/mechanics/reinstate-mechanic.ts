@@ -1,10 +1,11 @@
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import type { Actor } from "../../../actor.ts";
+import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
 import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
 import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
-import { assertActionAllowed } from "../../../domain/mechanics/decision-rules.ts";
+import { assertDecisionAllowed } from "../../../domain/mechanics/decision-rules.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import { recordDecision } from "./record-decision.ts";
 import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
@@ -16,16 +17,22 @@ export async function reinstateMechanic(
 ): Promise<DispatchMechanic> {
   await runInTransaction(context, async (transaction) => {
     const profile = await lockExistingProfile(transaction.db, mechanicId);
-    if (profile.status === "approved") {
+    const isRepeatedRequest = profile.status === "approved";
+    if (isRepeatedRequest) {
       return;
     }
+    assertDecisionAllowed(
+      "reinstate",
+      profile,
+      await findLatestDecision(transaction.db, mechanicId),
+    );
 
-    assertActionAllowed(profile, "reinstate");
     await recordDecision(transaction, dispatcher, profile, {
       action: "reinstate_mechanic",
       changes: { status: "approved", suspendReason: null, suspendedAt: null },
     });
 
+    // Each job shows its mechanic's status, so its participants are told.
     for (const job of await lockJobsInProgress(transaction.db, mechanicId)) {
       await updateJob(transaction, job);
     }

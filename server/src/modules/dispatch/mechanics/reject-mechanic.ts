@@ -1,38 +1,51 @@
-import type { ServerContext } from "../../../context.ts";
-import type { Database } from "../../../db/database.ts";
-import { runInTransaction } from "../../../db/transaction.ts";
-import { listMechanicDecisions } from "../../../views/audit/list-audit-events.ts";
 import type { Actor } from "../../../actor.ts";
-import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
+import type { ServerContext } from "../../../context.ts";
 import type { MechanicProfileRow } from "../../../db/schema/mechanics.ts";
+import { runInTransaction } from "../../../db/transaction.ts";
 import {
-  assertActionAllowed,
   assertApplicationUnchanged,
-  isActionAllowed,
+  assertDecisionAllowed,
+  isDecisionAllowed,
+  type StoredDecision,
 } from "../../../domain/mechanics/decision-rules.ts";
+import { getPendingQualifications } from "../../../domain/mechanics/qualifications.ts";
+import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
+import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
-import { recordDecision } from "./record-decision.ts";
-import type {
-  DispatchMechanic,
-  RejectMechanicInput,
-} from "../../../views/dispatch/mechanics/schemas.ts";
+import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
+import { recordDecision, type Decision } from "./record-decision.ts";
+import type { RejectMechanicInput } from "./schemas.ts";
 
-async function isRepeatedRejection(
-  db: Database,
-  profile: MechanicProfileRow,
-): Promise<boolean> {
-  if (isActionAllowed(profile, "reject")) {
-    return false;
-  }
-
-  const [latestDecision] = await listMechanicDecisions(db, profile.userId);
+function isSameRejection(
+  decision: StoredDecision | undefined,
+  reason: string,
+): boolean {
   return (
-    profile.status === "rejected" ||
-    latestDecision?.action === "reject_qualifications"
+    (decision?.action === "reject_mechanic" ||
+      decision?.action === "reject_qualifications") &&
+    decision.reason === reason
   );
 }
 
 /** An approved mechanic stays approved, and loses only the pending qualifications. */
+function createRejection(
+  profile: MechanicProfileRow,
+  reason: string,
+): Decision {
+  return profile.status === "approved"
+    ? {
+        action: "reject_qualifications",
+        changes: { declaredQualifications: profile.approvedQualifications },
+        refusedQualifications: getPendingQualifications(profile),
+        reason,
+      }
+    : {
+        action: "reject_mechanic",
+        changes: { status: "rejected", rejectReason: reason },
+        reason,
+      };
+}
+
 export async function rejectMechanic(
   context: ServerContext,
   dispatcher: Actor,
@@ -42,24 +55,22 @@ export async function rejectMechanic(
   await runInTransaction(context, async (transaction) => {
     const profile = await lockExistingProfile(transaction.db, mechanicId);
     assertApplicationUnchanged(profile, applicationVersion);
-    if (await isRepeatedRejection(transaction.db, profile)) {
+
+    const latestDecision = await findLatestDecision(transaction.db, mechanicId);
+    const isRepeatedRequest =
+      !isDecisionAllowed("reject", profile) &&
+      isSameRejection(latestDecision, reason);
+    if (isRepeatedRequest) {
       return;
     }
+    assertDecisionAllowed("reject", profile, latestDecision);
 
-    assertActionAllowed(profile, "reject");
-    if (profile.status === "approved") {
-      await recordDecision(transaction, dispatcher, profile, {
-        action: "reject_qualifications",
-        changes: { declaredQualifications: profile.approvedQualifications },
-        reason,
-      });
-    } else {
-      await recordDecision(transaction, dispatcher, profile, {
-        action: "reject_mechanic",
-        changes: { status: "rejected", rejectReason: reason },
-        reason,
-      });
-    }
+    await recordDecision(
+      transaction,
+      dispatcher,
+      profile,
+      createRejection(profile, reason),
+    );
   });
 
   return getDispatchMechanic(context.db, mechanicId);

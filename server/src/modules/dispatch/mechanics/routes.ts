@@ -13,12 +13,11 @@ import {
 import { reinstateMechanic } from "./reinstate-mechanic.ts";
 import { rejectMechanic } from "./reject-mechanic.ts";
 import {
-  approveMechanicSchema,
   dispatchMechanicSchema,
   mechanicListQuerySchema,
   mechanicPageSchema,
-  rejectMechanicSchema,
 } from "../../../views/dispatch/mechanics/schemas.ts";
+import { approveMechanicSchema, rejectMechanicSchema } from "./schemas.ts";
 import { suspendMechanic } from "./suspend-mechanic.ts";
 
 export const dispatchMechanicRoutes = [

@@ -3,8 +3,9 @@ import type { ServerContext } from "../../../context.ts";
 import type { JobRow } from "../../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
-import { assertActionAllowed } from "../../../domain/mechanics/decision-rules.ts";
+import { assertDecisionAllowed } from "../../../domain/mechanics/decision-rules.ts";
 import { SUSPENSION_EFFECTS } from "../../../domain/mechanics/suspension-effect.ts";
+import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
 import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
 import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
 import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
@@ -53,11 +54,16 @@ export async function suspendMechanic(
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     const profile = await lockExistingProfile(db, mechanicId);
-    if (profile.status === "suspended") {
+    const isRepeatedRequest = profile.suspendReason === reason;
+    if (isRepeatedRequest) {
       return;
     }
+    assertDecisionAllowed(
+      "suspend",
+      profile,
+      await findLatestDecision(db, mechanicId),
+    );
 
-    assertActionAllowed(profile, "suspend");
     await recordDecision(transaction, dispatcher, profile, {
       action: "suspend_mechanic",
       changes: {

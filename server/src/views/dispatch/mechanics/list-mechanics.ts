@@ -8,9 +8,9 @@ import {
   type Page,
   type PageQuery,
 } from "../../../db/pagination.ts";
+import { getPendingQualifications } from "../../../domain/mechanics/qualifications.ts";
 import { airportSelection } from "../../airports/airport-view.ts";
 import { airports } from "../../../db/schema/airports.ts";
-import { getPendingQualifications } from "../../mechanics/profile-view.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
 import { users } from "../../../db/schema/users.ts";
 import type { MechanicListItem, MechanicListQuery } from "./schemas.ts";

@@ -1,14 +1,12 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../../db/pagination.ts";
-import { reasonSchema } from "../../../http/field-schemas.ts";
+import { mechanicActionSchema } from "../../../domain/mechanics/decision-rules.ts";
+import { mechanicStatusSchema } from "../../../domain/mechanics/schemas.ts";
+import { SUSPENSION_EFFECT_NAMES } from "../../../domain/mechanics/suspension-effect.ts";
 import { LIMITS } from "../../../limits.ts";
 import { auditEventSchema } from "../../audit/schemas.ts";
 import { jobReferenceSchema } from "../../jobs/job-schema.ts";
-import { qualificationListSchema } from "../../../domain/mechanics/qualification-schemas.ts";
-import {
-  mechanicProfileSchema,
-  mechanicStatusSchema,
-} from "../../mechanics/schemas.ts";
+import { mechanicProfileSchema } from "../../mechanics/schemas.ts";
 
 export const mechanicListQuerySchema = pageQuerySchema.extend({
   status: mechanicStatusSchema.optional(),
@@ -54,14 +52,6 @@ export const mechanicPageSchema = createPageSchema(
   mechanicListItemSchema,
 );
 
-const mechanicActionSchema = z
-  .enum(["approve", "reject", "suspend", "reinstate"])
-  .meta({
-    id: "MechanicAction",
-    description:
-      "On an approved mechanic, approve and reject decide pendingQualifications",
-  });
-
 export const dispatchMechanicSchema = z
   .object({
     ...mechanicProfileSchema.shape,
@@ -91,11 +81,7 @@ export const dispatchMechanicSchema = z
         z
           .object({
             ...jobReferenceSchema.shape,
-            suspensionEffect: z.enum([
-              "cancelled",
-              "sent_to_board",
-              "stays_payable",
-            ]),
+            suspensionEffect: z.enum(SUSPENSION_EFFECT_NAMES),
           })
           .meta({ id: "AffectedJob" }),
       )
@@ -104,34 +90,6 @@ export const dispatchMechanicSchema = z
   })
   .meta({ id: "DispatchMechanic" });
 
-const applicationVersionSchema = z
-  .int()
-  .optional()
-  .describe(
-    "The version that the dispatcher reviewed. 409 application_changed if it is not the current one",
-  );
-
-export const approveMechanicSchema = z
-  .object({
-    applicationVersion: applicationVersionSchema,
-    qualifications: qualificationListSchema
-      .optional()
-      .describe(
-        "The pending qualifications to approve. The others are removed. Defaults to all",
-      ),
-  })
-  .meta({ id: "ApproveMechanicRequest" });
-
-export const rejectMechanicSchema = z
-  .object({
-    reason: reasonSchema,
-    applicationVersion: applicationVersionSchema,
-  })
-  .meta({ id: "RejectMechanicRequest" });
-
-export type ApproveMechanicInput = z.output<typeof approveMechanicSchema>;
 export type DispatchMechanic = z.output<typeof dispatchMechanicSchema>;
-export type MechanicAction = z.output<typeof mechanicActionSchema>;
 export type MechanicListItem = z.output<typeof mechanicListItemSchema>;
 export type MechanicListQuery = z.output<typeof mechanicListQuerySchema>;
-export type RejectMechanicInput = z.output<typeof rejectMechanicSchema>;
