@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { api, getBody } from "./client";
+import { getProblem } from "./errors";
 import type {
   ApproveMechanicRequest,
   DispatchMechanic,
@@ -93,4 +94,10 @@ export function useMechanicDecision(mechanicId: string): DecisionMutation {
       queryClient.setQueryData(getMechanicKey(mechanicId), mechanic),
     onSettled: () => refreshQueries(queryKeys.dispatch),
   });
+}
+
+/** The server's account of another dispatcher's earlier decision, if that is why `decision` failed. */
+export function findDecisionConflict(decision: DecisionMutation): string | undefined {
+  const problem = getProblem(decision.error);
+  return problem?.code.startsWith("mechanic_") ? problem.title : undefined;
 }

@@ -7,6 +7,7 @@ import {
 import { api, getBody } from "./client";
 import { getProblem } from "./errors";
 import type {
+  EditApplicationRequest,
   MechanicApplicationRequest,
   MechanicProfile,
   UpdateMechanicProfileRequest,
@@ -60,6 +61,13 @@ export function useSubmitApplication(): UseMutationResult<
 > {
   return useMutation({
     mutationFn: (body) => api.submitApplication({ body }).then(getBody),
+    onSuccess: storeMechanicProfile,
+  });
+}
+
+export function useEditApplication(): UseMutationResult<MechanicProfile, Error, EditApplicationRequest> {
+  return useMutation({
+    mutationFn: (body) => api.editApplication({ body }).then(getBody),
     onSuccess: storeMechanicProfile,
   });
 }

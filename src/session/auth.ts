@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { useDeviceAdapters } from "../device/device-adapters";
+import { getDeviceId } from "./device-id";
 import { endRevokedSession, startSession } from "./session-lifecycle";
 import { updateSessionUser } from "../api/session-store";
 import { refreshDeletionPreview } from "../api/account";
@@ -22,7 +23,10 @@ export function useRequestCode(): UseMutationResult<
   RequestCodeRequest
 > {
   return useMutation({
-    mutationFn: (body) => api.requestCode({ body }).then(getBody),
+    async mutationFn(request) {
+ const body = { ...request, deviceId: await getDeviceId() };
+ await api.requestCode({ body });
+},
   });
 }
 
@@ -34,7 +38,8 @@ export function useVerifyCode(): UseMutationResult<
   const deviceAdapters = useDeviceAdapters();
 
   return useMutation({
-    async mutationFn(body) {
+    async mutationFn(request) {
+ const body = { ...request, deviceId: await getDeviceId() };
       const { data: session } = await api.verifyCode({ body });
       await startSession(deviceAdapters, session);
     },

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import savedDraft from "../../test/fixtures/application-draft-v1.json";
-import { findDraftValues, useApplicationDraftStore } from "./application-draft";
+import { findApplicationDraft, useApplicationDraftStore } from "./application-draft";
 
 async function loadFirstApplicationDraft() {
   await AsyncStorage.setItem(
@@ -13,11 +13,11 @@ async function loadFirstApplicationDraft() {
 it("loads a draft saved by version 1", async () => {
   await loadFirstApplicationDraft();
 
-  expect(findDraftValues(null)).toEqual(savedDraft.state.draft.values);
+  expect(findApplicationDraft(null)).toEqual(savedDraft.state.draft);
 });
 
 it("ignores the draft of an application that has since been submitted", async () => {
   await loadFirstApplicationDraft();
 
-  expect(findDraftValues(1)).toBeUndefined();
+  expect(findApplicationDraft(1)).toBeUndefined();
 });

@@ -16,6 +16,8 @@ export interface ApplicationDraft {
   /** The version that the draft revises. Null for a first application. */
   applicationVersion: number | null;
   values: ApplicationValues;
+  /** The values before any edit. If absent, the stored application stands for them. */
+  initialValues?: ApplicationValues;
 }
 
 export const useApplicationDraftStore = createPersistedStore<{
@@ -23,12 +25,12 @@ export const useApplicationDraftStore = createPersistedStore<{
 }>({ draft: null }, { name: "rampside.applicationDraft", version: 1 });
 
 /** Ignores a draft that a later submission has superseded. */
-export function findDraftValues(
+export function findApplicationDraft(
   applicationVersion: number | null,
-): ApplicationValues | undefined {
+): ApplicationDraft | undefined {
   const { draft } = useApplicationDraftStore.getState();
   return draft?.applicationVersion === applicationVersion
-    ? draft.values
+    ? draft
     : undefined;
 }
 

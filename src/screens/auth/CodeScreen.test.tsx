@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createProblemError, mockRoute } from "../../../test/support/mock-api";
 import { renderScreen } from "../../../test/support/render-screen";
+import { getDeviceId } from "../../session/device-id";
 import { CodeScreen } from "./CodeScreen";
 
 /** Returns the mock of the route, which refuses every code. */
@@ -50,4 +51,28 @@ it("asks for the missing digits of an incomplete code", async () => {
 
   expect(screen.getByText("Enter all 6 digits")).toBeOnTheScreen();
   expect(verifyRoute).not.toHaveBeenCalled();
+});
+
+it("offers a new code beside an invalid one, during the resend countdown", async () => {
+  renderCodeScreen();
+  mockRoute("POST /auth/request-code");
+  await setInputText("012345");
+
+  await userEvent.press(await screen.findByText("Send a new code"));
+
+  expect(await screen.findByText(/We sent a new 6-digit code/)).toBeOnTheScreen();
+  expect(screen.queryByText("Invalid code")).toBeNull();
+});
+
+it("submits and requests codes with the same deviceId", async () => {
+  const verifyRoute = renderCodeScreen();
+  const requestRoute = mockRoute("POST /auth/request-code");
+  await setInputText("012345");
+
+  await userEvent.press(await screen.findByText("Send a new code"));
+  await screen.findByText(/We sent a new/);
+
+  const deviceId = await getDeviceId();
+  expect(verifyRoute.mock.lastCall[0].body.deviceId).toBe(deviceId);
+  expect(requestRoute.mock.lastCall[0].body.deviceId).toBe(deviceId);
 });

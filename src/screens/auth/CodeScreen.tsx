@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useRequestCode, useVerifyCode } from "../../session/auth";
-import { getErrorMessage, isRefusal } from "../../api/errors";
+import { getErrorMessage, getProblem, isRefusal } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import {
   RequestErrorBanner,
@@ -18,6 +18,7 @@ import {
 import type { ScreenProps } from "../../navigation/routes";
 import { AuthIntro } from "./AuthIntro";
 import { CodeInput } from "./CodeInput";
+import { InvalidCodeNotice } from "./InvalidCodeNotice";
 import { ResendCodeButton } from "./ResendCodeButton";
 
 export function CodeScreen({
@@ -34,6 +35,7 @@ export function CodeScreen({
   const codeError = isRefusal(verifyCode.error)
     ? getErrorMessage(verifyCode.error)
     : lengthError;
+  const isCodeInvalid = getProblem(verifyCode.error)?.code === "invalid_code";
 
   function submitCode(): void {
     if (code.length === LIMITS.signInCodeLength) {
@@ -77,11 +79,12 @@ export function CodeScreen({
           onChange={changeCode}
           isInvalid={codeError !== undefined}
         />
-        {codeError ? (
-          <FieldMessage error={codeError} />
+        {isCodeInvalid ? (
+          <InvalidCodeNotice message={getErrorMessage(verifyCode.error)} isSending={requestCode.isPending} onSendNewCode={resendCode} />
         ) : (
-          <RequestErrorBanner error={verifyCode.error} onRetry={submitCode} />
+          <FieldMessage error={codeError} />
         )}
+        {!codeError && <RequestErrorBanner error={verifyCode.error} onRetry={submitCode} />}
         <Button
           label="Sign in"
           isBusy={verifyCode.isPending}
@@ -91,6 +94,7 @@ export function CodeScreen({
         <Row justify="space-between" wrap>
           <ResendCodeButton
             key={resendCount}
+            isHidden={isCodeInvalid}
             isBusy={requestCode.isPending}
             onResend={resendCode}
           />

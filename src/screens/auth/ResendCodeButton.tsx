@@ -9,14 +9,21 @@ const RESEND_DELAY_SECONDS = 30;
 export function ResendCodeButton({
   onResend,
   isBusy,
+  isHidden,
 }: {
   onResend: () => void;
   isBusy: boolean;
-}): ReactElement {
+  /** The countdown continues while hidden. */
+  isHidden: boolean;
+}): ReactElement | null {
   const nowMs = useCurrentTime(SECOND_MS);
   const [mountedAtMs] = useState(nowMs);
   const remainingSeconds =
     RESEND_DELAY_SECONDS - Math.round((nowMs - mountedAtMs) / SECOND_MS);
+
+  if (isHidden) {
+    return null;
+  }
 
   if (remainingSeconds > 0) {
     return (

@@ -38,24 +38,41 @@ it("removes the phone number when its field is cleared", async () => {
   expect(updateRoute.mock.lastCall[0].body.phone).toBeNull();
 });
 
-it("omits qualifications that the mechanic did not change", async () => {
-  mockRoute(
-    "GET /mechanic/profile",
-    createDispatchMechanic({ qualifications: ["inspection_authorization"] }),
-  );
-  mockRoute("PATCH /me", createMechanicUser());
-  const updateRoute = mockRoute(
-    "PATCH /mechanic/profile",
-    createDispatchMechanic(),
-  );
-  await openForm(createMechanicUser());
+it("sends no number when only the name was edited", async () => {
+  const updateRoute = mockRoute("PATCH /me", createUser());
+  await openForm(createUser({ phone: null }));
 
-  await userEvent.press(await screen.findByText("100 nm"));
+  await userEvent.paste(screen.getByLabelText("Name"), "Summit Air");
   await userEvent.press(screen.getByText("Save"));
 
-  expect(updateRoute.mock.lastCall[0].body).toEqual({
-    baseAirport: "KDEN",
-    radiusNm: 100,
-    profilePhotoKey: null,
+  expect(updateRoute.mock.lastCall[0].body).toEqual({ displayName: "Summit Air" });
+});
+
+describe("a mechanic's form", () => {
+  /** Returns the mock of the route that saves the profile. */
+  async function openMechanicForm() {
+    mockRoute("GET /mechanic/profile", createDispatchMechanic({ qualifications: ["inspection_authorization"] }));
+    mockRoute("PATCH /me", createMechanicUser());
+    await openForm(createMechanicUser());
+
+    return mockRoute("PATCH /mechanic/profile", createDispatchMechanic());
+  }
+
+  it("sends only the edited field", async () => {
+    const updateRoute = await openMechanicForm();
+
+    await userEvent.press(await screen.findByText("100 nm"));
+    await userEvent.press(screen.getByText("Save"));
+
+    expect(updateRoute.mock.lastCall[0].body).toEqual({ radiusNm: 100, addQualifications: [], removeQualifications: [] });
+  });
+
+  it("declares only the qualification that was ticked", async () => {
+    const updateRoute = await openMechanicForm();
+
+    await userEvent.press(await screen.findByRole("checkbox", { checked: false }));
+    await userEvent.press(screen.getByText("Save"));
+
+    expect(updateRoute.mock.lastCall[0].body).toEqual({ addQualifications: ["drug_testing_program"], removeQualifications: [] });
   });
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useMechanicDecision } from "../../../api/dispatch-mechanics";
+import { findDecisionConflict, useMechanicDecision } from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import {
   Screen,
@@ -40,6 +40,12 @@ export function ApplicationReview({
 
   const { allowedActions } = mechanic;
   const isAwaitingReview = allowedActions.includes("approve");
+  const hasResult = decision.isSuccess || findDecisionConflict(decision) !== undefined;
+
+  function requestConfirmation(action: MechanicAction): void {
+    decision.reset();
+    setActionToConfirm(action);
+  }
 
   return (
     <Screen
@@ -53,12 +59,12 @@ export function ApplicationReview({
         />
       }
       footer={
-        (allowedActions.length > 0 || decision.isSuccess) && (
+        (allowedActions.length > 0 || hasResult) && (
           <DecisionFooter
             mechanic={mechanic}
             review={review}
             decision={decision}
-            onRequestConfirmation={setActionToConfirm}
+            onRequestConfirmation={requestConfirmation}
           />
         )
       }
@@ -98,7 +104,7 @@ export function ApplicationReview({
           <Button
             label="Suspend"
             variant="destructive"
-            onPress={() => setActionToConfirm("suspend")}
+            onPress={() => requestConfirmation("suspend")}
           />
         )}
       </ScrollContent>

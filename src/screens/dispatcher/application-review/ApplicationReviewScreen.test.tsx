@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { createDispatchMechanic } from "../../../../test/factories/dispatch";
-import { mockRoute } from "../../../../test/support/mock-api";
+import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
 import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
 import { refreshQueries } from "../../../api/query-client";
@@ -92,4 +92,39 @@ it("shows the FAA URL when no browser can open it", async () => {
   await userEvent.press(screen.getByText("Open FAA airmen inquiry"));
 
   expect(await screen.findByText(/registry\.faa\.gov/)).toBeOnTheScreen();
+});
+
+describe("after another dispatcher's rejection", () => {
+  const title = "Alex Kim already rejected this application, so your decision was not saved.";
+
+  function mockEarlierRejection(action) {
+    mockRoute(MECHANIC_ROUTE, createDispatchMechanic({ status: "rejected", rejectReason: "The ID has expired.", allowedActions: [] }));
+    mockRoute(`POST /dispatch/mechanics/mechanic-1/${action}`).mockRejectedValue(
+      createProblemError({ status: 409, code: "mechanic_rejected", title }),
+    );
+  }
+
+  it("an approval says who decided, beside their reason", async () => {
+    await renderReview();
+    await confirmChecks(3);
+    mockEarlierRejection("approve");
+
+    await userEvent.press(screen.getByRole("button", { name: "Approve" }));
+
+    expect(await screen.findByText(/The ID has expired/)).toBeOnTheScreen();
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it("a rejection closes its sheet and says who decided", async () => {
+    await renderReview();
+    await userEvent.press(screen.getByRole("button", { name: "Reject" }));
+    await userEvent.paste(screen.getByLabelText("Reason"), "Too blurry.");
+    mockEarlierRejection("reject");
+
+    await userEvent.press(screen.getByText("Reject application"));
+
+    expect(await screen.findByText(/The ID has expired/)).toBeOnTheScreen();
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.queryByText("Reject application")).toBeNull();
+  });
 });

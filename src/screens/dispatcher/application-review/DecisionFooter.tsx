@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import type { DecisionMutation } from "../../../api/dispatch-mechanics";
+import { findDecisionConflict, type DecisionMutation } from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Banner, Button, ButtonRow, Text } from "../../../components/ui";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { SuccessBanner } from "../common/SuccessBanner";
 import type { ReviewProgress } from "./useReviewProgress";
 
@@ -115,6 +116,8 @@ function ReviewButtons({
 export function DecisionFooter(props: DecisionFooterProps): ReactElement {
   const navigation = useNavigation();
   const { mechanic, decision, onRequestConfirmation } = props;
+  const conflict = findDecisionConflict(decision);
+  useAnnouncement(conflict);
 
   if (decision.isSuccess) {
     return (
@@ -122,6 +125,15 @@ export function DecisionFooter(props: DecisionFooterProps): ReactElement {
         <SuccessBanner
           message={`${RESULT_LABELS[decision.variables.action]}. ${mechanic.displayName} has been notified.`}
         />
+        <Button label="Done" onPress={navigation.goBack} />
+      </>
+    );
+  }
+
+  if (conflict !== undefined) {
+    return (
+      <>
+        <Banner tone="emphasis" icon="information-circle">{conflict}</Banner>
         <Button label="Done" onPress={navigation.goBack} />
       </>
     );

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { DecisionMutation } from "../../../api/dispatch-mechanics";
+import { findDecisionConflict, type DecisionMutation } from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import { RequestErrorBanner } from "../../../components/screen";
@@ -35,6 +35,9 @@ export function DecisionSheets({
   openAction,
   onClose,
 }: DecisionSheetsProps): ReactElement {
+  // The footer reports the conflict, over the page that now shows the other decision.
+  const shownAction = findDecisionConflict(decision) === undefined ? openAction : null;
+
   function reinstateMechanic(): void {
     decision.mutate({ action: "reinstate" }, { onSuccess: onClose });
   }
@@ -45,7 +48,7 @@ export function DecisionSheets({
         {...(mechanic.status === "approved"
           ? QUALIFICATION_REJECTION_TEXTS
           : APPLICATION_REJECTION_TEXTS)}
-        isOpen={openAction === "reject"}
+        isOpen={shownAction === "reject"}
         onClose={onClose}
         isDestructive
         onSubmit={(reason) =>
@@ -57,7 +60,7 @@ export function DecisionSheets({
       />
 
       <ReasonSheet
-        isOpen={openAction === "suspend"}
+        isOpen={shownAction === "suspend"}
         onClose={onClose}
         title="Suspend this mechanic?"
         message={`${mechanic.displayName} loses access to all jobs at once and sees your reason. Earnings are still paid.`}
@@ -72,7 +75,7 @@ export function DecisionSheets({
       </ReasonSheet>
 
       <ConfirmSheet
-        isOpen={openAction === "reinstate"}
+        isOpen={shownAction === "reinstate"}
         onClose={onClose}
         title="Reinstate this mechanic?"
         message={`${mechanic.displayName} can go on duty and take jobs again.`}

@@ -1,14 +1,26 @@
 import type { ReactElement } from "react";
+import { getProblem } from "../../../api/errors";
 import type { IncidentReport } from "../../../api/generated";
 import { useResolveIncidentReport } from "../../../api/incident-reports";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import { IncidentReportCard } from "../../../components/incident/IncidentReportCard";
 import { Button } from "../../../components/ui";
+import type { SheetRefusal } from "../../../components/ui/ConfirmSheet";
 import { useSheet } from "../../../hooks/useSheet";
 
 interface ResolvableReportProps {
   report: IncidentReport;
   isFromOperator: boolean;
+}
+
+function describeEarlierResolution({ reporterName, resolutionNote }: IncidentReport): SheetRefusal {
+  const earlierNote = resolutionNote === null ? "" : ` ${reporterName} was told: “${resolutionNote}”`;
+
+  return {
+    title: "Your note was not sent",
+    message: `This report was already resolved.${earlierNote}`,
+    dismissLabel: "Back to the job",
+  };
 }
 
 export function ResolvableReport({
@@ -17,6 +29,7 @@ export function ResolvableReport({
 }: ResolvableReportProps): ReactElement {
   const resolveReport = useResolveIncidentReport(report);
   const noteSheet = useSheet();
+  const isAlreadyResolved = getProblem(resolveReport.error)?.code === "incident_report_resolved";
 
   return (
     <>
@@ -32,6 +45,7 @@ export function ResolvableReport({
       </IncidentReportCard>
       <ReasonSheet
         {...noteSheet.sheetProps}
+        refusal={isAlreadyResolved ? describeEarlierResolution(report) : undefined}
         title="Resolve this report"
         message={`${report.reporterName} receives your note. The job itself does not change.`}
         fieldLabel="Note"

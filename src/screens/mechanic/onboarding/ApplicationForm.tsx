@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { MechanicProfile } from "../../../api/generated";
-import { useSubmitApplication } from "../../../api/mechanic-profile";
+import { useEditApplication, useSubmitApplication } from "../../../api/mechanic-profile";
 import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import {
@@ -18,6 +18,7 @@ import { useSheet } from "../../../hooks/useSheet";
 import { ApplicationStatusBanner } from "./ApplicationStatusBanner";
 import { CoverageFields } from "./CoverageFields";
 import { IdentityFields } from "./IdentityFields";
+import { getApplicationEdits } from "./application-schema";
 import { useApplicationForm } from "./useApplicationForm";
 
 function getSubmitLabel(profile: MechanicProfile | null): string {
@@ -43,15 +44,21 @@ export function ApplicationForm({
   onSubmitted,
 }: ApplicationFormProps): ReactElement {
   const submitApplication = useSubmitApplication();
+  const editApplication = useEditApplication();
   const reviewWarning = useSheet();
-  const { form, values, hasUnsavedChanges, deleteDraft } =
+  const { form, initialValues, values, hasUnsavedChanges, deleteDraft } =
     useApplicationForm(profile);
   const { errors } = form.formState;
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
     form,
     async (application) => {
-      await submitApplication.mutateAsync(application);
+      if (profile) {
+ await editApplication.mutateAsync(getApplicationEdits(initialValues, application));
+} else {
+ await submitApplication.mutateAsync(application);
+}
+
       deleteDraft();
       onSubmitted();
     },
@@ -65,7 +72,7 @@ export function ApplicationForm({
   );
 
   const requiresReview = profile?.fieldsRequiringReview.some(
-    (name) => values[name] !== profile[name],
+    (name) => values[name] !== initialValues[name],
   );
 
   // These fields cannot take the focus, so their message can be scrolled out of view.

@@ -8,6 +8,7 @@ import {
 import { renderScreen } from "../../../../test/support/render-screen";
 import { setApplicationDraft } from "../../../store/application-draft";
 import { OnboardingScreen } from "./OnboardingScreen";
+import { createApplicationValues } from "./application-schema";
 
 beforeEach(() => setApplicationDraft(null));
 
@@ -43,7 +44,7 @@ it("shows the server's message under the certificate number", async () => {
   const errors = [
     { field: "certNumber", message: "Use 4 to 12 letters or digits" },
   ];
-  mockRoute("PUT /mechanic/application").mockRejectedValue(
+  mockRoute("PATCH /mechanic/application").mockRejectedValue(
     createProblemError({
       status: 400,
       code: "invalid_input",
@@ -59,4 +60,20 @@ it("shows the server's message under the certificate number", async () => {
   expect(
     await screen.findByHintText("Use 4 to 12 letters or digits"),
   ).toHaveDisplayValue("12");
+});
+
+it("sends only the edits of a draft from before a qualification was refused", async () => {
+  const profile = createMechanicProfile({ qualifications: ["inspection_authorization"], radiusNm: 25 });
+  const initialValues = createApplicationValues(profile);
+  await setApplicationDraft({
+    applicationVersion: profile.applicationVersion,
+    initialValues,
+    values: { ...initialValues, certNumber: "7654321" },
+  });
+  const editRoute = mockRoute("PATCH /mechanic/application", profile);
+  await renderResubmission();
+
+  await userEvent.press(screen.getByText("Resubmit application"));
+
+  expect(editRoute.mock.lastCall[0].body).toEqual({ certNumber: "7654321", addQualifications: [], removeQualifications: [] });
 });

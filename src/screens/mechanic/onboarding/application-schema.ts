@@ -1,9 +1,11 @@
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import type { Airport, MechanicProfile } from "../../../api/generated";
+import type { Airport, EditApplicationRequest, MechanicProfile } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
+import { pickEditedFields } from "../../../components/form/edited-fields";
 import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
 import { radiusSchema } from "../../../components/mechanic/RadiusField";
+import { getQualificationEdits } from "../../../components/mechanic/qualification-edits";
 import type { ApplicationValues } from "../../../store/application-draft";
 import { createTextSchema } from "../../../components/form/field-schemas";
 
@@ -65,5 +67,18 @@ export function createApplicationValues(
     baseAirport: profile.airport,
     radiusNm: String(profile.radiusNm),
     qualifications: profile.qualifications,
+  };
+}
+
+export function getApplicationEdits(
+  initialValues: ApplicationValues,
+  { qualifications, ...fields }: z.output<typeof applicationSchema>,
+): EditApplicationRequest {
+  // The values are blank when the form opened before another phone applied.
+  const initialFields = applicationSchema.safeParse(initialValues).data;
+
+  return {
+    ...(initialFields ? pickEditedFields<typeof fields>(initialFields, fields) : fields),
+    ...getQualificationEdits(initialValues.qualifications, qualifications),
   };
 }

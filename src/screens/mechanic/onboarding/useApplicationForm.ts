@@ -4,7 +4,7 @@ import { useForm, useWatch } from "react-hook-form";
 import type { MechanicProfile } from "../../../api/generated";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import {
-  findDraftValues,
+  findApplicationDraft,
   setApplicationDraft,
   type ApplicationValues,
 } from "../../../store/application-draft";
@@ -16,6 +16,7 @@ import {
 
 interface ApplicationFormState {
   form: ApplicationFormMethods;
+  initialValues: ApplicationValues;
   values: ApplicationValues;
   hasUnsavedChanges: boolean;
   deleteDraft: () => void;
@@ -27,22 +28,23 @@ export function useApplicationForm(
 ): ApplicationFormState {
   const { crashReporter } = useDeviceAdapters();
   const applicationVersion = profile?.applicationVersion ?? null;
-  const [restoredValues] = useState(() => findDraftValues(applicationVersion));
+  const [draft] = useState(() => findApplicationDraft(applicationVersion));
+  const [initialValues] = useState(draft?.initialValues ?? createApplicationValues(profile));
 
   const form = useForm({
     resolver: zodResolver(applicationSchema),
-    defaultValues: restoredValues ?? createApplicationValues(profile),
+    defaultValues: draft?.values ?? initialValues,
   });
   const values = useWatch({
     control: form.control,
     compute: (formValues: ApplicationValues) => formValues,
   });
   const hasUnsavedChanges =
-    form.formState.isDirty || restoredValues !== undefined;
+    form.formState.isDirty || draft !== undefined;
 
   const saveDraft = useEffectEvent((draftValues: ApplicationValues | null) => {
     setApplicationDraft(
-      draftValues && { applicationVersion, values: draftValues },
+      draftValues && { applicationVersion, values: draftValues, initialValues },
     ).catch(crashReporter.reportError);
   });
 
@@ -55,5 +57,5 @@ export function useApplicationForm(
     setApplicationDraft(null).catch(crashReporter.reportError);
   }
 
-  return { form, values, hasUnsavedChanges, deleteDraft };
+  return { form, initialValues, values, hasUnsavedChanges, deleteDraft };
 }

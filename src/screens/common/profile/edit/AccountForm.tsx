@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { useUpdateAccount } from "../../../../api/account";
 import { useFormSubmission } from "../../../../components/form/useFormSubmission";
 import { useCurrentUser } from "../../../../session/current-user";
 import {
@@ -12,11 +11,12 @@ import {
   getAccountFormValues,
 } from "./AccountFields";
 import { ProfileFormLayout } from "./ProfileFormLayout";
+import { useSaveAccountFields } from "./useSaveAccountFields";
 
 export function AccountForm(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const updateAccount = useUpdateAccount();
+  const saveAccountFields = useSaveAccountFields();
   const form = useForm({
     resolver: zodResolver(accountFormSchema),
     defaultValues: getAccountFormValues(user),
@@ -25,7 +25,7 @@ export function AccountForm(): ReactElement {
   const submission = useFormSubmission(
     form,
     async (values) => {
-      await updateAccount.mutateAsync(values);
+      await saveAccountFields(values);
       navigation.goBack();
     },
     ACCOUNT_FIELDS_BY_API_NAME,

@@ -3,16 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { Controller, FormProvider, useForm } from "react-hook-form";
 import { z } from "zod";
-import { useUpdateAccount } from "../../../../api/account";
-import type { Airport, MechanicProfile } from "../../../../api/generated";
+import type { Airport, MechanicProfile, UpdateMechanicProfileRequest } from "../../../../api/generated";
 import { useUpdateMechanicProfile } from "../../../../api/mechanic-profile";
 import { AirportField } from "../../../../components/airport/AirportField";
+import { pickEditedFields } from "../../../../components/form/edited-fields";
 import { useFormSubmission } from "../../../../components/form/useFormSubmission";
 import { QUALIFICATIONS } from "../../../../components/mechanic/mechanic-labels";
 import {
   RadiusField,
   radiusSchema,
 } from "../../../../components/mechanic/RadiusField";
+import { getQualificationEdits } from "../../../../components/mechanic/qualification-edits";
 import { PhotoField } from "../../../../components/photo/PhotoField";
 import { useCurrentUser } from "../../../../session/current-user";
 import {
@@ -24,6 +25,7 @@ import {
 import { CertificateLink } from "./CertificateLink";
 import { ProfileFormLayout } from "./ProfileFormLayout";
 import { QualificationsField } from "./QualificationsField";
+import { useSaveAccountFields } from "./useSaveAccountFields";
 
 const mechanicFormSchema = accountFormSchema.extend({
   profilePhotoKey: z.string().nullable(),
@@ -32,6 +34,14 @@ const mechanicFormSchema = accountFormSchema.extend({
   qualifications: z.array(z.enum(QUALIFICATIONS)),
 });
 
+function getProfileFields({
+  profilePhotoKey,
+  airport,
+  radiusNm,
+}: Pick<MechanicProfile, "profilePhotoKey" | "airport" | "radiusNm">): UpdateMechanicProfileRequest {
+  return { profilePhotoKey, baseAirport: airport.icao, radiusNm };
+}
+
 export function MechanicProfileForm({
   profile,
 }: {
@@ -39,8 +49,9 @@ export function MechanicProfileForm({
 }): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const updateAccount = useUpdateAccount();
+  const saveAccountFields = useSaveAccountFields();
   const updateProfile = useUpdateMechanicProfile();
+  const [initialProfile] = useState(profile);
   const [isPhotoPending, setIsPhotoPending] = useState(false);
 
   const form = useForm({
@@ -53,23 +64,15 @@ export function MechanicProfileForm({
       qualifications: profile.qualifications,
     },
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
 
   async function saveProfile(
     values: z.output<typeof mechanicFormSchema>,
   ): Promise<void> {
-    await updateAccount.mutateAsync({
-      displayName: values.displayName,
-      phone: values.phone,
-    });
+    await saveAccountFields(values);
     await updateProfile.mutateAsync({
-      profilePhotoKey: values.profilePhotoKey,
-      baseAirport: values.airport.icao,
-      radiusNm: values.radiusNm,
-      // An unchanged list could declare again a qualification that dispatch has just rejected.
-      qualifications: dirtyFields.qualifications
-        ? values.qualifications
-        : undefined,
+      ...pickEditedFields(getProfileFields(initialProfile), getProfileFields(values)),
+      ...getQualificationEdits(initialProfile.qualifications, values.qualifications),
     });
     navigation.goBack();
   }
@@ -124,6 +127,7 @@ export function MechanicProfileForm({
           render={({ field }) => (
             <QualificationsField
               profile={profile}
+ initialValue={initialProfile.qualifications}
               value={field.value}
               onChange={field.onChange}
             />

@@ -10,12 +10,15 @@ import {
 
 interface QualificationsFieldProps {
   profile: MechanicProfile;
+  /** What was declared when the form opened. */
+  initialValue: Qualification[];
   value: Qualification[];
   onChange: (value: Qualification[]) => void;
 }
 
 export function QualificationsField({
   profile,
+  initialValue,
   value,
   onChange,
 }: QualificationsFieldProps): ReactElement {
@@ -30,6 +33,10 @@ export function QualificationsField({
 
     if (profile.pendingQualifications.includes(qualification)) {
       return isChecked ? "Under review" : "Withdrawn when you save";
+    }
+
+    if (initialValue.includes(qualification)) {
+      return "No longer on your profile";
     }
 
     return isChecked ? "Sent for review when you save" : undefined;
