@@ -97,7 +97,9 @@ export function useMechanicDecision(mechanicId: string): DecisionMutation {
 }
 
 /** The server's account of another dispatcher's earlier decision, if that is why `decision` failed. */
-export function findDecisionConflict(decision: DecisionMutation): string | undefined {
+export function findDecisionConflict(
+  decision: DecisionMutation,
+): string | undefined {
   const problem = getProblem(decision.error);
   return problem?.code.startsWith("mechanic_") ? problem.title : undefined;
 }

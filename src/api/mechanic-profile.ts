@@ -65,7 +65,11 @@ export function useSubmitApplication(): UseMutationResult<
   });
 }
 
-export function useEditApplication(): UseMutationResult<MechanicProfile, Error, EditApplicationRequest> {
+export function useEditApplication(): UseMutationResult<
+  MechanicProfile,
+  Error,
+  EditApplicationRequest
+> {
   return useMutation({
     mutationFn: (body) => api.editApplication({ body }).then(getBody),
     onSuccess: storeMechanicProfile,

@@ -24,9 +24,9 @@ export function useRequestCode(): UseMutationResult<
 > {
   return useMutation({
     async mutationFn(request) {
- const body = { ...request, deviceId: await getDeviceId() };
- await api.requestCode({ body });
-},
+      const body = { ...request, deviceId: await getDeviceId() };
+      await api.requestCode({ body });
+    },
   });
 }
 
@@ -39,7 +39,7 @@ export function useVerifyCode(): UseMutationResult<
 
   return useMutation({
     async mutationFn(request) {
- const body = { ...request, deviceId: await getDeviceId() };
+      const body = { ...request, deviceId: await getDeviceId() };
       const { data: session } = await api.verifyCode({ body });
       await startSession(deviceAdapters, session);
     },

@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import savedDraft from "../../test/fixtures/application-draft-v1.json";
-import { findApplicationDraft, useApplicationDraftStore } from "./application-draft";
+import {
+  findApplicationDraft,
+  useApplicationDraftStore,
+} from "./application-draft";
 
 async function loadFirstApplicationDraft() {
   await AsyncStorage.setItem(

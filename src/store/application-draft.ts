@@ -29,9 +29,7 @@ export function findApplicationDraft(
   applicationVersion: number | null,
 ): ApplicationDraft | undefined {
   const { draft } = useApplicationDraftStore.getState();
-  return draft?.applicationVersion === applicationVersion
-    ? draft
-    : undefined;
+  return draft?.applicationVersion === applicationVersion ? draft : undefined;
 }
 
 /** Null deletes the draft. */

@@ -60,7 +60,9 @@ it("offers a new code beside an invalid one, during the resend countdown", async
 
   await userEvent.press(await screen.findByText("Send a new code"));
 
-  expect(await screen.findByText(/We sent a new 6-digit code/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/We sent a new 6-digit code/),
+  ).toBeOnTheScreen();
   expect(screen.queryByText("Invalid code")).toBeNull();
 });
 

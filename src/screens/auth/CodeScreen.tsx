@@ -80,11 +80,17 @@ export function CodeScreen({
           isInvalid={codeError !== undefined}
         />
         {isCodeInvalid ? (
-          <InvalidCodeNotice message={getErrorMessage(verifyCode.error)} isSending={requestCode.isPending} onSendNewCode={resendCode} />
+          <InvalidCodeNotice
+            message={getErrorMessage(verifyCode.error)}
+            isSending={requestCode.isPending}
+            onSendNewCode={resendCode}
+          />
         ) : (
           <FieldMessage error={codeError} />
         )}
-        {!codeError && <RequestErrorBanner error={verifyCode.error} onRetry={submitCode} />}
+        {!codeError && (
+          <RequestErrorBanner error={verifyCode.error} onRetry={submitCode} />
+        )}
         <Button
           label="Sign in"
           isBusy={verifyCode.isPending}

@@ -1,6 +1,12 @@
 import type { ReactElement } from "react";
 import { LIMITS } from "../../api/generated/limits";
-import { Column, FieldMessage, Row, Text, TextButton } from "../../components/ui";
+import {
+  Column,
+  FieldMessage,
+  Row,
+  Text,
+  TextButton,
+} from "../../components/ui";
 
 interface InvalidCodeNoticeProps {
   message: string;
@@ -9,12 +15,22 @@ interface InvalidCodeNoticeProps {
 }
 
 /** The server refuses a mistyped, expired and exhausted code alike, so a new one is always on offer. */
-export function InvalidCodeNotice({ message, isSending, onSendNewCode }: InvalidCodeNoticeProps): ReactElement {
+export function InvalidCodeNotice({
+  message,
+  isSending,
+  onSendNewCode,
+}: InvalidCodeNoticeProps): ReactElement {
   return (
     <Column gap="none">
       <Row>
-        <Column fill><FieldMessage error={message} /></Column>
-        <TextButton label="Send a new code" disabled={isSending} onPress={onSendNewCode} />
+        <Column fill>
+          <FieldMessage error={message} />
+        </Column>
+        <TextButton
+          label="Send a new code"
+          disabled={isSending}
+          onPress={onSendNewCode}
+        />
       </Row>
       <Text variant="small" color="secondary">
         {`A code stops working after ${LIMITS.signInCodeLifetimeMinutes} minutes or ${LIMITS.maxSignInCodeAttempts} wrong tries.`}

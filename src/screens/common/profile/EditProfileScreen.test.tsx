@@ -45,13 +45,18 @@ it("sends no number when only the name was edited", async () => {
   await userEvent.paste(screen.getByLabelText("Name"), "Summit Air");
   await userEvent.press(screen.getByText("Save"));
 
-  expect(updateRoute.mock.lastCall[0].body).toEqual({ displayName: "Summit Air" });
+  expect(updateRoute.mock.lastCall[0].body).toEqual({
+    displayName: "Summit Air",
+  });
 });
 
 describe("a mechanic's form", () => {
   /** Returns the mock of the route that saves the profile. */
   async function openMechanicForm() {
-    mockRoute("GET /mechanic/profile", createDispatchMechanic({ qualifications: ["inspection_authorization"] }));
+    mockRoute(
+      "GET /mechanic/profile",
+      createDispatchMechanic({ qualifications: ["inspection_authorization"] }),
+    );
     mockRoute("PATCH /me", createMechanicUser());
     await openForm(createMechanicUser());
 
@@ -64,15 +69,24 @@ describe("a mechanic's form", () => {
     await userEvent.press(await screen.findByText("100 nm"));
     await userEvent.press(screen.getByText("Save"));
 
-    expect(updateRoute.mock.lastCall[0].body).toEqual({ radiusNm: 100, addQualifications: [], removeQualifications: [] });
+    expect(updateRoute.mock.lastCall[0].body).toEqual({
+      radiusNm: 100,
+      addQualifications: [],
+      removeQualifications: [],
+    });
   });
 
   it("declares only the qualification that was ticked", async () => {
     const updateRoute = await openMechanicForm();
 
-    await userEvent.press(await screen.findByRole("checkbox", { checked: false }));
+    await userEvent.press(
+      await screen.findByRole("checkbox", { checked: false }),
+    );
     await userEvent.press(screen.getByText("Save"));
 
-    expect(updateRoute.mock.lastCall[0].body).toEqual({ addQualifications: ["drug_testing_program"], removeQualifications: [] });
+    expect(updateRoute.mock.lastCall[0].body).toEqual({
+      addQualifications: ["drug_testing_program"],
+      removeQualifications: [],
+    });
   });
 });

@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { findDecisionConflict, useMechanicDecision } from "../../../api/dispatch-mechanics";
+import {
+  findDecisionConflict,
+  useMechanicDecision,
+} from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import {
   Screen,
@@ -40,7 +43,8 @@ export function ApplicationReview({
 
   const { allowedActions } = mechanic;
   const isAwaitingReview = allowedActions.includes("approve");
-  const hasResult = decision.isSuccess || findDecisionConflict(decision) !== undefined;
+  const hasResult =
+    decision.isSuccess || findDecisionConflict(decision) !== undefined;
 
   function requestConfirmation(action: MechanicAction): void {
     decision.reset();

@@ -1,7 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { createDispatchMechanic } from "../../../../test/factories/dispatch";
-import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
 import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
 import { refreshQueries } from "../../../api/query-client";
@@ -95,11 +98,21 @@ it("shows the FAA URL when no browser can open it", async () => {
 });
 
 describe("after another dispatcher's rejection", () => {
-  const title = "Alex Kim already rejected this application, so your decision was not saved.";
+  const title =
+    "Alex Kim already rejected this application, so your decision was not saved.";
 
   function mockEarlierRejection(action) {
-    mockRoute(MECHANIC_ROUTE, createDispatchMechanic({ status: "rejected", rejectReason: "The ID has expired.", allowedActions: [] }));
-    mockRoute(`POST /dispatch/mechanics/mechanic-1/${action}`).mockRejectedValue(
+    mockRoute(
+      MECHANIC_ROUTE,
+      createDispatchMechanic({
+        status: "rejected",
+        rejectReason: "The ID has expired.",
+        allowedActions: [],
+      }),
+    );
+    mockRoute(
+      `POST /dispatch/mechanics/mechanic-1/${action}`,
+    ).mockRejectedValue(
       createProblemError({ status: 409, code: "mechanic_rejected", title }),
     );
   }

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { findDecisionConflict, type DecisionMutation } from "../../../api/dispatch-mechanics";
+import {
+  findDecisionConflict,
+  type DecisionMutation,
+} from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import { RequestErrorBanner } from "../../../components/screen";
@@ -133,7 +136,9 @@ export function DecisionFooter(props: DecisionFooterProps): ReactElement {
   if (conflict !== undefined) {
     return (
       <>
-        <Banner tone="emphasis" icon="information-circle">{conflict}</Banner>
+        <Banner tone="emphasis" icon="information-circle">
+          {conflict}
+        </Banner>
         <Button label="Done" onPress={navigation.goBack} />
       </>
     );

@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
-import { findDecisionConflict, type DecisionMutation } from "../../../api/dispatch-mechanics";
+import {
+  findDecisionConflict,
+  type DecisionMutation,
+} from "../../../api/dispatch-mechanics";
 import type { DispatchMechanic, MechanicAction } from "../../../api/generated";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import { RequestErrorBanner } from "../../../components/screen";
@@ -36,7 +39,8 @@ export function DecisionSheets({
   onClose,
 }: DecisionSheetsProps): ReactElement {
   // The footer reports the conflict, over the page that now shows the other decision.
-  const shownAction = findDecisionConflict(decision) === undefined ? openAction : null;
+  const shownAction =
+    findDecisionConflict(decision) === undefined ? openAction : null;
 
   function reinstateMechanic(): void {
     decision.mutate({ action: "reinstate" }, { onSuccess: onClose });

@@ -1,5 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { createProblemError, mockRoute } from "../../../../test/support/mock-api";
+import {
+  createProblemError,
+  mockRoute,
+} from "../../../../test/support/mock-api";
 import { renderDispatcherScreen } from "../../../../test/support/render-dispatcher-screen";
 import { ResolvableReport } from "./ResolvableReport";
 
@@ -14,8 +17,14 @@ const report = {
 };
 
 it("says that the note was not sent when another dispatcher resolved the report first", async () => {
-  mockRoute("POST /dispatch/incident-reports/report-1/resolve").mockRejectedValue(
-    createProblemError({ status: 409, code: "incident_report_resolved", title: "Already resolved" }),
+  mockRoute(
+    "POST /dispatch/incident-reports/report-1/resolve",
+  ).mockRejectedValue(
+    createProblemError({
+      status: 409,
+      code: "incident_report_resolved",
+      title: "Already resolved",
+    }),
   );
   renderDispatcherScreen(<ResolvableReport report={report} isFromOperator />);
   await userEvent.press(screen.getByText("Resolve"));

@@ -13,8 +13,14 @@ interface ResolvableReportProps {
   isFromOperator: boolean;
 }
 
-function describeEarlierResolution({ reporterName, resolutionNote }: IncidentReport): SheetRefusal {
-  const earlierNote = resolutionNote === null ? "" : ` ${reporterName} was told: “${resolutionNote}”`;
+function describeEarlierResolution({
+  reporterName,
+  resolutionNote,
+}: IncidentReport): SheetRefusal {
+  const earlierNote =
+    resolutionNote === null
+      ? ""
+      : ` ${reporterName} was told: “${resolutionNote}”`;
 
   return {
     title: "Your note was not sent",
@@ -29,7 +35,8 @@ export function ResolvableReport({
 }: ResolvableReportProps): ReactElement {
   const resolveReport = useResolveIncidentReport(report);
   const noteSheet = useSheet();
-  const isAlreadyResolved = getProblem(resolveReport.error)?.code === "incident_report_resolved";
+  const isAlreadyResolved =
+    getProblem(resolveReport.error)?.code === "incident_report_resolved";
 
   return (
     <>
@@ -45,7 +52,9 @@ export function ResolvableReport({
       </IncidentReportCard>
       <ReasonSheet
         {...noteSheet.sheetProps}
-        refusal={isAlreadyResolved ? describeEarlierResolution(report) : undefined}
+        refusal={
+          isAlreadyResolved ? describeEarlierResolution(report) : undefined
+        }
         title="Resolve this report"
         message={`${report.reporterName} receives your note. The job itself does not change.`}
         fieldLabel="Note"

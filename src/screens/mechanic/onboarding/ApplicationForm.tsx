@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 import type { MechanicProfile } from "../../../api/generated";
-import { useEditApplication, useSubmitApplication } from "../../../api/mechanic-profile";
+import {
+  useEditApplication,
+  useSubmitApplication,
+} from "../../../api/mechanic-profile";
 import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
 import {
@@ -54,10 +57,12 @@ export function ApplicationForm({
     form,
     async (application) => {
       if (profile) {
- await editApplication.mutateAsync(getApplicationEdits(initialValues, application));
-} else {
- await submitApplication.mutateAsync(application);
-}
+        await editApplication.mutateAsync(
+          getApplicationEdits(initialValues, application),
+        );
+      } else {
+        await submitApplication.mutateAsync(application);
+      }
 
       deleteDraft();
       onSubmitted();

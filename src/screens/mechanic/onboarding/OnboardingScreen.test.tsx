@@ -63,7 +63,10 @@ it("shows the server's message under the certificate number", async () => {
 });
 
 it("sends only the edits of a draft from before a qualification was refused", async () => {
-  const profile = createMechanicProfile({ qualifications: ["inspection_authorization"], radiusNm: 25 });
+  const profile = createMechanicProfile({
+    qualifications: ["inspection_authorization"],
+    radiusNm: 25,
+  });
   const initialValues = createApplicationValues(profile);
   await setApplicationDraft({
     applicationVersion: profile.applicationVersion,
@@ -75,5 +78,9 @@ it("sends only the edits of a draft from before a qualification was refused", as
 
   await userEvent.press(screen.getByText("Resubmit application"));
 
-  expect(editRoute.mock.lastCall[0].body).toEqual({ certNumber: "7654321", addQualifications: [], removeQualifications: [] });
+  expect(editRoute.mock.lastCall[0].body).toEqual({
+    certNumber: "7654321",
+    addQualifications: [],
+    removeQualifications: [],
+  });
 });

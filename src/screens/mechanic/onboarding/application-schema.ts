@@ -1,6 +1,10 @@
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import type { Airport, EditApplicationRequest, MechanicProfile } from "../../../api/generated";
+import type {
+  Airport,
+  EditApplicationRequest,
+  MechanicProfile,
+} from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { pickEditedFields } from "../../../components/form/edited-fields";
 import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
@@ -78,7 +82,9 @@ export function getApplicationEdits(
   const initialFields = applicationSchema.safeParse(initialValues).data;
 
   return {
-    ...(initialFields ? pickEditedFields<typeof fields>(initialFields, fields) : fields),
+    ...(initialFields
+      ? pickEditedFields<typeof fields>(initialFields, fields)
+      : fields),
     ...getQualificationEdits(initialValues.qualifications, qualifications),
   };
 }

@@ -29,7 +29,9 @@ export function useApplicationForm(
   const { crashReporter } = useDeviceAdapters();
   const applicationVersion = profile?.applicationVersion ?? null;
   const [draft] = useState(() => findApplicationDraft(applicationVersion));
-  const [initialValues] = useState(draft?.initialValues ?? createApplicationValues(profile));
+  const [initialValues] = useState(
+    draft?.initialValues ?? createApplicationValues(profile),
+  );
 
   const form = useForm({
     resolver: zodResolver(applicationSchema),
@@ -39,8 +41,7 @@ export function useApplicationForm(
     control: form.control,
     compute: (formValues: ApplicationValues) => formValues,
   });
-  const hasUnsavedChanges =
-    form.formState.isDirty || draft !== undefined;
+  const hasUnsavedChanges = form.formState.isDirty || draft !== undefined;
 
   const saveDraft = useEffectEvent((draftValues: ApplicationValues | null) => {
     setApplicationDraft(

@@ -3,7 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { Controller, FormProvider, useForm } from "react-hook-form";
 import { z } from "zod";
-import type { Airport, MechanicProfile, UpdateMechanicProfileRequest } from "../../../../api/generated";
+import type {
+  Airport,
+  MechanicProfile,
+  UpdateMechanicProfileRequest,
+} from "../../../../api/generated";
 import { useUpdateMechanicProfile } from "../../../../api/mechanic-profile";
 import { AirportField } from "../../../../components/airport/AirportField";
 import { pickEditedFields } from "../../../../components/form/edited-fields";
@@ -38,7 +42,10 @@ function getProfileFields({
   profilePhotoKey,
   airport,
   radiusNm,
-}: Pick<MechanicProfile, "profilePhotoKey" | "airport" | "radiusNm">): UpdateMechanicProfileRequest {
+}: Pick<
+  MechanicProfile,
+  "profilePhotoKey" | "airport" | "radiusNm"
+>): UpdateMechanicProfileRequest {
   return { profilePhotoKey, baseAirport: airport.icao, radiusNm };
 }
 
@@ -71,8 +78,14 @@ export function MechanicProfileForm({
   ): Promise<void> {
     await saveAccountFields(values);
     await updateProfile.mutateAsync({
-      ...pickEditedFields(getProfileFields(initialProfile), getProfileFields(values)),
-      ...getQualificationEdits(initialProfile.qualifications, values.qualifications),
+      ...pickEditedFields(
+        getProfileFields(initialProfile),
+        getProfileFields(values),
+      ),
+      ...getQualificationEdits(
+        initialProfile.qualifications,
+        values.qualifications,
+      ),
     });
     navigation.goBack();
   }
@@ -127,7 +140,7 @@ export function MechanicProfileForm({
           render={({ field }) => (
             <QualificationsField
               profile={profile}
- initialValue={initialProfile.qualifications}
+              initialValue={initialProfile.qualifications}
               value={field.value}
               onChange={field.onChange}
             />

@@ -8,10 +8,14 @@ import { accountFormSchema, getAccountFormValues } from "./AccountFields";
 type AccountValues = z.output<typeof accountFormSchema>;
 
 /** Returns a function that sends the fields edited since the form opened or last saved them. */
-export function useSaveAccountFields(): (values: AccountValues) => Promise<void> {
+export function useSaveAccountFields(): (
+  values: AccountValues,
+) => Promise<void> {
   const user = useCurrentUser();
   const updateAccount = useUpdateAccount();
-  const [savedValues, setSavedValues] = useState(() => accountFormSchema.parse(getAccountFormValues(user)));
+  const [savedValues, setSavedValues] = useState(() =>
+    accountFormSchema.parse(getAccountFormValues(user)),
+  );
 
   return async function saveAccountFields({ displayName, phone }) {
     const values = { displayName, phone };

@@ -1,0 +1,2 @@
+ALTER TABLE "audit_events" ADD COLUMN "approved_qualifications" "qualification"[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD COLUMN "refused_qualifications" "qualification"[] DEFAULT '{}' NOT NULL;
