@@ -16,6 +16,7 @@ import {
   suspendRequests,
   tapButton,
 } from "../support/page-actions";
+import { DECLINED_CARD_NUMBER, payByCard } from "../support/payment-actions";
 import { openConnectedApp } from "../support/realtime";
 
 test("inbox, and a failed Mark all read", async ({ server, openApp }) => {
@@ -93,4 +94,28 @@ test("a declined change on the job", async ({ server, openApp }) => {
 
   await expect(page.getByText("Change declined")).toBeVisible();
   await captureScreen(page, "notifications/job-notice");
+});
+
+test("a payment that fails while it is being confirmed", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator } = await advanceJob(
+    await createHiredJob(server),
+    "done",
+  );
+  const page = await openConnectedApp(
+    openApp,
+    operator,
+    `/jobs/${job.id}/payment`,
+  );
+  await server.setPaymentProcessorMode("loses_charge_response");
+  await payByCard(page, DECLINED_CARD_NUMBER);
+  await expect(findText(page, "Confirming payment")).toBeVisible();
+
+  await server.advanceTime(60_000);
+  await server.runPeriodicTask("reconcile_payments");
+
+  await expect(page.getByText("Payment failed")).toBeVisible();
+  await captureScreen(page, "notifications/payment-failed");
 });
