@@ -8,7 +8,9 @@
  * A code that equals `icao` is left empty, and a semicolon separates the items of a list. Rows are
  * ordered by size, so a search can stop at its first matches.
  *
- * Only the server needs positions, so they go to data/airport-positions.json as { icao: [lat, lng] }.
+ * Only the server needs every position, so they go to data/airport-positions.json as
+ * { icao: [lat, lng] }. The app's range chart gets the larger airports, largest first, from
+ * data/airport-landmarks.json as [displayCode, lat, lng][].
  */
 import { writeFile } from "node:fs/promises";
 import { createAdditions } from "./airports/create-additions.ts";
@@ -21,6 +23,8 @@ import { matchSources } from "./airports/match-sources.ts";
 import { mergeAirport, type MergedAirport } from "./airports/merge-airport.ts";
 
 const COORDINATE_DECIMALS = 4;
+const LANDMARK_COORDINATE_DECIMALS = 2;
+const MIN_LANDMARK_SIZE_RANK = 3;
 
 async function mergeSources(): Promise<MergedAirport[]> {
   const airports = await readAirportsData();
@@ -84,10 +88,8 @@ function formatRow(airport: MergedAirport, groupIndex: number): string {
   return fields.join("|");
 }
 
-function formatPosition({ lat, lon }: MergedAirport): number[] {
-  return [lat, lon].map((degrees) =>
-    Number(degrees.toFixed(COORDINATE_DECIMALS)),
-  );
+function formatPosition({ lat, lon }: MergedAirport, decimalCount: number): number[] {
+  return [lat, lon].map((degrees) => Number(degrees.toFixed(decimalCount)));
 }
 
 const airports = (await mergeSources()).sort(
@@ -106,11 +108,22 @@ await writeFile(
 
 const positions = airports.map((airport) => [
   airport.icao,
-  formatPosition(airport),
+  formatPosition(airport, COORDINATE_DECIMALS),
 ]);
 await writeFile(
   new URL("airport-positions.json", DATA_DIRECTORY),
   `${JSON.stringify(Object.fromEntries(positions))}\n`,
+);
+
+const landmarks = airports
+  .filter(({ sizeRank }) => sizeRank >= MIN_LANDMARK_SIZE_RANK)
+  .map((airport) => [
+    airport.displayCode,
+    ...formatPosition(airport, LANDMARK_COORDINATE_DECIMALS),
+  ]);
+await writeFile(
+  new URL("airport-landmarks.json", DATA_DIRECTORY),
+  `${JSON.stringify(landmarks)}\n`,
 );
 
 console.log(`Wrote ${rows.length} airports.`);

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import type { Job, JobLocation } from "../../../../api/generated";
 import { JobTimeline } from "../../../../components/job/JobTimeline";
+import { ChartFrame } from "../../../../components/range-chart/ChartFrame";
+import { RangeChart } from "../../../../components/range-chart/RangeChart";
 import {
   Column,
   HighlightedCard,
@@ -10,18 +11,17 @@ import {
   Text,
 } from "../../../../components/ui";
 import { useDeviceAdapters } from "../../../../device/device-adapters";
-import type { TrackingMapProps } from "../../../../device/interfaces";
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
-import { colors, spacing } from "../../../../theme";
 import {
   formatEta,
   formatMiles,
   isLocationStale,
 } from "../../../../location/location-age";
+import { getInitials } from "../../../../utils/text";
 import { formatTimeAgo, MINUTE_MS, SECOND_MS } from "../../../../utils/time";
-import { CHART_HEIGHT } from "./range-chart-layout";
-import { MECHANIC_PIN_LABEL, RangeChart } from "./RangeChart";
 import { StatusHeadline } from "./StatusHeadline";
+
+const MECHANIC_PIN_LABEL = "Mechanic's position";
 
 function formatPositionAge({ recordedAt }: JobLocation, nowMs: number): string {
   const ageMs = nowMs - Date.parse(recordedAt);
@@ -66,27 +66,33 @@ export function TrackingCard({
   location: JobLocation;
 }): ReactElement {
   const { TrackingMap } = useDeviceAdapters();
-  const mapProps: TrackingMapProps = {
-    mechanicPosition: { lat: location.lat, lng: location.lng },
-    airportPosition: { lat: job.airportLat, lng: job.airportLng },
-    airportCode: job.airport.displayCode,
-  };
+  const position = { lat: location.lat, lng: location.lng };
+  const isStale = isLocationStale(location, useCurrentTime());
 
   return (
     <HighlightedCard>
       {TrackingMap ? (
-        <View
-          accessible
-          role="img"
-          aria-label={MECHANIC_PIN_LABEL}
-          style={styles.map}
-        >
-          <TrackingMap {...mapProps} />
-        </View>
+        <ChartFrame accessibilityLabel={MECHANIC_PIN_LABEL}>
+          <TrackingMap
+            mechanicPosition={position}
+            airportPosition={{ lat: job.airportLat, lng: job.airportLng }}
+            airportCode={job.airport.displayCode}
+          />
+        </ChartFrame>
       ) : (
-        <View style={styles.map}>
-          <RangeChart {...mapProps} distanceMiles={location.distanceMiles} />
-        </View>
+        <RangeChart
+          job={job}
+          markers={[
+            {
+              id: "mechanic",
+              label: job.mechanic ? getInitials(job.mechanic.displayName) : "",
+              position,
+              tone: isStale ? "secondary" : "accent",
+              hasRoute: true,
+            },
+          ]}
+          accessibilityLabel={MECHANIC_PIN_LABEL}
+        />
       )}
       <ArrivalEstimate location={location} />
       <JobTimeline status={job.status} />
@@ -94,12 +100,3 @@ export function TrackingCard({
   );
 }
 
-const styles = StyleSheet.create({
-  map: {
-    height: CHART_HEIGHT,
-    marginTop: -spacing.lg,
-    marginHorizontal: -spacing.lg,
-    backgroundColor: colors.inset,
-    overflow: "hidden",
-  },
-});
