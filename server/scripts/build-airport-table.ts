@@ -88,7 +88,10 @@ function formatRow(airport: MergedAirport, groupIndex: number): string {
   return fields.join("|");
 }
 
-function formatPosition({ lat, lon }: MergedAirport, decimalCount: number): number[] {
+function formatPosition(
+  { lat, lon }: MergedAirport,
+  decimalCount: number,
+): number[] {
   return [lat, lon].map((degrees) => Number(degrees.toFixed(decimalCount)));
 }
 

@@ -10,6 +10,8 @@ export const NOTIFICATION_ICONS: Record<
   first_quote: { icon: "pricetag-outline", tone: "emphasis" },
   new_quote: { icon: "pricetag-outline", tone: "emphasis" },
   quote_lost: { icon: "pricetag-outline", tone: "secondary" },
+  quote_withdrawn: { icon: "arrow-undo-outline", tone: "secondary" },
+  job_edited: { icon: "create-outline", tone: "info" },
   job_matched: { icon: "checkmark-circle-outline", tone: "success" },
   job_status: { icon: "construct-outline", tone: "accent" },
   job_cancelled: { icon: "close-circle-outline", tone: "danger" },

@@ -9,9 +9,17 @@ export function ChartFrame({
   accessibilityLabel,
   onLayout,
   children,
-}: Pick<ViewProps, "onLayout" | "children"> & { accessibilityLabel: string }): ReactElement {
+}: Pick<ViewProps, "onLayout" | "children"> & {
+  accessibilityLabel: string;
+}): ReactElement {
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} onLayout={onLayout} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      onLayout={onLayout}
+      style={styles.frame}
+    >
       {children}
     </View>
   );

@@ -18,9 +18,20 @@ export function ChartLines({
   );
 
   return (
-    <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+    >
       {ringRadii.map((radius) => (
-        <Circle key={radius} cx={airportBox.x} cy={airportBox.y} r={radius} fill="none" stroke={colors.raised} />
+        <Circle
+          key={radius}
+          cx={airportBox.x}
+          cy={airportBox.y}
+          r={radius}
+          fill="none"
+          stroke={colors.raised}
+        />
       ))}
       {markers
         .filter(({ hasRoute }) => hasRoute)

@@ -1,5 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import type { Job } from "../../api/generated";
 import { formatMiles } from "../../location/location-age";
 import { radii, spacing, textColors } from "../../theme";
@@ -7,7 +12,11 @@ import { Text } from "../ui";
 import { CHART_HEIGHT, ChartFrame } from "./ChartFrame";
 import { ChartLines } from "./ChartLines";
 import type { Box } from "./label-boxes";
-import { calculateRangeChartLayout, LANDMARK_DOT_SIZE, type ChartMarker } from "./range-chart-layout";
+import {
+  calculateRangeChartLayout,
+  LANDMARK_DOT_SIZE,
+  type ChartMarker,
+} from "./range-chart-layout";
 import { useLandmarks } from "./useLandmarks";
 
 interface RangeChartProps {
@@ -27,7 +36,15 @@ function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
   };
 }
 
-function PinLabel({ label, box, color }: { label: string; box: Box; color: string }): ReactElement {
+function PinLabel({
+  label,
+  box,
+  color,
+}: {
+  label: string;
+  box: Box;
+  color: string;
+}): ReactElement {
   return (
     <View style={[styles.pin, getBoxStyle(box), { backgroundColor: color }]}>
       <Text variant="captionStrong" color="onFill" allowFontScaling={false}>
@@ -38,7 +55,11 @@ function PinLabel({ label, box, color }: { label: string; box: Box; color: strin
 }
 
 /** Mechanics by bearing and distance from the job's airport, north up. It must be a card's first child. */
-export function RangeChart({ job, markers, accessibilityLabel }: RangeChartProps): ReactElement {
+export function RangeChart({
+  job,
+  markers,
+  accessibilityLabel,
+}: RangeChartProps): ReactElement {
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
   const landmarks = useLandmarks(job.airportLat);
@@ -58,7 +79,9 @@ export function RangeChart({ job, markers, accessibilityLabel }: RangeChartProps
     <ChartFrame
       accessibilityLabel={accessibilityLabel}
       // A screen that is hidden behind another can report a width of 0.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
     >
       <ChartLines layout={layout} chartSize={chartSize} />
       {layout.landmarks.map(({ code, box }) => (
@@ -69,11 +92,20 @@ export function RangeChart({ job, markers, accessibilityLabel }: RangeChartProps
           </Text>
         </View>
       ))}
-      <PinLabel label={job.airport.displayCode} box={layout.airportBox} color={textColors.primary} />
+      <PinLabel
+        label={job.airport.displayCode}
+        box={layout.airportBox}
+        color={textColors.primary}
+      />
       {layout.markers.map(({ id, label, box, tone }) => (
         <PinLabel key={id} label={label} box={box} color={textColors[tone]} />
       ))}
-      <Text variant="caption" color="secondary" allowFontScaling={false} style={styles.scale}>
+      <Text
+        variant="caption"
+        color="secondary"
+        allowFontScaling={false}
+        style={styles.scale}
+      >
         {formatMiles(layout.ringIntervalMiles)} rings
       </Text>
     </ChartFrame>
@@ -81,7 +113,11 @@ export function RangeChart({ job, markers, accessibilityLabel }: RangeChartProps
 }
 
 const styles = StyleSheet.create({
-  pin: { alignItems: "center", justifyContent: "center", borderRadius: radii.round },
+  pin: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
   landmark: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   landmarkDot: {
     width: LANDMARK_DOT_SIZE,

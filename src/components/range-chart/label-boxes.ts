@@ -15,12 +15,18 @@ const SEARCH_DIRECTION_COUNT = 12;
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + LABEL_GAP
+    Math.abs(first.x - second.x) <
+      (first.width + second.width) / 2 + LABEL_GAP &&
+    Math.abs(first.y - second.y) <
+      (first.height + second.height) / 2 + LABEL_GAP
   );
 }
 
-export function isBoxFree(box: Box, occupiedBoxes: Box[], chartSize: Size): boolean {
+export function isBoxFree(
+  box: Box,
+  occupiedBoxes: Box[],
+  chartSize: Size,
+): boolean {
   return (
     Math.abs(box.x) + box.width / 2 + LABEL_GAP <= chartSize.width / 2 &&
     Math.abs(box.y) + box.height / 2 + LABEL_GAP <= chartSize.height / 2 &&
@@ -36,8 +42,14 @@ export function findFreeBox(
   chartSize: Size,
 ): Box | undefined {
   for (let ringIndex = 0; ringIndex < SEARCH_RING_COUNT; ringIndex++) {
-    for (let directionIndex = 0; directionIndex < SEARCH_DIRECTION_COUNT; directionIndex++) {
-      const angle = preferredAngle + (directionIndex * 2 * Math.PI) / SEARCH_DIRECTION_COUNT;
+    for (
+      let directionIndex = 0;
+      directionIndex < SEARCH_DIRECTION_COUNT;
+      directionIndex++
+    ) {
+      const angle =
+        preferredAngle +
+        (directionIndex * 2 * Math.PI) / SEARCH_DIRECTION_COUNT;
       const candidate = {
         ...box,
         x: box.x + ringIndex * SEARCH_STEP * Math.cos(angle),

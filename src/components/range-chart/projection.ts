@@ -13,7 +13,10 @@ function convertToRadians(degrees: number): number {
 }
 
 /** The offset in miles of `position` from `origin`, at its great-circle distance and initial bearing. */
-export function projectPosition(origin: Coordinates, position: Coordinates): Point {
+export function projectPosition(
+  origin: Coordinates,
+  position: Coordinates,
+): Point {
   const originLat = convertToRadians(origin.lat);
   const lat = convertToRadians(position.lat);
   const lngDelta = convertToRadians(position.lng - origin.lng);
@@ -27,7 +30,8 @@ export function projectPosition(origin: Coordinates, position: Coordinates): Poi
     Math.cos(originLat) * Math.cos(lat) * Math.cos(lngDelta);
 
   const bearing = Math.atan2(east, north);
-  const distanceMiles = Math.atan2(Math.hypot(east, north), up) * EARTH_RADIUS_MILES;
+  const distanceMiles =
+    Math.atan2(Math.hypot(east, north), up) * EARTH_RADIUS_MILES;
 
   return {
     x: distanceMiles * Math.sin(bearing),

@@ -16,7 +16,12 @@ function calculateLayout(positions, airportPosition = KDEN) {
   }));
 
   return calculateRangeChartLayout(
-    { airportCode: "KDEN", airportPosition, markers, landmarks: loadLandmarks() },
+    {
+      airportCode: "KDEN",
+      airportPosition,
+      markers,
+      landmarks: loadLandmarks(),
+    },
     SMALLEST_CHART_SIZE,
   );
 }
@@ -28,23 +33,47 @@ function listBoxes({ airportBox, markers, landmarks }) {
 it.each([
   ["due north", KDEN, { ...KDEN, lat: 40.2 }, 0],
   ["at KAPA", KDEN, KAPA, 205],
-  ["across the antimeridian", { lat: 0, lng: 179.9 }, { lat: 0, lng: -179.9 }, 90],
-])("draws a mechanic %s at the true bearing", (_, airport, mechanic, expectedDegrees) => {
-  const { airportBox, markers } = calculateLayout([mechanic], airport);
+  [
+    "across the antimeridian",
+    { lat: 0, lng: 179.9 },
+    { lat: 0, lng: -179.9 },
+    90,
+  ],
+])(
+  "draws a mechanic %s at the true bearing",
+  (_, airport, mechanic, expectedDegrees) => {
+    const { airportBox, markers } = calculateLayout([mechanic], airport);
 
-  const radians = Math.atan2(markers[0].box.x - airportBox.x, airportBox.y - markers[0].box.y);
-  expect(((radians * 180) / Math.PI + 360) % 360).toBeCloseTo(expectedDegrees, 0);
-});
+    const radians = Math.atan2(
+      markers[0].box.x - airportBox.x,
+      airportBox.y - markers[0].box.y,
+    );
+    expect(((radians * 180) / Math.PI + 360) % 360).toBeCloseTo(
+      expectedDegrees,
+      0,
+    );
+  },
+);
 
 it.each([
   [22.2, KAPA],
   [211.7, KGJT],
-])("draws a mechanic %d miles away at the scale of the rings", (expectedMiles, position) => {
-  const { airportBox, markers, ringSpacing, ringIntervalMiles } = calculateLayout([position]);
+])(
+  "draws a mechanic %d miles away at the scale of the rings",
+  (expectedMiles, position) => {
+    const { airportBox, markers, ringSpacing, ringIntervalMiles } =
+      calculateLayout([position]);
 
-  const separation = Math.hypot(markers[0].box.x - airportBox.x, markers[0].box.y - airportBox.y);
-  expect((separation / ringSpacing) * ringIntervalMiles).toBeCloseTo(expectedMiles, 0);
-});
+    const separation = Math.hypot(
+      markers[0].box.x - airportBox.x,
+      markers[0].box.y - airportBox.y,
+    );
+    expect((separation / ringSpacing) * ringIntervalMiles).toBeCloseTo(
+      expectedMiles,
+      0,
+    );
+  },
+);
 
 it("draws nearby airports as landmarks, but not the job's or the mechanic's", () => {
   const codes = calculateLayout([KAPA]).landmarks.map(({ code }) => code);
@@ -57,7 +86,10 @@ it("draws nearby airports as landmarks, but not the job's or the mechanic's", ()
 describe.each([
   ["no mechanic", []],
   ["a mechanic at the airport", [KDEN]],
-  ["six mechanics at one base and one far away", [...Array(6).fill(KAPA), KGJT]],
+  [
+    "six mechanics at one base and one far away",
+    [...Array(6).fill(KAPA), KGJT],
+  ],
 ])("with %s", (_, positions) => {
   const layout = calculateLayout(positions);
   const boxes = listBoxes(layout);
@@ -68,7 +100,9 @@ describe.each([
 
   it("overlaps no label with another", () => {
     const overlappingBoxes = boxes.filter((box) =>
-      boxes.some((otherBox) => otherBox !== box && doBoxesOverlap(box, otherBox)),
+      boxes.some(
+        (otherBox) => otherBox !== box && doBoxesOverlap(box, otherBox),
+      ),
     );
 
     expect(overlappingBoxes).toEqual([]);
@@ -76,8 +110,12 @@ describe.each([
 
   it("keeps every label inside the chart", () => {
     for (const { x, y, width, height } of boxes) {
-      expect(Math.abs(x) + width / 2).toBeLessThan(SMALLEST_CHART_SIZE.width / 2);
-      expect(Math.abs(y) + height / 2).toBeLessThan(SMALLEST_CHART_SIZE.height / 2);
+      expect(Math.abs(x) + width / 2).toBeLessThan(
+        SMALLEST_CHART_SIZE.width / 2,
+      );
+      expect(Math.abs(y) + height / 2).toBeLessThan(
+        SMALLEST_CHART_SIZE.height / 2,
+      );
     }
   });
 });

@@ -63,8 +63,13 @@ function measureRange(values: number[]): { center: number; span: number } {
 }
 
 /** Centers the airport and the markers, north up, at the largest scale that keeps them in view. */
-function fitViewport({ airportPosition, markers }: ChartContent, chartSize: Size): Viewport {
-  const offsets = markers.map(({ position }) => projectPosition(airportPosition, position));
+function fitViewport(
+  { airportPosition, markers }: ChartContent,
+  chartSize: Size,
+): Viewport {
+  const offsets = markers.map(({ position }) =>
+    projectPosition(airportPosition, position),
+  );
   const xRange = measureRange(offsets.map(({ x }) => x));
   const yRange = measureRange(offsets.map(({ y }) => y));
 
@@ -99,11 +104,19 @@ function sampleRoute(from: Point, to: Point): Box[] {
 /** The landmark's dot is at `point`, with its code to the right. */
 function createLandmarkBox(code: string, point: Point): Box {
   const width = LANDMARK_DOT_SIZE + 4 + code.length * CHARACTER_WIDTH;
-  return { x: point.x + (width - LANDMARK_DOT_SIZE) / 2, y: point.y, width, height: 16 };
+  return {
+    x: point.x + (width - LANDMARK_DOT_SIZE) / 2,
+    y: point.y,
+    width,
+    height: 16,
+  };
 }
 
 /** No two boxes overlap: a marker moves to the nearest free position, and a landmark is omitted. */
-export function calculateRangeChartLayout(content: ChartContent, chartSize: Size): RangeChartLayout {
+export function calculateRangeChartLayout(
+  content: ChartContent,
+  chartSize: Size,
+): RangeChartLayout {
   const { pointsPerMile, locatePosition } = fitViewport(content, chartSize);
   const airportBox = {
     ...locatePosition(content.airportPosition),
@@ -120,11 +133,22 @@ export function calculateRangeChartLayout(content: ChartContent, chartSize: Size
   const markers: RangeChartLayout["markers"] = [];
   for (const marker of content.markers) {
     const point = locatePosition(marker.position);
-    const outwardAngle = Math.atan2(point.y - airportBox.y, point.x - airportBox.x);
-    const box = findFreeBox({ ...point, ...MARKER_SIZE }, outwardAngle, occupiedBoxes, chartSize);
+    const outwardAngle = Math.atan2(
+      point.y - airportBox.y,
+      point.x - airportBox.x,
+    );
+    const box = findFreeBox(
+      { ...point, ...MARKER_SIZE },
+      outwardAngle,
+      occupiedBoxes,
+      chartSize,
+    );
     if (box) {
       markers.push({ ...marker, box });
-      occupiedBoxes.push(box, ...(marker.hasRoute ? sampleRoute(box, airportBox) : []));
+      occupiedBoxes.push(
+        box,
+        ...(marker.hasRoute ? sampleRoute(box, airportBox) : []),
+      );
     }
   }
 

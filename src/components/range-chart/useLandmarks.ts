@@ -9,7 +9,13 @@ export function useLandmarks(airportLat: number): Landmark[] {
   const [landmarks, setLandmarks] = useState<Landmark[]>([]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setLandmarks(loadLandmarks().filter(([, lat]) => Math.abs(lat - airportLat) <= MAX_LAT_DELTA_DEGREES)));
+    const timer = setTimeout(() =>
+      setLandmarks(
+        loadLandmarks().filter(
+          ([, lat]) => Math.abs(lat - airportLat) <= MAX_LAT_DELTA_DEGREES,
+        ),
+      ),
+    );
     return () => clearTimeout(timer);
   }, [airportLat]);
 

@@ -194,6 +194,9 @@ export const jobs = pgTable(
         table.tailNumber,
       )
       .where(sql`${table.status} = 'posted'`),
+    index("jobs_operator_paid_index")
+      .on(table.operatorId)
+      .where(sql`${table.status} = 'paid'`),
     index("jobs_unpaid_index")
       .on(table.doneAt)
       .where(sql`${table.status} = 'done'`),

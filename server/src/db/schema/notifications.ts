@@ -18,6 +18,8 @@ export const notificationType = pgEnum("notification_type", [
   "first_quote",
   "new_quote",
   "quote_lost",
+  "quote_withdrawn",
+  "job_edited",
   "job_matched",
   "job_status",
   "job_cancelled",

@@ -17,6 +17,8 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   first_quote: { setting: "notifyJobUpdates", emailHeading: "Quote" },
   new_quote: { setting: "notifyJobUpdates" },
   quote_lost: { setting: "notifyJobUpdates" },
+  quote_withdrawn: { setting: "notifyJobUpdates" },
+  job_edited: { setting: "notifyJobUpdates" },
   job_matched: { setting: "notifyJobUpdates", emailHeading: "Matched" },
   job_status: { setting: "notifyJobUpdates" },
   job_cancelled: { setting: "notifyJobUpdates", emailHeading: "Cancelled" },

@@ -44,6 +44,8 @@ const JOB_RULES: Partial<Record<NotificationType, JobRule>> = {
     job.status === "posted" && isRecipientOnDuty,
   first_quote: hasQuoteToHire,
   new_quote: hasQuoteToHire,
+  quote_withdrawn: hasStatus("posted"),
+  job_edited: hasStatus("posted"),
   job_matched: hasStatus("matched", "en_route", "working"),
   job_status: hasStatus("matched", "en_route", "working", "done"),
   mechanic_unavailable: hasStatus("en_route", "working"),
