@@ -6,7 +6,7 @@ import { getJobAppearance, URGENCY_APPEARANCE } from "./job-labels";
 export function JobStatusBadge({
   job,
 }: {
-  job: Pick<Job, "status" | "paymentStatus">;
+  job: Pick<Job, "status" | "paymentStatus" | "refundedCents">;
 }): ReactElement {
   const { label, tone } = getJobAppearance(job);
   return <StatusBadge label={label} tone={tone} />;

@@ -57,10 +57,14 @@ const REFUNDED_APPEARANCE: Appearance = {
 
 /** A refunded job keeps the status "paid", but is shown as refunded. */
 export function getJobAppearance(
-  job: Pick<Job, "status" | "paymentStatus">,
+  job: Pick<Job, "status" | "paymentStatus" | "refundedCents">,
 ): Appearance {
-  return job.paymentStatus === "refunded"
-    ? REFUNDED_APPEARANCE
+  if (job.paymentStatus === "refunded") {
+    return REFUNDED_APPEARANCE;
+  }
+
+  return job.refundedCents > 0
+    ? { ...REFUNDED_APPEARANCE, label: "Partial refund" }
     : JOB_STATUS_APPEARANCE[job.status];
 }
 

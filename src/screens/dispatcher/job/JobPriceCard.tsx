@@ -1,19 +1,14 @@
 import type { ReactElement } from "react";
 import type { DispatchJob, PaymentStatus } from "../../../api/generated";
-import {
-  PlatformBorneNote,
-  PriceBreakdown,
-} from "../../../components/job/PriceBreakdown";
+import { EarningsRows } from "../../../components/job/EarningsRows";
+import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
 import {
   Card,
-  CardInset,
   Row,
   SectionLabel,
   StatusBadge,
-  ValueRow,
   type StatusBadgeProps,
 } from "../../../components/ui";
-import { formatCents, formatDeduction } from "../../../utils/money";
 
 const PAYMENT_APPEARANCE: Record<PaymentStatus, StatusBadgeProps> = {
   pending: { label: "Confirming payment", tone: "emphasis" },
@@ -22,26 +17,13 @@ const PAYMENT_APPEARANCE: Record<PaymentStatus, StatusBadgeProps> = {
   refunded: { label: "Refunded in full", tone: "info" },
 };
 
-function getPaymentBadge({
-  paymentStatus,
-  refundedCents,
-}: DispatchJob): StatusBadgeProps {
-  if (paymentStatus === null) {
-    return { label: "Not charged", tone: "secondary" };
-  }
-
-  return paymentStatus === "captured" && refundedCents > 0
-    ? { label: "Partly refunded", tone: "info" }
-    : PAYMENT_APPEARANCE[paymentStatus];
-}
-
 /** Renders nothing while the job has no price. */
 export function JobPriceCard({
   job,
 }: {
   job: DispatchJob;
 }): ReactElement | null {
-  const { price, earnings } = job;
+  const { price, paymentStatus } = job;
   if (price === null) {
     return null;
   }
@@ -50,32 +32,14 @@ export function JobPriceCard({
     <Card>
       <Row justify="space-between" wrap>
         <SectionLabel>Price</SectionLabel>
-        <StatusBadge {...getPaymentBadge(job)} />
+        {paymentStatus === null ? (
+          <StatusBadge label="Not charged" tone="secondary" />
+        ) : (
+          <StatusBadge {...PAYMENT_APPEARANCE[paymentStatus]} />
+        )}
       </Row>
       <PriceBreakdown price={price} refundedCents={job.refundedCents} />
-      {job.status !== "cancelled" &&
-        price.mechanicNetCents !== undefined &&
-        price.platformFeeCents !== undefined && (
-          <CardInset>
-            <ValueRow
-              label={`Fee · ${price.feePercent}%`}
-              value={formatCents(price.platformFeeCents)}
-            />
-            {earnings && earnings.deductedCents > 0 && (
-              <ValueRow
-                label="Share of refunds"
-                value={formatDeduction(earnings.deductedCents)}
-              />
-            )}
-            <ValueRow
-              label="Mechanic's earnings"
-              value={formatCents(
-                earnings ? earnings.earnedCents : price.mechanicNetCents,
-              )}
-            />
-            <PlatformBorneNote earnings={earnings} />
-          </CardInset>
-        )}
+      <EarningsRows {...job} price={price} />
     </Card>
   );
 }

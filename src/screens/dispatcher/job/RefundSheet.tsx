@@ -32,8 +32,8 @@ function createRefundSchema(refundableCents: number) {
 
 function describeEffect({ hasUnsentEarnings }: DispatchJob): string {
   return hasUnsentEarnings
-    ? "The money goes back to their card. The mechanic's share of it comes out of their earnings."
-    : "The money goes back to their card. The mechanic's payout has already left, so Rampside bears their share.";
+    ? "The money goes back to the card. The mechanic's share of it comes out of their earnings."
+    : "The money goes back to the card. The mechanic's payout has already left, so Rampside bears their share.";
 }
 
 interface RefundSheetProps {
