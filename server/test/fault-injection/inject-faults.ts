@@ -8,11 +8,11 @@ const WRITES_PER_KILL = 600;
 const WRITES_PER_CONNECTION_DROP = 230;
 const WRITES_PER_PAYOUT_RUN = 170;
 
-/** Stands in for the arrival of the payout date: moves every open payout into the past and starts a payout run. */
+/** Stands in for the arrival of the payout date: makes every open payout due and starts a payout run. */
 export async function startPayoutRun() {
   await context.pool.query(`
-    update payouts set scheduled_for = now() - (scheduled_for - now())
-    where sending_started_at is null and scheduled_for > now();
+    update payouts set due_at = now()
+    where sending_started_at is null and due_at > now();
     select graphile_worker.add_job('send_due_payouts')`);
 }
 

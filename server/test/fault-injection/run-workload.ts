@@ -15,7 +15,7 @@ const UNFINISHED_WORK_QUERY = `
   select from graphile_worker.jobs where locked_at is not null or attempts < max_attempts
   union all select from payments where status = 'pending'
   union all select from refunds where status = 'pending'
-  union all select from payouts where status = 'scheduled' and scheduled_for <= now()`;
+  union all select from payouts where status = 'scheduled' and due_at <= now()`;
 
 function waitUntilSettled() {
   return vi.waitUntil(async () => {

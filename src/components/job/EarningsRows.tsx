@@ -1,14 +1,26 @@
 import type { ReactElement } from "react";
 import type { JobSummary } from "../../api/generated";
 import { useCurrentUser } from "../../session/current-user";
-import { formatAddition, formatCents, formatDeduction } from "../../utils/money";
+import {
+  formatAddition,
+  formatCents,
+  formatDeduction,
+} from "../../utils/money";
 import { Divider, ValueRow } from "../ui";
 import { PlatformBorneNote } from "./PriceBreakdown";
 
-type EarningsRowsProps = Pick<JobSummary, "status" | "price" | "refundedCents" | "earnings">;
+type EarningsRowsProps = Pick<
+  JobSummary,
+  "status" | "price" | "refundedCents" | "earnings"
+>;
 
 /** Follows a `PriceBreakdown`, and leads from the total to what the mechanic keeps. Renders nothing for an operator. */
-export function EarningsRows({ status, price, refundedCents, earnings }: EarningsRowsProps): ReactElement | null {
+export function EarningsRows({
+  status,
+  price,
+  refundedCents,
+  earnings,
+}: EarningsRowsProps): ReactElement | null {
   const { role } = useCurrentUser();
   const { feePercent, platformFeeCents, mechanicNetCents, discountCents } =
     price;
@@ -30,7 +42,10 @@ export function EarningsRows({ status, price, refundedCents, earnings }: Earning
     <>
       <Divider />
       {refundedCents > 0 && (
-        <ValueRow label="Total before refunds" value={formatCents(price.totalCents)} />
+        <ValueRow
+          label="Total before refunds"
+          value={formatCents(price.totalCents)}
+        />
       )}
       {discountCents > 0 && (
         <ValueRow
@@ -58,4 +73,3 @@ export function EarningsRows({ status, price, refundedCents, earnings }: Earning
     </>
   );
 }
-

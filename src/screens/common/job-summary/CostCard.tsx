@@ -8,7 +8,10 @@ import { describeSettlement } from "./describe-settlement";
 export function CostCard({ summary }: { summary: JobSummary }): ReactElement {
   return (
     <Card>
-      <PriceBreakdown price={summary.price} refundedCents={summary.refundedCents} />
+      <PriceBreakdown
+        price={summary.price}
+        refundedCents={summary.refundedCents}
+      />
       <Text variant="small" color="secondary">
         {describeSettlement(summary)}
       </Text>
