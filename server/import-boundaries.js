@@ -60,6 +60,7 @@ const SERVICE_ORDER = [
   "locations",
   "pricing",
   "quotes",
+  "replacements",
 ];
 
 const VIEW_ORDER = [

@@ -20,6 +20,8 @@ export const LIMITS = {
   minLevelJobCents: 100_00,
   maxPartsLineCount: 20,
   maxArrivalDays: 30,
+  /** AOG jobs that one mechanic holds and has not started working on. */
+  maxWaitingAogJobs: 3,
   maxChangeRequestsPerJob: 20,
   maxPhotosPerJob: 6,
   maxPhotoBytes: 10 * 1024 * 1024,

@@ -112,16 +112,17 @@ export function usePostJob(): UseMutationResult<Job, Error, PostJobRequest> {
   });
 }
 
-/** Accepts the terms of `shownJob`. The server refuses them if they have changed. */
+/** Accepts the terms of `shownJob`, which the server refuses if they have changed. It also proposes a missing `etaAt`. */
 export function useAcceptJob(
   shownJob: Job,
+  etaAt?: string,
 ): UseMutationResult<Job, Error, void> {
   return useMutation({
     mutationFn: () =>
       api
         .acceptJob({
           path: { id: shownJob.id },
-          body: { expectedVersion: shownJob.version },
+          body: { expectedVersion: shownJob.version, etaAt },
         })
         .then(getBody),
     onSuccess(job) {
@@ -129,6 +130,29 @@ export function useAcceptJob(
       void playSuccessHaptic();
     },
     onError: () => refreshJob(shownJob.id),
+  });
+}
+
+export function useChangeArrival(
+  jobId: string,
+): UseMutationResult<Job, Error, string> {
+  return useMutation({
+    mutationFn: (etaAt) =>
+      api.changeArrival({ path: { id: jobId }, body: { etaAt } }).then(getBody),
+    onSuccess: storeJob,
+    onError: () => refreshJob(jobId),
+  });
+}
+
+/** Resolves with the replacement. */
+export function useReplaceMechanic(
+  jobId: string,
+): UseMutationResult<Job, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      api.replaceMechanic({ path: { id: jobId } }).then(getBody),
+    onSuccess: storeJob,
+    onSettled: () => refreshJob(jobId),
   });
 }
 

@@ -14,12 +14,6 @@ export function formatDriveTime(minutes: number): string {
   return `about ${Math.max(minutes, 1)} min`;
 }
 
-export function formatEta(location: JobLocation, nowMs: number): string {
-  return isLocationStale(location, nowMs)
-    ? "location paused"
-    : formatDriveTime(location.etaMinutes);
-}
-
 /** "12 mi", or "0.4 mi" under one mile */
 export function formatMiles(distanceMiles: number): string {
   return `${distanceMiles.toFixed(distanceMiles < 1 ? 1 : 0)} mi`;

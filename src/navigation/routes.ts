@@ -27,7 +27,8 @@ export type StackParamList = {
 
   // Every role. `Job` is a different screen for each.
   Drawer: NavigatorScreenParams<DrawerParamList> | undefined;
-  Job: JobParams;
+  /** An operator is taken on to the replacement of a superseded job, unless `showsSupersededJob` is set. */
+  Job: JobParams & { showsSupersededJob?: boolean };
   JobSummary: JobParams;
   PhotoViewer: {
     photoKeys: string[];

@@ -7,9 +7,10 @@ import {
 
 /** Decisions and failures, which no job status shows. Each stays on its job's screens until it is seen. */
 const PINNED_TYPES: NotificationType[] = [
+  "arrival_changed",
   "change_decision",
   "incident_resolved",
-  "mechanic_unavailable",
+  "mechanic_reinstated",
   "payment_failed",
   "refund",
 ];
@@ -23,6 +24,9 @@ const TYPES_BY_JOB_SCREEN: Partial<Record<string, NotificationType[]>> = {
     "job_matched",
     "job_status",
     "job_cancelled",
+    "job_replaced",
+    "mechanic_unavailable",
+    "arrival_overdue",
     "job_expired",
     "job_paid",
     "change_request",

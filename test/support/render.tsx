@@ -32,6 +32,8 @@ beforeEach(() => {
   onlineManager.setOnline(true);
   setServerReachable(true);
 
+  mockRoute("GET /jobs/job-1/events", { items: [] });
+
   // Every header and Chat button reads it.
   mockRoute("GET /me/unread-counts", {
     notificationCount: 0,

@@ -74,6 +74,7 @@ async function seedUnfilledJobs(
     problem: "Ground power will not connect.",
   });
   await cancelJob(context, operator, cancelledJobId, {
+    repost: false,
     reason: "The fault was in the power cart.",
   });
 

@@ -75,8 +75,12 @@ getJob/matched           ok       ok       ok         404           409     404 
 listJobEvents            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 recordJobView            403      ok       403        403           ok      404        404     404      404       403    401     401       401
 raiseBudget              ok       403      403        404           403     403        403     403      403       403    401     401       401
-acceptJob                403      ok       403        403           ok      404        404     404      404       403    401     401       401
+acceptJob/posted         403      ok       403        403           ok      404        404     404      404       403    401     401       401
 changeJobStatus          403      ok       403        403           404     404        404     404      404       403    401     401       401
+changeArrival            403      ok       403        403           404     404        404     404      404       403    401     401       401
+replaceMechanic          ok       403      403        404           403     403        403     403      403       403    401     401       401
+getJob/replacement       ok       404      ok         404           ok      404        404     404      404       403    401     401       401
+acceptJob/replacement    403      404      403        403           ok      404        404     404      404       403    401     401       401
 cancelJob                ok       ok       403        404           404     404        404     404      404       403    401     401       401
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted

@@ -61,12 +61,13 @@ it("records who cancelled and why", async () => {
 
   await postCancellation(mechanic, job, "My truck broke down.");
 
-  expect(await fetchLastEvents(job)).toMatchObject([
+  expect(await fetchLastEvents(job, 2)).toMatchObject([
     {
       type: "cancelled",
       actorName: "Dana Ortiz",
       note: "My truck broke down.",
     },
+    { type: "replaced" },
   ]);
 });
 
@@ -75,8 +76,9 @@ it("records a suspension's cancellation under the dispatcher's name", async () =
 
   await applyDecision(mechanic, "suspend");
 
-  expect(await fetchLastEvents(job)).toMatchObject([
+  expect(await fetchLastEvents(job, 2)).toMatchObject([
     { type: "cancelled", actorName: "Morgan Hale" },
+    { type: "replaced" },
   ]);
 });
 

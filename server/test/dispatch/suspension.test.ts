@@ -52,7 +52,7 @@ describe("a suspension", () => {
     await applyDecision(mechanic, "suspend");
 
     expect(await fetchJob(operator, job)).toMatchObject({
-      status: "en_route",
+      status: "cancelled",
       isLocationShared: false,
     });
   });

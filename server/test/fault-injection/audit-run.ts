@@ -39,10 +39,10 @@ async function findDuplicateRows(writes) {
   return rows.filter(({ id }) => !acknowledgedIds.has(id));
 }
 
-/** Every mechanic in the run is on duty and eligible for every job. */
+/** Every mechanic in the run is on duty and eligible for every job, except the replacement of their own. */
 function findMissingAlerts() {
   return selectRows(`
-    select jobs.id as job_id, user_id from jobs cross join mechanic_profiles
+    select jobs.id as job_id, user_id from jobs join mechanic_profiles on user_id <> all(former_mechanic_ids)
     except select job_id, user_id from notifications where type = 'job_alert'`);
 }
 

@@ -27,6 +27,38 @@ function waitForJob(scenario, job, predicate) {
   }, POLL_OPTIONS);
 }
 
+function waitForAlerts(scenario, job) {
+  return waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
+}
+
+async function postAndAwaitAlerts(scenario) {
+  const { operator, mode, recordWrite } = scenario;
+  // Each mechanic has more concurrent jobs than the limit on AOG jobs.
+  const request = createJobRequest({
+    urgency: "today",
+    ...(mode === "open" && { mode, budgetCents: null }),
+  });
+
+  const job = await sendPost(scenario, operator, "/jobs", request);
+  recordWrite("jobs", { id: job.id, client_id: request.clientId });
+  return waitForAlerts(scenario, job);
+}
+
+/** `leavingMechanic` accepts, then both parties cancel at once. Returns the replacement. */
+async function acceptAndReplace(scenario, job) {
+  const { operator, leavingMechanic, recordWrite } = scenario;
+  const cancelPath = `/jobs/${job.id}/cancel`;
+
+  await sendPost(scenario, leavingMechanic, `/jobs/${job.id}/accept`);
+  const [{ nextJobId }] = await Promise.all([
+    sendPost(scenario, operator, cancelPath, { repost: true }),
+    sendPost(scenario, leavingMechanic, cancelPath, { reason: "No part." }),
+  ]);
+
+  recordWrite("jobs", { id: nextJobId, previous_job_id: job.id });
+  return waitForAlerts(scenario, { id: nextJobId });
+}
+
 /** Returns the winner. */
 async function raceToAccept({ client, mechanics }, job) {
   const responses = await Promise.all(
@@ -181,12 +213,10 @@ async function refundUntilConfirmed({ client, dispatcher, recordWrite }, job) {
 export async function runFullJob(scenario) {
   const { operator, mode, isRefunded, recordWrite } = scenario;
 
-  const request = createJobRequest(
-    mode === "open" ? { mode, budgetCents: null } : {},
-  );
-  const job = await sendPost(scenario, operator, "/jobs", request);
-  recordWrite("jobs", { id: job.id, client_id: request.clientId });
-  await waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
+  const postedJob = await postAndAwaitAlerts(scenario);
+  const job = scenario.leavingMechanic
+    ? await acceptAndReplace(scenario, postedJob)
+    : postedJob;
 
   const matchJob = mode === "open" ? quoteAndHire : raceToAccept;
   const mechanic = await matchJob(scenario, job);

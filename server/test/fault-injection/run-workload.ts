@@ -66,6 +66,8 @@ export async function runWorkload(cluster, jobCount) {
           (index) => mechanics[index % MECHANIC_COUNT],
         ),
         mode: jobIndex % 2 === 0 ? "budget" : "open",
+        leavingMechanic:
+          jobIndex % 6 === 0 && mechanics[(jobIndex + 2) % MECHANIC_COUNT],
         isRefunded: jobIndex % 9 === 0,
         recordWrite: (tableName, columnValues) =>
           writes.push({ tableName, columnValues }),

@@ -47,9 +47,10 @@ it("shows a report only to the side that made it", async () => {
 });
 
 it("shows a declined card only to the operator", async () => {
-  const { job, operator, mechanic } = await createDoneJob();
+  const doneJob = await createDoneJob();
+  const { job, operator, mechanic } = doneJob;
 
-  await submitPayment(operator, job, { cardNumber: DECLINED_CARD_NUMBER });
+  await submitPayment(doneJob, { card: { number: DECLINED_CARD_NUMBER } });
 
   expect(await listActivityValues(operator, job, "type")).toContain(
     "payment_failed",

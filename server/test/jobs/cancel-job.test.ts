@@ -129,12 +129,12 @@ describe("POST /jobs/{id}/cancel", () => {
   it("notifies only the other party", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
 
-    await postCancellation(mechanic, job, "Truck broke down");
+    await postCancellation(operator, job, "It started after all");
 
-    expect(await listNotifications(operator, "job_cancelled")).toMatchObject([
-      { body: "The mechanic cancelled this job: Truck broke down" },
+    expect(await listNotifications(mechanic, "job_cancelled")).toMatchObject([
+      { body: "The operator cancelled this job: It started after all" },
     ]);
-    expect(await listNotifications(mechanic, "job_cancelled")).toEqual([]);
+    expect(await listNotifications(operator, "job_cancelled")).toEqual([]);
   });
 
   it("emits job:status to the alerted mechanics", async () => {

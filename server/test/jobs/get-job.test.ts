@@ -168,11 +168,23 @@ describe("allowedActions", () => {
   it.each([
     [
       "matched",
-      [...PARTY_ACTIONS, "request_change", "mark_en_route", "cancel"],
+      [
+        ...PARTY_ACTIONS,
+        "request_change",
+        "change_arrival",
+        "mark_en_route",
+        "cancel",
+      ],
     ],
     [
       "en_route",
-      [...PARTY_ACTIONS, "request_change", "mark_working", "share_location"],
+      [
+        ...PARTY_ACTIONS,
+        "request_change",
+        "change_arrival",
+        "mark_working",
+        "share_location",
+      ],
     ],
     ["working", [...PARTY_ACTIONS, "request_change", "mark_done"]],
     ["done", [...PARTY_ACTIONS, "request_change", "view_summary"]],

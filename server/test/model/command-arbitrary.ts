@@ -5,6 +5,7 @@ import { dispatchCommands } from "./commands/dispatch.ts";
 import { hiringCommands } from "./commands/hiring.ts";
 import { moneyCommands } from "./commands/money.ts";
 import { refundCommands } from "./commands/refunds.ts";
+import { replacementCommands } from "./commands/replacements.ts";
 import { workCommands } from "./commands/work.ts";
 import { pickItem } from "./model.ts";
 
@@ -19,6 +20,7 @@ const COMMAND_DEFINITIONS = {
   ...moneyCommands,
   ...refundCommands,
   ...dispatchCommands,
+  ...replacementCommands,
 };
 
 function createWeightedArbitrary(weightedValues) {

@@ -28,6 +28,7 @@ const REQUIRED_STATES = [
   ...["held", "scheduled", "sending", "sent", "reversed"].map(
     (state) => `earnings:${state}`,
   ),
+  "jobs:replaced",
   "refunds:partial",
   "refunds:borne_by_platform",
   "payouts:failed",
@@ -71,6 +72,9 @@ it(
       );
       for (const state of [
         ...earningStates,
+        ...model.jobs.flatMap((job) =>
+          job.replacement ? "jobs:replaced" : [],
+        ),
         ...model.jobs.flatMap(listRefundStates),
         ...(await listStoredStates()),
       ]) {

@@ -19,26 +19,29 @@ const NEXT_EARNING_STATES = {
 };
 
 const JOBS_QUERY = `
-  select id, status, mechanic_id as "mechanicId", parts_cents as "partsCents",
+  select id, status, mechanic_id as "mechanicId", next_job_id as "nextJobId", parts_cents as "partsCents",
     coalesce(budget_cents, hours_tenths * rate_cents / 10 + callout_cents) as "serviceCents",
     exists (select from change_requests where job_id = jobs.id and status = 'pending') as "hasPendingChange",
     (select status from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentStatus"
-  from jobs order by created_at`;
+  from jobs order by id`;
 
 /** The model's price changes only by an operator's command, so this also detects an unapproved rise. */
 export async function compareJobs(model) {
   const { rows } = await context.pool.query(JOBS_QUERY);
 
   expect(rows).toEqual(
-    model.jobs.map((job) => ({
-      id: job.id,
-      status: job.status,
-      mechanicId: job.mechanic && job.mechanic.id,
-      serviceCents: job.serviceCents,
-      partsCents: job.partsCents,
-      hasPendingChange: hasPendingChange(job),
-      paymentStatus: job.lastPayment && job.lastPayment.status,
-    })),
+    model.jobs
+      .toSorted((first, second) => first.id.localeCompare(second.id))
+      .map((job) => ({
+        id: job.id,
+        status: job.status,
+        mechanicId: job.mechanic && job.mechanic.id,
+        nextJobId: job.replacement && job.replacement.id,
+        serviceCents: job.serviceCents,
+        partsCents: job.partsCents,
+        hasPendingChange: hasPendingChange(job),
+        paymentStatus: job.lastPayment && job.lastPayment.status,
+      })),
   );
 }
 

@@ -24,6 +24,24 @@ const INVARIANTS = {
     select jobs.id from jobs join quotes on job_id = jobs.id
     where quotes.status = 'hired' and quotes.mechanic_id is distinct from jobs.mechanic_id`,
 
+  "a job and its replacement refer to each other": `
+    select jobs.id from jobs left join jobs as replacements on replacements.previous_job_id = jobs.id
+    where jobs.next_job_id is distinct from replacements.id`,
+
+  "a job that its mechanic cancelled has a replacement": `
+    select id from jobs where cancelled_by = 'mechanic' and next_job_id is null`,
+
+  "a mechanic who left a chain has no later job or alert in it": `
+    select id from jobs where mechanic_id = any(former_mechanic_ids) or exists (
+      select from notifications where job_id = jobs.id and user_id = any(former_mechanic_ids))`,
+
+  "a matched job has a promised arrival": `
+    select id from jobs where matched_at is not null and (eta_at is null or first_eta_at is null)`,
+
+  "a mechanic has at most three AOG jobs before working": `
+    select mechanic_id from jobs where urgency = 'aog_now' and status in ('matched', 'en_route')
+    group by mechanic_id having count(*) > 3`,
+
   "a job has at most one pending change request": `
     select job_id from change_requests where status = 'pending' group by job_id having count(*) > 1`,
 

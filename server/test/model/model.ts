@@ -32,6 +32,8 @@ export function createModelJob({ id, mode, budgetCents, expiresAt }, operator) {
     status: "posted",
     statusHistory: [],
     mechanic: null,
+    formerMechanics: [],
+    replacement: null,
     // Labour and call-out. Null until an open job is matched.
     serviceCents: budgetCents,
     partsCents: 0,
@@ -72,6 +74,22 @@ export function hasPendingRefund(job) {
 
 export function isActiveMechanic(model, job, mechanic) {
   return job.mechanic === mechanic && !model.suspendedMechanics.has(mechanic);
+}
+
+export function isEligible(model, job, mechanic) {
+  return (
+    !model.suspendedMechanics.has(mechanic) &&
+    !job.formerMechanics.includes(mechanic)
+  );
+}
+
+/** Every job in the model is an AOG job. */
+export function isAtAogLimit(model, mechanic) {
+  const waitingJobs = model.jobs.filter(
+    (job) =>
+      job.mechanic === mechanic && ["matched", "en_route"].includes(job.status),
+  );
+  return waitingJobs.length >= 3;
 }
 
 export function setJobStatus(job, status) {

@@ -69,7 +69,9 @@ export const BODY_FACTORIES = {
     ...completion,
     occurredAt: clock.now().toISOString(),
   }),
-  cancelJob: () => ({ reason }),
+  cancelJob: () => ({ reason, repost: true }),
+  "acceptJob/posted": () => ({ etaAt: createArrivalTime(90) }),
+  changeArrival: () => ({ etaAt: createArrivalTime(90) }),
 
   previewQuote: () => createQuoteRequest(),
   offerQuote: () => createQuoteRequest({ note: "I have the part in stock." }),
@@ -96,7 +98,7 @@ export const BODY_FACTORIES = {
   rejectMechanic: () => ({ applicationVersion: 1, reason }),
   suspendMechanic: () => ({ reason }),
   completeJob: () => ({ reason, ...completion }),
-  closeJob: () => ({ reason }),
+  closeJob: () => ({ reason, repost: true }),
   refundPayment: () => ({ reason }),
   resolveIncidentReport: () => ({ note: reason }),
 };

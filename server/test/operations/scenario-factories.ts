@@ -12,6 +12,10 @@ import { createJobWithLocationSharing } from "../factories/locations.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import { createScheduledPayout } from "../factories/payouts.ts";
 import { createQuotedJob } from "../factories/quotes.ts";
+import {
+  createJobWithUnavailableMechanic,
+  createReplacementJob,
+} from "../factories/replacements.ts";
 import { createReviewedJob } from "../factories/reviews.ts";
 import * as scenarios from "./scenarios.ts";
 
@@ -47,7 +51,11 @@ export const SCENARIO_FACTORIES = {
   listJobEvents: createMatchedBudgetJob,
   recordJobView: createPostedBudgetJob,
   raiseBudget: createPostedBudgetJob,
-  acceptJob: createPostedBudgetJob,
+  "getJob/replacement": createReplacementJob,
+  "acceptJob/posted": createPostedBudgetJob,
+  "acceptJob/replacement": createReplacementJob,
+  changeArrival: createMatchedBudgetJob,
+  replaceMechanic: createJobWithUnavailableMechanic,
   changeJobStatus: createWorkingJob,
   cancelJob: createMatchedBudgetJob,
 

@@ -18,16 +18,14 @@ import {
 import { clock } from "../support/test-server.ts";
 
 describe("POST /quotes/{id}/hire", () => {
-  it("sets no arrival time when the quoted one has passed", async () => {
+  it("promises a future arrival when the quoted one has passed", async () => {
     const { job, operator, quote } = await createQuotedJob();
     clock.setTime(new Date(quote.etaAt));
 
     await hireQuote(operator, quote);
 
-    expect(await fetchJob(operator, job)).toMatchObject({
-      status: "matched",
-      etaAt: null,
-    });
+    const { etaAt } = await fetchJob(operator, job);
+    expect(Date.parse(etaAt)).toBeGreaterThan(clock.now().getTime());
   });
 
   it("matches the job on the quote's terms", async () => {

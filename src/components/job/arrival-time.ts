@@ -1,8 +1,11 @@
 import { DateTime } from "luxon";
+import type { Job } from "../../api/generated";
+import { formatDriveTime, isLocationStale } from "../../location/location-age";
 import {
   formatAirportDateTime,
   formatAirportTime,
   formatDuration,
+  formatTimeAgo,
   MINUTE_MS,
   parseTimestamp,
 } from "../../utils/time";
@@ -29,4 +32,32 @@ export function formatArrivalTime(
   return parseTimestamp(etaAt, timeZone).hasSame(now, "day")
     ? formatAirportTime(etaAt, timeZone)
     : formatAirportDateTime(etaAt, timeZone);
+}
+
+/** "Due 10:26 AM" or "Was due Jan 9, 1:34 PM". It names the airport's time zone only if the phone's differs. */
+function formatDueTime(etaAt: string, timeZone: string, nowMs: number): string {
+  const label = hasArrivalPassed(etaAt, nowMs) ? "Was due" : "Due";
+  const time = formatArrivalTime(etaAt, timeZone, nowMs);
+  const isPhoneTimeZone =
+    parseTimestamp(etaAt, timeZone).offset === parseTimestamp(etaAt).offset;
+
+  return `${label} ${isPhoneTimeZone ? time.replace(/ \S+$/, "") : time}`;
+}
+
+/** "Getting ready" or "Left 7 min ago" */
+export function describeDeparture(job: Job, nowMs: number): string {
+  return job.enRouteAt === null
+    ? "Getting ready"
+    : `Left ${formatTimeAgo(job.enRouteAt, nowMs)}`;
+}
+
+/** The best answer to when the mechanic arrives: a live position's drive time, or else the promised arrival. */
+export function formatArrivalHeadline(job: Job, nowMs: number): string {
+  if (job.location && !isLocationStale(job.location, nowMs)) {
+    return formatDriveTime(job.location.etaMinutes);
+  }
+
+  return job.etaAt === null
+    ? describeDeparture(job, nowMs)
+    : formatDueTime(job.etaAt, job.airport.timeZone, nowMs);
 }

@@ -13,7 +13,11 @@ import {
 } from "./action-checks.ts";
 import { isChatWritable } from "./chat-window.ts";
 import type { JobAction } from "./job-action.ts";
-import { IN_PROGRESS_STATUSES } from "./lifecycle.ts";
+import {
+  BEFORE_ARRIVAL_STATUSES,
+  IN_PROGRESS_STATUSES,
+  UNDER_WAY_STATUSES,
+} from "./lifecycle.ts";
 
 interface ActionRule {
   roles: UserRole[];
@@ -25,6 +29,11 @@ const PARTY_ROLES: UserRole[] = ["operator", "mechanic"];
 
 const requireChangeDecided = requireNoPendingChange(
   "Approve or decline the change request before you pay",
+);
+
+const requireNoReplacement = requireCondition(
+  ({ job }) => job.nextJobId === null,
+  { code: "job_replaced", title: "This job already has a replacement" },
 );
 
 /** Who may do what to a job, and when. It assumes that the actor may see the job. */
@@ -57,9 +66,24 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   cancel: { roles: PARTY_ROLES, checks: [requireTransition("cancelled")] },
   repost: {
     roles: ["operator"],
-    checks: [requireStatus(["expired", "cancelled"])],
+    checks: [requireStatus(["expired", "cancelled"]), requireNoReplacement],
+  },
+  replace_mechanic: {
+    roles: ["operator"],
+    checks: [
+      requireStatus(UNDER_WAY_STATUSES),
+      requireCondition(({ job }) => !job.hasMechanicAccess, {
+        code: "mechanic_available",
+        title: "Your mechanic is available and can finish this job",
+      }),
+      requireNoReplacement,
+    ],
   },
 
+  change_arrival: {
+    roles: ["mechanic"],
+    checks: [requireStatus(BEFORE_ARRIVAL_STATUSES)],
+  },
   mark_en_route: {
     roles: ["mechanic"],
     checks: [requireTransition("en_route")],

@@ -8,6 +8,8 @@ export const jobActionSchema = z
     "raise_budget",
     "cancel",
     "repost",
+    "replace_mechanic",
+    "change_arrival",
     "mark_en_route",
     "mark_working",
     "mark_done",

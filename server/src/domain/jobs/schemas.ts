@@ -59,6 +59,13 @@ export const workSummarySchema = createTextSchema(
   "Summary required",
 );
 
+export const repostSchema = z
+  .boolean()
+  .default(false)
+  .describe(
+    "True posts a replacement that the job's mechanic cannot see. The job must have a mechanic",
+  );
+
 export const jobStatusEventSchema = z
   .object({ jobId: z.string(), status: jobStatusSchema, version: z.int() })
   .meta({ id: "JobStatusEvent", description: "Payload of job:status" });

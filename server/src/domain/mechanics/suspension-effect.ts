@@ -11,7 +11,7 @@ type SuspensionEffect = (typeof SUSPENSION_EFFECT_NAMES)[number];
 export const SUSPENSION_EFFECTS: Partial<Record<JobStatus, SuspensionEffect>> =
   {
     matched: "cancelled",
-    en_route: "sent_to_board",
+    en_route: "cancelled",
     working: "sent_to_board",
     done: "stays_payable",
   };

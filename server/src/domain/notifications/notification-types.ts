@@ -23,7 +23,10 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   job_status: { setting: "notifyJobUpdates" },
   job_cancelled: { setting: "notifyJobUpdates", emailHeading: "Cancelled" },
   job_expired: { setting: "notifyJobUpdates" },
-  mechanic_unavailable: { setting: "notifyJobUpdates" },
+  mechanic_unavailable: {
+    setting: "notifyJobUpdates",
+    emailHeading: "Mechanic unavailable",
+  },
   mechanic_reinstated: { setting: "notifyJobUpdates" },
   job_replaced: {
     setting: "notifyJobUpdates",

@@ -8,6 +8,7 @@ import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import {
   isJobPosted,
+  isNotFormerMechanic,
   jobPosition,
 } from "../../services/jobs/job-conditions.ts";
 import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
@@ -17,6 +18,7 @@ type RoundParameters = { jobId: string; alertRound: number; now: Date };
 const alertableMechanicIds = sql`array(
   select ${mechanicProfiles.userId} from ${mechanicProfiles}
   where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)}
+    and ${isNotFormerMechanic}
 )`;
 
 const currentRoundQuery = definePreparedQuery(

@@ -3,9 +3,12 @@ import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { assertArrivalInRange } from "../../domain/jobs/arrival.ts";
 import { assertJobUnchanged } from "../../domain/jobs/expected-version.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { LIMITS } from "../../limits.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
+import { assertWithinAogLimit } from "../../services/jobs/aog-limit.ts";
 import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { getJobState } from "../../services/jobs/get-job-state.ts";
@@ -56,7 +59,7 @@ export async function acceptJob(
   context: ServerContext,
   mechanic: Actor,
   jobId: string,
-  { expectedVersion }: AcceptJobInput,
+  { expectedVersion, etaAt }: AcceptJobInput,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
     const profile = await lockMechanicProfile(transaction.db, mechanic.id);
@@ -68,6 +71,7 @@ export async function acceptJob(
         mode: "budget",
         profile,
         expectedVersion,
+        etaAt,
       }));
     if (!job) {
       return assertAlreadyAssigned(
@@ -77,6 +81,16 @@ export async function acceptJob(
         expectedVersion,
       );
     }
+
+    if (etaAt) {
+      assertArrivalInRange(etaAt, job, transaction.now);
+    }
+    await assertWithinAogLimit(
+      transaction.db,
+      job,
+      mechanic.id,
+      `You already have ${LIMITS.maxWaitingAogJobs} AOG jobs waiting. Start work on one before you take another.`,
+    );
 
     await recordJobEvent(transaction, jobId, {
       type: "matched",

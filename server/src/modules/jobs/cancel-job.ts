@@ -6,6 +6,7 @@ import { assertJobUnchanged } from "../../domain/jobs/expected-version.ts";
 import { createFieldError } from "../../errors.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { markJobCancelled } from "../../services/jobs/mark-job-cancelled.ts";
+import { cancelAndReplaceJob } from "../../services/replacements/cancel-and-replace-job.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
 import type { CancelJobInput } from "./schemas.ts";
@@ -14,11 +15,15 @@ export async function cancelJob(
   context: ServerContext,
   actor: Actor,
   jobId: string,
-  { reason, expectedVersion }: CancelJobInput,
+  { reason, repost, expectedVersion }: CancelJobInput,
 ): Promise<Job> {
   await runInTransaction(context, async (transaction) => {
     const job = await lockJobAsParty(transaction.db, jobId, actor);
     if (job.status === "cancelled") {
+      // The operator must not take a cancellation that posted a replacement for their own.
+      if (job.nextJobId !== null && job.cancelledBy !== actor.role) {
+        assertJobUnchanged(job, expectedVersion);
+      }
       return;
     }
 
@@ -28,7 +33,11 @@ export async function cancelJob(
       throw createFieldError("reason", "Give a reason");
     }
 
-    await markJobCancelled(transaction, job, actor, reason);
+    if (repost || actor.role === "mechanic") {
+      await cancelAndReplaceJob(transaction, job, actor, reason);
+    } else {
+      await markJobCancelled(transaction, job, actor, reason);
+    }
   });
 
   return getJob(context, actor, jobId);

@@ -7,12 +7,15 @@ import { jobListQuerySchema, listOwnJobs } from "../../views/jobs/list-jobs.ts";
 import { listNearbyJobs } from "../../views/jobs/list-nearby-jobs.ts";
 import { acceptJob } from "./accept-job.ts";
 import { cancelJob } from "./cancel-job.ts";
+import { changeArrival } from "./change-arrival.ts";
 import { changeJobStatus } from "./change-job-status.ts";
 import { postJob } from "./post-job.ts";
 import { raiseBudget } from "./raise-budget.ts";
+import { replaceMechanic } from "./replace-mechanic.ts";
 import {
   acceptJobSchema,
   cancelJobSchema,
+  changeArrivalSchema,
   changeJobStatusSchema,
   postJobSchema,
   raiseBudgetSchema,
@@ -105,7 +108,8 @@ export const jobRoutes = [
 
   defineRoute({
     operationId: "cancelJob",
-    summary: "Cancel a posted or matched job",
+    summary:
+      "Cancel a posted or matched job. A mechanic's cancellation always posts a replacement",
     method: "post",
     path: "/jobs/{id}/cancel",
     roles: ["operator", "mechanic"],
@@ -113,5 +117,31 @@ export const jobRoutes = [
     response: jobSchema,
     handle: ({ context, user, params, body }) =>
       cancelJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "changeArrival",
+    summary: "Change the promised arrival, and tell the operator",
+    method: "put",
+    path: "/jobs/{id}/arrival",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema, body: changeArrivalSchema },
+    response: jobSchema,
+    handle: ({ context, user, params, body }) =>
+      changeArrival(context, user, params.id, body.etaAt),
+  }),
+
+  defineRoute({
+    operationId: "replaceMechanic",
+    summary:
+      "Post and return a replacement for a job whose mechanic was suspended while working. The job stays open for dispatch to settle",
+    method: "post",
+    path: "/jobs/{id}/replacement",
+    roles: ["operator"],
+    request: { params: idParamsSchema },
+    status: 201,
+    response: jobSchema,
+    handle: ({ context, user, params }) =>
+      replaceMechanic(context, user, params.id),
   }),
 ];

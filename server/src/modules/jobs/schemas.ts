@@ -6,6 +6,7 @@ import {
   budgetCentsSchema,
   hiringModeSchema,
   repairOutcomeSchema,
+  repostSchema,
   tailNumberSchema,
   urgencySchema,
   workSummarySchema,
@@ -64,8 +65,17 @@ export const raiseBudgetSchema = z
   .meta({ id: "RaiseBudgetRequest" });
 
 export const acceptJobSchema = z
-  .object({ expectedVersion: expectedVersionSchema })
+  .object({
+    expectedVersion: expectedVersionSchema,
+    etaAt: timestampInputSchema
+      .optional()
+      .describe("The promised arrival. Defaults to the job's proposedEtaAt"),
+  })
   .meta({ id: "AcceptJobRequest" });
+
+export const changeArrivalSchema = z
+  .object({ etaAt: timestampInputSchema })
+  .meta({ id: "ChangeArrivalRequest" });
 
 export const changeJobStatusSchema = z
   .discriminatedUnion("status", [
@@ -87,6 +97,7 @@ export const cancelJobSchema = z
     reason: allowBlank(reasonSchema)
       .default(null)
       .describe("Required from a mechanic"),
+    repost: repostSchema,
     expectedVersion: expectedVersionSchema,
   })
   .meta({ id: "CancelJobRequest" });

@@ -8,6 +8,7 @@ import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
 import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
 import { createConflictError } from "../../errors.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
+import { assertWithinAogLimit } from "../../services/jobs/aog-limit.ts";
 import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 import { markOfferedQuotesLost } from "../../services/jobs/mark-offered-quotes-lost.ts";
 import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
@@ -17,11 +18,9 @@ import type { Job } from "../../views/jobs/job-schema.ts";
 import { lockQuote, type LockedQuote } from "./lock-quote.ts";
 import { setQuoteStatus } from "./set-quote-status.ts";
 
-function getHiredTerms(quote: QuoteRow, now: Date): JobChanges {
+function getHiredTerms(quote: QuoteRow): JobChanges {
   return {
     acceptedQuoteId: quote.id,
-    // An arrival time that passed before the hire cannot make the mechanic late.
-    etaAt: quote.etaAt > now ? quote.etaAt : null,
     hoursTenths: quote.hoursTenths,
     rateCents: quote.rateCents,
     calloutCents: quote.calloutCents,
@@ -33,12 +32,14 @@ async function assignQuotingMechanic(
   transaction: Transaction,
   { quote, job, profile }: LockedQuote,
 ): Promise<void> {
+  // An arrival time that passed before the hire cannot make the mechanic late.
+  const etaAt = quote.etaAt > transaction.now ? quote.etaAt : undefined;
   const matchedJob =
     profile &&
     (await assignMechanic(
       transaction,
-      { jobId: job.id, mode: "open", profile },
-      getHiredTerms(quote, transaction.now),
+      { jobId: job.id, mode: "open", profile, etaAt },
+      getHiredTerms(quote),
     ));
 
   if (!matchedJob) {
@@ -48,6 +49,13 @@ async function assignQuotingMechanic(
       `mechanic ${quote.mechanicId} is not eligible for job ${job.id}`,
     );
   }
+
+  await assertWithinAogLimit(
+    transaction.db,
+    matchedJob,
+    quote.mechanicId,
+    "This mechanic has other grounded aircraft to reach first. Hire another, or try again later.",
+  );
 }
 
 export async function hireQuote(

@@ -10,10 +10,9 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import { quotes, type QuoteRow } from "../../db/schema/quotes.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { assertArrivalInRange } from "../../domain/jobs/arrival.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { convertHoursToTenths } from "../../domain/pricing/hours.ts";
-import { createFieldError } from "../../errors.ts";
-import { LIMITS } from "../../limits.ts";
 import type { Actor } from "../../actor.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
@@ -21,23 +20,9 @@ import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { formatCents } from "../../utils/format.ts";
-import { addMilliseconds, DAY_MS } from "../../utils/time.ts";
 import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
 import type { Quote } from "../../views/quotes/schemas.ts";
 import type { OfferQuoteInput } from "./schemas.ts";
-
-function assertArrivalInRange(etaAt: Date, now: Date): void {
-  if (etaAt <= now) {
-    throw createFieldError("etaAt", "Pick a time in the future");
-  }
-
-  if (etaAt > addMilliseconds(now, LIMITS.maxArrivalDays * DAY_MS)) {
-    throw createFieldError(
-      "etaAt",
-      `Pick a time within ${LIMITS.maxArrivalDays} days`,
-    );
-  }
-}
 
 /** A quote is never edited, so a hire always takes the price that the operator saw. Returns whether there was one. */
 async function withdrawEarlierQuote(
@@ -117,7 +102,7 @@ export function offerQuote(
 
     await assertEligible(db, jobId, mechanic.id);
     assertActionAllowed("quote", job, mechanic, now);
-    assertArrivalInRange(input.etaAt, now);
+    assertArrivalInRange(input.etaAt, job, now);
 
     const isRevision = await withdrawEarlierQuote(db, isOwnQuote);
     const quoteId = await insertQuote(transaction, {

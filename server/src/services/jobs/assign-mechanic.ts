@@ -4,6 +4,7 @@ import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
 import { checkEligibility } from "./check-eligibility.ts";
+import { getProposedArrival } from "./get-proposed-arrival.ts";
 import { isJobPosted } from "./job-conditions.ts";
 import { publishJobChange } from "./publish-job-change.ts";
 import type { JobChanges } from "./update-job.ts";
@@ -16,6 +17,8 @@ interface Assignment {
   profile: MechanicProfileRow;
   /** A job whose terms changed after this version is not assigned. */
   expectedVersion?: number;
+  /** The promised arrival. Defaults to the proposed one. */
+  etaAt?: Date;
 }
 
 /**
@@ -24,7 +27,7 @@ interface Assignment {
  */
 export async function assignMechanic(
   transaction: Transaction,
-  { jobId, mode, profile, expectedVersion }: Assignment,
+  { jobId, mode, profile, expectedVersion, etaAt }: Assignment,
   terms: JobChanges = {},
 ): Promise<JobRow | undefined> {
   const { db, now } = transaction;
@@ -32,6 +35,8 @@ export async function assignMechanic(
     return undefined;
   }
 
+  const promisedEtaAt =
+    etaAt ?? (await getProposedArrival(transaction, jobId, profile.userId));
   const nextVersion = sql`${jobs.version} + 1`;
   const hasExpectedTerms =
     expectedVersion === undefined
@@ -45,6 +50,8 @@ export async function assignMechanic(
       version: nextVersion,
       statusVersion: nextVersion,
       matchedAt: now,
+      etaAt: promisedEtaAt,
+      firstEtaAt: promisedEtaAt,
       mechanicId: profile.userId,
       mechanicLegalName: profile.legalName,
       mechanicCertNumber: profile.certNumber,

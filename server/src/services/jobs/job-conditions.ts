@@ -2,6 +2,7 @@ import {
   and,
   gt,
   inArray,
+  lte,
   sql,
   type Placeholder,
   type SQL,
@@ -10,10 +11,14 @@ import {
 import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { ARRIVAL_OVERDUE_AFTER_MS } from "../../domain/jobs/arrival.ts";
 import {
   ACTIVE_STATUSES,
+  BEFORE_ARRIVAL_STATUSES,
   IN_PROGRESS_STATUSES,
 } from "../../domain/jobs/lifecycle.ts";
+import { addMilliseconds } from "../../utils/time.ts";
+import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
 
 export const jobPosition: SqlPosition = {
@@ -21,11 +26,14 @@ export const jobPosition: SqlPosition = {
   lng: jobs.airportLng,
 };
 
+/** False for a joined `mechanicProfiles` row whose mechanic left an earlier job of the replacement chain. */
+export const isNotFormerMechanic = sql`${mechanicProfiles.userId} <> all(${jobs.formerMechanicIds})`;
+
 /** A condition on a query that joins `jobs` and `mechanicProfiles`. */
-export const isEligibleForJob = isMechanicEligible(
-  jobPosition,
-  jobs.requiredQualifications,
-);
+export const isEligibleForJob = sql<boolean>`(
+  ${isMechanicEligible(jobPosition, jobs.requiredQualifications)}
+  and ${isNotFormerMechanic}
+)`;
 
 /** The SQL counterpart of `getEffectiveStatus` returning "posted". */
 export function isJobPosted(now: Date | Placeholder): SQL {
@@ -60,3 +68,18 @@ export const hasActiveStatus = inArray(
   jobs.status,
   ACTIVE_STATUSES,
 ).inlineParams();
+
+export function isArrivalOverdue(now: Date): SQL | undefined {
+  return and(
+    inArray(jobs.status, BEFORE_ARRIVAL_STATUSES),
+    lte(jobs.etaAt, addMilliseconds(now, -ARRIVAL_OVERDUE_AFTER_MS)),
+  );
+}
+
+/**
+ * The replacement stands for this job in the operator's lists. A replaced job that was not cancelled
+ * is listed again once it is done, or its mechanic is reinstated.
+ */
+export const isJobSuperseded = sql<boolean>`(${jobs.nextJobId} is not null and (
+  ${jobs.status} = 'cancelled' or (${jobs.doneAt} is null and not ${hasJobAccess(jobs.mechanicId)})
+))`;

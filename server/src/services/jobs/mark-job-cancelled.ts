@@ -3,22 +3,11 @@ import type { Actor } from "../../actor.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import { createExcerpt } from "../../utils/format.ts";
+import { createCancellationNotice } from "../../domain/notifications/cancellation-content.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
 import { notifyOtherParticipants } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
-
-function describeCancellation(actor: Actor, reason: string | null): string {
-  const sentence =
-    actor.role === "dispatcher"
-      ? "Rampside dispatch closed this job"
-      : `The ${actor.role} cancelled this job`;
-  return reason === null
-    ? `${sentence}.`
-    : `${sentence}: ${createExcerpt(reason)}`;
-}
 
 async function declinePendingChangeRequest(
   transaction: Transaction,
@@ -44,14 +33,14 @@ async function declinePendingChangeRequest(
   }
 }
 
-/** The caller has locked the job and checked that `actor` may cancel it. */
-export async function markJobCancelled(
+/** Every step of a cancellation except the participants' notice. Returns the cancelled job. */
+export async function recordCancellation(
   transaction: Transaction,
   job: JobRow,
   actor: Actor,
   reason: string | null,
-): Promise<void> {
-  await updateJob(transaction, job, {
+): Promise<JobRow> {
+  const cancelledJob = await updateJob(transaction, job, {
     status: "cancelled",
     cancelledAt: transaction.now,
     cancelledBy: actor.role,
@@ -63,12 +52,20 @@ export async function markJobCancelled(
     type: "cancelled",
     actorId: actor.id,
   });
+  return cancelledJob;
+}
 
-  await notifyOtherParticipants(transaction, actor, {
-    type: "job_cancelled",
-    jobId: job.id,
-    sourceUserId: actor.id,
-    title: `Cancelled: ${formatJobLabel(job)}`,
-    body: describeCancellation(actor, reason),
-  });
+/** The caller has locked the job and checked that `actor` may cancel it. */
+export async function markJobCancelled(
+  transaction: Transaction,
+  job: JobRow,
+  actor: Actor,
+  reason: string | null,
+): Promise<void> {
+  await recordCancellation(transaction, job, actor, reason);
+  await notifyOtherParticipants(
+    transaction,
+    actor,
+    createCancellationNotice(job, actor, reason),
+  );
 }

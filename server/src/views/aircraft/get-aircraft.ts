@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import {
   createPage,
@@ -17,6 +17,7 @@ import { aircraft } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { createNotFoundError } from "../../errors.ts";
+import { isJobSuperseded } from "../../services/jobs/job-conditions.ts";
 import { settlementSelection } from "../pricing/settlement-view.ts";
 import type { Aircraft } from "./schemas.ts";
 
@@ -38,6 +39,7 @@ function selectAircraftWithTotals(db: Database) {
       and(
         eq(jobs.operatorId, aircraft.operatorId),
         eq(jobs.aircraftKey, aircraft.aircraftKey),
+        not(isJobSuperseded),
       ),
     )
     .as("totals");

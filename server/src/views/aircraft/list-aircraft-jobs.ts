@@ -1,9 +1,10 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { createTailNumberKey } from "../../db/tail-number-key.ts";
+import { isJobSuperseded } from "../../services/jobs/job-conditions.ts";
 import { defineJobListQuery, fetchJobPage } from "../jobs/fetch-job-page.ts";
 import type { Job } from "../jobs/job-schema.ts";
 import { getAircraft } from "./get-aircraft.ts";
@@ -15,6 +16,7 @@ const aircraftJobsQuery = defineJobListQuery<{
   and(
     eq(jobs.operatorId, placeholder("accountId")),
     eq(jobs.aircraftKey, createTailNumberKey(placeholder("tailNumber"))),
+    not(isJobSuperseded),
   ),
 );
 

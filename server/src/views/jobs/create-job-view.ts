@@ -2,6 +2,7 @@ import type { Actor } from "../../actor.ts";
 import { estimateDriveMinutes } from "../../domain/airports/distance.ts";
 import { getNextAlertBudgetCents } from "../../domain/jobs/alert-rounds.ts";
 import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
+import { proposeArrival } from "../../domain/jobs/arrival.ts";
 import { getContactVisibility } from "../../domain/jobs/contact-visibility.ts";
 import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
@@ -17,6 +18,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
   const { job, operator, mechanic, profile, computedValues } = row;
   const visibility = getContactVisibility(job, viewer, now);
   const status = getEffectiveStatus(job, now);
+  const allowedActions = getAllowedActions(job, viewer, now);
   const terms = findPriceTerms(job);
   const rates = getPriceRates(job, operator, profile?.level);
   const price = terms && createPriceView(terms, rates, viewer.role);
@@ -26,7 +28,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     clientId: viewer.role === "operator" ? job.clientId : null,
     version: job.version,
     status,
-    allowedActions: getAllowedActions(job, viewer, now),
+    allowedActions,
 
     tailNumber: job.tailNumber,
     aircraftType: job.aircraftType,
@@ -58,6 +60,9 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     ownQuoteId: computedValues.ownQuoteId,
     acceptedQuoteId: job.acceptedQuoteId,
     etaAt: job.etaAt,
+    proposedEtaAt: allowedActions.includes("accept")
+      ? proposeArrival(job, computedValues.baseDistanceNm, now)
+      : null,
     travelFromBase: profile && {
       distanceNm: computedValues.baseDistanceNm,
       driveMinutes: estimateDriveMinutes(computedValues.baseDistanceNm),
@@ -84,6 +89,11 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     repairOutcome: job.repairOutcome,
     cancelledBy: job.cancelledBy,
     cancelReason: job.cancelReason,
+    previousJobId: job.previousJobId,
+    nextJobId: viewer.role === "mechanic" ? null : job.nextJobId,
+    isSuperseded: viewer.role !== "mechanic" && computedValues.isSuperseded,
+    formerMechanic: viewer.role === "mechanic" ? null : row.formerMechanic,
+    isMechanicUnavailable: !job.hasMechanicAccess,
 
     createdAt: job.createdAt,
     expiresAt: job.expiresAt,

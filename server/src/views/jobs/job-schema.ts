@@ -15,6 +15,7 @@ import { jobLocationSchema } from "../locations/location-view.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { priceSchema } from "../pricing/price-view.ts";
 import { paidEarningsSchema } from "../pricing/settlement-view.ts";
+import { replacementShape } from "./replacement-view.ts";
 
 const SHARED_WHILE_CHAT_IS_WRITABLE =
   "The other party gets null unless the job's chat is writable";
@@ -78,7 +79,13 @@ export const jobSchema = z
       .nullable()
       .describe("The calling mechanic's offered quote"),
     acceptedQuoteId: z.string().nullable(),
-    etaAt: z.date().nullable().describe("Arrival time of the hired quote"),
+    etaAt: z.date().nullable().describe("The mechanic's promised arrival"),
+    proposedEtaAt: z
+      .date()
+      .nullable()
+      .describe(
+        "What an Accept without etaAt would promise now. Null unless the caller can accept",
+      ),
     travelFromBase: z
       .object({ distanceNm: z.number(), driveMinutes: z.int() })
       .nullable()
@@ -111,6 +118,7 @@ export const jobSchema = z
     repairOutcome: repairOutcomeSchema.or(z.null()),
     cancelledBy: userRoleSchema.or(z.null()),
     cancelReason: z.string().nullable(),
+    ...replacementShape,
 
     createdAt: z.date(),
     expiresAt: z.date(),

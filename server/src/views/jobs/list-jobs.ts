@@ -4,7 +4,10 @@ import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import { pageQuerySchema, type Page } from "../../db/pagination.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { hasActiveStatus } from "../../services/jobs/job-conditions.ts";
+import {
+  hasActiveStatus,
+  isJobSuperseded,
+} from "../../services/jobs/job-conditions.ts";
 import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { defineJobListQuery, fetchJobPage } from "./fetch-job-page.ts";
 import type { Job } from "./job-schema.ts";
@@ -28,6 +31,7 @@ function defineOperatorQuery(group: JobListQuery["group"]) {
     (placeholder) =>
       and(
         eq(jobs.operatorId, placeholder("accountId")),
+        not(isJobSuperseded),
         isInGroup(group, placeholder("now")),
       ),
   );

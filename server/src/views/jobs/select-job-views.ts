@@ -18,11 +18,19 @@ import {
   selectPrimaryMemberId,
 } from "../../services/accounts/account-members.ts";
 import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
-import { jobPosition } from "../../services/jobs/job-conditions.ts";
+import {
+  isJobSuperseded,
+  jobPosition,
+} from "../../services/jobs/job-conditions.ts";
 import { basePosition } from "../../services/mechanics/eligibility.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
 import { settlementSelection } from "../pricing/settlement-view.ts";
+import {
+  formerMechanics,
+  formerMechanicSelection,
+  previousJobs,
+} from "./replacement-view.ts";
 
 export type JobViewParameters = { viewerId: string; rowLimit: number };
 
@@ -48,12 +56,14 @@ const jobViewSelection = {
     phone: mechanics.phone,
   }),
   profile: packJoinedColumns(mechanicProfiles.userId, profileSummarySelection),
+  formerMechanic: formerMechanicSelection,
   location: packJoinedColumns(
     jobLocations.jobId,
     getTableColumns(jobLocations),
   ),
   computedValues: packColumns({
     ...settlementSelection,
+    isSuperseded: isJobSuperseded,
     baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
     locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),
     viewedMechanicCount: sql<number>`(select count(*)::integer from ${jobViewers} where ${jobViewers.jobId} = ${jobs.id})`,
@@ -83,6 +93,8 @@ function selectJobViews(db: Database) {
         sql`coalesce(${jobs.mechanicId}, ${viewerIdPlaceholder})`,
       ),
     )
+    .leftJoin(previousJobs, eq(previousJobs.id, jobs.previousJobId))
+    .leftJoin(formerMechanics, eq(formerMechanics.id, previousJobs.mechanicId))
     .leftJoin(jobLocations, eq(jobLocations.jobId, jobs.id));
 }
 

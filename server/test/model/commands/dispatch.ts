@@ -8,6 +8,7 @@ import {
   setJobStatus,
   withdrawQuotes,
 } from "../model.ts";
+import { addReplacement } from "./replacements.ts";
 
 const reason = "The mechanic cannot be reached.";
 
@@ -15,10 +16,12 @@ export const dispatchCommands = {
   closeJob: {
     weight: 1,
     isTarget: isInProgress,
-    async run({ model, job }) {
+    async run({ model, job, optionIndex }) {
+      const repost = isInProgress(job) && optionIndex % 2 === 0;
+
       const response = await model.dispatcher.client
         .post(`/dispatch/jobs/${job.id}/close`)
-        .send({ reason });
+        .send({ reason, repost });
 
       expectOutcome(
         response,
@@ -26,6 +29,9 @@ export const dispatchCommands = {
       );
       if (response.ok) {
         setJobStatus(job, "cancelled");
+      }
+      if (response.ok && repost) {
+        await addReplacement(model, job);
       }
     },
   },
@@ -58,8 +64,12 @@ export const dispatchCommands = {
       model.suspendedMechanics.add(mechanic);
       for (const job of model.jobs) {
         withdrawQuotes(job, mechanic);
-        if (job.mechanic === mechanic && job.status === "matched") {
+        if (
+          job.mechanic === mechanic &&
+          ["matched", "en_route"].includes(job.status)
+        ) {
           setJobStatus(job, "cancelled");
+          await addReplacement(model, job);
         }
       }
     },

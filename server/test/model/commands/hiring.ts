@@ -5,6 +5,8 @@ import {
   createModelJob,
   expectOutcome,
   isActiveMechanic,
+  isAtAogLimit,
+  isEligible,
   pickItem,
   setJobStatus,
   withdrawQuotes,
@@ -56,7 +58,9 @@ export const hiringCommands = {
       const isRepeat =
         isActiveMechanic(model, job, mechanic) && job.status !== "cancelled";
       const isMatch =
-        isOpenToAccept(job) && !model.suspendedMechanics.has(mechanic);
+        isOpenToAccept(job) &&
+        isEligible(model, job, mechanic) &&
+        !isAtAogLimit(model, mechanic);
 
       const response = await postAcceptance(mechanic, job);
 
@@ -81,7 +85,7 @@ export const hiringCommands = {
 
       expectOutcome(
         response,
-        isOpenToQuotes(job) && !model.suspendedMechanics.has(mechanic),
+        isOpenToQuotes(job) && isEligible(model, job, mechanic),
       );
       if (response.ok) {
         withdrawQuotes(job, mechanic);
@@ -103,9 +107,12 @@ export const hiringCommands = {
     weight: 5,
     isApplicable: (job) => job.quotes.length > 0,
     isTarget: isOpenToQuotes,
-    async run({ job, optionIndex }) {
+    async run({ model, job, optionIndex }) {
       const quote = pickItem(job.quotes, optionIndex);
-      const isMatch = isOpenToQuotes(job) && quote.status === "offered";
+      const isMatch =
+        isOpenToQuotes(job) &&
+        quote.status === "offered" &&
+        !isAtAogLimit(model, quote.mechanic);
 
       const response = await job.operator.client.post(
         `/quotes/${quote.id}/hire`,

@@ -16,6 +16,7 @@ import {
   pickItem,
   setJobStatus,
 } from "../model.ts";
+import { addReplacement } from "./replacements.ts";
 
 const NEXT_STATUSES = {
   matched: "en_route",
@@ -61,6 +62,7 @@ export const workCommands = {
       const user = pickItem([operator, mechanic], optionIndex);
       const isParty =
         user === job.operator || isActiveMechanic(model, job, user);
+      const isReplaced = job.status === "matched" && user === job.mechanic;
 
       const response = await postCancellation(user, job, "Plans changed.");
 
@@ -70,6 +72,9 @@ export const workCommands = {
       );
       if (response.ok) {
         setJobStatus(job, "cancelled");
+      }
+      if (response.ok && isReplaced) {
+        await addReplacement(model, job);
       }
     },
   },

@@ -5,7 +5,7 @@ import { Banner, ListRow, RowGroup } from "../../../components/ui";
 import { formatCount, joinDetails } from "../../../utils/text";
 
 const EFFECT_LABELS: Record<AffectedJob["suspensionEffect"], string> = {
-  cancelled: "will be cancelled",
+  cancelled: "will be cancelled and posted again",
   sent_to_board: "goes to the Board",
   stays_payable: "can still be paid",
 };

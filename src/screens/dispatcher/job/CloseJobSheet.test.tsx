@@ -59,6 +59,7 @@ it("sends the version that was on screen when the sheet opened", async () => {
 
   expect(closeJob.mock.lastCall[0].body).toEqual({
     reason: "Nobody in range",
+    repost: false,
     expectedVersion: 3,
   });
 });
@@ -87,6 +88,7 @@ it("sends the kept reason with the new version after a review", async () => {
 
   expect(closeJob.mock.lastCall[0].body).toEqual({
     reason: "Nobody in range",
+    repost: false,
     expectedVersion: 5,
   });
 });

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useCloseJob } from "../../../api/dispatch-jobs";
 import type { DispatchJob } from "../../../api/generated";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
+import { RepostToggle } from "../../../components/job/RepostToggle";
 import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
 
 interface CloseJobSheetProps {
@@ -20,21 +21,26 @@ export function CloseJobSheet({
     sheetProps.isOpen,
     "You did not close this job",
   );
+  const [repost, setRepost] = useState(false);
+
+  const isReplaceable = job.mechanicId !== null && job.nextJobId === null;
 
   return (
     <ReasonSheet
       {...sheetProps}
       refusal={refusal}
       title="Close this job?"
-      message="The job is cancelled and nobody is charged or paid. Both parties see your reason, and the operator can repost."
+      message="The job is cancelled and nobody is charged or paid. Both parties see your reason."
       placeholder="Why the job cannot go on"
-      confirmLabel="Close job"
+      confirmLabel={repost ? "Close and find another" : "Close job"}
       isDestructive
       onSubmit={(reason) =>
         confirmCommand((expectedVersion) =>
-          closeJob.mutateAsync({ reason, expectedVersion }),
+          closeJob.mutateAsync({ reason, repost, expectedVersion }),
         )
       }
-    />
+    >
+      {isReplaceable && <RepostToggle isOn={repost} onChange={setRepost} />}
+    </ReasonSheet>
   );
 }

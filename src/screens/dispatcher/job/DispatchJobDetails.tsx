@@ -2,6 +2,10 @@ import type { ReactElement } from "react";
 import type { DispatchJob } from "../../../api/generated";
 import { CancellationNotice } from "../../../components/job/CancellationNotice";
 import { ProblemCard } from "../../../components/job/ProblemCard";
+import {
+  NextJobLink,
+  PreviousJobLink,
+} from "../../../components/job/ReplacementLinks";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { Banner } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -31,6 +35,7 @@ export function DispatchJobDetails({
         </Banner>
       ))}
       <CancellationNotice job={job} />
+      <NextJobLink job={job} />
       {job.incidentReports.map((report) => (
         <ResolvableReport
           key={report.id}
@@ -47,6 +52,7 @@ export function DispatchJobDetails({
       <MechanicContactCard job={job} />
       <JobPriceCard job={job} />
       <JobHistoryCard job={job} />
+      <PreviousJobLink job={job} />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function ActiveJobMenu({ job }: { job: Job }): ReactElement {
       <ReasonSheet
         {...cancelSheet.sheetProps}
         title="Cancel this job?"
-        message="The operator is told at once, with your reason, so that they can find another mechanic."
+        message="The operator is told at once, with your reason, and we alert other mechanics. You cannot take this job again."
         placeholder="Why you cannot take it"
         confirmLabel="Cancel job"
         dismissLabel="Keep job"

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useMechanicProfile } from "../../../api/mechanic-profile";
 import { IncidentReportList } from "../../../components/incident/IncidentReportList";
+import { ActivityList } from "../../../components/job/ActivityList";
 import { CancellationNotice } from "../../../components/job/CancellationNotice";
 import { ProblemCard } from "../../../components/job/ProblemCard";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
@@ -89,6 +90,7 @@ export function ActiveJobScreen({
         <ProblemCard job={job} />
         <WorkSummaryCard job={job} />
         <EarningsCard job={job} />
+        <ActivityList job={job} />
       </ScrollContent>
     </Screen>
   );

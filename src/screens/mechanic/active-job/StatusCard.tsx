@@ -2,12 +2,14 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useJobLocation } from "../../../api/job-location";
+import { useChangeArrival } from "../../../api/jobs";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { JobTimeline } from "../../../components/job/JobTimeline";
 import { Button, FieldMessage, HighlightedCard } from "../../../components/ui";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { ArrivalRow } from "../common/ArrivalRow";
 import { describeStatus } from "./describe-status";
 import { InsetNote } from "./InsetNote";
 import { UnsentStatusNote } from "./UnsentStatusNote";
@@ -44,6 +46,7 @@ export function StatusCard({
   isStatusUnsent: boolean;
 }): ReactElement | null {
   const location = useJobLocation(job);
+  const changeArrival = useChangeArrival(job.id);
   const heading = describeStatus({ ...job, location }, useCurrentTime());
 
   if (!heading) {
@@ -65,7 +68,14 @@ export function StatusCard({
       />
       <JobTimeline status={job.status} />
       {(job.status === "matched" || job.status === "en_route") && (
-        <DirectionsButton job={job} />
+        <>
+          <ArrivalRow
+            job={job}
+            etaAt={job.etaAt}
+            onChange={changeArrival.mutateAsync}
+          />
+          <DirectionsButton job={job} />
+        </>
       )}
       {isStatusUnsent && <UnsentStatusNote jobId={job.id} />}
       {job.status === "done" && !isStatusUnsent && (

@@ -43,7 +43,7 @@ export function describeStatus(
     case "matched":
       return {
         title: `Head to ${displayCode}`,
-        subtitle: describeTime("Arrive by", job.etaAt),
+        subtitle: describeRemainingTravel(job, nowMs),
       };
     case "en_route":
       return {

@@ -46,7 +46,7 @@ it("says that a mechanic past their arrival time was due", async () => {
 
   renderHome({ active: [job], past: [] });
 
-  expect(await screen.findByText(/was due Jan 9/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Was due Jan 9/)).toBeOnTheScreen();
 });
 
 it("offers to resume a saved draft", async () => {

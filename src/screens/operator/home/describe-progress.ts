@@ -1,9 +1,9 @@
 import type { Job } from "../../../api/generated";
-import { hasArrivalPassed } from "../../../components/job/arrival-time";
-import { formatEta } from "../../../location/location-age";
+import { formatArrivalHeadline } from "../../../components/job/arrival-time";
+import { isLocationStale } from "../../../location/location-age";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
-import { formatAirportDateTime, formatTimeAgo } from "../../../utils/time";
+import { formatTimeAgo } from "../../../utils/time";
 
 interface ProgressText {
   /** What is happening. */
@@ -17,6 +17,10 @@ function describePostedJob(job: Job, nowMs: number): ProgressText {
     ? "Alerting mechanics"
     : `${formatCount(job.alertedMechanicCount, "mechanic")} alerted`;
   const detail = joinDetails(alerts, formatTimeAgo(job.createdAt, nowMs));
+
+  if (job.previousJobId && !job.quoteCount) {
+    return { detail, headline: "Finding another mechanic" };
+  }
 
   if (job.budgetCents !== null) {
     return {
@@ -33,22 +37,19 @@ function describePostedJob(job: Job, nowMs: number): ProgressText {
   };
 }
 
-/** Completes a sentence that starts with the mechanic's name. */
-function describeMatch({ etaAt, airport }: Job, nowMs: number): string {
-  if (etaAt === null) {
-    return "took the job";
-  }
-
-  const verb = hasArrivalPassed(etaAt, nowMs) ? "was" : "is";
-  return `${verb} due ${formatAirportDateTime(etaAt, airport.timeZone)}`;
-}
-
 export function describeProgress(job: Job, nowMs: number): ProgressText {
   if (!job.mechanic || !job.price) {
     return describePostedJob(job, nowMs);
   }
 
   const name = job.mechanic.displayName;
+
+  if (job.isMechanicUnavailable && job.doneAt === null) {
+    return {
+      detail: `${name} cannot continue`,
+      headline: "Mechanic unavailable",
+    };
+  }
 
   if (job.pendingChangeRequestId !== null) {
     return {
@@ -60,15 +61,18 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
   switch (job.status) {
     case "matched":
       return {
-        detail: `${name} ${describeMatch(job, nowMs)}`,
-        headline: "Getting ready",
+        detail: `${name} took the job`,
+        headline: formatArrivalHeadline(job, nowMs),
       };
     case "en_route":
       return {
-        detail: `${name} is on the way`,
-        headline: job.location
-          ? formatEta(job.location, nowMs)
-          : `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
+        detail: joinDetails(
+          `${name} is on the way`,
+          job.location &&
+            isLocationStale(job.location, nowMs) &&
+            "location paused",
+        ),
+        headline: formatArrivalHeadline(job, nowMs),
       };
     case "working":
       return { detail: `${name} is at the aircraft`, headline: "Work started" };

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import type { Job } from "../../../api/generated";
@@ -7,6 +7,7 @@ import { LIMITS } from "../../../api/generated/limits";
 import { useCancelJob } from "../../../api/jobs";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { RepostToggle } from "../../../components/job/RepostToggle";
 import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
 import { RequestErrorBanner } from "../../../components/screen";
 import { ConfirmSheet } from "../../../components/ui";
@@ -35,6 +36,7 @@ export function CancelJobSheet({
     sheetProps.isOpen,
     "The job was not cancelled",
   );
+  const [repost, setRepost] = useState(false);
   const form = useForm({
     resolver: zodResolver(cancelFormSchema),
     defaultValues: { reason: "" },
@@ -45,7 +47,7 @@ export function CancelJobSheet({
       form,
       async (values) => {
         await confirmCommand((expectedVersion) =>
-          cancelJob.mutateAsync({ ...values, expectedVersion }),
+          cancelJob.mutateAsync({ ...values, repost, expectedVersion }),
         );
         sheetProps.onClose();
       },
@@ -67,13 +69,14 @@ export function CancelJobSheet({
       onClose={dismissSheet}
       refusal={refusal}
       title="Cancel this job?"
-      message={`${consequence} You pay nothing, and you can repost it later.`}
-      confirmLabel="Cancel job"
+      message={`${consequence} You pay nothing${repost ? "" : ", and you can repost it later"}.`}
+      confirmLabel={repost ? "Cancel and find another" : "Cancel job"}
       dismissLabel="Keep job"
       isDestructive
       isBusy={isSubmitting}
       onConfirm={submitForm}
     >
+      {job.mechanic && <RepostToggle isOn={repost} onChange={setRepost} />}
       {job.mechanic && (
         <FormTextField
           control={form.control}

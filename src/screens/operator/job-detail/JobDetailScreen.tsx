@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useJob } from "../../../api/jobs";
 import {
   formatJobTitle,
@@ -17,11 +17,24 @@ import { JobOverview } from "./JobOverview";
 import { findMainAction, MainActionButton } from "./MainActionButton";
 import { QuoteList } from "./quotes/QuoteList";
 
-export function JobDetailScreen({ route }: ScreenProps<"Job">): ReactElement {
+export function JobDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<"Job">): ReactElement {
   const jobQuery = useJob(route.params.jobId);
   const job = jobQuery.data;
 
-  if (!job) {
+  const replacementId =
+    job?.isSuperseded && !route.params.showsSupersededJob
+      ? job.nextJobId
+      : null;
+  useEffect(() => {
+    if (replacementId) {
+      navigation.setParams({ jobId: replacementId });
+    }
+  }, [navigation, replacementId]);
+
+  if (!job || replacementId) {
     return (
       <QueryFallbackScreen
         header={<ScreenHeader title="Job" />}

@@ -1,8 +1,13 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { IncidentReportList } from "../../../components/incident/IncidentReportList";
+import { ActivityList } from "../../../components/job/ActivityList";
 import { ContactButtons } from "../../../components/job/ContactButtons";
 import { ProblemCard } from "../../../components/job/ProblemCard";
+import {
+  NextJobLink,
+  PreviousJobLink,
+} from "../../../components/job/ReplacementLinks";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { ScrollContent } from "../../../components/screen";
 import { Card } from "../../../components/ui";
@@ -24,6 +29,7 @@ export function JobOverview({
   return (
     <ScrollContent onRefresh={onRefresh}>
       <StatusCard job={job} />
+      <NextJobLink job={job} />
       <WorkSummaryCard job={job}>
         {job.allowedActions.includes("post_follow_up") && (
           <FollowUpOffer job={job} />
@@ -41,6 +47,8 @@ export function JobOverview({
       )}
       <ProblemCard job={job} />
       <AirportAccessCard job={job} />
+      <ActivityList job={job} />
+      <PreviousJobLink job={job} />
     </ScrollContent>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { Button } from "../../../components/ui";
 import { RaiseBudgetButton } from "./RaiseBudgetButton";
+import { ReplaceMechanicButton } from "./ReplaceMechanicButton";
 
 const MAIN_ACTIONS = [
+  "replace_mechanic",
   "raise_budget",
   "decide_change",
   "charge_card",
@@ -30,6 +32,8 @@ export function MainActionButton({
   const params = { jobId: job.id };
 
   switch (action) {
+    case "replace_mechanic":
+      return <ReplaceMechanicButton job={job} />;
     case "raise_budget":
       return <RaiseBudgetButton job={job} />;
     case "decide_change":

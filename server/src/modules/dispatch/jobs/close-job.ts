@@ -4,7 +4,7 @@ import { runInTransaction } from "../../../db/transaction.ts";
 import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
 import { assertJobUnchanged } from "../../../domain/jobs/expected-version.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
-import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
+import { markJobClosed } from "../../../services/replacements/mark-job-closed.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 import { assertNoOtherDecision } from "./assert-no-other-decision.ts";
@@ -14,7 +14,7 @@ export async function closeJob(
   context: ServerContext,
   dispatcher: Actor,
   jobId: string,
-  { reason, expectedVersion }: CloseJobInput,
+  { reason, repost, expectedVersion }: CloseJobInput,
 ): Promise<DispatchJob> {
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
@@ -31,7 +31,7 @@ export async function closeJob(
     // A job that is already cancelled needs no closing.
     if (job.status !== "cancelled") {
       assertActionAllowed("close", job, dispatcher, now);
-      await markJobClosed(transaction, job, dispatcher, reason);
+      await markJobClosed(transaction, job, dispatcher, reason, { repost });
     }
   });
 

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { expectedVersionSchema } from "../../../domain/jobs/expected-version.ts";
 import {
   repairOutcomeSchema,
+  repostSchema,
   workSummarySchema,
 } from "../../../domain/jobs/schemas.ts";
 import { reasonSchema } from "../../../http/field-schemas.ts";
@@ -20,7 +21,11 @@ export const completeJobSchema = z
   .meta({ id: "CompleteJobRequest" });
 
 export const closeJobSchema = z
-  .object({ reason: reasonSchema, expectedVersion: expectedVersionSchema })
+  .object({
+    reason: reasonSchema,
+    repost: repostSchema,
+    expectedVersion: expectedVersionSchema,
+  })
   .meta({ id: "CloseJobRequest" });
 
 export type RepeatJobAlertInput = z.output<typeof repeatJobAlertSchema>;

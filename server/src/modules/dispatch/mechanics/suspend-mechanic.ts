@@ -6,13 +6,13 @@ import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { assertDecisionAllowed } from "../../../domain/mechanics/decision-rules.ts";
 import { SUSPENSION_EFFECTS } from "../../../domain/mechanics/suspension-effect.ts";
 import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
-import { deleteJobLocation } from "../../../services/jobs/job-location.ts";
+import { recordJobEvent } from "../../../services/job-events/record-job-event.ts";
 import { lockJobsInProgress } from "../../../services/jobs/jobs-in-progress.ts";
-import { markJobClosed } from "../../../services/jobs/mark-job-closed.ts";
 import { notifyOperator } from "../../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
 import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
+import { markJobClosed } from "../../../services/replacements/mark-job-closed.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
 import type { DispatchMechanic } from "../../../views/dispatch/mechanics/schemas.ts";
 import { recordDecision } from "./record-decision.ts";
@@ -30,17 +30,21 @@ async function applySuspensionToJob(
       job,
       dispatcher,
       "The mechanic is no longer available.",
+      { repost: true },
     );
   }
 
   await updateJob(transaction, job);
   if (effect === "sent_to_board") {
-    await deleteJobLocation(transaction.db, job.id);
+    await recordJobEvent(transaction, job.id, {
+      type: "mechanic_unavailable",
+      actorId: dispatcher.id,
+    });
     await notifyOperator(transaction, {
       type: "mechanic_unavailable",
       jobId: job.id,
       title: `Mechanic unavailable: ${formatJobLabel(job)}`,
-      body: "Your mechanic cannot continue on Rampside. Dispatch is looking into this job.",
+      body: "Your mechanic cannot continue on Rampside. You can look for another now, and dispatch will settle the work done.",
     });
   }
 }

@@ -16,11 +16,11 @@ import { incidentReports } from "../../../db/schema/incident-reports.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
 import { payments } from "../../../db/schema/payments.ts";
+import { UNDER_WAY_STATUSES } from "../../../domain/jobs/lifecycle.ts";
 import {
-  BEFORE_ARRIVAL_STATUSES,
-  UNDER_WAY_STATUSES,
-} from "../../../domain/jobs/lifecycle.ts";
-import { isJobPosted } from "../../../services/jobs/job-conditions.ts";
+  isArrivalOverdue,
+  isJobPosted,
+} from "../../../services/jobs/job-conditions.ts";
 import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import type { Job } from "../../jobs/job-schema.ts";
@@ -98,12 +98,7 @@ function selectAttentionItems(db: Database, now: Date) {
     db
       .select(createSelection("mechanic_late", jobs.id, jobs.etaAt))
       .from(jobs)
-      .where(
-        and(
-          inArray(jobs.status, BEFORE_ARRIVAL_STATUSES),
-          lte(jobs.etaAt, now),
-        ),
-      ),
+      .where(isArrivalOverdue(now)),
     db
       .select(
         createSelection(

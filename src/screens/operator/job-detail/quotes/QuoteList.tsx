@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from "react";
 import type { Job, JobQuote } from "../../../../api/generated";
 import { useJobQuotes } from "../../../../api/job-quotes";
+import { ActivityList } from "../../../../components/job/ActivityList";
 import { hasArrivalPassed } from "../../../../components/job/arrival-time";
 import { ProblemCard } from "../../../../components/job/ProblemCard";
+import { PreviousJobLink } from "../../../../components/job/ReplacementLinks";
 import { PagedList } from "../../../../components/screen";
 import {
   Card,
@@ -70,6 +72,8 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
           <>
             <ProblemCard job={job} />
             <AirportAccessCard job={job} />
+            <ActivityList job={job} />
+            <PreviousJobLink job={job} />
           </>
         }
         skeleton={<SkeletonCard lineCount={4} />}

@@ -6,14 +6,18 @@ import {
   Banner,
   Column,
   HighlightedCard,
-  Row,
   Text,
 } from "../../../../components/ui";
 import { formatCentsCompact } from "../../../../utils/money";
 import { formatCount } from "../../../../utils/text";
 import { formatAirportDateTime } from "../../../../utils/time";
+import { FormerMechanicNote } from "./FormerMechanicNote";
 
 function formatTitle(job: Job): string {
+  if (job.previousJobId) {
+    return "Finding another mechanic";
+  }
+
   if (job.mode === "budget") {
     return "Finding a mechanic";
   }
@@ -58,16 +62,19 @@ export function PostedCard({ job }: { job: Job }): ReactElement {
   return (
     <>
       <HighlightedCard>
-        <Row gap="xs" justify="space-between" wrap>
-          <Text variant="subheading">{formatTitle(job)}</Text>
+        <Column gap="xxs">
+          <Text role="heading" variant="title">
+            {formatTitle(job)}
+          </Text>
           <Text variant="small" color="secondary">
             {job.isAlertPending
               ? "Alerting mechanics"
               : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`}
           </Text>
-        </Row>
+        </Column>
         {job.price && <BudgetSummary price={job.price} />}
         <JobTimeline status={job.status} />
+        <FormerMechanicNote job={job} />
       </HighlightedCard>
       {!hasQuotes && isNobodyAlerted && <NoAlertsBanner job={job} />}
       {!hasQuotes && (

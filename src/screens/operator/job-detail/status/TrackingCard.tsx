@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { Job, JobLocation } from "../../../../api/generated";
+import { formatArrivalHeadline } from "../../../../components/job/arrival-time";
 import { JobTimeline } from "../../../../components/job/JobTimeline";
 import { ChartFrame } from "../../../../components/range-chart/ChartFrame";
 import { RangeChart } from "../../../../components/range-chart/RangeChart";
@@ -13,7 +14,6 @@ import {
 import { useDeviceAdapters } from "../../../../device/device-adapters";
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import {
-  formatEta,
   formatMiles,
   isLocationStale,
 } from "../../../../location/location-age";
@@ -33,28 +33,31 @@ function formatPositionAge({ recordedAt }: JobLocation, nowMs: number): string {
 
 /** Owns the one-second timer, so that neither the map nor the screen re-renders with it. */
 function ArrivalEstimate({
+  job,
   location,
 }: {
+  job: Job;
   location: JobLocation;
 }): ReactElement {
   const nowMs = useCurrentTime(SECOND_MS);
-  const isLive = !isLocationStale(location, nowMs);
 
   return (
-    <Row gap="sm">
-      <Column gap="xxs" fill>
-        <StatusHeadline color={isLive ? "accent" : "emphasis"}>
-          {formatEta(location, nowMs)}
-        </StatusHeadline>
+    <Column gap="xxs">
+      <StatusHeadline>
+        {formatArrivalHeadline({ ...job, location }, nowMs)}
+      </StatusHeadline>
+      <Row gap="sm" justify="space-between" wrap>
         <Text variant="small" color="secondary">
           {formatMiles(location.distanceMiles)} out · updated{" "}
           {formatPositionAge(location, nowMs)}
         </Text>
-      </Column>
-      {isLive && (
-        <StatusBadge label="Live" tone="success" icon="radio-outline" />
-      )}
-    </Row>
+        {isLocationStale(location, nowMs) ? (
+          <StatusBadge label="location paused" tone="emphasis" icon="pause" />
+        ) : (
+          <StatusBadge label="Live" tone="success" icon="radio-outline" />
+        )}
+      </Row>
+    </Column>
   );
 }
 
@@ -94,7 +97,7 @@ export function TrackingCard({
           accessibilityLabel={MECHANIC_PIN_LABEL}
         />
       )}
-      <ArrivalEstimate location={location} />
+      <ArrivalEstimate job={job} location={location} />
       <JobTimeline status={job.status} />
     </HighlightedCard>
   );

@@ -1,26 +1,28 @@
 import type { Job } from "../../../../api/generated";
-import { hasArrivalPassed } from "../../../../components/job/arrival-time";
+import {
+  describeDeparture,
+  formatArrivalHeadline,
+} from "../../../../components/job/arrival-time";
 import { formatJobEventTime } from "../../../../components/job/job-labels";
 import { formatDriveTime } from "../../../../location/location-age";
 import { formatCents } from "../../../../utils/money";
 import { joinDetails } from "../../../../utils/text";
-import { formatTimeAgo } from "../../../../utils/time";
 
 interface StatusText {
   headline: string;
   detail: string | null;
 }
 
-/** A budget job has no quoted arrival time, so the drive from the mechanic's base is shown. */
-function describeArrival(job: Job, nowMs: number): string | null {
+/** A job with no promised arrival shows the drive from the mechanic's base. */
+function describeTravel(job: Job, nowMs: number): string | null {
   if (job.etaAt !== null) {
-    const label = hasArrivalPassed(job.etaAt, nowMs) ? "Was due" : "Due";
-    return formatJobEventTime(label, job.etaAt, job);
+    return describeDeparture(job, nowMs);
   }
 
-  return job.travelFromBase
-    ? `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`
-    : null;
+  return (
+    job.travelFromBase &&
+    `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`
+  );
 }
 
 /** For a job from matched to paid that has no position to show. */
@@ -46,14 +48,25 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     };
   }
 
+  if (job.isMechanicUnavailable && job.doneAt === null) {
+    return {
+      headline: "Mechanic unavailable",
+      detail:
+        "They cannot continue on Rampside. Dispatch settles the work done so far.",
+    };
+  }
+
   switch (job.status) {
     case "matched":
-      return { headline: "Getting ready", detail: describeArrival(job, nowMs) };
+      return {
+        headline: formatArrivalHeadline(job, nowMs),
+        detail: describeTravel(job, nowMs),
+      };
     case "en_route":
       return {
-        headline: `Left ${formatTimeAgo(job.enRouteAt ?? job.createdAt, nowMs)}`,
+        headline: formatArrivalHeadline(job, nowMs),
         detail: joinDetails(
-          describeArrival(job, nowMs),
+          describeTravel(job, nowMs),
           job.isLocationShared ? "Waiting for GPS" : "Location not shared",
         ),
       };
