@@ -104,17 +104,23 @@ export function createPrefixPattern(prefix: string): string {
   return ` ${[...prefix].join(" ?")}`;
 }
 
-/** The shortest list that holds every entry that can match `prefixes`. */
-function selectCandidates(
-  { entries, entriesByKey }: SearchIndex,
-  prefixes: string[],
-): IndexEntry[] {
-  const [candidates] = prefixes
-    .filter((prefix) => prefix.length >= KEY_LENGTH)
-    .map((prefix) => entriesByKey.get(getKey(prefix)) ?? [])
-    .sort((left, right) => left.length - right.length);
+/** The entries that can match `prefix`, or undefined if it is too short to have a key. */
+function getCandidates(
+  index: SearchIndex,
+  prefix: string,
+): IndexEntry[] | undefined {
+  return prefix.length < KEY_LENGTH
+    ? undefined
+    : (index.entriesByKey.get(getKey(prefix)) ?? []);
+}
 
-  return candidates ?? entries.slice(0, SHORT_QUERY_ENTRY_COUNT);
+function sortByRarity(index: SearchIndex, prefixes: string[]): string[] {
+  const countCandidates = (prefix: string): number =>
+    (getCandidates(index, prefix) ?? index.entries).length;
+
+  return [...prefixes].sort(
+    (left, right) => countCandidates(left) - countCandidates(right),
+  );
 }
 
 /** The first `maxCount` entries in which each of `prefixes` starts a word, in `region` if one is given. */
@@ -124,12 +130,18 @@ export function findEntries(
   maxCount: number,
 ): IndexEntry[] {
   const regionText = region === undefined ? "" : `# ${region} #`;
-  const patterns = prefixes.map(
+  const [rarestPrefix = "", ...otherPrefixes] = sortByRarity(index, prefixes);
+  const candidates =
+    getCandidates(index, rarestPrefix) ??
+    index.entries.slice(0, SHORT_QUERY_ENTRY_COUNT);
+
+  // Most candidates match `rarestPrefix`, so the other patterns reject them sooner.
+  const patterns = [...otherPrefixes, rarestPrefix].map(
     (prefix) => new RegExp(createPrefixPattern(prefix)),
   );
 
   const matches: IndexEntry[] = [];
-  for (const entry of selectCandidates(index, prefixes)) {
+  for (const entry of candidates) {
     const { text } = entry;
     if (
       text.includes(regionText) &&

@@ -1,7 +1,5 @@
-import { count, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { getFirstRow } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
 import {
   mechanicProfiles,
@@ -10,32 +8,17 @@ import {
 import { getAirport } from "../../services/airports/find-airport.ts";
 import type { Coverage } from "./schemas.ts";
 
-const airportPosition = {
-  lat: sql`${sql.placeholder("lat")}::float`,
-  lng: sql`${sql.placeholder("lng")}::float`,
-};
-
-const coverageQuery = definePreparedQuery((db) =>
-  db
-    .select({ mechanicCount: count() })
-    .from(mechanicProfiles)
-    .where(
-      isMechanicAlertable(
-        airportPosition,
-        sql.placeholder("requiredQualifications"),
-      ),
-    )
-    .prepare("get_coverage"),
-);
-
 export async function getCoverage(
   { db }: ServerContext,
   icao: string,
   requiredQualifications: Qualification[],
 ): Promise<Coverage> {
   const { lat, lng } = await getAirport(db, icao);
+  const position = { lat: sql`${lat}::float`, lng: sql`${lng}::float` };
 
-  return getFirstRow(
-    await coverageQuery(db).execute({ lat, lng, requiredQualifications }),
+  const mechanicCount = await db.$count(
+    mechanicProfiles,
+    isMechanicAlertable(position, sql.param(requiredQualifications)),
   );
+  return { mechanicCount };
 }

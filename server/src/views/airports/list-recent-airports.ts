@@ -1,7 +1,6 @@
-import { desc, eq, max, sql } from "drizzle-orm";
+import { desc, eq, max } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import { definePreparedQuery } from "../../db/prepared-query.ts";
-import type { Actor } from "../../actor.ts";
+import { getAccountId, type Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { airportSelection } from "./airport-view.ts";
 import type { RecentAirports } from "./schemas.ts";
@@ -12,30 +11,24 @@ const MAX_AIRPORT_COUNT = 5;
 // Keeps the query's cost independent of the operator's total job count.
 const SCANNED_JOB_COUNT = 50;
 
-const recentAirportsQuery = definePreparedQuery((db) => {
+export async function listRecentAirports(
+  { db }: ServerContext,
+  operator: Actor,
+): Promise<RecentAirports> {
   const recentJobs = db
     .select({ airportIcao: jobs.airportIcao, createdAt: jobs.createdAt })
     .from(jobs)
-    .where(eq(jobs.operatorId, sql.placeholder("operatorId")))
+    .where(eq(jobs.operatorId, getAccountId(operator)))
     .orderBy(desc(jobs.createdAt))
     .limit(SCANNED_JOB_COUNT)
     .as("recent_jobs");
 
-  return db
+  const items = await db
     .select(airportSelection)
     .from(recentJobs)
     .innerJoin(airports, eq(airports.icao, recentJobs.airportIcao))
     .groupBy(airports.icao)
     .orderBy(desc(max(recentJobs.createdAt)))
-    .limit(MAX_AIRPORT_COUNT)
-    .prepare("list_recent_airports");
-});
-
-export async function listRecentAirports(
-  { db }: ServerContext,
-  operator: Actor,
-): Promise<RecentAirports> {
-  return {
-    items: await recentAirportsQuery(db).execute({ operatorId: operator.id }),
-  };
+    .limit(MAX_AIRPORT_COUNT);
+  return { items };
 }
