@@ -19,7 +19,10 @@ export interface PreparedQuery<Parameters, Result> {
  * The query is built once per `Database`: Drizzle binds a prepared query to the instance that built it,
  * and each pooled connection has its own instance for transactions.
  */
-export function definePreparedQuery<Parameters extends AnyParameters, Result>(
+export function definePreparedQuery<
+  Result,
+  Parameters extends AnyParameters = never,
+>(
   prepareQuery: (
     db: Database,
     placeholder: PlaceholderFactory<Parameters>,

@@ -17,6 +17,15 @@ const MAX_CONCURRENT_PACKETS = 2;
 
 type Connection = IoSocket["conn"];
 
+function abortConnection(connection: Connection): void {
+  connection.close(true);
+
+  // During its closing handshake, a WebSocket would parse the rest of the flood.
+  if (connection.request.headers.upgrade) {
+    connection.request.socket.destroy();
+  }
+}
+
 /**
  * Closes a connection that exceeds `packetsPerSocket`. It counts below Socket.IO, to include unknown
  * events and repeated handshakes, and synchronously, because one read can hold thousands of packets.
@@ -41,7 +50,7 @@ export function limitPacketRate(
         { maxCount, windowSeconds },
         "socket exceeded its packet rate",
       );
-      connection.close(true);
+      abortConnection(connection);
     }
   });
 }
@@ -66,7 +75,7 @@ export function createPacketQueue(
       "socket exceeded its pending packet limit",
     );
     limit.clearQueue();
-    socket.conn.close(true);
+    abortConnection(socket.conn);
   };
 }
 
