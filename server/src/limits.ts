@@ -23,6 +23,7 @@ export const LIMITS = {
   /** AOG jobs that one mechanic holds and has not started working on. */
   maxWaitingAogJobs: 3,
   maxChangeRequestsPerJob: 20,
+  maxRepliesPerReport: 100,
   maxPhotosPerJob: 6,
   maxPhotoBytes: 10 * 1024 * 1024,
   maxPhotoPixels: 51_000_000,

@@ -34,5 +34,6 @@ export const NOTIFICATION_ICONS: Record<
   verification_result: { icon: "shield-outline", tone: "info" },
   new_application: { icon: "id-card-outline", tone: "info" },
   incident_report: { icon: "flag-outline", tone: "danger" },
+  incident_reply: { icon: "headset-outline", tone: "info" },
   incident_resolved: { icon: "flag-outline", tone: "success" },
 };

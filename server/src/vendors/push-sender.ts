@@ -3,6 +3,8 @@ export interface PushData {
   /** A `NotificationType` of the OpenAPI document. */
   type: string;
   jobId: string | null;
+  /** Set on a message. With `jobId`, it identifies the conversation. */
+  mechanicId?: string;
 }
 
 export interface PushSender {

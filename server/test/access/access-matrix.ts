@@ -111,6 +111,7 @@ reviewJob                ok       403      403        404           403     403 
 getJobSummary            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 downloadJobSummary       ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 reportIncident           ok       ok       403        404           404     404        404     404      404       403    401     401       401
+replyToIncidentReport    ok       404      ok         404           404     404        404     404      404       403    401     401       401
 listIncidentReports      ok       empty    403        empty         empty   empty      empty   empty    empty     403    401     401       401
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted

@@ -29,3 +29,11 @@ export async function createReportedJob(values) {
 
   return { ...enRouteJob, report };
 }
+
+export function postReply(author, report, values = {}) {
+  return author.client.post(`/incident-reports/${report.id}/replies`).send({
+    clientId: randomUUID(),
+    text: "Which FBO are you at?",
+    ...values,
+  });
+}

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
+import { createPostedBudgetJob } from "./jobs.ts";
+import { createApprovedMechanic } from "./users.ts";
 
 export const MESSAGE_TEXT = "At the FBO desk now. Which hangar?";
 
@@ -52,4 +54,19 @@ export function markChatRead(user, job, sequence) {
   return getSuccessBody(
     user.client.post(`/jobs/${job.id}/messages/read`).send({ sequence }),
   );
+}
+
+export function fetchConversationPage(user, query = {}) {
+  return getSuccessBody(user.client.get("/conversations").query(query));
+}
+
+/** A posted budget job on which `mechanic` has asked `question`. */
+export async function createJobWithQuestion(values = {}) {
+  const { job, operator } = await createPostedBudgetJob(values);
+  const mechanic = await createApprovedMechanic();
+  const question = await sendMessage(mechanic, job, {
+    text: "Is it a 6.00-6? I carry those.",
+  });
+
+  return { job, operator, mechanic, question };
 }

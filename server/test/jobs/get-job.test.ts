@@ -148,7 +148,7 @@ describe("allowedActions", () => {
   }
 
   it.each([
-    ["posted", ["raise_budget", "cancel"]],
+    ["posted", ["raise_budget", "cancel", "send_question", "report_incident"]],
     ["matched", [...PARTY_ACTIONS, "pay", "cancel"]],
     ["en_route", [...PARTY_ACTIONS, "pay"]],
     ["working", [...PARTY_ACTIONS, "pay"]],
@@ -219,12 +219,12 @@ describe("allowedActions", () => {
     ["accept", "budget", createPostedBudgetJob],
     ["quote", "open", createPostedOpenJob],
   ])(
-    "lets a candidate only %s in %s mode",
+    "lets a candidate %s or ask in %s mode",
     async (expectedAction, _mode, createJob) => {
       const { job } = await createJob();
 
       expect(await fetchActions(await createApprovedMechanic(), job)).toEqual(
-        new Set([expectedAction]),
+        new Set([expectedAction, "send_question"]),
       );
     },
   );
@@ -233,7 +233,7 @@ describe("allowedActions", () => {
     const { job, operator } = await createPostedOpenJob();
 
     expect(await fetchActions(operator, job)).toEqual(
-      new Set(["hire", "cancel"]),
+      new Set(["hire", "cancel", "send_question", "report_incident"]),
     );
   });
 });

@@ -3,18 +3,14 @@ import { describe, expect, it } from "vitest";
 import { messages } from "../../src/db/schema/messages.ts";
 import { createMatchedBudgetJob } from "../factories/jobs.ts";
 import {
+  fetchConversationPage,
   markChatRead,
   sendMessage,
   sendMessages,
 } from "../factories/messages.ts";
 import { fetchUnreadCounts } from "../factories/notifications.ts";
 import { listNotifications } from "../factories/users.ts";
-import { getSuccessBody } from "../support/clients.ts";
 import { context } from "../support/test-server.ts";
-
-function fetchConversationPage(user, query = {}) {
-  return getSuccessBody(user.client.get("/conversations").query(query));
-}
 
 describe("GET /conversations", () => {
   it("describes the job, the other party and the last message", async () => {
@@ -27,9 +23,13 @@ describe("GET /conversations", () => {
     expect(items).toEqual([
       {
         jobId: job.id,
+        mechanicId: mechanic.id,
         tailNumber: "N123AB",
         airportCode: "KDEN",
+        timeZone: "America/Denver",
         jobStatus: "matched",
+        isAssigned: true,
+        isJobTaken: false,
         otherParty: {
           id: mechanic.id,
           displayName: "Dana Ortiz",
@@ -110,7 +110,7 @@ describe("the unread message count", () => {
 
     const { unreadChats } = await fetchUnreadCounts(operator);
 
-    expect(unreadChats).toEqual([{ jobId: job.id, unreadCount: 2 }]);
+    expect(unreadChats).toEqual([{ jobId: job.id, mechanicId: mechanic.id, unreadCount: 2 }]);
   });
 
   it("is unchanged by the user's own message", async () => {

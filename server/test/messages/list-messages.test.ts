@@ -55,6 +55,7 @@ describe("GET /jobs/{id}/messages", () => {
       nextCursor: null,
       readSequence: 0,
       otherPartyReadSequence: 0,
+      isTeamChat: false,
     });
   });
 

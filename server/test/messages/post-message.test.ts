@@ -60,15 +60,15 @@ describe("writtenAt", () => {
     expect(message.writtenAt).toBe(message.sentAt);
   });
 
-  it("is never before the match", async () => {
+  it("is never before the job was posted", async () => {
     const { job, mechanic } = await createMatchedBudgetJob();
-    const { matchedAt } = await fetchJob(mechanic, job);
+    const { createdAt } = await fetchJob(mechanic, job);
 
     const message = await sendMessage(mechanic, job, {
       writtenAt: getTimeFromNow(-DAY_MS),
     });
 
-    expect(message.writtenAt).toBe(matchedAt);
+    expect(message.writtenAt).toBe(createdAt);
   });
 
   it("can differ in a repeat", async () => {

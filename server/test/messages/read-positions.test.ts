@@ -36,6 +36,7 @@ describe("a read position", () => {
 
       expect(await waitForEvent("message:read")).toEqual({
         jobId: parties.job.id,
+        mechanicId: parties.mechanic.id,
         readerId: parties.operator.id,
         sequence: 3,
       });

@@ -25,7 +25,9 @@ describe("message:send", () => {
     expect(acknowledgement.data).toEqual({
       id: expect.any(String),
       jobId: job.id,
+      mechanicId: mechanic.id,
       senderId: mechanic.id,
+      senderName: "Dana Ortiz",
       clientId: "outbox-1",
       sequence: 1,
       text: MESSAGE_TEXT,

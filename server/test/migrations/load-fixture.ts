@@ -71,9 +71,12 @@ export function loadFixture(
   });
 }
 
+/** Where the migrations put the rows of a fixture's table. */
+const MIGRATED_TABLE_NAMES = { conversations: "read_positions" };
+
 export async function countRows(databaseUrl, tableName) {
   const { rowCount } = await runWithDatabase(databaseUrl, (db) =>
-    db.execute(`select from ${tableName}`),
+    db.execute(`select from ${MIGRATED_TABLE_NAMES[tableName] ?? tableName}`),
   );
   return rowCount;
 }

@@ -81,17 +81,19 @@ export const BODY_FACTORIES = {
   setLocationSharing: () => ({ enabled: true }),
   updateLocation: createPosition,
   "location:update": ({ job }) => ({ jobId: job.id, ...createPosition() }),
-  "message:send": ({ job }) => createMessagePacket(job, { photoKey: null }),
-  sendMessage: () => ({
+  "message:send": ({ job }) => createMessagePacket(job, { photoKey: null, mechanicId: job.mechanicId }),
+  sendMessage: ({ job }) => ({
+    mechanicId: job.mechanicId,
     clientId: randomUUID(),
     text: reason,
     photoKey: null,
     writtenAt: new Date().toISOString(),
   }),
-  markChatRead: () => ({ sequence: 1 }),
+  markChatRead: ({ job }) => ({ mechanicId: job.mechanicId, sequence: 1 }),
 
   payJob: () => createPaymentRequest(),
   reviewJob: () => ({ stars: 5, text: "Quick and tidy." }),
+  replyToIncidentReport: () => ({ clientId: randomUUID(), text: reason }),
   reportIncident: () => ({ clientId: randomUUID(), description: reason }),
 
   approveMechanic: () => ({ applicationVersion: 1, qualifications }),

@@ -86,6 +86,7 @@ export const SCENARIO_FACTORIES = {
   getJobSummary: createDoneJob,
   downloadJobSummary: createDoneJob,
   reportIncident: createMatchedBudgetJob,
+  replyToIncidentReport: createReportedJob,
   listIncidentReports: createReportedJob,
 
   getBoard: createReportedJob,

@@ -37,6 +37,7 @@ export const notificationType = pgEnum("notification_type", [
   "verification_result",
   "new_application",
   "incident_report",
+  "incident_reply",
   "incident_resolved",
   "mechanic_unavailable",
   "mechanic_reinstated",
@@ -60,6 +61,8 @@ export const notifications = pgTable(
     sourceUserId: uuid().references(() => users.id),
     /** Set on job alerts only. */
     alertRound: integer(),
+    /** Set on messages only. With `jobId`, it identifies the conversation. */
+    mechanicId: uuid(),
     title: text().notNull(),
     body: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
@@ -77,7 +80,7 @@ export const notifications = pgTable(
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
     uniqueIndex("notifications_message_key")
-      .on(table.jobId, table.userId)
+      .on(table.jobId, table.mechanicId, table.userId)
       .where(sql`${table.type} = 'message'`),
     index("notifications_source_user_index")
       .on(table.sourceUserId)

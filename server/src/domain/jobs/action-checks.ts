@@ -31,7 +31,7 @@ const STATUS_CONFLICT_TITLES: Record<JobStatus, string> = {
   expired: "This job has expired",
 };
 
-function getStatusRefusal(status: JobStatus): Refusal {
+export function getStatusRefusal(status: JobStatus): Refusal {
   return { code: `job_${status}`, title: STATUS_CONFLICT_TITLES[status] };
 }
 

@@ -27,6 +27,11 @@ interface ActionRule {
 
 const PARTY_ROLES: UserRole[] = ["operator", "mechanic"];
 
+const CHAT_READ_ONLY = {
+  code: "chat_read_only",
+  title: "This chat is closed to new messages",
+};
+
 const requireChangeDecided = requireNoPendingChange(
   "Approve or decline the change request before you pay",
 );
@@ -102,12 +107,13 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       requireMechanic,
       requireCondition(
         ({ job, now }) => isChatWritable(job, job.hasDeletedParty, now),
-        {
-          code: "chat_read_only",
-          title: "This chat is closed to new messages",
-        },
+        CHAT_READ_ONLY,
       ),
     ],
+  },
+  send_question: {
+    roles: PARTY_ROLES,
+    checks: [requireStatus(["posted"], CHAT_READ_ONLY)],
   },
 
   request_change: {
@@ -178,7 +184,15 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       ),
     ],
   },
-  report_incident: { roles: PARTY_ROLES, checks: [requireMechanic] },
+  report_incident: {
+    roles: PARTY_ROLES,
+    checks: [
+      requireCondition(
+        ({ job, status, role }) =>
+          job.mechanicId !== null || (role === "operator" && status === "posted"),
+      ),
+    ],
+  },
 
   alert_again: { roles: ["dispatcher"], checks: [requirePosted] },
   complete: { roles: ["dispatcher"], checks: [requireTransition("done")] },

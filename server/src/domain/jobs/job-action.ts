@@ -16,6 +16,7 @@ export const jobActionSchema = z
     "share_location",
     "open_chat",
     "send_message",
+    "send_question",
     "request_change",
     "decide_change",
     "pay",
@@ -32,7 +33,7 @@ export const jobActionSchema = z
   .meta({
     id: "JobAction",
     description:
-      "pay opens the price breakdown; charge_card also requires a done job",
+      "pay opens the price breakdown; charge_card also requires a done job. send_question is a message between the operator and a mechanic before the match",
   });
 
 export type JobAction = z.output<typeof jobActionSchema>;

@@ -1,12 +1,12 @@
-/** A phone's clock can be wrong, so its time is limited to the period in which the chat was open. */
+/** A phone's clock can be wrong, so its time is limited to the period since the job was posted. */
 export function clampWrittenTime(
   reportedAt: Date | undefined,
-  chatOpenedAt: Date,
+  postedAt: Date,
   now: Date,
 ): Date {
   if (reportedAt === undefined || reportedAt > now) {
     return now;
   }
 
-  return reportedAt < chatOpenedAt ? chatOpenedAt : reportedAt;
+  return reportedAt < postedAt ? postedAt : reportedAt;
 }

@@ -12,4 +12,6 @@ export interface NotificationContent {
   sourceUserId?: string;
   /** Set on job alerts only. */
   alertRound?: number;
+  /** Set on messages only. With `jobId`, it identifies the conversation. */
+  mechanicId?: string;
 }

@@ -50,6 +50,7 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   verification_result: { setting: null, emailHeading: "Your Rampside account" },
   new_application: { setting: "notifyJobUpdates" },
   incident_report: { setting: "notifyJobUpdates" },
+  incident_reply: { setting: "notifyJobUpdates" },
   incident_resolved: { setting: "notifyJobUpdates" },
 };
 
@@ -59,6 +60,7 @@ export const TYPES_VISIBLE_WITHOUT_JOB_ACCESS: NotificationType[] = [
   "refund",
   "payout",
   "level_change",
+  "incident_reply",
   "incident_resolved",
 ];
 

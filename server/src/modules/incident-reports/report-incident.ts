@@ -33,7 +33,7 @@ async function assertNoUnresolvedReport(
   if (unresolvedCount > 0) {
     throw createConflictError(
       "incident_report_unresolved",
-      "Dispatch is still working on your last report for this job",
+      "Dispatch is still working on your last report. You can add to it on the job",
       `user ${reporterId} has an unresolved report on job ${jobId}`,
     );
   }

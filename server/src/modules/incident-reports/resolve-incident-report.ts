@@ -69,7 +69,7 @@ export async function resolveIncidentReport(
     await notifyUsers(transaction, [report.reporterId], {
       type: "incident_resolved",
       jobId,
-      title: `Dispatch replied: ${formatJobLabel(job)}`,
+      title: `Report resolved: ${formatJobLabel(job)}`,
       body: note,
     });
   });

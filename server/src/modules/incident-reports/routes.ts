@@ -2,6 +2,7 @@ import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
 import { listOwnIncidentReports } from "../../views/incident-reports/list-incident-reports.ts";
+import { replyToReport } from "./reply-to-report.ts";
 import { reportIncident } from "./report-incident.ts";
 import { resolveIncidentReport } from "./resolve-incident-report.ts";
 import {
@@ -9,6 +10,7 @@ import {
   incidentReportSchema,
 } from "../../views/incident-reports/schemas.ts";
 import {
+  incidentReplySchema,
   reportIncidentSchema,
   resolveIncidentReportSchema,
 } from "./schemas.ts";
@@ -38,6 +40,19 @@ export const incidentReportRoutes = [
     response: incidentReportPageSchema,
     handle: ({ context, user, params, query }) =>
       listOwnIncidentReports(context.db, user.id, params.id, query),
+  }),
+
+  defineRoute({
+    operationId: "replyToIncidentReport",
+    summary: "Add to an unresolved report, as its reporter or a dispatcher",
+    method: "post",
+    path: "/incident-reports/{id}/replies",
+    roles: ["operator", "mechanic", "dispatcher"],
+    request: { params: idParamsSchema, body: incidentReplySchema },
+    status: 201,
+    response: incidentReportSchema,
+    handle: ({ context, user, params, body }) =>
+      replyToReport(context, user, params.id, body),
   }),
 
   defineRoute({

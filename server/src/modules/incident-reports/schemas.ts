@@ -9,6 +9,13 @@ export const reportIncidentSchema = z
   })
   .meta({ id: "ReportIncidentRequest" });
 
+export const incidentReplySchema = z
+  .object({
+    clientId: clientIdSchema,
+    text: createTextSchema(LIMITS.noteLength, "Write a reply"),
+  })
+  .meta({ id: "IncidentReplyRequest" });
+
 export const resolveIncidentReportSchema = z
   .object({
     note: createTextSchema(
@@ -18,4 +25,5 @@ export const resolveIncidentReportSchema = z
   })
   .meta({ id: "ResolveIncidentReportRequest" });
 
+export type IncidentReplyInput = z.output<typeof incidentReplySchema>;
 export type ReportIncidentInput = z.output<typeof reportIncidentSchema>;

@@ -1,38 +1,69 @@
-import type { Actor } from "../../actor.ts";
+import { sql } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
 import type { RequestKey } from "../../db/idempotency.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
-import { messages, type MessageRow } from "../../db/schema/messages.ts";
+import {
+  conversations,
+  messages,
+  type ConversationKey,
+  type MessageRow,
+} from "../../db/schema/messages.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { clampWrittenTime } from "../../domain/messages/written-time.ts";
-import { getNextSequence } from "./conversations.ts";
 import type { SendMessageInput } from "./schemas.ts";
 
-/** Call it under the job's lock. */
-export async function insertMessage(
+interface NewMessage {
+  key: ConversationKey;
+  senderId: string;
+  input: SendMessageInput;
+  requestKey: RequestKey;
+}
+
+/** The first message creates the conversation. It keeps the counter, so a deleted message's sequence is not reused. */
+async function allocateSequence(
   { db, now }: Transaction,
   job: JobRow,
-  sender: Actor,
-  { text, photoKey, writtenAt }: SendMessageInput,
-  requestKey: RequestKey,
+  key: ConversationKey,
+): Promise<number> {
+  const rows = await db
+    .insert(conversations)
+    .values({
+      ...key,
+      operatorId: job.operatorId,
+      lastSequence: 1,
+      lastMessageAt: now,
+    })
+    .onConflictDoUpdate({
+      target: [conversations.jobId, conversations.mechanicId],
+      set: {
+        lastSequence: sql`${conversations.lastSequence} + 1`,
+        lastMessageAt: now,
+      },
+    })
+    .returning();
+
+  return getFirstRow(rows).lastSequence;
+}
+
+export async function insertMessage(
+  transaction: Transaction,
+  job: JobRow,
+  { key, senderId, input, requestKey }: NewMessage,
 ): Promise<MessageRow> {
-  const sequence = await getNextSequence(db, job.id);
+  const { db, now } = transaction;
+  const sequence = await allocateSequence(transaction, job, key);
 
   return getFirstRow(
     await db
       .insert(messages)
       .values({
+        ...key,
         ...requestKey,
-        jobId: job.id,
-        senderId: sender.id,
+        senderId,
         sequence,
-        text,
-        photoKey,
-        writtenAt: clampWrittenTime(
-          writtenAt,
-          job.matchedAt ?? job.createdAt,
-          now,
-        ),
+        text: input.text,
+        photoKey: input.photoKey,
+        writtenAt: clampWrittenTime(input.writtenAt, job.createdAt, now),
         sentAt: now,
       })
       .returning(),

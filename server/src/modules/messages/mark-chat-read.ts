@@ -1,21 +1,34 @@
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
 import {
   MAX_SEQUENCE,
-  type ConversationRow,
+  type ReadPositionRow,
 } from "../../db/schema/messages.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
-import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
-import { advanceReadPosition } from "./conversations.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
+import { findConversationKey } from "../../services/messages/find-conversation-key.ts";
+import { getConversationMembers } from "../../services/messages/get-conversation-members.ts";
 import { markMessageNotificationRead } from "./message-notification.ts";
+import { advanceReadPosition } from "./read-positions.ts";
+import type { MarkChatReadInput } from "./schemas.ts";
 
+/** To the reader's own devices and to the other party. A teammate's read changes nothing for an operator. */
 async function emitReadPosition(
   { db, emitAfterCommit }: Transaction,
-  { jobId, userId, lastReadSequence }: ConversationRow,
+  job: JobRow,
+  { mechanicId, userId, lastReadSequence }: ReadPositionRow,
 ): Promise<void> {
-  emitAfterCommit(await listParticipantIds(db, jobId), "message:read", {
-    jobId,
+  const { operatorIds, mechanicIds } = await getConversationMembers(
+    db,
+    job.operatorId,
+    mechanicId,
+  );
+  const otherPartyIds = userId === mechanicId ? operatorIds : mechanicIds;
+
+  emitAfterCommit([userId, ...otherPartyIds], "message:read", {
+    jobId: job.id,
+    mechanicId,
     readerId: userId,
     sequence: lastReadSequence,
   });
@@ -23,27 +36,24 @@ async function emitReadPosition(
 
 export function markChatRead(
   context: ServerContext,
-  reader: Actor,
+  actor: Actor,
   jobId: string,
-  sequence: number = MAX_SEQUENCE,
+  { mechanicId, sequence = MAX_SEQUENCE }: MarkChatReadInput,
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await getJobAsParty(db, jobId, reader);
+    const { db, now } = transaction;
+    const job = await getJobState(db, jobId);
+    const key = await findConversationKey(db, { job, actor, mechanicId, now });
 
-    const conversation = await advanceReadPosition(
-      db,
-      jobId,
-      reader.id,
-      sequence,
-    );
-    if (!conversation) {
+    const position =
+      key && (await advanceReadPosition(db, key, actor.id, sequence));
+    if (!position) {
       return;
     }
 
-    await emitReadPosition(transaction, conversation);
-    if (conversation.lastReadSequence === conversation.lastSequence) {
-      await markMessageNotificationRead(transaction, reader.id, jobId);
+    await emitReadPosition(transaction, job, position);
+    if (position.lastReadSequence === position.lastSequence) {
+      await markMessageNotificationRead(transaction, actor.id, position);
     }
   });
 }

@@ -1,4 +1,3 @@
-import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { idParamsSchema } from "../../http/field-schemas.ts";
 import { listMessages } from "../../views/messages/list-messages.ts";
@@ -10,6 +9,7 @@ import {
   messageSchema,
 } from "../../views/messages/schemas.ts";
 import {
+  conversationListQuerySchema,
   markChatReadSchema,
   messageBodySchema,
   messageListQuerySchema,
@@ -19,14 +19,14 @@ import { sendMessage } from "./send-message.ts";
 export const messageRoutes = [
   defineRoute({
     operationId: "listMessages",
-    summary: "List a job's messages, newest first unless afterSequence is set",
+    summary: "List a conversation's messages, newest first unless afterSequence is set",
     method: "get",
     path: "/jobs/{id}/messages",
     roles: ["operator", "mechanic"],
     request: { params: idParamsSchema, query: messageListQuerySchema },
     response: messagePageSchema,
     handle: ({ context, user, params, query }) =>
-      listMessages(context.db, user, params.id, query),
+      listMessages(context, user, params.id, query),
   }),
 
   defineRoute({
@@ -44,13 +44,13 @@ export const messageRoutes = [
 
   defineRoute({
     operationId: "markChatRead",
-    summary: "Mark a job's messages and their notification read",
+    summary: "Mark a conversation's messages and their notification read",
     method: "post",
     path: "/jobs/{id}/messages/read",
     roles: ["operator", "mechanic"],
     request: { params: idParamsSchema, body: markChatReadSchema },
     handle: ({ context, user, params, body }) =>
-      markChatRead(context, user, params.id, body.sequence),
+      markChatRead(context, user, params.id, body),
   }),
 
   defineRoute({
@@ -59,9 +59,9 @@ export const messageRoutes = [
     method: "get",
     path: "/conversations",
     roles: ["operator", "mechanic"],
-    request: { query: pageQuerySchema },
+    request: { query: conversationListQuerySchema },
     response: conversationPageSchema,
     handle: ({ context, user, query }) =>
-      listConversations(context.db, user.id, query),
+      listConversations(context.db, user, query),
   }),
 ];

@@ -10,9 +10,16 @@ import {
 } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 
+const mechanicIdSchema = idSchema
+  .optional()
+  .describe(
+    "The operator's choice of conversation. Defaults to the assigned mechanic's. A mechanic has only their own",
+  );
+
 export const messageBodySchema = z
   .object({
     clientId: clientIdSchema,
+    mechanicId: mechanicIdSchema,
     text: allowBlank(createTextSchema(LIMITS.messageLength)).default(null),
     photoKey: idSchema.nullable().default(null),
     writtenAt: timestampInputSchema
@@ -32,6 +39,7 @@ export const sendMessageSchema = messageBodySchema
 export type SendMessageInput = z.output<typeof sendMessageSchema>;
 
 export const messageListQuerySchema = pageQuerySchema.extend({
+  mechanicId: mechanicIdSchema,
   cursor: z
     .string()
     .regex(/^\d{1,9}$/, "Use the nextCursor of the previous page")
@@ -50,6 +58,7 @@ export const messageListQuerySchema = pageQuerySchema.extend({
 
 export const markChatReadSchema = z
   .object({
+    mechanicId: mechanicIdSchema,
     sequence: z
       .int()
       .min(0)
@@ -60,3 +69,9 @@ export const markChatReadSchema = z
       ),
   })
   .meta({ id: "MarkChatReadRequest" });
+
+export type MarkChatReadInput = z.output<typeof markChatReadSchema>;
+
+export const conversationListQuerySchema = pageQuerySchema.extend({
+  jobId: idSchema.optional().describe("Lists only this job's conversations"),
+});

@@ -7,21 +7,26 @@ import {
   findRepeatedRowId,
   type RequestKey,
 } from "../../db/idempotency.ts";
-import { messages } from "../../db/schema/messages.ts";
+import { messages, type ConversationKey } from "../../db/schema/messages.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
-import { listParticipantIds } from "../../services/jobs/get-participant-ids.ts";
-import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
+import { createConflictError } from "../../errors.ts";
+import { getStatusRefusal } from "../../domain/jobs/action-checks.ts";
+import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import { lockJob } from "../../services/jobs/lock-job.ts";
+import {
+  findConversationKey,
+  type ConversationRequest,
+} from "../../services/messages/find-conversation-key.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { getMessage } from "../../views/messages/get-message.ts";
 import type { Message } from "../../views/messages/schemas.ts";
-import { advanceConversations, markOwnMessageRead } from "./conversations.ts";
+import { assertConversationWritable } from "./assert-conversation-writable.ts";
+import { deliverMessage } from "./deliver-message.ts";
 import { insertMessage } from "./insert-message.ts";
-import { notifyRecipients } from "./message-notification.ts";
 import type { SendMessageInput } from "./schemas.ts";
 
-/** Omits `writtenAt`, which a phone can correct between two copies of a message. */
+/** Omits `writtenAt`, which a phone can correct between two copies of a message, and `mechanicId`, which has a default. */
 function createMessageKey({
   jobId,
   clientId,
@@ -31,17 +36,49 @@ function createMessageKey({
   return createRequestKey(clientId, { jobId, clientId, text, photoKey });
 }
 
-function findRepeatedMessageId(
+async function getConversationKey(
+  db: Database,
+  request: ConversationRequest,
+): Promise<ConversationKey> {
+  const key = await findConversationKey(db, request);
+  if (key === null) {
+    const { job, now } = request;
+    const { code, title } = getStatusRefusal(getEffectiveStatus(job, now));
+    throw createConflictError(
+      code,
+      title,
+      `job ${job.id} has no mechanic, and the message has no mechanicId`,
+    );
+  }
+
+  return key;
+}
+
+/** Throws 409 if the sender used the `clientId` in another conversation of the job. */
+async function findRepeatedMessage(
   db: Database,
   sender: Actor,
-  jobId: string,
+  { jobId, mechanicId }: ConversationKey,
   requestKey: RequestKey,
-): Promise<string | undefined> {
+): Promise<Message | undefined> {
   const scope = and(
     eq(messages.senderId, sender.id),
     eq(messages.jobId, jobId),
   );
-  return findRepeatedRowId(db, messages, scope, requestKey);
+  const messageId = await findRepeatedRowId(db, messages, scope, requestKey);
+  if (messageId === undefined) {
+    return undefined;
+  }
+
+  const message = await getMessage(db, messageId);
+  if (message.mechanicId !== mechanicId) {
+    throw createConflictError(
+      "client_id_reused",
+      "This was already sent to another mechanic",
+      `message ${messageId} has clientId ${requestKey.clientId} and a different mechanicId`,
+    );
+  }
+  return message;
 }
 
 /** A repeat returns the stored message, even over the rate limit or after the chat has closed. */
@@ -50,49 +87,38 @@ export async function sendMessage(
   actor: Actor,
   input: SendMessageInput,
 ): Promise<Message> {
+  const { jobId, mechanicId } = input;
   const requestKey = createMessageKey(input);
 
   return runInTransaction(context, async (transaction) => {
     const { db, client, now } = transaction;
     const sender = await lockActiveUser(db, actor.id);
-    const job = await lockJobAsParty(db, input.jobId, actor);
+    const job = await lockJob(db, jobId);
+    const key = await getConversationKey(db, { job, actor, mechanicId, now });
 
-    const repeatedId = await findRepeatedMessageId(
-      db,
-      actor,
-      job.id,
-      requestKey,
-    );
-    if (repeatedId !== undefined) {
-      return getMessage(db, repeatedId);
+    const repeated = await findRepeatedMessage(db, actor, key, requestKey);
+    if (repeated) {
+      return repeated;
     }
 
-    assertActionAllowed("send_message", job, actor, now);
+    await assertConversationWritable(transaction, job, actor, key);
     await context.rateLimiter.consumeQuota("messagesPerUser", actor.id, client);
 
-    const message = await insertMessage(
-      transaction,
-      job,
-      actor,
+    const row = await insertMessage(transaction, job, {
+      key,
+      senderId: actor.id,
       input,
       requestKey,
-    );
+    });
     await attachPhotos(db, {
       uploaderId: actor.id,
-      photoKeys: message.photoKey === null ? [] : [message.photoKey],
+      photoKeys: row.photoKey === null ? [] : [row.photoKey],
       purpose: "message",
       field: "photoKey",
     });
-    await advanceConversations(db, job, message);
-    await markOwnMessageRead(db, message);
 
-    const participantIds = await listParticipantIds(db, job.id);
-    transaction.emitAfterCommit(participantIds, "message:new", message);
-    await notifyRecipients(transaction, participantIds, {
-      job,
-      sender,
-      message,
-    });
+    const message = { ...row, senderName: sender.displayName };
+    await deliverMessage(transaction, job, message);
     return message;
   });
 }

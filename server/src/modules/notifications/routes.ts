@@ -57,7 +57,7 @@ export const notificationRoutes = [
     roles: "any",
     request: {},
     response: unreadCountsSchema,
-    handle: ({ context, user }) => getUnreadCounts(context.db, user.id),
+    handle: ({ context, user }) => getUnreadCounts(context.db, user),
   }),
 
   defineRoute({

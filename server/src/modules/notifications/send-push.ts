@@ -7,7 +7,7 @@ export const PUSH_TIMEOUT_MS = 5_000;
 export async function sendPush(
   { pushSender }: ServerContext,
   pushToken: string,
-  { id, type, jobId, title, body }: NotificationRow,
+  { id, type, jobId, mechanicId, title, body }: NotificationRow,
 ): Promise<void> {
   if (!pushSender) {
     throw new Error(`cannot push notification ${id} without a PushSender`);
@@ -18,6 +18,7 @@ export async function sendPush(
       notificationId: id,
       type,
       jobId,
+      ...(mechanicId !== null && { mechanicId }),
     }),
     PUSH_TIMEOUT_MS,
     `push of notification ${id}`,

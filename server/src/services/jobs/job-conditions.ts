@@ -6,7 +6,6 @@ import {
   sql,
   type Placeholder,
   type SQL,
-  type SQLWrapper,
 } from "drizzle-orm";
 import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
 import { jobs } from "../../db/schema/jobs.ts";
@@ -50,11 +49,6 @@ export function isAvailableToMechanic(
     isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
     isEligibleForJob,
   );
-}
-
-/** The id of the job's operator or mechanic, whichever is not `partyId`. */
-export function selectOtherPartyId(partyId: SQLWrapper): SQL {
-  return sql`case when ${jobs.operatorId} = ${partyId} then ${jobs.mechanicId} else ${jobs.operatorId} end`;
 }
 
 // A prepared statement can use the partial indexes on status only when the values are literals.

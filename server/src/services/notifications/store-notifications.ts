@@ -33,6 +33,7 @@ function insertNotifications(
       jobId: selectValue("jobId", content.jobId),
       sourceUserId: selectValue("sourceUserId", content.sourceUserId ?? null),
       alertRound: selectValue("alertRound", content.alertRound ?? null),
+      mechanicId: selectValue("mechanicId", content.mechanicId ?? null),
       title: selectValue("title", content.title),
       body: selectValue("body", content.body),
       createdAt: selectValue("createdAt", now),

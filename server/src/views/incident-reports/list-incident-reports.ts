@@ -11,6 +11,7 @@ import {
 } from "../../db/pagination.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { users } from "../../db/schema/users.ts";
+import { addReplies } from "./add-replies.ts";
 import type { IncidentReport } from "./schemas.ts";
 import { incidentReports } from "../../db/schema/incident-reports.ts";
 
@@ -41,10 +42,8 @@ export async function getIncidentReport(
   db: Database,
   reportId: string,
 ): Promise<IncidentReport> {
-  const [report] = await selectIncidentReports(
-    db,
-    eq(incidentReports.id, reportId),
-  );
+  const rows = await selectIncidentReports(db, eq(incidentReports.id, reportId));
+  const [report] = await addReplies(db, rows);
   if (!report) {
     throw createNotFoundError("Report");
   }
@@ -52,11 +51,12 @@ export async function getIncidentReport(
   return report;
 }
 
-export function listJobIncidentReports(
+export async function listJobIncidentReports(
   db: Database,
   jobId: string,
 ): Promise<IncidentReport[]> {
-  return selectIncidentReports(db, eq(incidentReports.jobId, jobId));
+  const rows = await selectIncidentReports(db, eq(incidentReports.jobId, jobId));
+  return addReplies(db, rows);
 }
 
 export async function listOwnIncidentReports(
@@ -73,5 +73,5 @@ export async function listOwnIncidentReports(
     .limit(rowLimitPlaceholder)
     .execute(getPageParameters(pageQuery));
 
-  return createPage(rows, pageQuery.limit, getCreationCursor);
+  return createPage(await addReplies(db, rows), pageQuery.limit, getCreationCursor);
 }

@@ -1,6 +1,15 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 
+const incidentReplySchema = z
+  .object({
+    id: z.string(),
+    isFromDispatch: z.boolean().describe("False for the reporter's own"),
+    text: z.string(),
+    createdAt: z.date(),
+  })
+  .meta({ id: "IncidentReply" });
+
 export const incidentReportSchema = z
   .object({
     id: z.string(),
@@ -13,6 +22,7 @@ export const incidentReportSchema = z
       .describe(
         "Null, as is resolutionNote, after the reporter has deleted their account",
       ),
+    replies: z.array(incidentReplySchema).describe("Oldest first"),
     resolutionNote: z.string().nullable(),
     createdAt: z.date(),
     resolvedAt: z.date().nullable(),

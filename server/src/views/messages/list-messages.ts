@@ -8,25 +8,40 @@ import {
   type BinaryOperator,
   type SQL,
 } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import type { Actor } from "../../actor.ts";
+import type { ServerContext } from "../../context.ts";
 import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
-import type { Actor } from "../../actor.ts";
-import { getJobAsParty } from "../../services/jobs/get-job-state.ts";
-import type { MessagePage } from "./schemas.ts";
 import {
-  conversations,
   MAX_SEQUENCE,
   messages,
+  type ConversationKey,
 } from "../../db/schema/messages.ts";
+import { users } from "../../db/schema/users.ts";
+import { listMemberIds } from "../../services/accounts/account-members.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
+import { isInConversation } from "../../services/messages/conversation-conditions.ts";
+import { findConversationKey } from "../../services/messages/find-conversation-key.ts";
+import { messageSelection } from "./get-message.ts";
+import { getReadPositions } from "./get-read-positions.ts";
+import type { MessagePage } from "./schemas.ts";
 
 interface MessageListQuery {
+  mechanicId?: string;
   cursor?: number;
   afterSequence?: number;
   limit: number;
 }
+
+const EMPTY_PAGE: MessagePage = {
+  items: [],
+  nextCursor: null,
+  readSequence: 0,
+  otherPartyReadSequence: 0,
+  isTeamChat: false,
+};
 
 function defineMessageListQuery(
   statementName: string,
@@ -36,18 +51,20 @@ function defineMessageListQuery(
   return definePreparedQuery(
     (
       db,
-      placeholder: PlaceholderFactory<{
-        jobId: string;
-        sequence: number;
-        rowLimit: number;
-      }>,
+      placeholder: PlaceholderFactory<
+        ConversationKey & { sequence: number; rowLimit: number }
+      >,
     ) =>
       db
-        .select()
+        .select(messageSelection)
         .from(messages)
+        .innerJoin(users, eq(users.id, messages.senderId))
         .where(
           and(
-            eq(messages.jobId, placeholder("jobId")),
+            isInConversation(messages, {
+              jobId: placeholder("jobId"),
+              mechanicId: placeholder("mechanicId"),
+            }),
             compareSequence(messages.sequence, placeholder("sequence")),
           ),
         )
@@ -69,40 +86,29 @@ const laterMessagesQuery = defineMessageListQuery(
   asc(messages.sequence),
 );
 
-const readPositionsQuery = definePreparedQuery(
-  (db, placeholder: PlaceholderFactory<{ jobId: string }>) =>
-    db
-      .select({
-        userId: conversations.userId,
-        sequence: conversations.lastReadSequence,
-      })
-      .from(conversations)
-      .where(eq(conversations.jobId, placeholder("jobId")))
-      .prepare("list_read_positions"),
-);
-
-/** A chat has no read positions until its first message. */
-function getHighestSequence(positions: { sequence: number }[]): number {
-  return Math.max(0, ...positions.map((position) => position.sequence));
-}
-
 /** The cursor is a sequence, because timestamps do not order messages that were sent at the same time. */
 export async function listMessages(
-  db: Database,
-  viewer: Actor,
+  { db, clock }: ServerContext,
+  actor: Actor,
   jobId: string,
-  { cursor, afterSequence, limit }: MessageListQuery,
+  { mechanicId, cursor, afterSequence, limit }: MessageListQuery,
 ): Promise<MessagePage> {
-  await getJobAsParty(db, jobId, viewer);
+  const now = clock.now();
+  const job = await getJobState(db, jobId);
+  const key = await findConversationKey(db, { job, actor, mechanicId, now });
+  if (key === null) {
+    return EMPTY_PAGE;
+  }
 
   const query =
     afterSequence === undefined ? earlierMessagesQuery : laterMessagesQuery;
   const rows = await query(db).execute({
-    jobId,
+    ...key,
     sequence: cursor ?? afterSequence ?? MAX_SEQUENCE,
     rowLimit: limit + 1,
   });
-  const positions = await readPositionsQuery(db).execute({ jobId });
+  const positions = await getReadPositions(db, actor, key);
+  const memberIds = await listMemberIds(db, job.operatorId);
 
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
@@ -110,11 +116,7 @@ export async function listMessages(
     items,
     nextCursor:
       lastItem && rows.length > limit ? String(lastItem.sequence) : null,
-    readSequence: getHighestSequence(
-      positions.filter(({ userId }) => userId === viewer.id),
-    ),
-    otherPartyReadSequence: getHighestSequence(
-      positions.filter(({ userId }) => userId !== viewer.id),
-    ),
+    ...positions,
+    isTeamChat: memberIds.length > 1,
   };
 }

@@ -6,11 +6,13 @@ export const messageSchema = z
   .object({
     id: z.string(),
     jobId: z.string(),
+    mechanicId: z.string().describe("With jobId, identifies the conversation"),
     senderId: z.string(),
+    senderName: z.string(),
     clientId: z.string(),
     sequence: z
       .int()
-      .describe("Orders the messages of a job. It can have gaps"),
+      .describe("Orders the messages of a conversation. It can have gaps"),
     text: z.string().nullable(),
     photoKey: z.string().nullable(),
     writtenAt: z
@@ -36,6 +38,7 @@ export const messagePageSchema = z
     otherPartyReadSequence: z
       .int()
       .describe("The highest sequence that the other party has read, or 0"),
+    isTeamChat: z.boolean().describe("The operator account has several members"),
   })
   .meta({ id: "MessagePage" });
 
@@ -44,6 +47,7 @@ export type MessagePage = z.output<typeof messagePageSchema>;
 export const messageReadEventSchema = z
   .object({
     jobId: z.string(),
+    mechanicId: z.string(),
     readerId: z.string(),
     sequence: z.int().describe("The highest sequence that the reader has read"),
   })
@@ -52,9 +56,13 @@ export const messageReadEventSchema = z
 const conversationSchema = z
   .object({
     jobId: z.string(),
+    mechanicId: z.string(),
     tailNumber: z.string(),
     airportCode: z.string(),
-    jobStatus: jobStatusSchema,
+    timeZone: z.string().describe("The airport's"),
+    jobStatus: jobStatusSchema.describe("Stays matched for a mechanic once another has the job"),
+    isAssigned: z.boolean().describe("This conversation's mechanic has the job"),
+    isJobTaken: z.boolean().describe("Another mechanic has the job, so the conversation is read-only"),
     otherParty: z.object({
       id: z.string(),
       displayName: z.string(),

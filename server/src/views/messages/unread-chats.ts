@@ -1,55 +1,70 @@
-import {
-  and,
-  count,
-  eq,
-  gt,
-  lt,
-  ne,
-  type Placeholder,
-  type SQL,
-} from "drizzle-orm";
+import { and, count, eq, gt, lt, ne, or, type SQL } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
-import { conversations, messages } from "../../db/schema/messages.ts";
+import {
+  conversations,
+  messages,
+  readPositions,
+  type ConversationKey,
+} from "../../db/schema/messages.ts";
 import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
+import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 
-/** A condition on `conversations`. */
-export function isVisibleToUser(userId: Placeholder): SQL | undefined {
-  return and(
-    eq(conversations.userId, userId),
-    hasJobAccess(conversations.userId),
-  );
+/** The account whose conversations `viewer` may read, if any. */
+export function getChatAccountId(viewer: Actor): string | null {
+  return viewer.accountId;
 }
 
-/** Joins a row of `conversations` to the messages that its user has not read. */
-export const isUnreadMessage = and(
-  eq(messages.jobId, conversations.jobId),
-  gt(messages.sequence, conversations.lastReadSequence),
-  ne(messages.senderId, conversations.userId),
+/** Joins a row of `readPositions` to the messages that its user has not read. */
+export const isUnreadMessage: SQL | undefined = and(
+  isInConversation(messages, readPositions),
+  gt(messages.sequence, readPositions.lastReadSequence),
+  ne(messages.senderId, readPositions.userId),
 );
 
+// A read position outlives its user's membership of the account, so the conversation decides access.
 const unreadChatsQuery = definePreparedQuery(
-  (db, placeholder: PlaceholderFactory<{ userId: string }>) =>
+  (
+    db,
+    placeholder: PlaceholderFactory<{
+      userId: string;
+      accountId: string | null;
+    }>,
+  ) =>
     db
-      .select({ jobId: conversations.jobId, unreadCount: count() })
-      .from(conversations)
+      .select({
+        jobId: readPositions.jobId,
+        mechanicId: readPositions.mechanicId,
+        unreadCount: count(),
+      })
+      .from(readPositions)
+      .innerJoin(conversations, isInConversation(conversations, readPositions))
       .innerJoin(messages, isUnreadMessage)
       .where(
         and(
-          isVisibleToUser(placeholder("userId")),
-          lt(conversations.lastReadSequence, conversations.lastSequence),
+          eq(readPositions.userId, placeholder("userId")),
+          lt(readPositions.lastReadSequence, readPositions.lastSequence),
+          hasJobAccess(readPositions.userId),
+          or(
+            eq(readPositions.mechanicId, readPositions.userId),
+            eq(conversations.operatorId, placeholder("accountId")),
+          ),
         ),
       )
-      .groupBy(conversations.jobId)
+      .groupBy(readPositions.jobId, readPositions.mechanicId)
       .prepare("list_unread_chats"),
 );
 
 export function listUnreadChats(
   db: Database,
-  userId: string,
-): Promise<{ jobId: string; unreadCount: number }[]> {
-  return unreadChatsQuery(db).execute({ userId });
+  viewer: Actor,
+): Promise<(ConversationKey & { unreadCount: number })[]> {
+  return unreadChatsQuery(db).execute({
+    userId: viewer.id,
+    accountId: getChatAccountId(viewer),
+  });
 }

@@ -1,4 +1,5 @@
 import { and, count, eq, isNull } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import {
   definePreparedQuery,
@@ -26,11 +27,11 @@ const unreadCountQuery = definePreparedQuery(
 
 export async function getUnreadCounts(
   db: Database,
-  userId: string,
+  viewer: Actor,
 ): Promise<UnreadCounts> {
   const [rows, unreadChats] = await Promise.all([
-    unreadCountQuery(db).execute({ userId }),
-    listUnreadChats(db, userId),
+    unreadCountQuery(db).execute({ userId: viewer.id }),
+    listUnreadChats(db, viewer),
   ]);
   const messageCount = unreadChats.reduce(
     (total, chat) => total + chat.unreadCount,

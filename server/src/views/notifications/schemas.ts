@@ -17,6 +17,7 @@ export const notificationEventSchema = z
       ),
     type: notificationTypeSchema,
     jobId: z.string().nullable(),
+    mechanicId: z.string().nullish().describe("Set on a message: the mechanic whose conversation it is in"),
     title: z.string(),
     body: z.string(),
     alertRound: z
@@ -38,6 +39,7 @@ const inboxNotificationSchema = z
     ...notificationEventSchema.pick({
       type: true,
       jobId: true,
+      mechanicId: true,
       title: true,
       body: true,
     }).shape,
@@ -58,8 +60,8 @@ export const unreadCountsSchema = z
     notificationCount: z.int(),
     messageCount: z.int(),
     unreadChats: z
-      .array(z.object({ jobId: z.string(), unreadCount: z.int() }))
-      .describe("Each job whose chat has unread messages"),
+      .array(z.object({ jobId: z.string(), mechanicId: z.string(), unreadCount: z.int() }))
+      .describe("Each conversation that has unread messages"),
   })
   .meta({ id: "UnreadCounts" });
 

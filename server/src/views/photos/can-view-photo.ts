@@ -7,12 +7,15 @@ import {
 } from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
-import { messages } from "../../db/schema/messages.ts";
+import { conversations, messages } from "../../db/schema/messages.ts";
 import type { PhotoRow } from "../../db/schema/photos.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { jobStateSelection } from "../../services/jobs/get-job-state.ts";
 import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
+import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
+import { isInConversation } from "../../services/messages/conversation-conditions.ts";
+import { getChatAccountId } from "../messages/unread-chats.ts";
 
 // A reposted job shares its photos with the original. The first condition selects the partial index.
 const jobsByJobPhotoQuery = definePreparedQuery(
@@ -33,14 +36,18 @@ const jobsByJobPhotoQuery = definePreparedQuery(
       .prepare("find_jobs_by_job_photo"),
 );
 
-const jobsByMessagePhotoQuery = definePreparedQuery(
+const conversationsByPhotoQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ key: string }>) =>
     db
-      .select(jobStateSelection)
+      .select({
+        operatorId: conversations.operatorId,
+        mechanicId: conversations.mechanicId,
+        hasMechanicAccess: sql<boolean>`${hasJobAccess(conversations.mechanicId)}`,
+      })
       .from(messages)
-      .innerJoin(jobs, eq(jobs.id, messages.jobId))
+      .innerJoin(conversations, isInConversation(conversations, messages))
       .where(eq(messages.photoKey, placeholder("key")))
-      .prepare("find_jobs_by_message_photo"),
+      .prepare("find_conversations_by_photo"),
 );
 
 async function canViewJobPhoto(
@@ -65,9 +72,13 @@ async function canViewMessagePhoto(
   viewer: Actor,
   key: string,
 ): Promise<boolean> {
-  const photoJobs = await jobsByMessagePhotoQuery(db).execute({ key });
+  const rows = await conversationsByPhotoQuery(db).execute({ key });
 
-  return photoJobs.some((job) => isJobParticipant(job, viewer));
+  return rows.some(
+    ({ operatorId, mechanicId, hasMechanicAccess }) =>
+      operatorId === getChatAccountId(viewer) ||
+      (mechanicId === viewer.id && hasMechanicAccess),
+  );
 }
 
 export async function canViewPhoto(
