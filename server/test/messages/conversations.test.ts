@@ -110,7 +110,9 @@ describe("the unread message count", () => {
 
     const { unreadChats } = await fetchUnreadCounts(operator);
 
-    expect(unreadChats).toEqual([{ jobId: job.id, mechanicId: mechanic.id, unreadCount: 2 }]);
+    expect(unreadChats).toEqual([
+      { jobId: job.id, mechanicId: mechanic.id, unreadCount: 2 },
+    ]);
   });
 
   it("is unchanged by the user's own message", async () => {

@@ -38,15 +38,21 @@ it("makes a conversation read-only when the posted job is cancelled", async () =
 });
 
 describe("the conversation of a mechanic who did not get the job", () => {
-  it.each(["operator", "mechanic"])("refuses the %s's message", async (role) => {
-    const parties = await createTakenJob();
+  it.each(["operator", "mechanic"])(
+    "refuses the %s's message",
+    async (role) => {
+      const parties = await createTakenJob();
 
-    const response = await postMessage(parties[role], parties.job, {
-      mechanicId: parties.mechanic.id,
-    });
+      const response = await postMessage(parties[role], parties.job, {
+        mechanicId: parties.mechanic.id,
+      });
 
-    expect(response.body).toMatchObject({ status: 409, code: "chat_read_only" });
-  });
+      expect(response.body).toMatchObject({
+        status: 409,
+        code: "chat_read_only",
+      });
+    },
+  );
 
   it("stays readable", async () => {
     const { job, mechanic, question } = await createTakenJob();

@@ -39,7 +39,9 @@ describe("a question about a posted job", () => {
       accessNote: null,
       contactPhone: null,
     });
-    expect(await fetchJob(operator, job)).toMatchObject({ mechanicPhone: null });
+    expect(await fetchJob(operator, job)).toMatchObject({
+      mechanicPhone: null,
+    });
   });
 
   it("is refused from a mechanic who is not eligible", async () => {

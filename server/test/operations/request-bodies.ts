@@ -81,7 +81,8 @@ export const BODY_FACTORIES = {
   setLocationSharing: () => ({ enabled: true }),
   updateLocation: createPosition,
   "location:update": ({ job }) => ({ jobId: job.id, ...createPosition() }),
-  "message:send": ({ job }) => createMessagePacket(job, { photoKey: null, mechanicId: job.mechanicId }),
+  "message:send": ({ job }) =>
+    createMessagePacket(job, { photoKey: null, mechanicId: job.mechanicId }),
   sendMessage: ({ job }) => ({
     mechanicId: job.mechanicId,
     clientId: randomUUID(),

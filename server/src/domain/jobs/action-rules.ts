@@ -189,7 +189,8 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     checks: [
       requireCondition(
         ({ job, status, role }) =>
-          job.mechanicId !== null || (role === "operator" && status === "posted"),
+          job.mechanicId !== null ||
+          (role === "operator" && status === "posted"),
       ),
     ],
   },

@@ -19,7 +19,8 @@ import { sendMessage } from "./send-message.ts";
 export const messageRoutes = [
   defineRoute({
     operationId: "listMessages",
-    summary: "List a conversation's messages, newest first unless afterSequence is set",
+    summary:
+      "List a conversation's messages, newest first unless afterSequence is set",
     method: "get",
     path: "/jobs/{id}/messages",
     roles: ["operator", "mechanic"],

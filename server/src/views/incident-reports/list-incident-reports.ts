@@ -42,7 +42,10 @@ export async function getIncidentReport(
   db: Database,
   reportId: string,
 ): Promise<IncidentReport> {
-  const rows = await selectIncidentReports(db, eq(incidentReports.id, reportId));
+  const rows = await selectIncidentReports(
+    db,
+    eq(incidentReports.id, reportId),
+  );
   const [report] = await addReplies(db, rows);
   if (!report) {
     throw createNotFoundError("Report");
@@ -55,7 +58,10 @@ export async function listJobIncidentReports(
   db: Database,
   jobId: string,
 ): Promise<IncidentReport[]> {
-  const rows = await selectIncidentReports(db, eq(incidentReports.jobId, jobId));
+  const rows = await selectIncidentReports(
+    db,
+    eq(incidentReports.jobId, jobId),
+  );
   return addReplies(db, rows);
 }
 
@@ -73,5 +79,9 @@ export async function listOwnIncidentReports(
     .limit(rowLimitPlaceholder)
     .execute(getPageParameters(pageQuery));
 
-  return createPage(await addReplies(db, rows), pageQuery.limit, getCreationCursor);
+  return createPage(
+    await addReplies(db, rows),
+    pageQuery.limit,
+    getCreationCursor,
+  );
 }

@@ -35,7 +35,10 @@ const senders = alias(users, "sender");
 
 function isVisibleTo(viewer: Actor): SQL | undefined {
   return viewer.role === "mechanic"
-    ? and(eq(conversations.mechanicId, viewer.id), hasJobAccess(sql`${viewer.id}`))
+    ? and(
+        eq(conversations.mechanicId, viewer.id),
+        hasJobAccess(sql`${viewer.id}`),
+      )
     : eq(conversations.operatorId, getAccountId(viewer));
 }
 

@@ -38,7 +38,9 @@ export const messagePageSchema = z
     otherPartyReadSequence: z
       .int()
       .describe("The highest sequence that the other party has read, or 0"),
-    isTeamChat: z.boolean().describe("The operator account has several members"),
+    isTeamChat: z
+      .boolean()
+      .describe("The operator account has several members"),
   })
   .meta({ id: "MessagePage" });
 
@@ -60,9 +62,17 @@ const conversationSchema = z
     tailNumber: z.string(),
     airportCode: z.string(),
     timeZone: z.string().describe("The airport's"),
-    jobStatus: jobStatusSchema.describe("Stays matched for a mechanic once another has the job"),
-    isAssigned: z.boolean().describe("This conversation's mechanic has the job"),
-    isJobTaken: z.boolean().describe("Another mechanic has the job, so the conversation is read-only"),
+    jobStatus: jobStatusSchema.describe(
+      "Stays matched for a mechanic once another has the job",
+    ),
+    isAssigned: z
+      .boolean()
+      .describe("This conversation's mechanic has the job"),
+    isJobTaken: z
+      .boolean()
+      .describe(
+        "Another mechanic has the job, so the conversation is read-only",
+      ),
     otherParty: z.object({
       id: z.string(),
       displayName: z.string(),

@@ -17,7 +17,10 @@ export const notificationEventSchema = z
       ),
     type: notificationTypeSchema,
     jobId: z.string().nullable(),
-    mechanicId: z.string().nullish().describe("Set on a message: the mechanic whose conversation it is in"),
+    mechanicId: z
+      .string()
+      .nullish()
+      .describe("Set on a message: the mechanic whose conversation it is in"),
     title: z.string(),
     body: z.string(),
     alertRound: z
@@ -60,7 +63,13 @@ export const unreadCountsSchema = z
     notificationCount: z.int(),
     messageCount: z.int(),
     unreadChats: z
-      .array(z.object({ jobId: z.string(), mechanicId: z.string(), unreadCount: z.int() }))
+      .array(
+        z.object({
+          jobId: z.string(),
+          mechanicId: z.string(),
+          unreadCount: z.int(),
+        }),
+      )
       .describe("Each conversation that has unread messages"),
   })
   .meta({ id: "UnreadCounts" });

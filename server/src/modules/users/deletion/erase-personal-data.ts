@@ -10,7 +10,10 @@ import { jobViewers } from "../../../db/schema/alerts.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
 import { knownDevices, sessions } from "../../../db/schema/auth.ts";
-import { incidentReplies, incidentReports } from "../../../db/schema/incident-reports.ts";
+import {
+  incidentReplies,
+  incidentReports,
+} from "../../../db/schema/incident-reports.ts";
 import { isDecisionOnMechanic } from "../../../services/audit/mechanic-decisions.ts";
 import { hasJobParty } from "../../../services/jobs/jobs-in-progress.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
@@ -75,12 +78,17 @@ async function eraseFreeText(db: Database, userId: string): Promise<void> {
         eq(auditEvents.reason, incidentReports.resolutionNote),
       ),
     );
-  await db.delete(incidentReplies).where(
-    inArray(
-      incidentReplies.reportId,
-      db.select({ id: incidentReports.id }).from(incidentReports).where(eq(incidentReports.reporterId, userId)),
-    ),
-  );
+  await db
+    .delete(incidentReplies)
+    .where(
+      inArray(
+        incidentReplies.reportId,
+        db
+          .select({ id: incidentReports.id })
+          .from(incidentReports)
+          .where(eq(incidentReports.reporterId, userId)),
+      ),
+    );
   await db
     .update(incidentReports)
     .set({ description: null, resolutionNote: null })
