@@ -73,7 +73,13 @@ it("sends only the edits of a draft from before a qualification was refused", as
     initialValues,
     values: { ...initialValues, certNumber: "7654321" },
   });
-  const editRoute = mockRoute("PATCH /mechanic/application", profile);
+  const editRoute = mockRoute("PATCH /mechanic/application").mockRejectedValue(
+    createProblemError({
+      status: 503,
+      code: "unavailable",
+      title: "Try again",
+    }),
+  );
   await renderResubmission();
 
   await userEvent.press(screen.getByText("Resubmit application"));
