@@ -8,6 +8,7 @@ import { startSmtpInbox } from "../smtp-inbox.ts";
 import { seedApplicants, seedMembers } from "./seed-accounts.ts";
 import { seedCurrentJobs } from "./seed-current-jobs.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
+import { seedReplacements } from "./seed-replacements.ts";
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
 export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
@@ -36,6 +37,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
   await seedPastJobs(context, members);
   await seedCurrentJobs(context, members);
   await seedApplicants(context, members.dispatcher);
+  await seedReplacements(context, members);
 
   await server.stop();
   await inbox.close();
