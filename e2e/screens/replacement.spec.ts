@@ -1,19 +1,27 @@
 import { HOUR_MS } from "../../src/utils/time";
-import { createApprovedMechanic, createDispatcher } from "../factories/accounts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+} from "../factories/accounts";
 import { advanceJob, createMatchedBudgetJob } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
 import { findButton, findText, tapButton } from "../support/page-actions";
 
-test("the mechanic cancels while the job is open", async ({ server, openApp }) => {
+test("the mechanic cancels while the job is open", async ({
+  server,
+  openApp,
+}) => {
   const { job, operator, mechanic } = await createMatchedBudgetJob(server);
   await createApprovedMechanic(server, { displayName: "Sam Becker" });
   const page = await openApp(operator, `/jobs/${job.id}`);
   await expect(findText(page, "Dana Ortiz accepted the job")).toBeVisible();
   await captureScreen(page, "replacement/due");
 
-  await mechanic.api.post(`/jobs/${job.id}/cancel`, { reason: "No tube in that size." });
-  await expect(findText(page, "1 alerted · 0 viewed")).toBeVisible();
+  await mechanic.api.post(`/jobs/${job.id}/cancel`, {
+    reason: "No tube in that size.",
+  });
+  await expect(findText(page, /^1 alerted/)).toBeVisible();
   await captureScreen(page, "replacement/finding-another");
 
   await findButton(page, /^Earlier mechanic/).scrollIntoViewIfNeeded();
@@ -28,7 +36,9 @@ test("the mechanic is suspended while working", async ({ server, openApp }) => {
   const matchedJob = await createMatchedBudgetJob(server);
   const { job, operator, mechanic } = await advanceJob(matchedJob, "working");
   const dispatcher = await createDispatcher(server);
-  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, { reason: "Certificate revoked." });
+  await dispatcher.api.post(`/dispatch/mechanics/${mechanic.id}/suspend`, {
+    reason: "Certificate revoked.",
+  });
 
   const page = await openApp(operator, "/");
   await expect(findText(page, "Dana Ortiz cannot continue")).toBeVisible();
@@ -42,7 +52,9 @@ test("the mechanic is suspended while working", async ({ server, openApp }) => {
   await captureScreen(page, "replacement/confirm");
 
   await tapButton(page, "Alert other mechanics");
-  await expect(findText(page, /Dana Ortiz became unavailable\. Dispatch/)).toBeVisible();
+  await expect(
+    findText(page, /Dana Ortiz became unavailable\. Dispatch/),
+  ).toBeVisible();
   await captureScreen(page, "replacement/after-suspension");
 
   await tapButton(page, "Back");
@@ -54,7 +66,10 @@ test("the mechanic is suspended while working", async ({ server, openApp }) => {
   await captureScreen(dispatcherPage, "replacement/dispatcher");
 });
 
-test("the mechanic changes the arrival, then runs late", async ({ server, openApp }) => {
+test("the mechanic changes the arrival, then runs late", async ({
+  server,
+  openApp,
+}) => {
   const { job, mechanic } = await createMatchedBudgetJob(server);
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await expect(findText(page, /^Arrive by/)).toBeVisible();

@@ -3,7 +3,10 @@ import { receiveSocketEvent } from "../../test/support/device-events";
 import { useBannerNotification } from "./useBannerNotification";
 
 jest.mock("@react-navigation/native", () => {
-  const navigation = { getState: () => ({ routes: [{ name: "Drawer" }] }) };
+  const navigation = {
+    getState: () => ({ routes: [{ name: "Drawer" }] }),
+    addListener: () => () => {},
+  };
   return { useNavigation: () => navigation };
 });
 

@@ -21,6 +21,11 @@ export function useBannerNotification(): {
   useEffect(() => {
     const receivedAlertKeys = new Set<string>();
 
+    function isBannerNeeded(event: NotificationEvent): boolean {
+      const openRoute = navigation.getState()?.routes.at(-1);
+      return !openRoute || !isSubjectOnScreen(event, openRoute);
+    }
+
     function handleNotification(event: NotificationEvent): void {
       if (event.type === "job_alert") {
         const alertKey = `${event.jobId}:${event.alertRound}`;
@@ -30,8 +35,7 @@ export function useBannerNotification(): {
         receivedAlertKeys.add(alertKey);
       }
 
-      const openRoute = navigation.getState()?.routes.at(-1);
-      if (!openRoute || !isSubjectOnScreen(event, openRoute)) {
+      if (isBannerNeeded(event)) {
         setQueue((banners) => enqueueBanner(banners, event));
       }
     }
@@ -42,10 +46,16 @@ export function useBannerNotification(): {
       }
     }
 
+    // An open job moves on to its replacement just after the notification about it arrives.
+    const removeStateListener = navigation.addListener("state", () =>
+      setQueue((banners) => banners.filter(isBannerNeeded)),
+    );
+
     socket
       .on("notification:new", handleNotification)
       .on("job:status", handleJobStatus);
     return () => {
+      removeStateListener();
       socket
         .off("notification:new", handleNotification)
         .off("job:status", handleJobStatus);

@@ -5,11 +5,19 @@ import { renderWithProviders } from "../../../test/support/render";
 import { ActivityList } from "./ActivityList";
 
 function createItem(id) {
-  return { id, type: "posted", occurredAt: "2027-01-09T16:00:00Z", text: `Event ${id}`, note: null };
+  return {
+    id,
+    type: "posted",
+    occurredAt: "2027-01-09T16:00:00Z",
+    text: `Event ${id}`,
+    note: null,
+  };
 }
 
 it("shows items after the latest four on request", async () => {
-  mockRoute("GET /jobs/job-1/events", { items: [5, 4, 3, 2, 1].map(createItem) });
+  mockRoute("GET /jobs/job-1/events", {
+    items: [5, 4, 3, 2, 1].map(createItem),
+  });
   renderWithProviders(<ActivityList job={createMatchedJob()} />);
   await screen.findByText("Event 2");
   expect(screen.queryByText("Event 1")).toBeNull();

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useChangeRequests } from "../../../api/change-requests";
 import { useJob } from "../../../api/jobs";
 import { formatJobTitle } from "../../../components/job/job-labels";
+import { NextJobLink } from "../../../components/job/ReplacementLinks";
 import {
   QueryFallbackScreen,
   Screen,
@@ -101,6 +102,7 @@ export function ChangeRequestsScreen({
       }
     >
       <ScrollContent onRefresh={refetchQueries}>
+        <NextJobLink job={job} />
         <ChangeHistory job={job} requests={requests} />
       </ScrollContent>
     </Screen>

@@ -7,7 +7,13 @@ import { ArrivalRow } from "./ArrivalRow";
 
 function renderArrivalRow(delayMs, onChange = jest.fn()) {
   const etaAt = new Date(Date.now() + delayMs).toISOString();
-  renderWithProviders(<ArrivalRow job={createMatchedJob({ etaAt })} etaAt={etaAt} onChange={onChange} />);
+  renderWithProviders(
+    <ArrivalRow
+      job={createMatchedJob({ etaAt })}
+      etaAt={etaAt}
+      onChange={onChange}
+    />,
+  );
 }
 
 async function saveTwoHourDelay() {

@@ -8,6 +8,7 @@ import { CardHeading } from "../../../components/job/CardHeading";
 import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { JobTimeline } from "../../../components/job/JobTimeline";
+import { StatusHeadline } from "../../../components/job/StatusHeadline";
 import {
   Card,
   Column,
@@ -54,9 +55,7 @@ export const ActiveJobCard = memo(function ActiveJobCard({
           <Text variant="small" color="secondary">
             {detail}
           </Text>
-          <Text variant="display" color="accent">
-            {headline}
-          </Text>
+          <StatusHeadline>{headline}</StatusHeadline>
         </Column>
         <JobTimeline status={job.status} />
       </HighlightedCard>

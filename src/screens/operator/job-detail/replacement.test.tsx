@@ -39,7 +39,9 @@ it("opens the replacement of a superseded job, with who left and why", async () 
   renderJobDetail(supersededJob);
 
   expect(await screen.findByText("Finding another mechanic")).toBeOnTheScreen();
-  expect(screen.getByText(/Dana Ortiz cancelled at .*: No tube in that size/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Dana Ortiz cancelled at .*: No tube in that size/),
+  ).toBeOnTheScreen();
 });
 
 it("stays on a superseded job that the operator asked for", async () => {
@@ -50,7 +52,11 @@ it("stays on a superseded job that the operator asked for", async () => {
 
 it("says that a suspended mechanic is unavailable", async () => {
   renderJobDetail(
-    createMatchedJob({ status: "working", isMechanicUnavailable: true, allowedActions: ["replace_mechanic"] }),
+    createMatchedJob({
+      status: "working",
+      isMechanicUnavailable: true,
+      allowedActions: ["replace_mechanic"],
+    }),
   );
 
   expect(await screen.findByText("Mechanic unavailable")).toBeOnTheScreen();
@@ -59,7 +65,9 @@ it("says that a suspended mechanic is unavailable", async () => {
 
 it("asks for a replacement when cancelling with Find another mechanic", async () => {
   const cancelJob = mockRoute("POST /jobs/job-1/cancel", supersededJob);
-  renderWithProviders(<CancelJobSheet job={createMatchedJob()} isOpen onClose={jest.fn()} />);
+  renderWithProviders(
+    <CancelJobSheet job={createMatchedJob()} isOpen onClose={jest.fn()} />,
+  );
 
   await userEvent.press(screen.getByText("Find another mechanic"));
   await userEvent.press(screen.getByText("Cancel and find another"));

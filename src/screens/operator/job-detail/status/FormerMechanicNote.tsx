@@ -9,7 +9,7 @@ function describeWhoLeft({ displayName, cancelledBy }: FormerMechanic): string {
     case "mechanic":
       return `${displayName} cancelled`;
     case "operator":
-      return `You cancelled with ${displayName}`;
+      return `The job with ${displayName} was cancelled`;
     case "dispatcher":
       return `Dispatch took ${displayName} off the job`;
     case null:

@@ -9,7 +9,7 @@ import {
   Text,
 } from "../../../../components/ui";
 import { formatCentsCompact } from "../../../../utils/money";
-import { formatCount } from "../../../../utils/text";
+import { formatCount, joinDetails } from "../../../../utils/text";
 import { formatAirportDateTime } from "../../../../utils/time";
 import { FormerMechanicNote } from "./FormerMechanicNote";
 
@@ -25,6 +25,18 @@ function formatTitle(job: Job): string {
   return job.quoteCount
     ? `${formatCount(job.quoteCount, "quote")} so far`
     : "Waiting for quotes";
+}
+
+/** A replacement leads with the search, so its budget is only a detail. */
+function describeSearch(job: Job): string {
+  return joinDetails(
+    job.isAlertPending
+      ? "Alerting mechanics"
+      : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`,
+    job.previousJobId &&
+      job.budgetCents !== null &&
+      `${formatCentsCompact(job.budgetCents)} budget`,
+  );
 }
 
 function BudgetSummary({ price }: { price: Price }): ReactElement {
@@ -67,12 +79,10 @@ export function PostedCard({ job }: { job: Job }): ReactElement {
             {formatTitle(job)}
           </Text>
           <Text variant="small" color="secondary">
-            {job.isAlertPending
-              ? "Alerting mechanics"
-              : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`}
+            {describeSearch(job)}
           </Text>
         </Column>
-        {job.price && <BudgetSummary price={job.price} />}
+        {job.price && !job.previousJobId && <BudgetSummary price={job.price} />}
         <JobTimeline status={job.status} />
         <FormerMechanicNote job={job} />
       </HighlightedCard>

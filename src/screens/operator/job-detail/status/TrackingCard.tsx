@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { Job, JobLocation } from "../../../../api/generated";
 import { formatArrivalHeadline } from "../../../../components/job/arrival-time";
 import { JobTimeline } from "../../../../components/job/JobTimeline";
+import { StatusHeadline } from "../../../../components/job/StatusHeadline";
 import { ChartFrame } from "../../../../components/range-chart/ChartFrame";
 import { RangeChart } from "../../../../components/range-chart/RangeChart";
 import {
@@ -19,7 +20,6 @@ import {
 } from "../../../../location/location-age";
 import { getInitials } from "../../../../utils/text";
 import { formatTimeAgo, MINUTE_MS, SECOND_MS } from "../../../../utils/time";
-import { StatusHeadline } from "./StatusHeadline";
 
 const MECHANIC_PIN_LABEL = "Mechanic's position";
 

@@ -48,11 +48,10 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     };
   }
 
-  if (job.isMechanicUnavailable && job.doneAt === null) {
+  if (job.mechanic && job.isMechanicUnavailable && job.doneAt === null) {
     return {
       headline: "Mechanic unavailable",
-      detail:
-        "They cannot continue on Rampside. Dispatch settles the work done so far.",
+      detail: `${job.mechanic.displayName} cannot continue on Rampside. Dispatch settles the work done so far.`,
     };
   }
 
