@@ -24,6 +24,8 @@ export const LIMITS = {
   maxWaitingAogJobs: 3,
   maxChangeRequestsPerJob: 20,
   maxRepliesPerReport: 100,
+  /** An operator's paid jobs are counted up to this many. */
+  maxCountedPaidJobs: 100,
   maxPhotosPerJob: 6,
   maxPhotoBytes: 10 * 1024 * 1024,
   maxPhotoPixels: 51_000_000,

@@ -74,6 +74,7 @@ getJob/posted            ok       ok       ok         404           ok      404 
 getJob/matched           ok       ok       ok         404           409     404        404     404      404       403    401     401       401
 listJobEvents            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 recordJobView            403      ok       403        403           ok      404        404     404      404       403    401     401       401
+declineJob               403      ok       403        403           ok      404        404     404      404       403    401     401       401
 raiseBudget              ok       403      403        404           403     403        403     403      403       403    401     401       401
 acceptJob/posted         403      ok       403        403           ok      404        404     404      404       403    401     401       401
 changeJobStatus          403      ok       403        403           404     404        404     404      404       403    401     401       401
@@ -89,6 +90,7 @@ previewQuote             403      ok       403        403           ok      404 
 offerQuote               403      ok       403        403           ok      404        404     404      404       403    401     401       401
 listJobQuotes            ok       ok       ok         404           empty   404        404     404      404       403    401     401       401
 listOpenQuotes           403      ok       403        403           empty   empty      empty   empty    empty     403    401     401       401
+listPastQuotes           403      ok       403        403           empty   empty      empty   empty    empty     403    401     401       401
 withdrawQuote            403      ok       403        403           404     404        ok      ok       ok        403    401     401       401
 hireQuote                ok       403      403        404           403     403        403     403      403       403    401     401       401
 previewChange            403      ok       403        403           404     404        404     404      404       403    401     401       401

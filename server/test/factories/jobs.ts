@@ -28,6 +28,14 @@ export function postAcceptance(mechanic, job) {
   return mechanic.client.post(`/jobs/${job.id}/accept`);
 }
 
+export function postDecline(mechanic, job, reason = "budget_too_low") {
+  return mechanic.client.post(`/jobs/${job.id}/decline`).send({ reason });
+}
+
+export function patchJob(operator, job, body) {
+  return operator.client.patch(`/jobs/${job.id}`).send(body);
+}
+
 export function postStatus(user, job, body) {
   return user.client.post(`/jobs/${job.id}/status`).send(body);
 }

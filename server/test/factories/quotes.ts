@@ -64,6 +64,13 @@ export async function createQuotedJob({
   return { job, operator, mechanic, quote };
 }
 
+export async function createJobWithWithdrawnQuote(values) {
+  const quotedJob = await createQuotedJob(values);
+  await withdrawQuote(quotedJob.mechanic, quotedJob.quote);
+
+  return quotedJob;
+}
+
 /** `createQuotedJob` after the hire. Pass the result to `advanceJob` for a later status. */
 export async function createHiredJob(values) {
   const { operator, mechanic, quote } = await createQuotedJob(values);

@@ -64,6 +64,7 @@ export const BODY_FACTORIES = {
       contactPhone: "3035550142",
     }),
   raiseBudget: () => ({ budgetCents: 90_000 }),
+  declineJob: () => ({ reason: "too_far" }),
   changeJobStatus: () => ({
     status: "done",
     ...completion,

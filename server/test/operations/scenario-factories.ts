@@ -11,7 +11,7 @@ import {
 import { createJobWithLocationSharing } from "../factories/locations.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import { createScheduledPayout } from "../factories/payouts.ts";
-import { createQuotedJob } from "../factories/quotes.ts";
+import { createJobWithWithdrawnQuote, createQuotedJob } from "../factories/quotes.ts";
 import {
   createJobWithUnavailableMechanic,
   createReplacementJob,
@@ -50,6 +50,7 @@ export const SCENARIO_FACTORIES = {
   "getJob/matched": createMatchedBudgetJob,
   listJobEvents: createMatchedBudgetJob,
   recordJobView: createPostedBudgetJob,
+  declineJob: createPostedBudgetJob,
   raiseBudget: createPostedBudgetJob,
   "getJob/replacement": createReplacementJob,
   "acceptJob/posted": createPostedBudgetJob,
@@ -63,6 +64,7 @@ export const SCENARIO_FACTORIES = {
   offerQuote: createPostedOpenJob,
   listJobQuotes: createQuotedJob,
   listOpenQuotes: createQuotedJob,
+  listPastQuotes: createJobWithWithdrawnQuote,
   withdrawQuote: createQuotedJob,
   hireQuote: createQuotedJob,
 

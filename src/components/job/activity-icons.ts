@@ -13,6 +13,7 @@ const DEFAULT_ICON: ActivityIcon = {
 
 const ICONS_BY_TYPE: Partial<Record<string, ActivityIcon>> = {
   posted: { icon: "radio-outline", tone: "secondary" },
+  edited: { icon: "create-outline", tone: "secondary" },
   alerted_again: { icon: "radio-outline", tone: "secondary" },
   matched: { icon: "person-outline", tone: "info" },
   arrival_changed: { icon: "time-outline", tone: "emphasis" },

@@ -1,6 +1,6 @@
 import { bigint, index, jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
-import { jobs } from "./jobs.ts";
+import { jobs, type EditableJobField } from "./jobs.ts";
 import { users } from "./users.ts";
 
 /**
@@ -9,6 +9,7 @@ import { users } from "./users.ts";
  */
 export type JobEventPayload =
   | { type: "posted" }
+  | { type: "edited"; fields: EditableJobField[] }
   | { type: "alerted_again" }
   | { type: "matched" }
   | { type: "arrival_changed"; etaAt: string }

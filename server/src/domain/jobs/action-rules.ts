@@ -54,6 +54,8 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       requireMode("open", "This job has a set budget and takes no quotes"),
     ],
   },
+  decline: { roles: ["mechanic"], checks: [requirePosted] },
+  edit: { roles: ["operator"], checks: [requirePosted] },
   hire: {
     roles: ["operator"],
     checks: [

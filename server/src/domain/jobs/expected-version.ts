@@ -54,8 +54,8 @@ function describeTermsChange({ status, budgetCents }: JobRow): string {
   }
 
   return budgetCents === null
-    ? "it is open for quotes, with new details"
-    : `the budget is now ${formatCentsCompact(budgetCents)}`;
+    ? "the operator edited it, and it is open for quotes"
+    : `the operator edited it, and the budget is now ${formatCentsCompact(budgetCents)}`;
 }
 
 /** Throws a 409 that says what changed after `expectedVersion`. A new quote or alert count is no change. */

@@ -4,6 +4,8 @@ export const jobActionSchema = z
   .enum([
     "accept",
     "quote",
+    "decline",
+    "edit",
     "hire",
     "raise_budget",
     "cancel",

@@ -7,6 +7,7 @@ import {
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import {
+  hasNotDeclined,
   isJobPosted,
   isNotFormerMechanic,
   jobPosition,
@@ -19,6 +20,7 @@ const alertableMechanicIds = sql`array(
   select ${mechanicProfiles.userId} from ${mechanicProfiles}
   where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)}
     and ${isNotFormerMechanic}
+    and ${hasNotDeclined}
 )`;
 
 const currentRoundQuery = definePreparedQuery(

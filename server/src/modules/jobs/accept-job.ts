@@ -2,7 +2,7 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { assertActionAllowed, assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
 import { assertArrivalInRange } from "../../domain/jobs/arrival.ts";
 import { assertJobUnchanged } from "../../domain/jobs/expected-version.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
@@ -32,8 +32,9 @@ async function assertAlreadyAssigned(
   }
 
   await assertEligible(db, jobId, mechanic.id);
-  assertActionAllowed("accept", job, mechanic, now);
+  assertJobPosted(job, now);
   assertJobUnchanged(job, expectedVersion);
+  assertActionAllowed("accept", job, mechanic, now);
   throw new Error(
     `job ${jobId} allows accept, but was not assigned to mechanic ${mechanic.id}`,
   );

@@ -9,16 +9,18 @@ import { acceptJob } from "./accept-job.ts";
 import { cancelJob } from "./cancel-job.ts";
 import { changeArrival } from "./change-arrival.ts";
 import { changeJobStatus } from "./change-job-status.ts";
+import { declineJob } from "./decline-job.ts";
+import { editJob } from "./edit-job.ts";
 import { postJob } from "./post-job.ts";
-import { raiseBudget } from "./raise-budget.ts";
 import { replaceMechanic } from "./replace-mechanic.ts";
 import {
   acceptJobSchema,
   cancelJobSchema,
   changeArrivalSchema,
   changeJobStatusSchema,
+  declineJobSchema,
+  editJobSchema,
   postJobSchema,
-  raiseBudgetSchema,
 } from "./schemas.ts";
 
 export const jobRoutes = [
@@ -72,14 +74,24 @@ export const jobRoutes = [
   defineRoute({
     operationId: "raiseBudget",
     summary:
-      "Raise the budget of a posted job. From 10% above the last alert round's, mechanics are alerted again",
+      "Edit the given fields of a posted job. A switch to quotes, or a budget 10% above the last alert round's, alerts mechanics again",
     method: "patch",
     path: "/jobs/{id}",
     roles: ["operator"],
-    request: { params: idParamsSchema, body: raiseBudgetSchema },
+    request: { params: idParamsSchema, body: editJobSchema },
     response: jobSchema,
     handle: ({ context, user, params, body }) =>
-      raiseBudget(context, user, params.id, body.budgetCents),
+      editJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "declineJob",
+    summary: "Decline a posted job, which hides it from the mechanic until its budget or mode changes",
+    method: "post",
+    path: "/jobs/{id}/decline",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema, body: declineJobSchema },
+    handle: ({ context, user, params, body }) => declineJob(context, user, params.id, body),
   }),
 
   defineRoute({

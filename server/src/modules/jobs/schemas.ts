@@ -4,6 +4,7 @@ import { expectedVersionSchema } from "../../domain/jobs/expected-version.ts";
 import {
   aircraftTypeSchema,
   budgetCentsSchema,
+  declineReasonSchema,
   hiringModeSchema,
   repairOutcomeSchema,
   repostSchema,
@@ -23,28 +24,32 @@ import {
 import { phoneSchema } from "../../http/contact-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 
+const problemSchema = createTextSchema(LIMITS.problemLength, "Describe the problem");
+const photoKeysSchema = z
+      .array(idSchema)
+      .overwrite((keys) => [...new Set(keys)])
+      .max(
+        LIMITS.maxPhotosPerJob,
+        `Add at most ${LIMITS.maxPhotosPerJob} photos`,
+      );
+const accessNoteSchema = allowBlank(createTextSchema(LIMITS.noteLength));
+const contactPhoneSchema = allowBlank(phoneSchema);
+
 export const postJobSchema = z
   .object({
     clientId: clientIdSchema,
     tailNumber: tailNumberSchema,
     aircraftType: aircraftTypeSchema.default(null),
     airportIcao: icaoSchema,
-    problem: createTextSchema(LIMITS.problemLength, "Describe the problem"),
-    photoKeys: z
-      .array(idSchema)
-      .overwrite((keys) => [...new Set(keys)])
-      .max(
-        LIMITS.maxPhotosPerJob,
-        `Add at most ${LIMITS.maxPhotosPerJob} photos`,
-      )
-      .default([]),
+    problem: problemSchema,
+    photoKeys: photoKeysSchema.default([]),
     urgency: urgencySchema,
     dueAt: timestampInputSchema.nullable().default(null),
     mode: hiringModeSchema,
     budgetCents: budgetCentsSchema.nullable().default(null),
     requiredQualifications: qualificationListSchema.default([]),
-    accessNote: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
-    contactPhone: allowBlank(phoneSchema).default(null),
+    accessNote: accessNoteSchema.default(null),
+    contactPhone: contactPhoneSchema.default(null),
   })
   .refine((job) => job.mode !== "budget" || job.budgetCents !== null, {
     path: ["budgetCents"],
@@ -60,9 +65,27 @@ export const postJobSchema = z
   })
   .meta({ id: "PostJobRequest" });
 
-export const raiseBudgetSchema = z
-  .object({ budgetCents: budgetCentsSchema })
+export const editJobSchema = z
+  .object({
+    budgetCents: budgetCentsSchema,
+    mode: z.literal("open", "A job can only be switched to quotes"),
+    problem: problemSchema,
+    photoKeys: photoKeysSchema,
+    aircraftType: aircraftTypeSchema,
+    accessNote: accessNoteSchema,
+    contactPhone: contactPhoneSchema,
+  })
+  .partial()
+  .refine((edit) => Object.keys(edit).length > 0, { path: ["budgetCents"], error: "Enter a budget or another change" })
+  .refine((edit) => edit.mode === undefined || edit.budgetCents === undefined, {
+    path: ["budgetCents"],
+    error: "A job that is open for quotes has no budget",
+  })
   .meta({ id: "RaiseBudgetRequest" });
+
+export const declineJobSchema = z
+  .object({ reason: declineReasonSchema, expectedVersion: expectedVersionSchema })
+  .meta({ id: "DeclineJobRequest" });
 
 export const acceptJobSchema = z
   .object({
@@ -103,6 +126,8 @@ export const cancelJobSchema = z
   .meta({ id: "CancelJobRequest" });
 
 export type PostJobInput = z.output<typeof postJobSchema>;
+export type EditJobInput = z.output<typeof editJobSchema>;
+export type DeclineJobInput = z.output<typeof declineJobSchema>;
 export type ChangeJobStatusInput = z.output<typeof changeJobStatusSchema>;
 export type AcceptJobInput = z.output<typeof acceptJobSchema>;
 export type CancelJobInput = z.output<typeof cancelJobSchema>;

@@ -10,12 +10,14 @@ import { getQuoteDefaults } from "../../views/quotes/get-quote-defaults.ts";
 import {
   jobQuotePageSchema,
   openQuotePageSchema,
+  pastQuotePageSchema,
   quoteDefaultsSchema,
   quoteSchema,
 } from "../../views/quotes/schemas.ts";
 import { offerQuoteSchema, previewQuoteSchema } from "./schemas.ts";
 import { listJobQuotes } from "../../views/quotes/list-job-quotes.ts";
 import { listOpenQuotes } from "../../views/quotes/list-open-quotes.ts";
+import { listPastQuotes } from "../../views/quotes/list-past-quotes.ts";
 import { withdrawQuote } from "./withdraw-quote.ts";
 
 export const quoteRoutes = [
@@ -89,6 +91,17 @@ export const quoteRoutes = [
     request: { query: pageQuerySchema },
     response: openQuotePageSchema,
     handle: ({ context, user, query }) => listOpenQuotes(context, user, query),
+  }),
+
+  defineRoute({
+    operationId: "listPastQuotes",
+    summary: "List the mechanic's withdrawn and lost quotes with their outcomes, newest first",
+    method: "get",
+    path: "/mechanic/past-quotes",
+    roles: ["mechanic"],
+    request: { query: pageQuerySchema },
+    response: pastQuotePageSchema,
+    handle: ({ context, user, query }) => listPastQuotes(context, user, query),
   }),
 
   defineRoute({

@@ -3,10 +3,10 @@ import { runInTransaction } from "../../db/transaction.ts";
 import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
 import type { Actor } from "../../actor.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
+import { markQuoteWithdrawn } from "../../services/quotes/mark-quote-withdrawn.ts";
 import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
 import type { Quote } from "../../views/quotes/schemas.ts";
 import { lockQuote } from "./lock-quote.ts";
-import { setQuoteStatus } from "./set-quote-status.ts";
 
 export function withdrawQuote(
   context: ServerContext,
@@ -18,7 +18,7 @@ export function withdrawQuote(
 
     if (quote.status !== "withdrawn") {
       assertQuoteOffered(quote);
-      await setQuoteStatus(transaction.db, quoteId, "withdrawn");
+      await markQuoteWithdrawn(transaction, job, mechanic.id, "withdrew");
       await updateJob(transaction, job);
     }
 

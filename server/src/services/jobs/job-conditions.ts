@@ -8,6 +8,7 @@ import {
   type SQL,
 } from "drizzle-orm";
 import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
+import { jobDeclines } from "../../db/schema/declines.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { ARRIVAL_OVERDUE_AFTER_MS } from "../../domain/jobs/arrival.ts";
@@ -28,10 +29,17 @@ export const jobPosition: SqlPosition = {
 /** False for a joined `mechanicProfiles` row whose mechanic left an earlier job of the replacement chain. */
 export const isNotFormerMechanic = sql`${mechanicProfiles.userId} <> all(${jobs.formerMechanicIds})`;
 
+/** False for a joined `mechanicProfiles` row whose mechanic declined the job at its current budget and mode. */
+export const hasNotDeclined = sql`(
+  select true from ${jobDeclines}
+  where ${jobDeclines.jobId} = ${jobs.id} and ${jobDeclines.mechanicId} = ${mechanicProfiles.userId}
+) is null`;
+
 /** A condition on a query that joins `jobs` and `mechanicProfiles`. */
 export const isEligibleForJob = sql<boolean>`(
   ${isMechanicEligible(jobPosition, jobs.requiredQualifications)}
   and ${isNotFormerMechanic}
+  and ${hasNotDeclined}
 )`;
 
 /** The SQL counterpart of `getEffectiveStatus` returning "posted". */

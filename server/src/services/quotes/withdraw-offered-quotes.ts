@@ -3,6 +3,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { updateJob } from "../jobs/update-job.ts";
 import { quotes } from "../../db/schema/quotes.ts";
+import { markQuoteWithdrawn } from "./mark-quote-withdrawn.ts";
 
 /** The caller must hold the lock on the mechanic's profile, which blocks new quotes and hires. */
 export async function withdrawOfferedQuotes(
@@ -26,12 +27,8 @@ export async function withdrawOfferedQuotes(
     .orderBy(jobs.id)
     .for("no key update");
 
-  await db
-    .update(quotes)
-    .set({ status: "withdrawn" })
-    .where(isOfferedByMechanic);
-
   for (const job of quotedJobs) {
+    await markQuoteWithdrawn(transaction, job, mechanicId, "unavailable");
     await updateJob(transaction, job);
   }
 }

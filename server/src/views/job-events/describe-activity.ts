@@ -1,6 +1,7 @@
 import type { Actor } from "../../actor.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { formatAirportTime } from "../../domain/airports/airport-time.ts";
+import { describeEditedFields } from "../../domain/jobs/job-edit.ts";
 import { formatCents } from "../../utils/format.ts";
 import type { EventRow } from "./list-event-rows.ts";
 
@@ -45,6 +46,8 @@ export function describeActivity(
             text: isMechanic ? "The job was posted" : `${actor} posted the job`,
           }
         : { text: "The search for another mechanic began" };
+    case "edited":
+      return isMechanic ? null : { text: `${actor} changed ${describeEditedFields(payload.fields)}` };
     case "alerted_again":
       return isMechanic ? null : { text: "Mechanics were alerted again" };
     case "matched":

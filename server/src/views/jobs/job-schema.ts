@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { paymentStatus } from "../../db/schema/payments.ts";
+import { LIMITS } from "../../limits.ts";
 import { airportSchema } from "../airports/airport-view.ts";
 import { jobActionSchema } from "../../domain/jobs/job-action.ts";
 import {
@@ -16,6 +17,7 @@ import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { priceSchema } from "../pricing/price-view.ts";
 import { paidEarningsSchema } from "../pricing/settlement-view.ts";
 import { replacementShape } from "./replacement-view.ts";
+import { declineCountSchema } from "./posted-job-counts.ts";
 
 const SHARED_WHILE_CHAT_IS_WRITABLE =
   "The other party gets null unless the job's chat is writable";
@@ -70,6 +72,8 @@ export const jobSchema = z
       .boolean()
       .describe("True until the first alert round has been sent"),
     viewedMechanicCount: z.int(),
+    declineCounts: z.array(declineCountSchema).describe("Most frequent reason first. Empty for mechanics, and unless the job is posted"),
+    operatorPaidJobCount: z.int().nullable().describe(`At most ${LIMITS.maxCountedPaidJobs}. Null unless the job is posted`),
     quoteCount: z
       .int()
       .nullable()
@@ -92,6 +96,7 @@ export const jobSchema = z
       .describe(
         "From the assigned mechanic's base or, before the match, the calling mechanic's",
       ),
+    basePosition: z.object({ lat: z.number(), lng: z.number() }).nullable().describe("Of the calling mechanic's base airport"),
     isLocationShared: z.boolean(),
     location: jobLocationSchema.or(z.null()),
 

@@ -31,6 +31,7 @@ import {
   formerMechanicSelection,
   previousJobs,
 } from "./replacement-view.ts";
+import { postedJobCountSelection } from "./posted-job-counts.ts";
 
 export type JobViewParameters = { viewerId: string; rowLimit: number };
 
@@ -63,6 +64,9 @@ const jobViewSelection = {
   ),
   computedValues: packColumns({
     ...settlementSelection,
+    ...postedJobCountSelection,
+    baseLat: mechanicProfiles.baseLat,
+    baseLng: mechanicProfiles.baseLng,
     isSuperseded: isJobSuperseded,
     baseDistanceNm: calculateDistanceNm(basePosition, jobPosition),
     locationDistanceNm: calculateDistanceNm(jobLocations, jobPosition),

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { quoteStatus } from "../../db/schema/quotes.ts";
 import { partsLineSchema } from "../../domain/quotes/parts-lines.ts";
+import { quoteOutcomeSchema } from "../../domain/quotes/quote-outcome.ts";
 import { jobSchema } from "../jobs/job-schema.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { priceSchema } from "../pricing/price-view.ts";
@@ -57,6 +58,12 @@ const openQuoteSchema = z
   })
   .meta({ id: "OpenQuote" });
 
+const pastQuoteSchema = z
+  .object({ ...openQuoteSchema.shape, outcome: quoteOutcomeSchema })
+  .meta({ id: "PastQuote" });
+
+export const pastQuotePageSchema = createPageSchema("PastQuotePage", pastQuoteSchema);
+
 export const jobQuotePageSchema = createPageSchema(
   "JobQuotePage",
   jobQuoteSchema,
@@ -77,4 +84,5 @@ export const quoteDefaultsSchema = z
 export type Quote = z.output<typeof quoteSchema>;
 export type JobQuote = z.output<typeof jobQuoteSchema>;
 export type OpenQuote = z.output<typeof openQuoteSchema>;
+export type PastQuote = z.output<typeof pastQuoteSchema>;
 export type QuoteDefaults = z.output<typeof quoteDefaultsSchema>;

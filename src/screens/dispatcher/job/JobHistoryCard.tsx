@@ -20,6 +20,7 @@ interface EventAppearance {
 
 const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   ...JOB_STATUS_APPEARANCE,
+  edited: { label: "Edited by the operator", tone: "info" },
   alerted_again: { label: "Alerted again", tone: "emphasis" },
   arrival_changed: { label: "Arrival changed", tone: "emphasis" },
   mechanic_unavailable: { label: "Mechanic suspended", tone: "danger" },

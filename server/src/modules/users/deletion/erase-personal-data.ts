@@ -6,6 +6,7 @@ import type { Transaction } from "../../../db/transaction.ts";
 import { createRateLimitKey } from "../../../rate-limit/rate-limiter.ts";
 import { rateLimits } from "../../../db/schema/rate-limits.ts";
 import { aircraft } from "../../../db/schema/aircraft.ts";
+import { jobDeclines } from "../../../db/schema/declines.ts";
 import { jobViewers } from "../../../db/schema/alerts.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
@@ -101,6 +102,7 @@ async function eraseFreeText(db: Database, userId: string): Promise<void> {
 
 async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
   await db.delete(mechanicProfiles).where(eq(mechanicProfiles.userId, userId));
+  await db.delete(jobDeclines).where(eq(jobDeclines.mechanicId, userId));
   await db.delete(jobViewers).where(eq(jobViewers.mechanicId, userId));
   await db.delete(messages).where(eq(messages.senderId, userId));
   await db.delete(knownDevices).where(eq(knownDevices.userId, userId));

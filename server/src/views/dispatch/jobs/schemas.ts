@@ -91,6 +91,7 @@ const jobHistoryEventSchema = z
     type: z
       .enum([
         "posted",
+        "edited",
         "alerted_again",
         "matched",
         "arrival_changed",

@@ -1,0 +1,28 @@
+import { sql } from "drizzle-orm";
+import { z } from "zod";
+import { jobDeclines } from "../../db/schema/declines.ts";
+import { jobs } from "../../db/schema/jobs.ts";
+import { declineReasonSchema } from "../../domain/jobs/schemas.ts";
+import { LIMITS } from "../../limits.ts";
+
+export const declineCountSchema = z
+  .object({ reason: declineReasonSchema, count: z.int() })
+  .meta({ id: "DeclineCount" });
+
+type DeclineCount = z.output<typeof declineCountSchema>;
+
+/** For a query on `jobs`. Neither is counted once the job has left "posted". */
+export const postedJobCountSelection = {
+  declineCounts: sql<DeclineCount[]>`to_json(array(
+    select json_build_object('reason', ${jobDeclines.reason}, 'count', count(*)) from ${jobDeclines}
+    where ${jobs.status} = 'posted' and ${jobDeclines.jobId} = ${jobs.id}
+    group by ${jobDeclines.reason} order by count(*) desc, ${jobDeclines.reason}
+  ))`,
+  operatorPaidJobCount: sql<number | null>`case when ${jobs.status} = 'posted' then (
+    select count(*)::integer from (
+      select from ${jobs} as paid_jobs
+      where paid_jobs.operator_id = ${jobs.operatorId} and paid_jobs.status = 'paid'
+      limit ${sql.raw(String(LIMITS.maxCountedPaidJobs))}
+    ) as counted_jobs
+  ) end`,
+};
