@@ -9,7 +9,6 @@ import { uploadPhoto } from "../factories/photos";
 import { API_ORIGIN, expect, test } from "../support/fixtures";
 import {
   disconnectNetwork,
-  fillField,
   findButton,
   findField,
   findText,
@@ -24,6 +23,7 @@ import {
   skipToHiringStep,
   tapPost,
   waitForPostedJob,
+  fillBudget,
 } from "../support/post-job-actions";
 
 async function openFilledForm(server, openApp) {
@@ -145,7 +145,7 @@ test("posting an edit after a lost response leads to the job that was posted", a
   const { page, operator } = await openFilledForm(server, openApp);
   await postWithLostResponse(page, operator);
 
-  await fillField(page, "Budget", "900");
+  await fillBudget(page, "900");
   await tapPost(page);
   await tapButton(page, "See jobs");
 
@@ -159,7 +159,7 @@ test("posting again after that warning creates a second job", async ({
 }) => {
   const { page, operator } = await openFilledForm(server, openApp);
   await postWithLostResponse(page, operator);
-  await fillField(page, "Budget", "900");
+  await fillBudget(page, "900");
   await tapPost(page);
   await findButton(page, "See jobs").waitFor();
 

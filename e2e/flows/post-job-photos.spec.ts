@@ -2,7 +2,6 @@ import { createOperator } from "../factories/accounts";
 import { expect, test } from "../support/fixtures";
 import {
   failRequests,
-  fillField,
   findButton,
   findText,
   suspendRequests,
@@ -16,6 +15,7 @@ import {
   findUploadedPhotos,
   postJob,
   tapPost,
+  fillBudget,
 } from "../support/post-job-actions";
 
 async function openProblemStep(server, openApp, options) {
@@ -27,7 +27,7 @@ async function openProblemStep(server, openApp, options) {
 
 async function fillRemainingSteps(page) {
   await completeProblemStep(page);
-  await fillField(page, "Budget", "800");
+  await fillBudget(page, "800");
 }
 
 test("a failed upload is retried and posted with the job", async ({

@@ -25,6 +25,7 @@ import {
   postJob,
   PROBLEM,
   tapPost,
+  fillBudget,
 } from "../support/post-job-actions";
 
 function installTapCounter(page) {
@@ -117,7 +118,7 @@ test("a due time is picked in the airport's time zone", async ({
     .fill(`${nextYear}-01-15T08:30`);
   await tapButton(page, "Set time");
   await completeProblemStep(page);
-  await fillField(page, "Budget", "800");
+  await fillBudget(page, "800");
   const job = await postJob(page, operator);
 
   expect(job).toMatchObject({
@@ -154,9 +155,9 @@ test("the access note, contact phone and requirements are posted", async ({
   const page = await openApp(operator, "/post-job");
   await fillBudgetJob(page);
 
-  await tapButton(page, /Access and contact/);
+  await fillField(page, "Contact phone (optional)", "(303) 555-0142");
+  await tapButton(page, /^Access/);
   await fillField(page, "How to reach the aircraft", "Signature, hangar 4");
-  await fillField(page, "Contact phone", "(303) 555-0142");
   await tapButton(page, "Done");
   await tapButton(page, /Requirements/);
   await page

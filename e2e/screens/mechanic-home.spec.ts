@@ -76,10 +76,8 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
     }),
     "done",
   );
-  await offerQuote(
-    mechanic,
-    (await createPostedOpenJob(server, CIRRUS_JOB)).job,
-  );
+  const { job: quotedJob, operator: quotedOperator } = await createPostedOpenJob(server, CIRRUS_JOB);
+  await offerQuote(mechanic, quotedJob);
 
   const page = await openApp(mechanic);
   await expect(findText(page, "Awaiting payment")).toBeVisible();
@@ -96,6 +94,11 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
   await page.getByRole("radio", { name: "History" }).click();
   await expect(findText(page, "$680.00")).toBeVisible();
   await captureScreen(page, "my-jobs/history");
+
+  await quotedOperator.api.post(`/jobs/${quotedJob.id}/cancel`);
+  await page.getByRole("radio", { name: "Past quotes" }).click();
+  await expect(findText(page, /^The job was cancelled\s+\w+ \d+/)).toBeVisible();
+  await captureScreen(page, "my-jobs/past-quotes");
 });
 
 test("off duty with no jobs", async ({ server, openApp }) => {

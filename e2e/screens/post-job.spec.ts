@@ -29,6 +29,7 @@ import {
   findUploadedPhotos,
   PROBLEM,
   tapPost,
+  fillBudget,
 } from "../support/post-job-actions";
 
 test("the three steps for a returning operator", async ({
@@ -69,23 +70,23 @@ test("the three steps for a returning operator", async ({
   await tapButton(page, "Remove photo 3");
   await tapButton(page, "Remove photo 2");
   await tapButton(page, "Next");
-  await fillField(page, "Budget", "800");
+  await fillBudget(page, "800");
   await expect(findText(page, /with your repeat discount/)).toBeVisible();
   await captureScreen(page, "post-job/hiring");
 
-  await tapButton(page, /Access and contact/);
+  await tapButton(page, /^Access/);
   await fillField(
     page,
     "How to reach the aircraft",
     "Signature, hangar 4. Ask for Luis at the desk.",
   );
-  await fillField(page, "Contact phone", "555-0142");
   await tapButton(page, "Done");
+  await fillField(page, "Contact phone (optional)", "555-0142");
+  await tapButton(page, /^Post (Job|and alert)/);
   await expect(findText(page, /with its area code/)).toBeVisible();
   await captureScreen(page, "post-job/hiring-access-invalid");
 
-  await fillField(page, "Contact phone", "(303) 555-0142");
-  await tapButton(page, "Done");
+  await fillField(page, "Contact phone (optional)", "(303) 555-0142");
   await tapButton(page, /Requirements/);
   await page
     .getByRole("checkbox", { name: "Inspection Authorization" })
@@ -150,7 +151,7 @@ test("a first job, with the airport search and what can go wrong", async ({
   await captureScreen(page, "post-job/problem-scheduled");
 
   await completeProblemStep(page);
-  await fillField(page, "Budget", "50,000.00");
+  await fillBudget(page, "50,000.00");
   await disconnectNetwork(page);
   await tapPost(page);
   await expect(findButton(page, "Retry")).toBeVisible();

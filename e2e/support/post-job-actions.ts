@@ -34,6 +34,11 @@ export async function completeProblemStep(page, problem = PROBLEM) {
   await tapButton(page, "Next");
 }
 
+export async function fillBudget(page, budget) {
+  await findOption(page, /^Set a budget/).click();
+  await fillField(page, "Budget", budget);
+}
+
 /** Fills in all three steps for an operator with no saved aircraft, and stops before posting. */
 export async function fillBudgetJob(
   page,
@@ -41,7 +46,7 @@ export async function fillBudgetJob(
 ) {
   await completeAircraftStep(page, tailNumber);
   await completeProblemStep(page, problem);
-  await fillField(page, "Budget", budget);
+  await fillBudget(page, budget);
 }
 
 /** Goes from the first step to the last, accepting what is filled in. */

@@ -28,6 +28,12 @@ export function findCachedJob(jobId: string): Job | undefined {
   );
 }
 
+export function hasListedJobs(): boolean {
+  return queryClient
+    .getQueriesData<JobPages>({ queryKey: queryKeys.jobLists })
+    .some(([, pages]) => pages !== undefined && flattenPages(pages).length > 0);
+}
+
 export function listCachedActiveJobs(): Job[] {
   const pages = queryClient.getQueryData<JobPages>(ACTIVE_JOBS_KEY);
   return pages ? flattenPages(pages) : [];
@@ -58,6 +64,13 @@ export function updateCachedJob(
       }));
       return { ...data, pages };
     },
+  );
+}
+
+export function removeListedJob(jobId: string): void {
+  queryClient.setQueriesData<JobPages>(
+    { queryKey: queryKeys.jobLists },
+    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter((job) => job.id !== jobId) })) },
   );
 }
 

@@ -166,13 +166,3 @@ export function useCancelJob(
     onError: () => refreshJob(jobId),
   });
 }
-
-export function useRaiseBudget(
-  jobId: string,
-): UseMutationResult<Job, Error, { budgetCents: number }> {
-  return useMutation({
-    mutationFn: (body) =>
-      api.raiseBudget({ path: { id: jobId }, body }).then(getBody),
-    onSuccess: storeJob,
-  });
-}

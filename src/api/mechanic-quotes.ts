@@ -12,6 +12,7 @@ import { api, getBody } from "./client";
 import type {
   OfferQuoteRequest,
   OpenQuote,
+  PastQuote,
   PreviewQuoteRequest,
   Price,
   Quote,
@@ -60,6 +61,13 @@ export function useOpenQuotes(): PagedQuery<OpenQuote> {
   return usePagedQuery({
     queryKey: [...queryKeys.mechanic, "openQuotes"],
     fetchPage: (cursor) => api.listOpenQuotes({ query: { cursor } }),
+  });
+}
+
+export function usePastQuotes(): PagedQuery<PastQuote> {
+  return usePagedQuery({
+    queryKey: [...queryKeys.mechanic, "pastQuotes"],
+    fetchPage: (cursor) => api.listPastQuotes({ query: { cursor } }),
   });
 }
 

@@ -35,6 +35,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Chat: { path: "jobs/:jobId/chat", parse },
       ChangeRequests: { path: "jobs/:jobId/change-requests", parse },
       NewChangeRequest: { path: "jobs/:jobId/change-requests/new", parse },
+      EditJob: { path: "jobs/:jobId/edit", parse },
       Payment: { path: "jobs/:jobId/payment", parse },
       Review: { path: "jobs/:jobId/review", parse },
       QuoteForm: { path: "jobs/:jobId/quote", parse },

@@ -48,6 +48,7 @@ export type StackParamList = {
   PostJob:
     | { repostJobId?: string; followUpJobId?: string; tailNumber?: string }
     | undefined;
+  EditJob: JobParams;
   AircraftDetail: { aircraftId: string };
   Payment: JobParams;
   Review: JobParams;

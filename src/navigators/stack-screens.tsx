@@ -23,6 +23,7 @@ import { NewChangeRequestScreen } from "../screens/mechanic/new-change-request/N
 import { OnboardingScreen } from "../screens/mechanic/onboarding/OnboardingScreen";
 import { QuoteFormScreen } from "../screens/mechanic/quote-form/QuoteFormScreen";
 import { AircraftDetailScreen } from "../screens/operator/aircraft/AircraftDetailScreen";
+import { EditJobScreen } from "../screens/operator/edit-job/EditJobScreen";
 import { JobDetailScreen } from "../screens/operator/job-detail/JobDetailScreen";
 import { PaymentScreen } from "../screens/operator/payment/PaymentScreen";
 import { PostJobScreen } from "../screens/operator/post-job/PostJobScreen";
@@ -68,6 +69,7 @@ const screensByRole: Record<UserRole, ReactElement> = {
       {jobPartyScreens}
       <Stack.Screen name="Job" component={JobDetailScreen} />
       <Stack.Screen name="PostJob" component={PostJobScreen} />
+      <Stack.Screen name="EditJob" component={EditJobScreen} />
       <Stack.Screen name="AircraftDetail" component={AircraftDetailScreen} />
       <Stack.Screen name="Payment" component={PaymentScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />

@@ -10,8 +10,10 @@ const PINNED_TYPES: NotificationType[] = [
   "arrival_changed",
   "change_decision",
   "incident_resolved",
+  "job_edited",
   "mechanic_reinstated",
   "payment_failed",
+  "quote_withdrawn",
   "refund",
 ];
 

@@ -52,6 +52,12 @@ export function getPhotoKeys(photos: DraftPhoto[]): string[] {
   );
 }
 
+export function replaceUploadedPhoto(photos: DraftPhoto[], fileName: string, photoKey: string): DraftPhoto[] {
+  return photos.map((photo) =>
+      "fileName" in photo && photo.fileName === fileName ? { photoKey } : photo,
+    );
+}
+
 /** Applies `changes` to the saved draft or, on the first change, to `initialDraft`. */
 export async function saveDraft(
   initialDraft: PostJobDraft,
@@ -73,9 +79,7 @@ export async function saveUploadedPhoto(
   }
 
   await saveDraft(draft, {
-    photos: draft.photos.map((photo) =>
-      "fileName" in photo && photo.fileName === fileName ? { photoKey } : photo,
-    ),
+    photos: replaceUploadedPhoto(draft.photos, fileName, photoKey),
   });
 }
 

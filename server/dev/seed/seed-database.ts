@@ -7,6 +7,7 @@ import { createAdjustableClock } from "../adjustable-clock.ts";
 import { startSmtpInbox } from "../smtp-inbox.ts";
 import { seedApplicants, seedMembers } from "./seed-accounts.ts";
 import { seedCurrentJobs } from "./seed-current-jobs.ts";
+import { seedDeclinedJobs } from "./seed-declined-jobs.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
 import { seedReplacements } from "./seed-replacements.ts";
 
@@ -35,6 +36,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
 
   const members = await seedMembers(context);
   await seedPastJobs(context, members);
+  await seedDeclinedJobs(context, members);
   await seedCurrentJobs(context, members);
   await seedApplicants(context, members.dispatcher);
   await seedReplacements(context, members);

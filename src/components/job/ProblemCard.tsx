@@ -1,17 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import type { Job } from "../../api/generated";
+import { spacing } from "../../theme";
 import { formatAirportDateTime } from "../../utils/time";
 import { formatQualifications } from "../mechanic/mechanic-labels";
 import { PhotoThumbnails } from "../photo/PhotoThumbnails";
-import { Card, Column, Divider, SectionLabel, Text, ValueRow } from "../ui";
+import { Card, Column, Divider, Row, SectionLabel, Text, TextButton, ValueRow } from "../ui";
 
 export function ProblemCard({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
   const hasRequirements = job.requiredQualifications.length > 0;
 
   return (
     <Card>
       <Column gap="sm">
-        <SectionLabel>Problem</SectionLabel>
+        <Row justify="space-between"><SectionLabel>Problem</SectionLabel>
+{job.allowedActions.includes("edit") && (<View style={styles.editButton}><TextButton label="Edit" accessibilityLabel="Edit job" onPress={() => navigation.navigate("EditJob", { jobId: job.id })} /></View>)}</Row>
         <Text selectable>{job.problem}</Text>
       </Column>
       <PhotoThumbnails photoKeys={job.photoKeys} />
@@ -31,3 +36,8 @@ export function ProblemCard({ job }: { job: Job }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target is taller than the label beside it.
+  editButton: { marginVertical: -spacing.md },
+});

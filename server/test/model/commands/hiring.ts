@@ -1,4 +1,4 @@
-import { postAcceptance, postJob } from "../../factories/jobs.ts";
+import { patchJob, postAcceptance, postDecline, postJob } from "../../factories/jobs.ts";
 import { postQuote } from "../../factories/quotes.ts";
 import { getSuccessBody } from "../../support/clients.ts";
 import {
@@ -40,13 +40,44 @@ export const hiringCommands = {
     async run({ job, amountCents }) {
       const budgetCents = job.serviceCents + amountCents;
 
-      const response = await job.operator.client
-        .patch(`/jobs/${job.id}`)
-        .send({ budgetCents });
+      const response = await patchJob(job.operator, job, { budgetCents });
 
       expectOutcome(response, isOpenToAccept(job));
       if (response.ok) {
         job.serviceCents = budgetCents;
+        job.decliningMechanics = [];
+      }
+    },
+  },
+
+  switchToQuotes: {
+    weight: 1,
+    isTarget: isOpenToAccept,
+    async run({ job }) {
+      const isSwitch = isOpenToAccept(job);
+
+      const response = await patchJob(job.operator, job, { mode: "open" });
+
+      expectOutcome(response, isSwitch || job.mode === "open");
+      if (isSwitch) {
+        Object.assign(job, { mode: "open", serviceCents: null, decliningMechanics: [] });
+      }
+    },
+  },
+
+  declineJob: {
+    weight: 1,
+    isTarget: (job) => job.status === "posted",
+    async run({ model, job, mechanic }) {
+      const isRepeat = job.decliningMechanics.includes(mechanic);
+      const isDecline = job.status === "posted" && isEligible(model, job, mechanic);
+
+      const response = await postDecline(mechanic, job);
+
+      expectOutcome(response, isDecline || isRepeat);
+      if (isDecline) {
+        job.decliningMechanics.push(mechanic);
+        withdrawQuotes(job, mechanic);
       }
     },
   },

@@ -45,7 +45,7 @@ const NOTICES_BY_PROBLEM_CODE: Record<
     icon: "eye-off-outline",
     title: "Job not available",
     message:
-      "A job is open only to approved mechanics who cover its airport and hold the qualifications it needs.",
+      "A job is open only to approved mechanics who cover its airport and hold the qualifications it needs. One that you declined stays hidden until its budget changes.",
   },
 };
 

@@ -4,6 +4,7 @@ import { UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { QUALIFICATION_TEXTS } from "../../../components/mechanic/mechanic-labels";
 import { PhotoThumbnails } from "../../../components/photo/PhotoThumbnails";
+import { RangeChart } from "../../../components/range-chart/RangeChart";
 import {
   HighlightedCard,
   Row,
@@ -12,6 +13,7 @@ import {
 } from "../../../components/ui";
 import { joinDetails } from "../../../utils/text";
 import { formatAirportDateTime } from "../../../utils/time";
+import { describeDrive } from "../common/travel-labels";
 
 export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
   const hasConditions =
@@ -19,12 +21,15 @@ export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
 
   return (
     <HighlightedCard>
+      {job.basePosition && (
+        <RangeChart job={job} markers={[{ id: "base", label: "You", position: job.basePosition, tone: "accent", hasRoute: true }]} accessibilityLabel={`Your base and ${job.airport.displayCode} on a chart`} />
+      )}
       <CardHeading
         size="large"
         title={job.aircraftType ?? job.tailNumber}
         subtitle={joinDetails(
           job.aircraftType !== null && job.tailNumber,
-          job.operatorName,
+          job.travelFromBase && describeDrive(job.travelFromBase),
         )}
         badge={<UrgencyBadge urgency={job.urgency} />}
       />

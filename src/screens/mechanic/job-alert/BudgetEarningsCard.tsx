@@ -1,16 +1,39 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { Price } from "../../../api/generated";
-import { EarningsBreakdown } from "../../../components/job/PriceBreakdown";
-import { Card, Text } from "../../../components/ui";
+import { Card, Divider, StackingRow, Text } from "../../../components/ui";
+import { formatCents } from "../../../utils/money";
 
-export function BudgetEarningsCard({ price }: { price: Price }): ReactElement {
+export function BudgetEarningsCard({
+  price: { mechanicNetCents, feePercent },
+  children,
+}: {
+  price: Price;
+  children: ReactNode;
+}): ReactElement | null {
+  if (mechanicNetCents === undefined) {
+    return null;
+  }
+
+  const net = formatCents(mechanicNetCents);
+
   return (
     <Card>
-      <EarningsBreakdown price={price} />
-      <Text variant="small" color="secondary">
-        Parts the operator approves are paid to you in full. Extra hours add
-        nothing to the budget.
-      </Text>
+      <StackingRow
+        accessible
+        aria-label={`You earn: ${net}`}
+        trailing={
+          <Text variant="title" color="emphasis">
+            {net}
+          </Text>
+        }
+      >
+        <Text variant="bodyStrong">You earn</Text>
+        <Text variant="small" color="secondary">
+          After the {feePercent}% fee, plus approved parts. Extra hours add nothing.
+        </Text>
+      </StackingRow>
+      <Divider />
+      {children}
     </Card>
   );
 }

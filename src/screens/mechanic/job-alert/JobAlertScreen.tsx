@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useRecordJobView } from "../../../api/job-views";
 import {
@@ -9,12 +9,15 @@ import {
 import { Card, ListRow } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatAirportDateTime, formatTimeAgo } from "../../../utils/time";
+import { ArrivalRow } from "../common/ArrivalRow";
 import { AcceptFooter } from "./AcceptFooter";
 import { AircraftProblemCard } from "./AircraftProblemCard";
+import { AirportWeatherCard } from "./AirportWeatherCard";
 import { BudgetEarningsCard } from "./BudgetEarningsCard";
+import { ChangedTermsBanner } from "./ChangedTermsBanner";
+import { CustomerCard } from "./CustomerCard";
 import { OwnQuoteCard } from "./OwnQuoteCard";
 import { QuoteFooter } from "./QuoteFooter";
-import { TravelCard } from "./TravelCard";
 
 interface JobAlertScreenProps {
   job: Job;
@@ -27,6 +30,7 @@ export function JobAlertScreen({
   onRefresh,
 }: JobAlertScreenProps): ReactElement {
   const nowMs = useCurrentTime();
+  const [chosenEtaAt, setChosenEtaAt] = useState<string>();
   useRecordJobView(job.id);
 
   const hasQuoted = job.ownQuoteId !== null;
@@ -42,9 +46,10 @@ export function JobAlertScreen({
       }
       footer={
         <>
+          <ChangedTermsBanner job={job} />
           {job.allowedActions.includes("accept") &&
             job.budgetCents !== null && (
-              <AcceptFooter job={job} budgetCents={job.budgetCents} />
+              <AcceptFooter job={job} budgetCents={job.budgetCents} etaAt={chosenEtaAt} />
             )}
           {job.allowedActions.includes("quote") && <QuoteFooter job={job} />}
         </>
@@ -53,9 +58,9 @@ export function JobAlertScreen({
       <ScrollContent onRefresh={onRefresh}>
         <AircraftProblemCard job={job} />
         {hasQuoted && <OwnQuoteCard job={job} />}
-        <TravelCard job={job} />
+        <CustomerCard job={job} />
         {job.mode === "budget" && job.price && (
-          <BudgetEarningsCard price={job.price} />
+          <BudgetEarningsCard price={job.price}><ArrivalRow job={job} etaAt={chosenEtaAt ?? job.proposedEtaAt} onChange={setChosenEtaAt} /></BudgetEarningsCard>
         )}
         {job.mode === "open" && !hasQuoted && (
           <Card>
@@ -67,6 +72,7 @@ export function JobAlertScreen({
             />
           </Card>
         )}
+        <AirportWeatherCard job={job} />
       </ScrollContent>
     </Screen>
   );

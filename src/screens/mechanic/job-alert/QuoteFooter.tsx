@@ -5,6 +5,7 @@ import { useWithdrawQuote } from "../../../api/mechanic-quotes";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Button, ButtonRow, ConfirmSheet } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
+import { DeclineButton } from "./DeclineButton";
 
 interface OwnQuoteActionsProps {
   jobId: string;
@@ -33,7 +34,7 @@ function OwnQuoteActions({
       <ConfirmSheet
         {...sheetProps}
         title="Withdraw your quote?"
-        message="The operator can no longer hire you on it. You can quote again while the job is open."
+        message="The operator is told, and can no longer hire you on it. You can quote again while the job is open."
         confirmLabel="Withdraw quote"
         dismissLabel="Keep quote"
         isDestructive
@@ -54,7 +55,7 @@ export function QuoteFooter({ job }: { job: Job }): ReactElement {
   }
 
   return job.ownQuoteId === null ? (
-    <Button label="Send a quote" onPress={openQuoteForm} />
+    <ButtonRow><DeclineButton job={job} /><Button label="Send a quote" fill onPress={openQuoteForm} /></ButtonRow>
   ) : (
     <OwnQuoteActions
       jobId={job.id}

@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { DrawerHeader, Screen } from "../../../components/screen";
 import { ChoiceChips } from "../../../components/ui";
 import { spacing } from "../../../theme";
-import { ActiveJobList, OpenQuoteList, PastJobList } from "./job-lists";
+import { ActiveJobList, OpenQuoteList, PastJobList, PastQuoteList } from "./job-lists";
 
 const LIST_CHOICES = [
   { value: "active", label: "Active" },
   { value: "quotes", label: "Open quotes" },
   { value: "history", label: "History" },
+  { value: "pastQuotes", label: "Past quotes" },
 ] as const;
 
 type ListName = (typeof LIST_CHOICES)[number]["value"];
@@ -33,6 +34,7 @@ export function MyJobsScreen(): ReactElement {
       {listName === "active" && <ActiveJobList />}
       {listName === "quotes" && <OpenQuoteList />}
       {listName === "history" && <PastJobList />}
+      {listName === "pastQuotes" && <PastQuoteList />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useJobList } from "../../../api/jobs";
-import { useOpenQuotes } from "../../../api/mechanic-quotes";
+import { useOpenQuotes, usePastQuotes } from "../../../api/mechanic-quotes";
 import { PastJobRow } from "../../../components/job/PastJobRow";
 import { PagedList } from "../../../components/screen";
 import {
@@ -13,6 +13,7 @@ import {
 } from "../../../components/ui";
 import { AssignedJobCard } from "../common/AssignedJobCard";
 import { OpenQuoteCard } from "./OpenQuoteCard";
+import { PastQuoteRow } from "./PastQuoteRow";
 import { sortAssignedJobs } from "../common/sort-assigned-jobs";
 
 const cardSkeletons = (
@@ -105,6 +106,30 @@ export function PastJobList(): ReactElement {
           title="No past jobs"
           message="Paid and cancelled jobs are kept here, with what you earned."
         >
+          <FindWorkButton />
+        </StateMessage>
+      }
+    />
+  );
+}
+
+export function PastQuoteList(): ReactElement {
+  const quotes = usePastQuotes();
+
+  return (
+    <PagedList
+      query={quotes}
+      items={quotes.data}
+      layout="rows"
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={item === quotes.data?.at(-1)}>
+          <PastQuoteRow quote={item} />
+        </RowGroupItem>
+      )}
+      keyExtractor={(quote) => quote.id}
+      skeleton={<SkeletonRows rowCount={5} />}
+      emptyState={
+        <StateMessage icon="pricetags-outline" title="No past quotes" message="A quote that is withdrawn or not hired is kept here, with the reason.">
           <FindWorkButton />
         </StateMessage>
       }

@@ -12,6 +12,7 @@ import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { ScrollContent } from "../../../components/screen";
 import { Card } from "../../../components/ui";
 import { AirportAccessCard } from "./AirportAccessCard";
+import { DeclinesCard } from "./DeclinesCard";
 import { FollowUpOffer } from "./FollowUpOffer";
 import { JobLinks } from "./JobLinks";
 import { MechanicProfileLink } from "./MechanicProfileLink";
@@ -29,6 +30,7 @@ export function JobOverview({
   return (
     <ScrollContent onRefresh={onRefresh}>
       <StatusCard job={job} />
+      <DeclinesCard job={job} />
       <NextJobLink job={job} />
       <WorkSummaryCard job={job}>
         {job.allowedActions.includes("post_follow_up") && (

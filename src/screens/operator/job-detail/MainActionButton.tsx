@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
-import { Button } from "../../../components/ui";
+import { Button, ButtonRow } from "../../../components/ui";
+import { isBudgetDeclined } from "./DeclinesCard";
+import { GetQuotesButton } from "./GetQuotesButton";
 import { RaiseBudgetButton } from "./RaiseBudgetButton";
 import { ReplaceMechanicButton } from "./ReplaceMechanicButton";
 
@@ -18,6 +20,11 @@ type MainAction = (typeof MAIN_ACTIONS)[number];
 
 /** Undefined while the job needs nothing from the operator. */
 export function findMainAction(job: Job): MainAction | undefined {
+  // The card of declines holds the budget's buttons itself.
+  if (isBudgetDeclined(job)) {
+    return undefined;
+  }
+
   return MAIN_ACTIONS.find((action) => job.allowedActions.includes(action));
 }
 
@@ -35,7 +42,7 @@ export function MainActionButton({
     case "replace_mechanic":
       return <ReplaceMechanicButton job={job} />;
     case "raise_budget":
-      return <RaiseBudgetButton job={job} />;
+      return <ButtonRow><RaiseBudgetButton job={job} /><GetQuotesButton job={job} /></ButtonRow>;
     case "decide_change":
       return (
         <Button

@@ -4,7 +4,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
-import { useRaiseBudget } from "../../../api/jobs";
+import { useEditJob } from "../../../api/posted-jobs";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
@@ -29,7 +29,7 @@ function RaiseBudgetSheet({
   nextAlertBudgetCents,
   ...sheetProps
 }: RaiseBudgetSheetProps): ReactElement {
-  const raiseBudget = useRaiseBudget(jobId);
+  const editJob = useEditJob(jobId);
   const currentBudget = formatCentsCompact(currentBudgetCents);
 
   // The server takes the current amount as a repeated request: it succeeds and alerts nobody.
@@ -54,7 +54,7 @@ function RaiseBudgetSheet({
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
     form,
     async (values) => {
-      await raiseBudget.mutateAsync(values);
+      await editJob.mutateAsync(values);
       sheetProps.onClose();
       form.resetField("budgetCents");
     },
@@ -99,8 +99,8 @@ export function RaiseBudgetButton({ job }: { job: Job }): ReactElement | null {
     <>
       <Button
         label="Raise budget"
-        icon="trending-up"
         variant="secondary"
+        fill
         onPress={openSheet}
       />
       <RaiseBudgetSheet

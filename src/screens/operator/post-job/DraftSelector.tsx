@@ -1,12 +1,19 @@
 import { useState, type ReactElement } from "react";
+import { hasListedJobs } from "../../../api/job-cache";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import {
   deleteDraft,
   usePostJobDraftStore,
+  type PostJobDraft,
 } from "../../../store/post-job-draft";
 import { createDraft, type DraftTemplate } from "./draft-templates";
 import { DraftConflictPrompt } from "./DraftConflictPrompt";
 import { DraftEditor } from "./DraftEditor";
+
+/** Someone who has never posted has no price to go by, so their first job defaults to quotes. */
+function startDraft(template?: DraftTemplate): PostJobDraft {
+  return createDraft({ mode: hasListedJobs() ? "budget" : "open", ...template });
+}
 
 /** Opens the saved draft or a new one from `template`. When there are both, the operator chooses. */
 export function DraftSelector({
@@ -17,7 +24,7 @@ export function DraftSelector({
   const { photos, crashReporter } = useDeviceAdapters();
   const [savedDraft] = useState(() => usePostJobDraftStore.getState().draft);
   const [initialDraft, setInitialDraft] = useState(
-    () => savedDraft ?? createDraft(template),
+    () => savedDraft ?? startDraft(template),
   );
   const [hasConflict, setHasConflict] = useState(
     savedDraft !== null && template !== undefined,
@@ -25,7 +32,7 @@ export function DraftSelector({
 
   function replaceDraft(nextTemplate?: DraftTemplate): void {
     deleteDraft(photos).catch(crashReporter.reportError);
-    setInitialDraft(createDraft(nextTemplate));
+    setInitialDraft(startDraft(nextTemplate));
     setHasConflict(false);
   }
 

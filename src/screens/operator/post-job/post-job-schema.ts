@@ -60,6 +60,8 @@ const fieldsSchema = z.object({
   requiredQualifications: z.custom<Qualification[]>(),
 });
 
+export const editableFieldsSchema = fieldsSchema.pick({ problem: true, aircraftType: true, accessNote: true, contactPhone: true });
+
 /** The form keeps the budget and due time of a deselected option, but they are neither checked nor sent. */
 export const postJobSchema = z
   .custom<PostJobValues>()

@@ -15,6 +15,7 @@ import {
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { useSheet } from "../../../../hooks/useSheet";
 import { AirportAccessCard } from "../AirportAccessCard";
+import { DeclinesCard } from "../DeclinesCard";
 import { PostedCard } from "../status/PostedCard";
 import { HireSheet } from "./HireSheet";
 import { QuoteCard } from "./QuoteCard";
@@ -70,6 +71,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         }
         footer={
           <>
+            <DeclinesCard job={job} />
             <ProblemCard job={job} />
             <AirportAccessCard job={job} />
             <ActivityList job={job} />

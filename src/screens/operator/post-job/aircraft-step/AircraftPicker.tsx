@@ -17,6 +17,8 @@ import {
 import type { FormSectionProps } from "../post-job-schema";
 import { SavedAircraftOptions } from "./SavedAircraftOptions";
 
+const TYPE_HINT = "It tells mechanics which tools and parts to bring.";
+
 /** Offers the saved aircraft, and text fields for any other. With no list, it shows only the text fields. */
 export function AircraftPicker({
   form,
@@ -35,8 +37,7 @@ export function AircraftPicker({
     aircraftList.isLoading || Boolean(aircraftList.data?.length);
   const matchingAircraft = aircraftList.data?.find(
     ({ tailNumber, aircraftType }) =>
-      tailNumber === values.tailNumber &&
-      (aircraftType ?? "") === values.aircraftType,
+      tailNumber === values.tailNumber && (aircraftType === null || aircraftType === values.aircraftType),
   );
   const areFieldsOpen =
     isTyping || !hasOptions || (values.tailNumber !== "" && !matchingAircraft);
@@ -63,6 +64,9 @@ export function AircraftPicker({
           />
           {!areFieldsOpen && (
             <>
+              {matchingAircraft?.aircraftType === null && (
+                <FormTextField {...AIRCRAFT_TYPE_FIELD_PROPS} control={form.control} name="aircraftType" hint={TYPE_HINT} />
+              )}
               <FieldMessage error={errors.tailNumber && "Choose an aircraft"} />
               <Row>
                 <TextButton
@@ -89,6 +93,7 @@ export function AircraftPicker({
             {...AIRCRAFT_TYPE_FIELD_PROPS}
             control={form.control}
             name="aircraftType"
+            hint={TYPE_HINT}
             onFocus={() => setIsTyping(true)}
           />
         </>

@@ -14,7 +14,6 @@ import { useCurrentUser } from "../../../../session/current-user";
 import { formatPhoneNumber, joinDetails } from "../../../../utils/text";
 import type { FormSectionProps } from "../post-job-schema";
 
-const TITLE = "Access and contact";
 const PRIVACY_NOTICE = "Shown only to the mechanic you hire";
 const FIELD_NAMES = ["accessNote", "contactPhone"] as const;
 
@@ -22,13 +21,16 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
   const { phone } = useCurrentUser();
   const { openSheet, sheetProps } = useSheet();
   const { errors } = useFormState({ control: form.control, name: FIELD_NAMES });
+  // Without a phone in the profile, the step itself asks for one.
+  const hasPhoneField = phone !== null;
+  const title = hasPhoneField ? "Access and contact" : "Access";
   const summary = joinDetails(
     values.accessNote.trim() !== "" && "Note added",
-    values.contactPhone.trim() !== "" && "Phone added",
+    hasPhoneField && values.contactPhone.trim() !== "" && "Phone added",
   );
 
   async function closeIfValid(): Promise<void> {
-    if (await form.trigger(FIELD_NAMES, { shouldFocus: true })) {
+    if (await form.trigger(hasPhoneField ? FIELD_NAMES : "accessNote", { shouldFocus: true })) {
       sheetProps.onClose();
     }
   }
@@ -37,18 +39,18 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
     <>
       <ListRow
         icon="key-outline"
-        title={TITLE}
+        title={title}
         subtitle={summary || PRIVACY_NOTICE}
         onPress={openSheet}
       />
       {!sheetProps.isOpen && (
         <FieldMessage
-          error={(errors.accessNote ?? errors.contactPhone)?.message}
+          error={errors.accessNote?.message ?? (hasPhoneField ? errors.contactPhone?.message : undefined)}
         />
       )}
 
-      <Sheet {...sheetProps} title={TITLE}>
-        <Text color="secondary">{PRIVACY_NOTICE}. Both are optional.</Text>
+      <Sheet {...sheetProps} title={title}>
+        <Text color="secondary">Optional. {PRIVACY_NOTICE}.</Text>
         <FormTextField
           control={form.control}
           name="accessNote"
@@ -56,18 +58,14 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
           placeholder="Hangar, FBO, gate code, who to ask for"
           multiline
         />
-        <FormTextField
+        {hasPhoneField && (<FormTextField
           {...INPUT_PRESETS.phone}
           control={form.control}
           name="contactPhone"
           label="Contact phone"
-          hint={
-            phone === null
-              ? undefined
-              : `Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`
-          }
+          hint={`Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`}
           onSubmitEditing={closeIfValid}
-        />
+        />)}
         <Button label="Done" onPress={closeIfValid} />
       </Sheet>
     </>

@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { FormTextField } from "../../../../components/form/FormTextField";
+import { INPUT_PRESETS } from "../../../../components/form/input-presets";
 import {
   Column,
   OptionCard,
   RowGroup,
   SectionLabel,
+  Text,
 } from "../../../../components/ui";
+import { useCurrentUser } from "../../../../session/current-user";
 import { CoverageBanner } from "../CoverageBanner";
 import type { FormSectionProps } from "../post-job-schema";
 import { AccessRow } from "./AccessRow";
@@ -13,6 +17,7 @@ import { BudgetField } from "./BudgetField";
 import { RequirementsRow } from "./RequirementsRow";
 
 export function HiringStep({ form, values }: FormSectionProps): ReactElement {
+  const { phone } = useCurrentUser();
   const {
     field: { value: mode, onChange },
   } = useController({ control: form.control, name: "mode" });
@@ -40,11 +45,18 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
           onSelect={() => onChange("open")}
         />
       </Column>
+      {phone === null && (
+        <FormTextField {...INPUT_PRESETS.phone} control={form.control} name="contactPhone" label="Contact phone (optional)" hint="So that the mechanic you hire can call you. Nobody else sees it." />
+      )}
+
       <RowGroup>
         <AccessRow form={form} values={values} />
         <RequirementsRow form={form} values={values} />
       </RowGroup>
       <CoverageBanner values={values} isWarningOnly />
+      <Text variant="small" color="secondary">
+        A job that nobody takes expires 24 hours after you post it, a scheduled one too. You can then repost it.
+      </Text>
     </>
   );
 }

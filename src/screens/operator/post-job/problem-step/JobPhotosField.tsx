@@ -20,9 +20,9 @@ import type { DraftPhoto } from "../../../../store/post-job-draft";
 interface JobPhotosFieldProps {
   photos: DraftPhoto[];
   uploads: PhotoUploads;
-  error: string | undefined;
+  error?: string;
   onChange: (photos: DraftPhoto[]) => void;
-  onBeforePick: () => Promise<void>;
+  onBeforePick?: () => Promise<void>;
 }
 
 export function JobPhotosField({

@@ -1,25 +1,18 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
-import { useMechanicProfile } from "../../../api/mechanic-profile";
 import { WeatherLine } from "../../../components/airport/WeatherLine";
 import { formatAirportTitle } from "../../../components/job/job-labels";
 import { Card, ListRow } from "../../../components/ui";
-import { describeTravel } from "../common/travel-labels";
+import { joinDetails } from "../../../utils/text";
 
-export function TravelCard({ job }: { job: Job }): ReactElement {
-  const baseCode = useMechanicProfile().data?.airport.displayCode;
-
+export function AirportWeatherCard({ job }: { job: Job }): ReactElement {
   return (
     <Card>
       <ListRow
         icon="location"
         tone="info"
         title={formatAirportTitle(job.airport)}
-        subtitle={
-          job.travelFromBase
-            ? describeTravel(job.travelFromBase, baseCode)
-            : job.airport.city
-        }
+        subtitle={joinDetails(job.airport.city, job.airport.region)}
       />
       <WeatherLine icao={job.airportIcao} />
     </Card>
