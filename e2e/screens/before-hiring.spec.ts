@@ -2,9 +2,18 @@ import { createApprovedMechanic } from "../factories/accounts";
 import { createPostedBudgetJob } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { fillField, findButton, findSheet, findText, tapButton } from "../support/page-actions";
+import {
+  fillField,
+  findButton,
+  findSheet,
+  findText,
+  tapButton,
+} from "../support/page-actions";
 
-test("a declined job, its edit and its switch to quotes", async ({ server, openApp }) => {
+test("a declined job, its edit and its switch to quotes", async ({
+  server,
+  openApp,
+}) => {
   const mechanic = await createApprovedMechanic(server);
   const otherMechanic = await createApprovedMechanic(server);
   const { job, operator } = await createPostedBudgetJob(server);
@@ -24,11 +33,17 @@ test("a declined job, its edit and its switch to quotes", async ({ server, openA
   await captureScreen(page, "job-detail/declined");
 
   await tapButton(page, "Edit job");
-  await fillField(page, "Problem", "Left main tire is flat, and the battery seems dead too.");
+  await fillField(
+    page,
+    "Problem",
+    "Left main tire is flat, and the battery seems dead too.",
+  );
   await captureScreen(page, "edit-job/edited");
   await tapButton(page, "Save");
 
-  await expect(findText(otherMechanicPage, "The problem was rewritten.")).toBeVisible();
+  await expect(
+    findText(otherMechanicPage, "The problem was rewritten."),
+  ).toBeVisible();
   await captureScreen(otherMechanicPage, "job-alert/edited");
 
   await tapButton(page, "Get quotes");

@@ -76,7 +76,8 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
     }),
     "done",
   );
-  const { job: quotedJob, operator: quotedOperator } = await createPostedOpenJob(server, CIRRUS_JOB);
+  const { job: quotedJob, operator: quotedOperator } =
+    await createPostedOpenJob(server, CIRRUS_JOB);
   await offerQuote(mechanic, quotedJob);
 
   const page = await openApp(mechanic);
@@ -97,7 +98,9 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
 
   await quotedOperator.api.post(`/jobs/${quotedJob.id}/cancel`);
   await page.getByRole("radio", { name: "Past quotes" }).click();
-  await expect(findText(page, /^The job was cancelled\s+\w+ \d+/)).toBeVisible();
+  await expect(
+    findText(page, /^The job was cancelled\s+\w+ \d+/),
+  ).toBeVisible();
   await captureScreen(page, "my-jobs/past-quotes");
 });
 

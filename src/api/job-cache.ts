@@ -70,7 +70,14 @@ export function updateCachedJob(
 export function removeListedJob(jobId: string): void {
   queryClient.setQueriesData<JobPages>(
     { queryKey: queryKeys.jobLists },
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter((job) => job.id !== jobId) })) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter((job) => job.id !== jobId),
+        })),
+      },
   );
 }
 

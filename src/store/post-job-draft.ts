@@ -52,10 +52,14 @@ export function getPhotoKeys(photos: DraftPhoto[]): string[] {
   );
 }
 
-export function replaceUploadedPhoto(photos: DraftPhoto[], fileName: string, photoKey: string): DraftPhoto[] {
+export function replaceUploadedPhoto(
+  photos: DraftPhoto[],
+  fileName: string,
+  photoKey: string,
+): DraftPhoto[] {
   return photos.map((photo) =>
-      "fileName" in photo && photo.fileName === fileName ? { photoKey } : photo,
-    );
+    "fileName" in photo && photo.fileName === fileName ? { photoKey } : photo,
+  );
 }
 
 /** Applies `changes` to the saved draft or, on the first change, to `initialDraft`. */

@@ -6,7 +6,10 @@ import { offerSampleQuote, postSampleJob } from "./job-steps.ts";
 import type { Members } from "./seed-accounts.ts";
 import { setClockBack, type SeedContext } from "./seed-context.ts";
 
-async function seedDeclinedJob(context: SeedContext, { schoolOperator, topRatedMechanic, newMechanic }: Members): Promise<void> {
+async function seedDeclinedJob(
+  context: SeedContext,
+  { schoolOperator, topRatedMechanic, newMechanic }: Members,
+): Promise<void> {
   setClockBack(context, 25 * MINUTE_MS);
   const jobId = await postSampleJob(context, schoolOperator, {
     tailNumber: "N5274K",
@@ -17,11 +20,16 @@ async function seedDeclinedJob(context: SeedContext, { schoolOperator, topRatedM
     problem: "The nose strut is flat.",
   });
 
-  await declineJob(context, topRatedMechanic, jobId, { reason: "budget_too_low" });
+  await declineJob(context, topRatedMechanic, jobId, {
+    reason: "budget_too_low",
+  });
   await declineJob(context, newMechanic, jobId, { reason: "budget_too_low" });
 }
 
-async function seedEditedJob(context: SeedContext, { schoolOperator, topRatedMechanic }: Members): Promise<void> {
+async function seedEditedJob(
+  context: SeedContext,
+  { schoolOperator, topRatedMechanic }: Members,
+): Promise<void> {
   setClockBack(context, 55 * MINUTE_MS);
   const jobId = await postSampleJob(context, schoolOperator, {
     tailNumber: "N8190W",
@@ -38,12 +46,17 @@ async function seedEditedJob(context: SeedContext, { schoolOperator, topRatedMec
     partsLines: [],
   });
 
-  await editJob(context, schoolOperator, jobId, { problem: "The alternator light stays on, and its belt has come off." });
+  await editJob(context, schoolOperator, jobId, {
+    problem: "The alternator light stays on, and its belt has come off.",
+  });
   await withdrawQuote(context, topRatedMechanic, quoteId);
 }
 
 /** A budget that mechanics passed on, and an edited job whose quote was withdrawn. */
-export async function seedDeclinedJobs(context: SeedContext, members: Members): Promise<void> {
+export async function seedDeclinedJobs(
+  context: SeedContext,
+  members: Members,
+): Promise<void> {
   await seedEditedJob(context, members);
   await seedDeclinedJob(context, members);
 }

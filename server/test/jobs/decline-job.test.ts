@@ -1,7 +1,18 @@
 import { describe, expect, it } from "vitest";
-import { createMatchedBudgetJob, createPostedBudgetJob, fetchJob, patchJob, postAcceptance, postDecline } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  fetchJob,
+  patchJob,
+  postAcceptance,
+  postDecline,
+} from "../factories/jobs.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
-import { createApprovedMechanic, createDispatcher, listNotifications } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  listNotifications,
+} from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { waitForIdleQueue } from "../support/test-server.ts";
 
@@ -14,7 +25,9 @@ async function createDeclinedJob() {
 }
 
 async function listNearbyJobIds(mechanic) {
-  const page = await getSuccessBody(mechanic.client.get("/mechanic/nearby-jobs"));
+  const page = await getSuccessBody(
+    mechanic.client.get("/mechanic/nearby-jobs"),
+  );
   return page.items.map((job) => job.id);
 }
 
@@ -23,7 +36,9 @@ describe("POST /jobs/{id}/decline", () => {
     const { job, mechanic } = await createDeclinedJob();
 
     expect(await listNearbyJobIds(mechanic)).toEqual([]);
-    expect(await listNearbyJobIds(await createApprovedMechanic())).toEqual([job.id]);
+    expect(await listNearbyJobIds(await createApprovedMechanic())).toEqual([
+      job.id,
+    ]);
   });
 
   it("refuses the mechanic's Accept with 404", async () => {
@@ -36,7 +51,9 @@ describe("POST /jobs/{id}/decline", () => {
     const { job, mechanic } = await createDeclinedJob();
     const dispatcher = await createDispatcher();
 
-    await getSuccessBody(dispatcher.client.post(`/dispatch/jobs/${job.id}/alert-again`));
+    await getSuccessBody(
+      dispatcher.client.post(`/dispatch/jobs/${job.id}/alert-again`),
+    );
     await waitForIdleQueue();
 
     expect(await listNotifications(mechanic, "job_alert")).toHaveLength(1);
@@ -69,7 +86,9 @@ describe("POST /jobs/{id}/decline", () => {
   it("gives another mechanic no counts", async () => {
     const { job } = await createDeclinedJob();
 
-    expect((await fetchJob(await createApprovedMechanic(), job)).declineCounts).toEqual([]);
+    expect(
+      (await fetchJob(await createApprovedMechanic(), job)).declineCounts,
+    ).toEqual([]);
   });
 
   it("counts a repeated request once", async () => {
@@ -77,7 +96,9 @@ describe("POST /jobs/{id}/decline", () => {
 
     await getSuccessBody(postDecline(mechanic, job));
 
-    expect((await fetchJob(operator, job)).declineCounts).toMatchObject([{ count: 1 }]);
+    expect((await fetchJob(operator, job)).declineCounts).toMatchObject([
+      { count: 1 },
+    ]);
   });
 
   it("refuses a decline of a budget that has been raised since", async () => {
@@ -103,6 +124,8 @@ describe("POST /jobs/{id}/decline", () => {
   it("refuses a job that is already taken", async () => {
     const { job, mechanic } = await createMatchedBudgetJob();
 
-    expect((await postDecline(mechanic, job)).body.code).toBe("job_already_taken");
+    expect((await postDecline(mechanic, job)).body.code).toBe(
+      "job_already_taken",
+    );
   });
 });

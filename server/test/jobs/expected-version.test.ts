@@ -29,7 +29,8 @@ describe("POST /jobs/{id}/accept with expectedVersion", () => {
     expect(response.body).toMatchObject({
       status: 409,
       code: "job_changed",
-      title: "This job has changed: the operator edited it, and the budget is now $810.",
+      title:
+        "This job has changed: the operator edited it, and the budget is now $810.",
     });
   });
 

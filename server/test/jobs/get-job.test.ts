@@ -148,7 +148,10 @@ describe("allowedActions", () => {
   }
 
   it.each([
-    ["posted", ["raise_budget", "cancel", "send_question", "report_incident"]],
+    [
+      "posted",
+      ["edit", "raise_budget", "cancel", "send_question", "report_incident"],
+    ],
     ["matched", [...PARTY_ACTIONS, "pay", "cancel"]],
     ["en_route", [...PARTY_ACTIONS, "pay"]],
     ["working", [...PARTY_ACTIONS, "pay"]],
@@ -224,7 +227,7 @@ describe("allowedActions", () => {
       const { job } = await createJob();
 
       expect(await fetchActions(await createApprovedMechanic(), job)).toEqual(
-        new Set([expectedAction, "send_question"]),
+        new Set([expectedAction, "decline", "send_question"]),
       );
     },
   );
@@ -233,7 +236,7 @@ describe("allowedActions", () => {
     const { job, operator } = await createPostedOpenJob();
 
     expect(await fetchActions(operator, job)).toEqual(
-      new Set(["hire", "cancel", "send_question", "report_incident"]),
+      new Set(["edit", "hire", "cancel", "send_question", "report_incident"]),
     );
   });
 });

@@ -80,7 +80,8 @@ export function isActiveMechanic(model, job, mechanic) {
 export function isEligible(model, job, mechanic) {
   return (
     !model.suspendedMechanics.has(mechanic) &&
-    !job.formerMechanics.includes(mechanic) && !job.decliningMechanics.includes(mechanic)
+    !job.formerMechanics.includes(mechanic) &&
+    !job.decliningMechanics.includes(mechanic)
   );
 }
 

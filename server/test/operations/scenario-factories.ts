@@ -11,7 +11,10 @@ import {
 import { createJobWithLocationSharing } from "../factories/locations.ts";
 import { createPaidJob } from "../factories/payments.ts";
 import { createScheduledPayout } from "../factories/payouts.ts";
-import { createJobWithWithdrawnQuote, createQuotedJob } from "../factories/quotes.ts";
+import {
+  createJobWithWithdrawnQuote,
+  createQuotedJob,
+} from "../factories/quotes.ts";
 import {
   createJobWithUnavailableMechanic,
   createReplacementJob,

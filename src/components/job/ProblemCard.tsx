@@ -6,7 +6,16 @@ import { spacing } from "../../theme";
 import { formatAirportDateTime } from "../../utils/time";
 import { formatQualifications } from "../mechanic/mechanic-labels";
 import { PhotoThumbnails } from "../photo/PhotoThumbnails";
-import { Card, Column, Divider, Row, SectionLabel, Text, TextButton, ValueRow } from "../ui";
+import {
+  Card,
+  Column,
+  Divider,
+  Row,
+  SectionLabel,
+  Text,
+  TextButton,
+  ValueRow,
+} from "../ui";
 
 export function ProblemCard({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
@@ -15,8 +24,20 @@ export function ProblemCard({ job }: { job: Job }): ReactElement {
   return (
     <Card>
       <Column gap="sm">
-        <Row justify="space-between"><SectionLabel>Problem</SectionLabel>
-{job.allowedActions.includes("edit") && (<View style={styles.editButton}><TextButton label="Edit" accessibilityLabel="Edit job" onPress={() => navigation.navigate("EditJob", { jobId: job.id })} /></View>)}</Row>
+        <Row justify="space-between">
+          <SectionLabel>Problem</SectionLabel>
+          {job.allowedActions.includes("edit") && (
+            <View style={styles.editButton}>
+              <TextButton
+                label="Edit"
+                accessibilityLabel="Edit job"
+                onPress={() =>
+                  navigation.navigate("EditJob", { jobId: job.id })
+                }
+              />
+            </View>
+          )}
+        </Row>
         <Text selectable>{job.problem}</Text>
       </Column>
       <PhotoThumbnails photoKeys={job.photoKeys} />

@@ -221,6 +221,14 @@ export const jobs = pgTable(
 export type JobRow = typeof jobs.$inferSelect;
 
 /** What the operator can change while the job is posted. */
-export const EDITABLE_JOB_FIELDS = ["problem","photoKeys","aircraftType","accessNote","contactPhone","mode","budgetCents"] as const;
+export const EDITABLE_JOB_FIELDS = [
+  "problem",
+  "photoKeys",
+  "aircraftType",
+  "accessNote",
+  "contactPhone",
+  "mode",
+  "budgetCents",
+] as const;
 
 export type EditableJobField = (typeof EDITABLE_JOB_FIELDS)[number];

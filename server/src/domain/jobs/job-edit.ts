@@ -1,5 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { EDITABLE_JOB_FIELDS, type EditableJobField, type JobRow } from "../../db/schema/jobs.ts";
+import {
+  EDITABLE_JOB_FIELDS,
+  type EditableJobField,
+  type JobRow,
+} from "../../db/schema/jobs.ts";
 import { createFieldError } from "../../errors.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
 
@@ -32,19 +36,42 @@ export function applyJobEdit(job: JobRow, input: Partial<JobEdit>): JobEdit {
     budgetCents = input.mode === "open" ? null : job.budgetCents,
   } = input;
 
-  return { problem, photoKeys, aircraftType, accessNote, contactPhone, mode, budgetCents };
+  return {
+    problem,
+    photoKeys,
+    aircraftType,
+    accessNote,
+    contactPhone,
+    mode,
+    budgetCents,
+  };
 }
 
 /** A switch to quotes clears the budget, and is listed as "mode" alone. */
-export function listEditedFields(job: JobRow, edit: JobEdit): EditableJobField[] {
+export function listEditedFields(
+  job: JobRow,
+  edit: JobEdit,
+): EditableJobField[] {
   return EDITABLE_JOB_FIELDS.filter(
-    (field) => !isDeepStrictEqual(job[field], edit[field]) && (field !== "budgetCents" || edit.mode === job.mode),
+    (field) =>
+      !isDeepStrictEqual(job[field], edit[field]) &&
+      (field !== "budgetCents" || edit.mode === job.mode),
   );
 }
 
-export function assertBudgetNotLowered(job: JobRow, { budgetCents }: JobEdit): void {
-  if (job.budgetCents !== null && budgetCents !== null && budgetCents < job.budgetCents) {
-    throw createFieldError("budgetCents", `Enter more than the current ${formatCentsCompact(job.budgetCents)}`);
+export function assertBudgetNotLowered(
+  job: JobRow,
+  { budgetCents }: JobEdit,
+): void {
+  if (
+    job.budgetCents !== null &&
+    budgetCents !== null &&
+    budgetCents < job.budgetCents
+  ) {
+    throw createFieldError(
+      "budgetCents",
+      `Enter more than the current ${formatCentsCompact(job.budgetCents)}`,
+    );
   }
 }
 
@@ -55,6 +82,8 @@ export function describeEditedFields(fields: EditableJobField[]): string {
 
 /** Describes the fields that a mechanic sees before the match. Null if `fields` has none. */
 export function describeEditedTerms(fields: EditableJobField[]): string | null {
-  const publicFields = fields.filter((field) => !PRIVATE_FIELDS.includes(field));
+  const publicFields = fields.filter(
+    (field) => !PRIVATE_FIELDS.includes(field),
+  );
   return publicFields.length === 0 ? null : describeEditedFields(publicFields);
 }

@@ -26,7 +26,9 @@ export const hiringModeSchema = z
 export const repairOutcomeSchema = z
   .enum(repairOutcome.enumValues, "Pick an outcome")
   .meta({ id: "RepairOutcome" });
-export const declineReasonSchema = z.enum(declineReason.enumValues, "Pick a reason").meta({ id: "DeclineReason" });
+export const declineReasonSchema = z
+  .enum(declineReason.enumValues, "Pick a reason")
+  .meta({ id: "DeclineReason" });
 
 const TAIL_NUMBER_LENGTH_MESSAGE = `Use ${LIMITS.tailNumberLength.min} to ${LIMITS.tailNumberLength.max} characters`;
 

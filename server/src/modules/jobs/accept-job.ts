@@ -2,7 +2,10 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
-import { assertActionAllowed, assertJobPosted } from "../../domain/jobs/allowed-actions.ts";
+import {
+  assertActionAllowed,
+  assertJobPosted,
+} from "../../domain/jobs/allowed-actions.ts";
 import { assertArrivalInRange } from "../../domain/jobs/arrival.ts";
 import { assertJobUnchanged } from "../../domain/jobs/expected-version.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";

@@ -15,8 +15,15 @@ import { markNotificationsRead } from "../../services/notifications/mark-notific
 import { markQuoteWithdrawn } from "../../services/quotes/mark-quote-withdrawn.ts";
 import type { DeclineJobInput } from "./schemas.ts";
 
-async function hasDeclined(db: Database, jobId: string, mechanicId: string): Promise<boolean> {
-  const declineCount = await db.$count(jobDeclines, and(eq(jobDeclines.jobId, jobId), eq(jobDeclines.mechanicId, mechanicId)));
+async function hasDeclined(
+  db: Database,
+  jobId: string,
+  mechanicId: string,
+): Promise<boolean> {
+  const declineCount = await db.$count(
+    jobDeclines,
+    and(eq(jobDeclines.jobId, jobId), eq(jobDeclines.mechanicId, mechanicId)),
+  );
   return declineCount > 0;
 }
 
@@ -40,9 +47,15 @@ export async function declineJob(
     assertActionAllowed("decline", job, mechanic, now);
     assertJobUnchanged(job, expectedVersion);
 
-    await db.insert(jobDeclines).values({ jobId, mechanicId: mechanic.id, reason });
+    await db
+      .insert(jobDeclines)
+      .values({ jobId, mechanicId: mechanic.id, reason });
     await markQuoteWithdrawn(transaction, job, mechanic.id, "withdrew");
-    await markNotificationsRead(transaction, mechanic.id, eq(notifications.jobId, jobId));
+    await markNotificationsRead(
+      transaction,
+      mechanic.id,
+      eq(notifications.jobId, jobId),
+    );
     await updateJob(transaction, job);
   });
 }

@@ -9,7 +9,13 @@ import { quotes } from "../../db/schema/quotes.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { isAlertedRaise } from "../../domain/jobs/alert-rounds.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
-import { applyJobEdit, assertBudgetNotLowered, describeEditedTerms, listEditedFields, type JobEdit } from "../../domain/jobs/job-edit.ts";
+import {
+  applyJobEdit,
+  assertBudgetNotLowered,
+  describeEditedTerms,
+  listEditedFields,
+  type JobEdit,
+} from "../../domain/jobs/job-edit.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { startAlertRound } from "../../services/alerts/start-alert-round.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
@@ -24,7 +30,11 @@ import type { Job } from "../../views/jobs/job-schema.ts";
 import type { EditJobInput } from "./schemas.ts";
 
 /** A new budget or mode shows the job again to the mechanics who declined it. */
-async function saveEdit(transaction: Transaction, job: JobRow, edit: JobEdit): Promise<void> {
+async function saveEdit(
+  transaction: Transaction,
+  job: JobRow,
+  edit: JobEdit,
+): Promise<void> {
   const { budgetCents } = edit;
   if (budgetCents === job.budgetCents) {
     await updateJob(transaction, job, edit);
@@ -40,8 +50,14 @@ async function saveEdit(transaction: Transaction, job: JobRow, edit: JobEdit): P
 }
 
 /** A reposted job shares its photos with the original, so a photo that another job lists is kept. */
-async function deleteRemovedPhotos(db: Database, job: JobRow, edit: JobEdit): Promise<void> {
-  const removedKeys = job.photoKeys.filter((key) => !edit.photoKeys.includes(key));
+async function deleteRemovedPhotos(
+  db: Database,
+  job: JobRow,
+  edit: JobEdit,
+): Promise<void> {
+  const removedKeys = job.photoKeys.filter(
+    (key) => !edit.photoKeys.includes(key),
+  );
   if (removedKeys.length === 0) {
     return;
   }
@@ -54,7 +70,11 @@ async function deleteRemovedPhotos(db: Database, job: JobRow, edit: JobEdit): Pr
   );
 }
 
-async function notifyQuotingMechanics(transaction: Transaction, job: JobRow, editedTerms: string): Promise<void> {
+async function notifyQuotingMechanics(
+  transaction: Transaction,
+  job: JobRow,
+  editedTerms: string,
+): Promise<void> {
   const offeredQuotes = await transaction.db
     .select({ mechanicId: quotes.mechanicId })
     .from(quotes)
@@ -72,7 +92,12 @@ async function notifyQuotingMechanics(transaction: Transaction, job: JobRow, edi
   );
 }
 
-export async function editJob(context: ServerContext, operator: Actor, jobId: string, input: EditJobInput): Promise<Job> {
+export async function editJob(
+  context: ServerContext,
+  operator: Actor,
+  jobId: string,
+  input: EditJobInput,
+): Promise<Job> {
   // An edit can alert every eligible mechanic, as a new job does.
   await context.rateLimiter.consumeQuota("budgetRaisesPerUser", operator.id);
 
@@ -87,7 +112,12 @@ export async function editJob(context: ServerContext, operator: Actor, jobId: st
       return;
     }
 
-    assertActionAllowed(input.budgetCents ? "raise_budget" : "edit", job, operator, now);
+    assertActionAllowed(
+      input.budgetCents ? "raise_budget" : "edit",
+      job,
+      operator,
+      now,
+    );
     assertBudgetNotLowered(job, edit);
 
     await attachPhotos(db, {
@@ -98,7 +128,11 @@ export async function editJob(context: ServerContext, operator: Actor, jobId: st
     });
     await saveEdit(transaction, job, edit);
     await deleteRemovedPhotos(db, job, edit);
-    await recordJobEvent(transaction, job.id, { type: "edited", actorId: operator.id, fields: editedFields });
+    await recordJobEvent(transaction, job.id, {
+      type: "edited",
+      actorId: operator.id,
+      fields: editedFields,
+    });
 
     const editedTerms = describeEditedTerms(editedFields);
     if (editedTerms !== null) {

@@ -86,12 +86,14 @@ export const jobRoutes = [
 
   defineRoute({
     operationId: "declineJob",
-    summary: "Decline a posted job, which hides it from the mechanic until its budget or mode changes",
+    summary:
+      "Decline a posted job, which hides it from the mechanic until its budget or mode changes",
     method: "post",
     path: "/jobs/{id}/decline",
     roles: ["mechanic"],
     request: { params: idParamsSchema, body: declineJobSchema },
-    handle: ({ context, user, params, body }) => declineJob(context, user, params.id, body),
+    handle: ({ context, user, params, body }) =>
+      declineJob(context, user, params.id, body),
   }),
 
   defineRoute({

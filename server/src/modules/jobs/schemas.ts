@@ -24,14 +24,14 @@ import {
 import { phoneSchema } from "../../http/contact-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 
-const problemSchema = createTextSchema(LIMITS.problemLength, "Describe the problem");
+const problemSchema = createTextSchema(
+  LIMITS.problemLength,
+  "Describe the problem",
+);
 const photoKeysSchema = z
-      .array(idSchema)
-      .overwrite((keys) => [...new Set(keys)])
-      .max(
-        LIMITS.maxPhotosPerJob,
-        `Add at most ${LIMITS.maxPhotosPerJob} photos`,
-      );
+  .array(idSchema)
+  .overwrite((keys) => [...new Set(keys)])
+  .max(LIMITS.maxPhotosPerJob, `Add at most ${LIMITS.maxPhotosPerJob} photos`);
 const accessNoteSchema = allowBlank(createTextSchema(LIMITS.noteLength));
 const contactPhoneSchema = allowBlank(phoneSchema);
 
@@ -76,7 +76,10 @@ export const editJobSchema = z
     contactPhone: contactPhoneSchema,
   })
   .partial()
-  .refine((edit) => Object.keys(edit).length > 0, { path: ["budgetCents"], error: "Enter a budget or another change" })
+  .refine((edit) => Object.keys(edit).length > 0, {
+    path: ["budgetCents"],
+    error: "Enter a budget or another change",
+  })
   .refine((edit) => edit.mode === undefined || edit.budgetCents === undefined, {
     path: ["budgetCents"],
     error: "A job that is open for quotes has no budget",
@@ -84,7 +87,10 @@ export const editJobSchema = z
   .meta({ id: "RaiseBudgetRequest" });
 
 export const declineJobSchema = z
-  .object({ reason: declineReasonSchema, expectedVersion: expectedVersionSchema })
+  .object({
+    reason: declineReasonSchema,
+    expectedVersion: expectedVersionSchema,
+  })
   .meta({ id: "DeclineJobRequest" });
 
 export const acceptJobSchema = z

@@ -95,7 +95,8 @@ export const quoteRoutes = [
 
   defineRoute({
     operationId: "listPastQuotes",
-    summary: "List the mechanic's withdrawn and lost quotes with their outcomes, newest first",
+    summary:
+      "List the mechanic's withdrawn and lost quotes with their outcomes, newest first",
     method: "get",
     path: "/mechanic/past-quotes",
     roles: ["mechanic"],

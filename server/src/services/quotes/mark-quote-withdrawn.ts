@@ -22,13 +22,20 @@ export async function markQuoteWithdrawn(
   const { rowCount } = await db
     .update(quotes)
     .set({ status: "withdrawn" })
-    .where(and(eq(quotes.jobId, job.id), eq(quotes.mechanicId, mechanicId), eq(quotes.status, "offered")));
+    .where(
+      and(
+        eq(quotes.jobId, job.id),
+        eq(quotes.mechanicId, mechanicId),
+        eq(quotes.status, "offered"),
+      ),
+    );
   if (rowCount === 0) {
     return;
   }
 
   // Without a name, the notice outlives the deletion of the mechanic's account.
-  const sourceUser = cause === "withdrew" ? await getUser(db, mechanicId) : undefined;
+  const sourceUser =
+    cause === "withdrew" ? await getUser(db, mechanicId) : undefined;
   await notifyOperator(transaction, {
     type: "quote_withdrawn",
     jobId: job.id,

@@ -47,7 +47,9 @@ export function describeActivity(
           }
         : { text: "The search for another mechanic began" };
     case "edited":
-      return isMechanic ? null : { text: `${actor} changed ${describeEditedFields(payload.fields)}` };
+      return isMechanic
+        ? null
+        : { text: `${actor} changed ${describeEditedFields(payload.fields)}` };
     case "alerted_again":
       return isMechanic ? null : { text: "Mechanics were alerted again" };
     case "matched":

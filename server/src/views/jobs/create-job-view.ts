@@ -56,7 +56,8 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
       job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
     isAlertPending: job.alertedMechanicCount === null && status === "posted",
     viewedMechanicCount: computedValues.viewedMechanicCount,
-    declineCounts: viewer.role === "mechanic" ? [] : computedValues.declineCounts,
+    declineCounts:
+      viewer.role === "mechanic" ? [] : computedValues.declineCounts,
     operatorPaidJobCount: computedValues.operatorPaidJobCount,
     quoteCount: viewer.role === "mechanic" ? null : computedValues.quoteCount,
     ownQuoteId: computedValues.ownQuoteId,
@@ -69,7 +70,10 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
       distanceNm: computedValues.baseDistanceNm,
       driveMinutes: estimateDriveMinutes(computedValues.baseDistanceNm),
     },
-    basePosition: viewer.role === "mechanic" && profile ? { lat: computedValues.baseLat, lng: computedValues.baseLng } : null,
+    basePosition:
+      viewer.role === "mechanic" && profile
+        ? { lat: computedValues.baseLat, lng: computedValues.baseLng }
+        : null,
     isLocationShared: row.location !== null,
     location:
       row.location &&

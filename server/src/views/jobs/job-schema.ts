@@ -72,8 +72,17 @@ export const jobSchema = z
       .boolean()
       .describe("True until the first alert round has been sent"),
     viewedMechanicCount: z.int(),
-    declineCounts: z.array(declineCountSchema).describe("Most frequent reason first. Empty for mechanics, and unless the job is posted"),
-    operatorPaidJobCount: z.int().nullable().describe(`At most ${LIMITS.maxCountedPaidJobs}. Null unless the job is posted`),
+    declineCounts: z
+      .array(declineCountSchema)
+      .describe(
+        "Most frequent reason first. Empty for mechanics, and unless the job is posted",
+      ),
+    operatorPaidJobCount: z
+      .int()
+      .nullable()
+      .describe(
+        `At most ${LIMITS.maxCountedPaidJobs}. Null unless the job is posted`,
+      ),
     quoteCount: z
       .int()
       .nullable()
@@ -96,7 +105,10 @@ export const jobSchema = z
       .describe(
         "From the assigned mechanic's base or, before the match, the calling mechanic's",
       ),
-    basePosition: z.object({ lat: z.number(), lng: z.number() }).nullable().describe("Of the calling mechanic's base airport"),
+    basePosition: z
+      .object({ lat: z.number(), lng: z.number() })
+      .nullable()
+      .describe("Of the calling mechanic's base airport"),
     isLocationShared: z.boolean(),
     location: jobLocationSchema.or(z.null()),
 

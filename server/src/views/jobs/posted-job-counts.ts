@@ -18,7 +18,9 @@ export const postedJobCountSelection = {
     where ${jobs.status} = 'posted' and ${jobDeclines.jobId} = ${jobs.id}
     group by ${jobDeclines.reason} order by count(*) desc, ${jobDeclines.reason}
   ))`,
-  operatorPaidJobCount: sql<number | null>`case when ${jobs.status} = 'posted' then (
+  operatorPaidJobCount: sql<
+    number | null
+  >`case when ${jobs.status} = 'posted' then (
     select count(*)::integer from (
       select from ${jobs} as paid_jobs
       where paid_jobs.operator_id = ${jobs.operatorId} and paid_jobs.status = 'paid'

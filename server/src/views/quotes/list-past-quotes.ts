@@ -1,8 +1,19 @@
 import { and, desc, lte, sql } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { createPage, getCreationCursor, getPageParameters, isBeforeCursor, type Page, type PageParameters, type PageQuery } from "../../db/pagination.ts";
-import { definePreparedQuery, type PlaceholderFactory } from "../../db/prepared-query.ts";
+import {
+  createPage,
+  getCreationCursor,
+  getPageParameters,
+  isBeforeCursor,
+  type Page,
+  type PageParameters,
+  type PageQuery,
+} from "../../db/pagination.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { getQuoteOutcome } from "../../domain/quotes/quote-outcome.ts";
@@ -17,7 +28,12 @@ const isRevised = sql`${quotes.status} = 'withdrawn' and exists (
 )`;
 
 const pastQuotesQuery = definePreparedQuery(
-  (db, placeholder: PlaceholderFactory<PageParameters & { mechanicId: string; now: Date }>) =>
+  (
+    db,
+    placeholder: PlaceholderFactory<
+      PageParameters & { mechanicId: string; now: Date }
+    >,
+  ) =>
     selectQuoteViews(db)
       .where(
         and(
@@ -33,9 +49,17 @@ const pastQuotesQuery = definePreparedQuery(
 );
 
 /** The mechanic's last quote on each job, if it was withdrawn or lost. */
-export async function listPastQuotes({ db, clock }: ServerContext, mechanic: Actor, pageQuery: PageQuery): Promise<Page<PastQuote>> {
+export async function listPastQuotes(
+  { db, clock }: ServerContext,
+  mechanic: Actor,
+  pageQuery: PageQuery,
+): Promise<Page<PastQuote>> {
   const now = clock.now();
-  const rows = await pastQuotesQuery(db).execute({ ...getPageParameters(pageQuery), mechanicId: mechanic.id, now });
+  const rows = await pastQuotesQuery(db).execute({
+    ...getPageParameters(pageQuery),
+    mechanicId: mechanic.id,
+    now,
+  });
 
   const pastQuotes = rows.map((row) => ({
     ...createQuoteView(row, mechanic, now),

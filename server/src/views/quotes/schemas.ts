@@ -62,7 +62,10 @@ const pastQuoteSchema = z
   .object({ ...openQuoteSchema.shape, outcome: quoteOutcomeSchema })
   .meta({ id: "PastQuote" });
 
-export const pastQuotePageSchema = createPageSchema("PastQuotePage", pastQuoteSchema);
+export const pastQuotePageSchema = createPageSchema(
+  "PastQuotePage",
+  pastQuoteSchema,
+);
 
 export const jobQuotePageSchema = createPageSchema(
   "JobQuotePage",

@@ -1,4 +1,9 @@
-import { patchJob, postAcceptance, postDecline, postJob } from "../../factories/jobs.ts";
+import {
+  patchJob,
+  postAcceptance,
+  postDecline,
+  postJob,
+} from "../../factories/jobs.ts";
 import { postQuote } from "../../factories/quotes.ts";
 import { getSuccessBody } from "../../support/clients.ts";
 import {
@@ -60,7 +65,11 @@ export const hiringCommands = {
 
       expectOutcome(response, isSwitch || job.mode === "open");
       if (isSwitch) {
-        Object.assign(job, { mode: "open", serviceCents: null, decliningMechanics: [] });
+        Object.assign(job, {
+          mode: "open",
+          serviceCents: null,
+          decliningMechanics: [],
+        });
       }
     },
   },
@@ -70,7 +79,8 @@ export const hiringCommands = {
     isTarget: (job) => job.status === "posted",
     async run({ model, job, mechanic }) {
       const isRepeat = job.decliningMechanics.includes(mechanic);
-      const isDecline = job.status === "posted" && isEligible(model, job, mechanic);
+      const isDecline =
+        job.status === "posted" && isEligible(model, job, mechanic);
 
       const response = await postDecline(mechanic, job);
 

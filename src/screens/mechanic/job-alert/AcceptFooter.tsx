@@ -26,19 +26,35 @@ export function AcceptFooter({
   return (
     <>
       {hasJobChanged ? (
-        <Text role="alert" variant="smallStrong" color="emphasis" align="center">Not accepted yet. Check the new terms, then accept again.</Text>
-      ) : (<RequestErrorBanner error={acceptJob.error} onRetry={acceptJob.mutate} />)}
+        <Text
+          role="alert"
+          variant="smallStrong"
+          color="emphasis"
+          align="center"
+        >
+          Not accepted yet. Check the new terms, then accept again.
+        </Text>
+      ) : (
+        <RequestErrorBanner
+          error={acceptJob.error}
+          onRetry={acceptJob.mutate}
+        />
+      )}
       {/* A compact screen shows the breakdown only after scrolling. */}
       {isCompact && (
         <Text variant="smallStrong" color="emphasis" align="center">
           {describeNet(job.price)}
         </Text>
       )}
-      <ButtonRow><DeclineButton job={job} /><Button fill
-        label={`Accept at ${formatCentsCompact(budgetCents)}`}
-        isBusy={acceptJob.isPending}
-        onPress={acceptJob.mutate}
-      /></ButtonRow>
+      <ButtonRow>
+        <DeclineButton job={job} />
+        <Button
+          fill
+          label={`Accept at ${formatCentsCompact(budgetCents)}`}
+          isBusy={acceptJob.isPending}
+          onPress={acceptJob.mutate}
+        />
+      </ButtonRow>
     </>
   );
 }

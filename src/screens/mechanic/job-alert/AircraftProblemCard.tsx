@@ -22,7 +22,19 @@ export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
   return (
     <HighlightedCard>
       {job.basePosition && (
-        <RangeChart job={job} markers={[{ id: "base", label: "You", position: job.basePosition, tone: "accent", hasRoute: true }]} accessibilityLabel={`Your base and ${job.airport.displayCode} on a chart`} />
+        <RangeChart
+          job={job}
+          markers={[
+            {
+              id: "base",
+              label: "You",
+              position: job.basePosition,
+              tone: "accent",
+              hasRoute: true,
+            },
+          ]}
+          accessibilityLabel={`Your base and ${job.airport.displayCode} on a chart`}
+        />
       )}
       <CardHeading
         size="large"

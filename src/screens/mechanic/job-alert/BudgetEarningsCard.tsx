@@ -29,7 +29,8 @@ export function BudgetEarningsCard({
       >
         <Text variant="bodyStrong">You earn</Text>
         <Text variant="small" color="secondary">
-          After the {feePercent}% fee, plus approved parts. Extra hours add nothing.
+          After the {feePercent}% fee, plus approved parts. Extra hours add
+          nothing.
         </Text>
       </StackingRow>
       <Divider />

@@ -6,7 +6,9 @@ import { formatCentsCompact } from "../../../utils/money";
 
 function describeChanges(shownJob: Job, job: Job): string {
   const offer =
-    job.budgetCents === null ? "It is now open for quotes." : `The budget is now ${formatCentsCompact(job.budgetCents)}.`;
+    job.budgetCents === null
+      ? "It is now open for quotes."
+      : `The budget is now ${formatCentsCompact(job.budgetCents)}.`;
 
   return [
     job.budgetCents !== shownJob.budgetCents && offer,

@@ -22,7 +22,8 @@ export function CustomerCard({ job }: { job: Job }): ReactElement {
         <Column gap="xxs" fill>
           <Text variant="bodyStrong">{job.operatorName}</Text>
           <Text variant="small" color="secondary">
-            {job.operatorPaidJobCount !== null && describePaidJobs(job.operatorPaidJobCount)}
+            {job.operatorPaidJobCount !== null &&
+              describePaidJobs(job.operatorPaidJobCount)}
           </Text>
         </Column>
       </Row>

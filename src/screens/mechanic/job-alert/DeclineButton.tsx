@@ -4,7 +4,12 @@ import type { DeclineReason, Job } from "../../../api/generated";
 import { useDeclineJob } from "../../../api/posted-jobs";
 import { useJobConfirmation } from "../../../components/job/useJobConfirmation";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Button, ChoiceChips, ConfirmSheet, FieldMessage } from "../../../components/ui";
+import {
+  Button,
+  ChoiceChips,
+  ConfirmSheet,
+  FieldMessage,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 
 const REASON_CHOICES: { value: DeclineReason; label: string }[] = [
@@ -21,7 +26,11 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
   const [reason, setReason] = useState<DeclineReason>();
   const [isReasonMissing, setIsReasonMissing] = useState(false);
   const decline = useDeclineJob(job.id);
-  const { confirmCommand, refusal } = useJobConfirmation(job.version, sheetProps.isOpen, "Not declined");
+  const { confirmCommand, refusal } = useJobConfirmation(
+    job.version,
+    sheetProps.isOpen,
+    "Not declined",
+  );
 
   const hasBudget = job.mode === "budget";
 
@@ -31,7 +40,9 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
       return;
     }
 
-    confirmCommand((expectedVersion) => decline.mutateAsync({ reason, expectedVersion })).then(
+    confirmCommand((expectedVersion) =>
+      decline.mutateAsync({ reason, expectedVersion }),
+    ).then(
       () => {
         sheetProps.onClose();
         navigation.goBack();
@@ -64,11 +75,19 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
       >
         <ChoiceChips
           accessibilityLabel="Reason"
-          choices={REASON_CHOICES.filter(({ value }) => hasBudget || value !== "budget_too_low")}
+          choices={REASON_CHOICES.filter(
+            ({ value }) => hasBudget || value !== "budget_too_low",
+          )}
           selectedValue={reason}
           onSelect={setReason}
         />
-        <FieldMessage error={isReasonMissing && reason === undefined ? "Pick a reason" : undefined} />
+        <FieldMessage
+          error={
+            isReasonMissing && reason === undefined
+              ? "Pick a reason"
+              : undefined
+          }
+        />
         <RequestErrorBanner error={decline.error} onRetry={declineJob} />
       </ConfirmSheet>
     </>

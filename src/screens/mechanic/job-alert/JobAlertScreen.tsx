@@ -49,7 +49,11 @@ export function JobAlertScreen({
           <ChangedTermsBanner job={job} />
           {job.allowedActions.includes("accept") &&
             job.budgetCents !== null && (
-              <AcceptFooter job={job} budgetCents={job.budgetCents} etaAt={chosenEtaAt} />
+              <AcceptFooter
+                job={job}
+                budgetCents={job.budgetCents}
+                etaAt={chosenEtaAt}
+              />
             )}
           {job.allowedActions.includes("quote") && <QuoteFooter job={job} />}
         </>
@@ -60,7 +64,13 @@ export function JobAlertScreen({
         {hasQuoted && <OwnQuoteCard job={job} />}
         <CustomerCard job={job} />
         {job.mode === "budget" && job.price && (
-          <BudgetEarningsCard price={job.price}><ArrivalRow job={job} etaAt={chosenEtaAt ?? job.proposedEtaAt} onChange={setChosenEtaAt} /></BudgetEarningsCard>
+          <BudgetEarningsCard price={job.price}>
+            <ArrivalRow
+              job={job}
+              etaAt={chosenEtaAt ?? job.proposedEtaAt}
+              onChange={setChosenEtaAt}
+            />
+          </BudgetEarningsCard>
         )}
         {job.mode === "open" && !hasQuoted && (
           <Card>

@@ -55,7 +55,10 @@ export function QuoteFooter({ job }: { job: Job }): ReactElement {
   }
 
   return job.ownQuoteId === null ? (
-    <ButtonRow><DeclineButton job={job} /><Button label="Send a quote" fill onPress={openQuoteForm} /></ButtonRow>
+    <ButtonRow>
+      <DeclineButton job={job} />
+      <Button label="Send a quote" fill onPress={openQuoteForm} />
+    </ButtonRow>
   ) : (
     <OwnQuoteActions
       jobId={job.id}

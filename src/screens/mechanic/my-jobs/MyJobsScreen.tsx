@@ -3,7 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { DrawerHeader, Screen } from "../../../components/screen";
 import { ChoiceChips } from "../../../components/ui";
 import { spacing } from "../../../theme";
-import { ActiveJobList, OpenQuoteList, PastJobList, PastQuoteList } from "./job-lists";
+import {
+  ActiveJobList,
+  OpenQuoteList,
+  PastJobList,
+  PastQuoteList,
+} from "./job-lists";
 
 const LIST_CHOICES = [
   { value: "active", label: "Active" },

@@ -122,14 +122,21 @@ export function PastQuoteList(): ReactElement {
       items={quotes.data}
       layout="rows"
       renderItem={({ item, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={item === quotes.data?.at(-1)}>
+        <RowGroupItem
+          isFirst={index === 0}
+          isLast={item === quotes.data?.at(-1)}
+        >
           <PastQuoteRow quote={item} />
         </RowGroupItem>
       )}
       keyExtractor={(quote) => quote.id}
       skeleton={<SkeletonRows rowCount={5} />}
       emptyState={
-        <StateMessage icon="pricetags-outline" title="No past quotes" message="A quote that is withdrawn or not hired is kept here, with the reason.">
+        <StateMessage
+          icon="pricetags-outline"
+          title="No past quotes"
+          message="A quote that is withdrawn or not hired is kept here, with the reason."
+        >
           <FindWorkButton />
         </StateMessage>
       }

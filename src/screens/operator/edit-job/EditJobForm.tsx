@@ -5,20 +5,39 @@ import { DiscardChangesSheet } from "../../../components/form/DiscardChangesShee
 import { FormTextField } from "../../../components/form/FormTextField";
 import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { formatJobTitle } from "../../../components/job/job-labels";
-import { RequestErrorBanner, Screen, ScreenHeader, ScrollContent } from "../../../components/screen";
+import {
+  RequestErrorBanner,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
 import { Banner, Button, Column, SectionLabel } from "../../../components/ui";
 import { getFileNames } from "../../../store/post-job-draft";
 import { JobPhotosField } from "../post-job/problem-step/JobPhotosField";
 import { useEditJobForm } from "./useEditJobForm";
 
 export function EditJobForm({ job }: { job: Job }): ReactElement {
-  const { form, submission, photos, setPhotos, uploads, isPhotoPending, isDirty } = useEditJobForm(job);
+  const {
+    form,
+    submission,
+    photos,
+    setPhotos,
+    uploads,
+    isPhotoPending,
+    isDirty,
+  } = useEditJobForm(job);
   const { submitForm, isSubmitting, submitError } = submission;
   const isEditable = job.allowedActions.includes("edit");
 
   return (
     <Screen
-      header={<ScreenHeader title="Edit job" subtitle={formatJobTitle(job)} leading="close" />}
+      header={
+        <ScreenHeader
+          title="Edit job"
+          subtitle={formatJobTitle(job)}
+          leading="close"
+        />
+      }
       footer={
         isEditable ? (
           <>
@@ -31,7 +50,11 @@ export function EditJobForm({ job }: { job: Job }): ReactElement {
             />
           </>
         ) : (
-          <Banner tone="emphasis" icon="lock-closed-outline" title="This job can no longer be edited">
+          <Banner
+            tone="emphasis"
+            icon="lock-closed-outline"
+            title="This job can no longer be edited"
+          >
             {job.allowedActions.includes("send_message")
               ? "A mechanic has taken it. Tell them what changed in the chat."
               : "It is no longer open to mechanics."}
@@ -42,13 +65,27 @@ export function EditJobForm({ job }: { job: Job }): ReactElement {
       <ScrollContent>
         {Boolean(job.quoteCount) && (
           <Banner tone="info" icon="notifications-outline">
-            Mechanics who quoted are told when you change the problem, the photos or the type.
+            Mechanics who quoted are told when you change the problem, the
+            photos or the type.
           </Banner>
         )}
         <Column gap="lg">
-          <FormTextField control={form.control} name="problem" label="Problem" multiline />
-          <JobPhotosField photos={photos} uploads={uploads} onChange={setPhotos} />
-          <FormTextField {...AIRCRAFT_TYPE_FIELD_PROPS} control={form.control} name="aircraftType" />
+          <FormTextField
+            control={form.control}
+            name="problem"
+            label="Problem"
+            multiline
+          />
+          <JobPhotosField
+            photos={photos}
+            uploads={uploads}
+            onChange={setPhotos}
+          />
+          <FormTextField
+            {...AIRCRAFT_TYPE_FIELD_PROPS}
+            control={form.control}
+            name="aircraftType"
+          />
           <SectionLabel>Shown only to the mechanic you hire</SectionLabel>
           <FormTextField
             control={form.control}
@@ -57,7 +94,12 @@ export function EditJobForm({ job }: { job: Job }): ReactElement {
             placeholder="Hangar, FBO, gate code, who to ask for"
             multiline
           />
-          <FormTextField {...INPUT_PRESETS.phone} control={form.control} name="contactPhone" label="Contact phone (optional)" />
+          <FormTextField
+            {...INPUT_PRESETS.phone}
+            control={form.control}
+            name="contactPhone"
+            label="Contact phone (optional)"
+          />
         </Column>
       </ScrollContent>
       <DiscardChangesSheet

@@ -10,11 +10,18 @@ function renderEditJob(job) {
 }
 
 it("sends only the edited field", async () => {
-  const job = createJob({ allowedActions: ["edit"], aircraftType: null, contactPhone: "+13035550142" });
+  const job = createJob({
+    allowedActions: ["edit"],
+    aircraftType: null,
+    contactPhone: "+13035550142",
+  });
   const editJob = mockRoute("PATCH /jobs/job-1", job);
   renderEditJob(job);
 
-  await userEvent.type(await screen.findByLabelText("Aircraft type (optional)"), "C172");
+  await userEvent.type(
+    await screen.findByLabelText("Aircraft type (optional)"),
+    "C172",
+  );
   await userEvent.press(screen.getByText("Save"));
 
   await waitFor(() => expect(editJob).toHaveBeenCalled());
@@ -24,6 +31,8 @@ it("sends only the edited field", async () => {
 it("replaces Save with an explanation once the job is taken", async () => {
   renderEditJob(createMatchedJob());
 
-  expect(await screen.findByText("This job can no longer be edited")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This job can no longer be edited"),
+  ).toBeOnTheScreen();
   expect(screen.queryByText("Save")).not.toBeOnTheScreen();
 });

@@ -7,8 +7,16 @@ import type { Job } from "../../../api/generated";
 import { useEditJob } from "../../../api/posted-jobs";
 import { pickEditedFields } from "../../../components/form/edited-fields";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
-import { usePhotoUploads, type PhotoUploads } from "../../../components/photo/usePhotoUploads";
-import { getFileNames, getPhotoKeys, replaceUploadedPhoto, type DraftPhoto } from "../../../store/post-job-draft";
+import {
+  usePhotoUploads,
+  type PhotoUploads,
+} from "../../../components/photo/usePhotoUploads";
+import {
+  getFileNames,
+  getPhotoKeys,
+  replaceUploadedPhoto,
+  type DraftPhoto,
+} from "../../../store/post-job-draft";
 import { formatPhoneNumber } from "../../../utils/text";
 import { editableFieldsSchema } from "../post-job/post-job-schema";
 
@@ -32,8 +40,18 @@ const FIELDS_BY_API_NAME = {
   contactPhone: "contactPhone",
 } as const;
 
-function getFields({ problem, aircraftType, accessNote, contactPhone }: Job): Fields {
-  return { problem, aircraftType, accessNote, contactPhone: contactPhone && formatPhoneNumber(contactPhone) };
+function getFields({
+  problem,
+  aircraftType,
+  accessNote,
+  contactPhone,
+}: Job): Fields {
+  return {
+    problem,
+    aircraftType,
+    accessNote,
+    contactPhone: contactPhone && formatPhoneNumber(contactPhone),
+  };
 }
 
 /** Sends only what differs from the job as it was when the form opened. */
@@ -53,16 +71,23 @@ export function useEditJobForm(job: Job): EditJobForm {
     },
   });
 
-  const [photos, setPhotos] = useState<DraftPhoto[]>(job.photoKeys.map((photoKey) => ({ photoKey })));
+  const [photos, setPhotos] = useState<DraftPhoto[]>(
+    job.photoKeys.map((photoKey) => ({ photoKey })),
+  );
   const uploads = usePhotoUploads(getFileNames(photos), (fileName, photoKey) =>
-    setPhotos((currentPhotos) => replaceUploadedPhoto(currentPhotos, fileName, photoKey)),
+    setPhotos((currentPhotos) =>
+      replaceUploadedPhoto(currentPhotos, fileName, photoKey),
+    ),
   );
   const photoKeys = getPhotoKeys(photos);
   const arePhotosEdited = photoKeys.join() !== initialJob.photoKeys.join();
   const isPhotoPending = photoKeys.length < photos.length;
 
   async function saveEdit(fields: Fields): Promise<void> {
-    const edit = { ...pickEditedFields(initialFields, fields), ...(arePhotosEdited && { photoKeys }) };
+    const edit = {
+      ...pickEditedFields(initialFields, fields),
+      ...(arePhotosEdited && { photoKeys }),
+    };
     if (Object.keys(edit).length > 0) {
       await editJob.mutateAsync(edit);
     }

@@ -7,8 +7,12 @@ import { formatCount } from "../../../utils/text";
 import { GetQuotesButton } from "./GetQuotesButton";
 import { RaiseBudgetButton } from "./RaiseBudgetButton";
 
-function describeDeclines({ reason, count }: DeclineCount, { budgetCents }: Job): string {
-  const budget = budgetCents === null ? "the pay" : formatCentsCompact(budgetCents);
+function describeDeclines(
+  { reason, count }: DeclineCount,
+  { budgetCents }: Job,
+): string {
+  const budget =
+    budgetCents === null ? "the pay" : formatCentsCompact(budgetCents);
   const statements: Record<DeclineReason, string> = {
     budget_too_low: `said that ${budget} is too low`,
     too_far: "said that it is too far",
@@ -22,20 +26,27 @@ function describeDeclines({ reason, count }: DeclineCount, { budgetCents }: Job)
 
 /** True if a higher budget, or quotes, could change a mechanic's mind. */
 export function isBudgetDeclined(job: Job): boolean {
-  return job.allowedActions.includes("raise_budget") && job.declineCounts.some(({ reason }) => reason !== "aircraft_type");
+  return (
+    job.allowedActions.includes("raise_budget") &&
+    job.declineCounts.some(({ reason }) => reason !== "aircraft_type")
+  );
 }
 
 /** Why mechanics declined the posted job, with the actions that would help. */
 export function DeclinesCard({ job }: { job: Job }): ReactElement | null {
   const navigation = useNavigation();
-  const declineCount = job.declineCounts.reduce((sum, { count }) => sum + count, 0);
+  const declineCount = job.declineCounts.reduce(
+    (sum, { count }) => sum + count,
+    0,
+  );
   if (declineCount === 0) {
     return null;
   }
 
   const reasons = job.declineCounts.map(({ reason }) => reason);
   const canAddDetails =
-    job.allowedActions.includes("edit") && reasons.some((reason) => reason === "aircraft_type" || reason === "other");
+    job.allowedActions.includes("edit") &&
+    reasons.some((reason) => reason === "aircraft_type" || reason === "other");
 
   return (
     <Card>
@@ -43,7 +54,9 @@ export function DeclinesCard({ job }: { job: Job }): ReactElement | null {
         icon="trending-up"
         tone="emphasis"
         title={`${formatCount(declineCount, "mechanic")} passed`}
-        subtitle={job.declineCounts.map((entry) => describeDeclines(entry, job)).join("\n")}
+        subtitle={job.declineCounts
+          .map((entry) => describeDeclines(entry, job))
+          .join("\n")}
       />
       {isBudgetDeclined(job) && (
         <ButtonRow>
@@ -52,7 +65,11 @@ export function DeclinesCard({ job }: { job: Job }): ReactElement | null {
         </ButtonRow>
       )}
       {canAddDetails && (
-        <Button label="Edit the details" variant="secondary" onPress={() => navigation.navigate("EditJob", { jobId: job.id })} />
+        <Button
+          label="Edit the details"
+          variant="secondary"
+          onPress={() => navigation.navigate("EditJob", { jobId: job.id })}
+        />
       )}
     </Card>
   );

@@ -42,7 +42,12 @@ export function MainActionButton({
     case "replace_mechanic":
       return <ReplaceMechanicButton job={job} />;
     case "raise_budget":
-      return <ButtonRow><RaiseBudgetButton job={job} /><GetQuotesButton job={job} /></ButtonRow>;
+      return (
+        <ButtonRow>
+          <RaiseBudgetButton job={job} />
+          <GetQuotesButton job={job} />
+        </ButtonRow>
+      );
     case "decide_change":
       return (
         <Button

@@ -12,7 +12,10 @@ import { DraftEditor } from "./DraftEditor";
 
 /** Someone who has never posted has no price to go by, so their first job defaults to quotes. */
 function startDraft(template?: DraftTemplate): PostJobDraft {
-  return createDraft({ mode: hasListedJobs() ? "budget" : "open", ...template });
+  return createDraft({
+    mode: hasListedJobs() ? "budget" : "open",
+    ...template,
+  });
 }
 
 /** Opens the saved draft or a new one from `template`. When there are both, the operator chooses. */

@@ -60,7 +60,12 @@ const fieldsSchema = z.object({
   requiredQualifications: z.custom<Qualification[]>(),
 });
 
-export const editableFieldsSchema = fieldsSchema.pick({ problem: true, aircraftType: true, accessNote: true, contactPhone: true });
+export const editableFieldsSchema = fieldsSchema.pick({
+  problem: true,
+  aircraftType: true,
+  accessNote: true,
+  contactPhone: true,
+});
 
 /** The form keeps the budget and due time of a deselected option, but they are neither checked nor sent. */
 export const postJobSchema = z

@@ -37,7 +37,8 @@ export function AircraftPicker({
     aircraftList.isLoading || Boolean(aircraftList.data?.length);
   const matchingAircraft = aircraftList.data?.find(
     ({ tailNumber, aircraftType }) =>
-      tailNumber === values.tailNumber && (aircraftType === null || aircraftType === values.aircraftType),
+      tailNumber === values.tailNumber &&
+      (aircraftType === null || aircraftType === values.aircraftType),
   );
   const areFieldsOpen =
     isTyping || !hasOptions || (values.tailNumber !== "" && !matchingAircraft);
@@ -65,7 +66,12 @@ export function AircraftPicker({
           {!areFieldsOpen && (
             <>
               {matchingAircraft?.aircraftType === null && (
-                <FormTextField {...AIRCRAFT_TYPE_FIELD_PROPS} control={form.control} name="aircraftType" hint={TYPE_HINT} />
+                <FormTextField
+                  {...AIRCRAFT_TYPE_FIELD_PROPS}
+                  control={form.control}
+                  name="aircraftType"
+                  hint={TYPE_HINT}
+                />
               )}
               <FieldMessage error={errors.tailNumber && "Choose an aircraft"} />
               <Row>

@@ -30,7 +30,11 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
   );
 
   async function closeIfValid(): Promise<void> {
-    if (await form.trigger(hasPhoneField ? FIELD_NAMES : "accessNote", { shouldFocus: true })) {
+    if (
+      await form.trigger(hasPhoneField ? FIELD_NAMES : "accessNote", {
+        shouldFocus: true,
+      })
+    ) {
       sheetProps.onClose();
     }
   }
@@ -45,7 +49,10 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
       />
       {!sheetProps.isOpen && (
         <FieldMessage
-          error={errors.accessNote?.message ?? (hasPhoneField ? errors.contactPhone?.message : undefined)}
+          error={
+            errors.accessNote?.message ??
+            (hasPhoneField ? errors.contactPhone?.message : undefined)
+          }
         />
       )}
 
@@ -58,14 +65,16 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
           placeholder="Hangar, FBO, gate code, who to ask for"
           multiline
         />
-        {hasPhoneField && (<FormTextField
-          {...INPUT_PRESETS.phone}
-          control={form.control}
-          name="contactPhone"
-          label="Contact phone"
-          hint={`Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`}
-          onSubmitEditing={closeIfValid}
-        />)}
+        {hasPhoneField && (
+          <FormTextField
+            {...INPUT_PRESETS.phone}
+            control={form.control}
+            name="contactPhone"
+            label="Contact phone"
+            hint={`Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`}
+            onSubmitEditing={closeIfValid}
+          />
+        )}
         <Button label="Done" onPress={closeIfValid} />
       </Sheet>
     </>

@@ -46,7 +46,13 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
         />
       </Column>
       {phone === null && (
-        <FormTextField {...INPUT_PRESETS.phone} control={form.control} name="contactPhone" label="Contact phone (optional)" hint="So that the mechanic you hire can call you. Nobody else sees it." />
+        <FormTextField
+          {...INPUT_PRESETS.phone}
+          control={form.control}
+          name="contactPhone"
+          label="Contact phone (optional)"
+          hint="So that the mechanic you hire can call you. Nobody else sees it."
+        />
       )}
 
       <RowGroup>
@@ -55,7 +61,8 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
       </RowGroup>
       <CoverageBanner values={values} isWarningOnly />
       <Text variant="small" color="secondary">
-        A job that nobody takes expires 24 hours after you post it, a scheduled one too. You can then repost it.
+        A job that nobody takes expires 24 hours after you post it, a scheduled
+        one too. You can then repost it.
       </Text>
     </>
   );
