@@ -39,3 +39,8 @@ export function createProjectedCircle(
   const axisDistanceNm = sql`${sql.raw(String(EARTH_RADIUS_NM))} * cosd(${center.lat})`;
   return sql`circle(point(${axisDistanceNm} * cosd(${center.lng}), ${axisDistanceNm} * sind(${center.lng})), ${radiusNm})`;
 }
+
+/** A point on the unit sphere, as a `cube`. A GiST index on it returns rows by `<->`, nearest first. */
+export function createSpherePoint({ lat, lng }: SqlPosition): SQL {
+  return sql`cube(array[cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat})])`;
+}

@@ -12,6 +12,7 @@ interface RemotePhotoProps {
   contentFit?: "cover" | "contain";
   /** An identity document is never cached on the phone. */
   isIdentityDocument?: boolean;
+  onLoadResult?: (result: "loaded" | "failed") => void;
 }
 
 /** An uploaded photo that fills its parent. An icon shows until it has loaded. */
@@ -20,10 +21,16 @@ export function RemotePhoto({
   size,
   contentFit = "cover",
   isIdentityDocument = false,
+  onLoadResult,
 }: RemotePhotoProps): ReactElement {
   const isOffline = useIsOffline();
   const source = usePhotoSource(photoKey, size);
   const [hasFailed, setHasFailed] = useState(false);
+
+  function handleLoadResult(result: "loaded" | "failed"): void {
+    setHasFailed(result === "failed");
+    onLoadResult?.(result);
+  }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
@@ -31,8 +38,8 @@ export function RemotePhoto({
       <Image
         // Remounting retries a download that failed while offline.
         key={String(hasFailed && isOffline)}
-        onError={() => setHasFailed(true)}
-        onLoad={() => setHasFailed(false)}
+        onError={() => handleLoadResult("failed")}
+        onLoad={() => handleLoadResult("loaded")}
         source={source}
         recyclingKey={photoKey}
         contentFit={contentFit}

@@ -1,5 +1,6 @@
 import { index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { operatorAccounts } from "./accounts.ts";
 import { jobs } from "./jobs.ts";
 import { refunds } from "./payments.ts";
 import { qualification } from "./mechanics.ts";
@@ -18,6 +19,11 @@ export const auditAction = pgEnum("audit_action", [
   "close_job",
   "refund",
   "resolve_incident_report",
+  "invite_mechanic",
+  "suspend_operator",
+  "reinstate_operator",
+  "remove_review",
+  "keep_review",
 ]);
 
 export type AuditAction = (typeof auditAction.enumValues)[number];
@@ -32,6 +38,7 @@ export const auditEvents = pgTable(
     action: auditAction().notNull(),
     jobId: uuid().references(() => jobs.id),
     mechanicId: uuid().references(() => users.id),
+    operatorId: uuid().references(() => operatorAccounts.id),
     refundId: uuid().references(() => refunds.id),
     reason: text(),
     // The pending qualifications that a decision on a mechanic settled.
@@ -42,6 +49,7 @@ export const auditEvents = pgTable(
   (table) => [
     index("audit_events_created_index").on(table.createdAt, table.id),
     index("audit_events_job_index").on(table.jobId),
+    index("audit_events_operator_index").on(table.operatorId),
     index("audit_events_mechanic_index").on(table.mechanicId, table.action),
   ],
 );

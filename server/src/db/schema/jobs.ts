@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   doublePrecision,
   index,
@@ -119,6 +120,8 @@ export const jobs = pgTable(
 
     workSummary: text(),
     repairOutcome: repairOutcome(),
+    /** True when `workSummary` holds a dispatcher's words, not the mechanic's. */
+    isCompletedByDispatch: boolean().notNull().default(false),
     cancelledBy: userRole(),
     cancelReason: text(),
 

@@ -14,7 +14,7 @@ import {
 import { createCertificateKey } from "../certificate-key.ts";
 import { createTimestampColumn } from "../columns.ts";
 import { createSearchVector } from "../text-search.ts";
-import { createProjectedCircle } from "../geography.ts";
+import { createProjectedCircle, createSpherePoint } from "../geography.ts";
 import { airports } from "./airports.ts";
 import { users } from "./users.ts";
 
@@ -105,6 +105,12 @@ export const mechanicProfiles = pgTable(
         table.baseAirport,
       ]),
     ),
+    index("mechanic_profiles_base_index")
+      .using(
+        "gist",
+        createSpherePoint({ lat: table.baseLat, lng: table.baseLng }),
+      )
+      .where(sql`${table.status} = 'approved'`),
     index("mechanic_profiles_coverage_index")
       .using(
         "gist",

@@ -44,6 +44,9 @@ export const notificationType = pgEnum("notification_type", [
   "job_replaced",
   "arrival_changed",
   "arrival_overdue",
+  "job_attention",
+  "account_status",
+  "review_decision",
 ]);
 
 export type NotificationType = (typeof notificationType.enumValues)[number];

@@ -39,6 +39,9 @@ export const users = pgTable(
     index("users_dispatcher_index")
       .on(table.id)
       .where(sql`${table.role} = 'dispatcher'`),
+    index("users_operator_search_index")
+      .using("gin", createSearchVector([table.displayName, table.email]))
+      .where(sql`${table.role} = 'operator'`),
     index("users_mechanic_search_index")
       .using("gin", createSearchVector([table.displayName, table.email]))
       .where(sql`${table.role} = 'mechanic'`),

@@ -54,3 +54,14 @@ export function hasNewQualification(
     (qualification) => !profile.declaredQualifications.includes(qualification),
   );
 }
+
+const QUALIFICATION_LABELS: Record<Qualification, string> = {
+  drug_testing_program: "Drug and alcohol program",
+  inspection_authorization: "Inspection Authorization",
+};
+
+export function formatQualifications(qualifications: Qualification[]): string {
+  return qualifications
+    .map((qualification) => QUALIFICATION_LABELS[qualification])
+    .join(", ");
+}

@@ -48,6 +48,12 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   payout: { setting: "notifyMoney" },
   level_change: { setting: "notifyMoney" },
   verification_result: { setting: null, emailHeading: "Your Rampside account" },
+  account_status: { setting: null, emailHeading: "Your Rampside account" },
+  review_decision: { setting: "notifyJobUpdates" },
+  job_attention: {
+    setting: "notifyJobUpdates",
+    emailHeading: "Needs attention",
+  },
   new_application: { setting: "notifyJobUpdates" },
   incident_report: { setting: "notifyJobUpdates" },
   incident_reply: { setting: "notifyJobUpdates" },

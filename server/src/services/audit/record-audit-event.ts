@@ -7,6 +7,7 @@ interface NewAuditEvent {
   action: AuditAction;
   jobId?: string;
   mechanicId?: string;
+  operatorId?: string;
   refundId?: string;
   reason?: string;
   approvedQualifications?: Qualification[];

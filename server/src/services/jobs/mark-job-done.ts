@@ -21,7 +21,11 @@ export async function markJobDone(
   actor: Actor,
   { dispatcherReason, ...completion }: Completion,
 ): Promise<void> {
-  await updateJob(transaction, job, { status: "done", ...completion });
+  await updateJob(transaction, job, {
+    status: "done",
+    isCompletedByDispatch: actor.role === "dispatcher",
+    ...completion,
+  });
   await recordJobEvent(transaction, job.id, {
     type: "done",
     actorId: actor.id,

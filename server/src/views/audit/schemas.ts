@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
 import { auditAction } from "../../db/schema/audit.ts";
+import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 import { refundSchema } from "../payments/schemas.ts";
 
 export const auditEventSchema = z
@@ -15,6 +16,10 @@ export const auditEventSchema = z
       .nullable(),
     mechanicId: z.string().nullable(),
     mechanicName: z.string().nullable(),
+    operatorId: z.string().nullable(),
+    operatorName: z.string().nullable(),
+    approvedQualifications: z.array(qualificationSchema),
+    refusedQualifications: z.array(qualificationSchema),
     refund: refundSchema.pick({ amountCents: true, status: true }).nullable(),
     reason: z.string().nullable(),
     createdAt: z.date(),

@@ -93,6 +93,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     reviewStars: job.reviewStars,
 
     workSummary: job.workSummary,
+    isCompletedByDispatch: job.isCompletedByDispatch,
     repairOutcome: job.repairOutcome,
     cancelledBy: job.cancelledBy,
     cancelReason: job.cancelReason,

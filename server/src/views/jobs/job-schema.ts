@@ -132,6 +132,9 @@ export const jobSchema = z
     reviewStars: z.int().nullable(),
 
     workSummary: z.string().nullable(),
+    isCompletedByDispatch: z
+      .boolean()
+      .describe("True when a dispatcher, not the mechanic, wrote workSummary"),
     repairOutcome: repairOutcomeSchema.or(z.null()),
     cancelledBy: userRoleSchema.or(z.null()),
     cancelReason: z.string().nullable(),

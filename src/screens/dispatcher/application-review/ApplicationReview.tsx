@@ -78,7 +78,7 @@ export function ApplicationReview({
         <DuplicateCertificateWarning
           duplicate={mechanic.duplicateCertificate}
         />
-        <IdentityDocuments mechanic={mechanic} />
+        <IdentityDocuments mechanic={mechanic} loads={review.documentLoads} />
         <ApplicationCard mechanic={mechanic} />
         {isAwaitingReview && !review.isOutdated && (
           <ReviewChecklist mechanic={mechanic} review={review} />

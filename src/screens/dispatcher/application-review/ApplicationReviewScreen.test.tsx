@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { createDispatchMechanic } from "../../../../test/factories/dispatch";
 import {
@@ -24,7 +24,18 @@ async function renderReview(values, options) {
   await screen.findByText("Dana Marie Ortiz");
 }
 
+function loadImages() {
+  for (const image of screen.UNSAFE_getAllByType(Image)) {
+    act(() => image.props.onLoad());
+  }
+}
+
+function failIdImage() {
+  act(() => screen.UNSAFE_getAllByType(Image)[0].props.onError());
+}
+
 async function confirmChecks(checkCount) {
+  loadImages();
   for (const checkbox of screen.getAllByRole("checkbox").slice(0, checkCount)) {
     await userEvent.press(checkbox);
   }
@@ -57,6 +68,46 @@ it("clears the checks for a new application version", async () => {
   await userEvent.press(await screen.findByText("Review again"));
 
   expect(screen.getAllByRole("checkbox", { checked: false })).toHaveLength(3);
+});
+
+it("disables Approve when an ID image fails to load", async () => {
+  await renderReview();
+  await confirmChecks(3);
+
+  failIdImage();
+
+  expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
+});
+
+it("enables Approve once a retried ID image has loaded", async () => {
+  await renderReview();
+  await confirmChecks(3);
+  failIdImage();
+
+  await userEvent.press(screen.getByLabelText("Retry Government ID"));
+  loadImages();
+
+  expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled();
+});
+
+it("offers a new review when a rejected mechanic resubmits", async () => {
+  await renderReview();
+  const rejectedMechanic = createDispatchMechanic({
+    status: "rejected",
+    allowedActions: [],
+  });
+  mockRoute("POST /dispatch/mechanics/mechanic-1/reject", rejectedMechanic);
+  mockRoute(MECHANIC_ROUTE, rejectedMechanic);
+  await userEvent.press(screen.getByRole("button", { name: "Reject" }));
+  await userEvent.paste(screen.getByLabelText("Reason"), "Too blurry.");
+  await userEvent.press(screen.getByText("Reject application"));
+  await screen.findByText(/has been notified/);
+  mockRoute(MECHANIC_ROUTE, createDispatchMechanic({ applicationVersion: 2 }));
+
+  refreshQueries(queryKeys.dispatch);
+
+  expect(await screen.findByText("Review again")).toBeOnTheScreen();
+  expect(screen.queryByText(/has been notified/)).toBeNull();
 });
 
 it("disables the cache for the ID and the selfie", async () => {

@@ -31,6 +31,13 @@ function getApprovalHint(
   mechanic: DispatchMechanic,
   review: ReviewProgress,
 ): string | null {
+  const { overallState } = review.documentLoads;
+  if (mechanic.status === "pending" && overallState !== "loaded") {
+    return overallState === "failed"
+      ? "An ID image did not load. Retry it to approve."
+      : "Loading the ID images…";
+  }
+
   if (!review.isComplete) {
     return mechanic.status === "pending"
       ? "Complete the three checks to approve."
@@ -70,7 +77,9 @@ function ReviewButtons({
     return (
       <>
         <Banner tone="emphasis" icon="sync-outline">
-          This application changed after you opened it.
+          {decision.isSuccess
+            ? `${mechanic.displayName} has sent a new application.`
+            : "This application changed after you opened it."}
         </Banner>
         <Button label="Review again" onPress={restartReview} />
       </>
@@ -122,7 +131,11 @@ export function DecisionFooter(props: DecisionFooterProps): ReactElement {
   const conflict = findDecisionConflict(decision);
   useAnnouncement(conflict);
 
-  if (decision.isSuccess) {
+  // The result of a decision on an earlier version must not hide the new application.
+  const isResubmitted =
+    props.review.isOutdated && mechanic.allowedActions.includes("approve");
+
+  if (decision.isSuccess && !isResubmitted) {
     return (
       <>
         <SuccessBanner
@@ -133,7 +146,7 @@ export function DecisionFooter(props: DecisionFooterProps): ReactElement {
     );
   }
 
-  if (conflict !== undefined) {
+  if (conflict !== undefined && !isResubmitted) {
     return (
       <>
         <Banner tone="emphasis" icon="information-circle">

@@ -12,14 +12,17 @@ import {
   Touchable,
 } from "../../../components/ui";
 import { colors, radii, spacing } from "../../../theme";
+import type { DocumentLoads } from "./useDocumentLoads";
 
 export const DOCUMENT_HEIGHT = 140;
 
 /** Every download is audited, so the images load by themselves only for a pending application. */
 export function IdentityDocuments({
   mechanic,
+  loads,
 }: {
   mechanic: DispatchMechanic;
+  loads: DocumentLoads;
 }): ReactElement {
   const navigation = useNavigation();
   const [isRequested, setIsRequested] = useState(false);
@@ -52,30 +55,55 @@ export function IdentityDocuments({
 
   return (
     <Row gap="sm" align="flex-start">
-      {documents.map(({ label, photoKey, flex }, index) => (
-        <Touchable
-          key={label}
-          aria-label={`Enlarge ${label}`}
-          onPress={() => openViewer(index)}
-          style={[styles.document, { flex }]}
-        >
-          <View style={styles.frame}>
-            <RemotePhoto photoKey={photoKey} size="full" isIdentityDocument />
-          </View>
-          <Row gap="xs" wrap>
-            <Text variant="small" color="secondary">
-              {label}
+      {documents.map(({ label, photoKey, flex }, index) =>
+        loads.getLoadState(photoKey) === "failed" ? (
+          <Touchable
+            key={label}
+            aria-label={`Retry ${label}`}
+            onPress={() => loads.setLoadState(photoKey, "loading")}
+            style={[styles.document, { flex }]}
+          >
+            <View style={[styles.frame, styles.failure]}>
+              <Icon name="refresh" size={24} color="emphasis" />
+              <Text variant="bodyStrong" color="emphasis">
+                Retry
+              </Text>
+            </View>
+            <Text variant="small" color="danger">
+              {label} did not load
             </Text>
-            <Icon name="expand-outline" size={14} color="secondary" />
-          </Row>
-        </Touchable>
-      ))}
+          </Touchable>
+        ) : (
+          <Touchable
+            key={label}
+            aria-label={`Enlarge ${label}`}
+            onPress={() => openViewer(index)}
+            style={[styles.document, { flex }]}
+          >
+            <View style={styles.frame}>
+              <RemotePhoto
+                photoKey={photoKey}
+                size="full"
+                isIdentityDocument
+                onLoadResult={(result) => loads.setLoadState(photoKey, result)}
+              />
+            </View>
+            <Row gap="xs" wrap>
+              <Text variant="small" color="secondary">
+                {label}
+              </Text>
+              <Icon name="expand-outline" size={14} color="secondary" />
+            </Row>
+          </Touchable>
+        ),
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   document: { gap: spacing.xs },
+  failure: { alignItems: "center", justifyContent: "center", gap: spacing.xs },
   frame: {
     height: DOCUMENT_HEIGHT,
     borderRadius: radii.tile,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { DispatchMechanic, Qualification } from "../../../api/generated";
+import { useDocumentLoads, type DocumentLoads } from "./useDocumentLoads";
 
 export const IDENTITY_CHECKS = [
   { check: "selfie", label: "Selfie matches the ID" },
@@ -15,6 +16,7 @@ export interface ReviewProgress {
   /** True when the mechanic has changed the application since the review started. */
   isOutdated: boolean;
   isComplete: boolean;
+  documentLoads: DocumentLoads;
   confirmedQualifications: Qualification[];
   isConfirmed: (check: ReviewCheck) => boolean;
   toggleCheck: (check: ReviewCheck) => void;
@@ -26,6 +28,7 @@ export function useReviewProgress(mechanic: DispatchMechanic): ReviewProgress {
     mechanic.applicationVersion,
   );
   const [confirmedChecks, setConfirmedChecks] = useState<ReviewCheck[]>([]);
+  const documentLoads = useDocumentLoads(mechanic);
 
   function isConfirmed(check: ReviewCheck): boolean {
     return confirmedChecks.includes(check);
@@ -52,8 +55,10 @@ export function useReviewProgress(mechanic: DispatchMechanic): ReviewProgress {
     isOutdated: applicationVersion !== mechanic.applicationVersion,
     isComplete:
       mechanic.status === "pending"
-        ? IDENTITY_CHECKS.every(({ check }) => isConfirmed(check))
+        ? documentLoads.overallState === "loaded" &&
+          IDENTITY_CHECKS.every(({ check }) => isConfirmed(check))
         : confirmedQualifications.length > 0,
+    documentLoads,
     confirmedQualifications,
     isConfirmed,
     toggleCheck,

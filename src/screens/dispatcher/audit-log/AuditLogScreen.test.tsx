@@ -7,6 +7,8 @@ it("shows who acted, when and why", async () => {
   const event = {
     id: "event-1",
     action: "close_job",
+    approvedQualifications: [],
+    refusedQualifications: [],
     dispatcherName: "Morgan Hale",
     job: { tailNumber: "N412KA", airportCode: "KDEN" },
     reason: "No-show",

@@ -4,6 +4,7 @@ import type {
   AuditEvent,
   RefundStatus,
 } from "../../../api/generated";
+import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import {
   CardInset,
   Column,
@@ -59,6 +60,27 @@ const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
     icon: "arrow-undo-outline",
     tone: "info",
   },
+  invite_mechanic: {
+    title: "Invited",
+    icon: "paper-plane-outline",
+    tone: "accent",
+  },
+  suspend_operator: {
+    title: "Operator suspended",
+    icon: "ban-outline",
+    tone: "danger",
+  },
+  reinstate_operator: {
+    title: "Operator reinstated",
+    icon: "refresh",
+    tone: "success",
+  },
+  remove_review: {
+    title: "Review removed",
+    icon: "star-outline",
+    tone: "danger",
+  },
+  keep_review: { title: "Review kept", icon: "star-outline", tone: "info" },
   resolve_incident_report: {
     title: "Report resolved",
     icon: "flag-outline",
@@ -81,6 +103,22 @@ function getAppearance({ action, refund }: AuditEvent): ListRowContent {
   return { ...appearance, ...outcomes[refund.status] };
 }
 
+function listNotes({
+  approvedQualifications,
+  refusedQualifications,
+  reason,
+}: AuditEvent): string[] {
+  return [
+    approvedQualifications.length > 0
+      ? `Approved: ${formatQualifications(approvedQualifications)}`
+      : null,
+    refusedQualifications.length > 0
+      ? `Not approved: ${formatQualifications(refusedQualifications)}`
+      : null,
+    reason,
+  ].filter((note) => note !== null);
+}
+
 interface AuditEventRowProps {
   event: AuditEvent;
   /** The job or mechanic that the action concerns, unless the screen already names it. */
@@ -95,6 +133,7 @@ export function AuditEventRow({
 }: AuditEventRowProps): ReactElement {
   const { title, icon, tone } = getAppearance(event);
   const time = parseTimestamp(event.createdAt).toFormat("h:mm a");
+  const notes = listNotes(event);
 
   return (
     <Column gap="sm">
@@ -108,9 +147,13 @@ export function AuditEventRow({
         )}
         onPress={onPress}
       />
-      {event.reason !== null && (
+      {notes.length > 0 && (
         <CardInset>
-          <Text variant="small">{event.reason}</Text>
+          {notes.map((note) => (
+            <Text key={note} variant="small">
+              {note}
+            </Text>
+          ))}
         </CardInset>
       )}
     </Column>

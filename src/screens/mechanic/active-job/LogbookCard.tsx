@@ -47,6 +47,8 @@ export function LogbookCard({
         <Text color="secondary">
           Check it, complete it and sign it yourself. Rampside never signs for
           you.
+          {job.isCompletedByDispatch &&
+            " Dispatch marked this job done, so describe the work in your own words."}
         </Text>
         <CardInset>
           <Text variant="small" selectable>

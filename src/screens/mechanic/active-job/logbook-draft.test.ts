@@ -36,3 +36,9 @@ it("leaves the certificate number blank when the profile is not cached", () => {
     "Certificate number: ____",
   );
 });
+
+it("leaves the work blank when a dispatcher wrote the summary", () => {
+  const job = { ...createDoneJob(), isCompletedByDispatch: true };
+
+  expect(createLogbookDraft(job, profile)).toContain("Work performed: ____");
+});

@@ -4,9 +4,11 @@ import type { JobRow } from "../../../db/schema/jobs.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
 import { assertJobUnchanged } from "../../../domain/jobs/expected-version.ts";
+import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../../services/jobs/mark-job-done.ts";
+import { notifyMechanic } from "../../../services/jobs/notify-participants.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
 import { assertNoOtherDecision } from "./assert-no-other-decision.ts";
@@ -53,6 +55,12 @@ export async function completeJob(
       action: "complete_job",
       jobId,
       reason,
+    });
+    await notifyMechanic(transaction, {
+      type: "job_status",
+      jobId,
+      title: `Marked done: ${formatJobLabel(job)}`,
+      body: "Rampside dispatch marked this job done and asked the operator to pay. The logbook entry is still yours to write.",
     });
   });
 

@@ -1,5 +1,6 @@
 import type { Transaction } from "../../../db/transaction.ts";
 import type { DecisionAction } from "../../../domain/mechanics/decision-rules.ts";
+import { formatQualifications } from "../../../domain/mechanics/qualifications.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import type { Actor } from "../../../actor.ts";
 import type {
@@ -50,6 +51,33 @@ export interface Decision {
   refusedQualifications?: Qualification[];
 }
 
+function describeQualifications(
+  outcome: string,
+  qualifications: Qualification[] = [],
+): string | undefined {
+  return qualifications.length === 0
+    ? undefined
+    : `${outcome}: ${formatQualifications(qualifications)}.`;
+}
+
+function createNoticeBody(decision: Omit<Decision, "changes">): string {
+  const { body } = NOTIFICATION_TEXTS[decision.action];
+  const approval = describeQualifications(
+    "Approved",
+    decision.approvedQualifications,
+  );
+  const refusal = describeQualifications(
+    "Not approved",
+    decision.refusedQualifications,
+  );
+  const lines =
+    decision.action === "reject_qualifications"
+      ? [refusal, decision.reason, body]
+      : [decision.reason, approval, body, refusal];
+
+  return lines.filter((line) => line !== undefined).join("\n");
+}
+
 /** Updates a locked profile, adds the audit event and notifies the mechanic. */
 export async function recordDecision(
   transaction: Transaction,
@@ -64,12 +92,10 @@ export async function recordDecision(
     mechanicId: profile.userId,
   });
 
-  const { action, reason } = decision;
-  const { title, body } = NOTIFICATION_TEXTS[action];
   await notifyUsers(transaction, [profile.userId], {
     type: "verification_result",
     jobId: null,
-    title,
-    body: reason === undefined ? body : `${reason}\n${body}`,
+    title: NOTIFICATION_TEXTS[decision.action].title,
+    body: createNoticeBody(decision),
   });
 }
