@@ -12,31 +12,46 @@ const INPUT_STYLE: CSSProperties = {
   fontSize: textVariants.body.fontSize,
 };
 
+const MODES = {
+  date: {
+    inputType: "date",
+    format: "yyyy-MM-dd",
+    inputLabel: "Date",
+    buttonLabel: "Set date",
+  },
+  datetime: {
+    inputType: "datetime-local",
+    format: "yyyy-MM-dd'T'HH:mm",
+    inputLabel: "Date and time",
+    buttonLabel: "Set time",
+  },
+};
+
 export function FakeDateTimePicker({
   title,
+  mode = "datetime",
   initialDate,
   timeZone,
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
+  const { inputType, format, inputLabel, buttonLabel } = MODES[mode];
   const [localTime, setLocalTime] = useState(
-    DateTime.fromJSDate(initialDate, { zone: timeZone }).toFormat(
-      "yyyy-MM-dd'T'HH:mm",
-    ),
+    DateTime.fromJSDate(initialDate, { zone: timeZone }).toFormat(format),
   );
   const dateTime = DateTime.fromISO(localTime, { zone: timeZone });
 
   return (
     <Sheet isOpen title={title} onClose={onCancel}>
       <input
-        type="datetime-local"
-        aria-label="Date and time"
+        type={inputType}
+        aria-label={inputLabel}
         value={localTime}
         onChange={(event) => setLocalTime(event.target.value)}
         style={INPUT_STYLE}
       />
       <Button
-        label="Set time"
+        label={buttonLabel}
         disabled={!dateTime.isValid}
         onPress={() => onConfirm(dateTime.toJSDate())}
       />

@@ -100,6 +100,8 @@ export interface TrackingMapProps {
 /** The picker is shown while it is mounted. */
 export interface DateTimePickerProps {
   title: string;
+  /** Defaults to "datetime". With "date", the result's time of day has no meaning. */
+  mode?: "date" | "datetime";
   initialDate: Date;
   minimumDate: Date;
   maximumDate?: Date;

@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from "../device/interfaces";
 
 /** Android has one dialog for the date and one for the time. The second takes no bounds, so the form validates the result. */
 export function AndroidDateTimePicker({
+  mode = "datetime",
   initialDate,
   minimumDate,
   maximumDate,
@@ -39,7 +40,8 @@ export function AndroidDateTimePicker({
       value: initialDate,
       minimumDate,
       maximumDate,
-      onValueChange: (_event, date) => openTimeDialog(date),
+      onValueChange: (_event, date) =>
+        mode === "date" ? onConfirm(date) : openTimeDialog(date),
     });
   });
 

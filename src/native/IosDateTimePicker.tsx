@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from "../device/interfaces";
 
 export function IosDateTimePicker({
   title,
+  mode = "datetime",
   initialDate,
   minimumDate,
   maximumDate,
@@ -21,7 +22,7 @@ export function IosDateTimePicker({
     <Sheet isOpen title={title} onClose={onCancel}>
       <Column align="center">
         <NativeDateTimePicker
-          mode="datetime"
+          mode={mode}
           display="spinner"
           themeVariant="dark"
           value={date}
@@ -31,7 +32,10 @@ export function IosDateTimePicker({
           onValueChange={(_event, newDate) => setPickedDate(newDate)}
         />
       </Column>
-      <Button label="Set time" onPress={() => onConfirm(date)} />
+      <Button
+        label={mode === "date" ? "Set date" : "Set time"}
+        onPress={() => onConfirm(date)}
+      />
     </Sheet>
   );
 }

@@ -23,6 +23,7 @@ export * from "./RadialGlow";
 export * from "./RowGroup";
 export * from "./scroll-into-view";
 export * from "./SectionLabel";
+export * from "./SegmentedControl";
 export * from "./Sheet";
 export * from "./skeletons";
 export * from "./StackingRow";

@@ -133,6 +133,7 @@ export const jobs = pgTable(
     doneAt: createTimestampColumn(),
     paymentRemindedAt: createTimestampColumn(),
     paidAt: createTimestampColumn(),
+    purchaseOrder: text(),
     cancelledAt: createTimestampColumn(),
   },
   (table) => [

@@ -4,6 +4,7 @@ import {
   index,
   integer,
   pgEnum,
+  pgSequence,
   pgTable,
   text,
   uniqueIndex,
@@ -36,6 +37,12 @@ export type PaymentStatus = (typeof paymentStatus.enumValues)[number];
 export type PaymentFailureReason =
   (typeof paymentFailureReason.enumValues)[number];
 
+export const invoiceNumbers = pgSequence("invoice_numbers", {
+  startWith: 1001,
+});
+
+export const nextInvoiceNumber = sql<number>`nextval(${invoiceNumbers.seqName})`;
+
 export const payments = pgTable(
   "payments",
   {
@@ -67,6 +74,8 @@ export const payments = pgTable(
     failureReason: paymentFailureReason(),
     createdAt: createTimestampColumn().notNull(),
     capturedAt: createTimestampColumn(),
+    /** Set to `nextInvoiceNumber` at capture. */
+    invoiceNumber: integer(),
   },
   (table) => [
     uniqueIndex("payments_client_id_key").on(table.jobId, table.clientId),
@@ -77,6 +86,13 @@ export const payments = pgTable(
       .on(table.operatorId)
       .where(sql`${table.status} = 'pending'`),
     index("payments_mechanic_index").on(table.mechanicId, table.capturedAt),
+    index("payments_operator_index").on(table.operatorId, table.capturedAt),
+    index("payments_captured_index").on(table.capturedAt),
+    uniqueIndex("payments_invoice_number_key").on(table.invoiceNumber),
+    check(
+      "payments_invoice_check",
+      sql`(${table.invoiceNumber} is null) = (${table.capturedAt} is null)`,
+    ),
     check(
       "payments_total_check",
       sql`${table.totalCents} = ${table.mechanicNetCents} + ${table.platformFeeCents} - ${table.discountCents}`,

@@ -21,7 +21,11 @@ import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.t
 import { getDiscountPercent } from "../../domain/pricing/calculate-price.ts";
 import type { ProcessorResult } from "../../vendors/payment-processor.ts";
 import { isPaymentPending } from "../../services/payments/payment-rows.ts";
-import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+import {
+  nextInvoiceNumber,
+  payments,
+  type PaymentRow,
+} from "../../db/schema/payments.ts";
 
 async function markJobPaid(
   transaction: Transaction,
@@ -75,6 +79,7 @@ async function storePaymentResult(
             status: "captured",
             processorOrderId: result.orderId,
             capturedAt: now,
+            invoiceNumber: nextInvoiceNumber,
           }
         : { status: "failed", failureReason: result.outcome },
     )
