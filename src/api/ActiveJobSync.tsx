@@ -1,31 +1,45 @@
 import { memo, useEffect, type ReactElement } from "react";
 import { useChangeRequests } from "./change-requests";
+import type { ChatKey } from "./chat-key";
 import { eraseUnmountedContactDetails } from "./contact-details";
+import { useConversations, useJobConversations } from "./conversations";
 import type { Job } from "./generated";
 import { useJobQuotes } from "./job-quotes";
 import { useJobList } from "./jobs";
-import { useConversations, useRecentMessages } from "./messages";
+import { useRecentMessages } from "./messages";
 import { useUnreadJobNotifications } from "./notifications";
 import { usePrefetchedPhotos } from "./photos";
 
 const MAX_SYNCED_JOB_COUNT = 100;
 
+function ChatSync(chat: ChatKey): null {
+  const { data } = useRecentMessages(chat);
+  usePrefetchedPhotos(
+    (data?.messages ?? []).flatMap(({ photoKey }) => photoKey ?? []),
+  );
+
+  return null;
+}
+
 /** The list item is the whole job, which `useJob` reads, so only its resources need queries. */
-const JobSync = memo(function JobSync({ job }: { job: Job }): null {
-  const { data: chat } = useRecentMessages(job.id, {
-    enabled: job.allowedActions.includes("open_chat"),
+const JobSync = memo(function JobSync({ job }: { job: Job }): ReactElement[] {
+  const { data: conversations = [] } = useJobConversations(job.id, {
+    enabled: job.allowedActions.includes("send_question"),
   });
   useChangeRequests(job.id, {
     enabled: job.changeRequestCount > 0 || job.pendingChangeRequestId !== null,
   });
   useUnreadJobNotifications(job.id, { enabled: job.changeRequestCount > 0 });
   useJobQuotes(job.id, { enabled: Boolean(job.quoteCount) });
-  usePrefetchedPhotos([
-    ...job.photoKeys,
-    ...(chat?.messages ?? []).flatMap(({ photoKey }) => photoKey ?? []),
-  ]);
+  usePrefetchedPhotos(job.photoKeys);
 
-  return null;
+  const mechanicIds =
+    job.mechanicId !== null && job.allowedActions.includes("open_chat")
+      ? [job.mechanicId]
+      : conversations.map(({ mechanicId }) => mechanicId);
+  return mechanicIds.map((mechanicId) => (
+    <ChatSync key={mechanicId} jobId={job.id} mechanicId={mechanicId} />
+  ));
 });
 
 /** Keeps the queries of every active job mounted, so that events and reconnects refetch them with no screen open. */

@@ -38,6 +38,27 @@ export function useReportIncident(
   });
 }
 
+export function useReplyToIncidentReport(
+  report: IncidentReport,
+): UseMutationResult<IncidentReport, Error, string> {
+  const sendWithClientId = useClientId<IncidentReport>(
+    () => "Your first message was sent, without your later edit.",
+  );
+
+  return useMutation({
+    mutationFn: (text) =>
+      sendWithClientId((clientId) =>
+        api
+          .replyToIncidentReport({
+            path: { id: report.id },
+            body: { clientId, text },
+          })
+          .then(getBody),
+      ),
+    onSettled: () => refreshJob(report.jobId),
+  });
+}
+
 export function useResolveIncidentReport(
   report: IncidentReport,
 ): UseMutationResult<IncidentReport, Error, string> {

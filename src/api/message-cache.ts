@@ -1,4 +1,5 @@
 import type { QueryKey } from "@tanstack/react-query";
+import type { ChatKey } from "./chat-key";
 import { api, getBody } from "./client";
 import type { Message, MessagePage } from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
@@ -13,6 +14,7 @@ type ReadPositions = Pick<
 
 /** A chat's latest page and every message since. Earlier pages are a query of their own. */
 export interface RecentMessages extends ReadPositions {
+  isTeamChat: boolean;
   /** In order of `sequence`. */
   messages: Message[];
   earlierCursor: string | null;
@@ -23,22 +25,22 @@ export interface RecentMessages extends ReadPositions {
   fetchedSequence: number | null;
 }
 
-export function getMessagesKey(jobId: string): QueryKey {
-  return [...queryKeys.messages, jobId];
+export function getMessagesKey(chat: ChatKey): QueryKey {
+  return [...queryKeys.messages, chat.jobId, chat.mechanicId];
 }
 
-function findRecentMessages(jobId: string): RecentMessages | undefined {
-  return queryClient.getQueryData<RecentMessages>(getMessagesKey(jobId));
+function findRecentMessages(chat: ChatKey): RecentMessages | undefined {
+  return queryClient.getQueryData<RecentMessages>(getMessagesKey(chat));
 }
 
 export function fetchMessagePage(
-  jobId: string,
+  chat: ChatKey,
   params: { cursor?: string; afterSequence?: number } = {},
 ): Promise<MessagePage> {
   return api
     .listMessages({
-      path: { id: jobId },
-      query: { ...params, limit: MESSAGE_PAGE_SIZE },
+      path: { id: chat.jobId },
+      query: { ...params, mechanicId: chat.mechanicId, limit: MESSAGE_PAGE_SIZE },
     })
     .then(getBody);
 }
@@ -83,11 +85,11 @@ function mergeReadPositions(
   };
 }
 
-async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
-  const { items, nextCursor, ...readPositions } = await fetchMessagePage(jobId);
+async function fetchLatestMessages(chat: ChatKey): Promise<RecentMessages> {
+  const { items, nextCursor, ...chatState } = await fetchMessagePage(chat);
 
   return {
-    ...readPositions,
+    ...chatState,
     messages: [...items].reverse(),
     earlierCursor: nextCursor,
     fetchedSequence: items[0]?.sequence ?? null,
@@ -95,37 +97,37 @@ async function fetchLatestMessages(jobId: string): Promise<RecentMessages> {
 }
 
 async function fetchMissedMessages(
-  jobId: string,
+  chat: ChatKey,
   recent: RecentMessages | undefined,
 ): Promise<RecentMessages> {
   if (!recent || recent.fetchedSequence === null) {
-    return fetchLatestMessages(jobId);
+    return fetchLatestMessages(chat);
   }
 
-  const { items, nextCursor, ...readPositions } = await fetchMessagePage(
-    jobId,
+  const { items, nextCursor, ...chatState } = await fetchMessagePage(
+    chat,
     {
       afterSequence: recent.fetchedSequence,
     },
   );
   const merged = {
     ...mergeMessages(recent, items),
-    ...readPositions,
+    ...chatState,
     fetchedSequence: items.at(-1)?.sequence ?? recent.fetchedSequence,
   };
 
-  return nextCursor === null ? merged : fetchMissedMessages(jobId, merged);
+  return nextCursor === null ? merged : fetchMissedMessages(chat, merged);
 }
 
 export async function fetchRecentMessages(
-  jobId: string,
+  chat: ChatKey,
 ): Promise<RecentMessages> {
-  const initial = findRecentMessages(jobId);
-  const fetched = await fetchMissedMessages(jobId, initial);
+  const initial = findRecentMessages(chat);
+  const fetched = await fetchMissedMessages(chat, initial);
 
   // The result replaces the cached value, so it must include what the socket delivered during the request.
   const initialMessages = new Set(initial?.messages);
-  const current = findRecentMessages(jobId);
+  const current = findRecentMessages(chat);
   const deliveredMessages = (current?.messages ?? []).filter(
     (message) => !initialMessages.has(message),
   );
@@ -133,18 +135,18 @@ export async function fetchRecentMessages(
 }
 
 export function storeReadPosition(
-  jobId: string,
+  chat: ChatKey,
   position: Partial<ReadPositions>,
 ): void {
   queryClient.setQueryData<RecentMessages>(
-    getMessagesKey(jobId),
+    getMessagesKey(chat),
     (recent) => recent && mergeReadPositions(recent, position),
   );
 }
 
 export function storeMessage(message: Message): void {
-  const queryKey = getMessagesKey(message.jobId);
-  const recent = findRecentMessages(message.jobId);
+  const queryKey = getMessagesKey(message);
+  const recent = findRecentMessages(message);
 
   if (recent) {
     queryClient.setQueryData(queryKey, mergeMessages(recent, [message]));
@@ -154,9 +156,9 @@ export function storeMessage(message: Message): void {
 }
 
 /** Makes the next fetch replace the cached messages, which bounds their number and drops erased ones. */
-export function resetFetchedSequence(jobId: string): void {
+export function resetFetchedSequence(chat: ChatKey): void {
   queryClient.setQueryData<RecentMessages>(
-    getMessagesKey(jobId),
+    getMessagesKey(chat),
     (recent) => recent && { ...recent, fetchedSequence: null },
   );
 }

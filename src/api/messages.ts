@@ -5,8 +5,8 @@ import {
 } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { SECOND_MS } from "../utils/time";
-import { api } from "./client";
-import type { Conversation, Message, MessagePage } from "./generated";
+import type { ChatKey } from "./chat-key";
+import type { Message, MessagePage } from "./generated";
 import {
   fetchMessagePage,
   fetchRecentMessages,
@@ -14,18 +14,10 @@ import {
   resetFetchedSequence,
   type RecentMessages,
 } from "./message-cache";
-import { queryKeys } from "./query-keys";
-import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
+import { flattenPages, type PagedQuery } from "./usePagedQuery";
 
 /** Socket events can be lost, so an open chat is also polled, as is one whose last request failed. */
 const CHAT_POLL_INTERVAL_MS = 30 * SECOND_MS;
-
-export function useConversations(): PagedQuery<Conversation> {
-  return usePagedQuery({
-    queryKey: queryKeys.conversations,
-    fetchPage: (cursor) => api.listConversations({ query: { cursor } }),
-  });
-}
 
 export interface ChatHistory {
   /** Oldest first. Undefined until the latest page has loaded. */
@@ -36,22 +28,22 @@ export interface ChatHistory {
 }
 
 export function useRecentMessages(
-  jobId: string,
-  options: { enabled?: boolean; staleTime?: number; refetchInterval?: number },
+  chat: ChatKey,
+  options: { staleTime?: number; refetchInterval?: number } = {},
 ): UseQueryResult<RecentMessages> {
   return useQuery({
     refetchInterval: ({ state }) =>
       state.error ? CHAT_POLL_INTERVAL_MS : false,
     ...options,
-    queryKey: getMessagesKey(jobId),
-    queryFn: () => fetchRecentMessages(jobId),
+    queryKey: getMessagesKey(chat),
+    queryFn: () => fetchRecentMessages(chat),
     // It compares by index, so it would copy every message after one that arrives out of order.
     structuralSharing: false,
   });
 }
 
-export function useChatHistory(jobId: string): ChatHistory {
-  const recentQuery = useRecentMessages(jobId, {
+export function useChatHistory(chat: ChatKey): ChatHistory {
+  const recentQuery = useRecentMessages(chat, {
     staleTime: 0,
     refetchInterval: CHAT_POLL_INTERVAL_MS,
   });
@@ -60,9 +52,9 @@ export function useChatHistory(jobId: string): ChatHistory {
 
   // Disabled, so that pages load only on request and a reconnect does not fetch them all again.
   const earlierQuery = useInfiniteQuery({
-    queryKey: [...getMessagesKey(jobId), earlierCursor],
+    queryKey: [...getMessagesKey(chat), earlierCursor],
     queryFn: ({ pageParam }) =>
-      fetchMessagePage(jobId, { cursor: pageParam ?? undefined }),
+      fetchMessagePage(chat, { cursor: pageParam ?? undefined }),
     initialPageParam: earlierCursor,
     getNextPageParam: (page: MessagePage) => page.nextCursor,
     select: flattenPages<Message>,
@@ -71,7 +63,8 @@ export function useChatHistory(jobId: string): ChatHistory {
   });
   const earlierMessages = earlierQuery.data;
 
-  useEffect(() => () => resetFetchedSequence(jobId), [jobId]);
+  const { jobId, mechanicId } = chat;
+  useEffect(() => () => resetFetchedSequence({ jobId, mechanicId }), [jobId, mechanicId]);
 
   const messages = useMemo(
     () =>

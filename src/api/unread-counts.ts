@@ -3,6 +3,7 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { isSameChat, type ChatKey } from "./chat-key";
 import { api, getBody } from "./client";
 import type { ConversationPage, UnreadCounts } from "./generated";
 import { queryClient } from "./query-client";
@@ -15,19 +16,19 @@ export function useUnreadCounts(): UseQueryResult<UnreadCounts> {
   });
 }
 
-export function useUnreadMessageCount(jobId: string): number | undefined {
+export function useUnreadMessageCount(key: ChatKey): number | undefined {
   return useUnreadCounts().data?.unreadChats.find(
-    (chat) => chat.jobId === jobId,
+    (chat) => isSameChat(chat, key),
   )?.unreadCount;
 }
 
 /** Shows a read on every badge before the server has it, which offline can take hours. */
 export function storeUnreadMessageCount(
-  jobId: string,
+  key: ChatKey,
   unreadCount: number,
 ): void {
-  function updateChat<Chat extends { jobId: string }>(chat: Chat): Chat {
-    return chat.jobId === jobId ? { ...chat, unreadCount } : chat;
+  function updateChat<Chat extends ChatKey>(chat: Chat): Chat {
+    return isSameChat(chat, key) ? { ...chat, unreadCount } : chat;
   }
 
   queryClient.setQueryData<UnreadCounts>(queryKeys.unreadCounts, (counts) => {
@@ -43,8 +44,8 @@ export function storeUnreadMessageCount(
     return { ...counts, unreadChats, messageCount };
   });
 
-  queryClient.setQueryData<InfiniteData<ConversationPage>>(
-    queryKeys.conversations,
+  queryClient.setQueriesData<InfiniteData<ConversationPage>>(
+    { queryKey: queryKeys.conversations },
     (data) =>
       data && {
         ...data,

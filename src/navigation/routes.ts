@@ -40,7 +40,8 @@ export type StackParamList = {
   DeleteAccount: undefined;
 
   // Operators and mechanics
-  Chat: JobParams;
+  /** `mechanicId` is the operator's choice of chat. It defaults to the assigned mechanic. */
+  Chat: JobParams & { mechanicId?: string };
   ChangeRequests: JobParams;
   MechanicProfile: { mechanicId: string };
 

@@ -1,7 +1,7 @@
 import type { NotificationEvent, UserRole } from "../api/generated";
 import type { DrawerParamList, StackParamList } from "../navigation/routes";
 
-export type NotificationSubject = Pick<NotificationEvent, "type" | "jobId">;
+export type NotificationSubject = Pick<NotificationEvent, "type" | "jobId" | "mechanicId">;
 
 type StackRoute = {
   [Name in keyof StackParamList]: { name: Name; params: StackParamList[Name] };
@@ -17,14 +17,14 @@ function createDrawerRoute(screen: keyof DrawerParamList): StackRoute {
 }
 
 function getJobRoute(
-  type: NotificationSubject["type"],
+  { type, mechanicId }: NotificationSubject,
   jobId: string,
 ): StackRoute {
   const params = { jobId };
 
   switch (type) {
     case "message":
-      return { name: "Chat", params };
+      return { name: "Chat", params: { jobId, mechanicId: mechanicId ?? undefined } };
     case "change_request":
     case "change_decision":
       return { name: "ChangeRequests", params };
@@ -40,9 +40,11 @@ function getJobRoute(
 
 /** The screen that a push, a banner or an inbox row opens. */
 export function getNotificationRoute(
-  { type, jobId }: NotificationSubject,
+  subject: NotificationSubject,
   role: UserRole | null,
 ): StackRoute {
+  const { type, jobId } = subject;
+
   if (
     type === "job_paid" ||
     type === "payout" ||
@@ -59,7 +61,7 @@ export function getNotificationRoute(
     return { name: "Levels", params: undefined };
   }
 
-  return jobId === null ? createDrawerRoute("Home") : getJobRoute(type, jobId);
+  return jobId === null ? createDrawerRoute("Home") : getJobRoute(subject, jobId);
 }
 
 export function getRouteJobId({ params }: OpenRoute): string | undefined {
@@ -68,8 +70,25 @@ export function getRouteJobId({ params }: OpenRoute): string | undefined {
     : undefined;
 }
 
-export function isSameRoute(left: OpenRoute, right: OpenRoute): boolean {
+function getRouteMechanicId({ params }: OpenRoute): string | undefined {
+  return params && "mechanicId" in params && typeof params.mechanicId === "string"
+    ? params.mechanicId
+    : undefined;
+}
+
+/** A Chat route that names no mechanic shows the job's only open chat, so it matches any. */
+export function isRouteForMechanic(
+  route: OpenRoute,
+  mechanicId: NotificationSubject["mechanicId"],
+): boolean {
+  const routeMechanicId = getRouteMechanicId(route);
+  return routeMechanicId === undefined || routeMechanicId === mechanicId;
+}
+
+export function isSameRoute(route: OpenRoute, openRoute: OpenRoute): boolean {
   return (
-    left.name === right.name && getRouteJobId(left) === getRouteJobId(right)
+    route.name === openRoute.name &&
+    getRouteJobId(route) === getRouteJobId(openRoute) &&
+    isRouteForMechanic(openRoute, getRouteMechanicId(route))
   );
 }

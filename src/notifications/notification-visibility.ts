@@ -1,6 +1,7 @@
 import type { NotificationType } from "../api/generated";
 import {
   getRouteJobId,
+  isRouteForMechanic,
   type NotificationSubject,
   type OpenRoute,
 } from "./notification-routes";
@@ -9,6 +10,7 @@ import {
 const PINNED_TYPES: NotificationType[] = [
   "arrival_changed",
   "change_decision",
+  "incident_reply",
   "incident_resolved",
   "job_edited",
   "mechanic_reinstated",
@@ -49,7 +51,7 @@ export function isJobScreen(routeName: string): boolean {
 
 /** True only if `openRoute` shows the event itself, so that a banner would repeat it. */
 export function isSubjectOnScreen(
-  { type, jobId }: NotificationSubject,
+  { type, jobId, mechanicId }: NotificationSubject,
   openRoute: OpenRoute,
 ): boolean {
   if (getRouteJobId(openRoute) !== jobId) {
@@ -57,7 +59,7 @@ export function isSubjectOnScreen(
   }
 
   if (type === "message") {
-    return openRoute.name === "Chat";
+    return openRoute.name === "Chat" && isRouteForMechanic(openRoute, mechanicId);
   }
 
   const shownTypes = TYPES_BY_JOB_SCREEN[openRoute.name];

@@ -15,6 +15,7 @@ const pushDataSchema = z.object({
   notificationId: z.uuid(),
   type: z.custom<NotificationType>(isNotificationType),
   jobId: z.uuid().nullable().default(null),
+  mechanicId: z.uuid().optional(),
 });
 
 /** It is mounted once the session is restored, so the tap that launched the app finds its screen. */
@@ -31,6 +32,7 @@ export function usePushTaps(): void {
         id: push.notificationId,
         type: push.type,
         jobId: push.jobId,
+        mechanicId: push.mechanicId,
       });
     } else {
       navigation.dispatch(

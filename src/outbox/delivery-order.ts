@@ -12,7 +12,7 @@ export type FailuresByClientId = Record<string, DeliveryFailure | undefined>;
 /** The queued entries whose latest attempt failed. A launch starts with none. */
 export const useDeliveryFailureStore = create<FailuresByClientId>(() => ({}));
 
-/** A job has two queues: its chat, and its statuses and change requests. */
+/** A job has two queues: its messages, and its statuses and change requests. */
 function isSameQueue(left: OutboxEntry, right: OutboxEntry): boolean {
   return (
     left.jobId === right.jobId &&

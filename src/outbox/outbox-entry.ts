@@ -1,9 +1,12 @@
-import type { JobAction, RepairOutcome } from "../api/generated";
+import { isChatWritable } from "../api/chat-key";
+import type { Job, JobAction, RepairOutcome } from "../api/generated";
 
 // These types are the saved format. Changing one needs a new version and a `migrate` step in outbox-store.ts.
 
 export interface MessageContent {
   type: "message";
+  /** The chat's mechanic. Without it, the message goes to the assigned mechanic's chat. */
+  mechanicId?: string;
   text: string | null;
   photoFileName: string | null;
   /** Saved after the upload, so that every attempt sends the same request. */
@@ -59,11 +62,15 @@ export function isAwaitingUpload(
   );
 }
 
-/** The job's action that the server requires before it accepts `entry`. */
-export function getRequiredAction(entry: OutboxEntry): JobAction {
+/** Whether `job` allows the action that the server requires before it accepts `entry`. */
+export function isEntryAllowed(entry: OutboxEntry, job: Job): boolean {
+  return entry.type === "message"
+    ? isChatWritable(job, entry)
+    : job.allowedActions.includes(getRequiredAction(entry));
+}
+
+function getRequiredAction(entry: Exclude<OutboxEntry, MessageEntry>): JobAction {
   switch (entry.type) {
-    case "message":
-      return "send_message";
     case "change_request":
       return "request_change";
     case "status":

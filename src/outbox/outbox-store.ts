@@ -1,11 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 import { useShallow } from "zustand/react/shallow";
+import { isAddressedToChat, type Chat } from "../api/chat-key";
 import { findCachedJob } from "../api/job-cache";
 import type { PhotoAdapter } from "../device/interfaces";
 import { createPersistedStore } from "../utils/create-persisted-store";
 import { joinDetails } from "../utils/text";
-import type { EntryContent, OutboxEntry } from "./outbox-entry";
+import type { EntryContent, MessageEntry, OutboxEntry } from "./outbox-entry";
 
 const savedOutboxSchema = z.object({ entries: z.array(z.looseObject({})) });
 
@@ -25,6 +26,16 @@ export function useJobEntries(jobId: string): OutboxEntry[] {
   return useOutboxStore(
     useShallow(({ entries }) =>
       entries.filter((entry) => entry.jobId === jobId),
+    ),
+  );
+}
+
+export function useChatEntries(chat: Chat): MessageEntry[] {
+  return useOutboxStore(
+    useShallow(({ entries }) =>
+      entries
+        .filter((entry) => entry.type === "message")
+        .filter((entry) => isAddressedToChat(entry, chat)),
     ),
   );
 }

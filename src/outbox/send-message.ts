@@ -30,6 +30,7 @@ async function emitMessage(
 /** Tries the socket, then HTTP. Both carry the same `clientId`, so the message is stored once. */
 export async function sendMessage({
   jobId,
+  mechanicId,
   clientId,
   text,
   photoKey,
@@ -38,6 +39,7 @@ export async function sendMessage({
   // Otherwise the server's time is used, so that a slow phone clock does not make every message look delayed.
   const isDelayed = Date.now() - Date.parse(createdAt) >= MIN_MESSAGE_DELAY_MS;
   const body = {
+    mechanicId,
     clientId,
     text,
     photoKey,

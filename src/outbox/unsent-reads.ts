@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { isSameChat, type ChatKey } from "../api/chat-key";
 import { api } from "../api/client";
 import { useIsOffline } from "../api/connectivity";
 import { isRefusal } from "../api/errors";
@@ -11,38 +12,42 @@ import { SECOND_MS } from "../utils/time";
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
-/** The highest sequence that the user has seen in each chat, until the server has it too. */
-export const useUnsentReadStore = createPersistedStore<{
-  sequencesByJobId: Record<string, number>;
-}>({ sequencesByJobId: {} }, { name: "rampside.unsentReads", version: 1 });
-
-export async function enqueueRead(
-  jobId: string,
-  sequence: number,
-): Promise<void> {
-  await useUnsentReadStore.setState(({ sequencesByJobId }) => ({
-    sequencesByJobId: {
-      ...sequencesByJobId,
-      [jobId]: Math.max(sequence, sequencesByJobId[jobId] ?? sequence),
-    },
-  }));
+interface UnsentRead extends ChatKey {
+  sequence: number;
 }
 
-async function sendRead(jobId: string, sequence: number): Promise<void> {
+/** The highest sequence that the user has seen in each chat, until the server has it too. */
+export const useUnsentReadStore = createPersistedStore<{ reads: UnsentRead[] }>(
+  { reads: [] },
+  { name: "rampside.unsentReads", version: 1 },
+);
+
+export async function enqueueRead(read: UnsentRead): Promise<void> {
+  const { reads } = useUnsentReadStore.getState();
+  const savedRead = reads.find((other) => isSameChat(other, read));
+
+  if (!savedRead || savedRead.sequence < read.sequence) {
+    await useUnsentReadStore.setState({
+      reads: [...reads.filter((other) => other !== savedRead), read],
+    });
+  }
+}
+
+async function sendRead(read: UnsentRead): Promise<void> {
+  const { jobId, ...body } = read;
   const isSettled = await api
-    .markChatRead({ path: { id: jobId }, body: { sequence } })
+    .markChatRead({ path: { id: jobId }, body })
     .then(() => true, isRefusal);
 
   // The user may have read further during the request.
-  const { [jobId]: latestSequence, ...sequencesByJobId } =
-    useUnsentReadStore.getState().sequencesByJobId;
-  if (isSettled && latestSequence === sequence) {
+  const { reads } = useUnsentReadStore.getState();
+  if (isSettled && reads.includes(read)) {
     refreshQueries(
       queryKeys.conversations,
       queryKeys.unreadCounts,
       queryKeys.notifications,
     );
-    await useUnsentReadStore.setState({ sequencesByJobId });
+    await useUnsentReadStore.setState({ reads: reads.filter((other) => other !== read) });
   }
 }
 
@@ -52,24 +57,23 @@ export function useReadDelivery(): void {
   const isOffline = useIsOffline();
 
   // Scrolling advances a position with every row.
-  const sequencesByJobId = useDebouncedValue(
-    useUnsentReadStore((state) => state.sequencesByJobId),
+  const reads = useDebouncedValue(
+    useUnsentReadStore((state) => state.reads),
   );
 
   useEffect(() => {
-    const reads = Object.entries(sequencesByJobId);
     if (isOffline || reads.length === 0) {
       return;
     }
 
     function sendReads(): void {
-      for (const [jobId, sequence] of reads) {
-        sendRead(jobId, sequence).catch(crashReporter.reportError);
+      for (const read of reads) {
+        sendRead(read).catch(crashReporter.reportError);
       }
     }
 
     sendReads();
     const retryTimer = setInterval(sendReads, RETRY_INTERVAL_MS);
     return () => clearInterval(retryTimer);
-  }, [sequencesByJobId, isOffline, crashReporter]);
+  }, [reads, isOffline, crashReporter]);
 }

@@ -16,15 +16,15 @@ function handleNewMessage(message: Message): void {
 }
 
 function handleRead({
-  jobId,
   readerId,
   sequence,
+  ...chat
 }: ServerEventMap["message:read"]): void {
   if (readerId === useSessionStore.getState().user?.id) {
-    storeReadPosition(jobId, { readSequence: sequence });
+    storeReadPosition(chat, { readSequence: sequence });
     refreshUnreadCounts();
   } else {
-    storeReadPosition(jobId, { otherPartyReadSequence: sequence });
+    storeReadPosition(chat, { otherPartyReadSequence: sequence });
   }
 }
 

@@ -3,11 +3,14 @@ import type { IncidentReport } from "../../api/generated";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { formatTimeAgo } from "../../utils/time";
 import { CardHeading } from "../job/CardHeading";
-import { Card, CardInset, StatusBadge, Text } from "../ui";
+import { Card, StatusBadge, Text } from "../ui";
+import { ReportMessage } from "./ReportMessage";
 
 interface IncidentReportCardProps {
   report: IncidentReport;
   title: string;
+  /** Names the author of the reporter's replies. */
+  reporterLabel: string;
   /** Shown while the report is unresolved. */
   children: ReactNode;
 }
@@ -15,6 +18,7 @@ interface IncidentReportCardProps {
 export function IncidentReportCard({
   report,
   title,
+  reporterLabel,
   children,
 }: IncidentReportCardProps): ReactElement {
   const nowMs = useCurrentTime();
@@ -36,13 +40,22 @@ export function IncidentReportCard({
       <Text color={report.description === null ? "secondary" : "primary"}>
         {report.description ?? "The text was erased with its author's account."}
       </Text>
-      {report.resolutionNote !== null && (
-        <CardInset>
-          <Text variant="label" color="secondary">
-            Note from dispatch
-          </Text>
-          <Text>{report.resolutionNote}</Text>
-        </CardInset>
+      {report.replies.map(({ id, isFromDispatch, text, createdAt }) => (
+        <ReportMessage
+          key={id}
+          author={isFromDispatch ? "Dispatch" : reporterLabel}
+          isFromDispatch={isFromDispatch}
+          text={text}
+          sentAt={createdAt}
+        />
+      ))}
+      {report.resolutionNote !== null && report.resolvedAt !== null && (
+        <ReportMessage
+          author="Note from dispatch"
+          isFromDispatch
+          text={report.resolutionNote}
+          sentAt={report.resolvedAt}
+        />
       )}
       {!isResolved && children}
     </Card>

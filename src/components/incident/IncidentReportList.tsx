@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useOwnIncidentReports } from "../../api/incident-reports";
 import { RequestErrorBanner } from "../screen";
-import { Text, TextButton } from "../ui";
-import { IncidentReportCard } from "./IncidentReportCard";
+import { TextButton } from "../ui";
+import { OwnReportCard } from "./OwnReportCard";
 
 /** The signed-in user's reports on the job. Renders nothing when there are none. */
 export function IncidentReportList({ jobId }: { jobId: string }): ReactElement {
@@ -11,11 +11,7 @@ export function IncidentReportList({ jobId }: { jobId: string }): ReactElement {
   return (
     <>
       {reports.data?.map((report) => (
-        <IncidentReportCard key={report.id} report={report} title="Your report">
-          <Text variant="small" color="secondary">
-            Dispatch is looking into it. We will notify you when they reply.
-          </Text>
-        </IncidentReportCard>
+        <OwnReportCard key={report.id} report={report} />
       ))}
       {reports.isFetchNextPageError && (
         <RequestErrorBanner

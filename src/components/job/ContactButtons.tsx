@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../api/generated";
-import { useUnreadMessageCount } from "../../api/unread-counts";
 import { useDeviceAdapters } from "../../device/device-adapters";
 import { useSheet } from "../../hooks/useSheet";
 import { useCurrentUser } from "../../session/current-user";
-import { appendUnreadCount, formatPhoneNumber } from "../../utils/text";
+import { formatPhoneNumber } from "../../utils/text";
+import { ChatButton } from "../chat/ChatButton";
 import { Button, ButtonRow, Sheet, Text } from "../ui";
 
 interface CallButtonProps {
@@ -47,26 +46,16 @@ export function CallButton({
 
 /** Chat and Call for the job's other party. Call is omitted when they have no phone number. */
 export function ContactButtons({ job }: { job: Job }): ReactElement | null {
-  const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const unreadCount = useUnreadMessageCount(job.id);
   const phone = role === "operator" ? job.mechanicPhone : job.contactPhone;
 
-  if (!job.allowedActions.includes("open_chat")) {
+  if (job.mechanicId === null || !job.allowedActions.includes("open_chat")) {
     return null;
   }
 
   return (
     <ButtonRow>
-      <Button
-        label="Chat"
-        accessibilityLabel={appendUnreadCount("Chat", unreadCount)}
-        badgeCount={unreadCount}
-        icon="chatbubble-outline"
-        variant="secondary"
-        fill
-        onPress={() => navigation.navigate("Chat", { jobId: job.id })}
-      />
+      <ChatButton jobId={job.id} mechanicId={job.mechanicId} label="Chat" fill />
       {phone !== null && <CallButton phone={phone} />}
     </ButtonRow>
   );

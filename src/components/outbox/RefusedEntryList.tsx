@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { getRequiredAction, type OutboxEntry } from "../../outbox/outbox-entry";
+import { isEntryAllowed, type OutboxEntry } from "../../outbox/outbox-entry";
 import { useEntryActions } from "../../outbox/useEntryActions";
 import { getToneStyle } from "../../theme";
 import { joinDetails } from "../../utils/text";
@@ -49,9 +49,7 @@ function RefusedGroupCard({
   useAnnouncement(title);
 
   const { job, jobTitle } = useEntryJob(group.firstEntry);
-  const canRetry = job?.allowedActions.includes(
-    getRequiredAction(group.firstEntry),
-  );
+  const canRetry = job && isEntryAllowed(group.firstEntry, job);
 
   return (
     <Card style={{ borderColor: getToneStyle("danger").borderColor }}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, useWindowDimensions } from "react-native";
+import type { Chat } from "../../../api/chat-key";
 import { PhotoSourceSheet } from "../../../components/photo/PhotoSourceSheet";
 import {
   FieldMessage,
@@ -21,9 +22,9 @@ import {
 import { AttachedPhoto } from "./AttachedPhoto";
 import { useComposer } from "./useComposer";
 
-export function Composer({ jobId }: { jobId: string }): ReactElement {
+export function Composer({ chat }: { chat: Chat }): ReactElement {
   const { draft, isSendable, errorMessage, setText, setPhoto, sendDraft } =
-    useComposer(jobId);
+    useComposer(chat);
   const photoSheet = useSheet();
 
   // The input grows with its text, and returns to one line once that is sent.

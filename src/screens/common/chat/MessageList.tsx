@@ -11,6 +11,7 @@ import {
   type ReactElement,
 } from "react";
 import { StyleSheet, View } from "react-native";
+import type { ChatKey } from "../../../api/chat-key";
 import type { ChatHistory } from "../../../api/messages";
 import { DeleteEntriesSheet } from "../../../components/outbox/DeleteEntriesSheet";
 import { ListCell } from "../../../components/screen";
@@ -45,7 +46,7 @@ const VIEWABILITY_CONFIG = {
 };
 
 interface MessageListProps {
-  jobId: string;
+  chat: ChatKey;
   items: ChatItem[];
   history: ChatHistory;
   isChatWritable: boolean;
@@ -53,7 +54,7 @@ interface MessageListProps {
 
 /** Opens at the first unread message, or else at the end. */
 export function MessageList({
-  jobId,
+  chat,
   items,
   history,
   isChatWritable,
@@ -61,7 +62,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<ChatItem>>(null);
   const [entriesToDelete, setEntriesToDelete] = useState<OutboxEntry[]>([]);
   const { unseenMessages, isFirstUnseenAbove, setVisibleSequences } =
-    useReadReceipts(jobId, history);
+    useReadReceipts(chat, history);
 
   // A message that scrolls into view by itself is unseen for a moment, which must not flash the button.
   const hasUnseenMessages =

@@ -21,6 +21,7 @@ interface MessageRowProps extends ChatItem {
 export const MessageRow = memo(function MessageRow({
   message,
   isOwn,
+  senderName,
   isRead,
   isFirstUnread,
   isChatWritable,
@@ -41,6 +42,11 @@ export const MessageRow = memo(function MessageRow({
     >
       {isFirstOfDay && <DaySeparator day={dateTime} />}
       {isFirstUnread && <UnreadSeparator />}
+      {senderName !== null && (
+        <Text variant="smallStrong" color="secondary" numberOfLines={1}>
+          {senderName}
+        </Text>
+      )}
       <MessageBubble message={message} isOwn={isOwn} />
       {isUnsent(message) ? (
         <UnsentMessageStatus

@@ -1,23 +1,13 @@
 import type { ReactElement } from "react";
-import type { Job } from "../../../api/generated";
+import type { Chat } from "../../../api/chat-key";
 import { CopyButton } from "../../../components/outbox/CopyButton";
 import { Banner, CardInset, Sheet, Text } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { useMessageDraft } from "../../../store/message-drafts";
 
-function describeReadOnlyState(job: Job): string {
-  if (job.mechanicId === null) {
-    return "The chat opens once a mechanic is matched.";
-  }
-
-  return job.status === "cancelled"
-    ? "This job was cancelled, so the chat is read-only."
-    : "This job is closed, so the chat is read-only.";
-}
-
 /** Replaces the composer, and keeps the text that was typed in it readable. */
-export function ReadOnlyNotice({ job }: { job: Job }): ReactElement {
-  const draftText = useMessageDraft(job.id).text.trim();
+export function ReadOnlyNotice({ chat, reason }: { chat: Chat; reason: string }): ReactElement {
+  const draftText = useMessageDraft(chat).text.trim();
   const draftSheet = useSheet();
 
   return (
@@ -31,7 +21,7 @@ export function ReadOnlyNotice({ job }: { job: Job }): ReactElement {
             : { label: "View draft", onPress: draftSheet.openSheet }
         }
       >
-        {describeReadOnlyState(job)}
+        {reason}
       </Banner>
       <Sheet title="Your unsent message" {...draftSheet.sheetProps}>
         <CardInset>

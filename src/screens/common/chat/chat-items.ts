@@ -1,9 +1,10 @@
 import { useMemo } from "react";
-import type { Job, Message } from "../../../api/generated";
+import type { Message } from "../../../api/generated";
 import type { ChatHistory } from "../../../api/messages";
-import type { MessageEntry, OutboxEntry } from "../../../outbox/outbox-entry";
-import { useJobEntries } from "../../../outbox/outbox-store";
+import type { MessageEntry } from "../../../outbox/outbox-entry";
+import { useChatEntries } from "../../../outbox/outbox-store";
 import { useCurrentUser } from "../../../session/current-user";
+import type { ChatDetails } from "./chat-details";
 
 /** A message that the server has stored, or one that is still in the outbox. */
 export type ChatMessage = Message | MessageEntry;
@@ -12,6 +13,8 @@ export type ChatMessage = Message | MessageEntry;
 export interface ChatItem {
   message: ChatMessage;
   isOwn: boolean;
+  /** Set in a team's chat, on the first of a sender's consecutive messages. */
+  senderName: string | null;
   /** True for an own message that the other party has seen. */
   isRead: boolean;
   /** The time of the message above, which decides whether a day separator is shown. */
@@ -35,10 +38,9 @@ export function getItemKey({ message, isOwn }: ChatItem): string {
 /** After a lost acknowledgement, a message is both stored and still in the outbox. */
 function appendUnsentMessages(
   messages: Message[],
-  entries: OutboxEntry[],
+  entries: MessageEntry[],
 ): ChatMessage[] {
   const unsentMessages = entries
-    .filter((entry) => entry.type === "message")
     .filter(
       (entry) => !messages.some(({ clientId }) => clientId === entry.clientId),
     );
@@ -46,13 +48,25 @@ function appendUnsentMessages(
   return [...messages, ...unsentMessages];
 }
 
+function getSenderName(
+  message: Message,
+  previousMessage: ChatMessage | undefined,
+): string | null {
+  const isSameSender =
+    previousMessage !== undefined &&
+    !isUnsent(previousMessage) &&
+    previousMessage.senderId === message.senderId;
+
+  return isSameSender ? null : message.senderName;
+}
+
 export function useChatItems(
-  job: Job,
+  { chat, timeZone }: ChatDetails,
   { messages, recentQuery }: ChatHistory,
 ): ChatItem[] {
   const userId = useCurrentUser().id;
-  const entries = useJobEntries(job.id);
-  const { timeZone } = job.airport;
+  const entries = useChatEntries(chat);
+  const isTeamChat = recentQuery.data?.isTeamChat ?? false;
   const otherPartyReadSequence = recentQuery.data?.otherPartyReadSequence ?? 0;
 
   return useMemo(
@@ -65,6 +79,8 @@ export function useChatItems(
           return {
             message,
             isOwn,
+            senderName:
+              isTeamChat && !isOwn ? getSenderName(message, previousMessage) : null,
             isRead:
               isOwn &&
               !isUnsent(message) &&
@@ -74,7 +90,7 @@ export function useChatItems(
           };
         },
       ),
-    [messages, entries, userId, timeZone, otherPartyReadSequence],
+    [messages, entries, userId, timeZone, isTeamChat, otherPartyReadSequence],
   );
 }
 

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import type { Chat } from "../../../api/chat-key";
 import { LIMITS } from "../../../api/generated/limits";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import { enqueueEntry } from "../../../outbox/outbox-store";
@@ -26,16 +27,16 @@ interface ComposerState {
   sendDraft: () => void;
 }
 
-export function useComposer(jobId: string): ComposerState {
+export function useComposer(chat: Chat): ComposerState {
   const { photos, crashReporter } = useDeviceAdapters();
-  const draft = useMessageDraft(jobId);
+  const draft = useMessageDraft(chat);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { data: text = null, error: textError } = messageTextSchema.safeParse(
     draft.text,
   );
 
   function updateDraft(changes: Partial<MessageDraft>): void {
-    updateMessageDraft(jobId, changes).catch(crashReporter.reportError);
+    updateMessageDraft(chat, changes).catch(crashReporter.reportError);
   }
 
   function setPhoto(photoFileName: string | null): void {
@@ -47,8 +48,9 @@ export function useComposer(jobId: string): ComposerState {
 
   function sendDraft(): void {
     setHasSaveFailed(false);
-    enqueueEntry(jobId, {
+    enqueueEntry(chat.jobId, {
       type: "message",
+      mechanicId: chat.mechanicId,
       text,
       photoFileName: draft.photoFileName,
       photoKey: null,

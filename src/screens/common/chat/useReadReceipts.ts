@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import type { ChatKey } from "../../../api/chat-key";
 import type { Message } from "../../../api/generated";
 import { storeReadPosition } from "../../../api/message-cache";
 import type { ChatHistory } from "../../../api/messages";
@@ -17,7 +18,7 @@ interface ReadReceipts {
 
 /** Marks received messages read as they come into view, while the chat is on screen. */
 export function useReadReceipts(
-  jobId: string,
+  { jobId, mechanicId }: ChatKey,
   { messages = [], recentQuery }: ChatHistory,
 ): ReadReceipts {
   const { crashReporter } = useDeviceAdapters();
@@ -42,11 +43,12 @@ export function useReadReceipts(
 
   useEffect(() => {
     if (isOnScreen && seenSequence !== undefined) {
-      storeReadPosition(jobId, { readSequence: seenSequence });
-      storeUnreadMessageCount(jobId, unseenCount);
-      enqueueRead(jobId, seenSequence).catch(crashReporter.reportError);
+      const chat = { jobId, mechanicId };
+      storeReadPosition(chat, { readSequence: seenSequence });
+      storeUnreadMessageCount(chat, unseenCount);
+      enqueueRead({ ...chat, sequence: seenSequence }).catch(crashReporter.reportError);
     }
-  }, [jobId, isOnScreen, seenSequence, unseenCount, crashReporter]);
+  }, [jobId, mechanicId, isOnScreen, seenSequence, unseenCount, crashReporter]);
 
   const firstUnseen = unseenMessages[0];
   const isFirstUnseenAbove =

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { Conversation, Message } from "../../../api/generated";
-import { JOB_STATUS_APPEARANCE } from "../../../components/job/job-labels";
+import type { Conversation } from "../../../api/generated";
+import { describeConversationStatus } from "../../../components/chat/conversation-status";
+import { useConversationPreview } from "../../../components/chat/useConversationPreview";
 import { ProfileAvatar } from "../../../components/photo/ProfileAvatar";
 import {
   Column,
@@ -12,59 +13,23 @@ import {
   Touchable,
 } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { isQueued, type MessageEntry } from "../../../outbox/outbox-entry";
-import { useJobEntries } from "../../../outbox/outbox-store";
-import { useCurrentUser } from "../../../session/current-user";
 import { spacing } from "../../../theme";
 import { appendUnreadCount, joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
-
-function createPreview(
-  lastMessage: Message,
-  queuedMessage: MessageEntry | undefined,
-  userId: string,
-): string {
-  const text = (queuedMessage ?? lastMessage).text ?? "Photo";
-  if (queuedMessage) {
-    return `Waiting to send: ${text}`;
-  }
-
-  return lastMessage.senderId === userId ? `You: ${text}` : text;
-}
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const {
-    jobId,
-    tailNumber,
-    airportCode,
-    jobStatus,
-    otherParty,
-    lastMessage,
-    unreadCount,
-  } = conversation;
+  const { jobId, mechanicId, tailNumber, airportCode, otherParty, unreadCount } = conversation;
   const navigation = useNavigation();
-  const queuedMessage = useJobEntries(jobId)
-    .filter((entry) => entry.type === "message")
-    .filter(isQueued)
-    .at(-1);
-
-  const preview = createPreview(
-    lastMessage,
-    queuedMessage,
-    useCurrentUser().id,
-  );
-  const timeAgo = formatTimeAgo(
-    queuedMessage?.createdAt ?? lastMessage.sentAt,
-    useCurrentTime(),
-  );
+  const { text: preview, time } = useConversationPreview(conversation);
+  const timeAgo = formatTimeAgo(time, useCurrentTime());
   const jobDetails = joinDetails(
     tailNumber,
     airportCode,
-    JOB_STATUS_APPEARANCE[jobStatus].label,
+    describeConversationStatus(conversation),
   );
   const isUnread = unreadCount > 0;
 
@@ -76,7 +41,7 @@ export const ConversationRow = memo(function ConversationRow({
         preview,
         timeAgo,
       ].join(". ")}
-      onPress={() => navigation.navigate("Chat", { jobId })}
+      onPress={() => navigation.navigate("Chat", { jobId, mechanicId })}
       style={styles.row}
     >
       <ProfileAvatar

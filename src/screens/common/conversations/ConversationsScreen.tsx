@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useConversations } from "../../../api/messages";
+import { isAddressedToChat } from "../../../api/chat-key";
+import { useConversations } from "../../../api/conversations";
 import { useUnreadCounts } from "../../../api/unread-counts";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
 import { WaitingEntryList } from "../../../components/outbox/WaitingEntryList";
@@ -24,9 +25,8 @@ export function ConversationsScreen(): ReactElement {
   // Listed here too, because an entry's job may have no conversation yet, or may no longer open.
   const entries = useOutboxStore((state) => state.entries);
   const hasUnsentEntries = entries.length > 0;
-  const listedJobIds = new Set(conversations.data?.map(({ jobId }) => jobId));
   const entriesWithoutRow = entries.filter(
-    ({ type, jobId }) => type !== "message" || !listedJobIds.has(jobId),
+    (entry) => entry.type !== "message" || !conversations.data?.some((chat) => isAddressedToChat(entry, chat)),
   );
 
   return (
@@ -57,7 +57,7 @@ export function ConversationsScreen(): ReactElement {
             </>
           )
         }
-        keyExtractor={(conversation) => conversation.jobId}
+        keyExtractor={({ jobId, mechanicId }) => `${jobId}:${mechanicId}`}
         renderItem={({ item, index }) => (
           <RowGroupItem
             isFirst={index === 0}
@@ -74,7 +74,7 @@ export function ConversationsScreen(): ReactElement {
             <StateMessage
               icon="chatbubbles-outline"
               title="No messages yet"
-              message="Each job has its own chat, which opens as soon as the job is matched."
+              message="Questions about a posted job appear here, and so does the chat of each matched job."
             >
               <Button
                 label="Go to jobs"

@@ -4,7 +4,8 @@ import type { IncidentReport } from "../../../api/generated";
 import { useResolveIncidentReport } from "../../../api/incident-reports";
 import { ReasonSheet } from "../../../components/form/ReasonSheet";
 import { IncidentReportCard } from "../../../components/incident/IncidentReportCard";
-import { Button } from "../../../components/ui";
+import { ReportReplySheet } from "../../../components/incident/ReportReplySheet";
+import { Button, ButtonRow } from "../../../components/ui";
 import type { SheetRefusal } from "../../../components/ui/ConfirmSheet";
 import { useSheet } from "../../../hooks/useSheet";
 
@@ -34,6 +35,7 @@ export function ResolvableReport({
   isFromOperator,
 }: ResolvableReportProps): ReactElement {
   const resolveReport = useResolveIncidentReport(report);
+  const replySheet = useSheet();
   const noteSheet = useSheet();
   const isAlreadyResolved =
     getProblem(resolveReport.error)?.code === "incident_report_resolved";
@@ -43,13 +45,19 @@ export function ResolvableReport({
       <IncidentReportCard
         report={report}
         title={isFromOperator ? "Operator's report" : "Mechanic's report"}
+        reporterLabel={report.reporterName}
       >
-        <Button
-          label="Resolve"
-          variant="secondary"
-          onPress={noteSheet.openSheet}
-        />
+        <ButtonRow>
+          <Button label="Reply" icon="chatbubble-outline" variant="secondary" fill onPress={replySheet.openSheet} />
+          <Button label="Resolve" icon="checkmark" variant="secondary" fill onPress={noteSheet.openSheet} />
+        </ButtonRow>
       </IncidentReportCard>
+      <ReportReplySheet
+        {...replySheet.sheetProps}
+        report={report}
+        title="Reply to this report"
+        message={`${report.reporterName} can answer you. The report stays open.`}
+      />
       <ReasonSheet
         {...noteSheet.sheetProps}
         refusal={

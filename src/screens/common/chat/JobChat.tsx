@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useConversation } from "../../../api/conversations";
+import type { Job } from "../../../api/generated";
+import { useJobQuotes } from "../../../api/job-quotes";
+import { IconButton } from "../../../components/ui";
+import { useOverlaidJob } from "../../../outbox/status-overlay";
+import { useCurrentUser } from "../../../session/current-user";
+import { getJobChatDetails } from "./chat-details";
+import { ChatView } from "./ChatView";
+
+/** A mechanic who does not have the job is named by their conversation or, before its first message, their quote. */
+function useOtherPartyName(job: Job, mechanicId: string): string {
+  const isMechanic = useCurrentUser().role === "mechanic";
+  const enabled = !isMechanic && job.mechanicId !== mechanicId;
+  const { conversation } = useConversation(
+    { jobId: job.id, mechanicId },
+    { enabled },
+  );
+  const quotes = useJobQuotes(job.id, {
+    enabled: enabled && job.mode === "open",
+  });
+
+  if (isMechanic) {
+    return job.operatorName;
+  }
+
+  const mechanic = [
+    job.mechanic,
+    conversation?.otherParty,
+    ...(quotes.data ?? []).map((quote) => quote.mechanic),
+  ].find((candidate) => candidate?.id === mechanicId);
+  return mechanic?.displayName ?? "Mechanic";
+}
+
+interface JobChatProps {
+  job: Job;
+  mechanicId: string;
+  onOpenJob: () => void;
+}
+
+export function JobChat({
+  job: serverJob,
+  mechanicId,
+  onOpenJob,
+}: JobChatProps): ReactElement {
+  const { job } = useOverlaidJob(serverJob);
+  const otherPartyName = useOtherPartyName(job, mechanicId);
+
+  return (
+    <ChatView
+      details={getJobChatDetails(job, mechanicId, otherPartyName)}
+      headerAction={
+        <IconButton
+          icon="information-circle-outline"
+          label="Open job"
+          onPress={onOpenJob}
+        />
+      }
+    />
+  );
+}
