@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { createMatchedJob } from "../../test/factories/jobs";
 import {
+  CHAT,
   createMessage,
   createMessagePage,
 } from "../../test/factories/messages";
@@ -44,7 +45,7 @@ function renderSync({ job = createActiveJob(), role = "mechanic" } = {}) {
 function waitForCachedMessageCount(expectedCount) {
   return waitFor(() =>
     expect(
-      queryClient.getQueryData(getMessagesKey("job-1"))?.messages,
+      queryClient.getQueryData(getMessagesKey(CHAT))?.messages,
     ).toHaveLength(expectedCount),
   );
 }

@@ -40,7 +40,11 @@ export function fetchMessagePage(
   return api
     .listMessages({
       path: { id: chat.jobId },
-      query: { ...params, mechanicId: chat.mechanicId, limit: MESSAGE_PAGE_SIZE },
+      query: {
+        ...params,
+        mechanicId: chat.mechanicId,
+        limit: MESSAGE_PAGE_SIZE,
+      },
     })
     .then(getBody);
 }
@@ -104,12 +108,9 @@ async function fetchMissedMessages(
     return fetchLatestMessages(chat);
   }
 
-  const { items, nextCursor, ...chatState } = await fetchMessagePage(
-    chat,
-    {
-      afterSequence: recent.fetchedSequence,
-    },
-  );
+  const { items, nextCursor, ...chatState } = await fetchMessagePage(chat, {
+    afterSequence: recent.fetchedSequence,
+  });
   const merged = {
     ...mergeMessages(recent, items),
     ...chatState,

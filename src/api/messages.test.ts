@@ -1,5 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native";
 import {
+  CHAT,
   createMessage,
   createMessagePage,
 } from "../../test/factories/messages";
@@ -13,7 +14,7 @@ import { queryKeys } from "./query-keys";
 async function renderHistory(latestPage) {
   const messagesRoute = mockRoute("GET /jobs/job-1/messages", latestPage);
   const { result, unmount } = renderHookWithProviders(() =>
-    useChatHistory("job-1"),
+    useChatHistory(CHAT),
   );
   await waitFor(() => expect(result.current.messages).toBeDefined());
 

@@ -64,7 +64,10 @@ export function useChatHistory(chat: ChatKey): ChatHistory {
   const earlierMessages = earlierQuery.data;
 
   const { jobId, mechanicId } = chat;
-  useEffect(() => () => resetFetchedSequence({ jobId, mechanicId }), [jobId, mechanicId]);
+  useEffect(
+    () => () => resetFetchedSequence({ jobId, mechanicId }),
+    [jobId, mechanicId],
+  );
 
   const messages = useMemo(
     () =>

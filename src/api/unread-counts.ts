@@ -17,8 +17,8 @@ export function useUnreadCounts(): UseQueryResult<UnreadCounts> {
 }
 
 export function useUnreadMessageCount(key: ChatKey): number | undefined {
-  return useUnreadCounts().data?.unreadChats.find(
-    (chat) => isSameChat(chat, key),
+  return useUnreadCounts().data?.unreadChats.find((chat) =>
+    isSameChat(chat, key),
   )?.unreadCount;
 }
 

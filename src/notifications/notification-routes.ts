@@ -1,7 +1,10 @@
 import type { NotificationEvent, UserRole } from "../api/generated";
 import type { DrawerParamList, StackParamList } from "../navigation/routes";
 
-export type NotificationSubject = Pick<NotificationEvent, "type" | "jobId" | "mechanicId">;
+export type NotificationSubject = Pick<
+  NotificationEvent,
+  "type" | "jobId" | "mechanicId"
+>;
 
 type StackRoute = {
   [Name in keyof StackParamList]: { name: Name; params: StackParamList[Name] };
@@ -24,7 +27,10 @@ function getJobRoute(
 
   switch (type) {
     case "message":
-      return { name: "Chat", params: { jobId, mechanicId: mechanicId ?? undefined } };
+      return {
+        name: "Chat",
+        params: { jobId, mechanicId: mechanicId ?? undefined },
+      };
     case "change_request":
     case "change_decision":
       return { name: "ChangeRequests", params };
@@ -61,7 +67,9 @@ export function getNotificationRoute(
     return { name: "Levels", params: undefined };
   }
 
-  return jobId === null ? createDrawerRoute("Home") : getJobRoute(subject, jobId);
+  return jobId === null
+    ? createDrawerRoute("Home")
+    : getJobRoute(subject, jobId);
 }
 
 export function getRouteJobId({ params }: OpenRoute): string | undefined {
@@ -71,7 +79,9 @@ export function getRouteJobId({ params }: OpenRoute): string | undefined {
 }
 
 function getRouteMechanicId({ params }: OpenRoute): string | undefined {
-  return params && "mechanicId" in params && typeof params.mechanicId === "string"
+  return params &&
+    "mechanicId" in params &&
+    typeof params.mechanicId === "string"
     ? params.mechanicId
     : undefined;
 }

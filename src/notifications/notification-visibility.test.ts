@@ -31,3 +31,10 @@ it("does not count a notification with no job as shown", () => {
     isSubjectOnScreen({ type: "payout", jobId: null }, { name: "Drawer" }),
   ).toBe(false);
 });
+
+it("shows a banner for a message in another mechanic's chat on the open job", () => {
+  const message = { type: "message", jobId: "job-1", mechanicId: "mechanic-2" };
+  const params = { jobId: "job-1", mechanicId: "mechanic-1" };
+
+  expect(isSubjectOnScreen(message, { name: "Chat", params })).toBe(false);
+});

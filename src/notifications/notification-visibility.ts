@@ -59,7 +59,9 @@ export function isSubjectOnScreen(
   }
 
   if (type === "message") {
-    return openRoute.name === "Chat" && isRouteForMechanic(openRoute, mechanicId);
+    return (
+      openRoute.name === "Chat" && isRouteForMechanic(openRoute, mechanicId)
+    );
   }
 
   const shownTypes = TYPES_BY_JOB_SCREEN[openRoute.name];

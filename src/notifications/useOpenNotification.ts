@@ -5,7 +5,10 @@ import { useCurrentUser } from "../session/current-user";
 import { getNotificationRoute, isSameRoute } from "./notification-routes";
 import { isJobScreen } from "./notification-visibility";
 
-type NotificationReference = Pick<NotificationEvent, "id" | "type" | "jobId" | "mechanicId">;
+type NotificationReference = Pick<
+  NotificationEvent,
+  "id" | "type" | "jobId" | "mechanicId"
+>;
 
 /** Opens a notification's screen and marks it read. */
 export function useOpenNotification(): (

@@ -69,7 +69,9 @@ export function isEntryAllowed(entry: OutboxEntry, job: Job): boolean {
     : job.allowedActions.includes(getRequiredAction(entry));
 }
 
-function getRequiredAction(entry: Exclude<OutboxEntry, MessageEntry>): JobAction {
+function getRequiredAction(
+  entry: Exclude<OutboxEntry, MessageEntry>,
+): JobAction {
   switch (entry.type) {
     case "change_request":
       return "request_change";

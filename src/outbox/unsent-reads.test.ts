@@ -6,6 +6,8 @@ import { renderHookWithProviders } from "../../test/support/render";
 import { advanceTime } from "../../test/support/timers";
 import { enqueueRead, useReadDelivery } from "./unsent-reads";
 
+const chat = { jobId: "job-1", mechanicId: "mechanic-1" };
+
 let readRoute;
 
 beforeEach(() => {
@@ -15,8 +17,8 @@ beforeEach(() => {
 
 it("sends the furthest position that was read offline after a reconnect", async () => {
   onlineManager.setOnline(false);
-  await enqueueRead("job-1", 4);
-  await enqueueRead("job-1", 7);
+  await enqueueRead({ ...chat, sequence: 4 });
+  await enqueueRead({ ...chat, sequence: 7 });
   renderHookWithProviders(useReadDelivery);
 
   act(() => onlineManager.setOnline(true));
@@ -27,7 +29,7 @@ it("sends the furthest position that was read offline after a reconnect", async 
 
 it("repeats a failed request", async () => {
   readRoute.mockRejectedValueOnce(createServerError());
-  await enqueueRead("job-1", 4);
+  await enqueueRead({ ...chat, sequence: 4 });
   renderHookWithProviders(useReadDelivery);
 
   await advanceTime(15_000);

@@ -47,7 +47,9 @@ async function sendRead(read: UnsentRead): Promise<void> {
       queryKeys.unreadCounts,
       queryKeys.notifications,
     );
-    await useUnsentReadStore.setState({ reads: reads.filter((other) => other !== read) });
+    await useUnsentReadStore.setState({
+      reads: reads.filter((other) => other !== read),
+    });
   }
 }
 
@@ -57,9 +59,7 @@ export function useReadDelivery(): void {
   const isOffline = useIsOffline();
 
   // Scrolling advances a position with every row.
-  const reads = useDebouncedValue(
-    useUnsentReadStore((state) => state.reads),
-  );
+  const reads = useDebouncedValue(useUnsentReadStore((state) => state.reads));
 
   useEffect(() => {
     if (isOffline || reads.length === 0) {

@@ -10,7 +10,11 @@ it("loads a draft saved by version 1", async () => {
 
   await useMessageDraftStore.persist.rehydrate();
 
-  expect(useMessageDraftStore.getState().draftsByJobId).toEqual({
-    "job-1": { text: "The part number is ", photoFileName: "data-plate.jpg" },
-  });
+  expect(useMessageDraftStore.getState().drafts).toEqual([
+    {
+      jobId: "job-1",
+      text: "The part number is ",
+      photoFileName: "data-plate.jpg",
+    },
+  ]);
 });

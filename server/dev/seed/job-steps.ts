@@ -100,7 +100,12 @@ export async function offerSampleQuote(
 export async function sendSampleMessage(
   context: SeedContext,
   sender: Actor,
-  message: { jobId: string; text: string; photoKey?: string },
+  message: {
+    jobId: string;
+    mechanicId?: string;
+    text: string;
+    photoKey?: string;
+  },
 ): Promise<void> {
   context.clock.advanceTime(MINUTE_MS);
   await sendMessage(

@@ -44,7 +44,12 @@ export function ReasonSheet({
         sheetProps.onClose();
         form.resetField("reason");
       },
-      { reason: "reason", description: "reason", note: "reason", text: "reason" },
+      {
+        reason: "reason",
+        description: "reason",
+        note: "reason",
+        text: "reason",
+      },
     );
 
   function dismissSheet(): void {

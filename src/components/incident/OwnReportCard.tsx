@@ -15,7 +15,11 @@ export function OwnReportCard({
 
   return (
     <>
-      <IncidentReportCard report={report} title="Your report" reporterLabel="You">
+      <IncidentReportCard
+        report={report}
+        title="Your report"
+        reporterLabel="You"
+      >
         {isAwaitingDispatch && (
           <Text variant="small" color="secondary">
             Dispatch is looking into it. We will notify you when they reply.

@@ -50,8 +50,9 @@ it("omits Call when the other party has no phone number", () => {
 it("labels Chat with the job's unread count", async () => {
   mockRoute("GET /me/unread-counts", {
     unreadChats: [
-      { jobId: "job-2", unreadCount: 5 },
-      { jobId: job.id, unreadCount: 2 },
+      { jobId: "job-2", mechanicId: job.mechanicId, unreadCount: 5 },
+      { jobId: job.id, mechanicId: "mechanic-2", unreadCount: 3 },
+      { jobId: job.id, mechanicId: job.mechanicId, unreadCount: 2 },
     ],
   });
 

@@ -55,7 +55,12 @@ export function ContactButtons({ job }: { job: Job }): ReactElement | null {
 
   return (
     <ButtonRow>
-      <ChatButton jobId={job.id} mechanicId={job.mechanicId} label="Chat" fill />
+      <ChatButton
+        jobId={job.id}
+        mechanicId={job.mechanicId}
+        label="Chat"
+        fill
+      />
       {phone !== null && <CallButton phone={phone} />}
     </ButtonRow>
   );

@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { createMatchedJob } from "../../../../test/factories/jobs";
 import {
+  CHAT,
   createMessage,
   createMessagePage,
 } from "../../../../test/factories/messages";
@@ -27,7 +28,7 @@ beforeEach(() => {
 });
 
 /** `messages` is oldest first. */
-async function renderChat(messages, jobValues = {}, readPositions = {}) {
+async function renderChat(messages, jobValues = {}, pageValues = {}) {
   mockRoute(
     "GET /jobs/job-1",
     createMatchedJob({
@@ -38,7 +39,7 @@ async function renderChat(messages, jobValues = {}, readPositions = {}) {
   mockRoute("GET /jobs/job-1/messages", {
     ...createMessagePage([]),
     items: messages.toReversed(),
-    ...readPositions,
+    ...pageValues,
   });
 
   renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
@@ -74,7 +75,7 @@ it("separates days at midnight at the airport", async () => {
 });
 
 function getReadSequence() {
-  return useUnsentReadStore.getState().sequencesByJobId["job-1"];
+  return useUnsentReadStore.getState().reads[0]?.sequence;
 }
 
 it("marks the latest received message read", async () => {
@@ -154,10 +155,34 @@ it("has no composer after cancellation", async () => {
 });
 
 it("keeps a draft readable after cancellation", async () => {
-  await updateMessageDraft("job-1", { text: "The part number is 23048" });
+  await updateMessageDraft(CHAT, { text: "The part number is 23048" });
   await renderChat([], { status: "cancelled", allowedActions: ["open_chat"] });
 
   await userEvent.press(screen.getByText("View draft"));
 
   expect(screen.getByText("The part number is 23048")).toBeOnTheScreen();
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])(
+  "with isTeamChat %s names the sender of two messages %i times",
+  async (isTeamChat, expectedCount) => {
+    const sender = { senderId: "operator-2", senderName: "Kim Osei" };
+
+    await renderChat(
+      [createMessage(1, sender), createMessage(2, sender)],
+      {},
+      { isTeamChat },
+    );
+
+    expect(screen.queryAllByText("Kim Osei")).toHaveLength(expectedCount);
+  },
+);
+
+it("tells the operator that the mechanic is unavailable", async () => {
+  await renderChat([], { isMechanicUnavailable: true });
+
+  expect(screen.getByText(/^Dana Ortiz is unavailable/)).toBeOnTheScreen();
 });

@@ -33,7 +33,9 @@ export function ChatScreen({
     { enabled: isMechanic && isJobRefused },
   );
   if (!job && conversation && (isJobRefused || conversation.isJobTaken)) {
-    return <ChatView key={jobId} details={getClosedChatDetails(conversation)} />;
+    return (
+      <ChatView key={jobId} details={getClosedChatDetails(conversation)} />
+    );
   }
 
   const header = <ScreenHeader title="Chat" />;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useConversation } from "../../../api/conversations";
 import type { Job } from "../../../api/generated";
 import { useJobQuotes } from "../../../api/job-quotes";
-import { IconButton } from "../../../components/ui";
+import { Banner, IconButton } from "../../../components/ui";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { useCurrentUser } from "../../../session/current-user";
 import { getJobChatDetails } from "./chat-details";
@@ -49,6 +49,22 @@ export function JobChat({
   return (
     <ChatView
       details={getJobChatDetails(job, mechanicId, otherPartyName)}
+      notice={
+        job.isMechanicUnavailable && (
+          <Banner
+            tone="danger"
+            icon="person-remove-outline"
+            action={{
+              label: job.allowedActions.includes("replace_mechanic")
+                ? "Find another"
+                : "Open job",
+              onPress: onOpenJob,
+            }}
+          >
+            {`${otherPartyName} is unavailable and cannot read this chat.`}
+          </Banner>
+        )
+      }
       headerAction={
         <IconButton
           icon="information-circle-outline"

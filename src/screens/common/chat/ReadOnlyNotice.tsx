@@ -6,7 +6,13 @@ import { useSheet } from "../../../hooks/useSheet";
 import { useMessageDraft } from "../../../store/message-drafts";
 
 /** Replaces the composer, and keeps the text that was typed in it readable. */
-export function ReadOnlyNotice({ chat, reason }: { chat: Chat; reason: string }): ReactElement {
+export function ReadOnlyNotice({
+  chat,
+  reason,
+}: {
+  chat: Chat;
+  reason: string;
+}): ReactElement {
   const draftText = useMessageDraft(chat).text.trim();
   const draftSheet = useSheet();
 

@@ -40,10 +40,9 @@ function appendUnsentMessages(
   messages: Message[],
   entries: MessageEntry[],
 ): ChatMessage[] {
-  const unsentMessages = entries
-    .filter(
-      (entry) => !messages.some(({ clientId }) => clientId === entry.clientId),
-    );
+  const unsentMessages = entries.filter(
+    (entry) => !messages.some(({ clientId }) => clientId === entry.clientId),
+  );
 
   return [...messages, ...unsentMessages];
 }
@@ -80,7 +79,9 @@ export function useChatItems(
             message,
             isOwn,
             senderName:
-              isTeamChat && !isOwn ? getSenderName(message, previousMessage) : null,
+              isTeamChat && !isOwn
+                ? getSenderName(message, previousMessage)
+                : null,
             isRead:
               isOwn &&
               !isUnsent(message) &&

@@ -46,7 +46,9 @@ export function useReadReceipts(
       const chat = { jobId, mechanicId };
       storeReadPosition(chat, { readSequence: seenSequence });
       storeUnreadMessageCount(chat, unseenCount);
-      enqueueRead({ ...chat, sequence: seenSequence }).catch(crashReporter.reportError);
+      enqueueRead({ ...chat, sequence: seenSequence }).catch(
+        crashReporter.reportError,
+      );
     }
   }, [jobId, mechanicId, isOnScreen, seenSequence, unseenCount, crashReporter]);
 

@@ -22,7 +22,14 @@ export const ConversationRow = memo(function ConversationRow({
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const { jobId, mechanicId, tailNumber, airportCode, otherParty, unreadCount } = conversation;
+  const {
+    jobId,
+    mechanicId,
+    tailNumber,
+    airportCode,
+    otherParty,
+    unreadCount,
+  } = conversation;
   const navigation = useNavigation();
   const { text: preview, time } = useConversationPreview(conversation);
   const timeAgo = formatTimeAgo(time, useCurrentTime());

@@ -1,6 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
-import { createMessage } from "../../../../test/factories/messages";
+import {
+  createConversation,
+  createMessage,
+} from "../../../../test/factories/messages";
 import { mockRoute } from "../../../../test/support/mock-api";
 import {
   enqueueMessage,
@@ -11,19 +14,10 @@ import { renderWithProviders } from "../../../../test/support/render";
 import { updateEntry } from "../../../outbox/outbox-store";
 import { ConversationsScreen } from "./ConversationsScreen";
 
-const conversation = {
-  jobId: "job-1",
-  tailNumber: "N412KA",
-  airportCode: "KDEN",
-  jobStatus: "working",
-  otherParty: {
-    id: "mechanic-1",
-    displayName: "Dana Ortiz",
-    profilePhotoKey: null,
-  },
+const conversation = createConversation({
   lastMessage: createMessage(1, { text: null, photoKey: "photo-1" }),
   unreadCount: 2,
-};
+});
 
 function renderInbox(conversations) {
   mockRoute("GET /conversations", { items: conversations, nextCursor: null });

@@ -26,7 +26,9 @@ export function ConversationsScreen(): ReactElement {
   const entries = useOutboxStore((state) => state.entries);
   const hasUnsentEntries = entries.length > 0;
   const entriesWithoutRow = entries.filter(
-    (entry) => entry.type !== "message" || !conversations.data?.some((chat) => isAddressedToChat(entry, chat)),
+    (entry) =>
+      entry.type !== "message" ||
+      !conversations.data?.some((chat) => isAddressedToChat(entry, chat)),
   );
 
   return (

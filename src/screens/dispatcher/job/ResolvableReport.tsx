@@ -48,8 +48,20 @@ export function ResolvableReport({
         reporterLabel={report.reporterName}
       >
         <ButtonRow>
-          <Button label="Reply" icon="chatbubble-outline" variant="secondary" fill onPress={replySheet.openSheet} />
-          <Button label="Resolve" icon="checkmark" variant="secondary" fill onPress={noteSheet.openSheet} />
+          <Button
+            label="Reply"
+            icon="chatbubble-outline"
+            variant="secondary"
+            fill
+            onPress={replySheet.openSheet}
+          />
+          <Button
+            label="Resolve"
+            icon="checkmark"
+            variant="secondary"
+            fill
+            onPress={noteSheet.openSheet}
+          />
         </ButtonRow>
       </IncidentReportCard>
       <ReportReplySheet

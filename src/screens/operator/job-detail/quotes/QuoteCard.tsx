@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { JobQuote } from "../../../../api/generated";
+import { ChatButton } from "../../../../components/chat/ChatButton";
 import {
   formatArrivalTime,
   formatTimeUntilArrival,
@@ -17,6 +18,7 @@ interface QuoteCardProps {
   nowMs: number;
   /** Only one card of the list has the filled button. */
   isPrimary: boolean;
+  canChat: boolean;
   onHire: () => void;
 }
 
@@ -25,9 +27,11 @@ export function QuoteCard({
   timeZone,
   nowMs,
   isPrimary,
+  canChat,
   onHire,
 }: QuoteCardProps): ReactElement {
   const isOverdue = hasArrivalPassed(quote.etaAt, nowMs);
+  const chatLabel = quote.note === null ? "Message" : "Reply";
 
   return (
     <Card>
@@ -59,6 +63,14 @@ export function QuoteCard({
       </Row>
       <QuoteBreakdown quote={quote} />
       {quote.note !== null && <Text variant="small">“{quote.note}”</Text>}
+      {canChat && quote.isHireable && (
+        <ChatButton
+          jobId={quote.jobId}
+          mechanicId={quote.mechanic.id}
+          label={chatLabel}
+          accessibilityLabel={`${chatLabel}: ${quote.mechanic.displayName}`}
+        />
+      )}
       {quote.isHireable ? (
         <Button
           label="Hire"

@@ -57,6 +57,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
             timeZone={job.airport.timeZone}
             nowMs={nowMs}
             isPrimary={item === primaryQuote}
+            canChat={job.allowedActions.includes("send_question")}
             onHire={() => selectQuote(item)}
           />
         )}
