@@ -33,6 +33,10 @@ beforeEach(() => {
   setServerReachable(true);
 
   mockRoute("GET /jobs/job-1/events", { items: [] });
+  mockRoute("GET /jobs/job-1/incident-reports", {
+    items: [],
+    nextCursor: null,
+  });
 
   // Every header and Chat button reads it.
   mockRoute("GET /me/unread-counts", {

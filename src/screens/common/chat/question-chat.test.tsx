@@ -110,7 +110,11 @@ describe("after the match", () => {
 
 it("shows a mechanic their chat after the job went to another", async () => {
   mockRoute("GET /jobs/job-1").mockRejectedValue(
-    createProblemError({ status: 409, code: "job_already_taken", title: "Job already taken" }),
+    createProblemError({
+      status: 409,
+      code: "job_already_taken",
+      title: "Job already taken",
+    }),
   );
   mockRoute("GET /conversations", {
     items: [createConversation({ isAssigned: false, isJobTaken: true })],

@@ -3,6 +3,7 @@ import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { Avatar, Card, Column, Row, Text } from "../../../components/ui";
 import { formatCount } from "../../../utils/text";
+import { AskQuestionButton } from "./AskQuestionButton";
 
 function describePaidJobs(paidJobCount: number): string {
   if (paidJobCount === 0) {
@@ -27,6 +28,9 @@ export function CustomerCard({ job }: { job: Job }): ReactElement {
           </Text>
         </Column>
       </Row>
+      {job.allowedActions.includes("send_question") && (
+        <AskQuestionButton job={job} />
+      )}
     </Card>
   );
 }

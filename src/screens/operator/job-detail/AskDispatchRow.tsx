@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import type { Job } from "../../../api/generated";
 import {
   useOwnIncidentReports,
   useReportIncident,
@@ -8,16 +9,18 @@ import { ListRow, RowGroup } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 
 /** Starts a report on a posted job. While one is open, its card takes the follow-ups instead. */
-export function AskDispatchRow({ jobId }: { jobId: string }): ReactElement {
-  const reportIncident = useReportIncident(jobId);
+export function AskDispatchRow({ job }: { job: Job }): ReactElement {
+  const reportIncident = useReportIncident(job.id);
+  const isOffered =
+    job.status === "posted" && job.allowedActions.includes("report_incident");
   const reportSheet = useSheet();
-  const hasOpenReport = useOwnIncidentReports(jobId).data?.some(
+  const hasOpenReport = useOwnIncidentReports(job.id).data?.some(
     ({ resolvedAt }) => resolvedAt === null,
   );
 
   return (
     <>
-      {!hasOpenReport && (
+      {isOffered && !hasOpenReport && (
         <RowGroup>
           <ListRow
             icon="headset-outline"

@@ -21,10 +21,6 @@ function createTrackedJob() {
 
 async function renderJobDetail(job, TrackingMap = null) {
   mockRoute("GET /jobs/job-1", job);
-  mockRoute("GET /jobs/job-1/incident-reports", {
-    items: [],
-    nextCursor: null,
-  });
   renderScreen(
     JobDetailScreen,
     { jobId: job.id },

@@ -12,10 +12,12 @@ import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import { ScrollContent } from "../../../components/screen";
 import { Card } from "../../../components/ui";
 import { AirportAccessCard } from "./AirportAccessCard";
+import { AskDispatchRow } from "./AskDispatchRow";
 import { DeclinesCard } from "./DeclinesCard";
 import { FollowUpOffer } from "./FollowUpOffer";
 import { JobLinks } from "./JobLinks";
 import { MechanicProfileLink } from "./MechanicProfileLink";
+import { QuestionList } from "./QuestionList";
 import { StatusCard } from "./status/StatusCard";
 
 interface JobOverviewProps {
@@ -30,6 +32,7 @@ export function JobOverview({
   return (
     <ScrollContent onRefresh={onRefresh}>
       <StatusCard job={job} />
+      <QuestionList job={job} />
       <DeclinesCard job={job} />
       <NextJobLink job={job} />
       <WorkSummaryCard job={job}>
@@ -37,9 +40,9 @@ export function JobOverview({
           <FollowUpOffer job={job} />
         )}
       </WorkSummaryCard>
+      <IncidentReportList jobId={job.id} />
       {job.mechanic && (
         <>
-          <IncidentReportList jobId={job.id} />
           <Card>
             <MechanicProfileLink mechanic={job.mechanic} />
             <ContactButtons job={job} />
@@ -48,6 +51,7 @@ export function JobOverview({
         </>
       )}
       <ProblemCard job={job} />
+      <AskDispatchRow job={job} />
       <AirportAccessCard job={job} />
       <ActivityList job={job} />
       <PreviousJobLink job={job} />

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useJobConversations } from "../../../api/conversations";
-import type { Conversation } from "../../../api/generated";
+import type { Conversation, Job } from "../../../api/generated";
 import { useConversationPreview } from "../../../components/chat/useConversationPreview";
 import { ProfileAvatar } from "../../../components/photo/ProfileAvatar";
 import { RequestErrorBanner } from "../../../components/screen";
@@ -60,8 +60,13 @@ function QuestionRow({
 }
 
 /** A posted job's chats, latest first. Renders nothing when it has none. */
-export function QuestionList({ jobId }: { jobId: string }): ReactElement {
-  const { data, error, refetch } = useJobConversations(jobId);
+export function QuestionList({ job }: { job: Job }): ReactElement | null {
+  const enabled = job.allowedActions.includes("send_question");
+  const { data, error, refetch } = useJobConversations(job.id, { enabled });
+
+  if (!enabled) {
+    return null;
+  }
 
   if (!data?.length) {
     return <RequestErrorBanner error={error} onRetry={refetch} />;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import type { Job, JobQuote } from "../../../../api/generated";
 import { useJobQuotes } from "../../../../api/job-quotes";
+import { IncidentReportList } from "../../../../components/incident/IncidentReportList";
 import { ActivityList } from "../../../../components/job/ActivityList";
 import { hasArrivalPassed } from "../../../../components/job/arrival-time";
 import { ProblemCard } from "../../../../components/job/ProblemCard";
@@ -15,7 +16,9 @@ import {
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { useSheet } from "../../../../hooks/useSheet";
 import { AirportAccessCard } from "../AirportAccessCard";
+import { AskDispatchRow } from "../AskDispatchRow";
 import { DeclinesCard } from "../DeclinesCard";
+import { QuestionList } from "../QuestionList";
 import { PostedCard } from "../status/PostedCard";
 import { HireSheet } from "./HireSheet";
 import { QuoteCard } from "./QuoteCard";
@@ -65,6 +68,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         header={
           <>
             <PostedCard job={job} />
+            <QuestionList job={job} />
             {Boolean(quotes.data?.length) && (
               <SectionLabel>Soonest first</SectionLabel>
             )}
@@ -73,7 +77,9 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         footer={
           <>
             <DeclinesCard job={job} />
+            <IncidentReportList jobId={job.id} />
             <ProblemCard job={job} />
+            <AskDispatchRow job={job} />
             <AirportAccessCard job={job} />
             <ActivityList job={job} />
             <PreviousJobLink job={job} />
