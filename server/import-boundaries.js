@@ -23,6 +23,7 @@ const INFRASTRUCTURE_ORDER = [
 ];
 
 const DOMAIN_ORDER = [
+  "accounts",
   "airports",
   "mechanics",
   "messages",
@@ -65,6 +66,7 @@ const SERVICE_ORDER = [
 ];
 
 const VIEW_ORDER = [
+  "accounts",
   "airports",
   "incident-reports",
   "job-events",

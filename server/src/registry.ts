@@ -3,6 +3,7 @@ import type { Route } from "./http/define-route.ts";
 import type { Task } from "./queue/task.ts";
 import { createEventMapSchemas } from "./realtime/event-map-schemas.ts";
 import type { SocketEvent } from "./realtime/define-socket-event.ts";
+import { accountRoutes } from "./modules/accounts/routes.ts";
 import { aircraftRoutes } from "./modules/aircraft/routes.ts";
 import { airportRoutes } from "./modules/airports/routes.ts";
 import { alertRoutes } from "./modules/alerts/routes.ts";
@@ -49,6 +50,7 @@ import {
 // Express tries the routes in order, so the most requested come first.
 export const routes: Route[] = [
   ...jobRoutes,
+  ...accountRoutes,
   ...aircraftRoutes,
   ...airportRoutes,
   ...alertRoutes,

@@ -23,6 +23,8 @@ export const NOTIFICATION_ICONS: Record<
   arrival_overdue: { icon: "alarm-outline", tone: "danger" },
   change_request: { icon: "swap-horizontal", tone: "emphasis" },
   change_decision: { icon: "swap-horizontal", tone: "info" },
+  team_invitation: { icon: "mail-outline", tone: "info" },
+  team_changed: { icon: "people-outline", tone: "info" },
   review: { icon: "star-outline", tone: "emphasis" },
   message: { icon: "chatbubble-outline", tone: "info" },
   payment_reminder: { icon: "card-outline", tone: "emphasis" },

@@ -1,6 +1,6 @@
 import type { Request, Response } from "express";
 import { z } from "zod";
-import type { AllowedRoles, SessionUser } from "../actor.ts";
+import type { AllowedRoles, SessionUser, TeamPermission } from "../actor.ts";
 import type { ServerContext } from "../context.ts";
 import { parseInput } from "./problem.ts";
 
@@ -18,6 +18,8 @@ interface RouteContract<Schemas = RequestSchemas, Result = unknown> {
   method: "get" | "post" | "put" | "patch" | "delete";
   /** In OpenAPI syntax: `/jobs/{id}`. */
   path: string;
+  /** An operator whose team role lacks it gets 403. Without it, every member is allowed. */
+  permission?: TeamPermission;
   request: Schemas;
   /** Name of the multipart file field. The handler reads the upload itself. */
   uploadField?: string;
@@ -105,6 +107,7 @@ export function defineRoute<Shape extends RequestShape, Result = void>(
       const user = await context.authenticator.authenticateUser(
         token,
         definition.roles,
+        definition.permission,
       );
 
       const input = parseRequest(requestSchema, request);

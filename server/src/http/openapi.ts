@@ -50,6 +50,7 @@ function describeRoute(route: Route): RouteConfig {
     path: route.path,
     security: route.roles === "public" ? [] : [{ session: [] }],
     "x-roles": route.roles,
+    "x-team-permission": route.permission,
     request: {
       params: route.request.params,
       query: route.request.query,

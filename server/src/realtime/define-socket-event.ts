@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { AllowedRoles, SessionUser } from "../actor.ts";
+import type { AllowedRoles, SessionUser, TeamPermission } from "../actor.ts";
 import type { ServerContext } from "../context.ts";
 import { parseInput, reportError, type Problem } from "../http/problem.ts";
 
@@ -20,6 +20,7 @@ export interface SocketEvent {
 interface SocketEventDefinition<Payload, Result> {
   name: string;
   roles: AllowedRoles;
+  permission?: TeamPermission;
   payload: z.ZodType<Payload>;
   /** Filters the handler's result, which is acknowledged as `data`. */
   response?: z.ZodType<unknown, Result>;
@@ -46,6 +47,7 @@ export function defineSocketEvent<Payload, Result = void>(
         const user = await context.authenticator.authenticateUser(
           token,
           definition.roles,
+          definition.permission,
         );
         const result = await definition.handle({
           context,

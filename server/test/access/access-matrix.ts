@@ -34,6 +34,8 @@ markNotificationRead     ok       404      404        404           404     404 
 markAllNotificationsRead ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     401     401       401
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
+getOperatorAccount       ok       403      403        ok            403     403        403     403      403       403    401     401       401
+updateCompany            ok       403      403        ok            403     403        403     403      403       403    401     401       401
 listAircraft             ok       403      403        empty         403     403        403     403      403       403    401     401       401
 addAircraft              ok       403      403        ok            403     403        403     403      403       403    401     401       401
 getAircraft              ok       403      403        404           403     403        403     403      403       403    401     401       401

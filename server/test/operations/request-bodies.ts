@@ -22,6 +22,10 @@ export const BODY_FACTORIES = {
   requestCode: () => ({ email: createEmailAddress() }),
   verifyCode: ({ email, code }) => ({ email, code }),
   pickRole: () => ({ role: "operator", displayName: "Front Range Charter" }),
+  updateCompany: () => ({
+    companyName: "Front Range Charter",
+    billingAddress: "7625 S Peoria St",
+  }),
   updateAccount: () => ({
     displayName: "Pat Lee",
     phone: "3035550142",

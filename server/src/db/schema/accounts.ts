@@ -5,22 +5,25 @@ import {
   pgEnum,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+import { TEAM_ROLES } from "../../actor.ts";
 import { createTimestampColumn } from "../columns.ts";
 import { createSearchVector } from "../text-search.ts";
 import { users } from "./users.ts";
 
-export const teamRole = pgEnum("team_role", ["manager", "crew", "billing"]);
+export const teamRole = pgEnum("team_role", TEAM_ROLES);
 
 /** The customer. Every `operatorId` of a job, an aircraft or a payment is an account's id. */
 export const operatorAccounts = pgTable(
   "operator_accounts",
   {
-    /** Equal to the id of the user who created the account. */
+    /** The id of the user who created it, except for the account that a removed member is given. */
     id: uuid().primaryKey(),
     /** While null, the account is shown under its primary member's name. */
     companyName: text(),
+    billingAddress: text(),
     firstJobPaid: boolean().notNull().default(false),
     /** Null unless the account is suspended. */
     suspendReason: text(),
@@ -50,6 +53,8 @@ export const accountMembers = pgTable(
       .references(() => operatorAccounts.id),
     teamRole: teamRole().notNull(),
     joinedAt: createTimestampColumn().notNull(),
+    /** The accepted invitation, by which a repeated request is recognized. Null for the account's creator. */
+    invitationId: uuid(),
   },
   (table) => [
     index("account_members_account_index").on(
@@ -60,4 +65,27 @@ export const accountMembers = pgTable(
   ],
 );
 
+/** Deleted when it is accepted, declined or revoked, and purged after `expiresAt`. */
+export const teamInvitations = pgTable(
+  "team_invitations",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    accountId: uuid()
+      .notNull()
+      .references(() => operatorAccounts.id),
+    email: text().notNull(),
+    teamRole: teamRole().notNull(),
+    invitedById: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex("team_invitations_email_key").on(table.email, table.accountId),
+    index("team_invitations_account_index").on(table.accountId),
+  ],
+);
+
+export type AccountMemberRow = typeof accountMembers.$inferSelect;
+export type TeamInvitationRow = typeof teamInvitations.$inferSelect;
 export type OperatorAccountRow = typeof operatorAccounts.$inferSelect;

@@ -49,6 +49,13 @@ export const jobs = pgTable(
     operatorId: uuid()
       .notNull()
       .references(() => operatorAccounts.id),
+    postedById: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The member at the aircraft, whose number the mechanic gets. */
+    onSiteUserId: uuid()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     /** Can still be "posted" after `expiresAt`. Read it through `getEffectiveStatus`. */

@@ -27,6 +27,8 @@ export const notificationType = pgEnum("notification_type", [
   "change_request",
   "change_decision",
   "review",
+  "team_invitation",
+  "team_changed",
   "message",
   "payment_reminder",
   "payment_failed",

@@ -1,3 +1,4 @@
+import type { Actor, TeamPermission } from "../../actor.ts";
 import type { UserRole } from "../../db/schema/users.ts";
 import { LIMITS } from "../../limits.ts";
 import {
@@ -13,6 +14,7 @@ import {
 } from "./action-checks.ts";
 import { isChatWritable } from "./chat-window.ts";
 import type { JobAction } from "./job-action.ts";
+import type { JobState } from "./job-state.ts";
 import {
   BEFORE_ARRIVAL_STATUSES,
   IN_PROGRESS_STATUSES,
@@ -21,6 +23,9 @@ import {
 
 interface ActionRule {
   roles: UserRole[];
+  /** What an operator's team role must allow. Without it, every member may. */
+  permission?:
+    TeamPermission | ((job: JobState, actor: Actor) => TeamPermission);
   /** The first check that fails gives the refusal. */
   checks: ActionCheck[];
 }
@@ -41,6 +46,18 @@ const requireNoReplacement = requireCondition(
   { code: "job_replaced", title: "This job already has a replacement" },
 );
 
+/** Crew may cancel only a job that they posted, and only until it has a mechanic. */
+function getCancelPermission(job: JobState, actor: Actor): TeamPermission {
+  return job.postedById === actor.id && job.mechanicId === null
+    ? "request_work"
+    : "approve_work";
+}
+
+/** Posting a job with a budget commits the account to that amount. */
+function getPostPermission(job: JobState): TeamPermission {
+  return job.mode === "budget" ? "approve_work" : "request_work";
+}
+
 /** Who may do what to a job, and when. It assumes that the actor may see the job. */
 export const ACTION_RULES: Record<JobAction, ActionRule> = {
   accept: {
@@ -58,6 +75,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   edit: { roles: ["operator"], checks: [requirePosted] },
   hire: {
     roles: ["operator"],
+    permission: "approve_work",
     checks: [
       requireTransition("matched"),
       requireMode("open", "This job has a set budget and takes no quotes"),
@@ -65,18 +83,25 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   raise_budget: {
     roles: ["operator"],
+    permission: "approve_work",
     checks: [
       requirePosted,
       requireMode("budget", "A job that is open for quotes has no budget"),
     ],
   },
-  cancel: { roles: PARTY_ROLES, checks: [requireTransition("cancelled")] },
+  cancel: {
+    roles: PARTY_ROLES,
+    permission: getCancelPermission,
+    checks: [requireTransition("cancelled")],
+  },
   repost: {
     roles: ["operator"],
+    permission: "request_work",
     checks: [requireStatus(["expired", "cancelled"]), requireNoReplacement],
   },
   replace_mechanic: {
     roles: ["operator"],
+    permission: getPostPermission,
     checks: [
       requireStatus(UNDER_WAY_STATUSES),
       requireCondition(({ job }) => !job.hasMechanicAccess, {
@@ -102,9 +127,14 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     checks: [requireStatus(["en_route"])],
   },
 
-  open_chat: { roles: PARTY_ROLES, checks: [requireMechanic] },
+  open_chat: {
+    roles: PARTY_ROLES,
+    permission: "chat",
+    checks: [requireMechanic],
+  },
   send_message: {
     roles: PARTY_ROLES,
+    permission: "chat",
     checks: [
       requireMechanic,
       requireCondition(
@@ -115,6 +145,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   send_question: {
     roles: PARTY_ROLES,
+    permission: "chat",
     checks: [requireStatus(["posted"], CHAT_READ_ONLY)],
   },
 
@@ -137,6 +168,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   decide_change: {
     roles: ["operator"],
+    permission: "approve_work",
     checks: [
       requireCondition(({ job }) => job.pendingChangeRequestId !== null),
     ],
@@ -144,10 +176,12 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
 
   pay: {
     roles: ["operator"],
+    permission: "pay",
     checks: [requireStatus(IN_PROGRESS_STATUSES), requireChangeDecided],
   },
   charge_card: {
     roles: ["operator"],
+    permission: "pay",
     checks: [
       requireTransition("paid"),
       requireChangeDecided,
@@ -156,6 +190,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   review: {
     roles: ["operator"],
+    permission: "approve_work",
     checks: [
       requireStatus(["paid"], {
         code: "job_not_paid",
@@ -178,6 +213,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   post_follow_up: {
     roles: ["operator"],
+    permission: "request_work",
     checks: [
       requireCondition(
         ({ job }) =>
@@ -188,6 +224,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   report_incident: {
     roles: PARTY_ROLES,
+    permission: "request_work",
     checks: [
       requireCondition(
         ({ job, status, role }) =>

@@ -1,5 +1,9 @@
 import { ApiError, createConflictError } from "../../errors.ts";
-import type { Actor } from "../../actor.ts";
+import type { Actor, TeamPermission } from "../../actor.ts";
+import {
+  assertPermission,
+  hasPermission,
+} from "../accounts/team-permissions.ts";
 import { requirePosted, type ActionAttempt } from "./action-checks.ts";
 import { ACTION_RULES } from "./action-rules.ts";
 import { jobActionSchema, type JobAction } from "./job-action.ts";
@@ -14,6 +18,24 @@ function isRoleAllowed(action: JobAction, actor: Actor): boolean {
   return ACTION_RULES[action].roles.some((role) => role === actor.role);
 }
 
+function getRequiredPermission(
+  action: JobAction,
+  job: JobState,
+  actor: Actor,
+): TeamPermission | undefined {
+  const { permission } = ACTION_RULES[action];
+  return typeof permission === "function" ? permission(job, actor) : permission;
+}
+
+function isTeamRoleAllowed(
+  action: JobAction,
+  job: JobState,
+  actor: Actor,
+): boolean {
+  const permission = getRequiredPermission(action, job, actor);
+  return permission === undefined || hasPermission(actor, permission);
+}
+
 export function getAllowedActions(
   job: JobState,
   actor: Actor,
@@ -24,11 +46,12 @@ export function getAllowedActions(
   return jobActionSchema.options.filter(
     (action) =>
       isRoleAllowed(action, actor) &&
+      isTeamRoleAllowed(action, job, actor) &&
       ACTION_RULES[action].checks.every((check) => check(attempt) === null),
   );
 }
 
-/** Throws 403 for the wrong role, or the 409 of the action's first failing check. */
+/** Throws 403 for the wrong role or team role, or the 409 of the action's first failing check. */
 export function assertActionAllowed(
   action: JobAction,
   job: JobState,
@@ -45,6 +68,11 @@ export function assertActionAllowed(
       title: "This is not available for your account",
       message,
     });
+  }
+
+  const permission = getRequiredPermission(action, job, actor);
+  if (permission) {
+    assertPermission(actor, permission);
   }
 
   for (const check of ACTION_RULES[action].checks) {

@@ -40,6 +40,8 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   },
   change_decision: { setting: "notifyJobUpdates" },
   review: { setting: "notifyJobUpdates" },
+  team_invitation: { setting: null },
+  team_changed: { setting: null },
   message: { setting: "notifyMessages" },
   payment_reminder: { setting: "notifyMoney" },
   payment_failed: { setting: "notifyMoney" },

@@ -37,6 +37,7 @@ export const aircraftRoutes = [
     method: "post",
     path: "/aircraft",
     roles: ["operator"],
+    permission: "manage_account",
     request: { body: addAircraftSchema },
     status: 201,
     response: aircraftSchema,
@@ -61,6 +62,7 @@ export const aircraftRoutes = [
     method: "patch",
     path: "/aircraft/{id}",
     roles: ["operator"],
+    permission: "manage_account",
     request: { params: idParamsSchema, body: updateAircraftSchema },
     response: aircraftSchema,
     handle: ({ context, user, params, body }) =>
@@ -73,6 +75,7 @@ export const aircraftRoutes = [
     method: "delete",
     path: "/aircraft/{id}",
     roles: ["operator"],
+    permission: "manage_account",
     request: { params: idParamsSchema },
     handle: ({ context, user, params }) =>
       removeAircraft(context, user, params.id),

@@ -56,6 +56,7 @@ export const changeRequestRoutes = [
     method: "post",
     path: "/change-requests/{id}/approve",
     roles: ["operator"],
+    permission: "approve_work",
     request: { params: idParamsSchema },
     response: changeRequestSchema,
     handle: ({ context, user, params }) =>
@@ -69,6 +70,7 @@ export const changeRequestRoutes = [
     method: "post",
     path: "/change-requests/{id}/decline",
     roles: ["operator"],
+    permission: "approve_work",
     request: { params: idParamsSchema },
     response: changeRequestSchema,
     handle: ({ context, user, params }) =>

@@ -30,6 +30,7 @@ export const jobRoutes = [
     method: "post",
     path: "/jobs",
     roles: ["operator"],
+    permission: "request_work",
     request: { body: postJobSchema },
     status: 201,
     response: jobSchema,
@@ -127,6 +128,7 @@ export const jobRoutes = [
     method: "post",
     path: "/jobs/{id}/cancel",
     roles: ["operator", "mechanic"],
+    permission: "request_work",
     request: { params: idParamsSchema, body: cancelJobSchema },
     response: jobSchema,
     handle: ({ context, user, params, body }) =>
@@ -152,6 +154,7 @@ export const jobRoutes = [
     method: "post",
     path: "/jobs/{id}/replacement",
     roles: ["operator"],
+    permission: "request_work",
     request: { params: idParamsSchema },
     status: 201,
     response: jobSchema,

@@ -13,6 +13,7 @@ export const paymentRoutes = [
     method: "post",
     path: "/jobs/{id}/payments",
     roles: ["operator"],
+    permission: "pay",
     request: { params: idParamsSchema, body: payJobSchema },
     status: 201,
     response: paymentSchema,

@@ -15,6 +15,7 @@ export const photoRoutes = [
     method: "post",
     path: "/photos",
     roles: ["operator", "mechanic"],
+    permission: "request_work",
     request: {},
     uploadField: UPLOAD_FIELD,
     status: 201,

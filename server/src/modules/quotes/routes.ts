@@ -65,6 +65,7 @@ export const quoteRoutes = [
     method: "post",
     path: "/quotes/{id}/hire",
     roles: ["operator"],
+    permission: "approve_work",
     request: { params: idParamsSchema },
     response: jobSchema,
     handle: ({ context, user, params }) => hireQuote(context, user, params.id),

@@ -23,6 +23,7 @@ export const reviewRoutes = [
     method: "post",
     path: "/jobs/{id}/review",
     roles: ["operator"],
+    permission: "approve_work",
     request: { params: idParamsSchema, body: reviewJobSchema },
     status: 201,
     response: reviewSchema,

@@ -1,15 +1,17 @@
-import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { TeamPermission } from "../../actor.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { listPermittedRoles } from "../../domain/accounts/team-permissions.ts";
 
-/** A subquery for the account's longest-standing member, whose name and contact details stand for it. */
+/** A subquery for the account's longest-standing manager, whose name and contact details stand for it. */
 export function selectPrimaryMemberId(
   accountId: SQLWrapper | string,
 ): SQL<string> {
   return sql`(
     select ${accountMembers.userId} from ${accountMembers}
-    where ${accountMembers.accountId} = ${accountId}
+    where ${accountMembers.accountId} = ${accountId} and ${accountMembers.teamRole} = 'manager'
     order by ${accountMembers.joinedAt}, ${accountMembers.userId} limit 1
   )`;
 }
@@ -33,14 +35,22 @@ export function selectAccountName(primaryMember: {
   return sql`coalesce(${operatorAccounts.companyName}, ${primaryMember.displayName})`;
 }
 
+/** With `permission`, only the members who have it. */
 export async function listMemberIds(
   db: Database,
   accountId: string,
+  permission?: TeamPermission,
 ): Promise<string[]> {
   const members = await db
     .select({ userId: accountMembers.userId })
     .from(accountMembers)
-    .where(eq(accountMembers.accountId, accountId));
+    .where(
+      and(
+        eq(accountMembers.accountId, accountId),
+        permission &&
+          inArray(accountMembers.teamRole, listPermittedRoles(permission)),
+      ),
+    );
 
   return members.map((member) => member.userId);
 }

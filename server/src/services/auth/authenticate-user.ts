@@ -1,5 +1,5 @@
 import { and, eq, gt } from "drizzle-orm";
-import type { AllowedRoles, SessionUser } from "../../actor.ts";
+import type { AllowedRoles, SessionUser, TeamPermission } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import {
   definePreparedQuery,
@@ -10,6 +10,7 @@ import { hashText } from "../../utils/hash.ts";
 import { users } from "../../db/schema/users.ts";
 import { accountMembers } from "../../db/schema/accounts.ts";
 import { sessions } from "../../db/schema/auth.ts";
+import { assertPermission } from "../../domain/accounts/team-permissions.ts";
 
 const sessionUserQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ tokenHash: string; now: Date }>) =>
@@ -18,6 +19,7 @@ const sessionUserQuery = definePreparedQuery(
         id: users.id,
         role: users.role,
         accountId: accountMembers.accountId,
+        teamRole: accountMembers.teamRole,
         sessionId: sessions.id,
       })
       .from(sessions)
@@ -44,6 +46,7 @@ export async function authenticateUser(
   { db, clock }: Pick<ServerContext, "db" | "clock">,
   token: unknown,
   allowedRoles: AllowedRoles,
+  permission?: TeamPermission,
 ): Promise<SessionUser> {
   if (typeof token !== "string") {
     throw createUnauthenticatedError();
@@ -67,6 +70,10 @@ export async function authenticateUser(
       title: "This is not available for your account",
       message: `user ${user.id} has role ${user.role}, expected ${allowedRoles.join(" or ")}`,
     });
+  }
+
+  if (permission) {
+    assertPermission(user, permission);
   }
 
   return user;

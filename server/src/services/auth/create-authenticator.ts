@@ -7,8 +7,8 @@ import { authenticateUser } from "./authenticate-user.ts";
 
 export function createAuthenticator(db: Database, clock: Clock): Authenticator {
   return {
-    authenticateUser: (token, allowedRoles) =>
-      authenticateUser({ db, clock }, token, allowedRoles),
+    authenticateUser: (token, allowedRoles, permission) =>
+      authenticateUser({ db, clock }, token, allowedRoles, permission),
 
     async listActiveSessionIds(sessionIds) {
       const activeSessions = await db

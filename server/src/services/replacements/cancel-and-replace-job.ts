@@ -5,9 +5,8 @@ import {
   createCancellationNotice,
   createReplacementNotice,
 } from "../../domain/notifications/cancellation-content.ts";
-import { getParticipantIds } from "../jobs/get-participant-ids.ts";
 import { recordCancellation } from "../jobs/mark-job-cancelled.ts";
-import { notifyUsers } from "../notifications/notify-users.ts";
+import { notifyMechanic, notifyOperator } from "../jobs/notify-participants.ts";
 import { postReplacement } from "./post-replacement.ts";
 
 /** `markJobCancelled` with a replacement. The operator's one notice is about the replacement. */
@@ -25,18 +24,14 @@ export async function cancelAndReplaceJob(
   );
   const replacement = await postReplacement(transaction, cancelledJob, actor);
 
-  const { operatorIds, mechanicIds } = await getParticipantIds(
-    transaction.db,
-    job.id,
-  );
-  await notifyUsers(
+  await notifyOperator(
     transaction,
-    operatorIds.filter((userId) => userId !== actor.id),
     createReplacementNotice(replacement, actor, reason),
+    actor,
   );
-  await notifyUsers(
+  await notifyMechanic(
     transaction,
-    mechanicIds.filter((userId) => userId !== actor.id),
     createCancellationNotice(job, actor, reason),
+    actor,
   );
 }

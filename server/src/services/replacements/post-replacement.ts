@@ -15,6 +15,8 @@ import { updateJob } from "../jobs/update-job.ts";
 function getPostedDetails(job: JobRow) {
   return {
     operatorId: job.operatorId,
+    postedById: job.postedById,
+    onSiteUserId: job.onSiteUserId,
     tailNumber: job.tailNumber,
     correctedTailNumber: job.correctedTailNumber,
     aircraftType: job.aircraftType,

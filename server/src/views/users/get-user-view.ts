@@ -1,4 +1,9 @@
 import { eq } from "drizzle-orm";
+import {
+  TEAM_PERMISSIONS,
+  type TeamPermission,
+  type TeamRole,
+} from "../../actor.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import {
   definePreparedQuery,
@@ -6,16 +11,23 @@ import {
 } from "../../db/prepared-query.ts";
 import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
+import { hasPermission } from "../../domain/accounts/team-permissions.ts";
 
 export interface UserView extends UserRow {
   accountId: string | null;
+  teamRole: TeamRole | null;
+  permissions: TeamPermission[];
   firstJobPaid: boolean;
 }
 
 const userViewQuery = definePreparedQuery(
   (db, placeholder: PlaceholderFactory<{ userId: string }>) =>
     db
-      .select({ user: users, account: operatorAccounts })
+      .select({
+        user: users,
+        account: operatorAccounts,
+        teamRole: accountMembers.teamRole,
+      })
       .from(users)
       .leftJoin(accountMembers, eq(accountMembers.userId, users.id))
       .leftJoin(
@@ -30,11 +42,18 @@ export async function getUserView(
   db: Database,
   userId: string,
 ): Promise<UserView> {
-  const { user, account } = getFirstRow(
+  const { user, account, teamRole } = getFirstRow(
     await userViewQuery(db).execute({ userId }),
   );
 
-  return account
-    ? { ...user, accountId: account.id, firstJobPaid: account.firstJobPaid }
-    : { ...user, accountId: null, firstJobPaid: false };
+  return {
+    ...user,
+    accountId: account?.id ?? null,
+    teamRole,
+    permissions: TEAM_PERMISSIONS.filter(
+      (permission) =>
+        teamRole !== null && hasPermission({ teamRole }, permission),
+    ),
+    firstJobPaid: account?.firstJobPaid ?? false,
+  };
 }

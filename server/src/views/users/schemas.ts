@@ -1,4 +1,8 @@
 import { z } from "zod";
+import {
+  teamPermissionSchema,
+  teamRoleSchema,
+} from "../../domain/accounts/schemas.ts";
 import { userRoleSchema } from "../../domain/users/schemas.ts";
 
 export const userSchema = z
@@ -8,6 +12,11 @@ export const userSchema = z
     role: userRoleSchema.or(z.null()),
     displayName: z.string(),
     phone: z.string().nullable(),
+    accountId: z.string().nullable().describe("Null except for an operator"),
+    teamRole: teamRoleSchema.or(z.null()),
+    permissions: z
+      .array(teamPermissionSchema)
+      .describe("What teamRole allows. Empty except for an operator"),
     firstJobPaid: z.boolean(),
     notifyJobUpdates: z.boolean(),
     notifyMessages: z.boolean(),
