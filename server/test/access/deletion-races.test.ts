@@ -1,7 +1,7 @@
 import { readdir } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import { createPostedBudgetJob, postJob } from "../factories/jobs.ts";
+import { createMatchedBudgetJob, createPostedBudgetJob, postCancellation, postJob } from "../factories/jobs.ts";
 import { createMessagePacket } from "../factories/messages.ts";
 import { createPaidJob, refundJob } from "../factories/payments.ts";
 import { createImage, postPhoto } from "../factories/photos.ts";
@@ -136,4 +136,25 @@ it("refuses an earlier sign-in code during the deletion, without a deadlock", as
   );
 
   expect(response.body.code).toBe("invalid_code");
+});
+
+it("cancels a replacement that is posted while the operator's deletion waits", async () => {
+  const { job, operator, mechanic } = await createMatchedBudgetJob();
+  await waitForIdleQueue();
+  const client = await context.pool.connect();
+
+  try {
+    await client.query("begin; select from jobs for no key update");
+    const cancellation = getSuccessBody(postCancellation(mechanic, job, "No part."));
+    await waitForBlockedQueries(1);
+    const deletion = getSuccessBody(operator.client.delete("/me"));
+    await waitForBlockedQueries(2);
+    await client.query("commit");
+    await Promise.all([cancellation, deletion]);
+  } finally {
+    client.release(true);
+  }
+
+  const { rows } = await context.pool.query("select status from jobs");
+  expect(rows).toEqual([{ status: "cancelled" }, { status: "cancelled" }]);
 });

@@ -41,12 +41,16 @@ async function lockActiveAccountJobs(
     return [];
   }
 
-  return db
+  const activeJobsQuery = db
     .select()
     .from(jobs)
     .where(and(eq(jobs.operatorId, accountId), hasActiveStatus))
     .orderBy(jobs.id)
     .for("no key update");
+
+  // A statement that waited for a cancellation does not see the replacement that it posted.
+  await activeJobsQuery.execute();
+  return activeJobsQuery.execute();
 }
 
 async function assertDeletionAllowed(
