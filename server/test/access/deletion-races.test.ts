@@ -1,7 +1,12 @@
 import { readdir } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import { postIncidentReport } from "../factories/incident-reports.ts";
-import { createMatchedBudgetJob, createPostedBudgetJob, postCancellation, postJob } from "../factories/jobs.ts";
+import {
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+  postCancellation,
+  postJob,
+} from "../factories/jobs.ts";
 import { createMessagePacket } from "../factories/messages.ts";
 import { createPaidJob, refundJob } from "../factories/payments.ts";
 import { createImage, postPhoto } from "../factories/photos.ts";
@@ -145,7 +150,9 @@ it("cancels a replacement that is posted while the operator's deletion waits", a
 
   try {
     await client.query("begin; select from jobs for no key update");
-    const cancellation = getSuccessBody(postCancellation(mechanic, job, "No part."));
+    const cancellation = getSuccessBody(
+      postCancellation(mechanic, job, "No part."),
+    );
     await waitForBlockedQueries(1);
     const deletion = getSuccessBody(operator.client.delete("/me"));
     await waitForBlockedQueries(2);

@@ -14,8 +14,12 @@ import {
 async function createMechanicWithNineJobs() {
   const mechanic = await createApprovedMechanic({ onDuty: false });
   await Promise.all([
-    ...[5, 5, 5, 5, 4].map((stars) => createReviewedJob({ mechanic, stars, urgency: "today" })),
-    ...Array.from({ length: 4 }, () => createPaidJob({ mechanic, urgency: "today" })),
+    ...[5, 5, 5, 5, 4].map((stars) =>
+      createReviewedJob({ mechanic, stars, urgency: "today" }),
+    ),
+    ...Array.from({ length: 4 }, () =>
+      createPaidJob({ mechanic, urgency: "today" }),
+    ),
   ]);
 
   return mechanic;
@@ -73,7 +77,9 @@ describe("level changes", () => {
     const ratings = [...Array(16).fill(5), ...Array(7).fill(4)];
 
     await Promise.all(
-      ratings.map((stars) => createReviewedJob({ mechanic, stars, urgency: "today" })),
+      ratings.map((stars) =>
+        createReviewedJob({ mechanic, stars, urgency: "today" }),
+      ),
     );
 
     expect(await fetchMechanicStatistics(mechanic)).toMatchObject({

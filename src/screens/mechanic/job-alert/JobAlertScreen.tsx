@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useRecordJobView } from "../../../api/job-views";
+import { hasArrivalPassed } from "../../../components/job/arrival-time";
 import {
   Screen,
   ScreenHeader,
@@ -31,6 +32,11 @@ export function JobAlertScreen({
 }: JobAlertScreenProps): ReactElement {
   const nowMs = useCurrentTime();
   const [chosenEtaAt, setChosenEtaAt] = useState<string>();
+  // A chosen time that passes before Accept gives way to the proposed one.
+  const etaAt =
+    chosenEtaAt && !hasArrivalPassed(chosenEtaAt, nowMs)
+      ? chosenEtaAt
+      : undefined;
   useRecordJobView(job.id);
 
   const hasQuoted = job.ownQuoteId !== null;
@@ -52,7 +58,7 @@ export function JobAlertScreen({
               <AcceptFooter
                 job={job}
                 budgetCents={job.budgetCents}
-                etaAt={chosenEtaAt}
+                etaAt={etaAt}
               />
             )}
           {job.allowedActions.includes("quote") && <QuoteFooter job={job} />}
@@ -67,7 +73,7 @@ export function JobAlertScreen({
           <BudgetEarningsCard price={job.price}>
             <ArrivalRow
               job={job}
-              etaAt={chosenEtaAt ?? job.proposedEtaAt}
+              etaAt={etaAt ?? job.proposedEtaAt}
               onChange={setChosenEtaAt}
             />
           </BudgetEarningsCard>
