@@ -22,6 +22,7 @@ import {
   uploadSamplePhoto,
   type SeedContext,
 } from "./seed-context.ts";
+import { seedQuestions, seedReportThread } from "./seed-conversations.ts";
 
 async function seedDoneJob(
   context: SeedContext,
@@ -157,8 +158,9 @@ async function seedEnRouteJob(
 
 async function seedQuotedJob(
   context: SeedContext,
-  { charterOperator, topRatedMechanic, newMechanic }: Members,
+  members: Members,
 ): Promise<void> {
+  const { charterOperator, topRatedMechanic, newMechanic } = members;
   setClockBack(context, 12 * MINUTE_MS);
   const jobId = await postSampleJob(context, charterOperator, {
     ...AIRCRAFT.cirrus,
@@ -184,20 +186,23 @@ async function seedQuotedJob(
     calloutCents: 75_00,
     partsLines,
   });
+  await seedQuestions(context, members, jobId);
 }
 
 async function seedPostedBudgetJobs(
   context: SeedContext,
-  { schoolOperator }: Members,
+  members: Members,
 ): Promise<void> {
+  const { schoolOperator } = members;
   setClockBack(context, 42 * MINUTE_MS);
-  await postSampleJob(context, schoolOperator, {
+  const unfilledJobId = await postSampleJob(context, schoolOperator, {
     ...AIRCRAFT.skylane,
     airportIcao: "KASE",
     budgetCents: 600_00,
     problem:
       "Starter spins but does not engage. A student and an instructor are stranded.",
   });
+  await seedReportThread(context, members, unfilledJobId);
 
   setClockBack(context, 4 * MINUTE_MS);
   await postSampleJob(context, schoolOperator, {

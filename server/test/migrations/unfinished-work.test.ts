@@ -109,6 +109,17 @@ describe("the saved data", () => {
     expect(await fetchBody(userId, "/me")).toMatchObject({ firstJobPaid });
   });
 
+  it("keeps each party's read position in the job's chat", async () => {
+    const { items } = await fetchBody(userIds.operator, "/conversations");
+
+    const page = await fetchBody(
+      userIds.operator,
+      `/jobs/${items[0].jobId}/messages`,
+    );
+
+    expect(page).toMatchObject({ readSequence: 0, otherPartyReadSequence: 1 });
+  });
+
   it("accepts a sign-in code that was sent before the upgrade", async () => {
     const response = await server
       .createClient("nobody")

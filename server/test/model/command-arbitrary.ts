@@ -3,6 +3,7 @@ import { createFaultyService } from "../fault-injection/faulty-service.ts";
 import { context, paymentProcessor } from "../support/test-server.ts";
 import { dispatchCommands } from "./commands/dispatch.ts";
 import { hiringCommands } from "./commands/hiring.ts";
+import { messageCommands } from "./commands/messages.ts";
 import { moneyCommands } from "./commands/money.ts";
 import { refundCommands } from "./commands/refunds.ts";
 import { replacementCommands } from "./commands/replacements.ts";
@@ -17,6 +18,7 @@ import { pickItem } from "./model.ts";
 const COMMAND_DEFINITIONS = {
   ...hiringCommands,
   ...workCommands,
+  ...messageCommands,
   ...moneyCommands,
   ...refundCommands,
   ...dispatchCommands,

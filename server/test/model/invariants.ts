@@ -42,6 +42,10 @@ const INVARIANTS = {
     select mechanic_id from jobs where urgency = 'aog_now' and status in ('matched', 'en_route')
     group by mechanic_id having count(*) > 3`,
 
+  "only the assigned mechanic has a conversation that continues after the match": `
+    select messages.id from messages join jobs on jobs.id = job_id
+    where messages.mechanic_id <> jobs.mechanic_id and sent_at > matched_at`,
+
   "a job has at most one pending change request": `
     select job_id from change_requests where status = 'pending' group by job_id having count(*) > 1`,
 

@@ -41,6 +41,8 @@ export function createModelJob({ id, mode, budgetCents, expiresAt }, operator) {
     // Added hours cost nothing on a budget job.
     rateCents: 0,
     quotes: [],
+    // For each message, the mechanic whose conversation it is in.
+    messageMechanics: [],
     lastChange: null,
     lastPayment: null,
     lastRefund: null,
