@@ -32,10 +32,10 @@ const DOMAIN_ORDER = [
   "reviews",
   "users",
   "weather",
-  "change-requests",
   "jobs",
   "payments",
   "payouts",
+  "change-requests",
   "notifications",
   "quotes",
 ];
@@ -57,11 +57,11 @@ const SERVICE_ORDER = [
   "jobs",
   "payouts",
   "alerts",
-  "change-requests",
   "locations",
   "messages",
   "pricing",
   "quotes",
+  "change-requests",
   "replacements",
 ];
 

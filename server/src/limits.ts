@@ -9,6 +9,8 @@ export const LIMITS = {
   workSummaryLength: { min: 1, max: 4_000 },
   noteLength: { min: 1, max: 1_000 },
   partDescriptionLength: { min: 1, max: 120 },
+  partNumberLength: { min: 1, max: 40 },
+  trackingNumberLength: { min: 1, max: 60 },
   certNumberLength: { min: 4, max: 12 },
   radiusNm: { min: 10, max: 300 },
   budgetCents: { min: 100_00, max: 50_000_00 },
@@ -21,6 +23,7 @@ export const LIMITS = {
   minLevelJobCents: 100_00,
   maxPartsLineCount: 20,
   maxArrivalDays: 30,
+  maxPauseDays: 90,
   /** AOG jobs that one mechanic holds and has not started working on. */
   maxWaitingAogJobs: 3,
   maxChangeRequestsPerJob: 20,
@@ -28,6 +31,7 @@ export const LIMITS = {
   /** An operator's paid jobs are counted up to this many. */
   maxCountedPaidJobs: 100,
   maxPhotosPerJob: 6,
+  maxPhotosPerChangeRequest: 6,
   maxPhotoBytes: 10 * 1024 * 1024,
   maxPhotoPixels: 51_000_000,
   maxUploadEdgePixels: 20_000,

@@ -41,6 +41,7 @@ import { pricingRoutes } from "./modules/pricing/routes.ts";
 import { quoteRoutes } from "./modules/quotes/routes.ts";
 import { reviewRoutes } from "./modules/reviews/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
+import { visitRoutes } from "./modules/visits/routes.ts";
 import { weatherRoutes } from "./modules/weather/routes.ts";
 import {
   messageReadEventSchema,
@@ -72,6 +73,7 @@ export const routes: Route[] = [
   ...quoteRoutes,
   ...reviewRoutes,
   ...userRoutes,
+  ...visitRoutes,
   ...weatherRoutes,
 ];
 

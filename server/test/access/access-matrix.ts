@@ -81,6 +81,9 @@ raiseBudget              ok       403      403        404           403     403 
 acceptJob/posted         403      ok       403        403           ok      404        404     404      404       403    401     401       401
 changeJobStatus          403      ok       403        403           404     404        404     404      404       403    401     401       401
 changeArrival            403      ok       403        403           404     404        404     404      404       403    401     401       401
+pauseJob                 403      ok       403        403           404     404        404     404      404       403    401     401       401
+resumeJob                403      ok       403        403           404     404        404     404      404       403    401     401       401
+attachLogbookPhoto       403      ok       403        403           404     404        404     404      404       403    401     401       401
 replaceMechanic          ok       403      403        404           403     403        403     403      403       403    401     401       401
 getJob/replacement       ok       404      ok         404           ok      404        404     404      404       403    401     401       401
 acceptJob/replacement    403      404      403        403           ok      404        404     404      404       403    401     401       401
@@ -100,6 +103,7 @@ requestChange            403      ok       403        403           404     404 
 listChangeRequests       ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 approveChange            ok       403      403        404           403     403        403     403      403       403    401     401       401
 declineChange            ok       403      403        404           403     403        403     403      403       403    401     401       401
+withdrawChange           403      ok       403        403           404     404        404     404      404       403    401     401       401
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
 setLocationSharing       403      ok       403        403           404     404        404     404      404       403    401     401       401

@@ -116,11 +116,11 @@ describe("POST /jobs/{id}/change-requests", () => {
 
   it.each([
     [{ addHours: 0, addPartsCents: 0 }, "addHours", "Add hours or parts"],
-    [{ addHours: 200.1 }, "addHours", "Enter 0 to 200 hours"],
+    [{ addHours: 200.1 }, "addHours", "Enter -200 to 200 hours"],
     [
-      { addPartsCents: -1 },
+      { addPartsCents: 250_000_01 },
       "addPartsCents",
-      "Enter an amount from $0 to $250,000",
+      "Enter an amount from −$250,000 to $250,000",
     ],
     [{ reason: "  " }, "reason", "Give a reason"],
   ])("rejects %j", async (values, field, message) => {

@@ -13,13 +13,30 @@ export function postChangeRequest(mechanic, job, values = {}) {
   });
 }
 
+/** Asks for `amounts` and nothing else. */
+export function postChangeAmounts(mechanic, job, amounts) {
+  return postChangeRequest(mechanic, job, {
+    addHours: 0,
+    addPartsCents: 0,
+    ...amounts,
+  });
+}
+
+/** Requests `amounts` and nothing else, and approves them. */
+export async function applyChange({ job, operator, mechanic }, amounts) {
+  return approveChange(
+    operator,
+    await getSuccessBody(postChangeAmounts(mechanic, job, amounts)),
+  );
+}
+
 export function requestChange(mechanic, job, values) {
   return getSuccessBody(postChangeRequest(mechanic, job, values));
 }
 
-/** `action` is "approve" or "decline". */
-export function postChangeDecision(operator, changeRequest, action) {
-  return operator.client.post(`/change-requests/${changeRequest.id}/${action}`);
+/** `action` is "approve", "decline" or "withdraw". */
+export function postChangeDecision(user, changeRequest, action) {
+  return user.client.post(`/change-requests/${changeRequest.id}/${action}`);
 }
 
 export function approveChange(operator, changeRequest) {

@@ -115,7 +115,7 @@ describe("POST /jobs/{id}/cancel", () => {
     expect(await listQuotes(mechanic, job)).toMatchObject([{ status: "lost" }]);
   });
 
-  it("declines a pending change request", async () => {
+  it("lapses a pending change request", async () => {
     const { job, operator } = await createJobWithPendingChange();
 
     await postCancellation(operator, job);
@@ -123,7 +123,7 @@ describe("POST /jobs/{id}/cancel", () => {
     const response = await operator.client.get(
       `/jobs/${job.id}/change-requests`,
     );
-    expect(response.body.items).toMatchObject([{ status: "declined" }]);
+    expect(response.body.items).toMatchObject([{ status: "lapsed" }]);
   });
 
   it("notifies only the other party", async () => {

@@ -76,6 +76,11 @@ it.each(Object.entries(manifest.rowCounts))(
   },
 );
 
+/** The release recorded a request that its job's cancellation ended as declined. */
+function isLapse(event, job) {
+  return event.type === "change_declined" && job.status === "cancelled";
+}
+
 describe("the saved data", () => {
   useUpgradedServer();
 
@@ -84,6 +89,7 @@ describe("the saved data", () => {
     async (_name, job) => {
       const history = job.history.map(({ actorName, note, ...event }) => ({
         ...event,
+        ...(isLapse(event, job) && { type: "change_lapsed" }),
         ...(actorName && { actorName }),
         ...(note && { note }),
       }));

@@ -101,7 +101,7 @@ export function setJobStatus(job, status) {
   job.statusHistory.push(status);
 
   if (status === "cancelled" && hasPendingChange(job)) {
-    job.lastChange.status = "declined";
+    job.lastChange.status = "lapsed";
   }
 }
 

@@ -11,7 +11,14 @@ import { clock } from "../support/test-server.ts";
 const reason = "The aircraft was repaired elsewhere.";
 const qualifications = ["inspection_authorization"];
 const completion = { workSummary: WORK_SUMMARY, repairOutcome: "repaired" };
-const addition = { addHours: 2, addPartsCents: 8_500 };
+const addition = {
+  addHours: 2,
+  addPartsCents: 0,
+  addCalloutCents: 15_000,
+  partsLines: [
+    { description: "Coupling", partNumber: "23032-1", amountCents: 8_500 },
+  ],
+};
 
 function createPosition() {
   return { ...KAPA_POSITION, recordedAt: clock.now().toISOString() };
@@ -76,12 +83,24 @@ export const BODY_FACTORIES = {
   }),
   cancelJob: () => ({ reason, repost: true }),
   "acceptJob/posted": () => ({ etaAt: createArrivalTime(90) }),
+  pauseJob: () => ({
+    returnAt: createArrivalTime(600),
+    note: reason,
+    trackingNumber: "7712 0000 0000",
+    occurredAt: clock.now().toISOString(),
+  }),
+  attachLogbookPhoto: ({ photoKey }) => ({ photoKey }),
   changeArrival: () => ({ etaAt: createArrivalTime(90) }),
 
   previewQuote: () => createQuoteRequest(),
   offerQuote: () => createQuoteRequest({ note: "I have the part in stock." }),
   previewChange: () => addition,
-  requestChange: () => ({ clientId: randomUUID(), ...addition, reason }),
+  requestChange: () => ({
+    clientId: randomUUID(),
+    ...addition,
+    reason,
+    photoKeys: [],
+  }),
 
   setLocationSharing: () => ({ enabled: true }),
   updateLocation: createPosition,

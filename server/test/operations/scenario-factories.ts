@@ -20,6 +20,7 @@ import {
   createReplacementJob,
 } from "../factories/replacements.ts";
 import { createReviewedJob } from "../factories/reviews.ts";
+import { createLogbookUpload, createPausedJob } from "../factories/visits.ts";
 import * as scenarios from "./scenarios.ts";
 
 /** The state in which each operation succeeds. An operation that needs only users has no entry. */
@@ -60,6 +61,9 @@ export const SCENARIO_FACTORIES = {
   "acceptJob/replacement": createReplacementJob,
   changeArrival: createMatchedBudgetJob,
   replaceMechanic: createJobWithUnavailableMechanic,
+  pauseJob: createWorkingJob,
+  resumeJob: createPausedJob,
+  attachLogbookPhoto: createLogbookUpload,
   changeJobStatus: createWorkingJob,
   cancelJob: createMatchedBudgetJob,
 
@@ -76,6 +80,7 @@ export const SCENARIO_FACTORIES = {
   listChangeRequests: createJobWithPendingChange,
   approveChange: createJobWithPendingChange,
   declineChange: createJobWithPendingChange,
+  withdrawChange: createJobWithPendingChange,
 
   setLocationSharing: createEnRouteJob,
   updateLocation: createJobWithLocationSharing,

@@ -5,14 +5,17 @@ import {
   createChangeAmounts,
   getTermsAfterChange,
 } from "../../src/domain/change-requests/change-amounts.ts";
-import { calculatePriceChange } from "../../src/views/change-requests/change-request-view.ts";
+import { createPriceChangeView } from "../../src/views/pricing/price-change-view.ts";
 import { getAgreedPriceTerms } from "../../src/domain/jobs/job-price.ts";
 import { calculatePrice } from "../../src/domain/pricing/calculate-price.ts";
 import {
   convertHoursToTenths,
   createHoursSchema,
 } from "../../src/domain/pricing/hours.ts";
-import { listPriceRows } from "../../src/domain/pricing/price-rows.ts";
+import {
+  listPriceRows,
+  sumAmountCents,
+} from "../../src/domain/pricing/price-rows.ts";
 
 fc.configureGlobal({ seed: 20_270_109, numRuns: 500 });
 
@@ -36,7 +39,9 @@ const jobArbitrary = fc.oneof(
 );
 
 const changeArbitrary = fc.record({
-  addHours: fc.nat(2_000).map((tenths) => tenths / 10),
+  addHoursTenths: fc.nat(2_000),
+  addCalloutCents: fc.integer(LIMITS.calloutCents),
+  partsLines: fc.constant([]),
   addPartsCents: fc.integer(LIMITS.partsCents),
 });
 
@@ -142,18 +147,15 @@ describe("for any quote or budget and any approved changes", () => {
         ratesArbitrary,
         changeArbitrary,
         (job, rates, change) => {
-          const lines = calculatePriceChange(
+          const lines = createPriceChangeView(
             createChangeAmounts(job, change),
             { job, rates },
             "operator",
           );
 
-          expect(
-            lines.oldTotalCents +
-              lines.addedLabourCents +
-              lines.addedPartsCents -
-              lines.addedDiscountCents,
-          ).toBe(calculateJobPrice(applyChange(job, change), rates).totalCents);
+          expect(lines.oldTotalCents + sumAmountCents(lines.rows)).toBe(
+            calculateJobPrice(applyChange(job, change), rates).totalCents,
+          );
         },
       ),
     );

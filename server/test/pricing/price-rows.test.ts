@@ -21,7 +21,7 @@ describe("the rows of a quoted repeat job", () => {
     expect(job.price.rows).toMatchObject([
       { label: "Labor", detail: "3 h × $100", amountCents: 30_000 },
       { label: "Call-out", amountCents: 15_000 },
-      { label: "Parts", amountCents: 20_000 },
+      { label: "Brush set", amountCents: 20_000 },
       { label: "Repeat discount", percent: 5, amountCents: -2_250 },
     ]);
   });
@@ -37,7 +37,8 @@ describe("the rows of a quoted repeat job", () => {
         [
           "Labor (3 h × $100): $300.00",
           "Call-out: $150.00",
-          "Parts: $200.00",
+          "Parts and freight, in the mechanic's own words:",
+          "> Brush set: $200.00",
           "Repeat discount: −$22.50",
           "Total: $627.50",
         ].join("\n"),
@@ -56,7 +57,7 @@ describe("the rows of a quoted repeat job", () => {
       [
         ["Labor", "$300.00", "3 h × $100"],
         ["Call-out", "$150.00"],
-        ["Parts", "$200.00"],
+        ["Brush set", "$200.00"],
         ["Repeat discount · 5%", "−$22.50"],
         ["Total", "$627.50"],
       ]

@@ -41,12 +41,18 @@ export const REPAIR_OUTCOMES: readonly RepairOutcome[] = [
   "repaired",
   "needs_parts",
   "diagnosis_only",
+  "could_not_reach",
 ];
 
 export const REPAIR_OUTCOME_APPEARANCE: Record<RepairOutcome, Appearance> = {
   repaired: { label: "Repaired", tone: "success", icon: "checkmark" },
   needs_parts: { label: "Needs parts", tone: "emphasis", icon: "cube-outline" },
   diagnosis_only: { label: "Diagnosis only", tone: "info", icon: "search" },
+  could_not_reach: {
+    label: "Could not reach the aircraft",
+    tone: "danger",
+    icon: "lock-closed-outline",
+  },
 };
 
 const REFUNDED_APPEARANCE: Appearance = {

@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 import {
-  check,
+  index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -9,12 +10,14 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
-import { jobs } from "./jobs.ts";
+import { jobs, type BillLine } from "./jobs.ts";
 
 export const changeRequestStatus = pgEnum("change_request_status", [
   "pending",
   "approved",
   "declined",
+  "withdrawn",
+  "lapsed",
 ]);
 
 export const changeRequests = pgTable(
@@ -28,11 +31,16 @@ export const changeRequests = pgTable(
     requestHash: text().notNull(),
     status: changeRequestStatus().notNull(),
     addHoursTenths: integer().notNull(),
+    addCalloutCents: integer().notNull().default(0),
     addPartsCents: integer().notNull(),
+    /** Itemizes `addPartsCents`, or is empty. */
+    partsLines: jsonb().$type<BillLine[]>().notNull().default([]),
     // The job's terms when the request was made, from which its old and new totals are calculated.
     oldHoursTenths: integer().notNull(),
+    oldCalloutCents: integer().notNull().default(0),
     oldPartsCents: integer().notNull(),
     reason: text().notNull(),
+    photoKeys: uuid().array().notNull().default([]),
     createdAt: createTimestampColumn().notNull(),
     decidedAt: createTimestampColumn(),
   },
@@ -44,10 +52,9 @@ export const changeRequests = pgTable(
     uniqueIndex("change_requests_pending_key")
       .on(table.jobId)
       .where(sql`${table.status} = 'pending'`),
-    check(
-      "change_requests_addition_check",
-      sql`${table.addHoursTenths} > 0 or ${table.addPartsCents} > 0`,
-    ),
+    index("change_requests_photo_keys_index")
+      .using("gin", table.photoKeys)
+      .where(sql`${table.photoKeys} <> '{}'`),
   ],
 );
 

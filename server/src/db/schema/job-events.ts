@@ -18,12 +18,18 @@ export type JobEventPayload =
   | { type: "replaced" }
   | { type: "en_route" }
   | { type: "working" }
+  | { type: "paused"; returnAt: string }
+  | { type: "return_changed"; returnAt: string }
+  | { type: "resumed" }
+  | { type: "logbook_photo_added" }
   | { type: "done"; dispatcherReason?: string }
   | { type: "cancelled" }
   | { type: "expired" }
   | { type: "change_requested"; changeRequestId: string }
   | { type: "change_approved"; changeRequestId: string }
   | { type: "change_declined"; changeRequestId: string }
+  | { type: "change_withdrawn"; changeRequestId: string }
+  | { type: "change_lapsed"; changeRequestId: string }
   | { type: "payment_started"; paymentId: string }
   | { type: "payment_failed"; paymentId: string }
   | { type: "paid"; paymentId: string }

@@ -5,6 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
@@ -36,11 +37,19 @@ export const repairOutcome = pgEnum("repair_outcome", [
   "repaired",
   "needs_parts",
   "diagnosis_only",
+  "could_not_reach",
 ]);
 
 export type JobStatus = (typeof jobStatus.enumValues)[number];
 export type Urgency = (typeof urgency.enumValues)[number];
 export type RepairOutcome = (typeof repairOutcome.enumValues)[number];
+
+/** A part, a core charge or freight on the bill. A credit is negative. */
+export interface BillLine {
+  description: string;
+  partNumber: string | null;
+  amountCents: number;
+}
 
 export const jobs = pgTable(
   "jobs",
@@ -118,15 +127,27 @@ export const jobs = pgTable(
     budgetCents: integer(),
     rateCents: integer(),
     hoursTenths: integer().notNull().default(0),
+    /** Negative on a budget job whose budget was reduced. */
     calloutCents: integer().notNull().default(0),
     partsCents: integer().notNull().default(0),
+    /** Itemizes `partsCents`. An amount that was requested without lines has none. */
+    partsLines: jsonb().$type<BillLine[]>().notNull().default([]),
     /** Fixed at the match. */
     feePercent: smallint(),
     /** Fixed at payment. Until then the discount follows the account's `firstJobPaid`. */
     discountPercent: smallint(),
 
+    // A pause for parts. Read it through `findPause`.
+    pausedAt: createTimestampColumn(),
+    returnAt: createTimestampColumn(),
+    pauseNote: text(),
+    pauseTrackingNumber: text(),
+    /** Each resumption starts another visit. */
+    visitCount: integer().notNull().default(1),
+
     workSummary: text(),
     repairOutcome: repairOutcome(),
+    logbookPhotoKey: uuid(),
     /** True when `workSummary` holds a dispatcher's words, not the mechanic's. */
     isCompletedByDispatch: boolean().notNull().default(false),
     cancelledBy: userRole(),
@@ -188,6 +209,14 @@ export const jobs = pgTable(
       .where(
         sql`${table.status} in ('matched', 'en_route') and ${table.etaAt} is not null`,
       ),
+    index("jobs_return_index")
+      .on(table.returnAt)
+      .where(
+        sql`${table.status} = 'working' and ${table.returnAt} is not null`,
+      ),
+    index("jobs_logbook_photo_index")
+      .on(table.logbookPhotoKey)
+      .where(sql`${table.logbookPhotoKey} is not null`),
     index("jobs_posted_aog_index")
       .on(
         table.alertedMechanicCount,

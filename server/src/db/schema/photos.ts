@@ -8,6 +8,7 @@ export const photoPurpose = pgEnum("photo_purpose", [
   "message",
   "identity",
   "profile",
+  "work",
 ]);
 
 export type PhotoPurpose = (typeof photoPurpose.enumValues)[number];

@@ -20,6 +20,8 @@ import {
   IN_PROGRESS_STATUSES,
   UNDER_WAY_STATUSES,
 } from "./lifecycle.ts";
+import { findPause } from "./pause.ts";
+import { isUnrepaired } from "./repair-outcomes.ts";
 
 interface ActionRule {
   roles: UserRole[];
@@ -39,6 +41,10 @@ const CHAT_READ_ONLY = {
 
 const requireChangeDecided = requireNoPendingChange(
   "Approve or decline the change request before you pay",
+);
+
+const requirePendingChange = requireCondition(
+  ({ job }) => job.pendingChangeRequestId !== null,
 );
 
 const requireNoReplacement = requireCondition(
@@ -121,7 +127,16 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     checks: [requireTransition("en_route")],
   },
   mark_working: { roles: ["mechanic"], checks: [requireTransition("working")] },
+  pause: { roles: ["mechanic"], checks: [requireStatus(["working"])] },
+  resume: {
+    roles: ["mechanic"],
+    checks: [requireCondition(({ job }) => findPause(job) !== null)],
+  },
   mark_done: { roles: ["mechanic"], checks: [requireTransition("done")] },
+  attach_logbook_photo: {
+    roles: ["mechanic"],
+    checks: [requireStatus(["done", "paid"])],
+  },
   share_location: {
     roles: ["mechanic"],
     checks: [requireStatus(["en_route"])],
@@ -166,12 +181,11 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       requireNoPayment("The operator has already started paying for this job"),
     ],
   },
+  withdraw_change: { roles: ["mechanic"], checks: [requirePendingChange] },
   decide_change: {
     roles: ["operator"],
     permission: "approve_work",
-    checks: [
-      requireCondition(({ job }) => job.pendingChangeRequestId !== null),
-    ],
+    checks: [requirePendingChange],
   },
 
   pay: {
@@ -214,13 +228,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   post_follow_up: {
     roles: ["operator"],
     permission: "request_work",
-    checks: [
-      requireCondition(
-        ({ job }) =>
-          job.repairOutcome === "needs_parts" ||
-          job.repairOutcome === "diagnosis_only",
-      ),
-    ],
+    checks: [requireCondition(({ job }) => isUnrepaired(job.repairOutcome))],
   },
   report_incident: {
     roles: PARTY_ROLES,

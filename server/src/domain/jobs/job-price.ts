@@ -8,20 +8,23 @@ import {
 import type { JobRow } from "../../db/schema/jobs.ts";
 
 /** Returns null for an open job with no hired quote. */
-export function findPriceTerms({
-  budgetCents,
-  hoursTenths,
-  rateCents,
-  calloutCents,
-  partsCents,
-}: JobRow): PriceTerms | null {
+export function findPriceTerms(job: JobRow): PriceTerms | null {
+  const { budgetCents, hoursTenths, rateCents, calloutCents } = job;
+  const { partsCents, partsLines, visitCount } = job;
+  const otherTerms = { partsCents, partsLines, visitCount };
+
   if (budgetCents !== null) {
-    return { labour: { budgetCents }, calloutCents, partsCents };
+    // A budget includes its call-out, so a negative call-out is taken from it.
+    return {
+      labour: { budgetCents: budgetCents + Math.min(calloutCents, 0) },
+      calloutCents: Math.max(calloutCents, 0),
+      ...otherTerms,
+    };
   }
 
   return rateCents === null
     ? null
-    : { labour: { hoursTenths, rateCents }, calloutCents, partsCents };
+    : { labour: { hoursTenths, rateCents }, calloutCents, ...otherTerms };
 }
 
 /** For a job that has been matched. */

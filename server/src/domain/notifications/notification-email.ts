@@ -24,7 +24,7 @@ interface EmailContent {
 }
 
 /** Marks every line, so that no part of `text` can pass for Rampside's own. */
-function quoteUserText(introduction: string, text: string): string {
+export function quoteUserText(introduction: string, text: string): string {
   const lines = text.split(LINE_BREAKS).map((line) => `> ${line}`);
   return [introduction, ...lines].join("\n");
 }

@@ -1,3 +1,5 @@
+import type { BillLine } from "../../db/schema/jobs.ts";
+
 const REPEAT_DISCOUNT_PERCENT = 5;
 
 /** What the two parties have agreed, approved change requests included. */
@@ -5,6 +7,9 @@ export interface PriceTerms {
   labour: { budgetCents: number } | { hoursTenths: number; rateCents: number };
   calloutCents: number;
   partsCents: number;
+  // These two describe the amounts on the bill, and do not change them.
+  partsLines?: BillLine[];
+  visitCount?: number;
 }
 
 export interface PriceRates {

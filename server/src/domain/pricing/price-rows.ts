@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { BillLine } from "../../db/schema/jobs.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
 import type {
   PriceAmounts,
@@ -10,8 +11,12 @@ import { convertTenthsToHours } from "./hours.ts";
 export const priceRowSchema = z
   .object({
     type: z
-      .enum(["labour", "callout", "parts", "discount"])
-      .meta({ id: "PriceRowType" }),
+      .enum(["labour", "callout", "parts_line", "parts", "discount"])
+      .meta({
+        id: "PriceRowType",
+        description:
+          "A parts_line is in the mechanic's own words. parts is the amount that has no lines",
+      }),
     label: z.string(),
     detail: z
       .string()
@@ -24,58 +29,92 @@ export const priceRowSchema = z
 
 export type PriceRow = z.output<typeof priceRowSchema>;
 
-function createRow(
+export function createPriceRow(
   values: Pick<PriceRow, "type" | "label" | "amountCents"> & Partial<PriceRow>,
 ): PriceRow {
   return { detail: null, percent: null, ...values };
 }
 
+export function sumAmountCents(items: { amountCents: number }[]): number {
+  return items.reduce((sum, item) => sum + item.amountCents, 0);
+}
+
 function listServiceRows(
-  { labour }: PriceTerms,
+  { labour, visitCount = 1 }: PriceTerms,
   { labourCents, calloutCents }: PriceAmounts,
 ): PriceRow[] {
   if ("budgetCents" in labour) {
-    return [
-      createRow({
-        type: "labour",
-        label: "Labor and call-out",
-        amountCents: labourCents,
-      }),
-    ];
+    const budgetRow = createPriceRow({
+      type: "labour",
+      label: "Labor and call-out",
+      amountCents: labourCents,
+    });
+    const calloutRow = createPriceRow({
+      type: "callout",
+      label: "Another call-out",
+      amountCents: calloutCents,
+    });
+    return calloutCents === 0 ? [budgetRow] : [budgetRow, calloutRow];
   }
 
   const hours = convertTenthsToHours(labour.hoursTenths);
   return [
-    createRow({
+    createPriceRow({
       type: "labour",
       label: "Labor",
       detail: `${hours} h × ${formatCentsCompact(labour.rateCents)}`,
       amountCents: labourCents,
     }),
-    createRow({
+    createPriceRow({
       type: "callout",
       label: "Call-out",
+      detail: visitCount > 1 ? `${visitCount} trips` : null,
       amountCents: calloutCents,
     }),
   ];
 }
 
-function listPartsRows({ partsCents }: PriceTerms): PriceRow[] {
-  return [
-    createRow({ type: "parts", label: "Parts", amountCents: partsCents }),
-  ];
+/** One row for each line, then one for what the lines leave of `partsCents`. */
+export function listPartsRows(
+  partsCents: number,
+  partsLines: BillLine[] = [],
+): PriceRow[] {
+  if (partsLines.length === 0) {
+    return [
+      createPriceRow({
+        type: "parts",
+        label: "Parts",
+        amountCents: partsCents,
+      }),
+    ];
+  }
+
+  const lineRows = partsLines.map(({ description, partNumber, amountCents }) =>
+    createPriceRow({
+      type: "parts_line",
+      label: description,
+      detail: partNumber && `P/N ${partNumber}`,
+      amountCents,
+    }),
+  );
+  const otherRow = createPriceRow({
+    type: "parts",
+    label: "Other parts",
+    amountCents: partsCents - sumAmountCents(lineRows),
+  });
+  return otherRow.amountCents === 0 ? lineRows : [...lineRows, otherRow];
 }
 
-function listDiscountRows(
+export function listDiscountRows(
   { discountPercent }: PriceRates,
-  { discountCents }: PriceAmounts,
+  { discountCents }: Pick<PriceAmounts, "discountCents">,
 ): PriceRow[] {
   if (discountCents === 0) {
     return [];
   }
 
   return [
-    createRow({
+    createPriceRow({
       type: "discount",
       label: "Repeat discount",
       percent: discountPercent,
@@ -92,7 +131,7 @@ export function listPriceRows(
 ): PriceRow[] {
   return [
     ...listServiceRows(terms, amounts),
-    ...listPartsRows(terms),
+    ...listPartsRows(terms.partsCents, terms.partsLines),
     ...listDiscountRows(rates, amounts),
   ];
 }

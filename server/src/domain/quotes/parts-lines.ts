@@ -5,7 +5,7 @@ import {
 } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { formatCentsCompact } from "../../utils/format.ts";
-import { sumPartsCents } from "./quote-terms.ts";
+import { sumAmountCents } from "../pricing/price-rows.ts";
 
 export const partsAmountSchema = z.object({
   amountCents: createCentsSchema(LIMITS.partsCents),
@@ -23,7 +23,7 @@ export const partsLineSchema = z
 
 export function createPartsLinesSchema<
   Line extends z.ZodType<{ amountCents: number }>,
->(lineSchema: Line): z.ZodDefault<z.ZodArray<Line>> {
+>(lineSchema: Line): z.ZodArray<Line> {
   return z
     .array(lineSchema)
     .max(
@@ -31,8 +31,7 @@ export function createPartsLinesSchema<
       `Add at most ${LIMITS.maxPartsLineCount} parts`,
     )
     .refine(
-      (lines) => sumPartsCents(lines) <= LIMITS.partsCents.max,
+      (lines) => Math.abs(sumAmountCents(lines)) <= LIMITS.partsCents.max,
       `Parts can total at most ${formatCentsCompact(LIMITS.partsCents.max)}`,
-    )
-    .default([]);
+    );
 }

@@ -1,5 +1,6 @@
 import type { PriceTerms } from "../pricing/calculate-price.ts";
 import type { PartsLine, QuoteRow } from "../../db/schema/quotes.ts";
+import { sumAmountCents } from "../pricing/price-rows.ts";
 
 type PartsAmount = Pick<PartsLine, "amountCents">;
 
@@ -10,14 +11,10 @@ interface QuoteAmounts extends Pick<
   partsLines: PartsAmount[];
 }
 
-export function sumPartsCents(partsLines: PartsAmount[]): number {
-  return partsLines.reduce((sum, line) => sum + line.amountCents, 0);
-}
-
 export function getQuoteTerms(quote: QuoteAmounts): PriceTerms {
   return {
     labour: { hoursTenths: quote.hoursTenths, rateCents: quote.rateCents },
     calloutCents: quote.calloutCents,
-    partsCents: sumPartsCents(quote.partsLines),
+    partsCents: sumAmountCents(quote.partsLines),
   };
 }

@@ -1,10 +1,15 @@
 import type { ServerContext } from "../../context.ts";
 import type { Actor } from "../../actor.ts";
-import type { PriceChange } from "../../views/pricing/price-change-view.ts";
+import {
+  createPriceChangeView,
+  type PriceChange,
+} from "../../views/pricing/price-change-view.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
-import { createChangeAmounts } from "../../domain/change-requests/change-amounts.ts";
-import { calculatePriceChange } from "../../views/change-requests/change-request-view.ts";
-import type { PreviewChangeInput } from "./schemas.ts";
+import {
+  assertBillStaysPositive,
+  createChangeAmounts,
+} from "../../domain/change-requests/change-amounts.ts";
+import { getAdditions, type PreviewChangeInput } from "./schemas.ts";
 
 export async function previewChange(
   { db }: ServerContext,
@@ -13,7 +18,9 @@ export async function previewChange(
   input: PreviewChangeInput,
 ): Promise<PriceChange> {
   const jobWithRates = await getJobWithRates(db, jobId, mechanic);
-  const change = createChangeAmounts(jobWithRates.job, input);
+  const additions = getAdditions(input);
+  assertBillStaysPositive(jobWithRates.job, additions);
 
-  return calculatePriceChange(change, jobWithRates, mechanic.role);
+  const change = createChangeAmounts(jobWithRates.job, additions);
+  return createPriceChangeView(change, jobWithRates, mechanic.role);
 }

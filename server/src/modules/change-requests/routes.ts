@@ -11,11 +11,13 @@ import {
   changeRequestSchema,
 } from "../../views/change-requests/schemas.ts";
 import { previewChangeSchema, requestChangeSchema } from "./schemas.ts";
+import { withdrawChange } from "./withdraw-change.ts";
 
 export const changeRequestRoutes = [
   defineRoute({
     operationId: "requestChange",
-    summary: "Ask the operator to approve more hours or parts",
+    summary:
+      "Ask the operator to approve an addition to the bill, or a reduction",
     method: "post",
     path: "/jobs/{id}/change-requests",
     roles: ["mechanic"],
@@ -52,7 +54,7 @@ export const changeRequestRoutes = [
 
   defineRoute({
     operationId: "approveChange",
-    summary: "Approve a pending change request, which adds it to the price",
+    summary: "Approve a pending change request, which applies it to the price",
     method: "post",
     path: "/change-requests/{id}/approve",
     roles: ["operator"],
@@ -75,5 +77,17 @@ export const changeRequestRoutes = [
     response: changeRequestSchema,
     handle: ({ context, user, params }) =>
       decideChange(context, user, params.id, "declined"),
+  }),
+
+  defineRoute({
+    operationId: "withdrawChange",
+    summary: "Withdraw a pending change request",
+    method: "post",
+    path: "/change-requests/{id}/withdraw",
+    roles: ["mechanic"],
+    request: { params: idParamsSchema },
+    response: changeRequestSchema,
+    handle: ({ context, user, params }) =>
+      withdrawChange(context, user, params.id),
   }),
 ];

@@ -4,6 +4,7 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { proposeCalloutReduction } from "../../services/change-requests/propose-callout-reduction.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../services/jobs/mark-job-done.ts";
@@ -38,7 +39,11 @@ function getOccurrenceTime(
   now: Date,
 ): Date {
   const previousStepTime =
-    job.workingAt ?? job.enRouteAt ?? job.matchedAt ?? job.createdAt;
+    job.pausedAt ??
+    job.workingAt ??
+    job.enRouteAt ??
+    job.matchedAt ??
+    job.createdAt;
   return clampDate(reportedTime ?? now, previousStepTime, now);
 }
 
@@ -92,6 +97,14 @@ export async function changeJobStatus(
         repairOutcome,
         doneAt: occurredAt,
       });
+      if (repairOutcome === "could_not_reach") {
+        await proposeCalloutReduction(
+          transaction,
+          jobId,
+          mechanic,
+          input.calloutCents,
+        );
+      }
     } else {
       await advanceJob(transaction, job, mechanic, input.status, occurredAt);
     }

@@ -16,6 +16,7 @@ import { qualificationListSchema } from "../../domain/mechanics/qualification-sc
 import {
   allowBlank,
   clientIdSchema,
+  createCentsSchema,
   createTextSchema,
   idSchema,
   reasonSchema,
@@ -116,6 +117,11 @@ export const changeJobStatusSchema = z
       status: z.literal("done"),
       workSummary: workSummarySchema,
       repairOutcome: repairOutcomeSchema.optional(),
+      calloutCents: createCentsSchema({ ...LIMITS.calloutCents, min: 1 })
+        .optional()
+        .describe(
+          "With could_not_reach, a change request proposes this as the whole bill. Defaults to the quote's call-out, or else $100",
+        ),
       occurredAt: timestampInputSchema.optional(),
     }),
   ])

@@ -1,5 +1,6 @@
 import type { PaymentRow } from "../../db/schema/payments.ts";
 import { formatAirportTime } from "../../domain/airports/airport-time.ts";
+import { quoteUserText } from "../../domain/notifications/notification-email.ts";
 import type { PriceRow } from "../../domain/pricing/price-rows.ts";
 import { formatCents } from "../../utils/format.ts";
 
@@ -15,6 +16,24 @@ function formatRow({ label, detail, amountCents }: PriceRow): string {
   return `${description}: ${formatCents(amountCents)}`;
 }
 
+/** The parts lines are free text, so they are quoted together, where the first one stands. */
+function formatRows(rows: PriceRow[]): string[] {
+  const lineRows = rows.filter((row) => row.type === "parts_line");
+
+  return rows.flatMap((row) => {
+    if (row.type !== "parts_line") {
+      return formatRow(row);
+    }
+
+    return row === lineRows[0]
+      ? quoteUserText(
+          "Parts and freight, in the mechanic's own words:",
+          lineRows.map(formatRow).join("\n"),
+        )
+      : [];
+  });
+}
+
 export function formatReceipt({
   jobLabel,
   rows,
@@ -26,7 +45,7 @@ export function formatReceipt({
   return [
     `Thank you for your payment for ${jobLabel}.`,
     "",
-    ...rows.map(formatRow),
+    ...formatRows(rows),
     `Total: ${formatCents(payment.totalCents)}`,
     "",
     `Paid ${paymentTime} with ${payment.cardBrand} ending ${payment.cardLast4}`,

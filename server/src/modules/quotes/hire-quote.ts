@@ -5,7 +5,7 @@ import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { assertQuoteOffered } from "../../domain/quotes/quote-status.ts";
-import { sumPartsCents } from "../../domain/quotes/quote-terms.ts";
+import { sumAmountCents } from "../../domain/pricing/price-rows.ts";
 import { createConflictError } from "../../errors.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { assertWithinAogLimit } from "../../services/jobs/aog-limit.ts";
@@ -24,7 +24,8 @@ function getHiredTerms(quote: QuoteRow): JobChanges {
     hoursTenths: quote.hoursTenths,
     rateCents: quote.rateCents,
     calloutCents: quote.calloutCents,
-    partsCents: sumPartsCents(quote.partsLines),
+    partsCents: sumAmountCents(quote.partsLines),
+    partsLines: quote.partsLines.map((line) => ({ ...line, partNumber: null })),
   };
 }
 

@@ -19,7 +19,7 @@ export const previewQuoteSchema = z
     hours: createHoursSchema(LIMITS.quoteHours),
     rateCents: createCentsSchema(LIMITS.rateCents),
     calloutCents: createCentsSchema(LIMITS.calloutCents),
-    partsLines: createPartsLinesSchema(partsAmountSchema),
+    partsLines: createPartsLinesSchema(partsAmountSchema).default([]),
   })
   .meta({ id: "PreviewQuoteRequest" });
 
@@ -28,7 +28,7 @@ export const offerQuoteSchema = z
     clientId: clientIdSchema,
     etaAt: timestampInputSchema,
     ...previewQuoteSchema.shape,
-    partsLines: createPartsLinesSchema(partsLineSchema),
+    partsLines: createPartsLinesSchema(partsLineSchema).default([]),
     note: allowBlank(createTextSchema(LIMITS.noteLength)).default(null),
   })
   .meta({ id: "OfferQuoteRequest" });

@@ -6,7 +6,7 @@ import {
 } from "../../db/schema/change-requests.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
-import { createNotFoundError } from "../../errors.ts";
+import { createConflictError, createNotFoundError } from "../../errors.ts";
 import type { Actor } from "../../actor.ts";
 import { lockJob } from "../jobs/lock-job.ts";
 
@@ -40,4 +40,16 @@ export async function lockChangeRequest(
 
   // The status can change until the job is locked, so the request is read again.
   return { change: await getChangeRequestRow(db, changeRequestId), job };
+}
+
+export function assertChangePending({ id, status }: ChangeRequestRow): void {
+  if (status !== "pending") {
+    throw createConflictError(
+      `change_request_${status}`,
+      status === "lapsed"
+        ? "This change request lapsed when the job was closed"
+        : `This change request was already ${status}`,
+      `change request ${id} has status ${status}, expected pending`,
+    );
+  }
 }

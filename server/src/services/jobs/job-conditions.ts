@@ -1,5 +1,6 @@
 import {
   and,
+  eq,
   gt,
   inArray,
   lte,
@@ -70,6 +71,13 @@ export const hasActiveStatus = inArray(
   jobs.status,
   ACTIVE_STATUSES,
 ).inlineParams();
+
+export function isReturnOverdue(now: Date): SQL | undefined {
+  return and(
+    eq(jobs.status, "working"),
+    lte(jobs.returnAt, addMilliseconds(now, -ARRIVAL_OVERDUE_AFTER_MS)),
+  );
+}
 
 export function isArrivalOverdue(now: Date): SQL | undefined {
   return and(

@@ -1,37 +1,12 @@
-import { and, eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
-import { changeRequests } from "../../db/schema/change-requests.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { createCancellationNotice } from "../../domain/notifications/cancellation-content.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
+import { closePendingChange } from "./close-pending-change.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
 import { notifyOtherParticipants } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
-
-async function declinePendingChangeRequest(
-  transaction: Transaction,
-  jobId: string,
-): Promise<void> {
-  const [change] = await transaction.db
-    .update(changeRequests)
-    .set({ status: "declined", decidedAt: transaction.now })
-    .where(
-      and(
-        eq(changeRequests.jobId, jobId),
-        eq(changeRequests.status, "pending"),
-      ),
-    )
-    .returning({ id: changeRequests.id });
-
-  if (change) {
-    await recordJobEvent(transaction, jobId, {
-      type: "change_declined",
-      changeRequestId: change.id,
-      actorId: null,
-    });
-  }
-}
 
 /** Every step of a cancellation except the participants' notice. Returns the cancelled job. */
 export async function recordCancellation(
@@ -47,7 +22,7 @@ export async function recordCancellation(
     cancelReason: reason,
   });
   await markOfferedQuotesLost(transaction, job, "The job was cancelled.");
-  await declinePendingChangeRequest(transaction, job.id);
+  await closePendingChange(transaction, job.id, "lapsed", null);
   await recordJobEvent(transaction, job.id, {
     type: "cancelled",
     actorId: actor.id,

@@ -2,6 +2,10 @@ import type { Actor } from "../../actor.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import {
+  isUnrepaired,
+  REPAIR_OUTCOME_LABELS,
+} from "../../domain/jobs/repair-outcomes.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { notifyOperator } from "./notify-participants.ts";
 import { updateJob } from "./update-job.ts";
@@ -12,6 +16,10 @@ interface Completion {
   doneAt: Date;
   /** Why a dispatcher acts in the mechanic's place. */
   dispatcherReason?: string;
+}
+
+function formatDoneHeading(outcome: RepairOutcome | null): string {
+  return isUnrepaired(outcome) ? REPAIR_OUTCOME_LABELS[outcome] : "Work done";
 }
 
 /** The caller has locked the job and checked that the action is allowed. */
@@ -35,7 +43,7 @@ export async function markJobDone(
   await notifyOperator(transaction, {
     type: "job_status",
     jobId: job.id,
-    title: `Work done: ${formatJobLabel(job)}`,
+    title: `${formatDoneHeading(completion.repairOutcome)}: ${formatJobLabel(job)}`,
     body: "Read the work summary and pay.",
   });
 }

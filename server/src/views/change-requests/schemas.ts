@@ -10,10 +10,24 @@ export const changeRequestSchema = z
     clientId: z.string(),
     status: z
       .enum(changeRequestStatus.enumValues)
-      .meta({ id: "ChangeRequestStatus" }),
+      .meta({
+        id: "ChangeRequestStatus",
+        description: "A request lapses if its job is cancelled or closed first",
+      }),
     addHours: z.number(),
-    addPartsCents: z.int(),
+    addCalloutCents: z.int(),
+    addPartsCents: z.int().describe("Includes partsLines"),
+    partsLines: z.array(
+      z
+        .object({
+          description: z.string(),
+          partNumber: z.string().nullable(),
+          amountCents: z.int(),
+        })
+        .meta({ id: "BillLine" }),
+    ),
     reason: z.string(),
+    photoKeys: z.array(z.string()),
     priceChange: priceChangeSchema,
     createdAt: z.date(),
     decidedAt: z.date().nullable(),

@@ -2,11 +2,18 @@ import type { Actor } from "../../actor.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { formatAirportTime } from "../../domain/airports/airport-time.ts";
 import { describeEditedFields } from "../../domain/jobs/job-edit.ts";
+import { calculateChangePrices } from "../../domain/change-requests/change-amounts.ts";
+import {
+  isUnrepaired,
+  REPAIR_OUTCOME_LABELS,
+} from "../../domain/jobs/repair-outcomes.ts";
+import type { PriceRates } from "../../domain/pricing/calculate-price.ts";
 import { formatCents } from "../../utils/format.ts";
 import type { EventRow } from "./list-event-rows.ts";
 
 export interface ActivityScope {
   job: JobRow;
+  rates: PriceRates;
   airport: { timeZone: string };
   viewer: Actor;
 }
@@ -27,10 +34,26 @@ function formatActorName(event: EventRow, viewer: Actor): string {
     : (event.actorName ?? "Rampside");
 }
 
+/** "+$285.00", "−$85.00" or, at no charge, "the change" */
+function formatChange(
+  { changeRequest }: EventRow,
+  job: JobRow,
+  rates: PriceRates,
+): string {
+  const prices =
+    changeRequest && calculateChangePrices(changeRequest, job, rates);
+  const addedCents =
+    prices && prices.newPrice.totalCents - prices.oldPrice.totalCents;
+
+  return addedCents
+    ? `${addedCents > 0 ? "+" : ""}${formatCents(addedCents)}`
+    : "the change";
+}
+
 /** Words one event for `viewer`, or returns null if `viewer` may not see it. */
 export function describeActivity(
   event: EventRow,
-  { job, airport, viewer }: ActivityScope,
+  { job, rates, airport, viewer }: ActivityScope,
 ): ActivityText | null {
   const { payload, changeRequest, payment, refund, report } = event;
   const actor = formatActorName(event, viewer);
@@ -71,8 +94,23 @@ export function describeActivity(
       return { text: `${actor} left for the airport` };
     case "working":
       return { text: `${actor} started work` };
+    case "paused":
+      return { text: `${actor} paused the work for parts` };
+    case "return_changed":
+      return {
+        text: `${actor} changed the return to ${formatAirportTime(new Date(payload.returnAt), airport, "dayTime")}`,
+      };
+    case "resumed":
+      return { text: `${actor} resumed the work` };
     case "done":
-      return { text: `${actor} marked the work done` };
+      return {
+        text: `${actor} marked the work done`,
+        note: isUnrepaired(job.repairOutcome)
+          ? REPAIR_OUTCOME_LABELS[job.repairOutcome]
+          : null,
+      };
+    case "logbook_photo_added":
+      return { text: `${actor} added a photo of the logbook entry` };
     case "cancelled":
       return {
         text: `${actor} ${event.actorRole === "dispatcher" ? "closed" : "cancelled"} the job`,
@@ -87,11 +125,13 @@ export function describeActivity(
         note: changeRequest?.reason,
       };
     case "change_approved":
-      return { text: `${actor} approved the change` };
+      return { text: `${actor} approved ${formatChange(event, job, rates)}` };
     case "change_declined":
-      return event.actorId === null
-        ? { text: "The change request was closed" }
-        : { text: `${actor} declined the change` };
+      return { text: `${actor} declined the change` };
+    case "change_withdrawn":
+      return { text: `${actor} withdrew the change request` };
+    case "change_lapsed":
+      return { text: "The change request lapsed" };
 
     case "payment_failed":
       return isMechanic ? null : { text: "The payment did not go through" };

@@ -1,10 +1,8 @@
 import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import { getAirport } from "../../services/airports/find-airport.ts";
-import {
-  getJobAsParty,
-  getJobState,
-} from "../../services/jobs/get-job-state.ts";
+import { getJobState } from "../../services/jobs/get-job-state.ts";
+import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { describeActivity, type ActivityScope } from "./describe-activity.ts";
 import { listEventRows } from "./list-event-rows.ts";
 import type { Activity, ActivityItem } from "./schemas.ts";
@@ -44,13 +42,10 @@ export async function getActivity(
   viewer: Actor,
   jobId: string,
 ): Promise<Activity> {
-  const job =
-    viewer.role === "dispatcher"
-      ? await getJobState(db, jobId)
-      : await getJobAsParty(db, jobId, viewer);
+  const { job, rates } = await getJobWithRates(db, jobId, viewer);
   const airport = await getAirport(db, job.airportIcao);
 
-  const items = await listActivityItems(db, { job, airport, viewer });
+  const items = await listActivityItems(db, { job, rates, airport, viewer });
   items.sort(
     (first, second) =>
       second.occurredAt.getTime() - first.occurredAt.getTime() ||

@@ -12,6 +12,7 @@ const jobFieldsSchema = jobSchema.pick({
   airport: true,
   problem: true,
   repairOutcome: true,
+  logbookPhotoKey: true,
   operatorName: true,
   createdAt: true,
   paidAt: true,

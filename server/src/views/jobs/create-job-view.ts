@@ -6,6 +6,7 @@ import { proposeArrival } from "../../domain/jobs/arrival.ts";
 import { getContactVisibility } from "../../domain/jobs/contact-visibility.ts";
 import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import { findPause } from "../../domain/jobs/pause.ts";
 import { createLocationView } from "../locations/location-view.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { createPriceView } from "../pricing/price-view.ts";
@@ -62,6 +63,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     quoteCount: viewer.role === "mechanic" ? null : computedValues.quoteCount,
     ownQuoteId: computedValues.ownQuoteId,
     acceptedQuoteId: job.acceptedQuoteId,
+    quoteNote: computedValues.quoteNote,
     etaAt: job.etaAt,
     proposedEtaAt: allowedActions.includes("accept")
       ? proposeArrival(job, computedValues.baseDistanceNm, now)
@@ -92,6 +94,9 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     paymentStatus: job.paymentStatus,
     reviewStars: job.reviewStars,
 
+    pause: findPause(job),
+    visitCount: job.visitCount,
+    logbookPhotoKey: job.logbookPhotoKey,
     workSummary: job.workSummary,
     isCompletedByDispatch: job.isCompletedByDispatch,
     repairOutcome: job.repairOutcome,

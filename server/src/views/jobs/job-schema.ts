@@ -10,6 +10,7 @@ import {
   repairOutcomeSchema,
   urgencySchema,
 } from "../../domain/jobs/schemas.ts";
+import { pauseSchema } from "../../domain/jobs/pause.ts";
 import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 import { userRoleSchema } from "../../domain/users/schemas.ts";
 import { jobLocationSchema } from "../locations/location-view.ts";
@@ -92,6 +93,10 @@ export const jobSchema = z
       .nullable()
       .describe("The calling mechanic's offered quote"),
     acceptedQuoteId: z.string().nullable(),
+    quoteNote: z
+      .string()
+      .nullable()
+      .describe("The hired quote's note. Its lines are in price.rows"),
     etaAt: z.date().nullable().describe("The mechanic's promised arrival"),
     proposedEtaAt: z
       .date()
@@ -131,6 +136,11 @@ export const jobSchema = z
     paymentStatus: paymentStatusSchema.or(z.null()),
     reviewStars: z.int().nullable(),
 
+    pause: pauseSchema.or(z.null()),
+    visitCount: z
+      .int()
+      .describe("One more than the times that the work was resumed"),
+    logbookPhotoKey: z.string().nullable(),
     workSummary: z.string().nullable(),
     isCompletedByDispatch: z
       .boolean()

@@ -64,6 +64,9 @@ const jobViewSelection = {
   ),
   computedValues: packColumns({
     ...settlementSelection,
+    quoteNote: sql<
+      string | null
+    >`(select ${quotes.note} from ${quotes} where ${quotes.id} = ${jobs.acceptedQuoteId})`,
     ...postedJobCountSelection,
     baseLat: mechanicProfiles.baseLat,
     baseLng: mechanicProfiles.baseLng,

@@ -16,6 +16,7 @@ import { isEligibleForJob } from "../../services/jobs/job-conditions.ts";
 import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 import { getChatAccountId } from "../messages/unread-chats.ts";
+import { canViewWorkPhoto } from "./can-view-work-photo.ts";
 
 // A reposted job shares its photos with the original. The first condition selects the partial index.
 const jobsByJobPhotoQuery = definePreparedQuery(
@@ -99,6 +100,11 @@ export async function canViewPhoto(
       return viewer.role === "dispatcher";
     case "message":
       return canViewMessagePhoto(context, viewer, photo.key);
+    case "work":
+      return (
+        viewer.role === "dispatcher" ||
+        canViewWorkPhoto(context.db, viewer, photo.key)
+      );
     case "job":
       return (
         viewer.role === "dispatcher" ||

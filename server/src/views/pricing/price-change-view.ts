@@ -1,20 +1,28 @@
 import { z } from "zod";
 import type { UserRole } from "../../db/schema/users.ts";
 import {
-  calculatePrice,
-  type PriceRates,
-  type PriceTerms,
-} from "../../domain/pricing/calculate-price.ts";
+  calculateChangePrices,
+  type ChangeAmounts,
+} from "../../domain/change-requests/change-amounts.ts";
+import { listChangeRows } from "../../domain/change-requests/change-rows.ts";
+import { priceRowSchema } from "../../domain/pricing/price-rows.ts";
+import type { JobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { canViewFeeAndNet, HIDDEN_FROM_OPERATORS } from "./price-view.ts";
 
 export const priceChangeSchema = z
   .object({
+    rows: z
+      .array(priceRowSchema)
+      .describe(
+        "What changes, in display order. They add up to addedTotalCents",
+      ),
     rateCents: z
       .int()
       .nullable()
       .describe("Null on a budget job, where added hours cost nothing"),
     discountPercent: z.int(),
     addedLabourCents: z.int(),
+    addedCalloutCents: z.int(),
     addedPartsCents: z.int(),
     addedDiscountCents: z.int(),
     addedTotalCents: z.int(),
@@ -28,21 +36,20 @@ export const priceChangeSchema = z
 
 export type PriceChange = z.output<typeof priceChangeSchema>;
 
-/** Subtracts two whole prices. Pricing the addition alone would round a second time. */
 export function createPriceChangeView(
-  oldTerms: PriceTerms,
-  newTerms: PriceTerms,
-  rates: PriceRates,
+  change: ChangeAmounts,
+  { job, rates }: JobWithRates,
   viewerRole: UserRole | null,
 ): PriceChange {
-  const oldPrice = calculatePrice(oldTerms, rates);
-  const newPrice = calculatePrice(newTerms, rates);
+  const prices = calculateChangePrices(change, job, rates);
+  const { oldPrice, newPrice } = prices;
 
   const operatorView = {
-    rateCents:
-      "rateCents" in newTerms.labour ? newTerms.labour.rateCents : null,
+    rows: listChangeRows(change, job.rateCents, rates, prices),
+    rateCents: job.rateCents,
     discountPercent: rates.discountPercent,
     addedLabourCents: newPrice.labourCents - oldPrice.labourCents,
+    addedCalloutCents: newPrice.calloutCents - oldPrice.calloutCents,
     addedPartsCents: newPrice.partsCents - oldPrice.partsCents,
     addedDiscountCents: newPrice.discountCents - oldPrice.discountCents,
     addedTotalCents: newPrice.totalCents - oldPrice.totalCents,

@@ -21,6 +21,12 @@ const STATUS_BADGES: Record<ChangeRequestStatus, StatusBadgeProps> = {
   pending: { label: "Pending", tone: "emphasis", icon: "hourglass-outline" },
   approved: { label: "Approved", tone: "success", icon: "checkmark" },
   declined: { label: "Declined", tone: "secondary", icon: "close" },
+  withdrawn: {
+    label: "Withdrawn",
+    tone: "secondary",
+    icon: "arrow-undo-outline",
+  },
+  lapsed: { label: "Lapsed", tone: "secondary", icon: "time-outline" },
 };
 
 /** Shows an operator the effect on the total, and a mechanic the effect on their net. */

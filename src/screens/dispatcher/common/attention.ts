@@ -43,6 +43,11 @@ export const ATTENTION_APPEARANCE: Record<
     tone: "emphasis",
     durationPrefix: "Mechanic late by",
   },
+  return_missed: {
+    label: "Not back",
+    tone: "emphasis",
+    durationPrefix: "Return with parts overdue by",
+  },
   payment_unconfirmed: {
     label: "Unconfirmed",
     tone: "emphasis",

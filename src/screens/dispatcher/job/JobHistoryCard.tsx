@@ -26,9 +26,15 @@ const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   mechanic_unavailable: { label: "Mechanic suspended", tone: "danger" },
   mechanic_reinstated: { label: "Mechanic reinstated", tone: "success" },
   replaced: { label: "Replacement posted", tone: "info" },
+  paused: { label: "Paused for parts", tone: "emphasis" },
+  return_changed: { label: "Return changed", tone: "emphasis" },
+  resumed: { label: "Resumed", tone: "accent" },
+  logbook_photo_added: { label: "Logbook photo added", tone: "info" },
   change_requested: { label: "Change requested", tone: "emphasis" },
   change_approved: { label: "Change approved", tone: "success" },
   change_declined: { label: "Change declined", tone: "secondary" },
+  change_withdrawn: { label: "Change withdrawn", tone: "secondary" },
+  change_lapsed: { label: "Change lapsed", tone: "secondary" },
   payment_pending: { label: "Payment started", tone: "emphasis" },
   payment_failed: { label: "Payment failed", tone: "danger" },
   refund: { label: "Refund requested", tone: "info" },
@@ -52,12 +58,13 @@ function getEventAppearance({
 }
 
 function formatEventTitle(event: JobHistoryEvent): string {
-  const { type, addHours, amountCents } = event;
+  const { type, addHours, addCalloutCents, amountCents } = event;
   const amountSuffix = type === "change_requested" ? " parts" : "";
 
   return joinDetails(
     getEventAppearance(event).label,
     addHours ? `${addHours} h` : null,
+    addCalloutCents ? `${formatCents(addCalloutCents)} call-out` : null,
     amountCents ? formatCents(amountCents) + amountSuffix : null,
   );
 }

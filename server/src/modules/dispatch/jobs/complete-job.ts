@@ -6,6 +6,7 @@ import { assertActionAllowed } from "../../../domain/jobs/allowed-actions.ts";
 import { assertJobUnchanged } from "../../../domain/jobs/expected-version.ts";
 import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
+import { proposeCalloutReduction } from "../../../services/change-requests/propose-callout-reduction.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { markJobDone } from "../../../services/jobs/mark-job-done.ts";
 import { notifyMechanic } from "../../../services/jobs/notify-participants.ts";
@@ -50,6 +51,9 @@ export async function completeJob(
       doneAt: now,
       dispatcherReason: reason,
     });
+    if (repairOutcome === "could_not_reach") {
+      await proposeCalloutReduction(transaction, jobId, dispatcher);
+    }
     await recordAuditEvent(transaction, {
       dispatcherId: dispatcher.id,
       action: "complete_job",

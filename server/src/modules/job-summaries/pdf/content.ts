@@ -1,7 +1,7 @@
 import { formatCents } from "../../../utils/format.ts";
 import type { Refund } from "../../../views/payments/schemas.ts";
 import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
-import type { RepairOutcome } from "../../../db/schema/jobs.ts";
+import { REPAIR_OUTCOME_LABELS } from "../../../domain/jobs/repair-outcomes.ts";
 import { MAX_STARS } from "../../../domain/reviews/stars.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 
@@ -9,12 +9,6 @@ export interface LabelledValue {
   label: string;
   value: string;
 }
-
-const REPAIR_OUTCOME_LABELS: Record<RepairOutcome, string> = {
-  repaired: "Repaired",
-  needs_parts: "Needs parts",
-  diagnosis_only: "Diagnosis only",
-};
 
 /** Omits the labels whose value is null. */
 function createRows(

@@ -16,6 +16,7 @@ export function drawCharacterWarning(
 ): void {
   const userText = [
     ...listDetailRows(summary).map((row) => row.value),
+    ...summary.price.rows.flatMap((row) => [row.label, row.detail]),
     summary.problem,
     summary.workSummary,
     summary.review?.text,

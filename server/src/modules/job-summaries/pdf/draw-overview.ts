@@ -6,6 +6,7 @@ import {
   listPaymentNotes,
   type LabelledValue,
 } from "./content.ts";
+import { listCardRows } from "./draw-parts-list.ts";
 import { drawRow, drawText, getColumn, type Column } from "./draw-text.ts";
 import {
   COLORS,
@@ -83,7 +84,7 @@ function drawPriceCard(
   };
 
   document.y += CARD_PADDING;
-  for (const row of summary.price.rows) {
+  for (const row of listCardRows(summary.price.rows)) {
     drawPriceRow(document, row, column);
   }
 

@@ -4,6 +4,7 @@ import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { drawCharacterWarning } from "./draw-character-warning.ts";
 import { drawHeader } from "./draw-header.ts";
 import { drawOverview } from "./draw-overview.ts";
+import { drawPartsList } from "./draw-parts-list.ts";
 import { drawTextSections, type TextLayout } from "./draw-text-sections.ts";
 import { FONTS, PAGE } from "./theme.ts";
 
@@ -38,6 +39,7 @@ function createDocument(
   drawHeader(document, summary);
   drawCharacterWarning(document, summary);
   drawOverview(document, summary);
+  drawPartsList(document, summary.price.rows);
   drawTextSections(document, summary, layout);
   return document;
 }

@@ -10,6 +10,7 @@ import { jobDeclines } from "../../../db/schema/declines.ts";
 import { jobViewers } from "../../../db/schema/alerts.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
+import { changeRequests } from "../../../db/schema/change-requests.ts";
 import { knownDevices, sessions } from "../../../db/schema/auth.ts";
 import {
   incidentReplies,
@@ -41,8 +42,22 @@ async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
   }
   await db
     .update(jobs)
-    .set({ mechanicLegalName: null, mechanicCertNumber: null, version })
+    .set({
+      mechanicLegalName: null,
+      mechanicCertNumber: null,
+      pauseNote: null,
+      pauseTrackingNumber: null,
+      logbookPhotoKey: null,
+      version,
+    })
     .where(eq(jobs.mechanicId, user.id));
+  await db
+    .update(changeRequests)
+    .set({ photoKeys: [] })
+    .from(jobs)
+    .where(
+      and(eq(jobs.id, changeRequests.jobId), eq(jobs.mechanicId, user.id)),
+    );
 
   if (user.role !== null) {
     await db

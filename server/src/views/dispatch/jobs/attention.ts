@@ -20,6 +20,7 @@ import { UNDER_WAY_STATUSES } from "../../../domain/jobs/lifecycle.ts";
 import {
   isArrivalOverdue,
   isJobPosted,
+  isReturnOverdue,
 } from "../../../services/jobs/job-conditions.ts";
 import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
@@ -99,6 +100,10 @@ function selectAttentionItems(db: Database, now: Date) {
       .select(createSelection("mechanic_late", jobs.id, jobs.etaAt))
       .from(jobs)
       .where(isArrivalOverdue(now)),
+    db
+      .select(createSelection("return_missed", jobs.id, jobs.returnAt))
+      .from(jobs)
+      .where(isReturnOverdue(now)),
     db
       .select(
         createSelection(

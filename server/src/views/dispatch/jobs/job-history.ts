@@ -29,6 +29,12 @@ function describeEvent(
           "dayTime",
         ),
       };
+    case "paused":
+    case "return_changed":
+      return {
+        type,
+        note: `Back ${formatAirportTime(new Date(payload.returnAt), job.airport, "dayTime")}`,
+      };
     case "done":
       return { type, note: payload.dispatcherReason };
     case "cancelled":
@@ -39,6 +45,7 @@ function describeEvent(
           type,
           note: changeRequest.reason,
           addHours: convertTenthsToHours(changeRequest.addHoursTenths),
+          addCalloutCents: changeRequest.addCalloutCents,
           amountCents: changeRequest.addPartsCents,
         }
       );
