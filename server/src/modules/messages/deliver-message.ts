@@ -2,6 +2,7 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import type { MessageRow } from "../../db/schema/messages.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { getConversationMembers } from "../../services/messages/get-conversation-members.ts";
+import { listNotifiedIds } from "./list-notified-ids.ts";
 import { notifyRecipients } from "./message-notification.ts";
 import { markMessageUnread, markOwnMessageRead } from "./read-positions.ts";
 
@@ -12,17 +13,23 @@ export async function deliverMessage(
   message: MessageRow & { senderName: string },
 ): Promise<void> {
   const { db } = transaction;
-  const { operatorIds, mechanicIds } = await getConversationMembers(
+  const members = await getConversationMembers(
     db,
     job.operatorId,
     message.mechanicId,
   );
+  const { operatorIds, mechanicIds } = members;
 
   // A suspended mechanic is included, so that the message is unread after a reinstatement.
   await markMessageUnread(db, message, [...operatorIds, message.mechanicId]);
   await markOwnMessageRead(db, message);
 
-  const memberIds = [...operatorIds, ...mechanicIds];
-  transaction.emitAfterCommit(memberIds, "message:new", message);
-  await notifyRecipients(transaction, memberIds, job, message);
+  transaction.emitAfterCommit(
+    [...operatorIds, ...mechanicIds],
+    "message:new",
+    message,
+  );
+
+  const notifiedIds = await listNotifiedIds(db, message, members);
+  await notifyRecipients(transaction, notifiedIds, job, message);
 }

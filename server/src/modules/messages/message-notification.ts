@@ -20,12 +20,10 @@ function isMessageNotification(key: ConversationKey): SQL | undefined {
 /** Replaces the conversation's previous notification, so a burst takes one inbox row and one pending push. */
 export async function notifyRecipients(
   transaction: Transaction,
-  userIds: string[],
+  recipientIds: string[],
   job: JobRow,
   message: Message,
 ): Promise<void> {
-  const recipientIds = userIds.filter((userId) => userId !== message.senderId);
-
   await transaction.db
     .delete(notifications)
     .where(

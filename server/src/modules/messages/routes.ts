@@ -24,6 +24,7 @@ export const messageRoutes = [
     method: "get",
     path: "/jobs/{id}/messages",
     roles: ["operator", "mechanic"],
+    permission: "chat",
     request: { params: idParamsSchema, query: messageListQuerySchema },
     response: messagePageSchema,
     handle: ({ context, user, params, query }) =>
@@ -36,6 +37,7 @@ export const messageRoutes = [
     method: "post",
     path: "/jobs/{id}/messages",
     roles: ["operator", "mechanic"],
+    permission: "chat",
     request: { params: idParamsSchema, body: messageBodySchema },
     status: 201,
     response: messageSchema,
@@ -49,6 +51,7 @@ export const messageRoutes = [
     method: "post",
     path: "/jobs/{id}/messages/read",
     roles: ["operator", "mechanic"],
+    permission: "chat",
     request: { params: idParamsSchema, body: markChatReadSchema },
     handle: ({ context, user, params, body }) =>
       markChatRead(context, user, params.id, body),
@@ -60,6 +63,7 @@ export const messageRoutes = [
     method: "get",
     path: "/conversations",
     roles: ["operator", "mechanic"],
+    permission: "chat",
     request: { query: conversationListQuerySchema },
     response: conversationPageSchema,
     handle: ({ context, user, query }) =>

@@ -9,9 +9,9 @@ import {
 } from "../../db/idempotency.ts";
 import { messages, type ConversationKey } from "../../db/schema/messages.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
 import { getStatusRefusal } from "../../domain/jobs/action-checks.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
+import { createConflictError } from "../../errors.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import {
   findConversationKey,

@@ -7,6 +7,7 @@ export const messageSocketEvents = [
   defineSocketEvent({
     name: "message:send",
     roles: ["operator", "mechanic"],
+    permission: "chat",
     payload: sendMessageSchema,
     response: messageSchema,
     handle: ({ context, user, payload }) => sendMessage(context, user, payload),

@@ -1,7 +1,7 @@
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { accountMembers } from "../../db/schema/accounts.ts";
 import { users } from "../../db/schema/users.ts";
+import { listMemberIds } from "../accounts/account-members.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 
 export interface ConversationMembers {
@@ -16,22 +16,13 @@ export async function getConversationMembers(
   accountId: string,
   mechanicId: string,
 ): Promise<ConversationMembers> {
-  const members = await db
-    .select({ id: accountMembers.userId })
-    .from(accountMembers)
-    .where(
-      and(
-        eq(accountMembers.accountId, accountId),
-        ne(accountMembers.teamRole, "billing"),
-      ),
-    );
   const mechanics = await db
     .select({ id: users.id })
     .from(users)
     .where(and(eq(users.id, mechanicId), hasJobAccess(users.id)));
 
   return {
-    operatorIds: members.map(({ id }) => id),
+    operatorIds: await listMemberIds(db, accountId, "chat"),
     mechanicIds: mechanics.map(({ id }) => id),
   };
 }

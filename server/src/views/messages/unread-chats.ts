@@ -11,12 +11,13 @@ import {
   readPositions,
   type ConversationKey,
 } from "../../db/schema/messages.ts";
+import { hasPermission } from "../../domain/accounts/team-permissions.ts";
 import { hasJobAccess } from "../../services/mechanic-access/has-job-access.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 
 /** The account whose conversations `viewer` may read, if any. */
 export function getChatAccountId(viewer: Actor): string | null {
-  return viewer.accountId;
+  return hasPermission(viewer, "chat") ? viewer.accountId : null;
 }
 
 /** Joins a row of `readPositions` to the messages that its user has not read. */

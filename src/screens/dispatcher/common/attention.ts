@@ -36,7 +36,7 @@ export const ATTENTION_APPEARANCE: Record<
   incident_reported: {
     label: "Reported",
     tone: "emphasis",
-    durationPrefix: "Report unanswered for",
+    durationPrefix: "Report open for",
   },
   mechanic_late: {
     label: "Late",

@@ -7,7 +7,14 @@ import {
   formatTimeUntilArrival,
   hasArrivalPassed,
 } from "../../../../components/job/arrival-time";
-import { Button, Card, Column, Row, Text } from "../../../../components/ui";
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Column,
+  Row,
+  Text,
+} from "../../../../components/ui";
 import { formatCents } from "../../../../utils/money";
 import { QuoteBreakdown } from "./QuoteBreakdown";
 import { QuoteHeader } from "./QuoteHeader";
@@ -63,21 +70,25 @@ export function QuoteCard({
       </Row>
       <QuoteBreakdown quote={quote} />
       {quote.note !== null && <Text variant="small">“{quote.note}”</Text>}
-      {canChat && quote.isHireable && (
-        <ChatButton
-          jobId={quote.jobId}
-          mechanicId={quote.mechanic.id}
-          label={chatLabel}
-          accessibilityLabel={`${chatLabel}: ${quote.mechanic.displayName}`}
-        />
-      )}
       {quote.isHireable ? (
-        <Button
-          label="Hire"
-          accessibilityLabel={`Hire ${quote.mechanic.displayName}`}
-          variant={isPrimary ? "primary" : "secondary"}
-          onPress={onHire}
-        />
+        <ButtonRow>
+          {canChat && (
+            <ChatButton
+              jobId={quote.jobId}
+              mechanicId={quote.mechanic.id}
+              label={chatLabel}
+              accessibilityLabel={`${chatLabel}: ${quote.mechanic.displayName}`}
+              fill
+            />
+          )}
+          <Button
+            label="Hire"
+            accessibilityLabel={`Hire ${quote.mechanic.displayName}`}
+            variant={isPrimary ? "primary" : "secondary"}
+            fill
+            onPress={onHire}
+          />
+        </ButtonRow>
       ) : (
         <Button label="No longer available" disabled onPress={onHire} />
       )}

@@ -1,0 +1,28 @@
+import type { Database } from "../../db/database.ts";
+import { messages, type MessageRow } from "../../db/schema/messages.ts";
+import { listNoticeRecipientIds } from "../../services/jobs/list-notice-recipient-ids.ts";
+import { isInConversation } from "../../services/messages/conversation-conditions.ts";
+import type { ConversationMembers } from "../../services/messages/get-conversation-members.ts";
+
+/** The mechanic, and the members who get the job's notices or have written in the conversation. Never the sender. */
+export async function listNotifiedIds(
+  db: Database,
+  message: MessageRow,
+  { operatorIds, mechanicIds }: ConversationMembers,
+): Promise<string[]> {
+  const noticeRecipientIds = await listNoticeRecipientIds(
+    db,
+    message.jobId,
+    "message",
+  );
+  const senders = await db
+    .selectDistinct({ id: messages.senderId })
+    .from(messages)
+    .where(isInConversation(messages, message));
+  const involvedIds = [...noticeRecipientIds, ...senders.map(({ id }) => id)];
+
+  return [
+    ...mechanicIds,
+    ...operatorIds.filter((userId) => involvedIds.includes(userId)),
+  ].filter((userId) => userId !== message.senderId);
+}
