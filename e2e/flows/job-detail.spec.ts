@@ -10,7 +10,6 @@ import { expect, test } from "../support/fixtures";
 import {
   fillField,
   findButton,
-  findSheet,
   findText,
   getDeviceState,
   tapButton,
@@ -117,7 +116,7 @@ test("cancelling is refused once the mechanic is on the way", async ({
 
   await tapButton(page, "Cancel job");
 
-  await expect(findSheet(page).getByRole("alert")).toBeVisible();
+  await expect(findText(page, "The job was not cancelled")).toBeVisible();
 });
 
 test("a job that expires while it is open offers Repost", async ({
