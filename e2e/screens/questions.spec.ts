@@ -18,6 +18,8 @@ test("a question, its answer and the match", async ({ server, openApp }) => {
   const { job, operator, quote } = await createQuotedJob(server);
 
   const mechanicPage = await openApp(asker, `/jobs/${job.id}`);
+  await expect(findText(mechanicPage, "Ask a question")).toBeVisible();
+  await captureScreen(mechanicPage, "questions/job-alert");
   await tapButton(mechanicPage, "Ask a question");
   await expect(findText(mechanicPage, "No messages yet")).toBeVisible();
   await captureScreen(mechanicPage, "questions/first-question");

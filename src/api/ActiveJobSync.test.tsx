@@ -130,3 +130,15 @@ describe("a job that leaves the active list", () => {
     expect(findCachedJob("job-1").accessNote).toBe("Gate code 4417");
   });
 });
+
+it("requests no conversations for a member who may not chat", async () => {
+  mockRoute("GET /jobs", { items: [createMatchedJob()], nextCursor: null });
+  const conversationsRoute = mockRoute("GET /conversations");
+
+  renderWithProviders(<ActiveJobSync />, {
+    user: createUser({ teamRole: "billing", permissions: ["pay"] }),
+  });
+
+  await waitFor(() => expect(findCachedJob("job-1")).toBeDefined());
+  expect(conversationsRoute).not.toHaveBeenCalled();
+});

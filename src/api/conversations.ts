@@ -3,6 +3,7 @@ import { isSameChat, type ChatKey } from "./chat-key";
 import { api } from "./client";
 import type { Conversation, ConversationPage } from "./generated";
 import { LIMITS } from "./generated/limits";
+import { useHasPermission } from "./permissions";
 import { queryClient } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -10,6 +11,7 @@ import { flattenPages, usePagedQuery, type PagedQuery } from "./usePagedQuery";
 export function useConversations(): PagedQuery<Conversation> {
   return usePagedQuery({
     queryKey: queryKeys.conversations,
+    enabled: useHasPermission("chat"),
     fetchPage: (cursor) => api.listConversations({ query: { cursor } }),
   });
 }

@@ -20,7 +20,7 @@ import {
 import { useSheet } from "../hooks/useSheet";
 import { useCurrentUser } from "../session/current-user";
 import { colors, spacing } from "../theme";
-import { DRAWER_MENUS } from "./drawer-menus";
+import { useDrawerMenu } from "./drawer-menus";
 import { DrawerRow } from "./DrawerRow";
 
 export function DrawerPanel({
@@ -31,6 +31,7 @@ export function DrawerPanel({
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === "open";
   const { displayName } = useCurrentUser();
+  const menu = useDrawerMenu(userRole);
   const unreadCounts = useUnreadCounts().data;
   const signOutSheet = useSheet();
 
@@ -61,21 +62,19 @@ export function DrawerPanel({
           <Divider />
         </Column>
 
-        {DRAWER_MENUS[userRole].map(
-          ({ name, label, icon, unreadCountName }) => (
-            <DrawerRow
-              key={name}
-              label={label}
-              icon={icon}
-              unreadCount={unreadCountName && unreadCounts?.[unreadCountName]}
-              isActive={state.routeNames[state.index] === name}
-              onPress={() => {
-                navigation.navigate(name);
-                navigation.closeDrawer();
-              }}
-            />
-          ),
-        )}
+        {menu.map(({ name, label, icon, unreadCountName }) => (
+          <DrawerRow
+            key={name}
+            label={label}
+            icon={icon}
+            unreadCount={unreadCountName && unreadCounts?.[unreadCountName]}
+            isActive={state.routeNames[state.index] === name}
+            onPress={() => {
+              navigation.navigate(name);
+              navigation.closeDrawer();
+            }}
+          />
+        ))}
 
         <View style={styles.signOut}>
           <DrawerRow

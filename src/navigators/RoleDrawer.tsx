@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import type { UserRole } from "../api/generated";
 import { colors } from "../theme";
-import { DRAWER_MENUS } from "./drawer-menus";
+import { useDrawerMenu } from "./drawer-menus";
 import { DrawerPanel } from "./DrawerPanel";
 import type { DrawerParamList } from "../navigation/routes";
 
@@ -13,6 +13,7 @@ const Drawer = createDrawerNavigator<DrawerParamList>();
 
 export function RoleDrawer({ userRole }: { userRole: UserRole }): ReactElement {
   const { width } = useWindowDimensions();
+  const menu = useDrawerMenu(userRole);
 
   return (
     <Drawer.Navigator
@@ -31,7 +32,7 @@ export function RoleDrawer({ userRole }: { userRole: UserRole }): ReactElement {
         },
       }}
     >
-      {DRAWER_MENUS[userRole].map(({ name, component }) => (
+      {menu.map(({ name, component }) => (
         <Drawer.Screen key={name} name={name} component={component} />
       ))}
     </Drawer.Navigator>

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
-import type { UnreadCounts, UserRole } from "../api/generated";
+import type { TeamPermission, UnreadCounts, UserRole } from "../api/generated";
+import { hasPermission } from "../api/permissions";
 import type { IconName } from "../components/ui";
 import { ConversationsScreen } from "../screens/common/conversations/ConversationsScreen";
 import { NotificationsScreen } from "../screens/common/notifications/NotificationsScreen";
@@ -14,6 +15,7 @@ import { MyJobsScreen } from "../screens/mechanic/my-jobs/MyJobsScreen";
 import { AircraftListScreen } from "../screens/operator/aircraft/AircraftListScreen";
 import { OperatorHomeScreen } from "../screens/operator/home/OperatorHomeScreen";
 import type { DrawerParamList } from "../navigation/routes";
+import { useCurrentUser } from "../session/current-user";
 
 interface DrawerEntry {
   name: keyof DrawerParamList;
@@ -21,6 +23,8 @@ interface DrawerEntry {
   icon: IconName;
   component: ComponentType;
   unreadCountName?: Exclude<keyof UnreadCounts, "unreadChats">;
+  /** Hides the entry from a team member who lacks it. */
+  permission?: TeamPermission;
 }
 
 const MESSAGES_ENTRY: DrawerEntry = {
@@ -29,6 +33,7 @@ const MESSAGES_ENTRY: DrawerEntry = {
   icon: "chatbubbles-outline",
   component: ConversationsScreen,
   unreadCountName: "messageCount",
+  permission: "chat",
 };
 
 const ACCOUNT_ENTRIES: DrawerEntry[] = [
@@ -47,7 +52,7 @@ const ACCOUNT_ENTRIES: DrawerEntry[] = [
   },
 ];
 
-export const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
+const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
   operator: [
     {
       name: "Home",
@@ -114,3 +119,12 @@ export const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
     ...ACCOUNT_ENTRIES,
   ],
 };
+
+export function useDrawerMenu(role: UserRole): DrawerEntry[] {
+  const user = useCurrentUser();
+
+  return DRAWER_MENUS[role].filter(
+    ({ permission }) =>
+      permission === undefined || hasPermission(user, permission),
+  );
+}
