@@ -68,6 +68,7 @@ const SERVICE_ORDER = [
 const VIEW_ORDER = [
   "accounts",
   "airports",
+  "blocks",
   "incident-reports",
   "job-events",
   "locations",

@@ -26,6 +26,8 @@ export const LIMITS = {
   maxPauseDays: 90,
   /** AOG jobs that one mechanic holds and has not started working on. */
   maxWaitingAogJobs: 3,
+  /** How far from a job's airport a dispatcher can find and invite mechanics. */
+  candidateRadiusNm: 300,
   maxChangeRequestsPerJob: 20,
   maxRepliesPerReport: 100,
   /** An operator's paid jobs are counted up to this many. */

@@ -10,8 +10,10 @@ import { alertRoutes } from "./modules/alerts/routes.ts";
 import { alertTasks } from "./modules/alerts/tasks.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
 import { authTasks } from "./modules/auth/tasks.ts";
+import { blockRoutes } from "./modules/blocks/routes.ts";
 import { changeRequestRoutes } from "./modules/change-requests/routes.ts";
 import { dispatchRoutes } from "./modules/dispatch/routes.ts";
+import { dispatchTasks } from "./modules/dispatch/tasks.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
 import { incidentReportRoutes } from "./modules/incident-reports/routes.ts";
 import { jobEventRoutes } from "./modules/job-events/routes.ts";
@@ -56,6 +58,7 @@ export const routes: Route[] = [
   ...airportRoutes,
   ...alertRoutes,
   ...authRoutes,
+  ...blockRoutes,
   ...changeRequestRoutes,
   ...dispatchRoutes,
   ...healthRoutes,
@@ -80,6 +83,7 @@ export const routes: Route[] = [
 export const tasks: Task[] = [
   ...alertTasks,
   ...authTasks,
+  ...dispatchTasks,
   ...jobTasks,
   ...notificationTasks,
   ...paymentTasks,

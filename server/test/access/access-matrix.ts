@@ -138,4 +138,20 @@ rejectMechanic           403      403      ok         403           403     403 
 suspendMechanic          403      403      ok         403           403     403        403     403      403       403    401     401       401
 reinstateMechanic        403      403      ok         403           403     403        403     403      403       403    401     401       401
 listAuditEvents          403      403      ok         403           403     403        403     403      403       403    401     401       401
+
+OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
+listCandidates           403      403      ok         403           403     403        403     403      403       403    401     401       401
+inviteMechanic           403      403      ok         403           403     403        403     403      403       403    401     401       401
+decideReview             403      403      ok         403           403     403        403     403      403       403    401     401       401
+listOperators            403      403      ok         403           403     403        403     403      403       403    401     401       401
+getDispatchOperator      403      403      ok         403           403     403        403     403      403       403    401     401       401
+suspendOperator          403      403      ok         403           403     403        403     403      403       403    401     401       401
+reinstateOperator        403      403      ok         403           403     403        403     403      403       403    401     401       401
+reportReview             ok       ok       403        404           404     404        ok      ok       ok        403    401     401       401
+listBlocks               ok       ok       403        empty         empty   empty      ok      ok       ok        403    401     401       401
+addBlock/mechanic        ok       404      403        ok            404     404        404     404      404       403    401     401       401
+addBlock/account         404      ok       403        404           ok      ok         ok      ok       ok        403    401     401       401
+removeBlock              ok       ok       403        ok            ok      ok         ok      ok       ok        403    401     401       401
+getJob/invited           ok       ok       ok         404           ok      404        404     404      404       403    401     401       401
+getJob/blocked           ok       404      ok         404           ok      404        404     404      404       403    401     401       401
 `);

@@ -26,3 +26,20 @@ export async function fetchMechanicStatistics(mechanic) {
   );
   return profile;
 }
+
+export function postReviewReport(user, job) {
+  return user.client
+    .post(`/jobs/${job.id}/review/reports`)
+    .send({ reason: "This is about another mechanic." });
+}
+
+/** A 1-star `createReviewedJob` whose mechanic has reported the review. */
+export async function createReportedReview() {
+  const reviewedJob = await createReviewedJob({
+    stars: 1,
+    text: "Never came.",
+  });
+  await getSuccessBody(postReviewReport(reviewedJob.mechanic, reviewedJob.job));
+
+  return reviewedJob;
+}

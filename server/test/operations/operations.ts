@@ -65,11 +65,13 @@ function createPathParameters({ path = "" }, scenario) {
   const idsBySegment = {
     aircraft: scenario.aircraft?.id,
     airports: "KDEN",
+    blocks: scenario.blockedId ?? scenario.mechanic.id,
     "change-requests": scenario.changeRequest?.id,
     "incident-reports": scenario.report?.id,
     jobs: scenario.job?.id,
     mechanics: scenario.mechanic.id,
     notifications: scenario.notification?.id,
+    operators: scenario.operator.accountId,
     photos: scenario.photoKey,
     quotes: scenario.quote?.id,
   };

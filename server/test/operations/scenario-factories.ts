@@ -19,9 +19,14 @@ import {
   createJobWithUnavailableMechanic,
   createReplacementJob,
 } from "../factories/replacements.ts";
-import { createReviewedJob } from "../factories/reviews.ts";
+import {
+  createReportedReview,
+  createReviewedJob,
+} from "../factories/reviews.ts";
 import { createLogbookUpload, createPausedJob } from "../factories/visits.ts";
 import * as scenarios from "./scenarios.ts";
+import { createJobWithBlockedMechanic } from "../factories/blocks.ts";
+import { createSuspendedOperator } from "../factories/dispatch.ts";
 
 /** The state in which each operation succeeds. An operation that needs only users has no entry. */
 export const SCENARIO_FACTORIES = {
@@ -102,6 +107,16 @@ export const SCENARIO_FACTORIES = {
   getBoard: createReportedJob,
   getDispatchJob: createMatchedBudgetJob,
   repeatJobAlert: createPostedBudgetJob,
+  listCandidates: createPostedBudgetJob,
+  inviteMechanic: createPostedBudgetJob,
+  "getJob/invited": scenarios.createJobWithInvitedMechanic,
+  reinstateOperator: createSuspendedOperator,
+  reportReview: createReviewedJob,
+  decideReview: createReportedReview,
+  listBlocks: createJobWithBlockedMechanic,
+  "getJob/blocked": createJobWithBlockedMechanic,
+  "addBlock/mechanic": createQuotedJob,
+  "addBlock/account": scenarios.createAccountToBlock,
   completeJob: createWorkingJob,
   closeJob: createMatchedBudgetJob,
   refundPayment: createPaidJob,

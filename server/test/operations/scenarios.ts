@@ -4,6 +4,7 @@ import {
   createApprovedApplicant,
   patchProfile,
 } from "../factories/applications.ts";
+import { postInvitation } from "../factories/dispatch.ts";
 import {
   createMatchedBudgetJob,
   createPostedBudgetJob,
@@ -13,6 +14,7 @@ import { fetchNotificationPage } from "../factories/notifications.ts";
 import { createJobPhoto, uploadPhoto } from "../factories/photos.ts";
 import {
   createApprovedMechanic,
+  createDispatcher,
   createEmailAddress,
   createMechanicWithStatus,
   createOperator,
@@ -88,4 +90,21 @@ export async function createProfilePhoto() {
   await getSuccessBody(patchProfile(mechanic, { profilePhotoKey: photoKey }));
 
   return { mechanic, photoKey };
+}
+
+/** The job is outside the mechanic's radius. */
+export async function createJobWithInvitedMechanic() {
+  const postedJob = await createPostedBudgetJob();
+  const mechanic = await createApprovedMechanic({ baseAirport: "KGJT" });
+  await getSuccessBody(
+    postInvitation(await createDispatcher(), postedJob.job, mechanic),
+  );
+
+  return { ...postedJob, mechanic };
+}
+
+export async function createAccountToBlock() {
+  const operator = await createOperator();
+
+  return { operator, blockedId: operator.accountId };
 }

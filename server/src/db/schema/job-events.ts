@@ -11,6 +11,7 @@ export type JobEventPayload =
   | { type: "posted" }
   | { type: "edited"; fields: EditableJobField[] }
   | { type: "alerted_again" }
+  | { type: "mechanic_invited"; mechanicId: string }
   | { type: "matched" }
   | { type: "arrival_changed"; etaAt: string }
   | { type: "mechanic_unavailable" }

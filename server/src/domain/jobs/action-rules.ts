@@ -1,6 +1,7 @@
 import type { Actor, TeamPermission } from "../../actor.ts";
 import type { UserRole } from "../../db/schema/users.ts";
 import { LIMITS } from "../../limits.ts";
+import { ACCOUNT_SUSPENDED } from "../accounts/suspension.ts";
 import {
   requireCondition,
   requireMechanic,
@@ -64,6 +65,11 @@ function getPostPermission(job: JobState): TeamPermission {
   return job.mode === "budget" ? "approve_work" : "request_work";
 }
 
+const requireActiveAccount = requireCondition(
+  ({ job }) => !job.isOperatorSuspended,
+  ACCOUNT_SUSPENDED,
+);
+
 /** Who may do what to a job, and when. It assumes that the actor may see the job. */
 export const ACTION_RULES: Record<JobAction, ActionRule> = {
   accept: {
@@ -103,12 +109,17 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   repost: {
     roles: ["operator"],
     permission: "request_work",
-    checks: [requireStatus(["expired", "cancelled"]), requireNoReplacement],
+    checks: [
+      requireActiveAccount,
+      requireStatus(["expired", "cancelled"]),
+      requireNoReplacement,
+    ],
   },
   replace_mechanic: {
     roles: ["operator"],
     permission: getPostPermission,
     checks: [
+      requireActiveAccount,
       requireStatus(UNDER_WAY_STATUSES),
       requireCondition(({ job }) => !job.hasMechanicAccess, {
         code: "mechanic_available",
@@ -228,7 +239,10 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   post_follow_up: {
     roles: ["operator"],
     permission: "request_work",
-    checks: [requireCondition(({ job }) => isUnrepaired(job.repairOutcome))],
+    checks: [
+      requireActiveAccount,
+      requireCondition(({ job }) => isUnrepaired(job.repairOutcome)),
+    ],
   },
   report_incident: {
     roles: PARTY_ROLES,
@@ -243,6 +257,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
 
   alert_again: { roles: ["dispatcher"], checks: [requirePosted] },
+  invite: { roles: ["dispatcher"], checks: [requirePosted] },
   complete: { roles: ["dispatcher"], checks: [requireTransition("done")] },
   close: {
     roles: ["dispatcher"],

@@ -32,6 +32,7 @@ export const jobActionSchema = z
     "post_follow_up",
     "report_incident",
     "alert_again",
+    "invite",
     "complete",
     "close",
     "refund",

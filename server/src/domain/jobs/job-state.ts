@@ -5,6 +5,7 @@ import type { PaymentStatus } from "../../db/schema/payments.ts";
 export interface JobFacts {
   /** False while the assigned mechanic is not approved. */
   hasMechanicAccess: boolean;
+  isOperatorSuspended: boolean;
   hasDeletedParty: boolean;
   /** Of the job's pending, captured or refunded payment. */
   paymentStatus: PaymentStatus | null;

@@ -50,3 +50,13 @@ export function createAlertContent(job: AlertJob): AlertContent {
     body: `${problem} · ${describeAlertTerms(job)}`,
   };
 }
+
+/** An alert outside any round. Like every alert, it is neither pushed nor emailed to an off-duty mechanic. */
+export function createInvitationContent(job: AlertJob): AlertContent {
+  const alert = createAlertContent(job);
+  return {
+    ...alert,
+    alertRound: undefined,
+    title: `Dispatch invites you: ${alert.title}`,
+  };
+}

@@ -6,11 +6,6 @@ import { DELIVERY_POLICIES } from "./notification-types.ts";
 
 const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/;
 
-const CLOSING_PARAGRAPHS = [
-  "Open Rampside for the details.",
-  "We emailed you because we could not send a notification to your phone. You can turn these emails off in Profile, under Notification settings.",
-];
-
 export interface EmailSource {
   notification: Pick<NotificationRow, "type" | "title" | "body">;
   job: AlertJob | null;
@@ -74,6 +69,17 @@ function createUpdateEmail({
   };
 }
 
+function createClosingParagraphs({ notification }: EmailSource): string[] {
+  const explanation = DELIVERY_POLICIES[notification.type].isAlwaysEmailed
+    ? "We email every dispatcher when a job needs attention."
+    : "We emailed you because we could not send a notification to your phone.";
+
+  return [
+    "Open Rampside for the details.",
+    `${explanation} You can turn these emails off in Profile, under Notification settings.`,
+  ];
+}
+
 /** The subject holds only fixed text and validated fields. Free text appears in the body, as a quotation. */
 export function createNotificationEmail(source: EmailSource): {
   subject: string;
@@ -84,5 +90,8 @@ export function createNotificationEmail(source: EmailSource): {
       ? createAlertEmail(source.job)
       : createUpdateEmail(source);
 
-  return { subject, text: [...paragraphs, ...CLOSING_PARAGRAPHS].join("\n\n") };
+  return {
+    subject,
+    text: [...paragraphs, ...createClosingParagraphs(source)].join("\n\n"),
+  };
 }

@@ -10,6 +10,8 @@ interface DeliveryPolicy {
   > | null;
   /** Set for an urgent type, which is emailed to a user whom push cannot reach. It starts the subject. */
   emailHeading?: string;
+  /** Emails an urgent type even to a user whom push reaches. */
+  isAlwaysEmailed?: boolean;
 }
 
 export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
@@ -55,9 +57,14 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   job_attention: {
     setting: "notifyJobUpdates",
     emailHeading: "Needs attention",
+    isAlwaysEmailed: true,
   },
   new_application: { setting: "notifyJobUpdates" },
-  incident_report: { setting: "notifyJobUpdates" },
+  incident_report: {
+    setting: "notifyJobUpdates",
+    emailHeading: "Problem reported",
+    isAlwaysEmailed: true,
+  },
   incident_reply: { setting: "notifyJobUpdates" },
   incident_resolved: { setting: "notifyJobUpdates" },
 };

@@ -41,7 +41,7 @@ export const airportRoutes = [
     roles: ["operator", "dispatcher"],
     request: { params: icaoParamsSchema, query: coverageQuerySchema },
     response: coverageSchema,
-    handle: ({ context, params, query }) =>
-      getCoverage(context, params.icao, query.requiredQualifications),
+    handle: ({ context, user, params, query }) =>
+      getCoverage(context, user, params.icao, query.requiredQualifications),
   }),
 ];

@@ -4,7 +4,7 @@ import { createAlertContent } from "../../domain/notifications/alert-content.ts"
 import type { TaskAttempt } from "../../queue/task.ts";
 import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { storeNotifications } from "../../services/notifications/store-notifications.ts";
-import { findCurrentRound } from "./find-current-round.ts";
+import { findCurrentRound } from "../../services/alerts/find-current-round.ts";
 import { updateAlertedCount } from "./update-alerted-count.ts";
 
 /** A retry repeats each step: the app ignores a repeated alert, and a stored one is not stored again. */

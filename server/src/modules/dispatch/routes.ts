@@ -4,10 +4,12 @@ import { listAuditEvents } from "../../views/audit/list-audit-events.ts";
 import { auditEventPageSchema } from "../../views/audit/schemas.ts";
 import { dispatchJobRoutes } from "./jobs/routes.ts";
 import { dispatchMechanicRoutes } from "./mechanics/routes.ts";
+import { dispatchOperatorRoutes } from "./operators/routes.ts";
 
 export const dispatchRoutes = [
   ...dispatchJobRoutes,
   ...dispatchMechanicRoutes,
+  ...dispatchOperatorRoutes,
 
   defineRoute({
     operationId: "listAuditEvents",

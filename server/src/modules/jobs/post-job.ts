@@ -10,8 +10,10 @@ import {
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { assertPermission } from "../../domain/accounts/team-permissions.ts";
+import { assertAccountNotSuspended } from "../../domain/accounts/suspension.ts";
 import { POSTED_JOB_LIFETIME_MS } from "../../domain/jobs/lifecycle.ts";
 import { createFieldError } from "../../errors.ts";
+import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { saveJobAircraft } from "../../services/aircraft/save-job-aircraft.ts";
 import { resolveAirportField } from "../../services/airports/find-airport.ts";
 import { enqueueAlertRound } from "../../services/alerts/enqueue-alert-round.ts";
@@ -86,6 +88,9 @@ export async function postJob(
       return repeatedJobId;
     }
 
+    assertAccountNotSuspended(
+      await lockOperatorAccount(db, getAccountId(operator)),
+    );
     assertDueInFuture(input.dueAt, now);
     await context.rateLimiter.consumeQuota(
       "jobPostsPerUser",

@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { DELIVERY_POLICIES } from "../../domain/notifications/notification-types.ts";
 import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { deferEmails } from "./deferred-emails.ts";
@@ -13,6 +14,12 @@ function canPush(delivery: Delivery): boolean {
 
 function canEmail(delivery: Delivery): boolean {
   return delivery.emailAddress !== null;
+}
+
+function isEmailedAtOnce(delivery: Delivery): boolean {
+  const { isAlwaysEmailed = false } =
+    DELIVERY_POLICIES[delivery.notification.type];
+  return isAlwaysEmailed || !canPush(delivery);
 }
 
 function getNotificationIds(deliveries: Delivery[]): string[] {
@@ -35,13 +42,15 @@ export async function deliverNotifications(
 ): Promise<void> {
   const deliveries = await findDeliveries(context, notificationIds);
   const pushDeliveries = deliveries.filter(canPush);
-  const emailDeliveries = deliveries.filter(
-    (delivery) => !canPush(delivery) && canEmail(delivery),
+  const emailableDeliveries = deliveries.filter(canEmail);
+  const emailDeliveries = emailableDeliveries.filter(isEmailedAtOnce);
+  const deferredDeliveries = emailableDeliveries.filter(
+    (delivery) => !isEmailedAtOnce(delivery),
   );
 
   await runInTransaction(context, async ({ db }) => {
     await enqueuePushes(db, getNotificationIds(pushDeliveries));
-    await deferEmails(db, getNotificationIds(pushDeliveries.filter(canEmail)));
+    await deferEmails(db, getNotificationIds(deferredDeliveries));
     await enqueueEmails(
       db,
       emailDeliveries.map(({ notification }) => notification),

@@ -2,12 +2,14 @@ import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import {
   idParamsSchema,
+  reasonBodySchema,
   userIdParamsSchema,
 } from "../../http/field-schemas.ts";
 import {
   getPublicProfile,
   listMechanicReviews,
 } from "../../views/reviews/public-profile.ts";
+import { reportReview } from "./report-review.ts";
 import { reviewJob } from "./review-job.ts";
 import {
   publicProfileSchema,
@@ -29,6 +31,18 @@ export const reviewRoutes = [
     response: reviewSchema,
     handle: ({ context, user, params, body }) =>
       reviewJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "reportReview",
+    summary: "Report a job's review to dispatch",
+    method: "post",
+    path: "/jobs/{id}/review/reports",
+    roles: ["operator", "mechanic"],
+    permission: "request_work",
+    request: { params: idParamsSchema, body: reasonBodySchema },
+    handle: ({ context, user, params, body }) =>
+      reportReview(context, user, params.id, body.reason),
   }),
 
   defineRoute({

@@ -5,6 +5,7 @@ import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments, type PaymentStatus } from "../../db/schema/payments.ts";
@@ -25,6 +26,9 @@ function selectScalar<Value>(query: SQL): SQL<Value> {
 export const jobStateSelection = {
   ...getTableColumns(jobs),
   hasMechanicAccess: selectScalar<boolean>(hasJobAccess(jobs.mechanicId)),
+  isOperatorSuspended: selectScalar<boolean>(
+    sql`select ${operatorAccounts.suspendReason} is not null from ${operatorAccounts} where ${operatorAccounts.id} = ${jobs.operatorId}`,
+  ),
   hasDeletedParty: selectScalar<boolean>(
     sql`exists (select from ${users} where ${users.id} in (${selectPrimaryMemberId(jobs.operatorId)}, ${jobs.mechanicId}) and ${users.deletedAt} is not null)`,
   ),

@@ -4,11 +4,13 @@ import {
   gt,
   inArray,
   lte,
+  or,
   sql,
   type Placeholder,
   type SQL,
 } from "drizzle-orm";
 import { isWithinLatitudeBand, type SqlPosition } from "../../db/geography.ts";
+import { jobInvitations } from "../../db/schema/alerts.ts";
 import { jobDeclines } from "../../db/schema/declines.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
@@ -20,7 +22,12 @@ import {
 } from "../../domain/jobs/lifecycle.ts";
 import { addMilliseconds } from "../../utils/time.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
-import { basePosition, isMechanicEligible } from "../mechanics/eligibility.ts";
+import {
+  basePosition,
+  isMechanicQualified,
+  isNotBlocked,
+  isWithinRadius,
+} from "../mechanics/eligibility.ts";
 
 export const jobPosition: SqlPosition = {
   lat: jobs.airportLat,
@@ -28,18 +35,31 @@ export const jobPosition: SqlPosition = {
 };
 
 /** False for a joined `mechanicProfiles` row whose mechanic left an earlier job of the replacement chain. */
-export const isNotFormerMechanic = sql`${mechanicProfiles.userId} <> all(${jobs.formerMechanicIds})`;
+const isNotFormerMechanic = sql`${mechanicProfiles.userId} <> all(${jobs.formerMechanicIds})`;
 
 /** False for a joined `mechanicProfiles` row whose mechanic declined the job at its current budget and mode. */
-export const hasNotDeclined = sql`(
+const hasNotDeclined = sql`(
   select true from ${jobDeclines}
   where ${jobDeclines.jobId} = ${jobs.id} and ${jobDeclines.mechanicId} = ${mechanicProfiles.userId}
 ) is null`;
 
-/** A condition on a query that joins `jobs` and `mechanicProfiles`. */
-export const isEligibleForJob = sql<boolean>`(
-  ${isMechanicEligible(jobPosition, jobs.requiredQualifications)}
+/** In this form a list of one mechanic's jobs reads the invitations once. */
+export const isInvitedToJob = sql<boolean>`${jobs.id} = any(array(
+  select ${jobInvitations.jobId} from ${jobInvitations}
+  where ${jobInvitations.mechanicId} = ${mechanicProfiles.userId}
+))`;
+
+/** The part of `isEligibleForJob` that an invitation does not override. */
+export const isQualifiedForJob = sql<boolean>`(
+  ${isMechanicQualified(jobs.requiredQualifications)}
   and ${isNotFormerMechanic}
+  and ${isNotBlocked(jobs.operatorId)}
+)`;
+
+/** The one definition of "eligible", as a condition on a query that joins `jobs` and `mechanicProfiles`. */
+export const isEligibleForJob = sql<boolean>`(
+  (${isWithinRadius(jobPosition)} or ${isInvitedToJob})
+  and ${isQualifiedForJob}
   and ${hasNotDeclined}
 )`;
 
@@ -55,7 +75,14 @@ export function isAvailableToMechanic(
 ): SQL | undefined {
   return and(
     isJobPosted(now),
-    isWithinLatitudeBand(jobPosition, basePosition, mechanicProfiles.radiusNm),
+    or(
+      isWithinLatitudeBand(
+        jobPosition,
+        basePosition,
+        mechanicProfiles.radiusNm,
+      ),
+      isInvitedToJob,
+    ),
     isEligibleForJob,
   );
 }

@@ -1,7 +1,7 @@
 import { and, eq, or, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
-import { isJobInProgress } from "./job-conditions.ts";
+import { hasActiveStatus, isJobInProgress } from "./job-conditions.ts";
 
 export function hasJobParty(userId: string): SQL | undefined {
   return or(eq(jobs.operatorId, userId), eq(jobs.mechanicId, userId));
@@ -28,4 +28,21 @@ export function lockJobsInProgress(
   userId: string,
 ): Promise<JobRow[]> {
   return selectJobsInProgress(db, userId).for("no key update");
+}
+
+/** Also locks the account's posted jobs. */
+export async function lockActiveAccountJobs(
+  db: Database,
+  accountId: string,
+): Promise<JobRow[]> {
+  const activeJobsQuery = db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.operatorId, accountId), hasActiveStatus))
+    .orderBy(jobs.id)
+    .for("no key update");
+
+  // A statement that waited for a cancellation does not see the replacement that it posted.
+  await activeJobsQuery.execute();
+  return activeJobsQuery.execute();
 }

@@ -4,6 +4,7 @@ import {
   createProjectedCircle,
   type SqlPosition,
 } from "../../db/geography.ts";
+import { blocks } from "../../db/schema/blocks.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 
 export const basePosition: SqlPosition = {
@@ -11,19 +12,29 @@ export const basePosition: SqlPosition = {
   lng: mechanicProfiles.baseLng,
 };
 
-/** The one definition of "eligible", as a condition on `mechanicProfiles`. */
-export function isMechanicEligible(
-  airportPosition: SqlPosition,
+/** Approved, with every required qualification. A condition on `mechanicProfiles`. */
+export function isMechanicQualified(
   requiredQualifications: SQLWrapper,
 ): SQL<boolean> {
   return sql<boolean>`(
     ${mechanicProfiles.status} = 'approved'
     and ${mechanicProfiles.approvedQualifications} @> ${requiredQualifications}
-    and ${calculateDistanceNm(basePosition, airportPosition)} <= ${mechanicProfiles.radiusNm}
   )`;
 }
 
-/** The eligible, on-duty mechanics: those who receive an alert and count as coverage. */
+export function isWithinRadius(airportPosition: SqlPosition): SQL<boolean> {
+  return sql<boolean>`${calculateDistanceNm(basePosition, airportPosition)} <= ${mechanicProfiles.radiusNm}`;
+}
+
+/** False if either the account or the mechanic of the `mechanicProfiles` row has blocked the other. */
+export function isNotBlocked(accountId: SQLWrapper | string): SQL<boolean> {
+  return sql<boolean>`(
+    select true from ${blocks}
+    where ${blocks.operatorId} = ${accountId} and ${blocks.mechanicId} = ${mechanicProfiles.userId} limit 1
+  ) is null`;
+}
+
+/** The qualified, on-duty mechanics within their radius: those who receive an alert and count as coverage. */
 export function isMechanicAlertable(
   airportPosition: SqlPosition,
   requiredQualifications: SQLWrapper,
@@ -36,6 +47,7 @@ export function isMechanicAlertable(
   return sql<boolean>`(
     ${coverageArea} && ${createProjectedCircle(airportPosition, sql`0`)}
     and ${mechanicProfiles.onDuty}
-    and ${isMechanicEligible(airportPosition, requiredQualifications)}
+    and ${isMechanicQualified(requiredQualifications)}
+    and ${isWithinRadius(airportPosition)}
   )`;
 }

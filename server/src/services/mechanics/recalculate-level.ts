@@ -1,4 +1,4 @@
-import { and, count, eq, gte, sql } from "drizzle-orm";
+import { and, count, eq, gte, isNull, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { payments } from "../../db/schema/payments.ts";
@@ -64,7 +64,10 @@ async function getLevelStatistics(
       ratingCount: count(reviews.stars),
     })
     .from(payments)
-    .leftJoin(reviews, eq(reviews.jobId, payments.jobId))
+    .leftJoin(
+      reviews,
+      and(eq(reviews.jobId, payments.jobId), isNull(reviews.removedAt)),
+    )
     .where(
       and(
         eq(payments.mechanicId, mechanicId),

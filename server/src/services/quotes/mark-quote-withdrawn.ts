@@ -8,15 +8,18 @@ import { getUser } from "../users/get-user.ts";
 
 const EXPLANATIONS = {
   withdrew: "withdrew their quote",
+  blocked: "was blocked by your account, so their quote was withdrawn",
   unavailable: "can no longer take jobs, so their quote was withdrawn",
 };
+
+export type WithdrawalCause = keyof typeof EXPLANATIONS;
 
 /** Withdraws the mechanic's offered quote on a locked job, if there is one, and tells the operator why. */
 export async function markQuoteWithdrawn(
   transaction: Transaction,
   job: JobRow,
   mechanicId: string,
-  cause: keyof typeof EXPLANATIONS,
+  cause: WithdrawalCause,
 ): Promise<void> {
   const { db } = transaction;
   const { rowCount } = await db

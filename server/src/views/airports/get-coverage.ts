@@ -1,6 +1,10 @@
-import { sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
+import {
+  isMechanicAlertable,
+  isNotBlocked,
+} from "../../services/mechanics/eligibility.ts";
 import {
   mechanicProfiles,
   type Qualification,
@@ -10,6 +14,7 @@ import type { Coverage } from "./schemas.ts";
 
 export async function getCoverage(
   { db }: ServerContext,
+  { accountId }: Actor,
   icao: string,
   requiredQualifications: Qualification[],
 ): Promise<Coverage> {
@@ -18,7 +23,10 @@ export async function getCoverage(
 
   const mechanicCount = await db.$count(
     mechanicProfiles,
-    isMechanicAlertable(position, sql.param(requiredQualifications)),
+    and(
+      isMechanicAlertable(position, sql.param(requiredQualifications)),
+      accountId === null ? undefined : isNotBlocked(accountId),
+    ),
   );
   return { mechanicCount };
 }

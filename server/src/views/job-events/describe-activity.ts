@@ -75,6 +75,8 @@ export function describeActivity(
         : { text: `${actor} changed ${describeEditedFields(payload.fields)}` };
     case "alerted_again":
       return isMechanic ? null : { text: "Mechanics were alerted again" };
+    case "mechanic_invited":
+      return isMechanic ? null : { text: "Dispatch invited a mechanic" };
     case "matched":
       return job.acceptedQuoteId === null
         ? { text: `${actor} accepted the job` }

@@ -9,6 +9,7 @@ import { payments, refunds } from "../../db/schema/payments.ts";
 import { users } from "../../db/schema/users.ts";
 
 const mechanics = alias(users, "mechanics");
+const invitedMechanics = alias(users, "invited_mechanics");
 
 function selectPayloadId(key: string): SQL {
   return sql`(${jobEvents.payload} ->> ${key})::uuid`;
@@ -24,6 +25,7 @@ function selectEventRows(db: Database) {
       actorName: users.displayName,
       actorRole: users.role,
       mechanicName: mechanics.displayName,
+      invitedMechanicName: invitedMechanics.displayName,
       changeRequest: changeRequests,
       payment: payments,
       refund: refunds,
@@ -33,6 +35,10 @@ function selectEventRows(db: Database) {
     .innerJoin(jobs, eq(jobs.id, jobEvents.jobId))
     .leftJoin(users, eq(users.id, jobEvents.actorId))
     .leftJoin(mechanics, eq(mechanics.id, jobs.mechanicId))
+    .leftJoin(
+      invitedMechanics,
+      eq(invitedMechanics.id, selectPayloadId("mechanicId")),
+    )
     .leftJoin(
       changeRequests,
       eq(changeRequests.id, selectPayloadId("changeRequestId")),

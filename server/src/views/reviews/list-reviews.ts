@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, isNull } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import {
   createPage,
@@ -37,6 +37,7 @@ const reviewPageQuery = definePreparedQuery(
       .where(
         and(
           eq(reviews.mechanicId, placeholder("mechanicId")),
+          isNull(reviews.removedAt),
           isBeforeCursor(reviews.createdAt, reviews.jobId),
         ),
       )
@@ -45,6 +46,7 @@ const reviewPageQuery = definePreparedQuery(
       .prepare("list_mechanic_reviews"),
 );
 
+/** Undefined also for a review that a dispatcher removed. */
 export async function findReview(
   db: Database,
   jobId: string,
@@ -53,7 +55,7 @@ export async function findReview(
     .select(reviewSelection)
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.operatorId))
-    .where(eq(reviews.jobId, jobId));
+    .where(and(eq(reviews.jobId, jobId), isNull(reviews.removedAt)));
   return review;
 }
 

@@ -44,6 +44,18 @@ function isVisibleTo(
   return or(exists(sharedJobs), exists(receivedQuotes));
 }
 
+export async function canViewMechanic(
+  db: Database,
+  viewer: Actor,
+  mechanicId: string,
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, mechanicId), isVisibleTo(db, viewer, mechanicId)));
+  return rows.length > 0;
+}
+
 export async function getPublicProfile(
   { db }: ServerContext,
   viewer: Actor,

@@ -16,6 +16,22 @@ export const reviewSchema = z
 
 export const reviewPageSchema = createPageSchema("ReviewPage", reviewSchema);
 
+export const reportedReviewSchema = z
+  .object({
+    ...reviewSchema.shape,
+    reports: z
+      .array(
+        z.object({
+          reporterId: z.string(),
+          reporterName: z.string(),
+          reason: z.string(),
+          createdAt: z.date(),
+        }),
+      )
+      .describe("The open reports, oldest first"),
+  })
+  .meta({ id: "ReportedReview" });
+
 export const publicProfileSchema = z
   .object({
     ...mechanicSummarySchema.shape,
@@ -27,3 +43,4 @@ export const publicProfileSchema = z
 
 export type Review = z.output<typeof reviewSchema>;
 export type PublicProfile = z.output<typeof publicProfileSchema>;
+export type ReportedReview = z.output<typeof reportedReviewSchema>;

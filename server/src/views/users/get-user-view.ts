@@ -18,6 +18,7 @@ export interface UserView extends UserRow {
   teamRole: TeamRole | null;
   permissions: TeamPermission[];
   firstJobPaid: boolean;
+  accountSuspendReason: string | null;
 }
 
 const userViewQuery = definePreparedQuery(
@@ -55,5 +56,6 @@ export async function getUserView(
         teamRole !== null && hasPermission({ teamRole }, permission),
     ),
     firstJobPaid: account?.firstJobPaid ?? false,
+    accountSuspendReason: account?.suspendReason ?? null,
   };
 }

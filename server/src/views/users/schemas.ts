@@ -18,6 +18,10 @@ export const userSchema = z
       .array(teamPermissionSchema)
       .describe("What teamRole allows. Empty except for an operator"),
     firstJobPaid: z.boolean(),
+    accountSuspendReason: z
+      .string()
+      .nullable()
+      .describe("Null unless the operator account is suspended"),
     notifyJobUpdates: z.boolean(),
     notifyMessages: z.boolean(),
     notifyMoney: z.boolean(),

@@ -58,6 +58,11 @@ export const ATTENTION_APPEARANCE: Record<
     tone: "danger",
     durationPrefix: "Done but unpaid for",
   },
+  review_reported: {
+    label: "Review",
+    tone: "info",
+    durationPrefix: "Review reported for",
+  },
 };
 
 export function formatAttentionDuration(

@@ -22,6 +22,7 @@ const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   ...JOB_STATUS_APPEARANCE,
   edited: { label: "Edited by the operator", tone: "info" },
   alerted_again: { label: "Alerted again", tone: "emphasis" },
+  mechanic_invited: { label: "Mechanic invited", tone: "info" },
   arrival_changed: { label: "Arrival changed", tone: "emphasis" },
   mechanic_unavailable: { label: "Mechanic suspended", tone: "danger" },
   mechanic_reinstated: { label: "Mechanic reinstated", tone: "success" },

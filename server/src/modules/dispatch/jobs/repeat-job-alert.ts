@@ -10,8 +10,9 @@ import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts"
 import { recordJobEvent } from "../../../services/job-events/record-job-event.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { addMilliseconds, MINUTE_MS } from "../../../utils/time.ts";
+import { getAlertReach } from "../../../views/dispatch/jobs/get-alert-reach.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
-import type { DispatchJob } from "../../../views/dispatch/jobs/schemas.ts";
+import type { RepeatedAlert } from "../../../views/dispatch/jobs/schemas.ts";
 import type { RepeatJobAlertInput } from "./schemas.ts";
 
 const MIN_REPEAT_INTERVAL_MS = MINUTE_MS;
@@ -38,14 +39,14 @@ export async function repeatJobAlert(
   dispatcher: Actor,
   jobId: string,
   { expectedVersion }: RepeatJobAlertInput,
-): Promise<DispatchJob> {
-  await runInTransaction(context, async (transaction) => {
+): Promise<RepeatedAlert> {
+  const isSent = await runInTransaction(context, async (transaction) => {
     const job = await lockJob(transaction.db, jobId);
     assertActionAllowed("alert_again", job, dispatcher, transaction.now);
     assertJobUnchanged(job, expectedVersion);
 
     if (await isRecentlyRepeated(transaction, jobId)) {
-      return;
+      return false;
     }
 
     await startAlertRound(transaction, job);
@@ -58,7 +59,11 @@ export async function repeatJobAlert(
       action: "alert_again",
       jobId,
     });
+    return true;
   });
 
-  return getDispatchJob(context, dispatcher, jobId);
+  return {
+    ...(await getDispatchJob(context, dispatcher, jobId)),
+    alertResult: { isSent, ...(await getAlertReach(context, jobId)) },
+  };
 }

@@ -3,16 +3,25 @@ import { idParamsSchema } from "../../../http/field-schemas.ts";
 import { getBoard } from "../../../views/dispatch/jobs/get-board.ts";
 import { getDispatchJob } from "../../../views/dispatch/jobs/get-dispatch-job.ts";
 import {
+  candidateListSchema,
+  listCandidates,
+} from "../../../views/dispatch/jobs/list-candidates.ts";
+import {
   boardQuerySchema,
   boardSchema,
   dispatchJobSchema,
+  repeatedAlertSchema,
 } from "../../../views/dispatch/jobs/schemas.ts";
 import { closeJob } from "./close-job.ts";
 import { completeJob } from "./complete-job.ts";
+import { decideReview } from "./decide-review.ts";
+import { inviteMechanic } from "./invite-mechanic.ts";
 import { repeatJobAlert } from "./repeat-job-alert.ts";
 import {
   closeJobSchema,
   completeJobSchema,
+  decideReviewSchema,
+  inviteMechanicSchema,
   repeatJobAlertSchema,
 } from "./schemas.ts";
 
@@ -49,9 +58,47 @@ export const dispatchJobRoutes = [
     path: "/dispatch/jobs/{id}/alert-again",
     roles: ["dispatcher"],
     request: { params: idParamsSchema, body: repeatJobAlertSchema },
-    response: dispatchJobSchema,
+    response: repeatedAlertSchema,
     handle: ({ context, user, params, body }) =>
       repeatJobAlert(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "listCandidates",
+    summary:
+      "List the approved, qualified mechanics within 300 nm of a job, whatever their duty and radius",
+    method: "get",
+    path: "/dispatch/jobs/{id}/candidates",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema },
+    response: candidateListSchema,
+    handle: ({ context, params }) => listCandidates(context.db, params.id),
+  }),
+
+  defineRoute({
+    operationId: "inviteMechanic",
+    summary:
+      "Make a candidate eligible for a posted job, also after their decline, and alert them",
+    method: "post",
+    path: "/dispatch/jobs/{id}/invitations",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema, body: inviteMechanicSchema },
+    response: candidateListSchema,
+    handle: ({ context, user, params, body }) =>
+      inviteMechanic(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "decideReview",
+    summary:
+      "Remove or keep a job's reported review. Its reporters can read the reason",
+    method: "post",
+    path: "/dispatch/jobs/{id}/review-decision",
+    roles: ["dispatcher"],
+    request: { params: idParamsSchema, body: decideReviewSchema },
+    response: dispatchJobSchema,
+    handle: ({ context, user, params, body }) =>
+      decideReview(context, user, params.id, body),
   }),
 
   defineRoute({

@@ -11,6 +11,14 @@ export const repeatJobAlertSchema = z
   .object({ expectedVersion: expectedVersionSchema })
   .meta({ id: "RepeatJobAlertRequest" });
 
+export const inviteMechanicSchema = z
+  .object({ mechanicId: z.uuid(), expectedVersion: expectedVersionSchema })
+  .meta({ id: "InviteMechanicRequest" });
+
+export const decideReviewSchema = z
+  .object({ decision: z.enum(["remove", "keep"]), reason: reasonSchema })
+  .meta({ id: "DecideReviewRequest" });
+
 export const completeJobSchema = z
   .object({
     reason: reasonSchema,
@@ -31,3 +39,5 @@ export const closeJobSchema = z
 export type RepeatJobAlertInput = z.output<typeof repeatJobAlertSchema>;
 export type CompleteJobInput = z.output<typeof completeJobSchema>;
 export type CloseJobInput = z.output<typeof closeJobSchema>;
+export type InviteMechanicInput = z.output<typeof inviteMechanicSchema>;
+export type DecideReviewInput = z.output<typeof decideReviewSchema>;

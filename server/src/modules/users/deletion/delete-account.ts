@@ -1,9 +1,9 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { signInCodes } from "../../../db/schema/auth.ts";
-import { jobs, type JobRow } from "../../../db/schema/jobs.ts";
+import type { JobRow } from "../../../db/schema/jobs.ts";
 import {
   retainedCertificates,
   type MechanicProfileRow,
@@ -12,7 +12,7 @@ import { users } from "../../../db/schema/users.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { createConflictError } from "../../../errors.ts";
-import { hasActiveStatus } from "../../../services/jobs/job-conditions.ts";
+import { lockActiveAccountJobs } from "../../../services/jobs/jobs-in-progress.ts";
 import { markJobCancelled } from "../../../services/jobs/mark-job-cancelled.ts";
 import { lockMechanicProfile } from "../../../services/mechanics/lock-profile.ts";
 import { withdrawOfferedQuotes } from "../../../services/quotes/withdraw-offered-quotes.ts";
@@ -30,27 +30,6 @@ async function deleteSignInCodes(db: Database, userId: string): Promise<void> {
     .where(eq(users.id, userId));
 
   await db.delete(signInCodes).where(inArray(signInCodes.email, userEmail));
-}
-
-/** Keeps a posted job from being matched between the check for blockers and its cancellation. */
-async function lockActiveAccountJobs(
-  db: Database,
-  { accountId }: Actor,
-): Promise<JobRow[]> {
-  if (accountId === null) {
-    return [];
-  }
-
-  const activeJobsQuery = db
-    .select()
-    .from(jobs)
-    .where(and(eq(jobs.operatorId, accountId), hasActiveStatus))
-    .orderBy(jobs.id)
-    .for("no key update");
-
-  // A statement that waited for a cancellation does not see the replacement that it posted.
-  await activeJobsQuery.execute();
-  return activeJobsQuery.execute();
 }
 
 async function assertDeletionAllowed(
@@ -99,7 +78,11 @@ export async function deleteAccount(
     await deleteSignInCodes(db, actor.id);
     const { email } = await lockActiveUser(db, actor.id);
     const profile = await lockMechanicProfile(db, actor.id);
-    const activeJobs = await lockActiveAccountJobs(db, actor);
+    // The lock keeps a posted job from being matched between the check for blockers and its cancellation.
+    const activeJobs =
+      actor.accountId === null
+        ? []
+        : await lockActiveAccountJobs(db, actor.accountId);
     await assertDeletionAllowed(db, actor, profile);
 
     await cancelPostedJobs(transaction, actor, activeJobs);

@@ -7,11 +7,12 @@ import { createRateLimitKey } from "../../../rate-limit/rate-limiter.ts";
 import { rateLimits } from "../../../db/schema/rate-limits.ts";
 import { aircraft } from "../../../db/schema/aircraft.ts";
 import { jobDeclines } from "../../../db/schema/declines.ts";
-import { jobViewers } from "../../../db/schema/alerts.ts";
+import { jobInvitations, jobViewers } from "../../../db/schema/alerts.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
 import type { Actor } from "../../../actor.ts";
 import { changeRequests } from "../../../db/schema/change-requests.ts";
 import { knownDevices, sessions } from "../../../db/schema/auth.ts";
+import { blocks } from "../../../db/schema/blocks.ts";
 import {
   incidentReplies,
   incidentReports,
@@ -25,7 +26,7 @@ import { notifications } from "../../../db/schema/notifications.ts";
 import { deletePhotos } from "../../../services/photos/delete-photos.ts";
 import { photos } from "../../../db/schema/photos.ts";
 import { quotes } from "../../../db/schema/quotes.ts";
-import { reviews } from "../../../db/schema/reviews.ts";
+import { reviewReports, reviews } from "../../../db/schema/reviews.ts";
 import { users } from "../../../db/schema/users.ts";
 
 const DELETED_USER_NAME = "Deleted user";
@@ -119,6 +120,9 @@ async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
   await db.delete(mechanicProfiles).where(eq(mechanicProfiles.userId, userId));
   await db.delete(jobDeclines).where(eq(jobDeclines.mechanicId, userId));
   await db.delete(jobViewers).where(eq(jobViewers.mechanicId, userId));
+  await db.delete(jobInvitations).where(eq(jobInvitations.mechanicId, userId));
+  await db.delete(blocks).where(eq(blocks.mechanicId, userId));
+  await db.delete(reviewReports).where(eq(reviewReports.reporterId, userId));
   await db.delete(messages).where(eq(messages.senderId, userId));
   await db.delete(knownDevices).where(eq(knownDevices.userId, userId));
   await db.delete(sessions).where(eq(sessions.userId, userId));
@@ -139,9 +143,14 @@ async function eraseOperatorAccount(
   accountId: string,
 ): Promise<void> {
   await db.delete(aircraft).where(eq(aircraft.operatorId, accountId));
+  await db.delete(blocks).where(eq(blocks.operatorId, accountId));
+  await db
+    .update(auditEvents)
+    .set({ reason: null })
+    .where(eq(auditEvents.operatorId, accountId));
   await db
     .update(operatorAccounts)
-    .set({ companyName: null })
+    .set({ companyName: null, suspendReason: null })
     .where(eq(operatorAccounts.id, accountId));
 }
 

@@ -16,6 +16,7 @@ import { incidentReports } from "../../../db/schema/incident-reports.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
 import { payments } from "../../../db/schema/payments.ts";
+import { reviewReports } from "../../../db/schema/reviews.ts";
 import { UNDER_WAY_STATUSES } from "../../../domain/jobs/lifecycle.ts";
 import {
   isArrivalOverdue,
@@ -53,7 +54,7 @@ function createSelection(
 }
 
 /** One row for each job and reason. A lower rank is worse. */
-function selectAttentionItems(db: Database, now: Date) {
+export function selectAttentionItems(db: Database, now: Date) {
   const isOlderThan = (timestamp: SQLWrapper, ageMs: number) =>
     lte(timestamp, addMilliseconds(now, -ageMs));
   const isPostedAogJob = and(isJobPosted(now), eq(jobs.urgency, "aog_now"));
@@ -125,6 +126,17 @@ function selectAttentionItems(db: Database, now: Date) {
       .where(
         and(eq(jobs.status, "done"), isOlderThan(jobs.doneAt, UNPAID_AFTER_MS)),
       ),
+    db
+      .select(
+        createSelection(
+          "review_reported",
+          reviewReports.jobId,
+          min(reviewReports.createdAt),
+        ),
+      )
+      .from(reviewReports)
+      .where(isNull(reviewReports.resolvedAt))
+      .groupBy(reviewReports.jobId),
   ).as("attention_items");
 }
 

@@ -7,6 +7,7 @@ import { getJob } from "../../jobs/get-job.ts";
 import { listJobRefunds } from "../../../services/payments/refund-rows.ts";
 import { findUnsentCredit } from "../../../services/payouts/unsent-earnings.ts";
 import { getUser } from "../../../services/users/get-user.ts";
+import { findReportedReview } from "../../reviews/find-reported-review.ts";
 import { addAttentionItems } from "./attention.ts";
 import { getJobHistory } from "./job-history.ts";
 import type { DispatchJob } from "./schemas.ts";
@@ -30,5 +31,6 @@ export async function getDispatchJob(
     hasUnsentEarnings: (await findUnsentCredit(db, jobId)) !== undefined,
     history: await getJobHistory(db, job),
     incidentReports,
+    reportedReview: await findReportedReview(db, jobId),
   };
 }

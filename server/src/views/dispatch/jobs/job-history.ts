@@ -12,12 +12,21 @@ type EventDetails = Omit<JobHistoryEvent, "occurredAt">;
 
 /** A payment or a refund is one entry that shows its current state, so its other events return null. */
 function describeEvent(
-  { payload, changeRequest, payment, refund, report }: EventRow,
+  {
+    payload,
+    invitedMechanicName,
+    changeRequest,
+    payment,
+    refund,
+    report,
+  }: EventRow,
   job: Job,
 ): EventDetails | null {
   const { type } = payload;
 
   switch (type) {
+    case "mechanic_invited":
+      return { type, note: invitedMechanicName };
     case "matched":
       return { type, actorName: job.mechanic?.displayName };
     case "arrival_changed":

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../../../db/pagination.ts";
+import { unreachedReasonSchema } from "../../../domain/jobs/candidates.ts";
 import { tailNumberSchema } from "../../../domain/jobs/schemas.ts";
 import { allowBlank } from "../../../http/field-schemas.ts";
 import { incidentReportSchema } from "../../incident-reports/schemas.ts";
 import { jobSchema } from "../../jobs/job-schema.ts";
 import { refundSchema } from "../../payments/schemas.ts";
+import { reportedReviewSchema } from "../../reviews/schemas.ts";
 
 export const ATTENTION_REASONS_WORST_FIRST = [
   "nobody_alerted",
@@ -15,6 +17,7 @@ export const ATTENTION_REASONS_WORST_FIRST = [
   "return_missed",
   "payment_unconfirmed",
   "unpaid",
+  "review_reported",
 ] as const;
 
 export const attentionReasonSchema = z
@@ -94,6 +97,7 @@ const jobHistoryEventSchema = z
         "posted",
         "edited",
         "alerted_again",
+        "mechanic_invited",
         "matched",
         "arrival_changed",
         "mechanic_unavailable",
@@ -149,8 +153,28 @@ export const dispatchJobSchema = z
       ),
     history: z.array(jobHistoryEventSchema).describe("Oldest first"),
     incidentReports: z.array(incidentReportSchema).describe("Newest first"),
+    reportedReview: reportedReviewSchema
+      .or(z.null())
+      .describe("Null unless the job's review has an open report"),
   })
   .meta({ id: "DispatchJob" });
+
+export const repeatedAlertSchema = z
+  .object({
+    ...dispatchJobSchema.shape,
+    alertResult: z
+      .object({
+        isSent: z.boolean().describe("False for a repeat within a minute"),
+        mechanicCount: z
+          .int()
+          .describe("The mechanics whom a round reaches now"),
+        unreachedReason: unreachedReasonSchema
+          .or(z.null())
+          .describe("Null unless mechanicCount is 0"),
+      })
+      .meta({ id: "AlertResult" }),
+  })
+  .meta({ id: "RepeatedAlert" });
 
 export type AttentionReason = z.output<typeof attentionReasonSchema>;
 export type Board = z.output<typeof boardSchema>;
@@ -158,3 +182,4 @@ export type BoardJob = z.output<typeof boardJobSchema>;
 export type BoardQuery = z.output<typeof boardQuerySchema>;
 export type DispatchJob = z.output<typeof dispatchJobSchema>;
 export type JobHistoryEvent = z.output<typeof jobHistoryEventSchema>;
+export type RepeatedAlert = z.output<typeof repeatedAlertSchema>;

@@ -4,23 +4,26 @@ import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
+import { jobInvitations } from "../../db/schema/alerts.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import {
-  hasNotDeclined,
+  isEligibleForJob,
   isJobPosted,
-  isNotFormerMechanic,
   jobPosition,
-} from "../../services/jobs/job-conditions.ts";
-import { isMechanicAlertable } from "../../services/mechanics/eligibility.ts";
+} from "../jobs/job-conditions.ts";
+import { isMechanicAlertable } from "../mechanics/eligibility.ts";
 
 type RoundParameters = { jobId: string; alertRound: number; now: Date };
 
+// Each half of the union has its own index.
 const alertableMechanicIds = sql`array(
   select ${mechanicProfiles.userId} from ${mechanicProfiles}
-  where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)}
-    and ${isNotFormerMechanic}
-    and ${hasNotDeclined}
+  where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)} and ${isEligibleForJob}
+  union
+  select ${mechanicProfiles.userId} from ${jobInvitations}
+  join ${mechanicProfiles} on ${mechanicProfiles.userId} = ${jobInvitations.mechanicId}
+  where ${jobInvitations.jobId} = ${jobs.id} and ${mechanicProfiles.onDuty} and ${isEligibleForJob}
 )`;
 
 const currentRoundQuery = definePreparedQuery(
