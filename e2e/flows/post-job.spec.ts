@@ -62,6 +62,24 @@ test("a new operator posts a job, sees it posted, and finds it on Home", async (
   ).toBeVisible();
 });
 
+test("a first job defaults to quotes, and needs no type or phone", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server);
+  const page = await openApp(operator, "/post-job");
+
+  await completeAircraftStep(page);
+  await completeProblemStep(page);
+  const job = await postJob(page, operator);
+
+  expect(job).toMatchObject({
+    mode: "open",
+    aircraftType: null,
+    contactPhone: null,
+  });
+});
+
 test("posting with a saved aircraft and a recent airport takes at most 8 taps", async ({
   server,
   openApp,

@@ -10,7 +10,7 @@ export const LANDMARK_DOT_SIZE = 9;
 const CHARACTER_WIDTH = 9.5;
 const MARKER_SIZE = { width: 30, height: 30 };
 const SCALE_LABEL_SIZE = { width: 100, height: 26 };
-const CHART_PADDING = { x: 56, y: 26 };
+const CHART_PADDING = { x: 56, y: 36 };
 
 const MAX_POINTS_PER_MILE = 12;
 const MIN_RING_SPACING = 40;

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { createJob, createPrice } from "../../../test/factories/jobs";
 import { createMechanicUser } from "../../../test/factories/users";
 import {
@@ -37,6 +37,28 @@ it("shows a budget job's net although the weather and view requests fail", async
 
   await screen.findByText("Offline");
   expect(screen.getByLabelText("You earn: $680.00")).toBeOnTheScreen();
+});
+
+it("shows the new terms when an Accept of the old ones is refused", async () => {
+  const job = createJob({ allowedActions: ["accept"] });
+  mockRoute("GET /jobs/job-1", job);
+  mockRoute("GET /airports/KDEN/weather", { observation: null });
+  mockRoute("POST /jobs/job-1/view", {});
+  mockRoute("POST /jobs/job-1/accept").mockRejectedValue(
+    createProblemError({ status: 409, code: "job_changed", title: "Changed" }),
+  );
+  renderJob();
+  const acceptButton = await screen.findByText("Accept at $800");
+  mockRoute("GET /jobs/job-1", {
+    ...job,
+    version: job.version + 1,
+    budgetCents: 95_000,
+  });
+
+  await userEvent.press(acceptButton);
+
+  expect(await screen.findByText("The budget is now $950.")).toBeOnTheScreen();
+  expect(screen.getByText(/^Not accepted yet/)).toBeOnTheScreen();
 });
 
 it.each([

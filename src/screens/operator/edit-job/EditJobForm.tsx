@@ -11,10 +11,12 @@ import {
   ScreenHeader,
   ScrollContent,
 } from "../../../components/screen";
-import { Banner, Button, Column, SectionLabel } from "../../../components/ui";
+import { Banner, Button, Column } from "../../../components/ui";
 import { getFileNames } from "../../../store/post-job-draft";
 import { JobPhotosField } from "../post-job/problem-step/JobPhotosField";
 import { useEditJobForm } from "./useEditJobForm";
+
+const PRIVACY_HINT = "Shown only to the mechanic you hire.";
 
 export function EditJobForm({ job }: { job: Job }): ReactElement {
   const {
@@ -86,10 +88,10 @@ export function EditJobForm({ job }: { job: Job }): ReactElement {
             control={form.control}
             name="aircraftType"
           />
-          <SectionLabel>Shown only to the mechanic you hire</SectionLabel>
           <FormTextField
             control={form.control}
             name="accessNote"
+            hint={PRIVACY_HINT}
             label="How to reach the aircraft (optional)"
             placeholder="Hangar, FBO, gate code, who to ask for"
             multiline
@@ -98,6 +100,7 @@ export function EditJobForm({ job }: { job: Job }): ReactElement {
             {...INPUT_PRESETS.phone}
             control={form.control}
             name="contactPhone"
+            hint={PRIVACY_HINT}
             label="Contact phone (optional)"
           />
         </Column>

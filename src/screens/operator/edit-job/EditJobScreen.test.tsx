@@ -1,12 +1,31 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createJob, createMatchedJob } from "../../../../test/factories/jobs";
 import { mockRoute } from "../../../../test/support/mock-api";
-import { renderScreen } from "../../../../test/support/render-screen";
+import { renderWithProviders } from "../../../../test/support/render";
+import { Button } from "../../../components/ui";
 import { EditJobScreen } from "./EditJobScreen";
 
-function renderEditJob(job) {
+const Stack = createNativeStackNavigator();
+
+function JobStub({ navigation }) {
+  return (
+    <Button
+      label="Edit"
+      onPress={() => navigation.navigate("EditJob", { jobId: "job-1" })}
+    />
+  );
+}
+
+async function openEditJob(job) {
   mockRoute("GET /jobs/job-1", job);
-  renderScreen(EditJobScreen, { jobId: job.id });
+  renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Job" component={JobStub} />
+      <Stack.Screen name="EditJob" component={EditJobScreen} />
+    </Stack.Navigator>,
+  );
+  await userEvent.press(screen.getByText("Edit"));
 }
 
 it("sends only the edited field", async () => {
@@ -16,7 +35,7 @@ it("sends only the edited field", async () => {
     contactPhone: "+13035550142",
   });
   const editJob = mockRoute("PATCH /jobs/job-1", job);
-  renderEditJob(job);
+  await openEditJob(job);
 
   await userEvent.type(
     await screen.findByLabelText("Aircraft type (optional)"),
@@ -29,7 +48,7 @@ it("sends only the edited field", async () => {
 });
 
 it("replaces Save with an explanation once the job is taken", async () => {
-  renderEditJob(createMatchedJob());
+  await openEditJob(createMatchedJob());
 
   expect(
     await screen.findByText("This job can no longer be edited"),

@@ -51,7 +51,7 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
           control={form.control}
           name="contactPhone"
           label="Contact phone (optional)"
-          hint="So that the mechanic you hire can call you. Nobody else sees it."
+          hint="So that the mechanic you hire can call you."
         />
       )}
 
