@@ -16,5 +16,6 @@ export const RELAXED_RATE_LIMITS: Record<RateLimitName, RateLimit> = {
   messagesPerUser: RELAXED_LIMIT,
   packetsPerSocket: RELAXED_LIMIT,
   photosPerUser: RELAXED_LIMIT,
+  statementCsvsPerUser: RELAXED_LIMIT,
   summaryPdfsPerUser: RELAXED_LIMIT,
 };

@@ -20,6 +20,7 @@ export const DEFAULT_RATE_LIMITS = {
   messagesPerUser: { maxCount: 120, windowSeconds: 60 },
   packetsPerSocket: { maxCount: 500, windowSeconds: 10 },
   photosPerUser: { maxCount: 200, windowSeconds: 86_400 },
+  statementCsvsPerUser: { maxCount: 60, windowSeconds: 3_600 },
   summaryPdfsPerUser: { maxCount: 60, windowSeconds: 3_600 },
 } satisfies Record<string, RateLimit>;
 

@@ -11,6 +11,7 @@ export const LIMITS = {
   partDescriptionLength: { min: 1, max: 120 },
   partNumberLength: { min: 1, max: 40 },
   trackingNumberLength: { min: 1, max: 60 },
+  purchaseOrderLength: { min: 1, max: 40 },
   certNumberLength: { min: 4, max: 12 },
   radiusNm: { min: 10, max: 300 },
   budgetCents: { min: 100_00, max: 50_000_00 },
@@ -22,6 +23,7 @@ export const LIMITS = {
   /** The labour and call-out from which a job counts toward a level. */
   minLevelJobCents: 100_00,
   maxPartsLineCount: 20,
+  maxStatementDays: 366,
   maxArrivalDays: 30,
   maxPauseDays: 90,
   /** AOG jobs that one mechanic holds and has not started working on. */

@@ -42,6 +42,7 @@ import { photoTasks } from "./modules/photos/tasks.ts";
 import { pricingRoutes } from "./modules/pricing/routes.ts";
 import { quoteRoutes } from "./modules/quotes/routes.ts";
 import { reviewRoutes } from "./modules/reviews/routes.ts";
+import { statementRoutes } from "./modules/statements/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
 import { visitRoutes } from "./modules/visits/routes.ts";
 import { weatherRoutes } from "./modules/weather/routes.ts";
@@ -75,6 +76,7 @@ export const routes: Route[] = [
   ...pricingRoutes,
   ...quoteRoutes,
   ...reviewRoutes,
+  ...statementRoutes,
   ...userRoutes,
   ...visitRoutes,
   ...weatherRoutes,

@@ -1,4 +1,4 @@
-import { sql, type Column, type SQL } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
 import { LIMITS } from "../limits.ts";
 
@@ -60,7 +60,7 @@ export function createPageSchema<Item extends z.ZodType>(
 }
 
 /** The keyset condition of a newest-first list. `getPageParameters` supplies its placeholders. */
-export function isBeforeCursor(timestampColumn: Column, idColumn: Column): SQL {
+export function isBeforeCursor(timestampColumn: SQLWrapper, idColumn: SQLWrapper): SQL {
   return sql`(${timestampColumn}, ${idColumn}) < (${sql.placeholder("cursorTimestamp")}, ${sql.placeholder("cursorId")})`;
 }
 

@@ -73,6 +73,7 @@ it.each([
 
 it.each([
   ["downloadJobSummary", "summaryPdfsPerUser"],
+  ["downloadStatement", "statementCsvsPerUser"],
   ["raiseBudget", "budgetRaisesPerUser"],
 ])("refuses %s once %s is exhausted", async (operationName, limitName) => {
   const operation = getOperation(operationName);

@@ -73,3 +73,12 @@ it("links a refund's audit event to it", async () => {
 
   expect(rows).toEqual([{ refund_id: expect.any(String) }]);
 });
+
+it("numbers the invoices of captured payments in the order of capture", async () => {
+  const rows = await selectRows(
+    "select invoice_number from payments where captured_at is not null order by captured_at, id",
+  );
+
+  expect(rows[0]).toEqual({ invoice_number: 1001 });
+  expect(rows).toEqual(rows.map((_row, index) => ({ invoice_number: 1001 + index })));
+});

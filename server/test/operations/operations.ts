@@ -2,6 +2,7 @@
 import openApiDocument from "../../openapi.json" with { type: "json" };
 import { socketEvents } from "../../src/registry.ts";
 import { createImage } from "../factories/photos.ts";
+import { createCurrentRange } from "../factories/statements.ts";
 import {
   createApprovedMechanic,
   createDispatcher,
@@ -87,7 +88,7 @@ function createPathParameters({ path = "" }, scenario) {
 export function createValidRequest(operation, scenario) {
   return {
     params: createPathParameters(operation, scenario),
-    query: {},
+    query: operation.path?.startsWith("/statements") ? createCurrentRange() : {},
     body: BODY_FACTORIES[operation.name]?.(scenario),
   };
 }

@@ -117,6 +117,7 @@ export const BODY_FACTORIES = {
   markChatRead: ({ job }) => ({ mechanicId: job.mechanicId, sequence: 1 }),
 
   payJob: () => createPaymentRequest(),
+  setPurchaseOrder: () => ({ purchaseOrder: "PO-2291" }),
   reviewJob: () => ({ stars: 5, text: "Quick and tidy." }),
   replyToIncidentReport: () => ({ clientId: randomUUID(), text: reason }),
   reportIncident: () => ({ clientId: randomUUID(), description: reason }),

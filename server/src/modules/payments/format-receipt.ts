@@ -49,6 +49,7 @@ export function formatReceipt({
     `Total: ${formatCents(payment.totalCents)}`,
     "",
     `Paid ${paymentTime} with ${payment.cardBrand} ending ${payment.cardLast4}`,
+    `Invoice number: ${payment.invoiceNumber}`,
     `Receipt number: ${payment.id}`,
     "",
     "This receipt is not the aircraft maintenance record.",

@@ -5,6 +5,7 @@ import type { Database } from "../../db/database.ts";
 import { refunds } from "../../db/schema/payments.ts";
 import { getAgreedPriceTerms } from "../../domain/jobs/job-price.ts";
 import { createConflictError } from "../../errors.ts";
+import { getOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { findJobPayment } from "../../services/payments/payment-rows.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
 import { getJob } from "../jobs/get-job.ts";
@@ -43,8 +44,9 @@ export async function getJobSummary(
   jobId: string,
 ): Promise<JobSummary> {
   const { job, rates } = await getJobWithRates(context.db, jobId, viewer);
-  const [jobView, paymentWithRefunds, review = null] = await Promise.all([
+  const [jobView, account, paymentWithRefunds, review = null] = await Promise.all([
     getJob(context, viewer, jobId),
+    getOperatorAccount(context.db, job.operatorId),
     getPaymentWithRefunds(context.db, viewer, jobId),
     findReview(context.db, jobId),
   ]);
@@ -68,6 +70,9 @@ export async function getJobSummary(
     // Account deletion erases the legal name and anonymizes the display name.
     mechanicName: job.mechanicLegalName ?? jobView.mechanic.displayName,
     certNumber: job.mechanicCertNumber,
+    // It can be a private owner's home address.
+    billingAddress: viewer.role === "mechanic" ? null : account.billingAddress,
+    purchaseOrder: job.purchaseOrder,
     price: createPriceView(getAgreedPriceTerms(job), rates, viewer.role),
     review,
   };

@@ -19,6 +19,7 @@ export const paymentSchema = z
     processorOrderId: z.string().nullable(),
     createdAt: z.date(),
     capturedAt: z.date().nullable(),
+    invoiceNumber: z.int().nullable().describe("Null until it is captured"),
   })
   .meta({ id: "Payment" });
 

@@ -24,15 +24,32 @@ export function formatFileName(summary: JobSummary): string {
   return `Rampside-${summary.tailNumber}-${date}.pdf`;
 }
 
+/** A paid job's PDF is its invoice. */
+export function formatDocumentTitle({ payment }: JobSummary): string {
+  return payment?.invoiceNumber ? `Invoice ${payment.invoiceNumber}` : "Job Summary";
+}
+
+function listOperatorRows(summary: JobSummary): LabelledValue[] {
+  const { operatorName, billingAddress, purchaseOrder, paidAt } = summary;
+  if (paidAt === null) {
+    return createRows({ Operator: operatorName, "PO number": purchaseOrder });
+  }
+
+  return createRows({
+    "Bill to": billingAddress === null ? operatorName : `${operatorName}\n${billingAddress}`,
+    "Invoice date": formatAirportTime(paidAt, summary.airport, "date"),
+    "PO number": purchaseOrder,
+  });
+}
+
 export function formatStars(stars: number): string {
   return "★".repeat(stars).padEnd(MAX_STARS, "☆");
 }
 
 export function listDetailRows(summary: JobSummary): LabelledValue[] {
-  return createRows({
+  const workRows = createRows({
     Aircraft: summary.aircraftType,
     Airport: summary.airport.name,
-    Operator: summary.operatorName,
     Mechanic: summary.mechanicName,
     Certificate: summary.certNumber && `A&P ${summary.certNumber}`,
     Posted: formatAirportTime(summary.createdAt, summary.airport, "dateTime"),
@@ -40,6 +57,8 @@ export function listDetailRows(summary: JobSummary): LabelledValue[] {
     Outcome:
       summary.repairOutcome && REPAIR_OUTCOME_LABELS[summary.repairOutcome],
   });
+
+  return [...listOperatorRows(summary), ...workRows];
 }
 
 function describeRefund(refund: Refund, summary: JobSummary): string {

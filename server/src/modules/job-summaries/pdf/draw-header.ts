@@ -1,5 +1,6 @@
 import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
+import { formatDocumentTitle } from "./content.ts";
 import { drawRow, drawText, FULL_WIDTH, type Column } from "./draw-text.ts";
 import {
   COLORS,
@@ -62,8 +63,9 @@ function drawNotice(document: PDFKit.PDFDocument, notice: string): void {
 
 export function drawHeader(
   document: PDFKit.PDFDocument,
-  { tailNumber, airport, notice }: JobSummary,
+  summary: JobSummary,
 ): void {
+  const { tailNumber, airport, notice } = summary;
   const jobLabel = formatJobLabel({
     tailNumber,
     airportCode: airport.displayCode,
@@ -78,7 +80,7 @@ export function drawHeader(
 
   drawLogo(document);
   drawRow(document, [
-    () => drawTitle(document, "Rampside", "Job Summary", brandColumn),
+    () => drawTitle(document, "Rampside", formatDocumentTitle(summary), brandColumn),
     () =>
       drawTitle(document, jobLabel, location, {
         ...FULL_WIDTH,

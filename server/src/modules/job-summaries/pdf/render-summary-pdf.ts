@@ -1,6 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
+import { formatDocumentTitle } from "./content.ts";
 import { drawCharacterWarning } from "./draw-character-warning.ts";
 import { drawHeader } from "./draw-header.ts";
 import { drawOverview } from "./draw-overview.ts";
@@ -30,7 +31,7 @@ function createDocument(
     margin: PAGE.margin,
     bufferPages: true,
     lang: "en",
-    info: { Title: `Job Summary: ${summary.tailNumber}`, Author: "Rampside" },
+    info: { Title: `${formatDocumentTitle(summary)}: ${summary.tailNumber}`, Author: "Rampside" },
   });
   for (const [name, font] of Object.entries(FONTS)) {
     document.registerFont(name, font);
