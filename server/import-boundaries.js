@@ -79,6 +79,7 @@ const VIEW_ORDER = [
   "mechanics",
   "notifications",
   "photos",
+  "statements",
   "jobs",
   "reviews",
   "aircraft",

@@ -97,6 +97,7 @@ export function refreshJob(jobId: string): void {
     getJobKey(jobId),
     queryKeys.jobLists,
     queryKeys.mechanic,
+    queryKeys.statements,
     queryKeys.aircraft,
     queryKeys.conversations,
     queryKeys.dispatch,

@@ -10,6 +10,7 @@ export const queryKeys = {
   jobLocations: ["jobLocations"],
   /** The mechanic's own profile, quotes, earnings and payouts. */
   mechanic: ["mechanic"],
+  statements: ["statements"],
   publicMechanic: ["publicMechanic"],
   aircraft: ["aircraft"],
   airports: ["airports"],

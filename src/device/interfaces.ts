@@ -73,7 +73,7 @@ export interface FileSharingAdapter {
   /** Opens the system share sheet with a file that holds `bytes`. */
   shareFile(file: {
     fileName: string;
-    mimeType: "application/pdf";
+    mimeType: "application/pdf" | "text/csv";
     bytes: Uint8Array<ArrayBuffer>;
   }): Promise<void>;
 }

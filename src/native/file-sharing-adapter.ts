@@ -2,7 +2,10 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { FileSharingAdapter } from "../device/interfaces";
 
-const IOS_TYPE_IDENTIFIERS = { "application/pdf": "com.adobe.pdf" };
+const IOS_TYPE_IDENTIFIERS = {
+  "application/pdf": "com.adobe.pdf",
+  "text/csv": "public.comma-separated-values-text",
+};
 
 export const fileSharingAdapter: FileSharingAdapter = {
   async shareFile({ fileName, mimeType, bytes }) {

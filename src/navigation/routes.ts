@@ -5,10 +5,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type DrawerParamList = {
   Home: undefined;
   Aircraft: undefined;
+  Billing: undefined;
   MyJobs: undefined;
   Earnings: undefined;
   Board: undefined;
   Mechanics: undefined;
+  Revenue: undefined;
   AuditLog: undefined;
   Messages: undefined;
   Notifications: undefined;
@@ -59,6 +61,7 @@ export type StackParamList = {
   QuoteForm: JobParams;
   NewChangeRequest: JobParams;
   PayoutAccount: undefined;
+  Statements: undefined;
   Levels: undefined;
 
   // Dispatchers

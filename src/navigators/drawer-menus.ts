@@ -5,6 +5,10 @@ import type { IconName } from "../components/ui";
 import { ConversationsScreen } from "../screens/common/conversations/ConversationsScreen";
 import { NotificationsScreen } from "../screens/common/notifications/NotificationsScreen";
 import { ProfileScreen } from "../screens/common/profile/ProfileScreen";
+import {
+  BillingScreen,
+  RevenueScreen,
+} from "../screens/common/statement/statement-screens";
 import { AuditLogScreen } from "../screens/dispatcher/audit-log/AuditLogScreen";
 import { BoardScreen } from "../screens/dispatcher/board/BoardScreen";
 import { MechanicListScreen } from "../screens/dispatcher/mechanics/MechanicListScreen";
@@ -66,6 +70,13 @@ const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
       icon: "airplane-outline",
       component: AircraftListScreen,
     },
+    {
+      name: "Billing",
+      label: "Billing",
+      icon: "receipt-outline",
+      component: BillingScreen,
+      permission: "pay",
+    },
     MESSAGES_ENTRY,
     ...ACCOUNT_ENTRIES,
   ],
@@ -109,6 +120,12 @@ const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
       label: "Mechanics",
       icon: "people-outline",
       component: MechanicListScreen,
+    },
+    {
+      name: "Revenue",
+      label: "Revenue",
+      icon: "stats-chart-outline",
+      component: RevenueScreen,
     },
     {
       name: "AuditLog",

@@ -14,6 +14,7 @@ import { PhotoViewerScreen } from "../screens/common/photo-viewer/PhotoViewerScr
 import { DeleteAccountScreen } from "../screens/common/profile/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/common/profile/EditProfileScreen";
 import { NotificationSettingsScreen } from "../screens/common/profile/NotificationSettingsScreen";
+import { MechanicStatementsScreen } from "../screens/common/statement/statement-screens";
 import { ApplicationReviewScreen } from "../screens/dispatcher/application-review/ApplicationReviewScreen";
 import { DispatchJobScreen } from "../screens/dispatcher/job/DispatchJobScreen";
 import { MechanicJobScreen } from "../screens/mechanic/MechanicJobScreen";
@@ -86,6 +87,7 @@ const screensByRole: Record<UserRole, ReactElement> = {
         component={NewChangeRequestScreen}
       />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+      <Stack.Screen name="Statements" component={MechanicStatementsScreen} />
       <Stack.Screen name="Levels" component={LevelsScreen} />
     </>
   ),

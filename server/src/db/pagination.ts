@@ -60,7 +60,10 @@ export function createPageSchema<Item extends z.ZodType>(
 }
 
 /** The keyset condition of a newest-first list. `getPageParameters` supplies its placeholders. */
-export function isBeforeCursor(timestampColumn: SQLWrapper, idColumn: SQLWrapper): SQL {
+export function isBeforeCursor(
+  timestampColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+): SQL {
   return sql`(${timestampColumn}, ${idColumn}) < (${sql.placeholder("cursorTimestamp")}, ${sql.placeholder("cursorId")})`;
 }
 

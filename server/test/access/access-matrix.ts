@@ -118,6 +118,10 @@ payJob                   ok       403      403        404           403     403 
 reviewJob                ok       403      403        404           403     403        403     403      403       403    401     401       401
 getJobSummary            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 downloadJobSummary       ok       ok       ok         404           404     404        404     404      404       403    401     401       401
+setPurchaseOrder         ok       403      403        404           403     403        403     403      403       403    401     401       401
+getStatement             ok       ok       ok         ok            ok      ok         ok      ok       ok        403    401     401       401
+listStatementEntries     ok       ok       ok         empty         empty   empty      ok      ok       ok        403    401     401       401
+downloadStatement        ok       ok       ok         ok            ok      ok         ok      ok       ok        403    401     401       401
 reportIncident           ok       ok       403        404           404     404        404     404      404       403    401     401       401
 replyToIncidentReport    ok       404      ok         404           404     404        404     404      404       403    401     401       401
 listIncidentReports      ok       empty    403        empty         empty   empty      empty   empty    empty     403    401     401       401

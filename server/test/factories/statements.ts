@@ -5,7 +5,9 @@ import { clock } from "../support/test-server.ts";
 /** 30 days to either side of the test clock. */
 export function createCurrentRange() {
   const formatDate = (dayOffset) =>
-    new Date(clock.now().getTime() + dayOffset * 86_400_000).toISOString().slice(0, 10);
+    new Date(clock.now().getTime() + dayOffset * 86_400_000)
+      .toISOString()
+      .slice(0, 10);
 
   return { from: formatDate(-30), to: formatDate(30) };
 }
@@ -25,5 +27,7 @@ export async function fetchStatementRows(user, range) {
 }
 
 export function putPurchaseOrder({ job, operator }, purchaseOrder) {
-  return operator.client.put(`/jobs/${job.id}/purchase-order`).send({ purchaseOrder });
+  return operator.client
+    .put(`/jobs/${job.id}/purchase-order`)
+    .send({ purchaseOrder });
 }

@@ -80,5 +80,7 @@ it("numbers the invoices of captured payments in the order of capture", async ()
   );
 
   expect(rows[0]).toEqual({ invoice_number: 1001 });
-  expect(rows).toEqual(rows.map((_row, index) => ({ invoice_number: 1001 + index })));
+  expect(rows).toEqual(
+    rows.map((_row, index) => ({ invoice_number: 1001 + index })),
+  );
 });

@@ -88,7 +88,9 @@ function createPathParameters({ path = "" }, scenario) {
 export function createValidRequest(operation, scenario) {
   return {
     params: createPathParameters(operation, scenario),
-    query: operation.path?.startsWith("/statements") ? createCurrentRange() : {},
+    query: operation.path?.startsWith("/statements")
+      ? createCurrentRange()
+      : {},
     body: BODY_FACTORIES[operation.name]?.(scenario),
   };
 }

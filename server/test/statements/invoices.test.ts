@@ -9,7 +9,9 @@ import { extractPageTexts } from "../support/pdf.ts";
 const BILLING_ADDRESS = "7800 S Peoria St\nEnglewood, CO 80112";
 
 async function downloadPdfText(user, job) {
-  const pdf = await getSuccessBody(user.client.get(`/jobs/${job.id}/summary.pdf`));
+  const pdf = await getSuccessBody(
+    user.client.get(`/jobs/${job.id}/summary.pdf`),
+  );
   return extractPageTexts(pdf).join("");
 }
 
@@ -19,7 +21,9 @@ function fetchSummary({ job, operator }) {
 
 async function createInvoicedJob() {
   const doneJob = await createDoneJob();
-  await updateOperatorAccount(doneJob.operator, { billingAddress: BILLING_ADDRESS });
+  await updateOperatorAccount(doneJob.operator, {
+    billingAddress: BILLING_ADDRESS,
+  });
   await putPurchaseOrder(doneJob, "PO-2291");
   return payJob(doneJob);
 }
@@ -30,7 +34,9 @@ describe("an invoice", () => {
 
     const paidJobs = await Promise.all(doneJobs.map(payJob));
 
-    expect(new Set(paidJobs.map(({ payment }) => payment.invoiceNumber)).size).toBe(2);
+    expect(
+      new Set(paidJobs.map(({ payment }) => payment.invoiceNumber)).size,
+    ).toBe(2);
   });
 
   it("prints its number, the billing address and the purchase order", async () => {
@@ -74,7 +80,10 @@ describe("PUT /jobs/{id}/purchase-order", () => {
   });
 
   it("refuses more than 40 characters", async () => {
-    const response = await putPurchaseOrder(await createPaidJob(), "1".repeat(41));
+    const response = await putPurchaseOrder(
+      await createPaidJob(),
+      "1".repeat(41),
+    );
 
     expect(response.body.title).toBe("Use at most 40 characters");
   });

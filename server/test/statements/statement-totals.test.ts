@@ -17,8 +17,12 @@ describe("GET /statements", () => {
   it("dates a payment at its airport", async () => {
     const { operator } = await createJobPaidInJanuary();
 
-    expect((await fetchStatement(operator, JANUARY)).totals.totalCents).toBe(80_000);
-    expect((await fetchStatement(operator, FEBRUARY)).totals.totalCents).toBe(0);
+    expect((await fetchStatement(operator, JANUARY)).totals.totalCents).toBe(
+      80_000,
+    );
+    expect((await fetchStatement(operator, FEBRUARY)).totals.totalCents).toBe(
+      0,
+    );
   });
 
   it("counts a refund in its own month", async () => {
@@ -26,7 +30,10 @@ describe("GET /statements", () => {
     clock.setTime(new Date("2030-02-01T07:30:00Z"));
     await refundPart(job, 20_000);
 
-    const { months } = await fetchStatement(mechanic, { from: JANUARY.from, to: FEBRUARY.to });
+    const { months } = await fetchStatement(mechanic, {
+      from: JANUARY.from,
+      to: FEBRUARY.to,
+    });
 
     expect(months).toMatchObject([
       { month: "2030-02", totals: { mechanicNetCents: -17_000 } },
@@ -66,13 +73,20 @@ describe("GET /statements/entries", () => {
     await refundPart(job, 20_000);
     const fetchPage = (cursor) =>
       getSuccessBody(
-        operator.client.get("/statements/entries").query({ ...createCurrentRange(), limit: 1, cursor }),
+        operator.client
+          .get("/statements/entries")
+          .query({ ...createCurrentRange(), limit: 1, cursor }),
       );
 
     const firstPage = await fetchPage();
     const lastPage = await fetchPage(firstPage.nextCursor);
 
-    expect(firstPage.items).toMatchObject([{ type: "refund", date: "2030-02-01" }]);
-    expect(lastPage).toMatchObject({ items: [{ type: "payment", date: "2030-01-31" }], nextCursor: null });
+    expect(firstPage.items).toMatchObject([
+      { type: "refund", date: "2030-02-01" },
+    ]);
+    expect(lastPage).toMatchObject({
+      items: [{ type: "payment", date: "2030-01-31" }],
+      nextCursor: null,
+    });
   });
 });

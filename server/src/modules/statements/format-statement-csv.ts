@@ -47,8 +47,14 @@ const JOB_COLUMNS: CsvColumn[] = [
   createTextColumn("Airport", (entry) => entry.airportCode),
 ];
 
-const OPERATOR_COLUMN = createTextColumn("Operator", (entry) => entry.operatorName);
-const MECHANIC_COLUMN = createTextColumn("Mechanic", (entry) => entry.mechanicName);
+const OPERATOR_COLUMN = createTextColumn(
+  "Operator",
+  (entry) => entry.operatorName,
+);
+const MECHANIC_COLUMN = createTextColumn(
+  "Mechanic",
+  (entry) => entry.mechanicName,
+);
 
 const BILL_COLUMNS = [
   createAmountColumn("Labor", "labourCents"),

@@ -59,7 +59,8 @@ export const statementRoutes = [
 
   defineRoute({
     operationId: "setPurchaseOrder",
-    summary: "Set the purchase order of a job's invoice, before or after payment",
+    summary:
+      "Set the purchase order of a job's invoice, before or after payment",
     method: "put",
     path: "/jobs/{id}/purchase-order",
     roles: ["operator"],

@@ -44,12 +44,13 @@ export async function getJobSummary(
   jobId: string,
 ): Promise<JobSummary> {
   const { job, rates } = await getJobWithRates(context.db, jobId, viewer);
-  const [jobView, account, paymentWithRefunds, review = null] = await Promise.all([
-    getJob(context, viewer, jobId),
-    getOperatorAccount(context.db, job.operatorId),
-    getPaymentWithRefunds(context.db, viewer, jobId),
-    findReview(context.db, jobId),
-  ]);
+  const [jobView, account, paymentWithRefunds, review = null] =
+    await Promise.all([
+      getJob(context, viewer, jobId),
+      getOperatorAccount(context.db, job.operatorId),
+      getPaymentWithRefunds(context.db, viewer, jobId),
+      findReview(context.db, jobId),
+    ]);
 
   const { doneAt, workSummary } = job;
   if (doneAt === null || workSummary === null || jobView.mechanic === null) {

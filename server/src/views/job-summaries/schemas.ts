@@ -34,7 +34,10 @@ export const jobSummarySchema = z
       .string()
       .nullable()
       .describe("Null after the mechanic has deleted their account"),
-    billingAddress: z.string().nullable().describe("The account's current one. Always null for the mechanic"),
+    billingAddress: z
+      .string()
+      .nullable()
+      .describe("The account's current one. Always null for the mechanic"),
     purchaseOrder: z.string().nullable(),
     price: priceSchema,
     payment: paymentSchema.or(z.null()),

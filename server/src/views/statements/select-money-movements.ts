@@ -35,7 +35,9 @@ function getTimeBounds({ from, to }: DateRange): [Date, Date] {
 
 /** `column` under its own name, or 0 where `condition` is false. */
 function selectCentsIf(condition: SQL, column: Column): SQL.Aliased<number> {
-  return sql<number>`case when ${condition} then ${column} else 0 end`.as(column.name);
+  return sql<number>`case when ${condition} then ${column} else 0 end`.as(
+    column.name,
+  );
 }
 
 function selectPaymentsAndRefunds(
@@ -94,11 +96,19 @@ export function selectMoneyMovements(
 
   return db
     .select({
-      id: sql<string>`coalesce(${source.refundId}, ${payments.id})`.as("movement_id"),
-      type: sql<"payment" | "refund">`case when ${isPayment} then 'payment' else 'refund' end`.as("movement_type"),
+      id: sql<string>`coalesce(${source.refundId}, ${payments.id})`.as(
+        "movement_id",
+      ),
+      type: sql<
+        "payment" | "refund"
+      >`case when ${isPayment} then 'payment' else 'refund' end`.as(
+        "movement_type",
+      ),
       occurredAt: source.occurredAt,
       date: sql<string>`${localDate}`.as("local_date"),
-      invoiceNumber: sql<number>`${payments.invoiceNumber}`.as("invoice_number"),
+      invoiceNumber: sql<number>`${payments.invoiceNumber}`.as(
+        "invoice_number",
+      ),
       jobId: payments.jobId,
       operatorId: payments.operatorId,
       mechanicId: payments.mechanicId,
@@ -115,8 +125,14 @@ export function selectMoneyMovements(
       platformFeeCents: selectCentsIf(isPayment, payments.platformFeeCents),
       refundedCents: source.refundedCents,
       // A refund whose share the platform bears has no earning entry.
-      mechanicNetCents: sql<number>`coalesce(${earningEntries.amountCents}, 0)`.as("mechanic_net_cents"),
-      deductedCents: sql<number>`greatest(-${earningEntries.amountCents}, 0)`.as("deducted_cents"),
+      mechanicNetCents:
+        sql<number>`coalesce(${earningEntries.amountCents}, 0)`.as(
+          "mechanic_net_cents",
+        ),
+      deductedCents:
+        sql<number>`greatest(-${earningEntries.amountCents}, 0)`.as(
+          "deducted_cents",
+        ),
     })
     .from(source)
     .innerJoin(payments, eq(payments.id, source.paymentId))

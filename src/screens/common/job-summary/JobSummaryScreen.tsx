@@ -16,6 +16,7 @@ import {
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { CostCard } from "./CostCard";
+import { InvoiceCard } from "./InvoiceCard";
 import { CompletedWorkCard, RequestedWorkCard } from "./work-cards";
 import { SharePdfButton } from "./SharePdfButton";
 
@@ -58,6 +59,7 @@ export function JobSummaryScreen({
         </Banner>
         <CompletedWorkCard summary={summary} />
         <CostCard summary={summary} />
+        <InvoiceCard summary={summary} />
         {summary.review && <ReviewCard review={summary.review} />}
         {summary.allowedActions.includes("review") && (
           <RowGroup>

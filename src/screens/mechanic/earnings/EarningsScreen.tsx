@@ -113,6 +113,14 @@ export function EarningsScreen(): ReactElement {
               weeks={earnings.weeks}
               totalCents={earnings.weeksTotalCents}
             />
+            <RowGroup>
+              <ListRow
+                icon="document-text-outline"
+                title="Statements"
+                subtitle="Totals by month and year, and CSV export"
+                onPress={() => navigation.navigate("Statements")}
+              />
+            </RowGroup>
             <RecentRefunds refunds={earnings.recentRefunds} />
             <SectionLabel>Payouts</SectionLabel>
           </>

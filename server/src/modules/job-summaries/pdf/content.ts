@@ -26,7 +26,9 @@ export function formatFileName(summary: JobSummary): string {
 
 /** A paid job's PDF is its invoice. */
 export function formatDocumentTitle({ payment }: JobSummary): string {
-  return payment?.invoiceNumber ? `Invoice ${payment.invoiceNumber}` : "Job Summary";
+  return payment?.invoiceNumber
+    ? `Invoice ${payment.invoiceNumber}`
+    : "Job Summary";
 }
 
 function listOperatorRows(summary: JobSummary): LabelledValue[] {
@@ -36,7 +38,10 @@ function listOperatorRows(summary: JobSummary): LabelledValue[] {
   }
 
   return createRows({
-    "Bill to": billingAddress === null ? operatorName : `${operatorName}\n${billingAddress}`,
+    "Bill to":
+      billingAddress === null
+        ? operatorName
+        : `${operatorName}\n${billingAddress}`,
     "Invoice date": formatAirportTime(paidAt, summary.airport, "date"),
     "PO number": purchaseOrder,
   });

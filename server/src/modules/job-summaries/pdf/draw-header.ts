@@ -80,7 +80,13 @@ export function drawHeader(
 
   drawLogo(document);
   drawRow(document, [
-    () => drawTitle(document, "Rampside", formatDocumentTitle(summary), brandColumn),
+    () =>
+      drawTitle(
+        document,
+        "Rampside",
+        formatDocumentTitle(summary),
+        brandColumn,
+      ),
     () =>
       drawTitle(document, jobLabel, location, {
         ...FULL_WIDTH,

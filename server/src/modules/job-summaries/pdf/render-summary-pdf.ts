@@ -31,7 +31,10 @@ function createDocument(
     margin: PAGE.margin,
     bufferPages: true,
     lang: "en",
-    info: { Title: `${formatDocumentTitle(summary)}: ${summary.tailNumber}`, Author: "Rampside" },
+    info: {
+      Title: `${formatDocumentTitle(summary)}: ${summary.tailNumber}`,
+      Author: "Rampside",
+    },
   });
   for (const [name, font] of Object.entries(FONTS)) {
     document.registerFont(name, font);

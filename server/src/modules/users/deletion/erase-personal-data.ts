@@ -38,7 +38,13 @@ async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
   if (user.accountId !== null) {
     await db
       .update(jobs)
-      .set({ accessNote: null, contactPhone: null, photoKeys: [], version })
+      .set({
+        accessNote: null,
+        contactPhone: null,
+        purchaseOrder: null,
+        photoKeys: [],
+        version,
+      })
       .where(eq(jobs.operatorId, user.accountId));
   }
   await db
