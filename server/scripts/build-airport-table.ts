@@ -9,7 +9,7 @@
  * ordered by size, so a search can stop at its first matches.
  *
  * Only the server needs every position, so they go to data/airport-positions.json as
- * { icao: [lat, lng] }. The app's range chart gets the larger airports, largest first, from
+ * { icao: [lat, lng] }. The app's range chart gets the public airports, largest first, from
  * data/airport-landmarks.json as [displayCode, lat, lng][].
  */
 import { writeFile } from "node:fs/promises";
@@ -24,7 +24,7 @@ import { mergeAirport, type MergedAirport } from "./airports/merge-airport.ts";
 
 const COORDINATE_DECIMALS = 4;
 const LANDMARK_COORDINATE_DECIMALS = 2;
-const MIN_LANDMARK_SIZE_RANK = 3;
+const MIN_LANDMARK_SIZE_RANK = 2;
 
 async function mergeSources(): Promise<MergedAirport[]> {
   const airports = await readAirportsData();

@@ -12,7 +12,7 @@ const MARKER_SIZE = { width: 30, height: 30 };
 const SCALE_LABEL_SIZE = { width: 100, height: 26 };
 const CHART_PADDING = { x: 56, y: 36 };
 
-const MAX_POINTS_PER_MILE = 12;
+const MAX_POINTS_PER_MILE = 8;
 const MIN_RING_SPACING = 40;
 const MAX_LANDMARK_COUNT = 5;
 const ROUTE_SAMPLE_COUNT = 20;
