@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { DrawerHeader, Screen } from "../../../components/screen";
-import { ChoiceChips } from "../../../components/ui";
+import { ChoiceChips, SegmentedControl } from "../../../components/ui";
 import { spacing } from "../../../theme";
 import {
   ActiveJobList,
@@ -14,10 +14,32 @@ const LIST_CHOICES = [
   { value: "active", label: "Active" },
   { value: "quotes", label: "Open quotes" },
   { value: "history", label: "History" },
-  { value: "pastQuotes", label: "Past quotes" },
+] as const;
+
+const HISTORY_CHOICES = [
+  { value: "jobs", label: "Past jobs" },
+  { value: "quotes", label: "Past quotes" },
 ] as const;
 
 type ListName = (typeof LIST_CHOICES)[number]["value"];
+
+function History(): ReactElement {
+  const [listName, setListName] = useState<"jobs" | "quotes">("jobs");
+
+  return (
+    <>
+      <View style={styles.filter}>
+        <SegmentedControl
+          accessibilityLabel="Kind"
+          choices={HISTORY_CHOICES}
+          selectedValue={listName}
+          onSelect={setListName}
+        />
+      </View>
+      {listName === "jobs" ? <PastJobList /> : <PastQuoteList />}
+    </>
+  );
+}
 
 export function MyJobsScreen(): ReactElement {
   const [listName, setListName] = useState<ListName>("active");
@@ -38,8 +60,7 @@ export function MyJobsScreen(): ReactElement {
       </View>
       {listName === "active" && <ActiveJobList />}
       {listName === "quotes" && <OpenQuoteList />}
-      {listName === "history" && <PastJobList />}
-      {listName === "pastQuotes" && <PastQuoteList />}
+      {listName === "history" && <History />}
     </Screen>
   );
 }
