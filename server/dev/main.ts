@@ -9,6 +9,10 @@ import { createDatabaseIfMissing, DEV_DATABASE_URL } from "./database-admin.ts";
 import { createDevConfig } from "./dev-config.ts";
 import { createDevRouter } from "./dev-routes.ts";
 import { createFakePushSender } from "./fake-push-sender.ts";
+import {
+  createProcessorPages,
+  PROCESSOR_PAGES_PATH,
+} from "./processor-pages.ts";
 import { TEST_ACCOUNTS } from "./seed/accounts.ts";
 import { seedDatabaseIfEmpty } from "./seed/seed-database.ts";
 import { importSampleWeather } from "./seed/weather.ts";
@@ -33,10 +37,14 @@ await runCommand(async () => {
   await seedDatabaseIfEmpty(config);
 
   const pushSender = createFakePushSender();
+  const paymentProcessor = createFakePaymentProcessor(
+    `http://${config.host}:${config.port}${PROCESSOR_PAGES_PATH}`,
+  );
   const server = await startServer(config, {
     pushSender,
-    paymentProcessor: createFakePaymentProcessor(),
+    paymentProcessor,
     middleware: [
+      createProcessorPages(paymentProcessor),
       createDevRouter(inbox, pushSender, Object.values(TEST_ACCOUNTS)),
     ],
   });

@@ -13,6 +13,8 @@ interface ApiErrorOptions {
   message?: string;
   errors?: FieldError[];
   retryAfterSeconds?: number;
+  /** The job that the user must deal with first. */
+  jobId?: string;
 }
 
 /** An expected refusal. HTTP routes and socket events send it as problem JSON. */
@@ -22,6 +24,7 @@ export class ApiError extends Error {
   readonly title: string;
   readonly errors?: FieldError[];
   readonly retryAfterSeconds?: number;
+  readonly jobId?: string;
 
   constructor(options: ApiErrorOptions) {
     super(options.message ?? options.code);
@@ -30,6 +33,7 @@ export class ApiError extends Error {
     this.title = options.title;
     this.errors = options.errors;
     this.retryAfterSeconds = options.retryAfterSeconds;
+    this.jobId = options.jobId;
   }
 }
 

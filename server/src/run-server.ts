@@ -25,7 +25,7 @@ export async function runServer(
   }
   if (!dependencies.paymentProcessor) {
     logger.warn(
-      "no PaymentProcessor is connected: payment and payout account routes respond with 503",
+      "no PaymentProcessor is connected: operators pay mechanics directly, with no fee, discount, card or payout",
     );
   }
   logger.info({ host: config.host, port: server.port }, "server listening");

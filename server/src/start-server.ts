@@ -25,6 +25,7 @@ import { createSocketServer } from "./realtime/socket-server.ts";
 import { createRequestDrain } from "./request-drain.ts";
 import { createAuthenticator } from "./services/auth/create-authenticator.ts";
 import { getListeningPort } from "./utils/network.ts";
+import { alignPaymentMethods } from "./modules/payments/align-payment-methods.ts";
 
 /** Each lane of the worker holds one. */
 const MAX_DATABASE_CONNECTIONS = 14;
@@ -87,6 +88,8 @@ export async function startServer(
     pushSender,
     paymentProcessor,
   };
+
+  await alignPaymentMethods(context);
 
   const { wrapRoute, wrapSocketEvent, drainRequests } = createRequestDrain();
   const httpServer = createHttpServer(

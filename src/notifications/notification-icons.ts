@@ -28,6 +28,8 @@ export const NOTIFICATION_ICONS: Record<
   review: { icon: "star-outline", tone: "emphasis" },
   message: { icon: "chatbubble-outline", tone: "info" },
   payment_reminder: { icon: "card-outline", tone: "emphasis" },
+  charge_notice: { icon: "card-outline", tone: "emphasis" },
+  charge_declined: { icon: "card-outline", tone: "danger" },
   payment_failed: { icon: "card-outline", tone: "danger" },
   job_paid: { icon: "cash-outline", tone: "success" },
   refund: { icon: "arrow-undo-outline", tone: "info" },

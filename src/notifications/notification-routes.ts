@@ -36,6 +36,7 @@ function getJobRoute(
       return { name: "ChangeRequests", params };
     case "payment_reminder":
     case "payment_failed":
+    case "charge_notice":
       return { name: "Payment", params };
     case "review":
       return { name: "JobSummary", params };
@@ -52,11 +53,14 @@ export function getNotificationRoute(
   const { type, jobId } = subject;
 
   if (
-    type === "job_paid" ||
     type === "payout" ||
-    (type === "refund" && role === "mechanic")
+    ((type === "job_paid" || type === "refund") && role === "mechanic")
   ) {
     return createDrawerRoute("Earnings");
+  }
+
+  if (type === "charge_declined" && role === "operator" && jobId !== null) {
+    return { name: "Payment", params: { jobId } };
   }
 
   if (type === "quote_lost") {

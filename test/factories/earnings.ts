@@ -2,6 +2,8 @@
 export function createEarnings(values = {}) {
   return {
     payoutSchedule: "weekly",
+    pendingAccount: null,
+    directJobs: [],
     payoutAccountLast4: "6789",
     failedPayout: null,
     nextPayoutDate: "2027-01-15",

@@ -15,6 +15,7 @@ export function createUser(values = {}) {
       "manage_account",
     ],
     firstJobPaid: false,
+    isPaymentDirect: false,
     notifyJobUpdates: true,
     notifyMessages: true,
     notifyMoney: true,

@@ -87,7 +87,7 @@ export async function seedMembers(context: SeedContext): Promise<Members> {
   );
 
   const members = {
-    dispatcher: await getUserView(context.db, dispatcher.id),
+    dispatcher: await getUserView(context, dispatcher.id),
     charterOperator: await createUser(
       context,
       TEST_ACCOUNTS.charterOperator,

@@ -24,7 +24,7 @@ async function seedUnavailableMechanicJob(
       .from(users)
       .where(eq(users.email, TEST_ACCOUNTS.suspendedMechanic.email)),
   );
-  const mechanic = await getUserView(context.db, mechanicId);
+  const mechanic = await getUserView(context, mechanicId);
 
   setClockBack(context, 2 * HOUR_MS);
   await reinstateMechanic(context, dispatcher, mechanicId);

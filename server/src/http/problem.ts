@@ -14,6 +14,12 @@ export const problemSchema = z
     errors: z
       .array(z.object({ field: z.string(), message: z.string() }))
       .optional(),
+    jobId: z
+      .string()
+      .optional()
+      .describe(
+        "With payment_overdue or payment_pending, the job whose bill comes first",
+      ),
   })
   .meta({ id: "Problem" });
 
@@ -43,6 +49,7 @@ export function reportError(error: unknown, logger: Logger): Problem {
       code: error.code,
       title: error.title,
       errors: error.errors,
+      jobId: error.jobId,
     };
   }
 

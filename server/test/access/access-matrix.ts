@@ -64,6 +64,7 @@ getMechanicPublicProfile ok       ok       ok         404           404     404 
 listMechanicReviews      ok       ok       ok         404           404     404        ok      ok       ok        403    401     401       401
 listLevels               403      ok       403        403           ok      ok         ok      ok       ok        403    401     401       401
 connectPayoutAccount     403      ok       403        403           ok      ok         ok      ok       ok        403    401     401       401
+checkPayoutAccount       403      ok       403        403           ok      ok         ok      ok       ok        403    401     401       401
 getEarnings              403      ok       403        403           ok      ok         ok      ok       ok        403    401     401       401
 listPayouts              403      ok       403        403           empty   empty      ok      ok       ok        403    401     401       401
 
@@ -115,6 +116,12 @@ listMessages             ok       ok       403        404           404     404 
 markChatRead             ok       ok       403        404           404     404        404     404      404       403    401     401       401
 listConversations        ok       ok       403        empty         empty   empty      empty   empty    empty     403    401     401       401
 payJob                   ok       403      403        404           403     403        403     403      403       403    401     401       401
+checkChargeConfirmation  ok       403      403        404           403     403        403     403      403       403    401     401       401
+cancelChargeConfirmation ok       403      403        404           403     403        403     403      403       403    401     401       401
+confirmDirectPayment     403      ok       ok         403           404     404        404     404      404       403    401     401       401
+getCardOnFile            ok       403      403        ok            403     403        403     403      403       403    401     401       401
+saveCard                 ok       403      403        ok            403     403        403     403      403       403    401     401       401
+removeCard               ok       403      403        ok            403     403        403     403      403       403    401     401       401
 reviewJob                ok       403      403        404           403     403        403     403      403       403    401     401       401
 getJobSummary            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
 downloadJobSummary       ok       ok       ok         404           404     404        404     404      404       403    401     401       401

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { CONFIRMATION_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { dropNextReply } from "../support/processor.ts";
 import { advanceJob, createDoneJob, fetchJob } from "./jobs.ts";
@@ -48,6 +49,16 @@ export async function createPendingPayment(requestValues) {
   const doneJob = await createDoneJob();
   dropNextReply("chargeCard");
   const payment = await getSuccessBody(submitPayment(doneJob, requestValues));
+
+  return { ...doneJob, payment };
+}
+
+/** A done job whose charge awaits the cardholder's confirmation. */
+export async function createUnconfirmedPayment() {
+  const doneJob = await createDoneJob();
+  const payment = await getSuccessBody(
+    submitPayment(doneJob, { card: { number: CONFIRMATION_CARD_NUMBER } }),
+  );
 
   return { ...doneJob, payment };
 }

@@ -29,5 +29,5 @@ export async function createMember(operator, teamRole, values = {}) {
     joinedAt: new Date(clock.now().getTime() + 1),
   });
 
-  return createSession(await getUserView(context.db, user.id));
+  return createSession(await getUserView(context, user.id));
 }

@@ -30,7 +30,7 @@ export async function createUser(values = {}) {
     await createOperatorAccount({ db: context.db, now: clock.now() }, user.id);
   }
 
-  return createSession(await getUserView(context.db, user.id));
+  return createSession(await getUserView(context, user.id));
 }
 
 export async function createOperator({ firstJobPaid = false, ...values } = {}) {

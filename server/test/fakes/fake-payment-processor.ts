@@ -1,61 +1,135 @@
 import { randomUUID } from "node:crypto";
 import type {
+  ChargeResult,
   PaymentProcessor,
   ProcessorOperation,
   ProcessorResult,
 } from "../../src/vendors/payment-processor.ts";
+import {
+  createFakePayoutAccounts,
+  getPayoutBehavior,
+} from "./fake-payout-accounts.ts";
 
 export const CAPTURED_CARD_NUMBER = "4242424242424242";
+/** A card that can be saved but declines every charge. */
 export const DECLINED_CARD_NUMBER = "4000000000000002";
-/** A bank account that cannot be connected. */
-export const DECLINED_ACCOUNT_NUMBER = "000111111116";
-/** A bank account that can be connected but declines every payout. */
-export const CLOSED_ACCOUNT_NUMBER = "000111111113";
+/** A card that can be neither saved nor charged. */
+export const INVALID_CARD_NUMBER = "4000000000000069";
+/** A card whose charges await the cardholder's confirmation. */
+export const CONFIRMATION_CARD_NUMBER = "4000000000003220";
+/** A card whose charges are pending, and succeed when they are next looked up. */
+export const PENDING_CARD_NUMBER = "4000000000000077";
+
+const CARD_BEHAVIORS: Partial<Record<string, string>> = {
+  [DECLINED_CARD_NUMBER]: "declined",
+  [INVALID_CARD_NUMBER]: "declined",
+  [CONFIRMATION_CARD_NUMBER]: "confirmation",
+  [PENDING_CARD_NUMBER]: "pending",
+};
 
 export interface LedgerEntry {
   type: "charge" | "refund" | "payout" | "void";
   amountCents: number;
-  result: ProcessorResult;
+  result: ChargeResult;
   /** The charge that a refund is of. */
   orderId?: string;
+  /** The bank returned the payout after it had succeeded. */
+  isReturned?: boolean;
 }
 
 export interface FakePaymentProcessor extends PaymentProcessor {
   /** Every operation, by idempotency key. Entries are plain JSON. */
   ledger: Map<string, LedgerEntry>;
+  /** What the cardholder does at a `confirmationUrl`. */
+  answerConfirmation(idempotencyKey: string, isApproved: boolean): void;
+  /** What the account holder does at a `verificationUrl`. */
+  answerVerification(accountId: string, isApproved: boolean): void;
 }
 
-/** An in-memory processor. It accepts every card and account except the declined and closed ones above. */
-export function createFakePaymentProcessor(): FakePaymentProcessor {
-  const ledger = new Map<string, LedgerEntry>();
-  const closedAccountIds = new Set<string>();
+function createResult(
+  type: LedgerEntry["type"],
+  isApproved: boolean,
+): ProcessorResult {
+  return isApproved
+    ? { outcome: "succeeded", orderId: `${type}_${randomUUID()}` }
+    : { outcome: "declined" };
+}
 
-  /** The first entry for a key is final. */
+/** An in-memory processor that accepts every card except those above. `pagesUrl` is the base of the URLs that it returns. */
+export function createFakePaymentProcessor(
+  pagesUrl = "https://processor.example",
+): FakePaymentProcessor {
+  const ledger = new Map<string, LedgerEntry>();
+
+  /** The first entry for a key is kept. */
   function recordEntry(
     idempotencyKey: string,
     newEntry: LedgerEntry,
-  ): ProcessorResult {
+  ): ChargeResult {
     const entry = ledger.get(idempotencyKey) ?? newEntry;
     ledger.set(idempotencyKey, entry);
     return entry.result;
   }
 
-  function recordOperation(
-    type: LedgerEntry["type"],
-    {
-      idempotencyKey,
-      amountCents,
-      orderId,
-    }: ProcessorOperation & { orderId?: string },
-    isDeclined: boolean,
+  function recordFinalEntry(
+    idempotencyKey: string,
+    newEntry: LedgerEntry,
   ): ProcessorResult {
+    const result = recordEntry(idempotencyKey, newEntry);
+    if (result.outcome === "pending") {
+      throw new Error(`idempotencyKey ${idempotencyKey} belongs to a charge`);
+    }
+
+    return result;
+  }
+
+  function recordCharge(
+    { idempotencyKey, amountCents }: ProcessorOperation,
+    behavior?: string,
+  ): ChargeResult {
+    const confirmationUrl =
+      behavior === "confirmation"
+        ? `${pagesUrl}/confirmations/${idempotencyKey}`
+        : null;
+
     return recordEntry(idempotencyKey, {
-      type,
+      type: "charge",
       amountCents,
-      orderId,
-      result: isDeclined
-        ? { outcome: "declined" }
-        : { outcome: "succeeded", orderId: `${type}_${randomUUID()}` },
+      result:
+        behavior === "confirmation" || behavior === "pending"
+          ? { outcome: "pending", confirmationUrl }
+          : createResult("charge", behavior !== "declined"),
+    });
+  }
+
+  function settleConfirmation(
+    idempotencyKey: string,
+    result: ProcessorResult,
+  ): void {
+    const entry = ledger.get(idempotencyKey);
+    if (
+      entry?.result.outcome === "pending" &&
+      entry.result.confirmationUrl !== null
+    ) {
+      entry.result = result;
+    }
+  }
+
+  async function findOrVoidOperation(
+    idempotencyKey: string,
+  ): Promise<ChargeResult> {
+    const entry = ledger.get(idempotencyKey);
+    if (
+      entry?.result.outcome === "pending" &&
+      entry.result.confirmationUrl === null
+    ) {
+      entry.result = createResult("charge", true);
+    }
+
+    return recordEntry(idempotencyKey, {
+      type: "void",
+      amountCents: 0,
+      result: { outcome: "voided" },
     });
   }
 
@@ -76,50 +150,57 @@ export function createFakePaymentProcessor(): FakePaymentProcessor {
 
   return {
     ledger,
+    findOrVoidOperation,
+    ...createFakePayoutAccounts(pagesUrl),
 
-    async chargeCard(charge) {
-      return recordOperation(
-        "charge",
-        charge,
-        charge.card.number === DECLINED_CARD_NUMBER,
-      );
+    chargeCard: async (charge) =>
+      recordCharge(charge, CARD_BEHAVIORS[charge.card.number]),
+
+    // The token names the card's behavior, so that it survives a restart of the dev server.
+    saveCard: async ({ number }) =>
+      number === INVALID_CARD_NUMBER
+        ? { outcome: "declined" }
+        : {
+            outcome: "succeeded",
+            cardToken: `${CARD_BEHAVIORS[number] ?? "card"}_${randomUUID()}`,
+          },
+
+    chargeToken: async (charge) =>
+      recordCharge(charge, charge.cardToken.split("_")[0]),
+
+    answerConfirmation: (idempotencyKey, isApproved) =>
+      settleConfirmation(idempotencyKey, createResult("charge", isApproved)),
+
+    cancelCharge(idempotencyKey) {
+      settleConfirmation(idempotencyKey, { outcome: "voided" });
+      return findOrVoidOperation(idempotencyKey);
     },
 
-    async refundCharge(refund) {
-      return recordOperation(
-        "refund",
-        refund,
-        refund.amountCents > getRefundableCents(refund.orderId),
-      );
-    },
+    refundCharge: async ({ idempotencyKey, amountCents, orderId }) =>
+      recordFinalEntry(idempotencyKey, {
+        type: "refund",
+        amountCents,
+        orderId,
+        result: createResult(
+          "refund",
+          amountCents <= getRefundableCents(orderId),
+        ),
+      }),
 
-    async createPayoutAccount({ accountNumber }) {
-      if (accountNumber === DECLINED_ACCOUNT_NUMBER) {
-        return { outcome: "declined" };
-      }
+    sendPayout: async ({ idempotencyKey, amountCents, accountId }) =>
+      recordFinalEntry(idempotencyKey, {
+        type: "payout",
+        amountCents,
+        result: createResult(
+          "payout",
+          getPayoutBehavior(accountId) !== "closed",
+        ),
+        isReturned: getPayoutBehavior(accountId) === "returning",
+      }),
 
-      const accountId = `account_${randomUUID()}`;
-      if (accountNumber === CLOSED_ACCOUNT_NUMBER) {
-        closedAccountIds.add(accountId);
-      }
-
-      return { outcome: "succeeded", accountId };
-    },
-
-    async sendPayout(payout) {
-      return recordOperation(
-        "payout",
-        payout,
-        closedAccountIds.has(payout.accountId),
-      );
-    },
-
-    async findOrVoidOperation(idempotencyKey) {
-      return recordEntry(idempotencyKey, {
-        type: "void",
-        amountCents: 0,
-        result: { outcome: "voided" },
-      });
-    },
+    listReturnedPayouts: async () =>
+      [...ledger]
+        .filter(([, entry]) => entry.isReturned)
+        .map(([idempotencyKey]) => idempotencyKey),
   };
 }

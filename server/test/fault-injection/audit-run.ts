@@ -74,6 +74,17 @@ export async function auditRun({ client, operators, writes }) {
     missingAlerts: await findMissingAlerts(),
     invariantViolations: await findInvariantViolations(),
     chargeCount: listLedgerAmounts("charge").length,
+    automaticChargeCount: (
+      await selectRows(
+        "select from payments where is_automatic and captured_at is not null",
+      )
+    ).length,
+    refundedCents: sumAmounts(listLedgerAmounts("refund")),
+    acknowledgedRefundCents: sumAmounts(
+      writes
+        .filter(({ tableName }) => tableName === "refunds")
+        .map(({ columnValues }) => columnValues.amount_cents),
+    ),
     refundCount: listLedgerAmounts("refund").length,
     payoutCount: listLedgerAmounts("payout").length,
     paidOutCents: sumAmounts(listLedgerAmounts("payout")),

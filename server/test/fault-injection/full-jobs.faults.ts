@@ -32,6 +32,7 @@ function printFigures() {
     "Duplicate message events": audit.duplicateEventCount,
     "Missing alerts": audit.missingAlerts.length,
     Charges: audit.chargeCount,
+    "Automatic charges": audit.automaticChargeCount,
     Refunds: audit.refundCount,
     Payouts: audit.payoutCount,
     "Cents paid out minus cents owed": audit.paidOutCents - audit.owedCents,
@@ -84,6 +85,14 @@ it("keeps the database consistent with the processor's ledger", () => {
 
 it("makes one charge per job", () => {
   expect(audit.chargeCount).toBe(JOB_COUNT);
+});
+
+it("lets the automatic charge win some of its races", () => {
+  expect(audit.automaticChargeCount).toBeGreaterThan(0);
+});
+
+it("refunds exactly what the dispatcher was told", () => {
+  expect(audit.refundedCents).toBe(audit.acknowledgedRefundCents);
 });
 
 it("pays out exactly what the mechanics are owed", () => {

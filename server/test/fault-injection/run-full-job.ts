@@ -1,31 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { expect, vi } from "vitest";
+import { expect } from "vitest";
 import { createJobRequest, WORK_SUMMARY } from "../factories/jobs.ts";
 import { KAPA_POSITION } from "../factories/locations.ts";
 import { createMessagePacket } from "../factories/messages.ts";
-import { createPaymentRequest } from "../factories/payments.ts";
 import { createQuoteRequest } from "../factories/quotes.ts";
-import { POLL_OPTIONS } from "./retrying-client.ts";
-
-function getBody(response) {
-  expect(response.ok, JSON.stringify(response.body)).toBe(true);
-  return response.body;
-}
-
-async function sendPost({ client }, user, path, body) {
-  return getBody(await client.sendRequest(user, "POST", path, body));
-}
-
-async function fetchCurrentJob({ client, operator }, job) {
-  return getBody(await client.sendRequest(operator, "GET", `/jobs/${job.id}`));
-}
-
-function waitForJob(scenario, job, predicate) {
-  return vi.waitUntil(async () => {
-    const currentJob = await fetchCurrentJob(scenario, job);
-    return predicate(currentJob) && currentJob;
-  }, POLL_OPTIONS);
-}
+import { getBody, sendPost, waitForJob } from "./job-requests.ts";
+import {
+  payUntilCaptured,
+  refundInParts,
+  refundUntilConfirmed,
+} from "./move-money.ts";
 
 function waitForAlerts(scenario, job) {
   return waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
@@ -161,57 +145,13 @@ async function addParts(scenario, job, mechanic) {
   });
 }
 
-/** Leaves a pending payment to the server's reconciliation, and pays again only after a failure. */
-async function payUntilCaptured(scenario, job) {
-  const { client, operator, recordWrite } = scenario;
-
-  let currentJob = await fetchCurrentJob(scenario, job);
-  while (currentJob.status !== "paid") {
-    const { totalCents } = currentJob.price;
-    const response = await client.sendRequest(
-      operator,
-      "POST",
-      `/jobs/${job.id}/payments`,
-      createPaymentRequest({ expectedTotalCents: totalCents }),
-    );
-
-    if (response.body.code !== "payment_failed") {
-      const { id, processorOrderId } = getBody(response);
-      const capture = processorOrderId && {
-        processor_order_id: processorOrderId,
-      };
-      recordWrite("payments", { id, total_cents: totalCents, ...capture });
-    }
-    currentJob = await waitForJob(
-      scenario,
-      job,
-      ({ paymentStatus }) => paymentStatus !== "pending",
-    );
-  }
-}
-
-async function refundUntilConfirmed({ client, dispatcher, recordWrite }, job) {
-  const { id } = await vi.waitUntil(async () => {
-    const { body } = await client.sendRequest(
-      dispatcher,
-      "POST",
-      `/dispatch/jobs/${job.id}/refund`,
-      {
-        reason: "The fault came back.",
-      },
-    );
-    return body.status === "refunded" && body;
-  }, POLL_OPTIONS);
-
-  recordWrite("refunds", { id, status: "refunded" });
-}
-
 /**
  * Takes one job from posting to review, and passes each acknowledged write to
  * `scenario.recordWrite(tableName, columnValues)`.
  */
 export async function runFullJob(scenario) {
-  const { operator, mode, isRefunded, recordWrite } = scenario;
+  const { operator, mode, isRefunded, isPartlyRefunded, recordWrite } =
+    scenario;
 
   const postedJob = await postAndAwaitAlerts(scenario);
   const job = scenario.leavingMechanic
@@ -234,6 +174,9 @@ export async function runFullJob(scenario) {
   await sendPost(scenario, operator, `/jobs/${job.id}/review`, { stars: 5 });
   recordWrite("reviews", { job_id: job.id, stars: 5 });
 
+  if (isPartlyRefunded) {
+    await refundInParts(scenario, job);
+  }
   if (isRefunded) {
     await refundUntilConfirmed(scenario, job);
   }

@@ -1,6 +1,7 @@
 import { vi } from "vitest";
 import { registerPushToken } from "../factories/notifications.ts";
 import { createMechanicWithPayoutAccount } from "../factories/payouts.ts";
+import { createOperatorWithCard } from "../factories/saved-cards.ts";
 import { createDispatcher, createOperator } from "../factories/users.ts";
 import { context } from "../support/test-server.ts";
 import { injectFaults, startPayoutRun } from "./inject-faults.ts";
@@ -28,7 +29,7 @@ function waitUntilSettled() {
 function createUsers(userCount, createUser) {
   return Promise.all(
     Array.from({ length: userCount }, async (_, index) => {
-      const user = await createUser();
+      const user = await createUser(index);
       if (index % 10 !== 0) {
         await registerPushToken(user);
       }
@@ -45,11 +46,10 @@ export async function runWorkload(cluster, jobCount) {
   const dispatcher = await createDispatcher();
   const operators = await createUsers(
     Math.min(OPERATOR_COUNT, jobCount),
-    createOperator,
+    (index) => (index % 2 === 0 ? createOperator() : createOperatorWithCard()),
   );
-  const mechanics = await createUsers(
-    MECHANIC_COUNT,
-    createMechanicWithPayoutAccount,
+  const mechanics = await createUsers(MECHANIC_COUNT, () =>
+    createMechanicWithPayoutAccount(),
   );
   const client = createRetryingClient(cluster);
   const writes = [];
@@ -68,6 +68,7 @@ export async function runWorkload(cluster, jobCount) {
         mode: jobIndex % 2 === 0 ? "budget" : "open",
         leavingMechanic:
           jobIndex % 6 === 0 && mechanics[(jobIndex + 2) % MECHANIC_COUNT],
+        isPartlyRefunded: jobIndex % 12 === 6,
         isRefunded: jobIndex % 9 === 0,
         recordWrite: (tableName, columnValues) =>
           writes.push({ tableName, columnValues }),

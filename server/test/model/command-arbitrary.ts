@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { createFaultyService } from "../fault-injection/faulty-service.ts";
 import { context, paymentProcessor } from "../support/test-server.ts";
+import { billingCommands } from "./commands/billing.ts";
 import { dispatchCommands } from "./commands/dispatch.ts";
 import { hiringCommands } from "./commands/hiring.ts";
 import { messageCommands } from "./commands/messages.ts";
@@ -20,6 +21,7 @@ const COMMAND_DEFINITIONS = {
   ...workCommands,
   ...messageCommands,
   ...moneyCommands,
+  ...billingCommands,
   ...refundCommands,
   ...dispatchCommands,
   ...replacementCommands,

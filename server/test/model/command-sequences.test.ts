@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import { MONDAY_NOON } from "../factories/payouts.ts";
 import { deleteAllData } from "../support/database-state.ts";
 import { clock, context, paymentProcessor } from "../support/test-server.ts";
+import { hasOverdueJob } from "./billing.ts";
 import { createCommandArbitrary } from "./command-arbitrary.ts";
 import {
   compareJobs,
@@ -25,10 +26,15 @@ const REQUIRED_STATES = [
   ...["approved", "declined"].map((status) => `change_requests:${status}`),
   ...["pending", "failed", "refunded"].map((status) => `payments:${status}`),
   ...["pending", "failed"].map((status) => `refunds:${status}`),
-  ...["held", "scheduled", "sending", "sent", "reversed"].map(
+  ...["direct", "held", "scheduled", "sending", "sent", "reversed"].map(
     (state) => `earnings:${state}`,
   ),
   "jobs:replaced",
+  "payments:automatic",
+  "payments:raced",
+  "payments:needs_confirmation",
+  "jobs:charge_declined",
+  "accounts:overdue",
   "refunds:partial",
   "refunds:borne_by_platform",
   "payouts:failed",
@@ -41,6 +47,16 @@ function listRefundStates(job) {
       job.lastPayment.status === "captured" &&
       "refunds:partial",
     job.deductedCents < job.refundShareCents && "refunds:borne_by_platform",
+  ].filter(Boolean);
+}
+
+function listBillingStates(model, job) {
+  return [
+    job.lastPayment?.isAutomatic && "payments:automatic",
+    job.lastPayment?.wasRaced && "payments:raced",
+    job.lastPayment?.needsConfirmation && "payments:needs_confirmation",
+    job.isChargeDeclined && "jobs:charge_declined",
+    hasOverdueJob(model, job.operator) && "accounts:overdue",
   ].filter(Boolean);
 }
 
@@ -76,6 +92,7 @@ it(
           job.replacement ? "jobs:replaced" : [],
         ),
         ...model.jobs.flatMap(listRefundStates),
+        ...model.jobs.flatMap((job) => listBillingStates(model, job)),
         ...(await listStoredStates()),
       ]) {
         unreachedStates.delete(state);

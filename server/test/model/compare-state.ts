@@ -10,7 +10,8 @@ import {
 
 /** The states that a net can have one command later. It is reversed when refunds have left none of it. */
 const NEXT_EARNING_STATES = {
-  unpaid: ["held", "scheduled"],
+  unpaid: ["direct", "held", "scheduled"],
+  direct: ["direct"],
   held: ["held", "scheduled", "reversed"],
   scheduled: ["scheduled", "sending", "sent", "reversed"],
   sending: ["sending", "sent", "scheduled", "reversed"],
@@ -22,7 +23,8 @@ const JOBS_QUERY = `
   select id, status, mechanic_id as "mechanicId", next_job_id as "nextJobId", parts_cents as "partsCents",
     coalesce(budget_cents, hours_tenths * rate_cents / 10 + callout_cents) as "serviceCents",
     exists (select from change_requests where job_id = jobs.id and status = 'pending') as "hasPendingChange",
-    (select status from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentStatus"
+    (select status from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentStatus",
+    (select total_cents from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentCents"
   from jobs order by id`;
 
 /** The model's price changes only by an operator's command, so this also detects an unapproved rise. */
@@ -41,6 +43,7 @@ export async function compareJobs(model) {
         partsCents: job.partsCents,
         hasPendingChange: hasPendingChange(job),
         paymentStatus: job.lastPayment && job.lastPayment.status,
+        paymentCents: job.lastPayment && job.lastPayment.totalCents,
       })),
   );
 }
@@ -77,7 +80,9 @@ export async function compareListedEarnings(model, mechanic) {
   ];
   const expectedEarnings = model.jobs
     .filter((job) => job.mechanic === mechanic)
-    .filter((job) => !["unpaid", "reversed"].includes(job.earningState))
+    .filter(
+      (job) => !["unpaid", "direct", "reversed"].includes(job.earningState),
+    )
     .map((job) => `${job.id} ${calculateEarnedCents(job)} ${job.earningState}`);
 
   expect(listedEarnings.sort()).toEqual(expectedEarnings.sort());

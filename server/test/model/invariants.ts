@@ -3,14 +3,16 @@ import { context, paymentProcessor } from "../support/test-server.ts";
 /** `ledger` is the money that the processor moved, and `operations` is the server's record of it. */
 const COMMON_TABLES = `
   ledger as (
-    select * from json_to_recordset($1) as entry (id uuid, type text, "amountCents" bigint)
+    select * from json_to_recordset($1) as entry (id uuid, type text, "amountCents" bigint, "isReturned" boolean)
   ),
   operations (id, type, amount_cents, is_succeeded, is_pending) as (
     select id, 'charge', total_cents, status in ('captured', 'refunded'), status = 'pending' from payments
+    where method = 'card'
     union all
     select id, 'refund', amount_cents, status = 'refunded', status = 'pending' from refunds
     union all
-    select id, 'payout', amount_cents, status = 'sent', status = 'scheduled' and sending_started_at is not null
+    select id, 'payout', amount_cents, status = 'sent' or failure_reason is not distinct from 'returned',
+      status = 'scheduled' and sending_started_at is not null
     from payouts
   ),
   refund_totals as (
@@ -92,8 +94,19 @@ const INVARIANTS = {
 
   "funds are held only while their mechanic has no payout account": `
     select user_id from earning_entries join mechanic_profiles on user_id = mechanic_id
-    where payout_id is null and payout_account_id is not null
+    where payout_id is null and not is_paid_directly and payout_account_id is not null
     group by user_id having sum(amount_cents) <> 0`,
+
+  "a payout is returned only if the bank returned it": `
+    select id from payouts left join ledger using (id) where failure_reason = 'returned' and "isReturned" is not true`,
+
+  "a direct payment has no fee, discount or payout": `
+    select payments.id from payments join earning_entries on payment_id = payments.id
+    where (method = 'direct') <> is_paid_directly
+      or (is_paid_directly and (platform_fee_cents <> 0 or discount_cents <> 0 or payout_id is not null))`,
+
+  "only a job with a card on file is charged automatically": `
+    select jobs.id from payments join jobs on jobs.id = job_id where is_automatic and not is_backed_by_card`,
 
   "a level counts the captured payments with $100 of labor and call-out": `
     select user_id from mechanic_profiles where completed_jobs <> (
@@ -122,11 +135,12 @@ export async function findInvariantViolations() {
   return rows;
 }
 
-/** The sum of each job's earning entries, with its state: held, scheduled, sending, sent or reversed. */
+/** The sum of each job's earning entries, with its state: direct, held, scheduled, sending, sent or reversed. */
 export async function listEarnings() {
   const { rows } = await context.pool.query(`
     select job_id as "jobId", sum(earning_entries.amount_cents)::integer as "netCents", case
         when sum(earning_entries.amount_cents) = 0 then 'reversed'
+        when bool_or(is_paid_directly) then 'direct'
         when payouts.id is null then 'held'
         when status = 'scheduled' and sending_started_at is not null then 'sending'
         else status::text

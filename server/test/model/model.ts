@@ -5,6 +5,7 @@ import {
   createDispatcher,
   createOperator,
 } from "../factories/users.ts";
+import { clock } from "../support/test-server.ts";
 
 const DISCOUNT_PERCENT = 5;
 const FEE_PERCENT = 15;
@@ -18,6 +19,8 @@ export async function createModel() {
       createApprovedMechanic(),
       createApprovedMechanic(),
     ]),
+    // The number of each operator's card on file.
+    savedCards: new Map(),
     suspendedMechanics: new Set(),
     jobs: [],
   };
@@ -44,6 +47,10 @@ export function createModelJob({ id, mode, budgetCents, expiresAt }, operator) {
     // For each message, the mechanic whose conversation it is in.
     messageMechanics: [],
     lastChange: null,
+    isPaidDirectly: false,
+    isBackedByCard: false,
+    billedAt: null,
+    isChargeDeclined: false,
     lastPayment: null,
     lastRefund: null,
     // The totals of the refunds that have succeeded.
@@ -96,9 +103,18 @@ export function isAtAogLimit(model, mechanic) {
   return waitingJobs.length >= 3;
 }
 
+export function restartBilling(job) {
+  job.billedAt = clock.now();
+  job.isChargeDeclined = false;
+}
+
 export function setJobStatus(job, status) {
   job.status = status;
   job.statusHistory.push(status);
+
+  if (status === "done") {
+    restartBilling(job);
+  }
 
   if (status === "cancelled" && hasPendingChange(job)) {
     job.lastChange.status = "lapsed";
@@ -121,11 +137,14 @@ export function calculateTotalCents(model, job) {
   const hasPaidJob = model.jobs.some(
     ({ operator, status }) => operator === job.operator && status === "paid",
   );
-  return deductPercent(job, hasPaidJob ? DISCOUNT_PERCENT : 0);
+  return deductPercent(
+    job,
+    hasPaidJob && !job.isPaidDirectly ? DISCOUNT_PERCENT : 0,
+  );
 }
 
 export function calculateNetCents(job) {
-  return deductPercent(job, FEE_PERCENT);
+  return deductPercent(job, job.isPaidDirectly ? 0 : FEE_PERCENT);
 }
 
 export function calculateEarnedCents(job) {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createJobRequest, WORK_SUMMARY } from "../factories/jobs.ts";
 import { KAPA_POSITION } from "../factories/locations.ts";
 import { createMessagePacket } from "../factories/messages.ts";
-import { createBankAccount } from "../factories/payment-methods.ts";
+import { createBankAccount, createCard } from "../factories/payment-methods.ts";
 import { createPaymentRequest } from "../factories/payments.ts";
 import { createArrivalTime, createQuoteRequest } from "../factories/quotes.ts";
 import { createEmailAddress } from "../factories/users.ts";
@@ -118,6 +118,11 @@ export const BODY_FACTORIES = {
 
   payJob: () => createPaymentRequest(),
   setPurchaseOrder: () => ({ purchaseOrder: "PO-2291" }),
+  confirmDirectPayment: () => ({
+    clientId: randomUUID(),
+    expectedTotalCents: 80_000,
+  }),
+  saveCard: () => ({ card: createCard() }),
   reviewJob: () => ({ stars: 5, text: "Quick and tidy." }),
   replyToIncidentReport: () => ({ clientId: randomUUID(), text: reason }),
   reportIncident: () => ({ clientId: randomUUID(), description: reason }),

@@ -1,4 +1,5 @@
 import { createJobWithPendingChange } from "../factories/change-requests.ts";
+import { createDoneDirectJob } from "../factories/direct-payments.ts";
 import { createReportedJob } from "../factories/incident-reports.ts";
 import {
   createDoneJob,
@@ -9,7 +10,10 @@ import {
   createWorkingJob,
 } from "../factories/jobs.ts";
 import { createJobWithLocationSharing } from "../factories/locations.ts";
-import { createPaidJob } from "../factories/payments.ts";
+import {
+  createPaidJob,
+  createUnconfirmedPayment,
+} from "../factories/payments.ts";
 import { createScheduledPayout } from "../factories/payouts.ts";
 import {
   createJobWithWithdrawnQuote,
@@ -97,6 +101,9 @@ export const SCENARIO_FACTORIES = {
   listConversations: scenarios.createChat,
 
   payJob: createDoneJob,
+  checkChargeConfirmation: createUnconfirmedPayment,
+  cancelChargeConfirmation: createUnconfirmedPayment,
+  confirmDirectPayment: createDoneDirectJob,
   reviewJob: createPaidJob,
   getJobSummary: createDoneJob,
   downloadJobSummary: createDoneJob,

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { describePayoutAccountContract } from "./payout-account-contract.ts";
+import { describePendingChargeContract } from "./pending-charge-contract.ts";
 
 function createOperation(values) {
   return { idempotencyKey: randomUUID(), amountCents: 80_000, ...values };
@@ -7,12 +9,34 @@ function createOperation(values) {
 
 /**
  * The behaviour that the server requires of a `PaymentProcessor`. Call it for a new adapter with its
- * vendor's test cards and accounts. `closedBankAccount` can be connected but declines payouts.
+ * vendor's test cards and accounts. `declinedCard` can be saved but declines charges, and
+ * `closedBankAccount` can be connected but declines payouts. See the two contracts that it includes for the rest.
  */
-export function describePaymentProcessorContract(
-  processor,
-  { card, declinedCard, bankAccount, declinedBankAccount, closedBankAccount },
-) {
+export function describePaymentProcessorContract(processor, fixtures) {
+  const {
+    card,
+    declinedCard,
+    invalidCard,
+    bankAccount,
+    declinedBankAccount,
+    closedBankAccount,
+  } = fixtures;
+
+  describePendingChargeContract(processor, fixtures);
+  describePayoutAccountContract(processor, fixtures);
+
+  function createAccount(account) {
+    return processor.createPayoutAccount({
+      ...account,
+      idempotencyKey: randomUUID(),
+    });
+  }
+
+  async function createTokenCharge(savedCard = card) {
+    const { cardToken } = await processor.saveCard(savedCard);
+    return createOperation({ cardToken, isAutomatic: true });
+  }
+
   async function createCharge() {
     return createOperation({ card });
   }
@@ -23,12 +47,13 @@ export function describePaymentProcessorContract(
   }
 
   async function createPayout(account = bankAccount) {
-    const { accountId } = await processor.createPayoutAccount(account);
+    const { accountId } = await createAccount(account);
     return createOperation({ accountId });
   }
 
   describe.each([
     ["chargeCard", createCharge],
+    ["chargeToken", createTokenCharge],
     ["refundCharge", createRefund],
     ["sendPayout", createPayout],
   ])("%s", (methodName, createRequest) => {
@@ -78,6 +103,12 @@ export function describePaymentProcessorContract(
     });
   });
 
+  it("returns a card token that does not contain the number", async () => {
+    const { cardToken } = await processor.saveCard(card);
+
+    expect(cardToken).not.toContain(card.number);
+  });
+
   it("refunds one charge in several parts", async () => {
     const { orderId } = await createRefund();
     await processor.refundCharge(
@@ -117,6 +148,18 @@ export function describePaymentProcessorContract(
       expect(result).toEqual({ outcome: "declined" });
     });
 
+    it("is returned for the token of a declined card", async () => {
+      expect(
+        await processor.chargeToken(await createTokenCharge(declinedCard)),
+      ).toEqual({ outcome: "declined" });
+    });
+
+    it("is returned for a card that cannot be saved", async () => {
+      expect(await processor.saveCard(invalidCard)).toEqual({
+        outcome: "declined",
+      });
+    });
+
     it("is returned for a refund above what is left of its charge", async () => {
       const refund = await createRefund();
       await processor.refundCharge(refund);
@@ -131,7 +174,7 @@ export function describePaymentProcessorContract(
     });
 
     it("is returned for an invalid bank account", async () => {
-      expect(await processor.createPayoutAccount(declinedBankAccount)).toEqual({
+      expect(await createAccount(declinedBankAccount)).toEqual({
         outcome: "declined",
       });
     });

@@ -7,7 +7,7 @@ import {
   fetchEarnings,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
-import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payment-processor.ts";
+import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
 import { dropNextRequest, runReconciliation } from "../support/processor.ts";
 import { clock, context } from "../support/test-server.ts";
 

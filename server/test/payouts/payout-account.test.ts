@@ -13,7 +13,7 @@ import {
   createMechanicWithStatus,
   createUser,
 } from "../factories/users.ts";
-import { DECLINED_ACCOUNT_NUMBER } from "../fakes/fake-payment-processor.ts";
+import { DECLINED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
 import { findStoredValues } from "../support/database-dump.ts";
 import {
   dropNextRequest,

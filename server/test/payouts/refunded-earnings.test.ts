@@ -10,7 +10,7 @@ import {
   submitPayoutAccount,
 } from "../factories/payouts.ts";
 import { listNotifications } from "../factories/users.ts";
-import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payment-processor.ts";
+import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
 import { suspendProcessorCall } from "../support/processor.ts";
 import { context } from "../support/test-server.ts";
 

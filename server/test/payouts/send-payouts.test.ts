@@ -9,7 +9,7 @@ import {
   submitPayoutAccount,
 } from "../factories/payouts.ts";
 import { listNotifications, setMechanicStatus } from "../factories/users.ts";
-import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payment-processor.ts";
+import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
 import {
   listLedgerAmounts,
   removePaymentProcessor,

@@ -16,9 +16,11 @@ import {
   patchProfile,
   postDecision,
 } from "../factories/applications.ts";
+import { submitDirectPayment } from "../factories/direct-payments.ts";
 import {
   advanceJob,
   createDoneJob,
+  fetchJob,
   postAcceptance,
   postJob,
 } from "../factories/jobs.ts";
@@ -118,7 +120,7 @@ describe("npm start", () => {
     return mechanic;
   }
 
-  it("takes a job from sign-in to done on a new database", async () => {
+  it("takes a job from sign-in to review on a new database", async () => {
     const settings = { ...SETTINGS, DATABASE_URL: await createEmptyDatabase() };
     await release.runScript(["db:migrate"], settings);
     await release.runScript(
@@ -137,12 +139,34 @@ describe("npm start", () => {
       )
       .toContain("N123AB at KDEN");
     await getSuccessBody(postAcceptance(mechanic, job));
-    const { job: doneJob } = await advanceJob({ job, mechanic }, "done");
+    await advanceJob({ job, mechanic }, "done");
+    await getSuccessBody(submitDirectPayment(mechanic, job));
+    await getSuccessBody(
+      operator.client.post(`/jobs/${job.id}/review`).send({ stars: 5 }),
+    );
 
-    expect(doneJob).toMatchObject({ status: "done", mechanicId: mechanic.id });
+    expect(await fetchJob(mechanic, job)).toMatchObject({
+      status: "paid",
+      reviewStars: 5,
+      earnings: { earnedCents: 80_000 },
+      mechanic: { completedJobs: 1, ratingAvg: 5 },
+    });
   });
 
-  it("responds to a payment with 503", async () => {
+  it("lets the mechanic confirm a job that was done before the start", async () => {
+    const { job, mechanic } = await createDoneJob();
+    const serverUrl = await release.startServer(SETTINGS).waitForUrl();
+    const client = createHttpClient(mechanic.token, serverUrl);
+
+    const response = await submitDirectPayment({ client }, job);
+
+    expect(response.body).toMatchObject({
+      status: "captured",
+      method: "direct",
+    });
+  });
+
+  it("responds to a card payment with 503", async () => {
     const { job, operator } = await createDoneJob();
     const serverUrl = await release.startServer(SETTINGS).waitForUrl();
     const client = createHttpClient(operator.token, serverUrl);

@@ -18,6 +18,7 @@ export const auditAction = pgEnum("audit_action", [
   "complete_job",
   "close_job",
   "refund",
+  "confirm_direct_payment",
   "resolve_incident_report",
   "invite_mechanic",
   "suspend_operator",

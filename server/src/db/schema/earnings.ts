@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
@@ -33,6 +34,8 @@ export const earningEntries = pgTable(
     /** Null for a credit. */
     refundId: uuid().references(() => refunds.id),
     amountCents: integer().notNull(),
+    /** The operator paid the mechanic, so the entry is never held or paid out. */
+    isPaidDirectly: boolean().notNull().default(false),
     /** Null while the entry is held. All entries of one payment have the same payout. */
     payoutId: uuid().references(() => payouts.id),
     createdAt: createTimestampColumn().notNull(),
@@ -49,7 +52,7 @@ export const earningEntries = pgTable(
     ),
     index("earning_entries_held_index")
       .on(table.mechanicId)
-      .where(sql`${table.payoutId} is null`),
+      .where(sql`${table.payoutId} is null and not ${table.isPaidDirectly}`),
     index("earning_entries_payout_index").on(table.payoutId),
     check(
       "earning_entries_sign_check",

@@ -136,6 +136,14 @@ export const jobs = pgTable(
     feePercent: smallint(),
     /** Fixed at payment. Until then the discount follows the account's `firstJobPaid`. */
     discountPercent: smallint(),
+    /** The operator pays the mechanic without a processor, so there is no fee and no discount. */
+    isPaidDirectly: boolean().notNull().default(false),
+    /** The account had a card on file when the job was posted. */
+    isBackedByCard: boolean().notNull().default(false),
+    /** When the server received Done, or a later change was approved. The payment deadlines count from it. */
+    billedAt: createTimestampColumn(),
+    /** Set while a declined automatic charge awaits another card. */
+    chargeDeclinedAt: createTimestampColumn(),
 
     // A pause for parts. Read it through `findPause`.
     pausedAt: createTimestampColumn(),

@@ -32,6 +32,8 @@ export const notificationType = pgEnum("notification_type", [
   "message",
   "payment_reminder",
   "payment_failed",
+  "charge_notice",
+  "charge_declined",
   "job_paid",
   "refund",
   "payout",

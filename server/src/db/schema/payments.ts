@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
@@ -25,7 +26,10 @@ export const paymentStatus = pgEnum("payment_status", [
 export const paymentFailureReason = pgEnum("payment_failure_reason", [
   "declined",
   "voided",
+  "unconfirmed",
 ]);
+
+export const paymentMethod = pgEnum("payment_method", ["card", "direct"]);
 
 export const refundStatus = pgEnum("refund_status", [
   "pending",
@@ -68,8 +72,16 @@ export const payments = pgTable(
     platformFeeCents: integer().notNull(),
     mechanicNetCents: integer().notNull(),
 
-    cardBrand: text().notNull(),
-    cardLast4: text().notNull(),
+    method: paymentMethod().notNull().default("card"),
+    /** True if the server started it, on the card on file. */
+    isAutomatic: boolean().notNull().default(false),
+    // Null for a direct payment.
+    cardBrand: text(),
+    cardLast4: text(),
+    /** The card on file while the payment is pending, so that a retry charges the same card. */
+    cardToken: text(),
+    /** Set while the charge awaits the cardholder's confirmation. */
+    confirmationUrl: text(),
     processorOrderId: text(),
     failureReason: paymentFailureReason(),
     createdAt: createTimestampColumn().notNull(),
@@ -133,5 +145,19 @@ export const refunds = pgTable(
   ],
 );
 
+/** An account's card on file. The card's number stays with the processor. */
+export const savedCards = pgTable("saved_cards", {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => operatorAccounts.id),
+  cardToken: text().notNull(),
+  cardBrand: text().notNull(),
+  cardLast4: text().notNull(),
+  expiryMonth: integer().notNull(),
+  expiryYear: integer().notNull(),
+  savedAt: createTimestampColumn().notNull(),
+});
+
+export type SavedCardRow = typeof savedCards.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;
 export type RefundRow = typeof refunds.$inferSelect;

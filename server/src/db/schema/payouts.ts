@@ -3,6 +3,7 @@ import {
   bigint,
   check,
   date,
+  foreignKey,
   index,
   pgEnum,
   pgTable,
@@ -11,6 +12,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { mechanicProfiles } from "./mechanics.ts";
 import { users } from "./users.ts";
 
 export const payoutStatus = pgEnum("payout_status", [
@@ -22,6 +24,7 @@ export const payoutStatus = pgEnum("payout_status", [
 export const payoutFailureReason = pgEnum("payout_failure_reason", [
   "declined",
   "voided",
+  "returned",
 ]);
 
 export type PayoutFailureReason =
@@ -72,4 +75,25 @@ export const payouts = pgTable(
   ],
 );
 
+/** An account that awaits the processor's identity checks. The profile's account stays in use until they pass. */
+export const pendingPayoutAccounts = pgTable(
+  "pending_payout_accounts",
+  {
+    mechanicId: uuid().primaryKey(),
+    accountId: text().notNull(),
+    accountLast4: text().notNull(),
+    /** Null while the processor needs nothing from the mechanic. */
+    verificationUrl: text(),
+    checkedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    foreignKey({
+      name: "pending_payout_accounts_profile_fk",
+      columns: [table.mechanicId],
+      foreignColumns: [mechanicProfiles.userId],
+    }).onDelete("cascade"),
+  ],
+);
+
+export type PendingPayoutAccountRow = typeof pendingPayoutAccounts.$inferSelect;
 export type PayoutRow = typeof payouts.$inferSelect;

@@ -209,8 +209,30 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     permission: "pay",
     checks: [
       requireTransition("paid"),
+      requireCondition(({ job }) => !job.isPaidDirectly, {
+        code: "paid_directly",
+        title: "Pay your mechanic directly for this job",
+      }),
       requireChangeDecided,
       requireNoPayment("Your payment for this job is still being confirmed"),
+    ],
+  },
+  confirm_charge: {
+    roles: ["operator"],
+    permission: "pay",
+    checks: [requireCondition(({ job }) => job.confirmationUrl !== null)],
+  },
+  confirm_direct_payment: {
+    roles: ["mechanic", "dispatcher"],
+    checks: [
+      requireCondition(({ job }) => job.isPaidDirectly, {
+        code: "paid_by_card",
+        title: "The operator pays for this job by card",
+      }),
+      requireTransition("paid"),
+      requireNoPendingChange(
+        "The operator has not answered the change request yet",
+      ),
     ],
   },
   review: {
@@ -272,6 +294,11 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       requireCondition(({ job }) => job.paymentStatus === "captured", {
         code: "payment_not_captured",
         title: "This job has no completed payment to refund",
+      }),
+      requireCondition(({ job }) => !job.isPaidDirectly, {
+        code: "paid_directly",
+        title:
+          "The mechanic was paid directly, so Rampside has nothing to refund",
       }),
     ],
   },

@@ -27,6 +27,8 @@ export const jobActionSchema = z
     "decide_change",
     "pay",
     "charge_card",
+    "confirm_charge",
+    "confirm_direct_payment",
     "review",
     "view_summary",
     "post_follow_up",

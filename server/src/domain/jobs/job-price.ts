@@ -41,10 +41,14 @@ export function getAgreedPriceTerms(job: JobRow): PriceTerms {
 
 /** `candidateLevel` sets the fee before the match has fixed it. */
 export function getPriceRates(
-  job: Pick<JobRow, "feePercent" | "discountPercent">,
+  job: Pick<JobRow, "feePercent" | "discountPercent" | "isPaidDirectly">,
   operator: { firstJobPaid: boolean },
   candidateLevel: MechanicLevel = "certified",
 ): PriceRates {
+  if (job.isPaidDirectly) {
+    return { feePercent: 0, discountPercent: 0 };
+  }
+
   return {
     feePercent: job.feePercent ?? LEVEL_TERMS[candidateLevel].feePercent,
     discountPercent: job.discountPercent ?? getDiscountPercent(operator),

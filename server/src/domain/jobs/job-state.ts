@@ -9,6 +9,10 @@ export interface JobFacts {
   hasDeletedParty: boolean;
   /** Of the job's pending, captured or refunded payment. */
   paymentStatus: PaymentStatus | null;
+  /** Set while the job's charge awaits the cardholder's confirmation. */
+  confirmationUrl: string | null;
+  /** The job is done, and the operator has an unresolved report on it. */
+  isDisputed: boolean;
   pendingChangeRequestId: string | null;
   changeRequestCount: number;
   reviewStars: number | null;

@@ -34,7 +34,7 @@ const TRANSITIONS: Transition[] = [
   { from: "matched", to: "en_route", actors: ["mechanic"] },
   { from: "en_route", to: "working", actors: ["mechanic"] },
   { from: "working", to: "done", actors: ["mechanic", "dispatcher"] },
-  { from: "done", to: "paid", actors: ["operator"] },
+  { from: "done", to: "paid", actors: ["operator", "mechanic", "dispatcher"] },
 
   { from: "posted", to: "expired", actors: ["system"] },
   { from: "posted", to: "cancelled", actors: ["operator", "dispatcher"] },

@@ -47,6 +47,8 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   message: { setting: "notifyMessages" },
   payment_reminder: { setting: "notifyMoney" },
   payment_failed: { setting: "notifyMoney" },
+  charge_notice: { setting: "notifyMoney", emailHeading: "Your card on file" },
+  charge_declined: { setting: "notifyMoney", emailHeading: "Payment" },
   job_paid: { setting: "notifyMoney" },
   refund: { setting: "notifyMoney" },
   payout: { setting: "notifyMoney" },

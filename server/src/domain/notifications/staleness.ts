@@ -27,6 +27,7 @@ const SUPERSEDABLE_TYPES: NotificationType[] = [
   "arrival_overdue",
   "change_request",
   "payment_reminder",
+  "charge_notice",
   "level_change",
   "verification_result",
 ];
@@ -56,6 +57,8 @@ const JOB_RULES: Partial<Record<NotificationType, JobRule>> = {
   change_request: (job) => job.hasPendingChangeRequest,
   payment_reminder: hasStatus("done"),
   payment_failed: hasStatus("done"),
+  charge_notice: hasStatus("done"),
+  charge_declined: hasStatus("done"),
 };
 
 /** A stale notification stays in the inbox, but is neither pushed nor emailed. */

@@ -65,6 +65,7 @@ async function upsertUser(
 }
 
 async function startSession(
+  context: ServerContext,
   transaction: Transaction,
   client: SignInClient,
 ): Promise<Session> {
@@ -74,7 +75,7 @@ async function startSession(
 
   return {
     token: await insertSession(db, user, now),
-    user: await getUserView(db, user.id),
+    user: await getUserView({ ...context, db }, user.id),
   };
 }
 
@@ -99,7 +100,7 @@ export async function verifyCode(
     }
 
     await transaction.db.delete(signInCodes).where(isCodeOfClient(client));
-    return startSession(transaction, client);
+    return startSession(context, transaction, client);
   });
 
   if (!session) {

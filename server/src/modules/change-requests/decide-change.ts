@@ -5,6 +5,7 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { getTermsAfterChange } from "../../domain/change-requests/change-amounts.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { restartBilling } from "../../domain/jobs/billing.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import {
   assertChangePending,
@@ -57,7 +58,7 @@ export function decideChange(
     await updateJob(
       transaction,
       job,
-      decision === "approved" ? getApprovedTerms(job, change) : {},
+      decision === "approved" ? { ...getApprovedTerms(job, change), ...(job.status === "done" && restartBilling(now)) } : {},
     );
 
     const changeRequest = await getChangeRequest(db, operator, change.id);

@@ -18,6 +18,9 @@ import { saveJobAircraft } from "../../services/aircraft/save-job-aircraft.ts";
 import { resolveAirportField } from "../../services/airports/find-airport.ts";
 import { enqueueAlertRound } from "../../services/alerts/enqueue-alert-round.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
+import { isPaymentDirect } from "../../services/payments/call-processor.ts";
+import { retainSavedCard } from "../../services/payments/saved-cards.ts";
+import { assertNoOverdueJob } from "../../services/payments/unpaid-jobs.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { addMilliseconds } from "../../utils/time.ts";
@@ -35,7 +38,7 @@ async function insertJob(
   { db, now }: Transaction,
   operator: Actor,
   input: PostJobInput,
-  requestKey: RequestKey,
+  values: RequestKey & Pick<JobRow, "isPaidDirectly" | "isBackedByCard">,
 ): Promise<JobRow> {
   const airport = await resolveAirportField(
     db,
@@ -47,7 +50,7 @@ async function insertJob(
     .insert(jobs)
     .values({
       ...input,
-      ...requestKey,
+      ...values,
       operatorId: getAccountId(operator),
       postedById: operator.id,
       onSiteUserId: operator.id,
@@ -92,13 +95,18 @@ export async function postJob(
       await lockOperatorAccount(db, getAccountId(operator)),
     );
     assertDueInFuture(input.dueAt, now);
+    await assertNoOverdueJob(transaction, getAccountId(operator));
     await context.rateLimiter.consumeQuota(
       "jobPostsPerUser",
       operator.id,
       client,
     );
 
-    const job = await insertJob(transaction, operator, input, requestKey);
+    const job = await insertJob(transaction, operator, input, {
+      ...requestKey,
+      isPaidDirectly: isPaymentDirect(context),
+      isBackedByCard: await retainSavedCard(db, getAccountId(operator)),
+    });
     await attachPhotos(db, {
       uploaderId: operator.id,
       photoKeys: input.photoKeys,

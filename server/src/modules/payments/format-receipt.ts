@@ -1,6 +1,7 @@
 import type { PaymentRow } from "../../db/schema/payments.ts";
 import { formatAirportTime } from "../../domain/airports/airport-time.ts";
 import { quoteUserText } from "../../domain/notifications/notification-email.ts";
+import { describePaymentMethod } from "../../domain/payments/payment-method.ts";
 import type { PriceRow } from "../../domain/pricing/price-rows.ts";
 import { formatCents } from "../../utils/format.ts";
 
@@ -48,7 +49,7 @@ export function formatReceipt({
     ...formatRows(rows),
     `Total: ${formatCents(payment.totalCents)}`,
     "",
-    `Paid ${paymentTime} with ${payment.cardBrand} ending ${payment.cardLast4}`,
+    `Paid ${paymentTime} ${describePaymentMethod(payment)}`,
     `Invoice number: ${payment.invoiceNumber}`,
     `Receipt number: ${payment.id}`,
     "",

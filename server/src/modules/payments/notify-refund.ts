@@ -2,6 +2,7 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import type { PaymentRow, RefundRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { formatCardName } from "../../domain/payments/payment-method.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { notifyUsers } from "../../services/notifications/notify-users.ts";
 import { formatCents } from "../../utils/format.ts";
@@ -37,7 +38,7 @@ export async function notifyRefund(
     type: "refund",
     jobId: job.id,
     title,
-    body: `${formatCents(refund.amountCents)} is going back to your ${payment.cardBrand} ending ${payment.cardLast4}.`,
+    body: `${formatCents(refund.amountCents)} is going back to your ${formatCardName(payment)}.`,
   });
   // A suspended mechanic is no participant of the job, but still has earnings.
   await notifyUsers(transaction, [payment.mechanicId], {

@@ -1,36 +1,69 @@
 import { and, lte } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Transaction } from "../../db/transaction.ts";
+import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
 import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
-import { PAYMENT_FAILURES } from "../../domain/payments/payment-failures.ts";
-import type { ProcessorResult } from "../../vendors/payment-processor.ts";
-import { MAX_BATCH_SIZE } from "../../services/payments/process-batch.ts";
+import {
+  awaitProcessorResult,
+  getPaymentProcessor,
+} from "../../services/payments/call-processor.ts";
 import { isPaymentPending } from "../../services/payments/payment-rows.ts";
 import {
-  getReconciliationCutoff,
-  reconcileOperations,
-} from "../../services/payments/reconciliation.ts";
-import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+  MAX_BATCH_SIZE,
+  processBatch,
+} from "../../services/payments/process-batch.ts";
+import { getReconciliationCutoff } from "../../services/payments/reconciliation.ts";
+import { addMilliseconds, HOUR_MS } from "../../utils/time.ts";
+import type { ChargeResult } from "../../vendors/payment-processor.ts";
 import { settlePayment } from "./settle-payment.ts";
+
+/** A pending charge blocks the account's other payments, so the cardholder's time to confirm it is limited. */
+export const CONFIRMATION_TIMEOUT_MS = HOUR_MS;
 
 /** The operator's request has ended, so a failure is reported by notification. */
 async function settleUnconfirmedPayment(
   transaction: Transaction,
-  payment: PaymentRow,
-  result: ProcessorResult,
+  pendingPayment: PaymentRow,
+  result: ChargeResult,
 ): Promise<void> {
-  const wasPending = await settlePayment(transaction, payment, result);
+  const payment = await settlePayment(transaction, pendingPayment, result);
 
-  if (wasPending && result.outcome !== "succeeded") {
+  if (payment?.failureReason && !payment.isAutomatic) {
     const job = await getJobState(transaction.db, payment.jobId);
     await notifyOperator(transaction, {
       type: "payment_failed",
       jobId: job.id,
       title: `Payment failed: ${formatJobLabel(job)}`,
-      body: PAYMENT_FAILURES[result.outcome].title,
+      body: PAYMENT_FAILURES[payment.failureReason].title,
     });
+  }
+}
+
+/** Applies the processor's current result, and cancels a charge whose confirmation has timed out. */
+export async function reconcilePayment(
+  context: ServerContext,
+  payment: PaymentRow,
+): Promise<void> {
+  const processor = getPaymentProcessor(context);
+  const hasTimedOut =
+    payment.confirmationUrl !== null &&
+    addMilliseconds(payment.createdAt, CONFIRMATION_TIMEOUT_MS) <=
+      context.clock.now();
+
+  const result = await awaitProcessorResult(
+    context,
+    `reconciliation of ${payment.id}`,
+    hasTimedOut
+      ? processor.cancelCharge(payment.id)
+      : processor.findOrVoidOperation(payment.id),
+  );
+  if (result) {
+    await runInTransaction(context, (transaction) =>
+      settleUnconfirmedPayment(transaction, payment, result),
+    );
   }
 }
 
@@ -47,5 +80,7 @@ export async function reconcilePayments(context: ServerContext): Promise<void> {
     .orderBy(payments.createdAt)
     .limit(MAX_BATCH_SIZE);
 
-  await reconcileOperations(context, pendingPayments, settleUnconfirmedPayment);
+  await processBatch(context, pendingPayments, (payment) =>
+    reconcilePayment(context, payment),
+  );
 }

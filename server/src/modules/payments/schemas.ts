@@ -10,11 +10,27 @@ export const payJobSchema = z
       .int()
       .nonnegative()
       .describe("The total on screen. No other amount is charged"),
-    card: cardSchema,
+    card: cardSchema.optional().describe("Defaults to the card on file"),
   })
   .meta({ id: "PayJobRequest" });
 
 export type PayJobRequest = z.output<typeof payJobSchema>;
+
+export const saveCardSchema = z
+  .object({ card: cardSchema })
+  .meta({ id: "SaveCardRequest" });
+
+export const directPaymentSchema = z
+  .object({
+    clientId: clientIdSchema,
+    expectedTotalCents: z
+      .int()
+      .nonnegative()
+      .describe("The total that the mechanic received"),
+  })
+  .meta({ id: "DirectPaymentRequest" });
+
+export type DirectPaymentRequest = z.output<typeof directPaymentSchema>;
 
 export const refundRequestSchema = z
   .object({

@@ -1,55 +1,45 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
-import { getFirstRow, type Database } from "../../db/database.ts";
-import {
-  createRequestKey,
-  findRepeatedRowId,
-  type RequestKey,
-} from "../../db/idempotency.ts";
+import type { Database } from "../../db/database.ts";
+import { createRequestKey, findRepeatedRowId } from "../../db/idempotency.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 import { payments, type PaymentRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
-import {
-  getAgreedPriceTerms,
-  getPriceRates,
-} from "../../domain/jobs/job-price.ts";
 import { summarizeCard, type CardSummary } from "../../domain/payments/card.ts";
 import {
-  calculatePrice,
-  type PriceAmounts,
-} from "../../domain/pricing/calculate-price.ts";
-import { createConflictError } from "../../errors.ts";
+  ApiError,
+  createConflictError,
+  createFieldError,
+} from "../../errors.ts";
 import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
-import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
-import { updateJob } from "../../services/jobs/update-job.ts";
 import { markNotificationsRead } from "../../services/notifications/mark-notifications-read.ts";
-import {
-  getPayment,
-  isPaymentPending,
-} from "../../services/payments/payment-rows.ts";
+import { getPayment } from "../../services/payments/payment-rows.ts";
+import { findSavedCard } from "../../services/payments/saved-cards.ts";
 import { formatCents } from "../../utils/format.ts";
+import {
+  calculateAmountsDue,
+  findPendingPayment,
+  insertPendingCharge,
+} from "./insert-payment.ts";
 import type { PayJobRequest } from "./schemas.ts";
 
-async function assertOperatorHasNoPendingPayment(
+async function assertAccountHasNoPendingPayment(
   db: Database,
   job: JobRow,
 ): Promise<void> {
-  const [pendingPayment] = await db
-    .select({ id: payments.id, jobId: payments.jobId })
-    .from(payments)
-    .where(and(eq(payments.operatorId, job.operatorId), isPaymentPending));
+  const pendingPayment = await findPendingPayment(db, job.operatorId);
 
   if (pendingPayment) {
-    const jobName =
-      pendingPayment.jobId === job.id ? "this job" : "another job";
-    throw createConflictError(
-      "payment_pending",
-      `Your payment for ${jobName} is still being confirmed`,
-      `operator ${job.operatorId} has pending payment ${pendingPayment.id}`,
-    );
+    throw new ApiError({
+      status: 409,
+      code: "payment_pending",
+      title: "Your payment for another job is still being confirmed",
+      message: `account ${job.operatorId} has pending payment ${pendingPayment.id}`,
+      jobId: pendingPayment.jobId,
+    });
   }
 }
 
@@ -66,27 +56,16 @@ function assertExpectedTotal(
   }
 }
 
-async function insertPendingPayment(
-  { db, now }: Transaction,
-  { id: jobId, operatorId, mechanicId }: JobRow,
-  values: RequestKey & PriceAmounts & CardSummary,
-): Promise<PaymentRow> {
-  if (mechanicId === null) {
-    throw new Error(`job ${jobId} has no mechanicId to pay`);
+async function getSavedCard(
+  db: Database,
+  accountId: string,
+): Promise<CardSummary & { cardToken: string }> {
+  const savedCard = await findSavedCard(db, accountId);
+  if (!savedCard) {
+    throw createFieldError("card", "Enter your card details");
   }
 
-  const rows = await db
-    .insert(payments)
-    .values({
-      ...values,
-      jobId,
-      operatorId,
-      mechanicId,
-      status: "pending",
-      createdAt: now,
-    })
-    .returning();
-  return getFirstRow(rows);
+  return savedCard;
 }
 
 /** The app shows a failure on its job until it is read, which would contradict the new attempt. */
@@ -100,7 +79,7 @@ function dismissPaymentFailures(
     payer.id,
     and(
       eq(notifications.jobId, jobId),
-      eq(notifications.type, "payment_failed"),
+      inArray(notifications.type, ["payment_failed", "charge_declined"]),
     ),
   );
 }
@@ -113,14 +92,14 @@ export async function startPayment(
   { clientId, expectedTotalCents, card }: PayJobRequest,
 ): Promise<PaymentRow> {
   const { db, now } = transaction;
-  const operator = await lockOperatorAccount(db, getAccountId(actor));
+  const account = await lockOperatorAccount(db, getAccountId(actor));
   const job = await lockJobAsParty(db, jobId, actor);
 
   // A hash of the full card number could be reversed by brute force.
-  const cardSummary = summarizeCard(card);
+  const enteredCard = card && summarizeCard(card);
   const requestKey = createRequestKey(clientId, {
     expectedTotalCents,
-    ...cardSummary,
+    ...enteredCard,
   });
   const repeatedPaymentId = await findRepeatedRowId(
     db,
@@ -133,24 +112,14 @@ export async function startPayment(
   }
 
   assertActionAllowed("charge_card", job, actor, now);
-  await assertOperatorHasNoPendingPayment(db, job);
-  const amounts = calculatePrice(
-    getAgreedPriceTerms(job),
-    getPriceRates(job, operator),
-  );
+  await assertAccountHasNoPendingPayment(db, job);
+  const amounts = calculateAmountsDue(job, account);
   assertExpectedTotal(amounts.totalCents, expectedTotalCents);
 
-  const payment = await insertPendingPayment(transaction, job, {
+  await dismissPaymentFailures(transaction, actor, jobId);
+  return insertPendingCharge(transaction, job, actor.id, {
     ...requestKey,
     ...amounts,
-    ...cardSummary,
+    ...(enteredCard ?? (await getSavedCard(db, account.id))),
   });
-  await updateJob(transaction, job);
-  await dismissPaymentFailures(transaction, actor, jobId);
-  await recordJobEvent(transaction, jobId, {
-    type: "payment_started",
-    actorId: actor.id,
-    paymentId: payment.id,
-  });
-  return payment;
 }

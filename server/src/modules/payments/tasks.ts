@@ -3,6 +3,7 @@ import {
   defineTask,
   EVERY_MINUTE,
 } from "../../services/tasks/define-task.ts";
+import { chargeDueJobs } from "./charge-due-jobs.ts";
 import { reconcilePayments } from "./reconcile-payments.ts";
 import { reconcileRefunds } from "./reconcile-refunds.ts";
 import { sendPaymentReminders } from "./send-payment-reminders.ts";
@@ -17,4 +18,5 @@ export const paymentTasks = [
     EVERY_MINUTE,
     sendPaymentReminders,
   ),
+  definePeriodicTask("charge_due_jobs", EVERY_MINUTE, chargeDueJobs),
 ];

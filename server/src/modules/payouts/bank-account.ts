@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { nameSchema } from "../../http/field-schemas.ts";
+import { clientIdSchema, nameSchema } from "../../http/field-schemas.ts";
 import { createDigitsSchema } from "../../domain/payments/card.ts";
 
 const ROUTING_DIGIT_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
@@ -15,6 +15,11 @@ function hasValidChecksum(routingNumber: string): boolean {
 
 export const bankAccountSchema = z
   .object({
+    clientId: clientIdSchema
+      .optional()
+      .describe(
+        "With the same details, it creates one account however often it is sent",
+      ),
     accountHolderName: nameSchema,
     routingNumber: createDigitsSchema("Enter the routing number")
       .regex(/^\d{9}$/, { error: "A routing number has 9 digits", abort: true })
@@ -25,3 +30,5 @@ export const bankAccountSchema = z
     ),
   })
   .meta({ id: "PayoutAccountRequest" });
+
+export type PayoutAccountRequest = z.output<typeof bankAccountSchema>;

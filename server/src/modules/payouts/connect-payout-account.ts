@@ -1,7 +1,8 @@
+import { createHash } from "node:crypto";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
-import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { runInTransaction } from "../../db/transaction.ts";
 import {
   ApiError,
   createConflictError,
@@ -10,24 +11,32 @@ import {
 import type { Actor } from "../../actor.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { awaitProcessorResult } from "../../services/payments/call-processor.ts";
-import type { BankAccount } from "../../vendors/payment-processor.ts";
+import type { PayoutAccountResult } from "../../vendors/payment-processor.ts";
 import { getEarnings } from "../../views/payouts/get-earnings.ts";
 import type { Earnings } from "../../views/payouts/schemas.ts";
-import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
-import { resolvePayoutFailures } from "./payout-failures.ts";
+import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
+import type { PayoutAccountRequest } from "./bank-account.ts";
+import {
+  activatePayoutAccount,
+  storePendingAccount,
+} from "./store-payout-account.ts";
 
-/** Returns the processor's id for the account. */
 async function registerBankAccount(
   context: ServerContext,
-  bankAccount: BankAccount,
-): Promise<string> {
+  mechanicId: string,
+  { clientId, ...bankAccount }: PayoutAccountRequest,
+): Promise<Exclude<PayoutAccountResult, { outcome: "declined" }>> {
+  // The key is not stored, because it is derived from the account number.
+  const idempotencyKey = createHash("sha256")
+    .update(JSON.stringify([mechanicId, clientId, bankAccount]))
+    .digest("hex");
   const { paymentProcessor } = context;
   const result =
     paymentProcessor &&
     (await awaitProcessorResult(
       context,
       "payout account creation",
-      paymentProcessor.createPayoutAccount(bankAccount),
+      paymentProcessor.createPayoutAccount({ ...bankAccount, idempotencyKey }),
     ));
 
   if (!result) {
@@ -44,7 +53,7 @@ async function registerBankAccount(
     );
   }
 
-  return result.accountId;
+  return result;
 }
 
 async function assertHasApplied(db: Database, userId: string): Promise<void> {
@@ -61,30 +70,33 @@ async function assertHasApplied(db: Database, userId: string): Promise<void> {
   }
 }
 
-async function storePayoutAccount(
-  { db }: Transaction,
-  mechanicId: string,
-  payoutAccountId: string,
-  { accountNumber }: BankAccount,
-): Promise<void> {
-  await db
-    .update(mechanicProfiles)
-    .set({ payoutAccountId, payoutAccountLast4: accountNumber.slice(-4) })
-    .where(eq(mechanicProfiles.userId, mechanicId));
-}
-
 export async function connectPayoutAccount(
   context: ServerContext,
   mechanic: Actor,
-  bankAccount: BankAccount,
+  request: PayoutAccountRequest,
 ): Promise<Earnings> {
   await assertHasApplied(context.db, mechanic.id);
-  const accountId = await registerBankAccount(context, bankAccount);
+  const result = await registerBankAccount(context, mechanic.id, request);
+  const account = {
+    mechanicId: mechanic.id,
+    accountId: result.accountId,
+    accountLast4: request.accountNumber.slice(-4),
+  };
 
   await runInTransaction(context, async (transaction) => {
-    await storePayoutAccount(transaction, mechanic.id, accountId, bankAccount);
-    await resolvePayoutFailures(transaction, mechanic.id);
-    await scheduleHeldEarnings(transaction, mechanic.id);
+    // The mechanic can have deleted the profile during the processor's call.
+    if (!(await lockMechanicProfile(transaction.db, mechanic.id))) {
+      return;
+    }
+
+    if (result.outcome === "pending") {
+      await storePendingAccount(transaction, {
+        ...account,
+        verificationUrl: result.verificationUrl,
+      });
+    } else {
+      await activatePayoutAccount(transaction, account);
+    }
   });
 
   return getEarnings(context, mechanic);

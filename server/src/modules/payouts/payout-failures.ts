@@ -21,6 +21,7 @@ import { formatCents } from "../../utils/format.ts";
 const FAILURE_TEXTS: Record<PayoutFailureReason, string> = {
   declined: "Check your payout account.",
   voided: "The problem was on our side, and your money is safe.",
+  returned: "Your bank sent it back. Check your payout account.",
 };
 
 const debits = alias(earningEntries, "debits");

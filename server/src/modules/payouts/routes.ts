@@ -1,6 +1,7 @@
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { defineRoute } from "../../http/define-route.ts";
 import { bankAccountSchema } from "./bank-account.ts";
+import { checkPayoutAccount } from "./check-pending-accounts.ts";
 import { connectPayoutAccount } from "./connect-payout-account.ts";
 import { getEarnings } from "../../views/payouts/get-earnings.ts";
 import { listPayouts } from "../../views/payouts/list-payouts.ts";
@@ -21,6 +22,18 @@ export const payoutRoutes = [
     response: earningsSchema,
     handle: ({ context, user, body }) =>
       connectPayoutAccount(context, user, body),
+  }),
+
+  defineRoute({
+    operationId: "checkPayoutAccount",
+    summary:
+      "Ask the processor about the pending payout account, which also renews its verificationUrl",
+    method: "post",
+    path: "/mechanic/payout-account/check",
+    roles: ["mechanic"],
+    request: {},
+    response: earningsSchema,
+    handle: ({ context, user }) => checkPayoutAccount(context, user),
   }),
 
   defineRoute({

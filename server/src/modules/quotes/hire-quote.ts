@@ -13,6 +13,7 @@ import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
 import { markOfferedQuotesLost } from "../../services/jobs/mark-offered-quotes-lost.ts";
 import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
 import type { JobChanges } from "../../services/jobs/update-job.ts";
+import { assertNoOverdueJob } from "../../services/payments/unpaid-jobs.ts";
 import { getJob } from "../../views/jobs/get-job.ts";
 import type { Job } from "../../views/jobs/job-schema.ts";
 import { lockQuote, type LockedQuote } from "./lock-quote.ts";
@@ -74,6 +75,7 @@ export async function hireQuote(
 
     assertQuoteOffered(quote);
     assertActionAllowed("hire", job, operator, now);
+    await assertNoOverdueJob(transaction, job.operatorId);
 
     await assignQuotingMechanic(transaction, { quote, job, profile });
     await setQuoteStatus(db, quote.id, "hired");

@@ -37,5 +37,5 @@ export async function pickRole(
     }
   });
 
-  return getUserView(context.db, userId);
+  return getUserView(context, userId);
 }

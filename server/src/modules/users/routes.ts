@@ -19,7 +19,7 @@ export const userRoutes = [
     roles: "any",
     request: {},
     response: userSchema,
-    handle: ({ context, user }) => getUserView(context.db, user.id),
+    handle: ({ context, user }) => getUserView(context, user.id),
   }),
 
   defineRoute({

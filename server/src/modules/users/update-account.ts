@@ -18,5 +18,5 @@ export async function updateAccount(
     });
   }
 
-  return getUserView(context.db, userId);
+  return getUserView(context, userId);
 }

@@ -55,7 +55,7 @@ export async function assignMechanic(
       mechanicId: profile.userId,
       mechanicLegalName: profile.legalName,
       mechanicCertNumber: profile.certNumber,
-      feePercent: LEVEL_TERMS[profile.level].feePercent,
+      feePercent: sql`case when ${jobs.isPaidDirectly} then 0 else ${LEVEL_TERMS[profile.level].feePercent}::smallint end`,
     })
     .where(
       and(

@@ -16,6 +16,7 @@ import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { selectPrimaryMemberId } from "../accounts/account-members.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
+import { hasOpenOperatorReport } from "../payments/unpaid-jobs.ts";
 
 /** Drizzle drops the table names from a selected expression's own columns, but not from a nested expression's. */
 function selectScalar<Value>(query: SQL): SQL<Value> {
@@ -34,6 +35,12 @@ export const jobStateSelection = {
   ),
   paymentStatus: selectScalar<PaymentStatus | null>(
     sql`select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed'`,
+  ),
+  confirmationUrl: selectScalar<string | null>(
+    sql`case when ${jobs.status} = 'done' then (select ${payments.confirmationUrl} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} = 'pending') end`,
+  ),
+  isDisputed: selectScalar<boolean>(
+    sql`case when ${jobs.status} = 'done' then ${hasOpenOperatorReport} else false end`,
   ),
   pendingChangeRequestId: selectScalar<string | null>(
     sql`select ${changeRequests.id} from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id} and ${changeRequests.status} = 'pending'`,

@@ -1,6 +1,7 @@
 import type { Actor } from "../../actor.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
+import { describePaymentStep, restartBilling } from "../../domain/jobs/billing.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import {
   isUnrepaired,
@@ -33,6 +34,7 @@ export async function markJobDone(
     status: "done",
     isCompletedByDispatch: actor.role === "dispatcher",
     ...completion,
+    ...restartBilling(transaction.now),
   });
   await recordJobEvent(transaction, job.id, {
     type: "done",
@@ -44,6 +46,6 @@ export async function markJobDone(
     type: "job_status",
     jobId: job.id,
     title: `${formatDoneHeading(completion.repairOutcome)}: ${formatJobLabel(job)}`,
-    body: "Read the work summary and pay.",
+    body: describePaymentStep(job),
   });
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, gte, isNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, isNotNull, isNull, sql } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { payments } from "../../db/schema/payments.ts";
@@ -30,6 +30,22 @@ const PAYOUT_SCHEDULE_LABELS: Record<PayoutSchedule, string> = {
   daily: "daily",
 };
 
+/** A level sets no fee and no payout day for a mechanic whom operators pay directly. */
+async function isLastPaymentDirect(
+  db: Database,
+  mechanicId: string,
+): Promise<boolean> {
+  const [payment] = await db
+    .select({ method: payments.method })
+    .from(payments)
+    .where(
+      and(eq(payments.mechanicId, mechanicId), isNotNull(payments.capturedAt)),
+    )
+    .orderBy(desc(payments.capturedAt))
+    .limit(1);
+  return payment?.method === "direct";
+}
+
 async function notifyLevelChange(
   transaction: Transaction,
   profile: MechanicProfileRow,
@@ -44,7 +60,9 @@ async function notifyLevelChange(
     title: isPromotion
       ? `You reached ${LEVEL_LABELS[newLevel]}`
       : `Your level is now ${LEVEL_LABELS[newLevel]}`,
-    body: `Your fee on new jobs is ${feePercent}%, and you are paid ${PAYOUT_SCHEDULE_LABELS[payoutSchedule]}.`,
+    body: (await isLastPaymentDirect(transaction.db, profile.userId))
+      ? "Operators see your level on your profile and your quotes."
+      : `Your fee on new jobs is ${feePercent}%, and you are paid ${PAYOUT_SCHEDULE_LABELS[payoutSchedule]}.`,
   });
 }
 

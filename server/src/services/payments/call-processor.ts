@@ -5,10 +5,17 @@ import type { PaymentProcessor } from "../../vendors/payment-processor.ts";
 
 export const PROCESSOR_TIMEOUT_MS = 15_000;
 
-export function getPaymentProcessor({
+/** With no processor, operators pay their mechanics directly. */
+export function isPaymentDirect({
   paymentProcessor,
-}: ServerContext): PaymentProcessor {
-  if (!paymentProcessor) {
+}: Pick<ServerContext, "paymentProcessor">): boolean {
+  return paymentProcessor === undefined;
+}
+
+export function assertHasPaymentProcessor(
+  context: ServerContext,
+): asserts context is ServerContext & { paymentProcessor: PaymentProcessor } {
+  if (isPaymentDirect(context)) {
     throw new ApiError({
       status: 503,
       code: "payments_unavailable",
@@ -16,8 +23,11 @@ export function getPaymentProcessor({
       message: "startServer received no paymentProcessor",
     });
   }
+}
 
-  return paymentProcessor;
+export function getPaymentProcessor(context: ServerContext): PaymentProcessor {
+  assertHasPaymentProcessor(context);
+  return context.paymentProcessor;
 }
 
 /** Returns null when the outcome is unknown because `call` rejected or timed out. */
@@ -35,4 +45,13 @@ export async function awaitProcessorResult<Result>(
     );
     return null;
   }
+}
+
+/** For a call that moves no money, which the user can simply repeat. */
+export function createNoAnswerError(): ApiError {
+  return new ApiError({
+    status: 503,
+    code: "payments_unavailable",
+    title: "The payment processor did not answer. Try again.",
+  });
 }

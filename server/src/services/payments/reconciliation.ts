@@ -17,7 +17,7 @@ export function getReconciliationCutoff({ clock }: ServerContext): Date {
   return addMilliseconds(clock.now(), -RECONCILE_AFTER_MS);
 }
 
-/** Settles each pending row with the processor's final result. A row's id is its idempotency key. */
+/** Settles each pending refund or payout with the processor's final result. A row's id is its idempotency key. */
 export function reconcileOperations<Row extends { id: string }>(
   context: ServerContext,
   pendingRows: Row[],
@@ -34,7 +34,7 @@ export function reconcileOperations<Row extends { id: string }>(
       getPaymentProcessor(context).findOrVoidOperation(row.id),
     );
 
-    if (result) {
+    if (result && result.outcome !== "pending") {
       await runInTransaction(context, (transaction) =>
         settleRow(transaction, row, result),
       );

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNull, not, sql, type SQL } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { earningEntries } from "../../db/schema/earnings.ts";
 
@@ -6,11 +6,12 @@ import { earningEntries } from "../../db/schema/earnings.ts";
 export const entryTotalCents =
   sql`coalesce(sum(${earningEntries.amountCents}), 0)`.mapWith(Number);
 
-/** The mechanic's entries that are in no payout. */
+/** The mechanic's entries that await a payout. */
 export function isHeldFor(mechanicId: string): SQL | undefined {
   return and(
     eq(earningEntries.mechanicId, mechanicId),
     isNull(earningEntries.payoutId),
+    not(earningEntries.isPaidDirectly),
   );
 }
 

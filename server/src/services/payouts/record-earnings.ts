@@ -4,7 +4,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import { recalculatePayout } from "./schedule-earnings.ts";
 import { findUnsentCredit } from "./unsent-earnings.ts";
 
-/** Adds a captured payment's net to the held funds. The caller has locked the mechanic's profile. */
+/** Adds a captured payment's net to the ledger, as held funds unless it was paid directly. The caller has locked the mechanic's profile. */
 export async function creditPaymentNet(
   { db, now }: Transaction,
   payment: PaymentRow,
@@ -14,6 +14,7 @@ export async function creditPaymentNet(
     jobId: payment.jobId,
     paymentId: payment.id,
     amountCents: payment.mechanicNetCents,
+    isPaidDirectly: payment.method === "direct",
     createdAt: now,
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, not } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { earningEntries } from "../../db/schema/earnings.ts";
 import { payouts } from "../../db/schema/payouts.ts";
@@ -37,6 +37,7 @@ export async function findUnsentCredit(
       and(
         eq(earningEntries.jobId, jobId),
         isNull(earningEntries.refundId),
+        not(earningEntries.isPaidDirectly),
         isNull(payouts.sendingStartedAt),
       ),
     );

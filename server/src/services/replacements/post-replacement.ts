@@ -10,6 +10,7 @@ import { addMilliseconds } from "../../utils/time.ts";
 import { enqueueAlertRound } from "../alerts/enqueue-alert-round.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { updateJob } from "../jobs/update-job.ts";
+import { retainSavedCard } from "../payments/saved-cards.ts";
 
 /** What the operator posted. The hired quote and approved change requests stay with `job`. */
 function getPostedDetails(job: JobRow) {
@@ -33,6 +34,7 @@ function getPostedDetails(job: JobRow) {
     contactPhone: job.contactPhone,
     mode: job.mode,
     budgetCents: job.budgetCents,
+    isPaidDirectly: job.isPaidDirectly,
   };
 }
 
@@ -47,6 +49,8 @@ async function insertReplacement(
       ...getPostedDetails(job),
       ...createRequestKey(randomUUID(), { previousJobId: job.id }),
       previousJobId: job.id,
+      isBackedByCard:
+        job.isBackedByCard && (await retainSavedCard(db, job.operatorId)),
       formerMechanicIds: [...job.formerMechanicIds, formerMechanicId],
       alertedBudgetCents: job.budgetCents,
       createdAt: now,

@@ -8,6 +8,7 @@ import {
   REPAIR_OUTCOME_LABELS,
 } from "../../domain/jobs/repair-outcomes.ts";
 import type { PriceRates } from "../../domain/pricing/calculate-price.ts";
+import { isDeclinedAutomaticCharge } from "../../domain/payments/payment-failures.ts";
 import { formatCents } from "../../utils/format.ts";
 import type { EventRow } from "./list-event-rows.ts";
 
@@ -136,8 +137,14 @@ export function describeActivity(
       return { text: "The change request lapsed" };
 
     case "payment_failed":
+      if (payment && isDeclinedAutomaticCharge(payment)) {
+        return { text: "The card on file could not be charged" };
+      }
       return isMechanic ? null : { text: "The payment did not go through" };
     case "paid":
+      if (payment?.method === "direct") {
+        return { text: `${actor} confirmed the ${formatCents(payment.totalCents)} payment` };
+      }
       return payment && !isMechanic
         ? { text: `${formatCents(payment.totalCents)} was paid` }
         : { text: "The job was paid" };

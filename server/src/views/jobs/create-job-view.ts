@@ -3,6 +3,7 @@ import { estimateDriveMinutes } from "../../domain/airports/distance.ts";
 import { getNextAlertBudgetCents } from "../../domain/jobs/alert-rounds.ts";
 import { getAllowedActions } from "../../domain/jobs/allowed-actions.ts";
 import { proposeArrival } from "../../domain/jobs/arrival.ts";
+import { hasCardOnFile } from "../../domain/jobs/billing.ts";
 import { getContactVisibility } from "../../domain/jobs/contact-visibility.ts";
 import { findPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
@@ -11,6 +12,7 @@ import { createLocationView } from "../locations/location-view.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { createPriceView } from "../pricing/price-view.ts";
 import { createPaidEarnings } from "../pricing/settlement-view.ts";
+import { createAutomaticChargeView } from "./billing-view.ts";
 import type { Job } from "./job-schema.ts";
 import type { JobViewRow } from "./select-job-views.ts";
 
@@ -92,6 +94,12 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     changeRequestCount: job.changeRequestCount,
     pendingChangeRequestId: job.pendingChangeRequestId,
     paymentStatus: job.paymentStatus,
+    isPaidDirectly: job.isPaidDirectly,
+    hasCardOnFile: hasCardOnFile(job),
+    automaticCharge: createAutomaticChargeView(job, viewer),
+    confirmationUrl: allowedActions.includes("confirm_charge")
+      ? job.confirmationUrl
+      : null,
     reviewStars: job.reviewStars,
 
     pause: findPause(job),

@@ -17,6 +17,7 @@ import { jobLocationSchema } from "../locations/location-view.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { priceSchema } from "../pricing/price-view.ts";
 import { paidEarningsSchema } from "../pricing/settlement-view.ts";
+import { billingShape } from "./billing-view.ts";
 import { replacementShape } from "./replacement-view.ts";
 import { declineCountSchema } from "./posted-job-counts.ts";
 
@@ -134,6 +135,7 @@ export const jobSchema = z
     changeRequestCount: z.int(),
     pendingChangeRequestId: z.string().nullable(),
     paymentStatus: paymentStatusSchema.or(z.null()),
+    ...billingShape,
     reviewStars: z.int().nullable(),
 
     pause: pauseSchema.or(z.null()),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { paymentStatusSchema } from "../jobs/job-schema.ts";
 import { HIDDEN_FROM_OPERATORS } from "../pricing/price-view.ts";
-import { refundStatus } from "../../db/schema/payments.ts";
+import { paymentMethod, refundStatus } from "../../db/schema/payments.ts";
 
 /** The operator's view, which omits the fee and the net. */
 export const paymentSchema = z
@@ -14,8 +14,13 @@ export const paymentSchema = z
     partsCents: z.int(),
     discountCents: z.int(),
     totalCents: z.int(),
-    cardBrand: z.string(),
-    cardLast4: z.string(),
+    method: z.enum(paymentMethod.enumValues).meta({ id: "PaymentMethod" }),
+    isAutomatic: z.boolean(),
+    cardBrand: z
+      .string()
+      .nullable()
+      .describe("Null for a direct payment, as is cardLast4"),
+    cardLast4: z.string().nullable(),
     processorOrderId: z.string().nullable(),
     createdAt: z.date(),
     capturedAt: z.date().nullable(),

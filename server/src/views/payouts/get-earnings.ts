@@ -5,7 +5,7 @@ import type { Database } from "../../db/database.ts";
 import { earningEntries } from "../../db/schema/earnings.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { payments, refunds } from "../../db/schema/payments.ts";
-import { payouts } from "../../db/schema/payouts.ts";
+import { payouts, pendingPayoutAccounts } from "../../db/schema/payouts.ts";
 import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
@@ -23,18 +23,28 @@ function sumNetCents(jobEarnings: JobEarning[]): number {
 async function getPayoutSettings(
   db: Database,
   mechanicId: string,
-): Promise<Pick<Earnings, "payoutSchedule" | "payoutAccountLast4">> {
-  const [profile] = await db
-    .select()
+): Promise<
+  Pick<Earnings, "payoutSchedule" | "payoutAccountLast4" | "pendingAccount">
+> {
+  const [row] = await db
+    .select({
+      profile: mechanicProfiles,
+      pendingAccount: pendingPayoutAccounts,
+    })
     .from(mechanicProfiles)
+    .leftJoin(
+      pendingPayoutAccounts,
+      eq(pendingPayoutAccounts.mechanicId, mechanicProfiles.userId),
+    )
     .where(eq(mechanicProfiles.userId, mechanicId));
-  if (!profile) {
+  if (!row) {
     throw createNotFoundError("Mechanic profile");
   }
 
   return {
-    payoutSchedule: LEVEL_TERMS[profile.level].payoutSchedule,
-    payoutAccountLast4: profile.payoutAccountLast4,
+    payoutSchedule: LEVEL_TERMS[row.profile.level].payoutSchedule,
+    payoutAccountLast4: row.profile.payoutAccountLast4,
+    pendingAccount: row.pendingAccount,
   };
 }
 
@@ -97,20 +107,43 @@ async function listRecentRefunds(
   return refundViews.toReversed();
 }
 
+function listDirectJobs(
+  db: Database,
+  mechanicId: string,
+  since: Date,
+): Promise<JobEarning[]> {
+  return listJobEarnings(
+    db,
+    and(
+      eq(earningEntries.mechanicId, mechanicId),
+      eq(earningEntries.isPaidDirectly, true),
+      gte(earningEntries.createdAt, since),
+    ),
+  );
+}
+
 export async function getEarnings(
   { db, clock }: ServerContext,
   mechanic: Actor,
 ): Promise<Earnings> {
   const firstWeekStart = getFirstWeekStart(clock.now());
-  const [settings, nextPayout, failedPayout, heldJobs, weeks, recentRefunds] =
-    await Promise.all([
-      getPayoutSettings(db, mechanic.id),
-      findNextPayout(db, mechanic.id),
-      findFailedPayout(db, mechanic.id),
-      listJobEarnings(db, isHeldFor(mechanic.id)),
-      listEarningsWeeks(db, mechanic.id, firstWeekStart),
-      listRecentRefunds(db, mechanic, firstWeekStart.toJSDate()),
-    ]);
+  const [
+    settings,
+    nextPayout,
+    failedPayout,
+    heldJobs,
+    weeks,
+    recentRefunds,
+    directJobs,
+  ] = await Promise.all([
+    getPayoutSettings(db, mechanic.id),
+    findNextPayout(db, mechanic.id),
+    findFailedPayout(db, mechanic.id),
+    listJobEarnings(db, isHeldFor(mechanic.id)),
+    listEarningsWeeks(db, mechanic.id, firstWeekStart),
+    listRecentRefunds(db, mechanic, firstWeekStart.toJSDate()),
+    listDirectJobs(db, mechanic.id, firstWeekStart.toJSDate()),
+  ]);
 
   return {
     ...settings,
@@ -124,5 +157,6 @@ export async function getEarnings(
     weeks,
     weeksTotalCents: weeks.reduce((sum, week) => sum + week.netCents, 0),
     recentRefunds,
+    directJobs: directJobs.slice(0, LIMITS.maxPageSize),
   };
 }

@@ -29,13 +29,15 @@ const earningsWeekSchema = z
   })
   .meta({ id: "EarningsWeek" });
 
+const payoutFailureReasonSchema = z
+  .enum(payoutFailureReason.enumValues)
+  .meta({ id: "PayoutFailureReason" });
+
 const failedPayoutSchema = z
   .object({
     amountCents: z.int(),
     scheduledFor: z.iso.date(),
-    failureReason: z
-      .enum(payoutFailureReason.enumValues)
-      .meta({ id: "PayoutFailureReason" }),
+    failureReason: payoutFailureReasonSchema,
   })
   .meta({ id: "FailedPayout" });
 
@@ -46,6 +48,24 @@ export const earningsSchema = z
       .string()
       .nullable()
       .describe("Null until an account is connected"),
+    pendingAccount: z
+      .object({
+        accountLast4: z.string(),
+        verificationUrl: z
+          .string()
+          .nullable()
+          .describe("Null while the processor reviews the identity checks"),
+      })
+      .meta({ id: "PendingPayoutAccount" })
+      .or(z.null())
+      .describe(
+        "An account that takes no payout until its identity checks pass",
+      ),
+    directJobs: z
+      .array(jobEarningSchema)
+      .describe(
+        `The newest ${LIMITS.maxPageSize} jobs that were paid directly during weeks`,
+      ),
     failedPayout: failedPayoutSchema
       .or(z.null())
       .describe(
@@ -84,6 +104,7 @@ const payoutSchema = z
     scheduledFor: z.iso
       .date()
       .describe("In the time zone of the mechanic's base"),
+    failureReason: payoutFailureReasonSchema.or(z.null()),
     jobs: z
       .array(jobEarningSchema)
       .describe(

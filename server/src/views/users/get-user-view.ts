@@ -4,7 +4,8 @@ import {
   type TeamPermission,
   type TeamRole,
 } from "../../actor.ts";
-import { getFirstRow, type Database } from "../../db/database.ts";
+import type { ServerContext } from "../../context.ts";
+import { getFirstRow } from "../../db/database.ts";
 import {
   definePreparedQuery,
   type PlaceholderFactory,
@@ -12,6 +13,7 @@ import {
 import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { hasPermission } from "../../domain/accounts/team-permissions.ts";
+import { isPaymentDirect } from "../../services/payments/call-processor.ts";
 
 export interface UserView extends UserRow {
   accountId: string | null;
@@ -19,6 +21,7 @@ export interface UserView extends UserRow {
   permissions: TeamPermission[];
   firstJobPaid: boolean;
   accountSuspendReason: string | null;
+  isPaymentDirect: boolean;
 }
 
 const userViewQuery = definePreparedQuery(
@@ -40,11 +43,11 @@ const userViewQuery = definePreparedQuery(
 );
 
 export async function getUserView(
-  db: Database,
+  context: Pick<ServerContext, "db" | "paymentProcessor">,
   userId: string,
 ): Promise<UserView> {
   const { user, account, teamRole } = getFirstRow(
-    await userViewQuery(db).execute({ userId }),
+    await userViewQuery(context.db).execute({ userId }),
   );
 
   return {
@@ -57,5 +60,6 @@ export async function getUserView(
     ),
     firstJobPaid: account?.firstJobPaid ?? false,
     accountSuspendReason: account?.suspendReason ?? null,
+    isPaymentDirect: isPaymentDirect(context),
   };
 }

@@ -22,6 +22,11 @@ export const userSchema = z
       .string()
       .nullable()
       .describe("Null unless the operator account is suspended"),
+    isPaymentDirect: z
+      .boolean()
+      .describe(
+        "True on a server with no payment processor, which has no fee, discount, card or payout",
+      ),
     notifyJobUpdates: z.boolean(),
     notifyMessages: z.boolean(),
     notifyMoney: z.boolean(),

@@ -5,7 +5,8 @@ import {
   postJob,
 } from "../../factories/jobs.ts";
 import { postQuote } from "../../factories/quotes.ts";
-import { getSuccessBody } from "../../support/clients.ts";
+import { context } from "../../support/test-server.ts";
+import { hasOverdueJob } from "../billing.ts";
 import {
   createModelJob,
   expectOutcome,
@@ -22,8 +23,18 @@ const isOpenToAccept = (job) =>
 const isOpenToQuotes = (job) => job.status === "posted" && job.mode === "open";
 
 async function addJob(model, operator, values) {
-  const job = await getSuccessBody(postJob(operator, values));
-  model.jobs.push(createModelJob(job, operator));
+  const isPaidDirectly = context.paymentProcessor === undefined;
+
+  const response = await postJob(operator, values);
+
+  expectOutcome(response, !hasOverdueJob(model, operator));
+  if (response.ok) {
+    model.jobs.push({
+      ...createModelJob(response.body, operator),
+      isPaidDirectly,
+      isBackedByCard: model.savedCards.has(operator) && !isPaidDirectly,
+    });
+  }
 }
 
 export const hiringCommands = {
@@ -31,6 +42,14 @@ export const hiringCommands = {
     weight: 3,
     run: ({ model, operator, amountCents }) =>
       addJob(model, operator, { budgetCents: amountCents }),
+  },
+
+  postDirectJob: {
+    weight: 1,
+    run({ model, operator, amountCents }) {
+      context.paymentProcessor = undefined;
+      return addJob(model, operator, { budgetCents: amountCents });
+    },
   },
 
   postOpenJob: {
@@ -153,6 +172,7 @@ export const hiringCommands = {
       const isMatch =
         isOpenToQuotes(job) &&
         quote.status === "offered" &&
+        !hasOverdueJob(model, job.operator) &&
         !isAtAogLimit(model, quote.mechanic);
 
       const response = await job.operator.client.post(

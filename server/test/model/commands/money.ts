@@ -7,11 +7,21 @@ import { submitPayoutAccount } from "../../factories/payouts.ts";
 import { createSession } from "../../factories/users.ts";
 import {
   CAPTURED_CARD_NUMBER,
-  CLOSED_ACCOUNT_NUMBER,
+  CONFIRMATION_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
 } from "../../fakes/fake-payment-processor.ts";
-import { hasProcessorSucceeded } from "../../support/processor.ts";
+import {
+  CLOSED_ACCOUNT_NUMBER,
+  RETURNING_ACCOUNT_NUMBER,
+  UNVERIFIED_ACCOUNT_NUMBER,
+} from "../../fakes/fake-payout-accounts.ts";
 import { clock, context } from "../../support/test-server.ts";
+import {
+  applyProcessorResult,
+  listOperatorJobs,
+  trackAutomaticCharges,
+  trackPayment,
+} from "../billing.ts";
 import {
   calculateTotalCents,
   expectOutcome,
@@ -23,19 +33,22 @@ import {
 } from "../model.ts";
 import { settleRefund } from "./refunds.ts";
 
-const CARD_NUMBERS = [
-  ...Array(3).fill(CAPTURED_CARD_NUMBER),
+export const CARD_NUMBERS = [
+  ...Array(4).fill(CAPTURED_CARD_NUMBER),
+  CONFIRMATION_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
 ];
-const BANK_ACCOUNTS = [{}, {}, { accountNumber: CLOSED_ACCOUNT_NUMBER }];
+const BANK_ACCOUNTS = [
+  {},
+  {},
+  {},
+  ...[
+    CLOSED_ACCOUNT_NUMBER,
+    RETURNING_ACCOUNT_NUMBER,
+    UNVERIFIED_ACCOUNT_NUMBER,
+  ].map((accountNumber) => ({ accountNumber })),
+];
 const DURATIONS_MS = [MINUTE_MS, 13 * HOUR_MS, 5 * DAY_MS];
-
-function settlePayment(job, isCaptured) {
-  job.lastPayment.status = isCaptured ? "captured" : "failed";
-  if (isCaptured) {
-    setJobStatus(job, "paid");
-  }
-}
 
 function expectPaymentResponse(response, { status }) {
   if (status === "failed") {
@@ -55,23 +68,21 @@ export const moneyCommands = {
         expectedTotalCents: calculateTotalCents(model, job),
         card: { number: pickItem(CARD_NUMBERS, optionIndex) },
       };
-      const operatorJobs = model.jobs.filter(
-        (other) => other.operator === operator,
-      );
       const isAllowed =
         operator === job.operator &&
         job.status === "done" &&
         !hasPendingChange(job) &&
-        !operatorJobs.some(hasPendingPayment);
+        !job.isPaidDirectly &&
+        !listOperatorJobs(model, operator).some(hasPendingPayment);
 
       const response = await submitPayment({ job, operator }, request);
 
       if (!isAllowed) {
         return expectOutcome(response, false);
       }
-      job.lastPayment = { id: response.body.id, status: "pending", request };
+      await trackPayment(model, job, { request });
       if (faultName === "none") {
-        settlePayment(job, request.card.number === CAPTURED_CARD_NUMBER);
+        applyProcessorResult(job);
       }
       expectPaymentResponse(response, job.lastPayment);
     },
@@ -79,7 +90,7 @@ export const moneyCommands = {
 
   repeatPayment: {
     weight: 3,
-    isApplicable: (job) => job.lastPayment !== null,
+    isApplicable: (job) => job.lastPayment?.request !== undefined,
     isTarget: hasPendingPayment,
     async run({ job, faultName }) {
       const { operator, lastPayment } = job;
@@ -90,7 +101,7 @@ export const moneyCommands = {
       );
 
       if (hasPendingPayment(job) && faultName === "none") {
-        settlePayment(job, hasProcessorSucceeded(lastPayment.id));
+        applyProcessorResult(job);
       }
       expectPaymentResponse(response, lastPayment);
     },
@@ -123,12 +134,13 @@ export const moneyCommands = {
           setJobStatus(job, "expired");
         }
         if (faultName === "none" && hasPendingPayment(job)) {
-          settlePayment(job, hasProcessorSucceeded(job.lastPayment.id));
+          applyProcessorResult(job);
         }
         if (faultName === "none" && hasPendingRefund(job)) {
           settleRefund(job);
         }
       }
+      await trackAutomaticCharges(model, faultName);
     },
   },
 };

@@ -10,7 +10,7 @@ import {
 } from "../model.ts";
 
 function getTotalCents(job) {
-  return job.lastPayment.request.expectedTotalCents;
+  return job.lastPayment.totalCents;
 }
 
 function calculateShareCents(job, amountCents) {
@@ -66,7 +66,11 @@ export const refundCommands = {
 
       const response = await postRefund(model, job, request);
 
-      if (job.lastPayment?.status !== "captured" || hasPendingRefund(job)) {
+      if (
+        job.lastPayment?.status !== "captured" ||
+        job.isPaidDirectly ||
+        hasPendingRefund(job)
+      ) {
         return expectOutcome(response, false);
       }
       const refundableCents = getTotalCents(job) - job.refundedCents;

@@ -18,6 +18,8 @@ export async function addReplacement(model, job) {
 
   job.replacement = {
     ...createModelJob({ id, mode, budgetCents, expiresAt }, operator),
+    isPaidDirectly: job.isPaidDirectly,
+    isBackedByCard: job.isBackedByCard && model.savedCards.has(operator),
     formerMechanics: [...job.formerMechanics, job.mechanic],
   };
   model.jobs.push(job.replacement);

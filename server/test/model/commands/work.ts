@@ -7,6 +7,7 @@ import {
   postStatus,
   WORK_SUMMARY,
 } from "../../factories/jobs.ts";
+import { clock } from "../../support/test-server.ts";
 import {
   expectOutcome,
   hasPendingChange,
@@ -14,6 +15,7 @@ import {
   isActiveMechanic,
   isInProgress,
   pickItem,
+  restartBilling,
   setJobStatus,
 } from "../model.ts";
 import { addReplacement } from "./replacements.ts";
@@ -95,6 +97,7 @@ export const workCommands = {
         job.lastChange = {
           id: response.body.id,
           status: "pending",
+          createdAt: clock.now(),
           ...addition,
         };
       }
@@ -125,6 +128,7 @@ export const workCommands = {
       if (response.ok && hasPendingChange(job)) {
         change.status = status;
         if (status === "approved") {
+          restartBilling(job);
           job.serviceCents += change.addHours * job.rateCents;
           job.partsCents += change.addPartsCents;
         }

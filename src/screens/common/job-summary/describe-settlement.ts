@@ -34,7 +34,11 @@ export function describeSettlement({
     return "Confirming payment";
   }
 
-  const paymentText = `Paid ${formatDate(paidAt, airport.timeZone)} with ${payment.cardBrand} ending ${payment.cardLast4}`;
+  const method =
+    payment.method === "direct"
+      ? "directly to the mechanic"
+      : `with ${payment.cardBrand} ending ${payment.cardLast4}`;
+  const paymentText = `Paid ${formatDate(paidAt, airport.timeZone)} ${method}`;
   const refundTexts = refunds.map((refund) =>
     describeRefund(refund, price.totalCents, airport.timeZone),
   );

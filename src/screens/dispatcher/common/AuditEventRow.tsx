@@ -49,6 +49,11 @@ const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
     icon: "radio-outline",
     tone: "accent",
   },
+  confirm_direct_payment: {
+    title: "Confirmed payment",
+    icon: "cash-outline",
+    tone: "success",
+  },
   complete_job: { title: "Marked done", icon: "checkmark", tone: "success" },
   close_job: {
     title: "Job closed",

@@ -7,6 +7,7 @@ import { formatPayoutDate } from "../common/payout-labels";
 const FAILURE_TEXTS: Record<PayoutFailureReason, string> = {
   declined: "Your bank did not accept it. Check your account.",
   voided: "The problem was on our side, and your money is safe.",
+  returned: "Your bank sent it back. Check your account.",
 };
 
 interface FailedPayoutBannerProps {

@@ -4,6 +4,7 @@ import { formatAirportTime } from "../../../domain/airports/airport-time.ts";
 import { REPAIR_OUTCOME_LABELS } from "../../../domain/jobs/repair-outcomes.ts";
 import { MAX_STARS } from "../../../domain/reviews/stars.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
+import { describePaymentMethod } from "../../../domain/payments/payment-method.ts";
 
 export interface LabelledValue {
   label: string;
@@ -90,7 +91,7 @@ export function listPaymentNotes(summary: JobSummary): string[] {
   }
 
   const notes = [
-    `Paid ${formatAirportTime(paidAt, summary.airport, "date")} with ${payment.cardBrand} ending ${payment.cardLast4}`,
+    `Paid ${formatAirportTime(paidAt, summary.airport, "date")} ${describePaymentMethod(payment)}`,
     ...refunds.map((refund) => describeRefund(refund, summary)),
   ];
   return refundedCents === 0

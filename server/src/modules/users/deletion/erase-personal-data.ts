@@ -28,6 +28,7 @@ import { photos } from "../../../db/schema/photos.ts";
 import { quotes } from "../../../db/schema/quotes.ts";
 import { reviewReports, reviews } from "../../../db/schema/reviews.ts";
 import { users } from "../../../db/schema/users.ts";
+import { deleteSavedCard } from "../../../services/payments/saved-cards.ts";
 
 const DELETED_USER_NAME = "Deleted user";
 
@@ -154,6 +155,7 @@ async function eraseOperatorAccount(
     .update(auditEvents)
     .set({ reason: null })
     .where(eq(auditEvents.operatorId, accountId));
+  await deleteSavedCard(db, accountId);
   await db
     .update(operatorAccounts)
     .set({ companyName: null, suspendReason: null })

@@ -3,6 +3,7 @@ import {
   countDistinct,
   eq,
   inArray,
+  isNotNull,
   isNull,
   lte,
   min,
@@ -117,9 +118,16 @@ export function selectAttentionItems(db: Database, now: Date) {
       .where(
         and(
           isPaymentPending,
+          isNull(payments.confirmationUrl),
           isOlderThan(payments.createdAt, UNCONFIRMED_AFTER_MS),
         ),
       ),
+    db
+      .select(
+        createSelection("charge_declined", jobs.id, jobs.chargeDeclinedAt),
+      )
+      .from(jobs)
+      .where(and(eq(jobs.status, "done"), isNotNull(jobs.chargeDeclinedAt))),
     db
       .select(createSelection("unpaid", jobs.id, jobs.doneAt))
       .from(jobs)

@@ -15,6 +15,7 @@ export const ATTENTION_REASONS_WORST_FIRST = [
   "incident_reported",
   "mechanic_late",
   "return_missed",
+  "charge_declined",
   "payment_unconfirmed",
   "unpaid",
   "review_reported",

@@ -1,0 +1,282 @@
+import { describe, expect, it } from "vitest";
+import { chargeDueJobs } from "../../src/modules/payments/charge-due-jobs.ts";
+import {
+  CONFIRMATION_TIMEOUT_MS,
+  reconcilePayments,
+} from "../../src/modules/payments/reconcile-payments.ts";
+import { sendPaymentReminders } from "../../src/modules/payments/send-payment-reminders.ts";
+import { HOUR_MS } from "../../src/utils/time.ts";
+import {
+  approveChange,
+  declineChange,
+  requestChange,
+} from "../factories/change-requests.ts";
+import {
+  postIncidentReport,
+  postResolution,
+} from "../factories/incident-reports.ts";
+import { createDoneJob, fetchJob } from "../factories/jobs.ts";
+import { submitPayment } from "../factories/payments.ts";
+import {
+  createDoneBackedJob,
+  createDueCharge,
+  submitCard,
+} from "../factories/saved-cards.ts";
+import { createDispatcher } from "../factories/users.ts";
+import {
+  CONFIRMATION_CARD_NUMBER,
+  DECLINED_CARD_NUMBER,
+} from "../fakes/fake-payment-processor.ts";
+import { getSuccessBody } from "../support/clients.ts";
+import { listNotifications } from "../factories/users.ts";
+import {
+  dropNextReply,
+  dropNextRequest,
+  listLedgerAmounts,
+  runReconciliation,
+  suspendProcessorCall,
+} from "../support/processor.ts";
+import { clock, context, paymentProcessor } from "../support/test-server.ts";
+
+const PARTS_CHANGE = { addHours: 0, addPartsCents: 8_500 };
+
+async function chargeAfterHours(hourCount) {
+  clock.advanceTime(hourCount * HOUR_MS);
+  await chargeDueJobs(context);
+}
+
+describe("the schedule", () => {
+  it.each([
+    [47, []],
+    [48, [80_000]],
+  ])("after %i hours has charged %j", async (hourCount, expectedAmounts) => {
+    await createDoneBackedJob();
+
+    await chargeAfterHours(hourCount);
+
+    expect(listLedgerAmounts("charge")).toEqual(expectedAmounts);
+  });
+
+  it("tells the operator what was charged", async () => {
+    const { operator } = await createDueCharge();
+
+    await chargeDueJobs(context);
+
+    expect(await listNotifications(operator, "job_paid")).toMatchObject([
+      { body: "$800.00 was charged to your Visa ending 4242." },
+    ]);
+  });
+
+  it("does not charge a job that was posted before the card was saved", async () => {
+    const { operator } = await createDoneJob();
+    await getSuccessBody(submitCard(operator));
+
+    await chargeAfterHours(48);
+
+    expect(listLedgerAmounts("charge")).toEqual([]);
+  });
+
+  it("restarts at an approved change", async () => {
+    const { job, operator, mechanic } = await createDueCharge();
+    await approveChange(
+      operator,
+      await requestChange(mechanic, job, PARTS_CHANGE),
+    );
+
+    await chargeAfterHours(47);
+    expect(listLedgerAmounts("charge")).toEqual([]);
+
+    await chargeAfterHours(1);
+    expect(listLedgerAmounts("charge")).toEqual([88_500]);
+  });
+
+  it("gives an account's second due job the repeat discount", async () => {
+    const { operator } = await createDoneBackedJob();
+    await createDoneJob({ operator });
+
+    await chargeAfterHours(48);
+
+    expect(listLedgerAmounts("charge")).toEqual([80_000, 76_000]);
+  });
+
+  it("is announced at Done", async () => {
+    const { operator } = await createDoneBackedJob();
+
+    expect(await listNotifications(operator, "job_status")).toContainEqual(
+      expect.objectContaining({
+        body: expect.stringContaining("charged in 48 hours"),
+      }),
+    );
+  });
+
+  it("is announced again a day before the charge", async () => {
+    const { operator } = await createDoneBackedJob();
+    clock.advanceTime(24 * HOUR_MS);
+
+    await sendPaymentReminders(context);
+
+    expect(await listNotifications(operator, "charge_notice")).toMatchObject([
+      { body: expect.stringContaining("$800.00 will be charged") },
+    ]);
+  });
+});
+
+describe("a hold", () => {
+  it("lasts while a change is pending", async () => {
+    const { job, operator, mechanic } = await createDueCharge();
+    const change = await requestChange(mechanic, job, PARTS_CHANGE);
+
+    await chargeDueJobs(context);
+    expect((await fetchJob(operator, job)).automaticCharge.status).toBe(
+      "held_by_change",
+    );
+
+    await declineChange(operator, change);
+    await chargeDueJobs(context);
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+
+  it("lasts while the operator's report is open", async () => {
+    const { job, operator } = await createDueCharge();
+    const report = await getSuccessBody(postIncidentReport(operator, job));
+
+    await chargeDueJobs(context);
+    expect((await fetchJob(operator, job)).automaticCharge.status).toBe(
+      "held_by_report",
+    );
+
+    await getSuccessBody(postResolution(await createDispatcher(), report));
+    await chargeDueJobs(context);
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+
+  it("does not reveal the operator's report to the mechanic", async () => {
+    const { job, operator, mechanic } = await createDoneBackedJob();
+
+    await getSuccessBody(postIncidentReport(operator, job));
+
+    expect((await fetchJob(mechanic, job)).automaticCharge).toBeNull();
+  });
+
+  it("does not follow from the mechanic's report", async () => {
+    const { job, mechanic } = await createDueCharge();
+    await getSuccessBody(postIncidentReport(mechanic, job));
+
+    await chargeDueJobs(context);
+
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+});
+
+describe("a decline", () => {
+  async function createDeclinedCharge() {
+    const doneJob = await createDueCharge({ number: DECLINED_CARD_NUMBER });
+    await chargeDueJobs(context);
+    return doneJob;
+  }
+
+  it.each(["operator", "mechanic"])("notifies the %s", async (role) => {
+    const doneJob = await createDeclinedCharge();
+
+    expect(
+      await listNotifications(doneJob[role], "charge_declined"),
+    ).toHaveLength(1);
+  });
+
+  it("is flagged on the Board", async () => {
+    await createDeclinedCharge();
+    const dispatcher = await createDispatcher();
+
+    const { items } = await getSuccessBody(
+      dispatcher.client.get("/dispatch/jobs"),
+    );
+
+    expect(items[0].attentionItems[0].reason).toBe("charge_declined");
+  });
+
+  it("is not retried on the same card", async () => {
+    await createDeclinedCharge();
+
+    await chargeAfterHours(24);
+
+    expect(paymentProcessor.ledger.size).toBe(1);
+  });
+
+  it("is retried once the card is replaced", async () => {
+    const { operator } = await createDeclinedCharge();
+    await getSuccessBody(submitCard(operator));
+
+    await chargeDueJobs(context);
+
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+});
+
+describe("a charge that needs the cardholder's confirmation", () => {
+  it("asks the operator once", async () => {
+    const { operator } = await createDueCharge({
+      number: CONFIRMATION_CARD_NUMBER,
+    });
+
+    await chargeDueJobs(context);
+    await runReconciliation(reconcilePayments);
+
+    expect(await listNotifications(operator, "charge_notice")).toHaveLength(1);
+  });
+
+  it("counts as declined when it times out", async () => {
+    const { job, operator } = await createDueCharge({
+      number: CONFIRMATION_CARD_NUMBER,
+    });
+    await chargeDueJobs(context);
+    clock.advanceTime(CONFIRMATION_TIMEOUT_MS);
+
+    await reconcilePayments(context);
+
+    expect((await fetchJob(operator, job)).automaticCharge.status).toBe(
+      "declined",
+    );
+  });
+});
+
+describe("charges once", () => {
+  it.each([
+    ["request", dropNextRequest],
+    ["reply", dropNextReply],
+  ])("when the processor's %s is lost", async (_name, dropNextCall) => {
+    const { job, operator } = await createDueCharge();
+    dropNextCall("chargeToken");
+    await chargeDueJobs(context);
+
+    await runReconciliation(reconcilePayments);
+    await chargeDueJobs(context);
+
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+    expect((await fetchJob(operator, job)).status).toBe("paid");
+  });
+
+  it("when the operator pays during the automatic charge", async () => {
+    const doneJob = await createDueCharge();
+    const deliverCharge = await suspendProcessorCall("chargeToken", () =>
+      chargeDueJobs(context),
+    );
+
+    const response = await submitPayment(doneJob);
+    await deliverCharge();
+
+    expect(response.body.code).toBe("payment_pending");
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+
+  it("when two runs and the operator start together", async () => {
+    const doneJob = await createDueCharge();
+
+    await Promise.all([
+      chargeDueJobs(context),
+      submitPayment(doneJob),
+      chargeDueJobs(context),
+    ]);
+
+    expect(listLedgerAmounts("charge")).toEqual([80_000]);
+  });
+});
