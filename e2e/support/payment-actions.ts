@@ -3,9 +3,7 @@ import { fillField, findSheet, tapButton } from "./page-actions";
 
 export const DECLINED_CARD_NUMBER = "4000-0000-0000-0002";
 
-/** Opens the card sheet of the Payment screen and fills it in. */
-export async function enterCard(page, number = TEST_CARD.number) {
-  await tapButton(page, "Pay by card");
+export async function fillCardFields(page, number = TEST_CARD.number) {
   await fillField(page, "Card number", number);
   await fillField(
     page,
@@ -14,6 +12,12 @@ export async function enterCard(page, number = TEST_CARD.number) {
   );
   await fillField(page, "CVC", TEST_CARD.cvc);
   await fillField(page, "ZIP", TEST_CARD.postalCode);
+}
+
+/** Opens the card sheet of the Payment screen and fills it in. */
+export async function enterCard(page, number) {
+  await tapButton(page, "Pay by card");
+  await fillCardFields(page, number);
 }
 
 export async function submitCard(page) {

@@ -9,6 +9,7 @@ const problemSchema: z.ZodType<Problem> = z.object({
   errors: z
     .array(z.object({ field: z.string(), message: z.string() }))
     .optional(),
+  jobId: z.string().optional(),
 });
 
 /** An edited request was not applied, because an earlier one had arrived. `message` tells the user its outcome. */

@@ -98,6 +98,7 @@ export function refreshJob(jobId: string): void {
     queryKeys.jobLists,
     queryKeys.mechanic,
     queryKeys.statements,
+    queryKeys.cardOnFile,
     queryKeys.aircraft,
     queryKeys.conversations,
     queryKeys.dispatch,

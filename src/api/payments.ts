@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { playSuccessHaptic } from "../utils/haptics";
 import { api, getBody } from "./client";
-import type { PayJobRequest, Payment } from "./generated";
-import { refreshJob, updateCachedJob } from "./job-cache";
+import type { Job, PayJobRequest, Payment } from "./generated";
+import { refreshJob, storeJob, updateCachedJob } from "./job-cache";
 import { refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { useClientId } from "./useClientId";
@@ -42,5 +42,55 @@ export function usePayJob(jobId: string): PayJobMutation {
       }
     },
     onError: () => refreshJob(jobId),
+  });
+}
+
+function storeConfirmationResult(job: Job): void {
+  storeJob(job);
+  if (job.status === "paid") {
+    refreshQueries(queryKeys.all);
+  }
+}
+
+export function useCheckChargeConfirmation(
+  jobId: string,
+): UseMutationResult<Job, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      api.checkChargeConfirmation({ path: { id: jobId } }).then(getBody),
+    onSuccess: storeConfirmationResult,
+  });
+}
+
+export function useCancelChargeConfirmation(
+  jobId: string,
+): UseMutationResult<Job, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      api.cancelChargeConfirmation({ path: { id: jobId } }).then(getBody),
+    onSuccess: storeConfirmationResult,
+  });
+}
+
+/** Takes the total on screen, in cents. */
+export function useConfirmDirectPayment(
+  jobId: string,
+): UseMutationResult<Payment, Error, number> {
+  const sendWithClientId = useClientId<Payment>(
+    () => "This payment was already confirmed.",
+  );
+
+  return useMutation({
+    mutationFn: (expectedTotalCents) =>
+      sendWithClientId((clientId) =>
+        api
+          .confirmDirectPayment({
+            path: { id: jobId },
+            body: { clientId, expectedTotalCents },
+          })
+          .then(getBody),
+      ),
+    onSuccess: () => void playSuccessHaptic(),
+    onSettled: () => refreshJob(jobId),
   });
 }

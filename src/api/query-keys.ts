@@ -12,6 +12,7 @@ export const queryKeys = {
   mechanic: ["mechanic"],
   statements: ["statements"],
   publicMechanic: ["publicMechanic"],
+  cardOnFile: ["cardOnFile"],
   aircraft: ["aircraft"],
   airports: ["airports"],
   pricePreviews: ["pricePreviews"],

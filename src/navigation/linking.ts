@@ -38,6 +38,7 @@ export const linking: LinkingOptions<StackParamList> = {
       ChangeRequests: { path: "jobs/:jobId/change-requests", parse },
       NewChangeRequest: { path: "jobs/:jobId/change-requests/new", parse },
       EditJob: { path: "jobs/:jobId/edit", parse },
+      CardOnFile: "account/card",
       Payment: { path: "jobs/:jobId/payment", parse },
       Review: { path: "jobs/:jobId/review", parse },
       QuoteForm: { path: "jobs/:jobId/quote", parse },

@@ -54,6 +54,7 @@ export type StackParamList = {
   EditJob: JobParams;
   AircraftDetail: { aircraftId: string };
   Payment: JobParams;
+  CardOnFile: undefined;
   Review: JobParams;
 
   // Mechanics

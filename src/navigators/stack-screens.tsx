@@ -26,6 +26,7 @@ import { QuoteFormScreen } from "../screens/mechanic/quote-form/QuoteFormScreen"
 import { AircraftDetailScreen } from "../screens/operator/aircraft/AircraftDetailScreen";
 import { EditJobScreen } from "../screens/operator/edit-job/EditJobScreen";
 import { JobDetailScreen } from "../screens/operator/job-detail/JobDetailScreen";
+import { CardOnFileScreen } from "../screens/operator/payment/CardOnFileScreen";
 import { PaymentScreen } from "../screens/operator/payment/PaymentScreen";
 import { PostJobScreen } from "../screens/operator/post-job/PostJobScreen";
 import { ReviewScreen } from "../screens/operator/review/ReviewScreen";
@@ -72,6 +73,7 @@ const screensByRole: Record<UserRole, ReactElement> = {
       <Stack.Screen name="PostJob" component={PostJobScreen} />
       <Stack.Screen name="EditJob" component={EditJobScreen} />
       <Stack.Screen name="AircraftDetail" component={AircraftDetailScreen} />
+      <Stack.Screen name="CardOnFile" component={CardOnFileScreen} />
       <Stack.Screen name="Payment" component={PaymentScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
     </>

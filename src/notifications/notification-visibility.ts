@@ -37,7 +37,13 @@ const TYPES_BY_JOB_SCREEN: Partial<Record<string, NotificationType[]>> = {
     "payment_reminder",
   ],
   ChangeRequests: ["change_request"],
-  Payment: ["change_request", "payment_reminder"],
+  Payment: [
+    "change_request",
+    "payment_reminder",
+    "charge_notice",
+    "charge_declined",
+    "job_paid",
+  ],
   JobSummary: [],
 };
 

@@ -10,6 +10,7 @@ import { seedCurrentJobs } from "./seed-current-jobs.ts";
 import { seedDeclinedJobs } from "./seed-declined-jobs.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
 import { seedReplacements } from "./seed-replacements.ts";
+import { seedSavedCard } from "./seed-saved-card.ts";
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
 export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
@@ -36,6 +37,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
 
   const members = await seedMembers(context);
   await seedPastJobs(context, members);
+  await seedSavedCard(context, members);
   await seedDeclinedJobs(context, members);
   await seedCurrentJobs(context, members);
   await seedApplicants(context, members.dispatcher);

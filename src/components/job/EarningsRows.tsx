@@ -53,10 +53,12 @@ export function EarningsRows({
           value={formatAddition(discountCents)}
         />
       )}
-      <ValueRow
-        label={`Fee · ${feePercent}%`}
-        value={formatDeduction(platformFeeCents)}
-      />
+      {feePercent !== 0 && (
+        <ValueRow
+          label={`Fee · ${feePercent}%`}
+          value={formatDeduction(platformFeeCents)}
+        />
+      )}
       {earnings && earnings.deductedCents > 0 && (
         <ValueRow
           label="Share of refunds"

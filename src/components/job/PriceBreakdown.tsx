@@ -96,10 +96,12 @@ export function EarningsBreakdown({
   return (
     <Column>
       <PriceRows rows={chargeRows} />
-      <ValueRow
-        label={`Fee · ${price.feePercent}%`}
-        value={formatDeduction(price.platformFeeCents)}
-      />
+      {price.feePercent !== 0 && (
+        <ValueRow
+          label={`Fee · ${price.feePercent}%`}
+          value={formatDeduction(price.platformFeeCents)}
+        />
+      )}
       {earnings && earnings.deductedCents > 0 && (
         <ValueRow
           label="Your share of refunds"

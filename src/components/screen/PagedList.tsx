@@ -25,7 +25,7 @@ interface PagedListProps<Item> extends Pick<
   /** Scrolls with the list, after its last item. */
   footer?: ReactNode;
   skeleton: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   /** Defaults to refetching `query`. */
   onRefresh?: () => Promise<unknown>;
 }

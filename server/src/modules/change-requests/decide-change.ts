@@ -58,7 +58,12 @@ export function decideChange(
     await updateJob(
       transaction,
       job,
-      decision === "approved" ? { ...getApprovedTerms(job, change), ...(job.status === "done" && restartBilling(now)) } : {},
+      decision === "approved"
+        ? {
+            ...getApprovedTerms(job, change),
+            ...(job.status === "done" && restartBilling(now)),
+          }
+        : {},
     );
 
     const changeRequest = await getChangeRequest(db, operator, change.id);

@@ -16,13 +16,10 @@ export async function storePendingAccount(
 ): Promise<void> {
   const values = { ...account, checkedAt: now };
 
-  await db
-    .insert(pendingPayoutAccounts)
-    .values(values)
-    .onConflictDoUpdate({
-      target: pendingPayoutAccounts.mechanicId,
-      set: values,
-    });
+  await db.insert(pendingPayoutAccounts).values(values).onConflictDoUpdate({
+    target: pendingPayoutAccounts.mechanicId,
+    set: values,
+  });
 }
 
 export async function deletePendingAccount(

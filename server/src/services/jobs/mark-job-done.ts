@@ -1,7 +1,10 @@
 import type { Actor } from "../../actor.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { describePaymentStep, restartBilling } from "../../domain/jobs/billing.ts";
+import {
+  describePaymentStep,
+  restartBilling,
+} from "../../domain/jobs/billing.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import {
   isUnrepaired,

@@ -143,7 +143,9 @@ export function describeActivity(
       return isMechanic ? null : { text: "The payment did not go through" };
     case "paid":
       if (payment?.method === "direct") {
-        return { text: `${actor} confirmed the ${formatCents(payment.totalCents)} payment` };
+        return {
+          text: `${actor} confirmed the ${formatCents(payment.totalCents)} payment`,
+        };
       }
       return payment && !isMechanic
         ? { text: `${formatCents(payment.totalCents)} was paid` }

@@ -13,6 +13,7 @@ import {
 } from "../../../components/ui";
 import { joinDetails } from "../../../utils/text";
 import { AccountCard } from "./AccountCard";
+import { useCurrentUser } from "../../../session/current-user";
 
 const VERIFICATION_BADGES: Record<MechanicStatus, StatusBadgeProps> = {
   pending: { label: "Under review", tone: "emphasis" },
@@ -26,6 +27,7 @@ function MechanicLinks({
 }: {
   profile: MechanicProfile | null;
 }): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const navigation = useNavigation();
 
   if (profile === null) {
@@ -59,17 +61,19 @@ function MechanicLinks({
         title="Level"
         subtitle={joinDetails(
           LEVEL_LABELS[profile.level],
-          `${profile.feePercent}% fee`,
+          !isPaymentDirect && `${profile.feePercent}% fee`,
         )}
         onPress={() => navigation.navigate("Levels")}
       />
-      <ListRow
-        icon="wallet-outline"
-        tone="success"
-        title="Payout account"
-        subtitle={profile.hasPayoutAccount ? "Connected" : "Not set up yet"}
-        onPress={() => navigation.navigate("PayoutAccount")}
-      />
+      {!isPaymentDirect && (
+        <ListRow
+          icon="wallet-outline"
+          tone="success"
+          title="Payout account"
+          subtitle={profile.hasPayoutAccount ? "Connected" : "Not set up yet"}
+          onPress={() => navigation.navigate("PayoutAccount")}
+        />
+      )}
     </RowGroup>
   );
 }

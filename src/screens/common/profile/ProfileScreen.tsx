@@ -14,7 +14,7 @@ import { MechanicAccountSection } from "./MechanicAccountSection";
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
-  const { role } = useCurrentUser();
+  const { role, permissions, isPaymentDirect } = useCurrentUser();
   const signOutSheet = useSheet();
   const signOutEverywhereSheet = useSheet();
 
@@ -25,6 +25,15 @@ export function ProfileScreen(): ReactElement {
 
         <SectionLabel>Settings</SectionLabel>
         <RowGroup>
+          {permissions.includes("pay") && !isPaymentDirect && (
+            <ListRow
+              icon="card-outline"
+              tone="info"
+              title="Card on file"
+              subtitle="Pay without typing"
+              onPress={() => navigation.navigate("CardOnFile")}
+            />
+          )}
           <ListRow
             icon="notifications-outline"
             tone="accent"

@@ -48,7 +48,11 @@ export const ATTENTION_APPEARANCE: Record<
     tone: "emphasis",
     durationPrefix: "Return with parts overdue by",
   },
-  charge_declined: { label: "Card declined", tone: "danger", durationPrefix: "Card declined, unpaid for" },
+  charge_declined: {
+    label: "Card declined",
+    tone: "danger",
+    durationPrefix: "Card declined, unpaid for",
+  },
   payment_unconfirmed: {
     label: "Unconfirmed",
     tone: "emphasis",

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useDispatchJob } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
+import { DirectPaymentSheet } from "../../../components/job/DirectPaymentSheet";
 import {
   formatJobTitle,
   getJobAppearance,
@@ -96,6 +97,14 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
         isOpen={actionToConfirm === "close"}
         onClose={closeSheet}
       />
+      {job.price && (
+        <DirectPaymentSheet
+          jobId={job.id}
+          totalCents={job.price.totalCents}
+          isOpen={actionToConfirm === "confirm_direct_payment"}
+          onClose={closeSheet}
+        />
+      )}
       {job.price && (
         <RefundSheet
           job={job}

@@ -8,6 +8,7 @@ import { RepeatAlertResult } from "../common/RepeatAlertResult";
 const SHEET_BUTTONS = [
   { action: "close", label: "Close job", variant: "destructive" },
   { action: "refund", label: "Refund", variant: "destructive" },
+  { action: "confirm_direct_payment", label: "Mark paid", variant: "primary" },
   { action: "complete", label: "Mark done", variant: "primary" },
 ] as const;
 

@@ -24,6 +24,7 @@ import { ChangeRequestRows } from "./ChangeRequestRows";
 import { EarningsCard } from "./EarningsCard";
 import { LogbookCard } from "./LogbookCard";
 import { OperatorCard } from "./OperatorCard";
+import { PaymentReceivedButton } from "./PaymentReceivedButton";
 import { StatusCard } from "./StatusCard";
 import { useWorkSummaryForm } from "./useWorkSummaryForm";
 import { WorkSummaryFields } from "./WorkSummaryFields";
@@ -60,12 +61,19 @@ export function ActiveJobScreen({
         />
       }
       footer={
-        mainAction && (
-          <ActiveJobFooter
+        job.price && job.allowedActions.includes("confirm_direct_payment") ? (
+          <PaymentReceivedButton
             jobId={job.id}
-            action={mainAction}
-            workSummaryForm={workSummaryForm}
+            totalCents={job.price.totalCents}
           />
+        ) : (
+          mainAction && (
+            <ActiveJobFooter
+              jobId={job.id}
+              action={mainAction}
+              workSummaryForm={workSummaryForm}
+            />
+          )
         )
       }
     >

@@ -10,7 +10,7 @@ import { Button, FieldMessage, HighlightedCard } from "../../../components/ui";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { ArrivalRow } from "../common/ArrivalRow";
-import { describeStatus } from "./describe-status";
+import { describeStatus, describeUnpaidJob } from "./describe-status";
 import { InsetNote } from "./InsetNote";
 import { UnsentStatusNote } from "./UnsentStatusNote";
 
@@ -79,9 +79,7 @@ export function StatusCard({
       )}
       {isStatusUnsent && <UnsentStatusNote jobId={job.id} />}
       {job.status === "done" && !isStatusUnsent && (
-        <InsetNote icon="card-outline">
-          Waiting for the operator to pay.
-        </InsetNote>
+        <InsetNote icon="card-outline">{describeUnpaidJob(job)}</InsetNote>
       )}
     </HighlightedCard>
   );

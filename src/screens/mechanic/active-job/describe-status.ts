@@ -75,3 +75,17 @@ export function describeStatus(
       return undefined;
   }
 }
+
+export function describeUnpaidJob(job: Job): string {
+  if (job.isPaidDirectly) {
+    return "The operator pays you directly. Confirm it here once you have the money.";
+  }
+
+  if (job.automaticCharge?.status === "declined") {
+    return "The operator's card on file was declined. We asked them to pay another way, and dispatch can see it.";
+  }
+
+  return job.hasCardOnFile
+    ? "Card on file. It is charged 48 hours after Done, unless a change or a problem is open."
+    : "Waiting for the operator to pay.";
+}

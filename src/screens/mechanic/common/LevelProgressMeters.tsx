@@ -3,6 +3,7 @@ import type { MechanicProfile } from "../../../api/generated";
 import { Column, Icon, ProgressBar, Row, Text } from "../../../components/ui";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { describeLevelProgress } from "./level-labels";
+import { useCurrentUser } from "../../../session/current-user";
 
 interface MeterProps {
   label: string;
@@ -28,6 +29,7 @@ export function LevelProgressMeters({
 }: {
   profile: MechanicProfile;
 }): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const { levelProgress, completedJobs, ratingAvg } = profile;
   const ratingLabel =
     ratingAvg === null ? "No rating yet" : `${ratingAvg.toFixed(2)} rating`;
@@ -59,7 +61,7 @@ export function LevelProgressMeters({
         />
       </Row>
       <Text variant="small" color="secondary">
-        {describeLevelProgress(levelProgress)}
+        {describeLevelProgress(levelProgress, isPaymentDirect)}
       </Text>
     </Column>
   );

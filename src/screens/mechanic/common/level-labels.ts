@@ -9,13 +9,14 @@ export const LEVEL_ICONS: Record<MechanicLevel, IconName> = {
 };
 
 /** "One more job to Top Rated and a 12% fee" */
-export function describeLevelProgress({
-  nextLevel,
-  remainingJobCount,
-  isRatingMet,
-}: LevelProgress): string {
+export function describeLevelProgress(
+  { nextLevel, remainingJobCount, isRatingMet }: LevelProgress,
+  isPaymentDirect: boolean,
+): string {
   const levelLabel = LEVEL_LABELS[nextLevel.level];
-  const goal = `${levelLabel} and a ${nextLevel.feePercent}% fee`;
+  const goal = isPaymentDirect
+    ? levelLabel
+    : `${levelLabel} and a ${nextLevel.feePercent}% fee`;
   if (remainingJobCount === 0) {
     return `Reach a ${nextLevel.minRating} rating for ${goal}`;
   }

@@ -20,12 +20,16 @@ import {
 import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
 import { BalanceCard } from "./BalanceCard";
 import { PAYOUT_SCHEDULE_TEXTS } from "../common/payout-labels";
+import { DirectEarningsCard } from "./DirectEarningsCard";
 import { FailedPayoutBanner } from "./FailedPayoutBanner";
 import { PayoutRow } from "./PayoutRow";
+import { PendingAccountCard, VerifyIdentityButton } from "./PendingAccountCard";
 import { RecentRefunds } from "./RecentRefunds";
 import { WeeklyChart } from "./WeeklyChart";
+import { useCurrentUser } from "../../../session/current-user";
 
 export function EarningsScreen(): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const navigation = useNavigation();
   const profile = useMechanicProfile().data;
   const earningsQuery = useEarnings();
@@ -40,7 +44,10 @@ export function EarningsScreen(): ReactElement {
     <DrawerHeader
       title="Earnings"
       subtitle={
-        earnings && PAYOUT_SCHEDULE_TEXTS[earnings.payoutSchedule].description
+        isPaymentDirect
+          ? "Operators pay you directly"
+          : earnings &&
+            PAYOUT_SCHEDULE_TEXTS[earnings.payoutSchedule].description
       }
     />
   );
@@ -66,18 +73,31 @@ export function EarningsScreen(): ReactElement {
   }
 
   const hasPayoutAccount = earnings.payoutAccountLast4 !== null;
-  const isAccountDeclined = earnings.failedPayout?.failureReason === "declined";
+  const isAccountDeclined =
+    earnings.failedPayout !== null &&
+    earnings.failedPayout.failureReason !== "voided";
+  const needsAccount =
+    !isPaymentDirect &&
+    earnings.pendingAccount === null &&
+    (!hasPayoutAccount || isAccountDeclined);
+  const hasBalance =
+    !isPaymentDirect || earnings.heldCents + earnings.nextPayoutCents > 0;
+  const hasPayoutList = !isPaymentDirect || Boolean(payouts.data?.length);
 
   return (
     <Screen
       header={header}
       footer={
-        (!hasPayoutAccount || isAccountDeclined) && (
-          <Button
-            label={hasPayoutAccount ? "Check account" : "Set up payouts"}
-            icon="wallet-outline"
-            onPress={openPayoutAccount}
-          />
+        earnings.pendingAccount?.verificationUrl ? (
+          <VerifyIdentityButton />
+        ) : (
+          needsAccount && (
+            <Button
+              label={hasPayoutAccount ? "Check account" : "Set up payouts"}
+              icon="wallet-outline"
+              onPress={openPayoutAccount}
+            />
+          )
         )
       }
     >
@@ -105,10 +125,18 @@ export function EarningsScreen(): ReactElement {
                 retryDate={earnings.nextPayoutDate}
               />
             )}
-            <BalanceCard
-              earnings={earnings}
-              onOpenAccount={hasPayoutAccount ? openPayoutAccount : undefined}
-            />
+            {earnings.pendingAccount && (
+              <PendingAccountCard
+                account={earnings.pendingAccount}
+                onPress={openPayoutAccount}
+              />
+            )}
+            {hasBalance && (
+              <BalanceCard
+                earnings={earnings}
+                onOpenAccount={hasPayoutAccount ? openPayoutAccount : undefined}
+              />
+            )}
             <WeeklyChart
               weeks={earnings.weeks}
               totalCents={earnings.weeksTotalCents}
@@ -121,23 +149,28 @@ export function EarningsScreen(): ReactElement {
                 onPress={() => navigation.navigate("Statements")}
               />
             </RowGroup>
+            {(isPaymentDirect || earnings.directJobs.length > 0) && (
+              <DirectEarningsCard jobs={earnings.directJobs} />
+            )}
             <RecentRefunds refunds={earnings.recentRefunds} />
-            <SectionLabel>Payouts</SectionLabel>
+            {hasPayoutList && <SectionLabel>Payouts</SectionLabel>}
           </>
         }
         skeleton={<SkeletonRows />}
         emptyState={
-          <RowGroup>
-            <ListRow
-              icon="receipt-outline"
-              title="No payouts yet"
-              subtitle={
-                hasPayoutAccount
-                  ? "One is scheduled when an operator pays you."
-                  : "They start once your bank account is connected."
-              }
-            />
-          </RowGroup>
+          hasPayoutList ? (
+            <RowGroup>
+              <ListRow
+                icon="receipt-outline"
+                title="No payouts yet"
+                subtitle={
+                  hasPayoutAccount
+                    ? "One is scheduled when an operator pays you."
+                    : "They start once your bank account is connected."
+                }
+              />
+            </RowGroup>
+          ) : null
         }
       />
     </Screen>

@@ -11,7 +11,9 @@ function JobEarningRow({ job }: { job: JobEarning }): ReactElement {
       : "";
   const label = joinDetails(
     job.tailNumber,
-    `${formatCents(job.grossCents)} less ${formatCents(job.platformFeeCents)} fee${refundText}`,
+    job.grossCents === job.mechanicNetCents
+      ? job.airportCode
+      : `${formatCents(job.grossCents)} less ${formatCents(job.platformFeeCents)} fee${refundText}`,
   );
   const net = formatCents(job.mechanicNetCents);
 

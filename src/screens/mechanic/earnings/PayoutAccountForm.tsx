@@ -16,6 +16,7 @@ import {
 import { Banner, Button, Card, Column, ListRow } from "../../../components/ui";
 import { nameSchema } from "../../../components/form/field-schemas";
 import { formatCents } from "../../../utils/money";
+import { PendingAccountCard } from "./PendingAccountCard";
 
 // The server checks the digits and the routing checksum, and its messages appear under these fields.
 const payoutAccountSchema = z.object({
@@ -108,6 +109,9 @@ export function PayoutAccountForm({
     >
       <ScrollContent>
         <Column gap="lg">
+          {earnings?.pendingAccount && (
+            <PendingAccountCard account={earnings.pendingAccount} />
+          )}
           {earnings && <AccountStatusCard earnings={earnings} />}
           <FormTextField
             control={form.control}

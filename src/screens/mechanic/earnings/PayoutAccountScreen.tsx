@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { useEarnings } from "../../../api/earnings";
 import type { Earnings } from "../../../api/generated";
 import { useMechanicProfile } from "../../../api/mechanic-profile";
 import {
@@ -12,6 +13,10 @@ import { formatCents } from "../../../utils/money";
 import { ApplicationRequiredScreen } from "./ApplicationRequiredScreen";
 import { formatPayoutDate } from "../common/payout-labels";
 import { PayoutAccountForm } from "./PayoutAccountForm";
+import {
+  describePendingAccount,
+  VerifyIdentityButton,
+} from "./PendingAccountCard";
 
 function describeNextPayout({
   nextPayoutDate,
@@ -28,7 +33,8 @@ function describeNextPayout({
 export function PayoutAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useMechanicProfile().data;
-  const [updatedEarnings, setUpdatedEarnings] = useState<Earnings>();
+  const earnings = useEarnings().data;
+  const [sentLast4, setSentLast4] = useState<string | null>(null);
 
   const header = (
     <ScreenHeader title="Payout account" subtitle="A US bank account" />
@@ -38,9 +44,43 @@ export function PayoutAccountScreen(): ReactElement {
     return <ApplicationRequiredScreen header={header} />;
   }
 
-  if (!updatedEarnings) {
+  const isActive =
+    sentLast4 !== null && earnings?.payoutAccountLast4 === sentLast4;
+  const pendingAccount = sentLast4 !== null && earnings?.pendingAccount;
+
+  if (pendingAccount) {
     return (
-      <PayoutAccountForm header={header} onConnected={setUpdatedEarnings} />
+      <Screen
+        header={header}
+        footer={
+          pendingAccount.verificationUrl === null ? (
+            <Button label="Done" onPress={navigation.goBack} />
+          ) : (
+            <VerifyIdentityButton />
+          )
+        }
+      >
+        <ScrollContent>
+          <StateMessage
+            icon="finger-print"
+            tone="emphasis"
+            {...describePendingAccount(pendingAccount)}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  if (!isActive) {
+    return (
+      <PayoutAccountForm
+        header={header}
+        onConnected={(updated) =>
+          setSentLast4(
+            updated.pendingAccount?.accountLast4 ?? updated.payoutAccountLast4,
+          )
+        }
+      />
     );
   }
 
@@ -54,7 +94,7 @@ export function PayoutAccountScreen(): ReactElement {
           icon="checkmark-circle"
           tone="success"
           title="Account connected"
-          message={describeNextPayout(updatedEarnings)}
+          message={describeNextPayout(earnings)}
         />
       </ScrollContent>
     </Screen>

@@ -47,7 +47,10 @@ export const PayoutRow = memo(function PayoutRow({
       <Column gap="xs">
         <PayoutHeading payout={payout} />
         <Text variant="small" color="secondary">
-          Not delivered. The money went back to your earnings.
+          {payout.failureReason === "returned"
+            ? "Returned by your bank."
+            : "Not delivered."}{" "}
+          The money went back to your earnings.
         </Text>
       </Column>
     );

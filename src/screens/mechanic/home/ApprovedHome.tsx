@@ -21,6 +21,7 @@ import { HomeHeader } from "./HomeHeader";
 import { NearbyJobCard } from "./NearbyJobCard";
 import { RefusedWorkList } from "./RefusedWorkList";
 import type { StatusHomeProps } from "./status-home-props";
+import { useCurrentUser } from "../../../session/current-user";
 
 function renderNearbyJob({ item }: { item: Job }): ReactElement {
   return <NearbyJobCard job={item} />;
@@ -30,6 +31,7 @@ export function ApprovedHome({
   profile,
   onRefresh,
 }: StatusHomeProps): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const navigation = useNavigation();
   const activeJobs = useJobList("active");
   const nearbyJobs = useNearbyJobs();
@@ -60,7 +62,7 @@ export function ApprovedHome({
             )}
             <DutyCard profile={profile} isHighlighted={!hasActiveJobs} />
             <NotificationPermissionBanner />
-            {!profile.hasPayoutAccount && (
+            {!profile.hasPayoutAccount && !isPaymentDirect && (
               <Banner
                 tone="emphasis"
                 icon="wallet-outline"

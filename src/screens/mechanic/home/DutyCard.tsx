@@ -18,6 +18,7 @@ import {
 } from "../../../components/ui";
 import { LEVEL_ICONS } from "../common/level-labels";
 import { LevelProgressMeters } from "../common/LevelProgressMeters";
+import { useCurrentUser } from "../../../session/current-user";
 
 const ON_DUTY_CONTENT = {
   icon: "radio-outline",
@@ -42,6 +43,7 @@ export function DutyCard({
   profile,
   isHighlighted,
 }: DutyCardProps): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const navigation = useNavigation();
   const updateProfile = useUpdateMechanicProfile();
   const Surface = isHighlighted ? HighlightedCard : Card;
@@ -74,7 +76,7 @@ export function DutyCard({
             />
             <Column fill>
               <Text variant="small" color="secondary">
-                {profile.feePercent}% fee
+                {isPaymentDirect ? "No fee" : `${profile.feePercent}% fee`}
               </Text>
             </Column>
             <Icon name="chevron-forward" size={18} color="secondary" />

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
+import { CardOnFileBadge } from "../../../components/job/CardOnFileBadge";
 import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { Card, Icon, Row, Text } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -63,6 +64,7 @@ export const NearbyJobCard = memo(function NearbyJobCard({
       />
       <Text numberOfLines={3}>{job.problem}</Text>
       <DueTimeLine job={job} />
+      <CardOnFileBadge job={job} />
       <HiringTermsRow job={job} />
     </Card>
   );

@@ -11,11 +11,13 @@ import {
 import { formatAirportDateTime } from "../../../utils/time";
 import { HomeHeader } from "./HomeHeader";
 import type { StatusHomeProps } from "./status-home-props";
+import { useCurrentUser } from "../../../session/current-user";
 
 export function PendingHome({
   profile,
   onRefresh,
 }: StatusHomeProps): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const navigation = useNavigation();
 
   return (
@@ -42,21 +44,22 @@ export function PendingHome({
             title="ID and certificate check"
             subtitle="We will notify you of the result"
           />
-          {profile.hasPayoutAccount ? (
-            <ListRow
-              icon="checkmark"
-              tone="success"
-              title="Payouts are set up"
-              subtitle="Your bank account is connected"
-            />
-          ) : (
-            <ListRow
-              icon="wallet-outline"
-              title="Set up payouts"
-              subtitle="You can do this while you wait"
-              onPress={() => navigation.navigate("PayoutAccount")}
-            />
-          )}
+          {!isPaymentDirect &&
+            (profile.hasPayoutAccount ? (
+              <ListRow
+                icon="checkmark"
+                tone="success"
+                title="Payouts are set up"
+                subtitle="Your bank account is connected"
+              />
+            ) : (
+              <ListRow
+                icon="wallet-outline"
+                title="Set up payouts"
+                subtitle="You can do this while you wait"
+                onPress={() => navigation.navigate("PayoutAccount")}
+              />
+            ))}
         </RowGroup>
         <NotificationPermissionBanner />
         <TextButton

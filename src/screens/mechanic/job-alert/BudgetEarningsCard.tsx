@@ -29,8 +29,10 @@ export function BudgetEarningsCard({
       >
         <Text variant="bodyStrong">You earn</Text>
         <Text variant="small" color="secondary">
-          After the {feePercent}% fee, plus approved parts. Extra hours add
-          nothing.
+          {feePercent === 0
+            ? "Paid to you directly"
+            : `After the ${feePercent}% fee`}
+          , plus approved parts. Extra hours add nothing.
         </Text>
       </StackingRow>
       <Divider />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
+import { CardOnFileBadge } from "../../../components/job/CardOnFileBadge";
 import { Avatar, Card, Column, Row, Text } from "../../../components/ui";
 import { formatCount } from "../../../utils/text";
 import { AskQuestionButton } from "./AskQuestionButton";
@@ -26,6 +27,7 @@ export function CustomerCard({ job }: { job: Job }): ReactElement {
             {job.operatorPaidJobCount !== null &&
               describePaidJobs(job.operatorPaidJobCount)}
           </Text>
+          <CardOnFileBadge job={job} />
         </Column>
       </Row>
       {job.allowedActions.includes("send_question") && (

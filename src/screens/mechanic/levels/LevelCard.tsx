@@ -12,6 +12,7 @@ import {
 import { PAYOUT_SCHEDULE_TEXTS } from "../common/payout-labels";
 import { LEVEL_ICONS } from "../common/level-labels";
 import { LevelProgressMeters } from "../common/LevelProgressMeters";
+import { useCurrentUser } from "../../../session/current-user";
 
 interface LevelCardProps {
   terms: LevelTerms;
@@ -28,6 +29,7 @@ function describeRequirements({
 }
 
 export function LevelCard({ terms, profile }: LevelCardProps): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const isCurrent = profile?.level === terms.level;
   const Surface = isCurrent ? HighlightedCard : Card;
 
@@ -40,11 +42,15 @@ export function LevelCard({ terms, profile }: LevelCardProps): ReactElement {
         subtitle={describeRequirements(terms)}
         detail={isCurrent && <StatusBadge label="Your level" tone="accent" />}
       />
-      <ValueRow label="Fee" value={`${terms.feePercent}%`} />
-      <ValueRow
-        label="Payouts"
-        value={PAYOUT_SCHEDULE_TEXTS[terms.payoutSchedule].label}
-      />
+      {!isPaymentDirect && (
+        <>
+          <ValueRow label="Fee" value={`${terms.feePercent}%`} />
+          <ValueRow
+            label="Payouts"
+            value={PAYOUT_SCHEDULE_TEXTS[terms.payoutSchedule].label}
+          />
+        </>
+      )}
       {isCurrent && (
         <>
           <Divider />

@@ -16,13 +16,22 @@ import {
 } from "../../../components/ui";
 import { formatCentsCompact } from "../../../utils/money";
 import { LevelCard } from "./LevelCard";
+import { useCurrentUser } from "../../../session/current-user";
 
 export function LevelsScreen(): ReactElement {
+  const { isPaymentDirect } = useCurrentUser();
   const levels = useLevels();
   const profile = useMechanicProfile();
 
   const header = (
-    <ScreenHeader title="Levels" subtitle="Keep more and get paid sooner" />
+    <ScreenHeader
+      title="Levels"
+      subtitle={
+        isPaymentDirect
+          ? "Stand out to operators"
+          : "Keep more and get paid sooner"
+      }
+    />
   );
 
   if (!levels.data) {
@@ -56,11 +65,13 @@ export function LevelsScreen(): ReactElement {
             title="Which jobs count"
             subtitle={`Paid jobs with ${formatCentsCompact(LIMITS.minLevelJobCents)} or more of labor and call-out that were not refunded in full. Only their reviews count toward your rating.`}
           />
-          <ListRow
-            icon="pricetag-outline"
-            title="The fee"
-            subtitle="Taken from labor and call-out, never from parts. It is fixed when you are matched."
-          />
+          {!isPaymentDirect && (
+            <ListRow
+              icon="pricetag-outline"
+              title="The fee"
+              subtitle="Taken from labor and call-out, never from parts. It is fixed when you are matched."
+            />
+          )}
           <ListRow
             icon="swap-vertical-outline"
             title="Levels can fall"

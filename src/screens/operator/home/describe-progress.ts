@@ -80,9 +80,9 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
       return {
         detail: `${name} has finished`,
         headline:
-          job.paymentStatus === "pending"
+          job.paymentStatus === "pending" && job.confirmationUrl === null
             ? "Confirming payment"
-            : `Pay ${formatCents(job.price.totalCents)}`,
+            : `Pay ${formatCents(job.price.totalCents)}${job.isPaidDirectly ? " directly" : ""}`,
       };
   }
 }

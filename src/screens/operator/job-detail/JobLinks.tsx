@@ -4,6 +4,7 @@ import type { Job } from "../../../api/generated";
 import { ListRow, RowGroup, Text } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { formatCount } from "../../../utils/text";
+import { describeAutomaticCharge } from "../payment/card-labels";
 
 function describeChangeRequests(job: Job): string {
   if (job.pendingChangeRequestId !== null) {
@@ -20,13 +21,23 @@ function describePayment(job: Job): string {
     return "Decide on the change first";
   }
 
+  if (job.confirmationUrl !== null) {
+    return "Confirm with your bank";
+  }
+
   if (job.paymentStatus === "pending") {
     return "Waiting for the card processor";
   }
 
-  return job.allowedActions.includes("charge_card")
-    ? "Due now"
-    : "Due after the work";
+  if (job.status !== "done") {
+    return "Due after the work";
+  }
+
+  if (job.automaticCharge) {
+    return describeAutomaticCharge(job);
+  }
+
+  return job.isPaidDirectly ? "Pay your mechanic directly" : "Due now";
 }
 
 /** The rows that open a matched job's change requests, payment and summary. */

@@ -11,6 +11,7 @@ const MAIN_ACTIONS = [
   "replace_mechanic",
   "raise_budget",
   "decide_change",
+  "confirm_charge",
   "charge_card",
   "review",
   "repost",
@@ -55,6 +56,7 @@ export function MainActionButton({
           onPress={() => navigation.navigate("ChangeRequests", params)}
         />
       );
+    case "confirm_charge":
     case "charge_card":
       return (
         <Button

@@ -1,14 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { getProblem, isRefusal } from "../../../api/errors";
 import type { PayJobMutation } from "../../../api/payments";
-import { useFormSubmission } from "../../../components/form/useFormSubmission";
-import { RequestErrorBanner } from "../../../components/screen";
 import { Button, Sheet, Text } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
-import { cardFormSchema } from "./card-form";
+import { BillErrorBanner } from "./BillErrorBanner";
 import { CardFields } from "./CardFields";
+import { useCardForm } from "./useCardForm";
 
 function getFootnote(error: Error | null): string {
   if (getProblem(error)?.code === "payments_unavailable") {
@@ -27,28 +24,15 @@ interface CardSheetProps {
   onClose: () => void;
 }
 
-/** The card's details exist only in this component's memory. */
 export function CardSheet({
   payJob,
   totalCents,
   ...sheetProps
 }: CardSheetProps): ReactElement {
-  const form = useForm({
-    resolver: zodResolver(cardFormSchema),
-    defaultValues: { number: "", expiry: "", cvc: "", postalCode: "" },
-  });
-
-  const { submitForm, isSubmitting, submitError } = useFormSubmission(
-    form,
+  const { form, submitForm, isSubmitting, submitError } = useCardForm(
     async (card) => {
       await payJob.mutateAsync({ card, expectedTotalCents: totalCents });
       sheetProps.onClose();
-    },
-    {
-      "card.number": "number",
-      "card.expiryMonth": "expiry",
-      "card.cvc": "cvc",
-      "card.postalCode": "postalCode",
     },
   );
 
@@ -60,7 +44,11 @@ export function CardSheet({
       onClose={() => !isSubmitting && sheetProps.onClose()}
     >
       <CardFields form={form} onSubmit={submitForm} />
-      <RequestErrorBanner error={submitError} onRetry={submitForm} />
+      <BillErrorBanner
+        onOpenBill={sheetProps.onClose}
+        error={submitError}
+        onRetry={submitForm}
+      />
       <Button
         label={`Pay ${formatCents(totalCents)}`}
         icon="lock-closed"

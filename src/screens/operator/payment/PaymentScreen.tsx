@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useCardOnFile } from "../../../api/card-on-file";
 import { EarlierRequestError } from "../../../api/errors";
 import { useJob } from "../../../api/jobs";
 import { usePayJob } from "../../../api/payments";
@@ -20,9 +21,13 @@ import {
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import type { ScreenProps } from "../../../navigation/routes";
+import { useCurrentUser } from "../../../session/current-user";
 import { CardSheet } from "./CardSheet";
+import { ConfirmChargeFooter } from "./ConfirmChargeFooter";
+import { PayFooter } from "./PayFooter";
 import { PaymentConfirmation } from "./PaymentConfirmation";
 import { PaymentNotice } from "./PaymentNotice";
+import { SavedCardRow } from "./SavedCardRow";
 
 export function PaymentScreen({
   route,
@@ -33,6 +38,10 @@ export function PaymentScreen({
   const payJob = usePayJob(jobId);
   const cardSheet = useSheet();
   const job = jobQuery.data;
+  const canUseCard =
+    useCurrentUser().permissions.includes("pay") &&
+    job?.isPaidDirectly === false;
+  const savedCard = useCardOnFile(canUseCard).data?.card;
 
   if (!job) {
     return (
@@ -58,7 +67,7 @@ export function PaymentScreen({
             title="Nothing to pay"
             message={
               job.status === "cancelled"
-                ? "This job was cancelled, and your card was not charged."
+                ? `This job was cancelled${job.isPaidDirectly ? "" : ", and your card was not charged"}.`
                 : "No mechanic has been hired for this job."
             }
           />
@@ -99,13 +108,19 @@ export function PaymentScreen({
     <Screen
       header={header}
       footer={
-        job.paymentStatus !== "pending" && (
-          <Button
-            label="Pay by card"
-            icon="card-outline"
-            disabled={!job.allowedActions.includes("charge_card")}
-            onPress={cardSheet.openSheet}
-          />
+        job.confirmationUrl === null ? (
+          job.paymentStatus !== "pending" &&
+          !job.isPaidDirectly && (
+            <PayFooter
+              job={job}
+              totalCents={job.price.totalCents}
+              payJob={payJob}
+              hasSavedCard={Boolean(savedCard)}
+              onEnterCard={cardSheet.openSheet}
+            />
+          )
+        ) : (
+          <ConfirmChargeFooter jobId={jobId} />
         )
       }
     >
@@ -114,6 +129,9 @@ export function PaymentScreen({
         <Card>
           <PriceBreakdown price={job.price} />
         </Card>
+        {canUseCard && savedCard && job.paymentStatus === null && (
+          <SavedCardRow job={job} card={savedCard} />
+        )}
         <WorkSummaryCard job={job} />
       </ScrollContent>
       <CardSheet

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useAirportCoverage } from "../../../api/airports";
-import { RequestErrorBanner } from "../../../components/screen";
 import { Banner, Button } from "../../../components/ui";
 import type { PostJobValues } from "../../../store/post-job-draft";
 import { formatCount } from "../../../utils/text";
+import { BillErrorBanner } from "../payment/BillErrorBanner";
 import {
   isAlreadyPostedError,
   type DraftSubmission,
@@ -47,7 +47,7 @@ export function PostFooter({
           creates a second one.
         </Banner>
       ) : (
-        <RequestErrorBanner error={submitError} onRetry={submitDraft} />
+        <BillErrorBanner error={submitError} onRetry={submitDraft} />
       )}
       <Button
         label={isUploading ? "Uploading photos" : postLabel}

@@ -19,6 +19,7 @@ const REASON_SENTENCES: Record<AttentionReason, string | null> = {
   incident_reported: null,
   mechanic_late: "The mechanic is past the promised arrival.",
   return_missed: "The mechanic has not returned for the second visit.",
+  charge_declined: "The automatic charge of the card on file was declined.",
   payment_unconfirmed: "The card processor has not confirmed the payment.",
   unpaid: "The work is done, and the job is still unpaid.",
   review_reported: "Someone reported this job's review.",

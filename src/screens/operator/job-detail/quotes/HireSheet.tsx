@@ -3,7 +3,6 @@ import type { JobQuote } from "../../../../api/generated";
 import { useHireQuote } from "../../../../api/job-quotes";
 import { PriceBreakdown } from "../../../../components/job/PriceBreakdown";
 import { MechanicIdentity } from "../../../../components/mechanic/MechanicIdentity";
-import { RequestErrorBanner } from "../../../../components/screen";
 import {
   Banner,
   Button,
@@ -14,6 +13,7 @@ import {
 } from "../../../../components/ui";
 import { formatCents } from "../../../../utils/money";
 import { formatAirportDateTime } from "../../../../utils/time";
+import { BillErrorBanner } from "../../payment/BillErrorBanner";
 
 interface HireSheetProps {
   quote: JobQuote;
@@ -64,7 +64,14 @@ export function HireSheet({
       )}
       <Divider />
       <PriceBreakdown price={quote.price} />
-      <RequestErrorBanner error={hireQuote.error} onRetry={submitHire} />
+      <BillErrorBanner
+        onOpenBill={() => {
+          hireQuote.reset();
+          sheetProps.onClose();
+        }}
+        error={hireQuote.error}
+        onRetry={submitHire}
+      />
       <Button
         label={`Hire for ${formatCents(quote.price.totalCents)}`}
         isBusy={hireQuote.isPending}

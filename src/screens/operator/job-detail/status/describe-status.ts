@@ -27,6 +27,13 @@ function describeTravel(job: Job, nowMs: number): string | null {
 
 /** For a job from matched to paid that has no position to show. */
 export function describeStatus(job: Job, nowMs: number): StatusText {
+  if (job.confirmationUrl !== null) {
+    return {
+      headline: "Confirm your payment",
+      detail: "Your bank needs a confirmation.",
+    };
+  }
+
   if (job.paymentStatus === "pending") {
     return {
       headline: "Confirming payment",
@@ -85,7 +92,7 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
         detail:
           job.price &&
           formatJobEventTime(
-            `${formatCents(job.price.totalCents)} charged`,
+            `${formatCents(job.price.totalCents)} ${job.isPaidDirectly ? "paid" : "charged"}`,
             job.paidAt,
             job,
           ),
