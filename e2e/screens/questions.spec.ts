@@ -3,7 +3,13 @@ import {
   createDispatcher,
 } from "../factories/accounts";
 import { createQuotedJob } from "../factories/hiring";
-import { createPostedBudgetJob } from "../factories/jobs";
+import {
+  advanceJob,
+  createMatchedBudgetJob,
+  createPostedBudgetJob,
+} from "../factories/jobs";
+import { decideOnMechanic } from "../factories/mechanic-history";
+import { sendMessages } from "../factories/messages";
 import { captureScreen } from "../support/capture-screen";
 import { sendChatMessage } from "../support/chat-actions";
 import { expect, test } from "../support/fixtures";
@@ -63,4 +69,18 @@ test("Ask dispatch and its replies", async ({ server, openApp }) => {
   await expect(findText(dispatcherPage, /on the east ramp/)).toBeVisible();
   await captureScreen(operatorPage, "reports/reporter-thread");
   await captureScreen(dispatcherPage, "reports/dispatcher-thread");
+});
+
+test("a chat whose mechanic is suspended", async ({ server, openApp }) => {
+  const { job, operator, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "working",
+  );
+  await sendMessages(server, mechanic, job, ["The cowling is off."]);
+  await decideOnMechanic(server, mechanic, "suspend", "Certificate revoked.");
+
+  const page = await openApp(operator, `/jobs/${job.id}/chat`);
+
+  await expect(findText(page, /cannot read this chat/)).toBeVisible();
+  await captureScreen(page, "chat/mechanic-unavailable");
 });
