@@ -61,6 +61,7 @@ const SERVICE_ORDER = [
   "messages",
   "pricing",
   "quotes",
+  "teams",
   "change-requests",
   "replacements",
 ];

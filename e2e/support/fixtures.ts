@@ -15,10 +15,15 @@ function createStorageState(appOrigin, account, device) {
   const entries = { fakeDevice: JSON.stringify({ state: device, version: 0 }) };
 
   if (account) {
-    const session = { user: account.user, localDataOwnerId: account.id };
+    const { accountId, teamRole } = account.user;
+    const session = {
+      user: account.user,
+      localDataOwnerId: account.id,
+      localDataMembership: accountId ? { accountId, teamRole } : null,
+    };
     entries["rampside.session"] = JSON.stringify({
       state: session,
-      version: 1,
+      version: 2,
     });
     entries["fakeDevice.token"] = account.token;
   }

@@ -10,6 +10,7 @@ export const RELAXED_RATE_LIMITS: Record<RateLimitName, RateLimit> = {
   guessesPerEmailAndIpAddress: RELAXED_LIMIT,
   guessesPerEmail: RELAXED_LIMIT,
   codesPerIpAddress: RELAXED_LIMIT,
+  invitationsPerAccount: RELAXED_LIMIT,
   jobPostsPerUser: RELAXED_LIMIT,
   budgetRaisesPerUser: RELAXED_LIMIT,
   declinedCardsPerUser: RELAXED_LIMIT,

@@ -14,6 +14,7 @@ export const DEFAULT_RATE_LIMITS = {
   guessesPerEmailAndIpAddress: { maxCount: 25, windowSeconds: 86_400 },
   guessesPerEmail: { maxCount: 100, windowSeconds: 86_400 },
   codesPerIpAddress: { maxCount: 60, windowSeconds: 3_600 },
+  invitationsPerAccount: { maxCount: 20, windowSeconds: 86_400 },
   jobPostsPerUser: { maxCount: 30, windowSeconds: 3_600 },
   budgetRaisesPerUser: { maxCount: 30, windowSeconds: 3_600 },
   declinedCardsPerUser: { maxCount: 10, windowSeconds: 3_600 },

@@ -4,6 +4,8 @@ import type { Task } from "./queue/task.ts";
 import { createEventMapSchemas } from "./realtime/event-map-schemas.ts";
 import type { SocketEvent } from "./realtime/define-socket-event.ts";
 import { accountRoutes } from "./modules/accounts/routes.ts";
+import { accountTasks } from "./modules/accounts/tasks.ts";
+import { accountChangedEventSchema } from "./views/accounts/schemas.ts";
 import { aircraftRoutes } from "./modules/aircraft/routes.ts";
 import { airportRoutes } from "./modules/airports/routes.ts";
 import { alertRoutes } from "./modules/alerts/routes.ts";
@@ -83,6 +85,7 @@ export const routes: Route[] = [
 ];
 
 export const tasks: Task[] = [
+  ...accountTasks,
   ...alertTasks,
   ...authTasks,
   ...dispatchTasks,
@@ -100,6 +103,7 @@ export const socketEvents: SocketEvent[] = [
 
 /** Every event that the server emits, with its payload. */
 export const serverEventSchemas = {
+  "account:changed": accountChangedEventSchema,
   "inbox:changed": inboxChangedEventSchema,
   "job:status": jobStatusEventSchema,
   "location:update": locationEventSchema,

@@ -6,6 +6,7 @@ export type DrawerParamList = {
   Home: undefined;
   Aircraft: undefined;
   Billing: undefined;
+  Team: undefined;
   MyJobs: undefined;
   Earnings: undefined;
   Board: undefined;
@@ -40,6 +41,7 @@ export type StackParamList = {
   EditProfile: undefined;
   NotificationSettings: undefined;
   DeleteAccount: undefined;
+  Invitations: undefined;
 
   // Operators and mechanics
   /** `mechanicId` is the operator's choice of chat. It defaults to the assigned mechanic. */
@@ -48,6 +50,7 @@ export type StackParamList = {
   MechanicProfile: { mechanicId: string };
 
   // Operators
+  MembershipChange: undefined;
   PostJob:
     | { repostJobId?: string; followUpJobId?: string; tailNumber?: string }
     | undefined;

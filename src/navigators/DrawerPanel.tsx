@@ -30,8 +30,10 @@ export function DrawerPanel({
 }: DrawerContentComponentProps & { userRole: UserRole }): ReactElement {
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === "open";
-  const { displayName } = useCurrentUser();
-  const menu = useDrawerMenu(userRole);
+  const { displayName, hasTeam } = useCurrentUser();
+  const menu = useDrawerMenu(userRole).filter(
+    ({ isTeamOnly }) => hasTeam || !isTeamOnly,
+  );
   const unreadCounts = useUnreadCounts().data;
   const signOutSheet = useSheet();
 

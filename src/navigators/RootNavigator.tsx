@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { CurrentUserContext } from "../session/current-user";
+import { useFormerMembership } from "../session/membership-change";
 import { SessionServices } from "./SessionServices";
 import { useSessionRevocation } from "../session/useSessionRevocation";
 import { useSessionStore } from "../api/session-store";
@@ -27,14 +28,15 @@ const navigationTheme: Theme = {
 export function RootNavigator(): ReactElement {
   const user = useSessionStore((state) => state.user);
   const isMotionReduced = useReducedMotion();
-  const hasRole = Boolean(user?.role);
+  const formerMembership = useFormerMembership();
+  const isSessionActive = Boolean(user?.role) && formerMembership === null;
   useSessionRevocation();
 
   return (
     <CurrentUserContext value={user}>
       <NavigationContainer
         theme={navigationTheme}
-        linking={{ ...linking, enabled: hasRole }}
+        linking={{ ...linking, enabled: isSessionActive }}
       >
         <Stack.Navigator
           screenLayout={renderScreenLayout}
@@ -43,9 +45,9 @@ export function RootNavigator(): ReactElement {
             animation: isMotionReduced ? "none" : "default",
           }}
         >
-          {getStackScreens(user)}
+          {getStackScreens(user, formerMembership)}
         </Stack.Navigator>
-        {hasRole && <SessionServices />}
+        {isSessionActive && <SessionServices />}
       </NavigationContainer>
     </CurrentUserContext>
   );

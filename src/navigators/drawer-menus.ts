@@ -18,6 +18,7 @@ import { MechanicHomeScreen } from "../screens/mechanic/home/MechanicHomeScreen"
 import { MyJobsScreen } from "../screens/mechanic/my-jobs/MyJobsScreen";
 import { AircraftListScreen } from "../screens/operator/aircraft/AircraftListScreen";
 import { OperatorHomeScreen } from "../screens/operator/home/OperatorHomeScreen";
+import { TeamScreen } from "../screens/operator/team/TeamScreen";
 import type { DrawerParamList } from "../navigation/routes";
 import { useCurrentUser } from "../session/current-user";
 
@@ -29,6 +30,8 @@ interface DrawerEntry {
   unreadCountName?: Exclude<keyof UnreadCounts, "unreadChats">;
   /** Hides the entry from a team member who lacks it. */
   permission?: TeamPermission;
+  /** Someone who works alone reaches the screen from Profile, and has no row for it. */
+  isTeamOnly?: boolean;
 }
 
 const MESSAGES_ENTRY: DrawerEntry = {
@@ -76,6 +79,13 @@ const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
       icon: "receipt-outline",
       component: BillingScreen,
       permission: "pay",
+    },
+    {
+      name: "Team",
+      label: "Team",
+      icon: "people-outline",
+      component: TeamScreen,
+      isTeamOnly: true,
     },
     MESSAGES_ENTRY,
     ...ACCOUNT_ENTRIES,

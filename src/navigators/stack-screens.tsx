@@ -4,10 +4,11 @@ import type { User, UserRole } from "../api/generated";
 import { CodeScreen } from "../screens/auth/CodeScreen";
 import { EmailScreen } from "../screens/auth/EmailScreen";
 import { HowItWorksScreen } from "../screens/auth/HowItWorksScreen";
-import { RolePickScreen } from "../screens/auth/RolePickScreen";
+import { NewUserScreen } from "../screens/auth/NewUserScreen";
 import { WelcomeScreen } from "../screens/auth/WelcomeScreen";
 import { ChangeRequestsScreen } from "../screens/common/change-requests/ChangeRequestsScreen";
 import { ChatScreen } from "../screens/common/chat/ChatScreen";
+import { InvitationsScreen } from "../screens/common/invitations/InvitationsScreen";
 import { JobSummaryScreen } from "../screens/common/job-summary/JobSummaryScreen";
 import { MechanicProfileScreen } from "../screens/common/mechanic-profile/MechanicProfileScreen";
 import { PhotoViewerScreen } from "../screens/common/photo-viewer/PhotoViewerScreen";
@@ -30,6 +31,8 @@ import { CardOnFileScreen } from "../screens/operator/payment/CardOnFileScreen";
 import { PaymentScreen } from "../screens/operator/payment/PaymentScreen";
 import { PostJobScreen } from "../screens/operator/post-job/PostJobScreen";
 import { ReviewScreen } from "../screens/operator/review/ReviewScreen";
+import { MembershipChangeScreen } from "../screens/operator/team/MembershipChangeScreen";
+import type { Membership } from "../api/session-store";
 import { RoleDrawer } from "./RoleDrawer";
 import type { StackParamList } from "../navigation/routes";
 
@@ -53,6 +56,7 @@ const signedInScreens = (
       name="NotificationSettings"
       component={NotificationSettingsScreen}
     />
+    <Stack.Screen name="Invitations" component={InvitationsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );
@@ -105,14 +109,25 @@ const screensByRole: Record<UserRole, ReactElement> = {
 };
 
 /** The screens that `user` can reach. The first one opens at launch. */
-export function getStackScreens(user: User | null): ReactElement {
+export function getStackScreens(
+  user: User | null,
+  formerMembership: Membership | null,
+): ReactElement {
   if (!user) {
     return signedOutScreens;
   }
 
+  if (formerMembership) {
+    return (
+      <Stack.Screen name="MembershipChange">
+        {() => <MembershipChangeScreen formerMembership={formerMembership} />}
+      </Stack.Screen>
+    );
+  }
+
   const { role } = user;
   if (!role) {
-    return <Stack.Screen name="RolePick" component={RolePickScreen} />;
+    return <Stack.Screen name="RolePick" component={NewUserScreen} />;
   }
 
   return (

@@ -63,6 +63,14 @@ export function getNotificationRoute(
     return { name: "Payment", params: { jobId } };
   }
 
+  if (type === "team_invitation") {
+    return { name: "Invitations", params: undefined };
+  }
+
+  if (type === "team_changed" && jobId === null) {
+    return createDrawerRoute("Team");
+  }
+
   if (type === "quote_lost") {
     return createDrawerRoute("MyJobs");
   }

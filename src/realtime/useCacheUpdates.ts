@@ -6,6 +6,7 @@ import { storeJobLocation } from "../api/job-location";
 import { refreshInbox } from "../api/notifications";
 import { refreshQueries } from "../api/query-client";
 import { queryKeys } from "../api/query-keys";
+import { refreshTeam } from "../api/team";
 import { socket } from "./socket";
 
 function handleJobStatus({ jobId, status }: JobStatusEvent): void {
@@ -30,6 +31,7 @@ function handleNotification({ type, jobId }: NotificationEvent): void {
 export function useCacheUpdates(): void {
   useEffect(() => {
     socket
+      .on("account:changed", refreshTeam)
       .on("inbox:changed", refreshInbox)
       .on("job:status", handleJobStatus)
       .on("location:update", storeJobLocation)
@@ -37,6 +39,7 @@ export function useCacheUpdates(): void {
 
     return () => {
       socket
+        .off("account:changed", refreshTeam)
         .off("inbox:changed", refreshInbox)
         .off("job:status", handleJobStatus)
         .off("location:update", storeJobLocation)

@@ -2,7 +2,7 @@ import type { Session } from "../api/generated";
 import { clearQueryCache, restoreQueryCache } from "../api/query-persistence";
 import type { DeviceAdapters } from "../device/device-adapters";
 import { loadPersistedStore } from "../utils/create-persisted-store";
-import { useSessionStore } from "../api/session-store";
+import { getMembership, useSessionStore } from "../api/session-store";
 import { clearLocalData, loadLocalData } from "./local-data";
 
 /** Rejects when storage cannot be read, as on a locked phone. That never signs the user out. */
@@ -31,13 +31,21 @@ export async function startSession(
   deviceAdapters: DeviceAdapters,
   { token, user }: Session,
 ): Promise<void> {
-  if (useSessionStore.getState().localDataOwnerId !== user.id) {
+  const { localDataOwnerId, localDataMembership } = useSessionStore.getState();
+  const isSameOwner = localDataOwnerId === user.id;
+  if (!isSameOwner) {
     await clearLocalData(deviceAdapters);
   }
 
   await clearQueryCache();
   await deviceAdapters.tokenStorage.writeToken(token);
-  await useSessionStore.setState({ token, user, localDataOwnerId: user.id });
+  await useSessionStore.setState({
+    token,
+    user,
+    localDataOwnerId: user.id,
+    localDataMembership:
+      (isSameOwner ? localDataMembership : null) ?? getMembership(user),
+  });
 }
 
 /** Removes the account from this phone. Its token stays stored until `useSessionRevocation` has reached the server. */
@@ -48,6 +56,7 @@ export async function endSession(
     token: null,
     user: null,
     localDataOwnerId: null,
+    localDataMembership: null,
   });
   await clearLocalData(deviceAdapters);
 }

@@ -22,6 +22,8 @@ export interface PostJobValues {
   budget: string;
   accessNote: string;
   contactPhone: string;
+  /** The poster, unless it is set. */
+  onSiteUserId?: string;
   requiredQualifications: Qualification[];
 }
 

@@ -60,6 +60,8 @@ export function createJob(values = {}) {
     dueAt: null,
     requiredQualifications: [],
     accessNote: null,
+    contactName: null,
+    team: null,
     contactPhone: null,
     operatorId: "operator-1",
     operatorName: "Front Range Charter",

@@ -6,6 +6,7 @@ export function createUser(values = {}) {
     displayName: "Front Range Charter",
     phone: null,
     accountId: "operator-1",
+    hasTeam: false,
     teamRole: "manager",
     permissions: [
       "request_work",

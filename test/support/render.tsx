@@ -32,6 +32,7 @@ beforeEach(() => {
   onlineManager.setOnline(true);
   setServerReachable(true);
 
+  mockRoute("GET /me/invitations", { items: [] });
   mockRoute("GET /jobs/job-1/events", { items: [] });
   mockRoute("GET /jobs/job-1/incident-reports", {
     items: [],

@@ -51,4 +51,24 @@ export const TEST_ACCOUNTS = {
     displayName: "Rick Dalton",
     description: "Mechanic, suspended",
   },
+  teamManager: {
+    email: "alex@example.com",
+    displayName: "Alex Reed",
+    description: "Manager of the Longs Peak Air team",
+  },
+  teamCrew: {
+    email: "kim@example.com",
+    displayName: "Kim Osei",
+    description: "Crew, waiting for a manager to hire",
+  },
+  teamBilling: {
+    email: "max@example.com",
+    displayName: "Max Vidal",
+    description: "Billing, with a job to pay",
+  },
+  teamInvitee: {
+    email: "lee@example.com",
+    displayName: "Lee Park",
+    description: "New user, invited to the team",
+  },
 } satisfies Record<string, TestAccount>;

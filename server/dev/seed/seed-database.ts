@@ -11,6 +11,7 @@ import { seedDeclinedJobs } from "./seed-declined-jobs.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
 import { seedReplacements } from "./seed-replacements.ts";
 import { seedSavedCard } from "./seed-saved-card.ts";
+import { seedTeam } from "./seed-team.ts";
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
 export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
@@ -42,6 +43,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
   await seedCurrentJobs(context, members);
   await seedApplicants(context, members.dispatcher);
   await seedReplacements(context, members);
+  await seedTeam(context, members);
 
   await server.stop();
   await inbox.close();

@@ -35,6 +35,14 @@ markAllNotificationsRead ok       ok       ok         ok            ok      ok  
 
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
 getOperatorAccount       ok       403      403        ok            403     403        403     403      403       403    401     401       401
+inviteMember             ok       403      403        ok            403     403        403     403      403       403    401     401       401
+revokeInvitation         ok       403      403        404           403     403        403     403      403       403    401     401       401
+changeTeamRole           ok       403      403        404           403     403        403     403      403       403    401     401       401
+removeMember             ok       403      403        404           403     403        403     403      403       403    401     401       401
+changeOnSiteMember       ok       403      403        404           403     403        403     403      403       403    401     401       401
+listReceivedInvitations  ok       empty    empty      empty         empty   empty      empty   empty    empty     empty  401     401       401
+acceptInvitation         ok       404      404        404           404     404        404     404      404       404    401     401       401
+declineInvitation        ok       404      404        404           404     404        404     404      404       404    401     401       401
 updateCompany            ok       403      403        ok            403     403        403     403      403       403    401     401       401
 listAircraft             ok       403      403        empty         403     403        403     403      403       403    401     401       401
 addAircraft              ok       403      403        ok            403     403        403     403      403       403    401     401       401

@@ -7,7 +7,8 @@ import {
   postJob,
 } from "../factories/jobs.ts";
 import { putLocation, setLocationSharing } from "../factories/locations.ts";
-import { sendMessage } from "../factories/messages.ts";
+import { markChatRead, sendMessage } from "../factories/messages.ts";
+import { createMember, createTeam, deleteMember } from "../factories/teams.ts";
 import {
   createApprovedMechanic,
   createDispatcher,
@@ -81,6 +82,12 @@ const ACTIONS = {
   cancel: ({ operator, job }) => postCancellation(operator, job),
   message: ({ operator, job }) => sendMessage(operator, job),
   report: ({ operator, job }) => postIncidentReport(operator, job),
+  rename: ({ operator }) =>
+    operator.client.patch("/account").send({ companyName: "Peak Air" }),
+  async read({ operator, mechanic, job }) {
+    const { sequence } = await sendMessage(operator, job);
+    await markChatRead(mechanic, job, sequence);
+  },
   async move({ mechanic, job }) {
     await setLocationSharing(mechanic, job, true);
     await putLocation(mechanic, job);
@@ -125,6 +132,49 @@ describe("after the mechanic's suspension", () => {
       const listeners = await createListeners();
       const scenario = await createJob(status, listeners);
       await setMechanicStatus(listeners.mechanic, "suspended");
+
+      const getRecipients = await recordRecipients(listeners, eventName, () =>
+        ACTIONS[actionName](scenario),
+      );
+
+      await expect.poll(getRecipients).toEqual(expectedNames);
+    },
+  );
+});
+
+describe("with a team", () => {
+  const MEMBERS = ["operator", "crew", "billing"];
+
+  /** `operator` is a manager. The account has the id of `removed`, who created it. */
+  async function createTeamListeners() {
+    const { founder, manager, crew, billing } = await createTeam();
+    await deleteMember(manager, founder).expect(204);
+
+    return {
+      operator: manager,
+      crew,
+      billing,
+      removed: founder,
+      otherManager: await createMember(await createOperator(), "manager"),
+    };
+  }
+
+  it.each([
+    ["notification:new", "accept", "posted", ["operator"]],
+    ["inbox:changed", "accept", "posted", ["operator"]],
+    ["job:status", "accept", "posted", MEMBERS],
+    ["location:update", "move", "en_route", MEMBERS],
+    ["message:new", "message", "matched", ["operator", "crew"]],
+    ["message:read", "read", "matched", ["operator", "crew"]],
+    ["account:changed", "rename", "posted", MEMBERS],
+  ])(
+    "%s after action %s on a %s job reaches only %j",
+    async (eventName, actionName, status, expectedNames) => {
+      const listeners = await createTeamListeners();
+      const scenario = await createJob(status, {
+        operator: listeners.operator,
+        mechanic: await createApprovedMechanic(),
+      });
 
       const getRecipients = await recordRecipients(listeners, eventName, () =>
         ACTIONS[actionName](scenario),

@@ -29,6 +29,10 @@ export const BODY_FACTORIES = {
   requestCode: () => ({ email: createEmailAddress() }),
   verifyCode: ({ email, code }) => ({ email, code }),
   pickRole: () => ({ role: "operator", displayName: "Front Range Charter" }),
+  inviteMember: () => ({ email: "lee@example.com", teamRole: "crew" }),
+  acceptInvitation: () => ({ displayName: "Lee Park" }),
+  changeTeamRole: () => ({ teamRole: "billing" }),
+  changeOnSiteMember: ({ member }) => ({ onSiteUserId: member.id }),
   updateCompany: () => ({
     companyName: "Front Range Charter",
     billingAddress: "7625 S Peoria St",

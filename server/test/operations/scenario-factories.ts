@@ -28,6 +28,7 @@ import {
   createReviewedJob,
 } from "../factories/reviews.ts";
 import { createLogbookUpload, createPausedJob } from "../factories/visits.ts";
+import * as teams from "../factories/teams.ts";
 import * as scenarios from "./scenarios.ts";
 import { createJobWithBlockedMechanic } from "../factories/blocks.ts";
 import { createSuspendedOperator } from "../factories/dispatch.ts";
@@ -37,6 +38,14 @@ export const SCENARIO_FACTORIES = {
   verifyCode: scenarios.createSignInCode,
   listNotifications: scenarios.createNotifications,
   markNotificationRead: scenarios.createNotifications,
+
+  revokeInvitation: teams.createSentInvitation,
+  listReceivedInvitations: teams.createReceivedInvitation,
+  acceptInvitation: teams.createReceivedInvitation,
+  declineInvitation: teams.createReceivedInvitation,
+  changeTeamRole: teams.createJobWithCrew,
+  removeMember: teams.createJobWithCrew,
+  changeOnSiteMember: teams.createJobWithCrew,
 
   listAircraft: scenarios.createSavedAircraft,
   getAircraft: scenarios.createSavedAircraft,

@@ -10,6 +10,7 @@ import { users } from "./users.ts";
 export type JobEventPayload =
   | { type: "posted" }
   | { type: "edited"; fields: EditableJobField[] }
+  | { type: "contact_changed" }
   | { type: "alerted_again" }
   | { type: "mechanic_invited"; mechanicId: string }
   | { type: "matched" }

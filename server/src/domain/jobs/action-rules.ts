@@ -84,7 +84,11 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     ],
   },
   decline: { roles: ["mechanic"], checks: [requirePosted] },
-  edit: { roles: ["operator"], checks: [requirePosted] },
+  edit: {
+    roles: ["operator"],
+    permission: "request_work",
+    checks: [requirePosted],
+  },
   hire: {
     roles: ["operator"],
     permission: "approve_work",
@@ -126,6 +130,17 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
         title: "Your mechanic is available and can finish this job",
       }),
       requireNoReplacement,
+    ],
+  },
+  change_on_site_member: {
+    roles: ["operator"],
+    permission: "request_work",
+    checks: [
+      requireStatus(["posted", "matched", ...UNDER_WAY_STATUSES]),
+      requireCondition(({ job }) => job.hasTeam, {
+        code: "no_team",
+        title: "Invite someone to your team first",
+      }),
     ],
   },
 

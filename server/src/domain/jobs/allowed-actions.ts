@@ -36,7 +36,8 @@ function isTeamRoleAllowed(
   return permission === undefined || hasPermission(actor, permission);
 }
 
-export function getAllowedActions(
+/** What the job's state allows the actor's role, whatever their team role. */
+function listPossibleActions(
   job: JobState,
   actor: Actor,
   now: Date,
@@ -46,9 +47,41 @@ export function getAllowedActions(
   return jobActionSchema.options.filter(
     (action) =>
       isRoleAllowed(action, actor) &&
-      isTeamRoleAllowed(action, job, actor) &&
       ACTION_RULES[action].checks.every((check) => check(attempt) === null),
   );
+}
+
+export function getAllowedActions(
+  job: JobState,
+  actor: Actor,
+  now: Date,
+): JobAction[] {
+  return listPossibleActions(job, actor, now).filter((action) =>
+    isTeamRoleAllowed(action, job, actor),
+  );
+}
+
+/** The actions that only a teammate with another team role can take now. */
+export function getRestrictedActions(
+  job: JobState,
+  actor: Actor,
+  now: Date,
+): JobAction[] {
+  return listPossibleActions(job, actor, now).filter(
+    (action) => !isTeamRoleAllowed(action, job, actor),
+  );
+}
+
+/** Throws 403 unless the actor's team role allows the action, whatever the job's status. */
+export function assertActionPermitted(
+  action: JobAction,
+  job: JobState,
+  actor: Actor,
+): void {
+  const permission = getRequiredPermission(action, job, actor);
+  if (permission) {
+    assertPermission(actor, permission);
+  }
 }
 
 /** Throws 403 for the wrong role or team role, or the 409 of the action's first failing check. */
@@ -70,10 +103,7 @@ export function assertActionAllowed(
     });
   }
 
-  const permission = getRequiredPermission(action, job, actor);
-  if (permission) {
-    assertPermission(actor, permission);
-  }
+  assertActionPermitted(action, job, actor);
 
   for (const check of ACTION_RULES[action].checks) {
     const refusal = check(attempt);

@@ -11,6 +11,7 @@ export const jobActionSchema = z
     "cancel",
     "repost",
     "replace_mechanic",
+    "change_on_site_member",
     "change_arrival",
     "mark_en_route",
     "mark_working",

@@ -16,6 +16,8 @@ export interface JobFacts {
   pendingChangeRequestId: string | null;
   changeRequestCount: number;
   reviewStars: number | null;
+  /** True when the job's account has more than one member. */
+  hasTeam: boolean;
 }
 
 export type JobState = JobRow & JobFacts;

@@ -1,8 +1,10 @@
 import { eq } from "drizzle-orm";
-import { getAccountId, type Actor } from "../../actor.ts";
+import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { lockAccountAsMember } from "../../services/accounts/lock-membership.ts";
+import { publishAccountChange } from "../../services/teams/publish-account-change.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { getAccountView } from "../../views/accounts/get-account-view.ts";
 import type { Account } from "../../views/accounts/schemas.ts";
@@ -14,12 +16,14 @@ export async function updateCompany(
   input: UpdateCompanyInput,
 ): Promise<Account> {
   if (Object.keys(input).length > 0) {
-    await runInTransaction(context, async ({ db }) => {
-      await lockActiveUser(db, manager.id);
-      await db
+    await runInTransaction(context, async (transaction) => {
+      await lockActiveUser(transaction.db, manager.id);
+      const account = await lockAccountAsMember(transaction.db, manager);
+      await transaction.db
         .update(operatorAccounts)
         .set(input)
-        .where(eq(operatorAccounts.id, getAccountId(manager)));
+        .where(eq(operatorAccounts.id, account.id));
+      await publishAccountChange(transaction, account.id);
     });
   }
 

@@ -14,6 +14,8 @@ import {
 import { closePendingChange } from "../../services/jobs/close-pending-change.ts";
 import { notifyMechanic } from "../../services/jobs/notify-participants.ts";
 import { updateJob, type JobChanges } from "../../services/jobs/update-job.ts";
+import { notifyTeammates } from "../../services/jobs/notify-teammates.ts";
+import { assertNoTeammateEvent } from "../../services/teams/assert-no-teammate-event.ts";
 import { formatCents } from "../../utils/format.ts";
 import { getChangeRequest } from "../../views/change-requests/get-change-request.ts";
 import type { ChangeRequest } from "../../views/change-requests/schemas.ts";
@@ -46,6 +48,10 @@ export function decideChange(
       changeRequestId,
       operator,
     );
+    await assertNoTeammateEvent(db, operator, job.id, [
+      { type: "change_approved", changeRequestId },
+      { type: "change_declined", changeRequestId },
+    ]);
     const isRepeatedRequest = change.status === decision;
     if (isRepeatedRequest) {
       return getChangeRequest(db, operator, change.id);
@@ -72,6 +78,11 @@ export function decideChange(
       jobId: job.id,
       title: `Change ${decision}: ${formatJobLabel(job)}`,
       body: describeDecision(changeRequest),
+    });
+    await notifyTeammates(transaction, operator, job, {
+      type: "change_decision",
+      heading: `Change ${decision}`,
+      action: `${decision} the change`,
     });
     return changeRequest;
   });

@@ -7,6 +7,7 @@ import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { photos } from "../../db/schema/photos.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
+import { assertPermission } from "../../domain/accounts/team-permissions.ts";
 import { isAlertedRaise } from "../../domain/jobs/alert-rounds.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import {
@@ -98,6 +99,10 @@ export async function editJob(
   jobId: string,
   input: EditJobInput,
 ): Promise<Job> {
+  if (input.budgetCents !== undefined) {
+    assertPermission(operator, "approve_work");
+  }
+
   // An edit can alert every eligible mechanic, as a new job does.
   await context.rateLimiter.consumeQuota("budgetRaisesPerUser", operator.id);
 

@@ -8,6 +8,7 @@ import { listNearbyJobs } from "../../views/jobs/list-nearby-jobs.ts";
 import { acceptJob } from "./accept-job.ts";
 import { cancelJob } from "./cancel-job.ts";
 import { changeArrival } from "./change-arrival.ts";
+import { changeOnSiteMember } from "./change-on-site-member.ts";
 import { changeJobStatus } from "./change-job-status.ts";
 import { declineJob } from "./decline-job.ts";
 import { editJob } from "./edit-job.ts";
@@ -18,6 +19,7 @@ import {
   cancelJobSchema,
   changeArrivalSchema,
   changeJobStatusSchema,
+  changeOnSiteMemberSchema,
   declineJobSchema,
   editJobSchema,
   postJobSchema,
@@ -79,6 +81,7 @@ export const jobRoutes = [
     method: "patch",
     path: "/jobs/{id}",
     roles: ["operator"],
+    permission: "request_work",
     request: { params: idParamsSchema, body: editJobSchema },
     response: jobSchema,
     handle: ({ context, user, params, body }) =>
@@ -95,6 +98,19 @@ export const jobRoutes = [
     request: { params: idParamsSchema, body: declineJobSchema },
     handle: ({ context, user, params, body }) =>
       declineJob(context, user, params.id, body),
+  }),
+
+  defineRoute({
+    operationId: "changeOnSiteMember",
+    summary: "Name the member at the aircraft, whose number the mechanic gets",
+    method: "put",
+    path: "/jobs/{id}/on-site-member",
+    roles: ["operator"],
+    permission: "request_work",
+    request: { params: idParamsSchema, body: changeOnSiteMemberSchema },
+    response: jobSchema,
+    handle: ({ context, user, params, body }) =>
+      changeOnSiteMember(context, user, params.id, body.onSiteUserId),
   }),
 
   defineRoute({

@@ -51,6 +51,9 @@ export const postJobSchema = z
     requiredQualifications: qualificationListSchema.default([]),
     accessNote: accessNoteSchema.default(null),
     contactPhone: contactPhoneSchema.default(null),
+    onSiteUserId: idSchema
+      .optional()
+      .describe("The member at the aircraft. Defaults to the caller"),
   })
   .refine((job) => job.mode !== "budget" || job.budgetCents !== null, {
     path: ["budgetCents"],
@@ -93,6 +96,10 @@ export const declineJobSchema = z
     expectedVersion: expectedVersionSchema,
   })
   .meta({ id: "DeclineJobRequest" });
+
+export const changeOnSiteMemberSchema = z
+  .object({ onSiteUserId: idSchema })
+  .meta({ id: "ChangeOnSiteMemberRequest" });
 
 export const acceptJobSchema = z
   .object({

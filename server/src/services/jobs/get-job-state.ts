@@ -15,6 +15,7 @@ import type { JobState } from "../../domain/jobs/job-state.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { selectPrimaryMemberId } from "../accounts/account-members.ts";
+import { hasOtherMembers } from "../accounts/team-conditions.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { hasOpenOperatorReport } from "../payments/unpaid-jobs.ts";
 
@@ -48,6 +49,7 @@ export const jobStateSelection = {
   changeRequestCount: selectScalar<number>(
     sql`select count(*)::integer from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`,
   ),
+  hasTeam: selectScalar<boolean>(hasOtherMembers(jobs.operatorId)),
   reviewStars: selectScalar<number | null>(
     sql`select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id}`,
   ),

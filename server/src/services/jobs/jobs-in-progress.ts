@@ -1,7 +1,13 @@
 import { and, eq, or, type SQL } from "drizzle-orm";
+import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import { hasActiveStatus, isJobInProgress } from "./job-conditions.ts";
+
+/** The id by which a job refers to the actor's side. A user's id can equal that of an account that they have left. */
+export function getPartyId({ id, role, accountId }: Actor): string | null {
+  return role === "operator" ? accountId : id;
+}
 
 export function hasJobParty(userId: string): SQL | undefined {
   return or(eq(jobs.operatorId, userId), eq(jobs.mechanicId, userId));

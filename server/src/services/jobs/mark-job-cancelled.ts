@@ -5,7 +5,8 @@ import { createCancellationNotice } from "../../domain/notifications/cancellatio
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { closePendingChange } from "./close-pending-change.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
-import { notifyOtherParticipants } from "./notify-participants.ts";
+import { notifyMechanic, notifyOperator } from "./notify-participants.ts";
+import { notifyTeammates } from "./notify-teammates.ts";
 import { updateJob } from "./update-job.ts";
 
 /** Every step of a cancellation except the participants' notice. Returns the cancelled job. */
@@ -38,9 +39,16 @@ export async function markJobCancelled(
   reason: string | null,
 ): Promise<void> {
   await recordCancellation(transaction, job, actor, reason);
-  await notifyOtherParticipants(
-    transaction,
-    actor,
-    createCancellationNotice(job, actor, reason),
-  );
+
+  const notice = createCancellationNotice(job, actor, reason);
+  await notifyMechanic(transaction, notice, actor);
+  if (actor.role === "operator") {
+    await notifyTeammates(transaction, actor, job, {
+      type: "job_cancelled",
+      heading: "Cancelled",
+      action: "cancelled this job",
+    });
+  } else {
+    await notifyOperator(transaction, notice);
+  }
 }

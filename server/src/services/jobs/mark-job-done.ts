@@ -12,6 +12,7 @@ import {
 } from "../../domain/jobs/repair-outcomes.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { notifyOperator } from "./notify-participants.ts";
+import { notifyBillingOfDoneJob } from "./notify-teammates.ts";
 import { updateJob } from "./update-job.ts";
 
 interface Completion {
@@ -51,4 +52,5 @@ export async function markJobDone(
     title: `${formatDoneHeading(completion.repairOutcome)}: ${formatJobLabel(job)}`,
     body: describePaymentStep(job),
   });
+  await notifyBillingOfDoneJob(transaction, job);
 }

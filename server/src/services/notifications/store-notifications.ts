@@ -1,5 +1,7 @@
 import { and, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { accountMembers } from "../../db/schema/accounts.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
 import { users } from "../../db/schema/users.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -15,6 +17,14 @@ interface StoredNotification {
 
 function selectValue(name: string, value: unknown): SQL.Aliased {
   return sql`${value}`.as(name);
+}
+
+/** A condition on `users`. False for an operator who is not a member of the job's account. */
+function isNotFormerMember(jobId: string): SQL {
+  return sql`(${users.role} <> 'operator' or exists (
+    select from ${accountMembers} join ${jobs} on ${jobs.operatorId} = ${accountMembers.accountId}
+    where ${accountMembers.userId} = ${users.id} and ${jobs.id} = ${jobId}
+  ))`;
 }
 
 /** Skips a deleted user, one who may not see the job, and one who already has this round's alert. */
@@ -45,6 +55,7 @@ function insertNotifications(
       and(
         inArray(users.id, userIds),
         isNull(users.deletedAt),
+        content.jobId === null ? undefined : isNotFormerMember(content.jobId),
         requiresJobAccess(content) ? hasJobAccess(users.id) : undefined,
       ),
     );

@@ -1,20 +1,31 @@
-import { and, eq, inArray, isNull, or } from "drizzle-orm";
+import { and, eq, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { createFieldError } from "../../errors.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { photos, type PhotoPurpose } from "../../db/schema/photos.ts";
 
 interface PhotoAttachment {
   uploaderId: string;
+  /** Also allows the photos of this account's jobs, so that a member can repost a teammate's job. */
+  accountId?: string;
   photoKeys: string[];
   purpose: PhotoPurpose;
   /** The request field that a 400 names. */
   field: string;
 }
 
+/** The first condition selects the partial index. */
+function isOnAccountJob(accountId: string): SQL {
+  return sql`exists (
+    select from ${jobs}
+    where ${jobs.photoKeys} <> '{}' and ${jobs.photoKeys} @> array[${photos.key}] and ${jobs.operatorId} = ${accountId}
+  )`;
+}
+
 /** Refuses a key that is unknown, belongs to another user, or is attached for another purpose. */
 export async function attachPhotos(
   db: Database,
-  { uploaderId, photoKeys, purpose, field }: PhotoAttachment,
+  { uploaderId, accountId, photoKeys, purpose, field }: PhotoAttachment,
 ): Promise<void> {
   if (photoKeys.length === 0) {
     return;
@@ -26,7 +37,10 @@ export async function attachPhotos(
     .where(
       and(
         inArray(photos.key, photoKeys),
-        eq(photos.uploaderId, uploaderId),
+        or(
+          eq(photos.uploaderId, uploaderId),
+          accountId ? isOnAccountJob(accountId) : undefined,
+        ),
         or(isNull(photos.purpose), eq(photos.purpose, purpose)),
       ),
     )

@@ -11,6 +11,7 @@ const payloadSchemas = {
   retry_push: z.object({ notificationId: z.string(), sessionId: z.string() }),
   send_notification_email: z.object({ notificationId: z.string() }),
   send_receipt: z.object({ paymentId: z.string() }),
+  send_invitation_email: z.object({ invitationId: z.string() }),
   delete_photo_files: z.object({ photoKeys: z.array(z.string()) }),
 };
 

@@ -5,9 +5,9 @@ import type { Database } from "../../db/database.ts";
 import { accountMembers, teamInvitations } from "../../db/schema/accounts.ts";
 import { users } from "../../db/schema/users.ts";
 import { hasPermission } from "../../domain/accounts/team-permissions.ts";
-import { isOpenInvitationOf } from "../../services/accounts/invitation-conditions.ts";
 import { getOperatorAccount } from "../../services/accounts/operator-account.ts";
-import type { Account, Invitation, Member } from "./schemas.ts";
+import { listOpenInvitations } from "../../services/teams/list-open-invitations.ts";
+import type { Account, Member } from "./schemas.ts";
 
 function listMembers(db: Database, accountId: string): Promise<Member[]> {
   return db
@@ -24,18 +24,6 @@ function listMembers(db: Database, accountId: string): Promise<Member[]> {
     .orderBy(accountMembers.joinedAt, accountMembers.userId);
 }
 
-function listOpenInvitations(
-  db: Database,
-  accountId: string,
-  now: Date,
-): Promise<Invitation[]> {
-  return db
-    .select()
-    .from(teamInvitations)
-    .where(isOpenInvitationOf(accountId, now))
-    .orderBy(teamInvitations.expiresAt, teamInvitations.id);
-}
-
 export async function getAccountView(
   { db, clock }: ServerContext,
   viewer: Actor,
@@ -46,7 +34,11 @@ export async function getAccountView(
     ...(await getOperatorAccount(db, accountId)),
     members: await listMembers(db, accountId),
     invitations: hasPermission(viewer, "manage_account")
-      ? await listOpenInvitations(db, accountId, clock.now())
+      ? await listOpenInvitations(
+          db,
+          eq(teamInvitations.accountId, accountId),
+          clock.now(),
+        )
       : [],
   };
 }

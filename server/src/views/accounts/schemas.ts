@@ -32,6 +32,30 @@ export const accountSchema = z
   })
   .meta({ id: "Account" });
 
+const receivedInvitationSchema = invitationSchema
+  .extend({
+    accountName: z.string(),
+    invitedByName: z.string(),
+    refusal: z
+      .string()
+      .nullable()
+      .describe("Why the caller cannot join. Null if they can"),
+  })
+  .meta({ id: "ReceivedInvitation" });
+
+export const receivedInvitationListSchema = z
+  .object({ items: z.array(receivedInvitationSchema) })
+  .meta({ id: "ReceivedInvitationList" });
+
+export const accountChangedEventSchema = z.object({}).meta({
+  id: "AccountChangedEvent",
+  description:
+    "The team or the company details changed, or the recipient was removed. Fetch /me and /account again",
+});
+
+export type ReceivedInvitationList = z.output<
+  typeof receivedInvitationListSchema
+>;
 export type Member = z.output<typeof memberSchema>;
 export type Invitation = z.output<typeof invitationSchema>;
 export type Account = z.output<typeof accountSchema>;

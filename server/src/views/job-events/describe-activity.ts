@@ -70,6 +70,10 @@ export function describeActivity(
             text: isMechanic ? "The job was posted" : `${actor} posted the job`,
           }
         : { text: "The search for another mechanic began" };
+    case "contact_changed":
+      return event.actorId === null
+        ? { text: "A manager became the contact at the aircraft" }
+        : { text: `${actor} changed who is at the aircraft` };
     case "edited":
       return isMechanic
         ? null

@@ -15,6 +15,7 @@ import { createPaidEarnings } from "../pricing/settlement-view.ts";
 import { createAutomaticChargeView } from "./billing-view.ts";
 import type { Job } from "./job-schema.ts";
 import type { JobViewRow } from "./select-job-views.ts";
+import { createJobTeamView } from "./team-view.ts";
 
 /** The job as `viewer` may see it. Each field is named because spreading a row this wide is slow. */
 export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
@@ -46,8 +47,13 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     requiredQualifications: job.requiredQualifications,
     accessNote: visibility.operator ? job.accessNote : null,
     contactPhone: visibility.operator
-      ? (job.contactPhone ?? operator.phone)
+      ? (job.contactPhone ?? operator.onSitePhone)
       : null,
+    contactName:
+      visibility.operator && operator.onSiteName !== operator.displayName
+        ? operator.onSiteName
+        : null,
+    team: createJobTeamView(job, viewer, now),
 
     operatorId: job.operatorId,
     operatorName: operator.displayName,

@@ -20,6 +20,7 @@ import { paidEarningsSchema } from "../pricing/settlement-view.ts";
 import { billingShape } from "./billing-view.ts";
 import { replacementShape } from "./replacement-view.ts";
 import { declineCountSchema } from "./posted-job-counts.ts";
+import { jobTeamSchema } from "./team-view.ts";
 
 const SHARED_WHILE_CHAT_IS_WRITABLE =
   "The other party gets null unless the job's chat is writable";
@@ -57,8 +58,17 @@ export const jobSchema = z
       .string()
       .nullable()
       .describe(
-        `Defaults to the operator's phone. ${SHARED_WHILE_CHAT_IS_WRITABLE}`,
+        `Defaults to the phone of the person at the aircraft. ${SHARED_WHILE_CHAT_IS_WRITABLE}`,
       ),
+    contactName: z
+      .string()
+      .nullable()
+      .describe(
+        `The person at the aircraft. Null when it equals operatorName. ${SHARED_WHILE_CHAT_IS_WRITABLE}`,
+      ),
+    team: jobTeamSchema
+      .or(z.null())
+      .describe("Null except for a member of an account that has several"),
 
     operatorId: z.string(),
     operatorName: z.string(),

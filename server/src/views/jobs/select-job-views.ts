@@ -39,6 +39,7 @@ const viewerIdPlaceholder = sql.placeholder("viewerId");
 export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
 
 const operators = alias(users, "operators");
+const onSiteUsers = alias(users, "on_site_users");
 const mechanics = alias(users, "mechanics");
 
 const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quotes.status} = 'offered'`;
@@ -48,7 +49,8 @@ const jobViewSelection = {
   airport: packColumns(airportSelection),
   operator: packColumns({
     displayName: selectAccountName(operators),
-    phone: operators.phone,
+    onSiteName: onSiteUsers.displayName,
+    onSitePhone: onSiteUsers.phone,
     firstJobPaid: operatorAccounts.firstJobPaid,
   }),
   mechanic: packJoinedColumns(mechanics.id, {
@@ -92,6 +94,7 @@ function selectJobViews(db: Database) {
       operators,
       eq(operators.id, selectPrimaryMemberId(jobs.operatorId)),
     )
+    .innerJoin(onSiteUsers, eq(onSiteUsers.id, jobs.onSiteUserId))
     .leftJoin(mechanics, eq(mechanics.id, jobs.mechanicId))
     .leftJoin(
       mechanicProfiles,

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import {
   createPage,
@@ -13,13 +13,17 @@ import {
   definePreparedQuery,
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
+import { operatorAccounts } from "../../db/schema/accounts.ts";
+import { jobs } from "../../db/schema/jobs.ts";
 import { users } from "../../db/schema/users.ts";
 import type { Review } from "./schemas.ts";
 import { reviews } from "../../db/schema/reviews.ts";
 
+const companyNameQuery = sql`select ${operatorAccounts.companyName} from ${jobs} join ${operatorAccounts} on ${operatorAccounts.id} = ${jobs.operatorId} where ${jobs.id} = ${reviews.jobId}`;
+
 const reviewSelection = {
   jobId: reviews.jobId,
-  operatorName: users.displayName,
+  operatorName: sql<string>`coalesce((${companyNameQuery}), ${users.displayName})`,
   stars: reviews.stars,
   text: reviews.text,
   createdAt: reviews.createdAt,

@@ -2,9 +2,12 @@ import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
-import type { Actor } from "../../actor.ts";
+import { getAccountId, type Actor } from "../../actor.ts";
 import { jobReferenceSchema } from "../jobs/job-schema.ts";
-import { listJobsInProgress } from "../../services/jobs/jobs-in-progress.ts";
+import {
+  getPartyId,
+  listJobsInProgress,
+} from "../../services/jobs/jobs-in-progress.ts";
 import { isJobPosted } from "../../services/jobs/job-conditions.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import {
@@ -13,10 +16,15 @@ import {
 } from "../../db/schema/mechanics.ts";
 import { hasUnsentEarnings } from "../../services/payouts/unsent-earnings.ts";
 import { countOfferedQuotes } from "../../services/quotes/count-offered-quotes.ts";
+import {
+  hasOtherManager,
+  isTeamMember,
+} from "../../services/teams/team-managers.ts";
+import { LAST_MANAGER_REFUSAL } from "../../domain/accounts/team-rules.ts";
 
 const deletionBlockerSchema = z
   .object({
-    code: z.enum(["job_in_progress", "unsent_earnings"]),
+    code: z.enum(["job_in_progress", "unsent_earnings", "last_manager"]),
     title: z.string().describe("The reason and the way forward"),
     jobs: z.array(jobReferenceSchema),
   })
@@ -47,10 +55,9 @@ export async function listDeletionBlockers(
 ): Promise<DeletionBlocker[]> {
   const blockers: DeletionBlocker[] = [];
 
-  const jobsInProgress = await listJobsInProgress(
-    db,
-    user.accountId ?? user.id,
-  );
+  const partyId = getPartyId(user);
+  const jobsInProgress =
+    partyId === null ? [] : await listJobsInProgress(db, partyId);
   if (jobsInProgress.length > 0) {
     const isSuspended = profile?.status === "suspended";
     blockers.push({
@@ -86,10 +93,31 @@ async function countPostedJobs(
     : db.$count(jobs, and(eq(jobs.operatorId, accountId), isJobPosted(now)));
 }
 
+/** A team's jobs stay with its other members. */
+async function getMemberDeletionPreview(
+  db: Database,
+  user: Actor,
+): Promise<DeletionPreview> {
+  const member = { accountId: getAccountId(user), userId: user.id };
+
+  return {
+    blockers: (await hasOtherManager(db, member))
+      ? []
+      : [{ ...LAST_MANAGER_REFUSAL, jobs: [] }],
+    postedJobCount: 0,
+    offeredQuoteCount: 0,
+    isCertNumberRetained: false,
+  };
+}
+
 export async function getDeletionPreview(
   { db, clock }: ServerContext,
   user: Actor,
 ): Promise<DeletionPreview> {
+  if (await isTeamMember(db, user)) {
+    return getMemberDeletionPreview(db, user);
+  }
+
   const [profile] = await db
     .select()
     .from(mechanicProfiles)

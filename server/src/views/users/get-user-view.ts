@@ -14,11 +14,13 @@ import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { hasPermission } from "../../domain/accounts/team-permissions.ts";
 import { isPaymentDirect } from "../../services/payments/call-processor.ts";
+import { hasOtherMembers } from "../../services/accounts/team-conditions.ts";
 
 export interface UserView extends UserRow {
   accountId: string | null;
   teamRole: TeamRole | null;
   permissions: TeamPermission[];
+  hasTeam: boolean;
   firstJobPaid: boolean;
   accountSuspendReason: string | null;
   isPaymentDirect: boolean;
@@ -31,6 +33,7 @@ const userViewQuery = definePreparedQuery(
         user: users,
         account: operatorAccounts,
         teamRole: accountMembers.teamRole,
+        hasTeam: hasOtherMembers(operatorAccounts.id),
       })
       .from(users)
       .leftJoin(accountMembers, eq(accountMembers.userId, users.id))
@@ -46,7 +49,7 @@ export async function getUserView(
   context: Pick<ServerContext, "db" | "paymentProcessor">,
   userId: string,
 ): Promise<UserView> {
-  const { user, account, teamRole } = getFirstRow(
+  const { user, account, teamRole, hasTeam } = getFirstRow(
     await userViewQuery(context.db).execute({ userId }),
   );
 
@@ -54,6 +57,7 @@ export async function getUserView(
     ...user,
     accountId: account?.id ?? null,
     teamRole,
+    hasTeam,
     permissions: TEAM_PERMISSIONS.filter(
       (permission) =>
         teamRole !== null && hasPermission({ teamRole }, permission),

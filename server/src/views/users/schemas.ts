@@ -13,6 +13,7 @@ export const userSchema = z
     displayName: z.string(),
     phone: z.string().nullable(),
     accountId: z.string().nullable().describe("Null except for an operator"),
+    hasTeam: z.boolean().describe("True when the account has other members"),
     teamRole: teamRoleSchema.or(z.null()),
     permissions: z
       .array(teamPermissionSchema)

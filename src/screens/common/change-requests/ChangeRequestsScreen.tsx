@@ -16,6 +16,7 @@ import { useJobEntries } from "../../../outbox/outbox-store";
 import { ChangeHistory } from "./ChangeHistory";
 import { ChangeReview } from "./ChangeReview";
 import { DecisionButtons } from "./DecisionButtons";
+import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
 
 export function ChangeRequestsScreen({
   route,
@@ -102,6 +103,9 @@ export function ChangeRequestsScreen({
       }
     >
       <ScrollContent onRefresh={refetchQueries}>
+        {pendingRequest && (
+          <ManagerWaitCard job={job} toldAt={pendingRequest.createdAt} />
+        )}
         <NextJobLink job={job} />
         <ChangeHistory job={job} requests={requests} />
       </ScrollContent>

@@ -11,6 +11,7 @@ import { useSheet } from "../../../hooks/useSheet";
 import { useCurrentUser } from "../../../session/current-user";
 import { AccountCard } from "./AccountCard";
 import { MechanicAccountSection } from "./MechanicAccountSection";
+import { TeamRows } from "./TeamRows";
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ export function ProfileScreen(): ReactElement {
     <Screen header={<DrawerHeader title="Profile and settings" />}>
       <ScrollContent>
         {role === "mechanic" ? <MechanicAccountSection /> : <AccountCard />}
+        <TeamRows />
 
         <SectionLabel>Settings</SectionLabel>
         <RowGroup>

@@ -20,6 +20,7 @@ interface EventAppearance {
 
 const EVENT_APPEARANCE: Record<JobHistoryEventType, EventAppearance> = {
   ...JOB_STATUS_APPEARANCE,
+  contact_changed: { label: "New person at the aircraft", tone: "info" },
   edited: { label: "Edited by the operator", tone: "info" },
   alerted_again: { label: "Alerted again", tone: "emphasis" },
   mechanic_invited: { label: "Mechanic invited", tone: "info" },

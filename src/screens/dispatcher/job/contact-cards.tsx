@@ -20,12 +20,18 @@ export function OperatorContactCard({
 }: {
   job: DispatchJob;
 }): ReactElement {
-  const { displayName, email, phone } = job.operatorContact;
+  const { email, phone } = job.operatorContact;
 
   return (
     <Card>
       <SectionLabel>Operator</SectionLabel>
-      <ListRow leading={<Avatar name={displayName} />} title={displayName} />
+      <ListRow
+        leading={<Avatar name={job.operatorName} />}
+        title={job.operatorName}
+        subtitle={
+          job.contactName ? `At the aircraft: ${job.contactName}` : undefined
+        }
+      />
       {job.accessNote !== null && (
         <CardInset>
           <Text variant="label" color="secondary">

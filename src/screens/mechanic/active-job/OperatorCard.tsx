@@ -10,7 +10,9 @@ export function OperatorCard({ job }: { job: Job }): ReactElement {
       <ListRow
         leading={<Avatar name={job.operatorName} />}
         title={job.operatorName}
-        subtitle="Operator"
+        subtitle={
+          job.contactName ? `At the aircraft: ${job.contactName}` : "Operator"
+        }
       />
       {job.accessNote !== null && (
         <InsetNote icon="key-outline">{job.accessNote}</InsetNote>

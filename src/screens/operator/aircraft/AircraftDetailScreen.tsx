@@ -21,6 +21,7 @@ import { formatCents } from "../../../utils/money";
 import { formatCount } from "../../../utils/text";
 import { AircraftJobCard } from "./AircraftJobCard";
 import { AircraftMenu } from "./AircraftMenu";
+import { useHasPermission } from "../../../api/permissions";
 
 const SKELETON = (
   <>
@@ -56,6 +57,8 @@ export function AircraftDetailScreen({
 }: ScreenProps<"AircraftDetail">): ReactElement {
   const aircraftQuery = useAircraft(route.params.aircraftId);
   const jobList = useAircraftJobs(route.params.aircraftId);
+  const canManage = useHasPermission("manage_account");
+  const canPost = useHasPermission("request_work");
   const aircraft = aircraftQuery.data;
 
   if (!aircraft) {
@@ -76,15 +79,17 @@ export function AircraftDetailScreen({
         <ScreenHeader
           title={tailNumber}
           subtitle={aircraft.aircraftType ?? undefined}
-          trailing={<AircraftMenu aircraft={aircraft} />}
+          trailing={canManage && <AircraftMenu aircraft={aircraft} />}
         />
       }
       footer={
-        <Button
-          label={`Post a job for ${tailNumber}`}
-          icon="add"
-          onPress={() => navigation.navigate("PostJob", { tailNumber })}
-        />
+        canPost && (
+          <Button
+            label={`Post a job for ${tailNumber}`}
+            icon="add"
+            onPress={() => navigation.navigate("PostJob", { tailNumber })}
+          />
+        )
       }
     >
       <PagedList

@@ -6,10 +6,12 @@ import { useSheet } from "../../../hooks/useSheet";
 import { formatLoadedCount } from "../../../utils/text";
 import { AircraftCard } from "./AircraftCard";
 import { AircraftFormSheet } from "./AircraftFormSheet";
+import { useHasPermission } from "../../../api/permissions";
 
 export function AircraftListScreen(): ReactElement {
   const aircraftList = useAircraftList();
   const addAircraft = useAddAircraft();
+  const canManage = useHasPermission("manage_account");
   const { openSheet, sheetProps } = useSheet();
 
   const subtitle =
@@ -19,7 +21,11 @@ export function AircraftListScreen(): ReactElement {
   return (
     <Screen
       header={<DrawerHeader title="Aircraft" subtitle={subtitle} />}
-      footer={<Button label="Add aircraft" icon="add" onPress={openSheet} />}
+      footer={
+        canManage && (
+          <Button label="Add aircraft" icon="add" onPress={openSheet} />
+        )
+      }
     >
       <PagedList
         query={aircraftList}
@@ -37,7 +43,11 @@ export function AircraftListScreen(): ReactElement {
           <StateMessage
             icon="airplane"
             title="No aircraft yet"
-            message="Save your tail numbers now, and posting takes only a few taps when one is grounded."
+            message={
+              canManage
+                ? "Save your tail numbers now, and posting takes only a few taps when one is grounded."
+                : "A manager can add your team's aircraft. Each one that a job is posted for is saved too."
+            }
           />
         }
       />

@@ -1,10 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ListRow, RowGroup, StateMessage } from "../../../components/ui";
+import { useHasPermission } from "../../../api/permissions";
 
 /** The screen's footer holds the Post Job button. */
 export function NoJobsMessage(): ReactElement {
   const navigation = useNavigation();
+  const isManager = useHasPermission("manage_account");
+
+  if (!isManager) {
+    return (
+      <StateMessage
+        icon="airplane"
+        title="No jobs yet"
+        message="Every job that your team posts appears here."
+      />
+    );
+  }
 
   return (
     <>

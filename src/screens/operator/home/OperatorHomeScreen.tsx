@@ -25,6 +25,7 @@ import { DraftBanner } from "./DraftBanner";
 import { createHomeItems, type HomeItem } from "./home-items";
 import { NoJobsMessage } from "./NoJobsMessage";
 import { useHasUnpostedDraft } from "./useHasUnpostedDraft";
+import { useHasPermission } from "../../../api/permissions";
 
 function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
   switch (item.type) {
@@ -54,6 +55,7 @@ function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
 
 export function OperatorHomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const canPost = useHasPermission("request_work");
   const activeJobs = useJobList("active");
   const pastJobs = useJobList("past");
   const notificationPermission = usePermission("notifications");
@@ -79,11 +81,13 @@ export function OperatorHomeScreen(): ReactElement {
     <Screen
       header={<DrawerHeader title="Your jobs" subtitle={subtitle} />}
       footer={
-        <Button
-          label="Post Job"
-          icon="add"
-          onPress={() => navigation.navigate("PostJob")}
-        />
+        canPost && (
+          <Button
+            label="Post Job"
+            icon="add"
+            onPress={() => navigation.navigate("PostJob")}
+          />
+        )
       }
     >
       <PagedList

@@ -4,6 +4,7 @@ import { isLocationStale } from "../../../location/location-age";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
 
 interface ProgressText {
   /** What is happening. */
@@ -37,6 +38,13 @@ function describePostedJob(job: Job, nowMs: number): ProgressText {
   };
 }
 
+function formatAmountDue(job: Job, totalCents: number): string {
+  const total = formatCents(totalCents);
+  return isActionRestricted(job, "pay")
+    ? `${total} due`
+    : `Pay ${total}${job.isPaidDirectly ? " directly" : ""}`;
+}
+
 export function describeProgress(job: Job, nowMs: number): ProgressText {
   if (!job.mechanic || !job.price) {
     return describePostedJob(job, nowMs);
@@ -54,7 +62,9 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
   if (job.pendingChangeRequestId !== null) {
     return {
       detail: `${name} sent a change request`,
-      headline: "Review change",
+      headline: isActionRestricted(job, "decide_change")
+        ? "Waiting for a manager"
+        : "Review change",
     };
   }
 
@@ -82,7 +92,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
         headline:
           job.paymentStatus === "pending" && job.confirmationUrl === null
             ? "Confirming payment"
-            : `Pay ${formatCents(job.price.totalCents)}${job.isPaidDirectly ? " directly" : ""}`,
+            : formatAmountDue(job, job.price.totalCents),
       };
   }
 }

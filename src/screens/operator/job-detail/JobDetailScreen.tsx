@@ -16,6 +16,8 @@ import { JobDetailMenu } from "./JobDetailMenu";
 import { JobOverview } from "./JobOverview";
 import { findMainAction, MainActionButton } from "./MainActionButton";
 import { QuoteList } from "./quotes/QuoteList";
+import { usePosterLabel } from "./usePosterLabel";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
 
 export function JobDetailScreen({
   route,
@@ -23,6 +25,7 @@ export function JobDetailScreen({
 }: ScreenProps<"Job">): ReactElement {
   const jobQuery = useJob(route.params.jobId);
   const job = jobQuery.data;
+  const posterLabel = usePosterLabel(job);
 
   const replacementId =
     job?.isSuperseded && !route.params.showsSupersededJob
@@ -60,7 +63,7 @@ export function JobDetailScreen({
         <ScreenHeader
           title={formatJobTitle(job)}
           subtitle={joinDetails(
-            job.aircraftType,
+            posterLabel ?? job.aircraftType,
             URGENCY_APPEARANCE[job.urgency].label,
           )}
           trailing={<JobDetailMenu job={job} />}
@@ -68,7 +71,8 @@ export function JobDetailScreen({
       }
       footer={mainAction && <MainActionButton job={job} action={mainAction} />}
     >
-      {job.allowedActions.includes("hire") ? (
+      {job.allowedActions.includes("hire") ||
+      isActionRestricted(job, "hire") ? (
         <QuoteList job={job} onRefresh={jobQuery.refetch} />
       ) : (
         <JobOverview job={job} onRefresh={jobQuery.refetch} />

@@ -5,10 +5,13 @@ import { ListRow, RowGroup, Text } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 import { formatCount } from "../../../utils/text";
 import { describeAutomaticCharge } from "../payment/card-labels";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
 
 function describeChangeRequests(job: Job): string {
   if (job.pendingChangeRequestId !== null) {
-    return "Waiting for your decision";
+    return isActionRestricted(job, "decide_change")
+      ? "Waiting for a manager"
+      : "Waiting for your decision";
   }
 
   return job.changeRequestCount === 0
@@ -18,7 +21,13 @@ function describeChangeRequests(job: Job): string {
 
 function describePayment(job: Job): string {
   if (job.pendingChangeRequestId !== null) {
-    return "Decide on the change first";
+    return isActionRestricted(job, "decide_change")
+      ? "After a manager decides on the change"
+      : "Decide on the change first";
+  }
+
+  if (isActionRestricted(job, "pay")) {
+    return "A manager or billing pays";
   }
 
   if (job.confirmationUrl !== null) {

@@ -19,6 +19,8 @@ import { JobLinks } from "./JobLinks";
 import { MechanicProfileLink } from "./MechanicProfileLink";
 import { QuestionList } from "./QuestionList";
 import { StatusCard } from "./status/StatusCard";
+import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
+import { OnSiteMemberCard } from "./OnSiteMemberCard";
 
 interface JobOverviewProps {
   job: Job;
@@ -33,6 +35,7 @@ export function JobOverview({
     <ScrollContent onRefresh={onRefresh}>
       <StatusCard job={job} />
       <QuestionList job={job} />
+      <ManagerWaitCard job={job} />
       <DeclinesCard job={job} />
       <NextJobLink job={job} />
       <WorkSummaryCard job={job}>
@@ -50,6 +53,7 @@ export function JobOverview({
           <JobLinks job={job} />
         </>
       )}
+      <OnSiteMemberCard job={job} />
       <ProblemCard job={job} />
       <AskDispatchRow job={job} />
       <AirportAccessCard job={job} />

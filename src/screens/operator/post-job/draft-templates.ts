@@ -54,7 +54,8 @@ export function createRepostTemplate(job: Job): DraftTemplate {
     budget:
       job.budgetCents === null ? "" : formatCentsForInput(job.budgetCents),
     accessNote: job.accessNote ?? "",
-    contactPhone: formatPhoneNumber(job.contactPhone ?? ""),
+    // In a team, the number can be another member's.
+    contactPhone: job.team ? "" : formatPhoneNumber(job.contactPhone ?? ""),
     requiredQualifications: job.requiredQualifications,
   };
 }

@@ -57,6 +57,7 @@ const fieldsSchema = z.object({
     createTextSchema(LIMITS.noteLength, "Describe how to reach the aircraft"),
   ),
   contactPhone: allowBlank(contactPhoneSchema),
+  onSiteUserId: z.string().optional(),
   requiredQualifications: z.custom<Qualification[]>(),
 });
 

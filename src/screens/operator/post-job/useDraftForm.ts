@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
+import { useHasPermission } from "../../../api/permissions";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import {
   saveDraft,
@@ -27,12 +28,15 @@ export interface DraftForm {
 /** The form and its current step, saved on every change. */
 export function useDraftForm(initialDraft: PostJobDraft): DraftForm {
   const { crashReporter } = useDeviceAdapters();
+  const canSetBudget = useHasPermission("approve_work");
   const savedDraft = usePostJobDraftStore((state) => state.draft);
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
 
   const form = useForm({
     resolver: zodResolver(postJobSchema),
-    defaultValues: initialDraft.values,
+    defaultValues: canSetBudget
+      ? initialDraft.values
+      : { ...initialDraft.values, mode: "open" as const },
   });
   const values = useWatch({
     control: form.control,

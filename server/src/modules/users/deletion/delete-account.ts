@@ -22,6 +22,7 @@ import {
   listDeletionBlockers,
 } from "../../../views/users/deletion-preview.ts";
 import { erasePersonalData } from "./erase-personal-data.ts";
+import { leaveTeam } from "./leave-team.ts";
 
 async function deleteSignInCodes(db: Database, userId: string): Promise<void> {
   const userEmail = db
@@ -69,14 +70,15 @@ async function retainSuspendedCertNumber(
 
 export async function deleteAccount(
   context: ServerContext,
-  actor: Actor,
+  caller: Actor,
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
 
     // Sign-in locks the code before the user. The opposite order here could deadlock with it.
-    await deleteSignInCodes(db, actor.id);
-    const { email } = await lockActiveUser(db, actor.id);
+    await deleteSignInCodes(db, caller.id);
+    const { email } = await lockActiveUser(db, caller.id);
+    const actor = await leaveTeam(transaction, caller);
     const profile = await lockMechanicProfile(db, actor.id);
     // The lock keeps a posted job from being matched between the check for blockers and its cancellation.
     const activeJobs =
@@ -91,5 +93,5 @@ export async function deleteAccount(
     await erasePersonalData(transaction, { ...actor, email });
   });
 
-  context.emitter.disconnectUser(actor.id);
+  context.emitter.disconnectUser(caller.id);
 }

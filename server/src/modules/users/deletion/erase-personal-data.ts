@@ -1,11 +1,11 @@
 import { and, eq, inArray, or, sql } from "drizzle-orm";
 import { DEFAULT_RATE_LIMITS } from "../../../config.ts";
 import type { Database } from "../../../db/database.ts";
-import { operatorAccounts } from "../../../db/schema/accounts.ts";
+import { teamInvitations } from "../../../db/schema/accounts.ts";
 import type { Transaction } from "../../../db/transaction.ts";
 import { createRateLimitKey } from "../../../rate-limit/rate-limiter.ts";
 import { rateLimits } from "../../../db/schema/rate-limits.ts";
-import { aircraft } from "../../../db/schema/aircraft.ts";
+import { eraseOperatorAccount } from "../../../services/teams/erase-operator-account.ts";
 import { jobDeclines } from "../../../db/schema/declines.ts";
 import { jobInvitations, jobViewers } from "../../../db/schema/alerts.ts";
 import { auditEvents } from "../../../db/schema/audit.ts";
@@ -18,7 +18,10 @@ import {
   incidentReports,
 } from "../../../db/schema/incident-reports.ts";
 import { isDecisionOnMechanic } from "../../../services/audit/mechanic-decisions.ts";
-import { hasJobParty } from "../../../services/jobs/jobs-in-progress.ts";
+import {
+  getPartyId,
+  hasJobParty,
+} from "../../../services/jobs/jobs-in-progress.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
 import { messages } from "../../../db/schema/messages.ts";
@@ -28,7 +31,6 @@ import { photos } from "../../../db/schema/photos.ts";
 import { quotes } from "../../../db/schema/quotes.ts";
 import { reviewReports, reviews } from "../../../db/schema/reviews.ts";
 import { users } from "../../../db/schema/users.ts";
-import { deleteSavedCard } from "../../../services/payments/saved-cards.ts";
 
 const DELETED_USER_NAME = "Deleted user";
 
@@ -67,16 +69,12 @@ async function anonymizeJobs(db: Database, user: Actor): Promise<void> {
       and(eq(jobs.id, changeRequests.jobId), eq(jobs.mechanicId, user.id)),
     );
 
-  if (user.role !== null) {
+  const partyId = getPartyId(user);
+  if (user.role !== null && partyId !== null) {
     await db
       .update(jobs)
       .set({ cancelReason: null })
-      .where(
-        and(
-          hasJobParty(user.accountId ?? user.id),
-          eq(jobs.cancelledBy, user.role),
-        ),
-      );
+      .where(and(hasJobParty(partyId), eq(jobs.cancelledBy, user.role)));
   }
 }
 
@@ -144,24 +142,6 @@ async function deleteOwnedRows(db: Database, userId: string): Promise<void> {
   await deletePhotos(db, eq(photos.uploaderId, userId));
 }
 
-/** The member's row stays, so the account's jobs show "Deleted user". */
-async function eraseOperatorAccount(
-  db: Database,
-  accountId: string,
-): Promise<void> {
-  await db.delete(aircraft).where(eq(aircraft.operatorId, accountId));
-  await db.delete(blocks).where(eq(blocks.operatorId, accountId));
-  await db
-    .update(auditEvents)
-    .set({ reason: null })
-    .where(eq(auditEvents.operatorId, accountId));
-  await deleteSavedCard(db, accountId);
-  await db
-    .update(operatorAccounts)
-    .set({ companyName: null, suspendReason: null })
-    .where(eq(operatorAccounts.id, accountId));
-}
-
 async function deleteRateLimitCounters(
   db: Database,
   subjects: string[],
@@ -191,6 +171,8 @@ export async function erasePersonalData(
 
   await eraseFreeText(db, user.id);
   await deleteOwnedRows(db, user.id);
+  await db.delete(teamInvitations).where(eq(teamInvitations.email, user.email));
+  // The last member's row in `accountMembers` stays, so the account's jobs show "Deleted user".
   if (user.accountId !== null) {
     await eraseOperatorAccount(db, user.accountId);
   }

@@ -96,6 +96,7 @@ const jobHistoryEventSchema = z
     type: z
       .enum([
         "posted",
+        "contact_changed",
         "edited",
         "alerted_again",
         "mechanic_invited",

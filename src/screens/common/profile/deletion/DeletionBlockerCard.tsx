@@ -14,6 +14,7 @@ import { joinDetails } from "../../../../utils/text";
 
 const BLOCKER_HEADINGS: Record<DeletionBlocker["code"], ListRowContent> = {
   job_in_progress: { title: "A job is still open", icon: "construct-outline" },
+  last_manager: { title: "You are the only manager", icon: "people-outline" },
   unsent_earnings: { title: "We still owe you money", icon: "wallet-outline" },
 };
 
@@ -37,6 +38,15 @@ export function DeletionBlockerCard({
           />
         </CardInset>
       ))}
+      {blocker.code === "last_manager" && (
+        <Button
+          label="Open Team"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate("Drawer", { screen: "Team" }, { pop: true })
+          }
+        />
+      )}
       {blocker.code === "unsent_earnings" && (
         <Button
           label="Open Earnings"

@@ -28,10 +28,24 @@ const JOB_RECORDS: ListRowContent = {
   subtitle: "Shown under “Deleted user”",
 };
 
-const DATA_BY_ROLE: Record<
-  UserRole,
-  { erased: ListRowContent[]; kept: ListRowContent }
-> = {
+interface AffectedData {
+  erased: ListRowContent[];
+  kept: ListRowContent;
+}
+
+const TEAM_MEMBER_DATA: AffectedData = {
+  erased: [
+    PROFILE,
+    { ...MESSAGES, subtitle: "All that you sent in chat, and review text" },
+  ],
+  kept: {
+    ...JOB_RECORDS,
+    title: "Your team's jobs and aircraft",
+    subtitle: "They stay with the team, with their notes and photos",
+  },
+};
+
+const DATA_BY_ROLE: Record<UserRole, AffectedData> = {
   operator: {
     erased: [
       PROFILE,
@@ -67,12 +81,12 @@ export function DeletionEffects({
 }: {
   preview: DeletionPreview;
 }): ReactElement | null {
-  const { role } = useCurrentUser();
+  const { role, hasTeam } = useCurrentUser();
   if (role === null) {
     return null;
   }
 
-  const { erased, kept } = DATA_BY_ROLE[role];
+  const { erased, kept } = hasTeam ? TEAM_MEMBER_DATA : DATA_BY_ROLE[role];
 
   return (
     <>

@@ -26,6 +26,7 @@ interface QuoteCardProps {
   /** Only one card of the list has the filled button. */
   isPrimary: boolean;
   canChat: boolean;
+  canHire: boolean;
   onHire: () => void;
 }
 
@@ -35,6 +36,7 @@ export function QuoteCard({
   nowMs,
   isPrimary,
   canChat,
+  canHire,
   onHire,
 }: QuoteCardProps): ReactElement {
   const isOverdue = hasArrivalPassed(quote.etaAt, nowMs);
@@ -71,24 +73,28 @@ export function QuoteCard({
       <QuoteBreakdown quote={quote} />
       {quote.note !== null && <Text variant="small">“{quote.note}”</Text>}
       {quote.isHireable ? (
-        <ButtonRow>
-          {canChat && (
-            <ChatButton
-              jobId={quote.jobId}
-              mechanicId={quote.mechanic.id}
-              label={chatLabel}
-              accessibilityLabel={`${chatLabel}: ${quote.mechanic.displayName}`}
-              fill
-            />
-          )}
-          <Button
-            label="Hire"
-            accessibilityLabel={`Hire ${quote.mechanic.displayName}`}
-            variant={isPrimary ? "primary" : "secondary"}
-            fill
-            onPress={onHire}
-          />
-        </ButtonRow>
+        (canChat || canHire) && (
+          <ButtonRow>
+            {canChat && (
+              <ChatButton
+                jobId={quote.jobId}
+                mechanicId={quote.mechanic.id}
+                label={chatLabel}
+                accessibilityLabel={`${chatLabel}: ${quote.mechanic.displayName}`}
+                fill
+              />
+            )}
+            {canHire && (
+              <Button
+                label="Hire"
+                accessibilityLabel={`Hire ${quote.mechanic.displayName}`}
+                variant={isPrimary ? "primary" : "secondary"}
+                fill
+                onPress={onHire}
+              />
+            )}
+          </ButtonRow>
+        )
       ) : (
         <Button label="No longer available" disabled onPress={onHire} />
       )}

@@ -22,6 +22,9 @@ import { QuestionList } from "../QuestionList";
 import { PostedCard } from "../status/PostedCard";
 import { HireSheet } from "./HireSheet";
 import { QuoteCard } from "./QuoteCard";
+import { findManagerWait } from "../../../../components/team/describe-manager-wait";
+import { ManagerWaitCard } from "../../../../components/team/ManagerWaitCard";
+import { OnSiteMemberCard } from "../OnSiteMemberCard";
 
 interface QuoteListProps {
   job: Job;
@@ -38,6 +41,13 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
   const primaryQuote = quotes.data?.find(
     ({ isHireable, etaAt }) => isHireable && !hasArrivalPassed(etaAt, nowMs),
   );
+
+  const latestQuoteAt = quotes.hasNextPage
+    ? undefined
+    : quotes.data
+        ?.map(({ createdAt }) => createdAt)
+        .sort()
+        .at(-1);
 
   // The list's copy has the current discount. A withdrawn quote leaves the list.
   const listedQuote = quotes.data?.find(({ id }) => id === selectedQuote?.id);
@@ -61,13 +71,18 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
             nowMs={nowMs}
             isPrimary={item === primaryQuote}
             canChat={job.allowedActions.includes("send_question")}
+            canHire={job.allowedActions.includes("hire")}
             onHire={() => selectQuote(item)}
           />
         )}
         onRefresh={() => Promise.all([onRefresh(), quotes.refetch()])}
         header={
           <>
-            <PostedCard job={job} />
+            {findManagerWait(job) ? (
+              <ManagerWaitCard job={job} toldAt={latestQuoteAt} isHighlighted />
+            ) : (
+              <PostedCard job={job} />
+            )}
             <QuestionList job={job} />
             {Boolean(quotes.data?.length) && (
               <SectionLabel>Soonest first</SectionLabel>
@@ -76,6 +91,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
         }
         footer={
           <>
+            <OnSiteMemberCard job={job} />
             <DeclinesCard job={job} />
             <IncidentReportList jobId={job.id} />
             <ProblemCard job={job} />

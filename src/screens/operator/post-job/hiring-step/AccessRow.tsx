@@ -18,7 +18,7 @@ const PRIVACY_NOTICE = "Shown only to the mechanic you hire";
 const FIELD_NAMES = ["accessNote", "contactPhone"] as const;
 
 export function AccessRow({ form, values }: FormSectionProps): ReactElement {
-  const { phone } = useCurrentUser();
+  const { id: userId, phone } = useCurrentUser();
   const { openSheet, sheetProps } = useSheet();
   const { errors } = useFormState({ control: form.control, name: FIELD_NAMES });
   // Without a phone in the profile, the step itself asks for one.
@@ -71,7 +71,11 @@ export function AccessRow({ form, values }: FormSectionProps): ReactElement {
             control={form.control}
             name="contactPhone"
             label="Contact phone"
-            hint={`Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`}
+            hint={
+              (values.onSiteUserId ?? userId) === userId
+                ? `Leave it blank to use ${formatPhoneNumber(phone)} from your profile.`
+                : "Leave it blank to use the number of the person at the aircraft."
+            }
             onSubmitEditing={closeIfValid}
           />
         )}

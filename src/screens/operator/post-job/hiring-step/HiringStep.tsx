@@ -15,9 +15,12 @@ import type { FormSectionProps } from "../post-job-schema";
 import { AccessRow } from "./AccessRow";
 import { BudgetField } from "./BudgetField";
 import { RequirementsRow } from "./RequirementsRow";
+import { useHasPermission } from "../../../../api/permissions";
+import { OnSiteMemberRow } from "./OnSiteMemberRow";
 
 export function HiringStep({ form, values }: FormSectionProps): ReactElement {
-  const { phone } = useCurrentUser();
+  const { phone, hasTeam } = useCurrentUser();
+  const canSetBudget = useHasPermission("approve_work");
   const {
     field: { value: mode, onChange },
   } = useController({ control: form.control, name: "mode" });
@@ -26,21 +29,27 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
     <>
       <Column role="radiogroup" aria-label="How to hire">
         <SectionLabel>How do you want to hire?</SectionLabel>
-        <OptionCard
-          icon="flash"
-          tone="accent"
-          title="Set a budget"
-          subtitle="First qualified mechanic to accept"
-          isSelected={mode === "budget"}
-          onSelect={() => onChange("budget")}
-        >
-          <BudgetField form={form} values={values} />
-        </OptionCard>
+        {canSetBudget && (
+          <OptionCard
+            icon="flash"
+            tone="accent"
+            title="Set a budget"
+            subtitle="First qualified mechanic to accept"
+            isSelected={mode === "budget"}
+            onSelect={() => onChange("budget")}
+          >
+            <BudgetField form={form} values={values} />
+          </OptionCard>
+        )}
         <OptionCard
           icon="pricetags-outline"
           tone="info"
           title="Get quotes"
-          subtitle="Compare arrival times and prices"
+          subtitle={
+            canSetBudget
+              ? "Compare arrival times and prices"
+              : "Your managers are told of each one, and hire"
+          }
           isSelected={mode === "open"}
           onSelect={() => onChange("open")}
         />
@@ -56,6 +65,9 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
       )}
 
       <RowGroup>
+        {(hasTeam || values.onSiteUserId !== undefined) && (
+          <OnSiteMemberRow form={form} />
+        )}
         <AccessRow form={form} values={values} />
         <RequirementsRow form={form} values={values} />
       </RowGroup>

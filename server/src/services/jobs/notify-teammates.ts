@@ -1,0 +1,74 @@
+import type { Actor } from "../../actor.ts";
+import type { JobRow } from "../../db/schema/jobs.ts";
+import type { NotificationType } from "../../db/schema/notifications.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import { formatJobLabel } from "../../domain/jobs/job-label.ts";
+import { notifyOperator } from "./notify-participants.ts";
+import { notifyUsers } from "../notifications/notify-users.ts";
+import { getUser } from "../users/get-user.ts";
+import { listNoticeRecipientIds } from "./list-notice-recipient-ids.ts";
+
+interface TeammateNotice {
+  type: NotificationType;
+  heading: string;
+  /** Follows the actor's name: "approved the change". */
+  action: string;
+}
+
+/** Tells the other members whom the notice concerns what `actor` did. */
+export async function notifyTeammates(
+  transaction: Transaction,
+  actor: Actor,
+  job: JobRow,
+  { type, heading, action }: TeammateNotice,
+): Promise<void> {
+  const { displayName } = await getUser(transaction.db, actor.id);
+
+  await notifyOperator(
+    transaction,
+    {
+      type,
+      jobId: job.id,
+      sourceUserId: actor.id,
+      title: `${heading}: ${formatJobLabel(job)}`,
+      body: `${displayName} ${action}.`,
+    },
+    actor,
+  );
+}
+
+export async function notifyOnSiteMember(
+  transaction: Transaction,
+  actor: Actor,
+  job: JobRow,
+): Promise<void> {
+  if (job.onSiteUserId !== actor.id) {
+    await notifyUsers(transaction, [job.onSiteUserId], {
+      type: "team_changed",
+      jobId: job.id,
+      title: `You meet the mechanic: ${formatJobLabel(job)}`,
+      body: "You are named as the person at the aircraft, so the mechanic will call you.",
+    });
+  }
+}
+
+/** For the members who may pay but get no job notices. */
+export async function notifyBillingOfDoneJob(
+  transaction: Transaction,
+  job: JobRow,
+): Promise<void> {
+  const { db } = transaction;
+  const payerIds = await listNoticeRecipientIds(db, job.id, "payment_reminder");
+  const informedIds = await listNoticeRecipientIds(db, job.id, "job_status");
+
+  await notifyUsers(
+    transaction,
+    payerIds.filter((userId) => !informedIds.includes(userId)),
+    {
+      type: "payment_reminder",
+      jobId: job.id,
+      title: `Work done: ${formatJobLabel(job)}`,
+      body: "The bill is ready.",
+    },
+  );
+}

@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from "react";
+import type { Account, Member } from "../../../api/generated";
+import { useHasPermission } from "../../../api/permissions";
+import { useAccount } from "../../../api/team";
+import {
+  DrawerHeader,
+  QueryFallbackScreen,
+  Screen,
+  ScrollContent,
+} from "../../../components/screen";
+import {
+  Button,
+  RowGroup,
+  SectionLabel,
+  SkeletonRows,
+} from "../../../components/ui";
+import { useSheet } from "../../../hooks/useSheet";
+import { formatCount, joinDetails } from "../../../utils/text";
+import { CompanyRow } from "./CompanyRow";
+import { InvitationRow } from "./InvitationRow";
+import { InviteSheet } from "./InviteSheet";
+import { LeaveTeamRow } from "./LeaveTeamRow";
+import { MemberRow } from "./MemberRow";
+import { MemberSheet } from "./MemberSheet";
+import { RoleGuideCard } from "./RoleGuideCard";
+
+function formatSubtitle({ companyName, members }: Account): string {
+  return joinDetails(
+    companyName,
+    members.length === 1
+      ? "Just you"
+      : formatCount(members.length, "person", "people"),
+  );
+}
+
+export function TeamScreen(): ReactElement {
+  const accountQuery = useAccount();
+  const isManager = useHasPermission("manage_account");
+  const inviteSheet = useSheet();
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+  const account = accountQuery.data;
+
+  if (!account) {
+    return (
+      <QueryFallbackScreen
+        header={<DrawerHeader title="Team" />}
+        query={accountQuery}
+        skeleton={<SkeletonRows rowCount={4} />}
+      />
+    );
+  }
+
+  const { members, invitations } = account;
+  const hasTeam = members.length > 1;
+  const selectedMember = members.find(
+    ({ userId }) => userId === selectedUserId,
+  );
+
+  function renderMember(member: Member): ReactElement {
+    return (
+      <MemberRow
+        key={member.userId}
+        member={member}
+        onPress={
+          isManager && hasTeam
+            ? () => setSelectedUserId(member.userId)
+            : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<DrawerHeader title="Team" subtitle={formatSubtitle(account)} />}
+      footer={
+        isManager && (
+          <Button
+            label="Invite someone"
+            icon="person-add-outline"
+            onPress={inviteSheet.openSheet}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={accountQuery.refetch}>
+        <RowGroup>{members.map(renderMember)}</RowGroup>
+
+        {invitations.length > 0 && (
+          <>
+            <SectionLabel>Invited</SectionLabel>
+            <RowGroup>
+              {invitations.map((invitation) => (
+                <InvitationRow key={invitation.id} invitation={invitation} />
+              ))}
+            </RowGroup>
+          </>
+        )}
+
+        <RoleGuideCard hasTeam={hasTeam} />
+        <RowGroup>
+          <CompanyRow account={account} isEditable={isManager} />
+          {hasTeam && <LeaveTeamRow />}
+        </RowGroup>
+      </ScrollContent>
+
+      <InviteSheet {...inviteSheet.sheetProps} />
+      {selectedMember && (
+        <MemberSheet
+          key={selectedMember.userId}
+          member={selectedMember}
+          onClose={() => setSelectedUserId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
