@@ -34,7 +34,7 @@ test("approving an application takes it off the Queue", async ({
   openApp,
 }) => {
   const mechanic = await createPendingMechanic(server);
-  const page = await openApp(await createDispatcher(server));
+  const page = await openApp(await createDispatcher(server), "/queue");
 
   await tapButton(page, /Dana Ortiz/);
   await completeIdentityChecks(page);
@@ -88,7 +88,7 @@ test("a qualification declared later is approved from the Queue", async ({
   openApp,
 }) => {
   const mechanic = await createMechanicWithPendingQualification(server);
-  const page = await openApp(await createDispatcher(server));
+  const page = await openApp(await createDispatcher(server), "/queue");
 
   await tapButton(page, /New qualification/);
   await page

@@ -57,7 +57,9 @@ test("a new operator pays a new mechanic for a repair", async ({
     displayName: "Dana Ortiz",
   });
   await submitApplication(mechanicPage);
-  await approveApplication(await openApp(await createDispatcher(server)));
+  await approveApplication(
+    await openApp(await createDispatcher(server), "/queue"),
+  );
   await switchDutyOn(mechanicPage);
 
   const operatorPage = await openApp(null);

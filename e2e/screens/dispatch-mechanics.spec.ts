@@ -44,7 +44,7 @@ test("queue, review, mechanics and audit log", async ({ server, openApp }) => {
   });
   await createPostedBudgetJob(server, { airportIcao: "KASE" });
 
-  const page = await openApp(dispatcher);
+  const page = await openApp(dispatcher, "/queue");
   await expect(findText(page, "1 job needs attention")).toBeVisible();
   await expect(findText(page, "2 to review")).toBeVisible();
   await captureScreen(page, "dispatch-mechanics/queue");
@@ -126,7 +126,7 @@ test("suspension with affected jobs", async ({ server, openApp }) => {
 
 test("empty lists", async ({ server, openApp }) => {
   const dispatcher = await createDispatcher(server);
-  const page = await openApp(dispatcher);
+  const page = await openApp(dispatcher, "/queue");
   await expect(findText(page, "Nothing to review")).toBeVisible();
   await captureScreen(page, "dispatch-mechanics/queue-empty");
 

@@ -11,11 +11,14 @@ import {
 import { formatCents } from "../utils/money";
 import { api, getBody } from "./client";
 import type {
+  AlertResult,
   Board,
   BoardCounts,
   BoardJob,
+  CandidateList,
   CloseJobRequest,
   CompleteJobRequest,
+  DecideReviewRequest,
   DispatchJob,
   Refund,
   RefundRequest,
@@ -70,7 +73,7 @@ export function useDispatchJob(jobId: string): UseQueryResult<DispatchJob> {
   });
 }
 
-export type DispatchJobMutation<Request = void> = UseMutationResult<
+type DispatchJobMutation<Request> = UseMutationResult<
   DispatchJob,
   Error,
   Request
@@ -87,12 +90,53 @@ function useJobCommand<Request>(
   });
 }
 
-export function useRepeatJobAlert(job: BoardJob): DispatchJobMutation {
-  return useJobCommand(job.id, () =>
-    api.repeatJobAlert({
-      path: { id: job.id },
-      body: { expectedVersion: job.version },
-    }),
+export type RepeatAlertMutation = UseMutationResult<AlertResult, Error, void>;
+
+export function useRepeatJobAlert(job: BoardJob): RepeatAlertMutation {
+  return useMutation({
+    mutationFn: async () => {
+      const { data } = await api.repeatJobAlert({
+        path: { id: job.id },
+        body: { expectedVersion: job.version },
+      });
+      return data.alertResult;
+    },
+    onSettled: () => refreshJob(job.id),
+  });
+}
+
+function getCandidatesKey(jobId: string): QueryKey {
+  return [...getDispatchJobKey(jobId), "candidates"];
+}
+
+export function useCandidates(jobId: string): UseQueryResult<CandidateList> {
+  return useQuery({
+    ...useDispatchPolling(),
+    queryKey: getCandidatesKey(jobId),
+    queryFn: () => api.listCandidates({ path: { id: jobId } }).then(getBody),
+  });
+}
+
+export function useInviteMechanic(
+  jobId: string,
+  mechanicId: string,
+): UseMutationResult<CandidateList, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      api
+        .inviteMechanic({ path: { id: jobId }, body: { mechanicId } })
+        .then(getBody),
+    onSuccess: (candidates) =>
+      queryClient.setQueryData(getCandidatesKey(jobId), candidates),
+    onSettled: () => refreshJob(jobId),
+  });
+}
+
+export function useDecideReview(
+  jobId: string,
+): DispatchJobMutation<DecideReviewRequest> {
+  return useJobCommand(jobId, (body) =>
+    api.decideReview({ path: { id: jobId }, body }),
   );
 }
 

@@ -14,6 +14,7 @@ export const queryKeys = {
   publicMechanic: ["publicMechanic"],
   cardOnFile: ["cardOnFile"],
   aircraft: ["aircraft"],
+  blocks: ["blocks"],
   airports: ["airports"],
   pricePreviews: ["pricePreviews"],
   messages: ["messages"],

@@ -48,3 +48,12 @@ export function useReviewJob(
     onSettled: () => refreshJob(jobId),
   });
 }
+
+export function useReportReview(
+  jobId: string,
+): UseMutationResult<unknown, Error, string> {
+  return useMutation({
+    mutationFn: (reason) =>
+      api.reportReview({ path: { id: jobId }, body: { reason } }),
+  });
+}

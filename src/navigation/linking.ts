@@ -5,6 +5,7 @@ import type { StackParamList } from "./routes";
 const parse = {
   jobId: encodeURIComponent,
   mechanicId: encodeURIComponent,
+  operatorId: encodeURIComponent,
   aircraftId: encodeURIComponent,
   repostJobId: encodeURIComponent,
   followUpJobId: encodeURIComponent,
@@ -18,15 +19,16 @@ export const linking: LinkingOptions<StackParamList> = {
     screens: {
       Drawer: {
         screens: {
-          Home: "",
+          Home: { path: "", alias: ["board"] },
           Aircraft: "aircraft",
           Billing: "billing",
           Team: "team",
           MyJobs: "my-jobs",
           Earnings: "earnings",
-          Board: "board",
+          Queue: "queue",
           Mechanics: "mechanics",
           Revenue: "revenue",
+          Operators: "operators",
           AuditLog: "audit-log",
           Messages: "messages",
           Notifications: "notifications",
@@ -45,6 +47,7 @@ export const linking: LinkingOptions<StackParamList> = {
       QuoteForm: { path: "jobs/:jobId/quote", parse },
       MechanicProfile: { path: "mechanics/:mechanicId", parse },
       ApplicationReview: { path: "applications/:mechanicId", parse },
+      DispatchOperator: { path: "operators/:operatorId", parse },
       AircraftDetail: { path: "aircraft/:aircraftId", parse },
       PostJob: { path: "post-job", parse },
       Onboarding: "onboarding",
@@ -54,6 +57,7 @@ export const linking: LinkingOptions<StackParamList> = {
       EditProfile: "profile/edit",
       NotificationSettings: "profile/notifications",
       Invitations: "profile/invitations",
+      Blocked: "profile/blocked",
       DeleteAccount: "profile/delete",
     },
   },

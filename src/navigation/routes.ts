@@ -9,9 +9,10 @@ export type DrawerParamList = {
   Team: undefined;
   MyJobs: undefined;
   Earnings: undefined;
-  Board: undefined;
+  Queue: undefined;
   Mechanics: undefined;
   Revenue: undefined;
+  Operators: undefined;
   AuditLog: undefined;
   Messages: undefined;
   Notifications: undefined;
@@ -48,6 +49,7 @@ export type StackParamList = {
   Chat: JobParams & { mechanicId?: string };
   ChangeRequests: JobParams;
   MechanicProfile: { mechanicId: string };
+  Blocked: undefined;
 
   // Operators
   MembershipChange: undefined;
@@ -70,6 +72,7 @@ export type StackParamList = {
 
   // Dispatchers
   ApplicationReview: { mechanicId: string };
+  DispatchOperator: { operatorId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

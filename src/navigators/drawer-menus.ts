@@ -12,6 +12,7 @@ import {
 import { AuditLogScreen } from "../screens/dispatcher/audit-log/AuditLogScreen";
 import { BoardScreen } from "../screens/dispatcher/board/BoardScreen";
 import { MechanicListScreen } from "../screens/dispatcher/mechanics/MechanicListScreen";
+import { OperatorListScreen } from "../screens/dispatcher/operators/OperatorListScreen";
 import { QueueScreen } from "../screens/dispatcher/queue/QueueScreen";
 import { EarningsScreen } from "../screens/mechanic/earnings/EarningsScreen";
 import { MechanicHomeScreen } from "../screens/mechanic/home/MechanicHomeScreen";
@@ -115,21 +116,27 @@ const DRAWER_MENUS: Record<UserRole, DrawerEntry[]> = {
   dispatcher: [
     {
       name: "Home",
-      label: "Queue",
-      icon: "id-card-outline",
-      component: QueueScreen,
-    },
-    {
-      name: "Board",
       label: "Board",
       icon: "pulse-outline",
       component: BoardScreen,
+    },
+    {
+      name: "Queue",
+      label: "Queue",
+      icon: "id-card-outline",
+      component: QueueScreen,
     },
     {
       name: "Mechanics",
       label: "Mechanics",
       icon: "people-outline",
       component: MechanicListScreen,
+    },
+    {
+      name: "Operators",
+      label: "Operators",
+      icon: "business-outline",
+      component: OperatorListScreen,
     },
     {
       name: "Revenue",

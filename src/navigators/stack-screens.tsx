@@ -12,12 +12,14 @@ import { InvitationsScreen } from "../screens/common/invitations/InvitationsScre
 import { JobSummaryScreen } from "../screens/common/job-summary/JobSummaryScreen";
 import { MechanicProfileScreen } from "../screens/common/mechanic-profile/MechanicProfileScreen";
 import { PhotoViewerScreen } from "../screens/common/photo-viewer/PhotoViewerScreen";
+import { BlockedScreen } from "../screens/common/profile/BlockedScreen";
 import { DeleteAccountScreen } from "../screens/common/profile/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/common/profile/EditProfileScreen";
 import { NotificationSettingsScreen } from "../screens/common/profile/NotificationSettingsScreen";
 import { MechanicStatementsScreen } from "../screens/common/statement/statement-screens";
 import { ApplicationReviewScreen } from "../screens/dispatcher/application-review/ApplicationReviewScreen";
 import { DispatchJobScreen } from "../screens/dispatcher/job/DispatchJobScreen";
+import { DispatchOperatorScreen } from "../screens/dispatcher/operators/DispatchOperatorScreen";
 import { MechanicJobScreen } from "../screens/mechanic/MechanicJobScreen";
 import { PayoutAccountScreen } from "../screens/mechanic/earnings/PayoutAccountScreen";
 import { LevelsScreen } from "../screens/mechanic/levels/LevelsScreen";
@@ -66,6 +68,7 @@ const jobPartyScreens = (
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="ChangeRequests" component={ChangeRequestsScreen} />
     <Stack.Screen name="MechanicProfile" component={MechanicProfileScreen} />
+    <Stack.Screen name="Blocked" component={BlockedScreen} />
   </>
 );
 
@@ -100,6 +103,10 @@ const screensByRole: Record<UserRole, ReactElement> = {
   dispatcher: (
     <>
       <Stack.Screen name="Job" component={DispatchJobScreen} />
+      <Stack.Screen
+        name="DispatchOperator"
+        component={DispatchOperatorScreen}
+      />
       <Stack.Screen
         name="ApplicationReview"
         component={ApplicationReviewScreen}

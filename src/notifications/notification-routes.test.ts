@@ -24,6 +24,7 @@ it.each([
   ["payout", "Earnings", null],
   ["quote_lost", "MyJobs", "job-1"],
   ["verification_result", "Home", null],
+  ["new_application", "Queue", null],
 ])(
   "routes %s for the mechanic to the drawer's %s screen",
   (type, expectedScreen, jobId) => {

@@ -75,6 +75,10 @@ export function getNotificationRoute(
     return createDrawerRoute("MyJobs");
   }
 
+  if (type === "new_application") {
+    return createDrawerRoute("Queue");
+  }
+
   if (type === "level_change") {
     return { name: "Levels", params: undefined };
   }

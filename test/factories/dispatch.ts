@@ -53,6 +53,7 @@ export function createDispatchJob(values = {}) {
     isRefundPending: false,
     history: [],
     incidentReports: [],
+    reportedReview: null,
     ...values,
   });
 }
@@ -62,5 +63,27 @@ export function createBoard(jobs = []) {
     items: jobs,
     nextCursor: null,
     counts: { attention: jobs.length, unfilled: 0, inProgress: 0, toReview: 0 },
+  };
+}
+
+/** On duty, outside their radius and not yet alerted. */
+export function createCandidate(values = {}) {
+  return {
+    mechanicId: "mechanic-1",
+    displayName: "Tom Weller",
+    phone: "3035550142",
+    profilePhotoKey: null,
+    baseAirportCode: "KGJT",
+    baseLat: 39.12,
+    baseLng: -108.53,
+    distanceNm: 77,
+    onDuty: true,
+    isWithinRadius: false,
+    isBusy: false,
+    isInvited: false,
+    state: null,
+    declineReason: null,
+    canInvite: true,
+    ...values,
   };
 }

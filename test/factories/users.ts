@@ -15,6 +15,7 @@ export function createUser(values = {}) {
       "pay",
       "manage_account",
     ],
+    accountSuspendReason: null,
     firstJobPaid: false,
     isPaymentDirect: false,
     notifyJobUpdates: true,

@@ -71,4 +71,9 @@ export const TEST_ACCOUNTS = {
     displayName: "Lee Park",
     description: "New user, invited to the team",
   },
+  suspendedOperator: {
+    email: "summit@example.com",
+    displayName: "Summit Air Tours",
+    description: "Operator, suspended",
+  },
 } satisfies Record<string, TestAccount>;

@@ -40,7 +40,7 @@ type Application = Pick<
   "certNumber" | "baseAirport" | "radiusNm" | "qualifications"
 >;
 
-async function createUser(
+export async function createUser(
   context: SeedContext,
   account: TestAccount,
   role: "operator" | "mechanic",
@@ -55,7 +55,7 @@ async function createUser(
 
   // The range 555-0100 to 555-0199 is reserved for fiction.
   return updateAccount(context, id, {
-    phone: `303555014${Object.values(TEST_ACCOUNTS).indexOf(account)}`,
+    phone: `30355501${40 + Object.values(TEST_ACCOUNTS).indexOf(account)}`,
   });
 }
 

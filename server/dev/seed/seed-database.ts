@@ -8,6 +8,7 @@ import { startSmtpInbox } from "../smtp-inbox.ts";
 import { seedApplicants, seedMembers } from "./seed-accounts.ts";
 import { seedCurrentJobs } from "./seed-current-jobs.ts";
 import { seedDeclinedJobs } from "./seed-declined-jobs.ts";
+import { seedModeration } from "./seed-moderation.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
 import { seedReplacements } from "./seed-replacements.ts";
 import { seedSavedCard } from "./seed-saved-card.ts";
@@ -44,6 +45,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
   await seedApplicants(context, members.dispatcher);
   await seedReplacements(context, members);
   await seedTeam(context, members);
+  await seedModeration(context, members);
 
   await server.stop();
   await inbox.close();

@@ -11,12 +11,14 @@ interface CallButtonProps {
   phone: string;
   label?: string;
   accessibilityLabel?: string;
+  variant?: "primary" | "secondary";
 }
 
 /** Shares the width of a `ButtonRow`. Shows the number when the device cannot start a call. */
 export function CallButton({
   phone,
   label = "Call",
+  variant = "secondary",
   accessibilityLabel,
 }: CallButtonProps): ReactElement {
   const { externalApps } = useDeviceAdapters();
@@ -28,7 +30,7 @@ export function CallButton({
         label={label}
         accessibilityLabel={accessibilityLabel}
         icon="call-outline"
-        variant="secondary"
+        variant={variant}
         fill
         onPress={() =>
           externalApps.startCall(phone).catch(numberSheet.openSheet)

@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
-import type { Job, JobAction } from "../../api/generated";
+import type { Job, JobAction, UserRole } from "../../api/generated";
 import { useSheet } from "../../hooks/useSheet";
+import { useCurrentUser } from "../../session/current-user";
+import type { BlockTarget } from "../blocks/BlockSheet";
+import { useBlockMenuItem } from "../blocks/useBlockMenuItem";
 import { ReportIncidentSheet } from "./ReportIncidentSheet";
 import { IconButton, MenuSheet, type MenuItem } from "../ui";
 import { formatJobTitle } from "./job-labels";
@@ -18,6 +21,17 @@ interface JobMenuProps {
   onCancelSelect: () => void;
 }
 
+function getOtherParty(job: Job, role: UserRole | null): BlockTarget | null {
+  if (role === "mechanic") {
+    return { id: job.operatorId, name: job.operatorName };
+  }
+
+  // A mechanic who has deleted their account has no profile.
+  return job.mechanic?.profile
+    ? { id: job.mechanic.id, name: job.mechanic.displayName }
+    : null;
+}
+
 /** The header menu of a job's operator and mechanic. */
 export function JobMenu({
   job,
@@ -27,6 +41,11 @@ export function JobMenu({
 }: JobMenuProps): ReactElement {
   const menuSheet = useSheet();
   const reportSheet = useSheet();
+  const { role } = useCurrentUser();
+  const { blockItems, blockSheet } = useBlockMenuItem(
+    getOtherParty(job, role),
+    menuSheet.sheetProps.isOpen,
+  );
 
   const items: JobMenuItem[] = [
     ...extraItems,
@@ -57,11 +76,13 @@ export function JobMenu({
       <MenuSheet
         {...menuSheet.sheetProps}
         title={formatJobTitle(job)}
-        items={items.filter(({ action }) =>
-          job.allowedActions.includes(action),
-        )}
+        items={[
+          ...items.filter(({ action }) => job.allowedActions.includes(action)),
+          ...blockItems,
+        ]}
       />
       <ReportIncidentSheet {...reportSheet.sheetProps} jobId={job.id} />
+      {blockSheet}
     </>
   );
 }

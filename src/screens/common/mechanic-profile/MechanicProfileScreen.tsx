@@ -3,6 +3,7 @@ import {
   useMechanicReviews,
   usePublicMechanicProfile,
 } from "../../../api/reviews";
+import { BlockMenu } from "../../../components/blocks/BlockMenu";
 import { ReviewCard } from "../../../components/review/ReviewCard";
 import {
   PagedList,
@@ -18,6 +19,7 @@ import {
   SkeletonRows,
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
+import { useCurrentUser } from "../../../session/current-user";
 import { CredentialRows } from "./CredentialRows";
 import { ProfileCard } from "./ProfileCard";
 
@@ -28,7 +30,18 @@ export function MechanicProfileScreen({
   const profileQuery = usePublicMechanicProfile(mechanicId);
   const reviews = useMechanicReviews(mechanicId);
   const mechanic = profileQuery.data;
-  const header = <ScreenHeader title="Mechanic profile" />;
+  const { role } = useCurrentUser();
+  const header = (
+    <ScreenHeader
+      title="Mechanic profile"
+      trailing={
+        role === "operator" &&
+        mechanic?.profile && (
+          <BlockMenu target={{ id: mechanic.id, name: mechanic.displayName }} />
+        )
+      }
+    />
+  );
 
   if (!mechanic) {
     return (

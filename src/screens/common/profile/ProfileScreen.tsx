@@ -16,6 +16,8 @@ import { TeamRows } from "./TeamRows";
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const { role, permissions, isPaymentDirect } = useCurrentUser();
+  const canBlock =
+    role === "mechanic" || permissions.includes("manage_account");
   const signOutSheet = useSheet();
   const signOutEverywhereSheet = useSheet();
 
@@ -43,6 +45,16 @@ export function ProfileScreen(): ReactElement {
             subtitle="Choose what alerts you"
             onPress={() => navigation.navigate("NotificationSettings")}
           />
+          {canBlock && (
+            <ListRow
+              icon="ban-outline"
+              title={
+                role === "operator" ? "Blocked mechanics" : "Blocked operators"
+              }
+              subtitle="Who you will not work with"
+              onPress={() => navigation.navigate("Blocked")}
+            />
+          )}
           <ListRow
             icon="log-out-outline"
             title="Sign out"

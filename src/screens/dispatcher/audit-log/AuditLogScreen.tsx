@@ -8,17 +8,20 @@ import {
   SkeletonRows,
   StateMessage,
 } from "../../../components/ui";
+import { joinDetails } from "../../../utils/text";
 import { AuditEventRow } from "../common/AuditEventRow";
 
 export function AuditLogScreen(): ReactElement {
   const navigation = useNavigation();
   const events = useAuditEvents();
 
-  function openSubject({ jobId, mechanicId }: AuditEvent): void {
+  function openSubject({ jobId, mechanicId, operatorId }: AuditEvent): void {
     if (jobId !== null) {
       navigation.navigate("Job", { jobId });
     } else if (mechanicId !== null) {
       navigation.navigate("ApplicationReview", { mechanicId });
+    } else if (operatorId !== null) {
+      navigation.navigate("DispatchOperator", { operatorId });
     }
   }
 
@@ -39,7 +42,11 @@ export function AuditLogScreen(): ReactElement {
           >
             <AuditEventRow
               event={event}
-              subject={event.job?.tailNumber ?? event.mechanicName}
+              subject={joinDetails(
+                event.mechanicName,
+                event.job?.tailNumber,
+                event.operatorName,
+              )}
               onPress={() => openSubject(event)}
             />
           </RowGroupItem>

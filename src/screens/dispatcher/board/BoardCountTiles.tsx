@@ -81,7 +81,7 @@ export function BoardCountTiles({
         label="To review"
         count={counts.toReview}
         countColor={counts.toReview > 0 ? "emphasis" : "primary"}
-        onPress={() => navigation.navigate("Drawer", { screen: "Home" })}
+        onPress={() => navigation.navigate("Drawer", { screen: "Queue" })}
       />
     </Row>
   );

@@ -71,7 +71,7 @@ export const ATTENTION_APPEARANCE: Record<
 };
 
 export function formatAttentionDuration(
-  { since }: AttentionItem,
+  { since }: Pick<AttentionItem, "since">,
   nowMs: number,
 ): string {
   return formatDuration(Math.max(nowMs - Date.parse(since), MINUTE_MS));

@@ -14,12 +14,14 @@ import {
 } from "../../../components/screen";
 import { SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
+import { formatCentsCompact } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { HeaderBadge } from "../common/HeaderBadge";
 import { CloseJobSheet } from "./CloseJobSheet";
 import { CompleteJobSheet } from "./CompleteJobSheet";
 import { DispatchJobDetails } from "./DispatchJobDetails";
 import { hasFooterAction, JobActionFooter } from "./JobActionFooter";
+import { PostedJobMenu } from "./PostedJobMenu";
 import { RefundSheet } from "./RefundSheet";
 
 export function DispatchJobScreen({ route }: ScreenProps<"Job">): ReactElement {
@@ -48,6 +50,12 @@ export function DispatchJobScreen({ route }: ScreenProps<"Job">): ReactElement {
   );
 }
 
+function describeTerms({ budgetCents }: DispatchJob): string {
+  return budgetCents === null
+    ? "Open for quotes"
+    : `Budget ${formatCentsCompact(budgetCents)}`;
+}
+
 interface LoadedJobProps {
   job: DispatchJob;
   onRefresh: () => Promise<unknown>;
@@ -69,9 +77,20 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
           title={formatJobTitle(job)}
           subtitle={joinDetails(
             job.aircraftType,
-            shortenAirportName(job.airport.name),
+            job.status === "posted"
+              ? describeTerms(job)
+              : shortenAirportName(job.airport.name),
           )}
-          trailing={<HeaderBadge {...getJobAppearance(job)} />}
+          trailing={
+            job.status === "posted" ? (
+              <PostedJobMenu
+                job={job}
+                onCloseSelect={() => setActionToConfirm("close")}
+              />
+            ) : (
+              <HeaderBadge {...getJobAppearance(job)} />
+            )
+          }
         />
       }
       footer={

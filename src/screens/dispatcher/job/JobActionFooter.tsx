@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { useRepeatJobAlert } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
+import { CallButton } from "../../../components/job/ContactButtons";
 import { Banner, Button, ButtonRow } from "../../../components/ui";
-import { RepeatAlertResult } from "../common/RepeatAlertResult";
 
 /** The actions that open a confirmation sheet. */
 const SHEET_BUTTONS = [
@@ -12,11 +11,10 @@ const SHEET_BUTTONS = [
   { action: "complete", label: "Mark done", variant: "primary" },
 ] as const;
 
-export function hasFooterAction({ allowedActions }: DispatchJob): boolean {
-  return (
-    allowedActions.includes("alert_again") ||
-    SHEET_BUTTONS.some(({ action }) => allowedActions.includes(action))
-  );
+export function hasFooterAction(job: DispatchJob): boolean {
+  return job.status === "posted"
+    ? job.contactPhone !== null
+    : SHEET_BUTTONS.some(({ action }) => job.allowedActions.includes(action));
 }
 
 interface JobActionFooterProps {
@@ -28,8 +26,17 @@ export function JobActionFooter({
   job,
   onRequestConfirmation,
 }: JobActionFooterProps): ReactElement {
-  const repeatAlert = useRepeatJobAlert(job);
-  const canAlertAgain = job.allowedActions.includes("alert_again");
+  if (job.status === "posted" && job.contactPhone !== null) {
+    return (
+      <ButtonRow>
+        <CallButton
+          phone={job.contactPhone}
+          label="Call operator"
+          variant="primary"
+        />
+      </ButtonRow>
+    );
+  }
 
   return (
     <>
@@ -43,7 +50,6 @@ export function JobActionFooter({
           refund twice.
         </Banner>
       )}
-      {canAlertAgain && <RepeatAlertResult repeatAlert={repeatAlert} />}
 
       <ButtonRow>
         {SHEET_BUTTONS.filter(({ action }) =>
@@ -58,14 +64,6 @@ export function JobActionFooter({
             onPress={() => onRequestConfirmation(action)}
           />
         ))}
-        {canAlertAgain && (
-          <Button
-            label="Alert again"
-            fill
-            isBusy={repeatAlert.isPending}
-            onPress={repeatAlert.mutate}
-          />
-        )}
       </ButtonRow>
     </>
   );

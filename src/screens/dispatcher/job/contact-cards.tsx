@@ -20,6 +20,7 @@ export function OperatorContactCard({
 }: {
   job: DispatchJob;
 }): ReactElement {
+  const navigation = useNavigation();
   const { email, phone } = job.operatorContact;
 
   return (
@@ -30,6 +31,11 @@ export function OperatorContactCard({
         title={job.operatorName}
         subtitle={
           job.contactName ? `At the aircraft: ${job.contactName}` : undefined
+        }
+        onPress={() =>
+          navigation.navigate("DispatchOperator", {
+            operatorId: job.operatorId,
+          })
         }
       />
       {job.accessNote !== null && (

@@ -47,7 +47,7 @@ export function QueueScreen(): ReactElement {
     queue.data && describeQueueLength(queue.data.length, queue.hasNextPage);
 
   function openBoard(): void {
-    navigation.navigate("Drawer", { screen: "Board" });
+    navigation.navigate("Drawer", { screen: "Home" });
   }
 
   return (

@@ -1,10 +1,9 @@
 import type { Job } from "../../../api/generated";
 import { formatDriveTime, formatMiles } from "../../../location/location-age";
+import { convertNmToMiles } from "../../../utils/distance";
 import { joinDetails } from "../../../utils/text";
 
 type Travel = NonNullable<Job["travelFromBase"]>;
-
-const STATUTE_MILES_PER_NM = 1_852 / 1_609.344;
 
 function isAtBase({ distanceNm }: Travel): boolean {
   return Math.round(distanceNm) === 0;
@@ -31,5 +30,5 @@ export function describeTravel(travel: Travel, baseName = "your base"): string {
 export function describeDrive(travel: Travel): string {
   return isAtBase(travel)
     ? "At your base"
-    : `${formatMiles(travel.distanceNm * STATUTE_MILES_PER_NM)}, ${formatDriveTime(travel.driveMinutes)}`;
+    : `${formatMiles(convertNmToMiles(travel.distanceNm))}, ${formatDriveTime(travel.driveMinutes)}`;
 }

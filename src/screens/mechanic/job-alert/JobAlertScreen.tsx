@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { useRecordJobView } from "../../../api/job-views";
+import { BlockMenu } from "../../../components/blocks/BlockMenu";
 import { hasArrivalPassed } from "../../../components/job/arrival-time";
 import {
   Screen,
@@ -48,6 +49,11 @@ export function JobAlertScreen({
           title={hasQuoted ? "Quote sent" : "New job"}
           subtitle={`Posted ${formatTimeAgo(job.createdAt, nowMs)} at ${job.airport.displayCode}`}
           leading="close"
+          trailing={
+            <BlockMenu
+              target={{ id: job.operatorId, name: job.operatorName }}
+            />
+          }
         />
       }
       footer={

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useJobList } from "../../../api/jobs";
+import { SuspensionBanner } from "../../../components/account/SuspensionBanner";
 import { PastJobRow } from "../../../components/job/PastJobRow";
 import { NotificationPermissionBanner } from "../../../components/notifications/NotificationPermissionBanner";
 import {
@@ -18,6 +19,7 @@ import {
   SkeletonRows,
 } from "../../../components/ui";
 import { usePermission } from "../../../hooks/usePermission";
+import { useCurrentUser } from "../../../session/current-user";
 import { spacing } from "../../../theme";
 import { formatLoadedCount } from "../../../utils/text";
 import { ActiveJobCard } from "./ActiveJobCard";
@@ -56,6 +58,7 @@ function renderHomeItem({ item }: { item: HomeItem }): ReactElement {
 export function OperatorHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const canPost = useHasPermission("request_work");
+  const { accountSuspendReason } = useCurrentUser();
   const activeJobs = useJobList("active");
   const pastJobs = useJobList("past");
   const notificationPermission = usePermission("notifications");
@@ -81,7 +84,8 @@ export function OperatorHomeScreen(): ReactElement {
     <Screen
       header={<DrawerHeader title="Your jobs" subtitle={subtitle} />}
       footer={
-        canPost && (
+        canPost &&
+        !accountSuspendReason && (
           <Button
             label="Post Job"
             icon="add"
@@ -95,8 +99,11 @@ export function OperatorHomeScreen(): ReactElement {
         items={items}
         layout="rows"
         header={
-          (hasDraft || needsNotifications) && (
+          (Boolean(accountSuspendReason) || hasDraft || needsNotifications) && (
             <>
+              {accountSuspendReason && (
+                <SuspensionBanner reason={accountSuspendReason} />
+              )}
               {hasDraft && <DraftBanner />}
               {needsNotifications && <NotificationPermissionBanner />}
             </>

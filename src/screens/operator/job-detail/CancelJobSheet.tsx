@@ -15,6 +15,7 @@ import {
   allowBlank,
   createTextSchema,
 } from "../../../components/form/field-schemas";
+import { useCurrentUser } from "../../../session/current-user";
 
 const cancelFormSchema = z.object({
   reason: allowBlank(createTextSchema(LIMITS.noteLength, "Enter a reason")),
@@ -37,6 +38,7 @@ export function CancelJobSheet({
     "The job was not cancelled",
   );
   const [repost, setRepost] = useState(false);
+  const canPost = !useCurrentUser().accountSuspendReason;
   const form = useForm({
     resolver: zodResolver(cancelFormSchema),
     defaultValues: { reason: "" },
@@ -69,14 +71,16 @@ export function CancelJobSheet({
       onClose={dismissSheet}
       refusal={refusal}
       title="Cancel this job?"
-      message={`${consequence} You pay nothing${repost ? "" : ", and you can repost it later"}.`}
+      message={`${consequence} You pay nothing${repost || !canPost ? "" : ", and you can repost it later"}.`}
       confirmLabel={repost ? "Cancel and find another" : "Cancel job"}
       dismissLabel="Keep job"
       isDestructive
       isBusy={isSubmitting}
       onConfirm={submitForm}
     >
-      {job.mechanic && <RepostToggle isOn={repost} onChange={setRepost} />}
+      {job.mechanic && canPost && (
+        <RepostToggle isOn={repost} onChange={setRepost} />
+      )}
       {job.mechanic && (
         <FormTextField
           control={form.control}

@@ -2,9 +2,16 @@ import type { ReactElement } from "react";
 import { useAircraftList } from "../../../api/aircraft";
 import type { Job } from "../../../api/generated";
 import { useJob } from "../../../api/jobs";
-import { QueryFallbackScreen, ScreenHeader } from "../../../components/screen";
+import { SuspensionBanner } from "../../../components/account/SuspensionBanner";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from "../../../components/screen";
 import { SkeletonCard, SkeletonRows } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
+import { useCurrentUser } from "../../../session/current-user";
 import {
   createFollowUpTemplate,
   createRepostTemplate,
@@ -72,6 +79,17 @@ function PostJobFromJob({
 
 export function PostJobScreen({ route }: ScreenProps<"PostJob">): ReactElement {
   const { repostJobId, followUpJobId, tailNumber } = route.params ?? {};
+  const { accountSuspendReason } = useCurrentUser();
+
+  if (accountSuspendReason) {
+    return (
+      <Screen header={FALLBACK_PROPS.header}>
+        <ScrollContent>
+          <SuspensionBanner reason={accountSuspendReason} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
 
   if (repostJobId) {
     return (
