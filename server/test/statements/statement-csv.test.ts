@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
+import { createDirectlyPaidJob } from "../factories/direct-payments.ts";
 import {
   createDoneRepeatJob,
   createPaidJob,
@@ -7,15 +9,17 @@ import {
   refundPart,
   submitPartialRefund,
 } from "../factories/payments.ts";
+import { createDuePayout } from "../factories/payouts.ts";
 import {
   fetchStatement,
   fetchStatementRows,
   putPurchaseOrder,
   requestStatementCsv,
 } from "../factories/statements.ts";
+import { createMember } from "../factories/teams.ts";
 import { createDispatcher, createOperator } from "../factories/users.ts";
 import { dropNextReply } from "../support/processor.ts";
-import { clock } from "../support/test-server.ts";
+import { clock, context } from "../support/test-server.ts";
 
 /** A $627.50 job with a $582.50 net, of which $100 was refunded. Its operator has also paid an $800 job. */
 async function createPartlyRefundedJob() {
@@ -120,6 +124,41 @@ describe("GET /statements.csv", () => {
     const { text } = await requestStatementCsv(await createOperator());
 
     expect(text).toMatch(/^\ufeffDate,[^\n]+\n$/);
+  });
+
+  it("lists a direct payment with no fee", async () => {
+    const { mechanic } = await createDirectlyPaidJob();
+
+    expect(await fetchStatementRows(mechanic)).toMatchObject([
+      { Total: "800.00", "Platform fee": "0.00", Net: "800.00" },
+    ]);
+  });
+
+  it("takes nothing from the mechanic for a refund after the payout", async () => {
+    const { job, mechanic } = await createDuePayout();
+    await sendDuePayouts(context);
+    await refundPart(job, 20_000);
+
+    expect(await fetchStatementRows(mechanic)).toMatchObject([
+      { Net: "680.00" },
+      { Refund: "-200.00", Net: "0.00" },
+    ]);
+  });
+
+  it("gives a billing member the account's payments", async () => {
+    const { operator } = await createPaidJob();
+
+    const rows = await fetchStatementRows(
+      await createMember(operator, "billing"),
+    );
+
+    expect(rows).toMatchObject([{ Total: "800.00" }]);
+  });
+
+  it("refuses crew", async () => {
+    const crew = await createMember(await createOperator(), "crew");
+
+    expect((await requestStatementCsv(crew)).status).toBe(403);
   });
 
   it("omits a pending payment", async () => {

@@ -7,9 +7,9 @@ import {
 } from "react";
 import { LIMITS } from "../../api/generated/limits";
 import { useJobSummary } from "../../api/job-summary";
+import { useHasPermission } from "../../api/permissions";
 import { useSetPurchaseOrder } from "../../api/statements";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useCurrentUser } from "../../session/current-user";
 import { RequestErrorBanner } from "../screen";
 import { TextInputField } from "../ui";
 
@@ -71,9 +71,9 @@ export function PurchaseOrderField({
   jobId: string;
 }): ReactElement | null {
   const summary = useJobSummary(jobId).data;
-  const { permissions } = useCurrentUser();
+  const canPay = useHasPermission("pay");
 
-  return summary && permissions.includes("pay") ? (
+  return summary && canPay ? (
     <SelfSavingField jobId={jobId} storedText={summary.purchaseOrder ?? ""} />
   ) : null;
 }

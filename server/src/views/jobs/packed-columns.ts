@@ -2,7 +2,7 @@ import { Column, sql, type SQL } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
 /** An expression's value is returned as JSON represents it. */
-type Selection = Record<string, Column | SQL>;
+type Selection = Record<string, Column | SQL | SQL.Aliased>;
 
 function createDecoder<Columns extends Selection>(
   columns: Columns,

@@ -1,5 +1,4 @@
-import { desc, eq, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import {
@@ -15,6 +14,7 @@ import {
   selectAccountName,
   selectPrimaryMemberId,
 } from "../../services/accounts/account-members.ts";
+import { packColumns } from "../jobs/packed-columns.ts";
 import type { StatementEntry } from "./schemas.ts";
 import {
   selectMoneyMovements,
@@ -23,33 +23,38 @@ import {
 } from "./select-money-movements.ts";
 import { createAmountsView, selectAmounts } from "./statement-amounts.ts";
 
-const mechanics = alias(users, "mechanics");
+/** A subquery, which `coalesce` runs only for a row that needs it. */
+function selectDisplayName(userId: SQLWrapper): SQL<string> {
+  return sql`(select ${users.displayName} from ${users} where ${users.id} = ${userId})`;
+}
 
-function createEntrySelection(movements: MoneyMovements) {
-  return {
+function selectEntries(db: Database, movements: MoneyMovements) {
+  const entry = packColumns({
     id: movements.id,
     type: movements.type,
     date: movements.date,
+    occurredAt: movements.occurredAt,
     invoiceNumber: movements.invoiceNumber,
     purchaseOrder: movements.purchaseOrder,
     jobId: movements.jobId,
     tailNumber: movements.tailNumber,
     airportCode: movements.airportCode,
-    operatorName: selectAccountName(users),
+    operatorName: selectAccountName({
+      displayName: selectDisplayName(
+        selectPrimaryMemberId(operatorAccounts.id),
+      ),
+    }),
     // Account deletion erases the legal name and anonymizes the display name.
-    mechanicName: sql<string>`coalesce(${movements.mechanicLegalName}, ${mechanics.displayName})`,
-    occurredAt: sql<string>`${movements.occurredAt}`,
-    amounts: selectAmounts(movements, (column) => column),
-  };
-}
+    mechanicName: sql<string>`coalesce(${movements.mechanicLegalName}, ${selectDisplayName(movements.mechanicId)})`,
+  });
 
-function selectEntries(db: Database, movements: MoneyMovements) {
   return db
-    .select(createEntrySelection(movements))
+    .select({
+      entry,
+      amounts: packColumns(selectAmounts(movements, (column) => column)),
+    })
     .from(movements)
-    .innerJoin(mechanics, eq(mechanics.id, movements.mechanicId))
-    .innerJoin(operatorAccounts, eq(operatorAccounts.id, movements.operatorId))
-    .innerJoin(users, eq(users.id, selectPrimaryMemberId(operatorAccounts.id)));
+    .innerJoin(operatorAccounts, eq(operatorAccounts.id, movements.operatorId));
 }
 
 /** Newest first. */
@@ -67,9 +72,9 @@ export async function listStatementEntries(
     .execute(pageParameters);
 
   return createPage(
-    rows.map((row) => ({
-      ...row,
-      amounts: createAmountsView(row.amounts, viewer),
+    rows.map(({ entry, amounts }) => ({
+      ...entry,
+      amounts: createAmountsView(amounts, viewer),
     })),
     query.limit,
     ({ id, occurredAt }) => ({ id, timestamp: new Date(occurredAt) }),
@@ -90,8 +95,8 @@ export async function listAllStatementEntries(
     movements.invoiceNumber,
   );
 
-  return rows.map((row) => ({
-    ...row,
-    amounts: createAmountsView(row.amounts, viewer),
+  return rows.map(({ entry, amounts }) => ({
+    ...entry,
+    amounts: createAmountsView(amounts, viewer),
   }));
 }

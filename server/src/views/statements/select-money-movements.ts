@@ -53,7 +53,7 @@ function selectPaymentsAndRefunds(
         paymentId: sql`${payments.id}`.as("moved_payment_id"),
         refundId: sql`null::uuid`.as("moved_refund_id"),
         refundedCents: sql<number>`0`.as("refunded_cents"),
-        occurredAt: sql`${payments.capturedAt}`.as("occurred_at"),
+        occurredAt: sql<string>`${payments.capturedAt}`.as("occurred_at"),
       })
       .from(payments)
       .where(
@@ -67,7 +67,7 @@ function selectPaymentsAndRefunds(
         paymentId: sql`${refunds.paymentId}`.as("moved_payment_id"),
         refundId: sql`${refunds.id}`.as("moved_refund_id"),
         refundedCents: sql<number>`${refunds.amountCents}`.as("refunded_cents"),
-        occurredAt: sql`${refunds.createdAt}`.as("occurred_at"),
+        occurredAt: sql<string>`${refunds.createdAt}`.as("occurred_at"),
       })
       .from(refunds)
       .innerJoin(payments, eq(payments.id, refunds.paymentId))

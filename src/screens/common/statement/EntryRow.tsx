@@ -25,7 +25,7 @@ export function EntryRow({ entry, userRole }: EntryRowProps): ReactElement {
       title={joinDetails(entry.tailNumber, entry.airportCode)}
       subtitle={joinDetails(
         formatDate(entry.date),
-        isRefund ? `Refund of ${invoiceNumber}` : `Invoice ${invoiceNumber}`,
+        isRefund ? `Refund on #${invoiceNumber}` : `Invoice ${invoiceNumber}`,
       )}
       detail={
         <Text

@@ -57,7 +57,7 @@ export function TotalsCard({
       </Column>
       <Row align="flex-start" wrap>
         {components.map((figure) => (
-          <Column key={figure.label} style={{ minWidth }}>
+          <Column key={figure.label} style={{ minWidth, flexGrow: 1 }}>
             <ComponentFigure {...figure} />
           </Column>
         ))}
