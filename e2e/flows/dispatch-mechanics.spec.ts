@@ -166,7 +166,9 @@ test("the audit log lists one view for each ID image shown", async ({
   await tapButton(page, "Back");
   await openDrawerItem(page, "Audit log");
 
-  await expect(findText(page, "ID image viewed: Dana Ortiz")).toHaveCount(2);
+  await expect(findText(page, "ID or document viewed: Dana Ortiz")).toHaveCount(
+    2,
+  );
 });
 
 test("Mechanics is searched by certificate number", async ({

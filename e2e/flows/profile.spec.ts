@@ -5,6 +5,7 @@ import {
 } from "../factories/accounts";
 import { createMatchedBudgetJob } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
+import { fillDocument } from "../support/mechanic-actions";
 import {
   disconnectNetwork,
   fillField,
@@ -91,16 +92,15 @@ test("a qualification that a mechanic adds awaits approval", async ({
   openApp,
 }) => {
   const page = await openApp(await createApprovedMechanic(server), "/profile");
-  const qualification = page.getByRole("checkbox", {
-    name: "Inspection Authorization",
-  });
 
-  await tapButton(page, "Edit profile");
-  await qualification.click();
-  await tapButton(page, "Save");
+  await tapButton(page, /^Qualifications/);
+  await tapButton(page, /^Inspection Authorization/);
+  await fillDocument(page);
+  await tapButton(page, "Send for review");
 
-  await tapButton(page, "Edit profile");
-  await expect(qualification).toContainText("Under review");
+  await expect(findButton(page, /^Inspection Authorization/)).toContainText(
+    "Under review",
+  );
 });
 
 test("the operator receives the profile photo that their mechanic adds", async ({

@@ -76,7 +76,7 @@ test("a mechanic's profile, form and blocked deletion", async ({
   await captureScreen(page, "profile/edit-mechanic");
 
   await findText(page, /^If you change either/).scrollIntoViewIfNeeded();
-  await captureScreen(page, "profile/edit-mechanic-qualifications");
+  await captureScreen(page, "profile/edit-mechanic-certificate");
   await tapButton(page, "Back");
 
   await tapButton(page, /Delete account/);

@@ -1,4 +1,5 @@
 import { TEST_BANK_ACCOUNT } from "../factories/mechanic-history";
+import { getDateFromToday } from "../factories/qualifications";
 import { fillField, tapButton } from "./page-actions";
 import { chooseAirport, chooseLibraryPhotos } from "./post-job-actions";
 
@@ -6,6 +7,16 @@ export async function addIdentityPhoto(page, label, photoName) {
   await tapButton(page, new RegExp(`^${label}`));
   await chooseLibraryPhotos(page, [photoName]);
   await page.getByRole("img", { name: `Uploaded ${label}` }).waitFor();
+}
+
+export async function fillDocument(page) {
+  await tapButton(page, /^Document Your/);
+  await chooseLibraryPhotos(page, ["document"]);
+  await page.getByRole("img", { name: "Uploaded Document" }).waitFor();
+
+  await tapButton(page, /^Expiry date/);
+  await page.getByLabel("Date", { exact: true }).fill(getDateFromToday(365));
+  await tapButton(page, "Set date");
 }
 
 export async function fillApplication(page) {
@@ -19,6 +30,7 @@ export async function fillApplication(page) {
   await page
     .getByRole("checkbox", { name: "Inspection Authorization" })
     .click();
+  await fillDocument(page);
 }
 
 /** 3 h × $100, a $150 call-out and $200 of parts, arriving in an hour. */

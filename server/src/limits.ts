@@ -13,6 +13,15 @@ export const LIMITS = {
   trackingNumberLength: { min: 1, max: 60 },
   purchaseOrderLength: { min: 1, max: 40 },
   certNumberLength: { min: 4, max: 12 },
+  mechanicDescriptionLength: { min: 1, max: 300 },
+  listedTypeLength: { min: 1, max: 40 },
+  /** Each of a mechanic's aircraft types and engine types. */
+  maxListedTypes: 20,
+  minCertificatedYear: 1950,
+  maxDocumentYears: 5,
+  expiryReminderDays: 30,
+  /** The on-time record covers this many of a mechanic's latest jobs. */
+  maxOnTimeJobs: 100,
   radiusNm: { min: 10, max: 300 },
   budgetCents: { min: 100_00, max: 50_000_00 },
   quoteHours: { min: 0.1, max: 200 },

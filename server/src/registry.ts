@@ -34,6 +34,7 @@ import {
   inboxChangedEventSchema,
   notificationEventSchema,
 } from "./views/notifications/schemas.ts";
+import { mechanicTasks } from "./modules/mechanics/tasks.ts";
 import { notificationTasks } from "./modules/notifications/tasks.ts";
 import { paymentRoutes } from "./modules/payments/routes.ts";
 import { paymentTasks } from "./modules/payments/tasks.ts";
@@ -90,6 +91,7 @@ export const tasks: Task[] = [
   ...authTasks,
   ...dispatchTasks,
   ...jobTasks,
+  ...mechanicTasks,
   ...notificationTasks,
   ...paymentTasks,
   ...payoutTasks,

@@ -14,7 +14,7 @@ import { queryKeys } from "./query-keys";
 import { serializeQueryCache } from "./serialize-query-cache";
 
 /** Increment it when a cached response changes shape. The cache is then fetched again. */
-const CACHE_FORMAT_VERSION = 3;
+const CACHE_FORMAT_VERSION = 4;
 
 /** Enough for the jobs that `ActiveJobSync` loads. A launch refetches every restored page. */
 const MAX_PERSISTED_PAGE_COUNT = 5;

@@ -54,6 +54,8 @@ export const linking: LinkingOptions<StackParamList> = {
       PayoutAccount: "payout-account",
       Statements: "statements",
       Levels: "levels",
+      Experience: "profile/experience",
+      Qualifications: "profile/qualifications",
       EditProfile: "profile/edit",
       NotificationSettings: "profile/notifications",
       Invitations: "profile/invitations",

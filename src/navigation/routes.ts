@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Qualification } from "../api/generated";
 
 /** Each role's drawer lists some of these. `Home` is a different screen for each role. */
 export type DrawerParamList = {
@@ -69,6 +70,9 @@ export type StackParamList = {
   PayoutAccount: undefined;
   Statements: undefined;
   Levels: undefined;
+  Experience: undefined;
+  Qualifications: undefined;
+  QualificationDocument: { qualification: Qualification };
 
   // Dispatchers
   ApplicationReview: { mechanicId: string };

@@ -22,6 +22,9 @@ import { DispatchJobScreen } from "../screens/dispatcher/job/DispatchJobScreen";
 import { DispatchOperatorScreen } from "../screens/dispatcher/operators/DispatchOperatorScreen";
 import { MechanicJobScreen } from "../screens/mechanic/MechanicJobScreen";
 import { PayoutAccountScreen } from "../screens/mechanic/earnings/PayoutAccountScreen";
+import { ExperienceScreen } from "../screens/mechanic/experience/ExperienceScreen";
+import { QualificationDocumentScreen } from "../screens/mechanic/qualifications/QualificationDocumentScreen";
+import { QualificationsScreen } from "../screens/mechanic/qualifications/QualificationsScreen";
 import { LevelsScreen } from "../screens/mechanic/levels/LevelsScreen";
 import { NewChangeRequestScreen } from "../screens/mechanic/new-change-request/NewChangeRequestScreen";
 import { OnboardingScreen } from "../screens/mechanic/onboarding/OnboardingScreen";
@@ -98,6 +101,12 @@ const screensByRole: Record<UserRole, ReactElement> = {
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="Statements" component={MechanicStatementsScreen} />
       <Stack.Screen name="Levels" component={LevelsScreen} />
+      <Stack.Screen name="Experience" component={ExperienceScreen} />
+      <Stack.Screen name="Qualifications" component={QualificationsScreen} />
+      <Stack.Screen
+        name="QualificationDocument"
+        component={QualificationDocumentScreen}
+      />
     </>
   ),
   dispatcher: (

@@ -35,6 +35,7 @@ export const NOTIFICATION_ICONS: Record<
   refund: { icon: "arrow-undo-outline", tone: "info" },
   payout: { icon: "wallet-outline", tone: "emphasis" },
   level_change: { icon: "ribbon-outline", tone: "accent" },
+  qualification_document: { icon: "ribbon-outline", tone: "emphasis" },
   verification_result: { icon: "shield-outline", tone: "info" },
   account_status: { icon: "shield-outline", tone: "info" },
   review_decision: { icon: "star-outline", tone: "info" },

@@ -79,6 +79,10 @@ export function getNotificationRoute(
     return createDrawerRoute("Queue");
   }
 
+  if (type === "qualification_document") {
+    return { name: "Qualifications", params: undefined };
+  }
+
   if (type === "level_change") {
     return { name: "Levels", params: undefined };
   }

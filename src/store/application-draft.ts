@@ -10,6 +10,12 @@ export interface ApplicationValues {
   baseAirport: Airport | null;
   radiusNm: string;
   qualifications: Qualification[];
+  /** For the qualifications that this form adds. Absent until one is checked. */
+  qualificationDocuments?: {
+    qualification: Qualification;
+    photoKey: string | null;
+    expiresOn: string | null;
+  }[];
 }
 
 export interface ApplicationDraft {

@@ -34,6 +34,12 @@ export function createMechanicProfile(values = {}) {
     qualifications: [],
     approvedQualifications: [],
     pendingQualifications: [],
+    pendingDocuments: [],
+    approvedDocuments: [],
+    certificatedYear: null,
+    description: null,
+    aircraftTypes: [],
+    engineTypes: [],
     onDuty: true,
     baseAirport: "KAPA",
     airport: {

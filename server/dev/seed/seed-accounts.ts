@@ -23,6 +23,7 @@ import {
   uploadSamplePhoto,
   type SeedContext,
 } from "./seed-context.ts";
+import { seedCredentials, submitSampleDocument } from "./seed-credentials.ts";
 
 /** The accounts that take part in jobs. */
 export type Members = Record<
@@ -125,6 +126,7 @@ export async function seedMembers(context: SeedContext): Promise<Members> {
     }),
   };
 
+  await seedCredentials(context, members);
   for (const mechanic of [
     members.certifiedMechanic,
     members.topRatedMechanic,
@@ -180,10 +182,19 @@ export async function seedApplicants(
   });
 
   setClockBack(context, 9 * MINUTE_MS);
-  await createApplicant(context, TEST_ACCOUNTS.pendingMechanic, {
-    certNumber: "0000106",
-    baseAirport: "KEGE",
-    radiusNm: 60,
-    qualifications: ["drug_testing_program"],
-  });
+  const pendingMechanic = await createApplicant(
+    context,
+    TEST_ACCOUNTS.pendingMechanic,
+    {
+      certNumber: "0000106",
+      baseAirport: "KEGE",
+      radiusNm: 60,
+    },
+  );
+  await submitSampleDocument(
+    context,
+    pendingMechanic,
+    "drug_testing_program",
+    200,
+  );
 }

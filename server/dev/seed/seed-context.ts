@@ -16,7 +16,7 @@ export function setClockBack({ clock }: SeedContext, ageMs: number): void {
 export async function uploadSamplePhoto(
   context: SeedContext,
   uploader: Actor,
-  name: "engine" | "id-card" | "portrait" | "tire",
+  name: "document" | "engine" | "id-card" | "portrait" | "tire",
 ): Promise<string> {
   const fileUrl = new URL(`../sample-photos/${name}.jpg`, import.meta.url);
   return (await uploadPhoto(context, uploader, () => readFile(fileUrl))).key;

@@ -33,6 +33,15 @@ describe("GET /mechanics/{userId}", () => {
       displayName: "Dana Ortiz",
       profile: { ...statistics, isVerified: true, profilePhotoKey: null },
       approvedQualifications: ["drug_testing_program"],
+      qualificationExpiries: [],
+      verifiedAt: null,
+      experience: {
+        certificatedYear: null,
+        description: null,
+        aircraftTypes: [],
+        engineTypes: [],
+      },
+      onTimeRecord: { onTimeCount: 0, promisedCount: 0 },
       baseAirport: expect.objectContaining({ icao: "KAPA" }),
       joinedAt: mechanic.createdAt.toISOString(),
     });

@@ -110,3 +110,10 @@ export function createHoursSchema({ min, max }: Range): FieldSchema<number> {
 }
 
 export const nameSchema = createTextSchema(LIMITS.nameLength, "Enter a name");
+
+/** For a field that holds null until the user has picked a value. */
+export function createPickedValueSchema<Value>(
+  missingMessage: string,
+): z.ZodType<Value, Value | null> {
+  return z.custom<Value>((value) => value !== null, missingMessage);
+}

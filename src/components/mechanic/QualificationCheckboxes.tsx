@@ -6,14 +6,11 @@ import { QUALIFICATION_TEXTS, QUALIFICATIONS } from "./mechanic-labels";
 interface QualificationCheckboxesProps {
   value: Qualification[];
   onChange: (value: Qualification[]) => void;
-  /** Replaces the default description, unless it returns undefined. */
-  getDescription?: (qualification: Qualification) => string | undefined;
 }
 
 export function QualificationCheckboxes({
   value,
   onChange,
-  getDescription,
 }: QualificationCheckboxesProps): ReactElement {
   return (
     <Column gap="sm">
@@ -21,10 +18,7 @@ export function QualificationCheckboxes({
         <CheckboxRow
           key={qualification}
           label={QUALIFICATION_TEXTS[qualification].label}
-          description={
-            getDescription?.(qualification) ??
-            QUALIFICATION_TEXTS[qualification].description
-          }
+          description={QUALIFICATION_TEXTS[qualification].description}
           isChecked={value.includes(qualification)}
           onChange={(isChecked) =>
             onChange(

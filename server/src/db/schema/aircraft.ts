@@ -8,6 +8,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { createTimestampColumn } from "../columns.ts";
+import { qualification } from "./mechanics.ts";
 import { createTailNumberKey } from "../tail-number-key.ts";
 import { operatorAccounts } from "./accounts.ts";
 
@@ -26,6 +27,9 @@ export const aircraft = pgTable(
     aircraftType: text(),
     /** True once the operator has set the type on the aircraft itself. A posted job then no longer replaces it. */
     isTypeEdited: boolean().notNull().default(false),
+    requiredQualifications: qualification().array().notNull().default([]),
+    /** As `isTypeEdited`, for `requiredQualifications`. */
+    areRequirementsEdited: boolean().notNull().default(false),
     /** When it was added, or when its latest job was posted. */
     lastUsedAt: createTimestampColumn().notNull(),
   },

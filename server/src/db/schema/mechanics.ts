@@ -5,6 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   numeric,
   pgEnum,
   pgTable,
@@ -32,11 +33,22 @@ export const mechanicLevel = pgEnum("mechanic_level", [
 export const qualification = pgEnum("qualification", [
   "drug_testing_program",
   "inspection_authorization",
+  "liability_insurance",
 ]);
 
 export type MechanicStatus = (typeof mechanicStatus.enumValues)[number];
 export type MechanicLevel = (typeof mechanicLevel.enumValues)[number];
 export type Qualification = (typeof qualification.enumValues)[number];
+
+export interface QualificationDocument {
+  qualification: Qualification;
+  photoKey: string;
+  /** The last valid day, as YYYY-MM-DD. */
+  expiresOn: string;
+  /** The end of `expiresOn` at the mechanic's base. */
+  expiresAtMs: number;
+  isReminded: boolean;
+}
 
 export const mechanicProfiles = pgTable(
   "mechanic_profiles",
@@ -54,7 +66,27 @@ export const mechanicProfiles = pgTable(
     suspendReason: text(),
     suspendedAt: createTimestampColumn(),
     declaredQualifications: qualification().array().notNull().default([]),
+    /** What matches jobs. `endExpiredQualifications` removes a qualification when its document expires. */
     approvedQualifications: qualification().array().notNull().default([]),
+    /** At most one per qualification. */
+    pendingDocuments: jsonb()
+      .$type<QualificationDocument[]>()
+      .notNull()
+      .default([]),
+    /** At most one per qualification. An expired one stays until it is replaced or removed. */
+    approvedDocuments: jsonb()
+      .$type<QualificationDocument[]>()
+      .notNull()
+      .default([]),
+    /** True once the mechanic has been asked for the documents that their approvals lack. */
+    areDocumentsRequested: boolean().notNull().default(false),
+    /** When `checkDocuments` next has work on this profile. */
+    documentsDueAt: createTimestampColumn(),
+
+    certificatedYear: integer(),
+    description: text(),
+    aircraftTypes: text().array().notNull().default([]),
+    engineTypes: text().array().notNull().default([]),
 
     baseAirport: text()
       .notNull()
@@ -76,11 +108,11 @@ export const mechanicProfiles = pgTable(
     appliedAt: createTimestampColumn().notNull(),
     /** Incremented with `appliedAt`, so a decision can name the version that the dispatcher saw. */
     applicationVersion: integer().notNull().default(1),
-    /** A pending application, or a qualification that an approved mechanic declared later. */
+    /** A pending application, or a qualification or document that an approved mechanic submitted later. */
     isAwaitingReview: boolean()
       .notNull()
       .generatedAlwaysAs(
-        sql`status = 'pending' or (status = 'approved' and not approved_qualifications @> declared_qualifications)`,
+        sql`status = 'pending' or (status = 'approved' and (not approved_qualifications @> declared_qualifications or pending_documents <> '[]'))`,
       ),
   },
   (table) => [
@@ -93,6 +125,9 @@ export const mechanicProfiles = pgTable(
     index("mechanic_profiles_review_queue_index")
       .on(table.appliedAt, table.userId)
       .where(sql`${table.isAwaitingReview}`),
+    index("mechanic_profiles_documents_due_index")
+      .on(table.documentsDueAt)
+      .where(sql`${table.documentsDueAt} is not null`),
     index("mechanic_profiles_cert_number_index").on(
       createCertificateKey(table.certNumber),
     ),

@@ -39,6 +39,7 @@ export const notificationType = pgEnum("notification_type", [
   "payout",
   "level_change",
   "verification_result",
+  "qualification_document",
   "new_application",
   "incident_report",
   "incident_reply",

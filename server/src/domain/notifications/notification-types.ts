@@ -53,6 +53,10 @@ export const DELIVERY_POLICIES: Record<NotificationType, DeliveryPolicy> = {
   refund: { setting: "notifyMoney" },
   payout: { setting: "notifyMoney" },
   level_change: { setting: "notifyMoney" },
+  qualification_document: {
+    setting: null,
+    emailHeading: "Your qualifications",
+  },
   verification_result: { setting: null, emailHeading: "Your Rampside account" },
   account_status: { setting: null, emailHeading: "Your Rampside account" },
   review_decision: { setting: "notifyJobUpdates" },

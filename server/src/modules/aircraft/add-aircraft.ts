@@ -26,7 +26,7 @@ function assertNoOtherType(
   }
 }
 
-/** A saved aircraft only gains a missing type. Returns the aircraft's id. */
+/** A saved aircraft keeps what `input` leaves empty. Returns the aircraft's id. */
 async function upsertAircraft(
   { db, now }: Transaction,
   operatorId: string,
@@ -36,6 +36,11 @@ async function upsertAircraft(
     input.aircraftType === null
       ? {}
       : { aircraftType: input.aircraftType, isTypeEdited: true };
+  const { requiredQualifications } = input;
+  const requirementColumns =
+    requiredQualifications.length === 0
+      ? {}
+      : { requiredQualifications, areRequirementsEdited: true };
 
   const rows = await db
     .insert(aircraft)
@@ -44,10 +49,11 @@ async function upsertAircraft(
       tailNumber: input.tailNumber,
       lastUsedAt: now,
       ...typeColumns,
+      ...requirementColumns,
     })
     .onConflictDoUpdate({
       target: [aircraft.operatorId, aircraft.aircraftKey],
-      set: { lastUsedAt: now, ...typeColumns },
+      set: { lastUsedAt: now, ...typeColumns, ...requirementColumns },
     })
     .returning({ id: aircraft.id });
   return getFirstRow(rows).id;

@@ -3,11 +3,13 @@ import {
   aircraftTypeSchema,
   tailNumberSchema,
 } from "../../domain/jobs/schemas.ts";
+import { qualificationListSchema } from "../../domain/mechanics/qualification-schemas.ts";
 
 export const addAircraftSchema = z
   .object({
     tailNumber: tailNumberSchema,
     aircraftType: aircraftTypeSchema.default(null),
+    requiredQualifications: qualificationListSchema.default([]),
   })
   .meta({ id: "AddAircraftRequest" });
 
@@ -15,6 +17,7 @@ export const updateAircraftSchema = z
   .object({
     tailNumber: tailNumberSchema.optional(),
     aircraftType: aircraftTypeSchema.optional(),
+    requiredQualifications: qualificationListSchema.optional(),
   })
   .meta({ id: "UpdateAircraftRequest" });
 

@@ -5,6 +5,7 @@ import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { aircraft, type AircraftRow } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
+import type { Qualification } from "../../db/schema/mechanics.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { createFieldError, createNotFoundError } from "../../errors.ts";
 import { getAircraft } from "../../views/aircraft/get-aircraft.ts";
@@ -49,6 +50,17 @@ async function saveAircraftType(
     .where(eq(aircraft.id, aircraftId));
 }
 
+async function saveRequirements(
+  db: Database,
+  aircraftId: string,
+  requiredQualifications: Qualification[],
+): Promise<void> {
+  await db
+    .update(aircraft)
+    .set({ requiredQualifications, areRequirementsEdited: true })
+    .where(eq(aircraft.id, aircraftId));
+}
+
 async function saveTailNumber(
   db: Database,
   aircraftId: string,
@@ -87,7 +99,7 @@ export function updateAircraft(
   context: ServerContext,
   operator: Actor,
   aircraftId: string,
-  { tailNumber, aircraftType }: UpdateAircraftInput,
+  { tailNumber, aircraftType, requiredQualifications }: UpdateAircraftInput,
 ): Promise<Aircraft> {
   const operatorId = getAccountId(operator);
 
@@ -96,6 +108,9 @@ export function updateAircraft(
 
     if (aircraftType !== undefined) {
       await saveAircraftType(db, aircraftId, aircraftType);
+    }
+    if (requiredQualifications !== undefined) {
+      await saveRequirements(db, aircraftId, requiredQualifications);
     }
     if (tailNumber !== undefined && tailNumber !== savedAircraft.tailNumber) {
       await saveTailNumber(db, aircraftId, tailNumber);

@@ -2,7 +2,7 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { createConflictError } from "../../errors.ts";
+import { createConflictError, createFieldError } from "../../errors.ts";
 import { lockExistingProfile } from "../../services/mechanics/lock-profile.ts";
 import { attachPhotos } from "../../services/photos/attach-photos.ts";
 import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
@@ -20,6 +20,12 @@ function assertCanGoOnDuty({ userId, status }: MechanicProfileRow): void {
   }
 }
 
+function assertYearNotInFuture(year: number, now: Date): void {
+  if (year > now.getUTCFullYear()) {
+    throw createFieldError("certificatedYear", "This year has not come yet");
+  }
+}
+
 export async function editProfile(
   context: ServerContext,
   mechanic: Actor,
@@ -31,6 +37,9 @@ export async function editProfile(
     if (input.onDuty) {
       assertCanGoOnDuty(profile);
     }
+    if (input.certificatedYear) {
+      assertYearNotInFuture(input.certificatedYear, transaction.now);
+    }
 
     if (input.profilePhotoKey) {
       await attachPhotos(db, {
@@ -41,7 +50,7 @@ export async function editProfile(
       });
     }
 
-    const changes = await createProfileChanges(db, profile, input);
+    const changes = await createProfileChanges(transaction, profile, input);
     await saveProfileEdit(transaction, profile, changes);
   });
 

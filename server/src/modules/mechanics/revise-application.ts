@@ -2,6 +2,7 @@ import type { Database } from "../../db/database.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { IDENTITY_FIELDS } from "../../domain/mechanics/identity-fields.ts";
+import { revokeApprovals } from "../../domain/mechanics/qualifications.ts";
 import { createConflictError } from "../../errors.ts";
 import { listJobsInProgress } from "../../services/jobs/jobs-in-progress.ts";
 import type { ProfileChanges } from "../../services/mechanics/update-profile.ts";
@@ -47,7 +48,7 @@ async function returnToPending(
     status: "pending",
     onDuty: false,
     rejectReason: null,
-    approvedQualifications: [],
+    ...revokeApprovals({ ...profile, ...changes }),
   });
 }
 
@@ -57,7 +58,7 @@ export async function reviseApplication(
   profile: MechanicProfileRow,
   input: EditApplicationInput,
 ): Promise<void> {
-  const changes = await createProfileChanges(transaction.db, profile, input);
+  const changes = await createProfileChanges(transaction, profile, input);
   const revisedProfile = { ...profile, ...changes };
   assertDistinctIdImages(revisedProfile);
   await attachIdImages(transaction.db, profile.userId, input);

@@ -51,7 +51,7 @@ export const mechanicRoutes = [
   defineRoute({
     operationId: "updateMechanicProfile",
     summary:
-      "Change duty, base, radius, profile photo or declared qualifications",
+      "Change duty, base, radius, profile photo, experience, or qualifications and their documents",
     method: "patch",
     path: "/mechanic/profile",
     roles: ["mechanic"],

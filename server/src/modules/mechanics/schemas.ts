@@ -1,8 +1,16 @@
 import { z } from "zod";
-import { createLineSchema, idSchema } from "../../http/field-schemas.ts";
+import {
+  allowBlank,
+  createLineSchema,
+  createTextSchema,
+  idSchema,
+} from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
 import { icaoSchema } from "../../domain/airports/icao-schema.ts";
-import { qualificationListSchema } from "../../domain/mechanics/qualification-schemas.ts";
+import {
+  qualificationListSchema,
+  qualificationSchema,
+} from "../../domain/mechanics/qualification-schemas.ts";
 
 const CERT_NUMBER_MESSAGE = `Use ${LIMITS.certNumberLength.min} to ${LIMITS.certNumberLength.max} letters or digits`;
 const RADIUS_MESSAGE = `Enter a whole number from ${LIMITS.radiusNm.min} to ${LIMITS.radiusNm.max} nm`;
@@ -28,7 +36,50 @@ const radiusSchema = z
   .min(LIMITS.radiusNm.min, RADIUS_MESSAGE)
   .max(LIMITS.radiusNm.max, RADIUS_MESSAGE);
 
+const documentSchema = z
+  .object({
+    qualification: qualificationSchema,
+    photoKey: z.uuid("Add a photo of the document").toLowerCase(),
+    expiresOn: z.iso
+      .date("Pick the expiry date")
+      .describe("The last valid day, at the mechanic's base"),
+  })
+  .meta({ id: "QualificationDocumentRequest" });
+
+const documentListSchema = z
+  .array(documentSchema)
+  .refine(
+    (documents) =>
+      new Set(documents.map((item) => item.qualification)).size ===
+      documents.length,
+    "Send one document for each qualification",
+  )
+  .describe(
+    "Declares or renews these qualifications. A current approval stays valid during the review",
+  );
+
+const typeListSchema = z
+  .array(createLineSchema(LIMITS.listedTypeLength))
+  .max(LIMITS.maxListedTypes, `List at most ${LIMITS.maxListedTypes} types`)
+  .overwrite((types) => [
+    ...new Map(types.map((type) => [type.toLowerCase(), type])).values(),
+  ]);
+
+const experienceFields = {
+  certificatedYear: z
+    .int("Enter a year, such as 2009")
+    .min(
+      LIMITS.minCertificatedYear,
+      `Enter a year from ${LIMITS.minCertificatedYear} on`,
+    )
+    .nullable(),
+  description: allowBlank(createTextSchema(LIMITS.mechanicDescriptionLength)),
+  aircraftTypes: typeListSchema,
+  engineTypes: typeListSchema,
+};
+
 const qualificationEditFields = {
+  qualificationDocuments: documentListSchema,
   qualifications: qualificationListSchema.describe(
     "Replaces the declared list",
   ),
@@ -56,6 +107,7 @@ export const applicationSchema = z
     qualifications: qualificationListSchema
       .optional()
       .describe("Unchanged when absent"),
+    qualificationDocuments: documentListSchema.optional(),
   })
   .meta({ id: "MechanicApplicationRequest" });
 
@@ -71,10 +123,12 @@ export const updateProfileSchema = z
     radiusNm: radiusSchema,
     profilePhotoKey: idSchema.nullable(),
     ...qualificationEditFields,
+    ...experienceFields,
   })
   .partial()
   .meta({ id: "UpdateMechanicProfileRequest" });
 
+export type DocumentInput = z.output<typeof documentSchema>;
 export type ApplicationInput = z.output<typeof applicationSchema>;
 export type UpdateProfileInput = z.output<typeof updateProfileSchema>;
 export type EditApplicationInput = z.output<typeof editApplicationSchema>;

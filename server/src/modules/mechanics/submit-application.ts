@@ -6,6 +6,7 @@ import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { getMechanicProfile } from "../../views/mechanics/profile-view.ts";
 import type { MechanicProfile } from "../../views/mechanics/schemas.ts";
+import { addDocuments } from "./add-documents.ts";
 import { assertDistinctIdImages, attachIdImages } from "./id-images.ts";
 import { notifyReviewers } from "./request-review.ts";
 import { resolveBaseColumns } from "./resolve-base-columns.ts";
@@ -15,19 +16,30 @@ import type { ApplicationInput } from "./schemas.ts";
 async function createApplication(
   transaction: Transaction,
   mechanicId: string,
-  { qualifications, ...columns }: ApplicationInput,
+  { qualifications = [], qualificationDocuments, ...columns }: ApplicationInput,
 ): Promise<void> {
   const { db, now } = transaction;
   const baseColumns = await resolveBaseColumns(db, columns.baseAirport);
   assertDistinctIdImages(columns);
   await attachIdImages(db, mechanicId, columns);
+  const qualificationColumns = await addDocuments(
+    transaction,
+    { userId: mechanicId, ...baseColumns },
+    {
+      declaredQualifications: qualifications,
+      approvedQualifications: [],
+      pendingDocuments: [],
+      approvedDocuments: [],
+    },
+    qualificationDocuments,
+  );
 
   await db.insert(mechanicProfiles).values({
     ...columns,
     ...baseColumns,
+    ...qualificationColumns,
     userId: mechanicId,
     status: "pending",
-    declaredQualifications: qualifications,
     appliedAt: now,
   });
   await notifyReviewers(transaction, mechanicId, "New application");

@@ -18,6 +18,7 @@ import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { lockJob } from "../../services/jobs/lock-job.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
 import { updateJob } from "../../services/jobs/update-job.ts";
+import { endExpiredQualifications } from "../../services/mechanics/end-expired-qualifications.ts";
 import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
 import { formatCents } from "../../utils/format.ts";
 import { getQuoteView } from "../../views/quotes/get-quote-view.ts";
@@ -87,7 +88,10 @@ export function offerQuote(
 
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    await lockMechanicProfile(db, mechanic.id);
+    const profile = await lockMechanicProfile(db, mechanic.id);
+    if (profile) {
+      await endExpiredQualifications(transaction, profile);
+    }
     const job = await lockJob(db, jobId);
 
     const repeatedQuoteId = await findRepeatedRowId(

@@ -25,28 +25,40 @@ async function isFirstJobOfAircraft(
 
 /**
  * Saves the aircraft of a new job, or marks it as used. The job can be a copy of an old one, so it never
- * replaces a type that the operator edited, and never saves again an aircraft that was removed.
+ * replaces a type or requirements that the operator edited, and never saves again an aircraft that was removed.
  */
 export async function saveJobAircraft(
   { db, now }: Transaction,
   job: JobRow,
 ): Promise<void> {
-  const { operatorId, tailNumber, aircraftType } = job;
+  const { operatorId, tailNumber, aircraftType, requiredQualifications } = job;
   const savedAircraft = await lockSavedAircraft(db, operatorId, tailNumber);
 
   if (savedAircraft) {
     const isTypeKept = savedAircraft.isTypeEdited || aircraftType === null;
+    const areRequirementsKept =
+      savedAircraft.areRequirementsEdited ||
+      requiredQualifications.length === 0;
     await db
       .update(aircraft)
       .set({
         lastUsedAt: now,
         aircraftType: isTypeKept ? savedAircraft.aircraftType : aircraftType,
+        requiredQualifications: areRequirementsKept
+          ? savedAircraft.requiredQualifications
+          : requiredQualifications,
       })
       .where(eq(aircraft.id, savedAircraft.id));
   } else if (await isFirstJobOfAircraft(db, job)) {
     await db
       .insert(aircraft)
-      .values({ operatorId, tailNumber, aircraftType, lastUsedAt: now })
+      .values({
+        operatorId,
+        tailNumber,
+        aircraftType,
+        requiredQualifications,
+        lastUsedAt: now,
+      })
       .onConflictDoNothing();
   }
 }

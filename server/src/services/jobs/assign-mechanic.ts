@@ -3,6 +3,7 @@ import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
+import { endExpiredQualifications } from "../mechanics/end-expired-qualifications.ts";
 import { checkEligibility } from "./check-eligibility.ts";
 import { getProposedArrival } from "./get-proposed-arrival.ts";
 import { isJobPosted } from "./job-conditions.ts";
@@ -31,6 +32,7 @@ export async function assignMechanic(
   terms: JobChanges = {},
 ): Promise<JobRow | undefined> {
   const { db, now } = transaction;
+  await endExpiredQualifications(transaction, profile);
   if (!(await checkEligibility(db, jobId, profile.userId))) {
     return undefined;
   }

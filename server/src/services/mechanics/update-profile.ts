@@ -1,5 +1,6 @@
 import { eq, inArray } from "drizzle-orm";
 import { getFirstRow } from "../../db/database.ts";
+import { getDocumentsDueAt } from "../../domain/mechanics/document-expiry.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { enqueueTasks } from "../tasks/enqueue-tasks.ts";
 import { deletePhotos } from "../photos/delete-photos.ts";
@@ -10,13 +11,18 @@ import {
 } from "../../db/schema/mechanics.ts";
 
 export type ProfileChanges = Partial<
-  Omit<MechanicProfileRow, "userId" | "isAwaitingReview">
+  Omit<MechanicProfileRow, "userId" | "isAwaitingReview" | "documentsDueAt">
 >;
 
 function listPhotoKeys(profile: MechanicProfileRow): string[] {
-  return [profile.idDocKey, profile.selfieKey, profile.profilePhotoKey].filter(
-    (key) => key !== null,
-  );
+  const documents = [...profile.pendingDocuments, ...profile.approvedDocuments];
+
+  return [
+    profile.idDocKey,
+    profile.selfieKey,
+    profile.profilePhotoKey,
+    ...documents.map((document) => document.photoKey),
+  ].filter((key) => key !== null);
 }
 
 function hasCoverageExpanded(
@@ -38,14 +44,15 @@ function hasCoverageExpanded(
  * alerts the mechanic to the posted jobs that they now cover.
  */
 export async function updateProfile(
-  { db }: Transaction,
+  { db, now }: Transaction,
   profile: MechanicProfileRow,
   changes: ProfileChanges,
 ): Promise<void> {
+  const documentsDueAt = getDocumentsDueAt({ ...profile, ...changes }, now);
   const updatedProfile = getFirstRow(
     await db
       .update(mechanicProfiles)
-      .set(changes)
+      .set({ ...changes, documentsDueAt })
       .where(eq(mechanicProfiles.userId, profile.userId))
       .returning(),
   );

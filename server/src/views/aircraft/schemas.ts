@@ -1,11 +1,15 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
+import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 
 export const aircraftSchema = z
   .object({
     id: z.string(),
     tailNumber: z.string(),
     aircraftType: z.string().nullable(),
+    requiredQualifications: z
+      .array(qualificationSchema)
+      .describe("What a new job for this aircraft starts with"),
     lastUsedAt: z
       .date()
       .describe("When it was added, or when its latest job was posted"),

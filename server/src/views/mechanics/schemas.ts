@@ -11,6 +11,23 @@ import {
 } from "../../domain/mechanics/level-schemas.ts";
 import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
 
+const documentSchema = z
+  .object({
+    qualification: qualificationSchema,
+    photoKey: z.string(),
+    expiresOn: z.iso.date().describe("The last valid day"),
+  })
+  .meta({ id: "QualificationDocument" });
+
+export const experienceSchema = z
+  .object({
+    certificatedYear: z.int().nullable(),
+    description: z.string().nullable(),
+    aircraftTypes: z.array(z.string()),
+    engineTypes: z.array(z.string()),
+  })
+  .meta({ id: "MechanicExperience" });
+
 export const mechanicProfileSchema = z
   .object({
     userId: z.string(),
@@ -39,7 +56,18 @@ export const mechanicProfileSchema = z
       .array(qualificationSchema)
       .describe("Declared, whether approved or pending"),
     approvedQualifications: z.array(qualificationSchema),
-    pendingQualifications: z.array(qualificationSchema),
+    pendingQualifications: z
+      .array(qualificationSchema)
+      .describe(
+        "Includes an approved qualification whose renewal awaits review",
+      ),
+    pendingDocuments: z.array(documentSchema),
+    approvedDocuments: z
+      .array(documentSchema)
+      .describe(
+        "One whose qualification is not in approvedQualifications has expired",
+      ),
+    ...experienceSchema.shape,
 
     onDuty: z.boolean(),
     baseAirport: z.string(),

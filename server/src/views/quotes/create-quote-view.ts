@@ -1,4 +1,5 @@
 import type { Actor } from "../../actor.ts";
+import { findMatchingAircraftType } from "../../domain/mechanics/aircraft-type-match.ts";
 import { getPriceRates } from "../../domain/jobs/job-price.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { convertTenthsToHours } from "../../domain/pricing/hours.ts";
@@ -26,6 +27,9 @@ export function createQuoteView(
     status,
     isHireable: status === "offered" && row.isEligible,
     mechanic: createMechanicSummary(mechanic, profile),
+    matchedAircraftType:
+      row.aircraftTypes &&
+      findMatchingAircraftType(row.aircraftTypes, job.aircraftType),
     hours: convertTenthsToHours(quote.hoursTenths),
     partsCents: terms.partsCents,
     partsNote: quote.partsLines.map((line) => line.description).join(", "),

@@ -20,6 +20,12 @@ export const quoteSchema = z
     isHireable: z
       .boolean()
       .describe("The quote is offered and its mechanic is still eligible"),
+    matchedAircraftType: z
+      .string()
+      .nullable()
+      .describe(
+        "The type on the mechanic's profile that names the job's aircraft",
+      ),
     etaAt: z.date(),
     hours: z.number(),
     rateCents: z.int(),

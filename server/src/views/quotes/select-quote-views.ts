@@ -27,6 +27,7 @@ export function selectQuoteViews(db: Database) {
       operator: { firstJobPaid: operatorAccounts.firstJobPaid },
       mechanic: { id: users.id, displayName: users.displayName },
       profile: profileSummarySelection,
+      aircraftTypes: mechanicProfiles.aircraftTypes,
       isEligible: sql<boolean>`${isEligibleForJob} is true`,
     })
     .from(quotes)

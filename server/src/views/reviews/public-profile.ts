@@ -1,19 +1,19 @@
-import { and, eq, exists, or, type SQL } from "drizzle-orm";
+import { and, eq, exists, max, or, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context.ts";
-import type { Database } from "../../db/database.ts";
+import { getFirstRow, type Database } from "../../db/database.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { airports } from "../../db/schema/airports.ts";
 import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import {
-  createMechanicSummary,
-  profileSummarySelection,
-} from "../mechanics/mechanic-summary.ts";
+import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
+import { auditEvents } from "../../db/schema/audit.ts";
+import { listCurrentDocuments } from "../../domain/mechanics/document-expiry.ts";
+import { getOnTimeRecord } from "./get-on-time-record.ts";
 import { fetchReviewPage } from "./list-reviews.ts";
 import type { PublicProfile, Review } from "./schemas.ts";
 
@@ -56,17 +56,32 @@ export async function canViewMechanic(
   return rows.length > 0;
 }
 
-export async function getPublicProfile(
-  { db }: ServerContext,
+async function findVerificationTime(
+  db: Database,
+  mechanicId: string,
+): Promise<Date | null> {
+  const rows = await db
+    .select({ verifiedAt: max(auditEvents.createdAt) })
+    .from(auditEvents)
+    .where(
+      and(
+        eq(auditEvents.mechanicId, mechanicId),
+        eq(auditEvents.action, "approve_mechanic"),
+      ),
+    );
+  return getFirstRow(rows).verifiedAt;
+}
+
+async function getVisibleMechanic(
+  db: Database,
   viewer: Actor,
   mechanicId: string,
-): Promise<PublicProfile> {
+) {
   const [row] = await db
     .select({
       user: { id: users.id, displayName: users.displayName },
       joinedAt: users.createdAt,
-      profile: profileSummarySelection,
-      approvedQualifications: mechanicProfiles.approvedQualifications,
+      profile: mechanicProfiles,
       baseAirport: airportSelection,
     })
     .from(users)
@@ -83,11 +98,30 @@ export async function getPublicProfile(
     throw createNotFoundError("Mechanic");
   }
 
+  return row;
+}
+
+export async function getPublicProfile(
+  { db }: ServerContext,
+  viewer: Actor,
+  mechanicId: string,
+): Promise<PublicProfile> {
+  const { user, profile, baseAirport, joinedAt } = await getVisibleMechanic(
+    db,
+    viewer,
+    mechanicId,
+  );
+
+  // The response schema drops the private columns of the profile and of its documents.
   return {
-    ...createMechanicSummary(row.user, row.profile),
-    approvedQualifications: row.approvedQualifications ?? [],
-    baseAirport: row.baseAirport,
-    joinedAt: row.joinedAt,
+    ...createMechanicSummary(user, profile),
+    approvedQualifications: profile?.approvedQualifications ?? [],
+    qualificationExpiries: profile ? listCurrentDocuments(profile) : [],
+    verifiedAt: await findVerificationTime(db, mechanicId),
+    experience: profile,
+    onTimeRecord: await getOnTimeRecord(db, mechanicId),
+    baseAirport,
+    joinedAt,
   };
 }
 
@@ -97,6 +131,6 @@ export async function listMechanicReviews(
   mechanicId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Review>> {
-  const visibleMechanic = await getPublicProfile(context, viewer, mechanicId);
-  return fetchReviewPage(context.db, visibleMechanic.id, pageQuery);
+  const { user } = await getVisibleMechanic(context.db, viewer, mechanicId);
+  return fetchReviewPage(context.db, user.id, pageQuery);
 }

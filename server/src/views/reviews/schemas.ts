@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../db/pagination.ts";
+import { LIMITS } from "../../limits.ts";
+import { experienceSchema } from "../mechanics/schemas.ts";
 import { airportSchema } from "../airports/airport-view.ts";
 import { mechanicSummarySchema } from "../mechanics/mechanic-summary.ts";
 import { qualificationSchema } from "../../domain/mechanics/qualification-schemas.ts";
@@ -36,6 +38,26 @@ export const publicProfileSchema = z
   .object({
     ...mechanicSummarySchema.shape,
     approvedQualifications: z.array(qualificationSchema),
+    qualificationExpiries: z
+      .array(
+        z.object({
+          qualification: qualificationSchema,
+          expiresOn: z.iso.date(),
+        }),
+      )
+      .describe(
+        "The last valid day of each approved qualification that has a document",
+      ),
+    verifiedAt: z
+      .date()
+      .nullable()
+      .describe("When dispatch last approved the ID and certificate"),
+    experience: experienceSchema.or(z.null()),
+    onTimeRecord: z
+      .object({ onTimeCount: z.int(), promisedCount: z.int() })
+      .describe(
+        `Arrivals by the time first promised, among the latest ${LIMITS.maxOnTimeJobs} jobs`,
+      ),
     baseAirport: airportSchema.or(z.null()),
     joinedAt: z.date(),
   })

@@ -1,14 +1,18 @@
 import type { ReactElement } from "react";
 import type { MechanicPublicProfile } from "../../../api/generated";
-import { formatAirportTitle } from "../../../components/job/job-labels";
+import { formatValidity } from "../../../components/mechanic/document-dates";
+import { findDocument } from "../../../components/mechanic/document-schema";
 import { QUALIFICATION_TEXTS } from "../../../components/mechanic/mechanic-labels";
 import { ListRow, RowGroup } from "../../../components/ui";
+import { parseTimestamp } from "../../../utils/time";
 
 export function CredentialRows({
   mechanic,
 }: {
   mechanic: MechanicPublicProfile;
 }): ReactElement {
+  const { verifiedAt, qualificationExpiries } = mechanic;
+
   return (
     <RowGroup>
       {mechanic.profile?.isVerified ? (
@@ -16,7 +20,7 @@ export function CredentialRows({
           icon="shield-checkmark"
           tone="success"
           title="Verified A&P mechanic"
-          subtitle="ID and certificate checked by dispatch"
+          subtitle={`ID and certificate checked ${verifiedAt ? parseTimestamp(verifiedAt).toFormat("LLL yyyy") : "by dispatch"}`}
         />
       ) : (
         <ListRow
@@ -25,23 +29,23 @@ export function CredentialRows({
           subtitle="This mechanic cannot take new jobs"
         />
       )}
-      {mechanic.approvedQualifications.map((qualification) => (
-        <ListRow
-          key={qualification}
-          icon="ribbon-outline"
-          tone="emphasis"
-          title={QUALIFICATION_TEXTS[qualification].label}
-          subtitle={QUALIFICATION_TEXTS[qualification].description}
-        />
-      ))}
-      {mechanic.baseAirport && (
-        <ListRow
-          icon="location"
-          tone="info"
-          title={formatAirportTitle(mechanic.baseAirport)}
-          subtitle="Base airport"
-        />
-      )}
+      {mechanic.approvedQualifications.map((qualification) => {
+        const expiry = findDocument(qualificationExpiries, qualification);
+
+        return (
+          <ListRow
+            key={qualification}
+            icon="ribbon-outline"
+            tone="emphasis"
+            title={QUALIFICATION_TEXTS[qualification].label}
+            subtitle={
+              expiry
+                ? formatValidity(expiry.expiresOn)
+                : "Approved by dispatch, no document on file"
+            }
+          />
+        );
+      })}
     </RowGroup>
   );
 }

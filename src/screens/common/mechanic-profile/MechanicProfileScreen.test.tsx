@@ -14,6 +14,10 @@ function renderProfile(values) {
     "GET /mechanics/mechanic-1",
     createMechanicSummary({
       approvedQualifications: [],
+      qualificationExpiries: [],
+      verifiedAt: null,
+      experience: null,
+      onTimeRecord: { onTimeCount: 0, promisedCount: 0 },
       baseAirport: null,
       joinedAt: "2026-03-15T16:00:00.000Z",
       ...values,
@@ -28,6 +32,21 @@ it("lists the approved qualifications", async () => {
   renderProfile({ approvedQualifications: ["inspection_authorization"] });
 
   expect(await screen.findByText("Inspection Authorization")).toBeOnTheScreen();
+});
+
+it("shows the last valid day of a qualification", async () => {
+  mockRoute(REVIEWS_ROUTE, { items: [], nextCursor: null });
+
+  renderProfile({
+    approvedQualifications: ["liability_insurance"],
+    qualificationExpiries: [
+      { qualification: "liability_insurance", expiresOn: "2027-03-31" },
+    ],
+  });
+
+  expect(
+    await screen.findByText("Valid through Mar 31, 2027"),
+  ).toBeOnTheScreen();
 });
 
 it("keeps the profile on screen when the reviews fail to load", async () => {

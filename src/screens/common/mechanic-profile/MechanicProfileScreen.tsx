@@ -21,6 +21,7 @@ import {
 import type { ScreenProps } from "../../../navigation/routes";
 import { useCurrentUser } from "../../../session/current-user";
 import { CredentialRows } from "./CredentialRows";
+import { ExperienceCard } from "./ExperienceCard";
 import { ProfileCard } from "./ProfileCard";
 
 export function MechanicProfileScreen({
@@ -72,6 +73,9 @@ export function MechanicProfileScreen({
         header={
           <>
             <ProfileCard mechanic={mechanic} />
+            {mechanic.experience && (
+              <ExperienceCard experience={mechanic.experience} />
+            )}
             <CredentialRows mechanic={mechanic} />
             <SectionLabel>Reviews</SectionLabel>
           </>

@@ -9,10 +9,10 @@ import {
   Row,
   Text,
 } from "../../../components/ui";
-import { formatCount } from "../../../utils/text";
+import { formatCount, joinDetails } from "../../../utils/text";
 import { parseTimestamp } from "../../../utils/time";
 
-const AVATAR_SIZE = 64;
+const AVATAR_SIZE = 52;
 
 function Statistic({
   value,
@@ -39,12 +39,26 @@ function Statistic({
   );
 }
 
+function describeBackground({
+  experience,
+  joinedAt,
+  baseAirport,
+}: MechanicPublicProfile): string {
+  return joinDetails(
+    experience?.certificatedYear
+      ? `A&P since ${experience.certificatedYear}`
+      : `Joined ${parseTimestamp(joinedAt).toFormat("LLL yyyy")}`,
+    baseAirport && `based at ${baseAirport.displayCode}`,
+  );
+}
+
 export function ProfileCard({
   mechanic,
 }: {
   mechanic: MechanicPublicProfile;
 }): ReactElement {
-  const { displayName, profile, joinedAt } = mechanic;
+  const { displayName, profile } = mechanic;
+  const { onTimeCount, promisedCount } = mechanic.onTimeRecord;
 
   return (
     <HighlightedCard>
@@ -59,9 +73,7 @@ export function ProfileCard({
             {displayName}
           </Text>
           <Text variant="small" color="secondary">
-            {profile
-              ? `On Rampside since ${parseTimestamp(joinedAt).toFormat("LLL yyyy")}`
-              : "No longer on Rampside"}
+            {profile ? describeBackground(mechanic) : "No longer on Rampside"}
           </Text>
         </Column>
       </Row>
@@ -69,18 +81,19 @@ export function ProfileCard({
         <>
           <Divider />
           <Row justify="space-around" wrap>
-            <Statistic value={LEVEL_LABELS[profile.level]} label="Level" />
             <Statistic
-              value={
-                profile.ratingAvg === null
-                  ? "New"
-                  : `${profile.ratingAvg.toFixed(2)} / 5`
-              }
+              value={profile.ratingAvg?.toFixed(2) ?? "New"}
               label={formatCount(profile.ratingCount, "review")}
             />
+            {promisedCount > 0 && (
+              <Statistic
+                value={`${onTimeCount} of ${promisedCount}`}
+                label="On time"
+              />
+            )}
             <Statistic
-              value={profile.completedJobs.toLocaleString("en-US")}
-              label="Jobs done"
+              value={LEVEL_LABELS[profile.level]}
+              label={formatCount(profile.completedJobs, "job")}
             />
           </Row>
         </>

@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { MechanicProfile, MechanicStatus } from "../../../api/generated";
 import { useMechanicProfile } from "../../../api/mechanic-profile";
-import { LEVEL_LABELS } from "../../../components/mechanic/mechanic-labels";
+import {
+  formatQualifications,
+  LEVEL_LABELS,
+} from "../../../components/mechanic/mechanic-labels";
 import { QueryFallback } from "../../../components/screen";
 import {
   ListRow,
@@ -54,6 +57,25 @@ function MechanicLinks({
         onPress={() =>
           navigation.navigate("MechanicProfile", { mechanicId: profile.userId })
         }
+      />
+      <ListRow
+        icon="construct-outline"
+        tone="accent"
+        title="Experience"
+        subtitle={
+          profile.aircraftTypes.join(", ") || "Add the aircraft you know"
+        }
+        onPress={() => navigation.navigate("Experience")}
+      />
+      <ListRow
+        icon="document-text-outline"
+        tone="info"
+        title="Qualifications"
+        subtitle={
+          formatQualifications(profile.approvedQualifications) ||
+          "Documents and insurance"
+        }
+        onPress={() => navigation.navigate("Qualifications")}
       />
       <ListRow
         icon="ribbon-outline"

@@ -12,8 +12,7 @@ export function ApplicationCard({
 }: {
   mechanic: DispatchMechanic;
 }): ReactElement {
-  const { status, approvedQualifications, pendingQualifications, ratingAvg } =
-    mechanic;
+  const { status, pendingQualifications, ratingAvg } = mechanic;
 
   return (
     <Card>
@@ -26,12 +25,6 @@ export function ApplicationCard({
           `${mechanic.radiusNm} nm`,
         )}
       />
-      {approvedQualifications.length > 0 && (
-        <ValueRow
-          label="Holds"
-          value={formatQualifications(approvedQualifications)}
-        />
-      )}
       {pendingQualifications.length > 0 && (
         <ValueRow
           label="Declared"

@@ -20,6 +20,7 @@ import { ApplicationCard } from "./ApplicationCard";
 import { DecisionFooter } from "./DecisionFooter";
 import { DecisionSheets } from "./DecisionSheets";
 import { DuplicateCertificateWarning } from "./DuplicateCertificateWarning";
+import { HeldQualifications } from "./HeldQualifications";
 import { IdentityDocuments } from "./IdentityDocuments";
 import { ReviewChecklist } from "./ReviewChecklist";
 import { StatusReasonBanner } from "./StatusReasonBanner";
@@ -83,6 +84,8 @@ export function ApplicationReview({
         {isAwaitingReview && !review.isOutdated && (
           <ReviewChecklist mechanic={mechanic} review={review} />
         )}
+
+        <HeldQualifications mechanic={mechanic} />
 
         {mechanic.decisions.length > 0 && (
           <>

@@ -49,6 +49,21 @@ it("disables Approve while one check is missing", async () => {
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
 });
 
+it("disables Approve until a checked qualification's document has loaded", async () => {
+  const qualification = "liability_insurance";
+  await renderReview({
+    status: "approved",
+    pendingQualifications: [qualification],
+    pendingDocuments: [
+      { qualification, photoKey: "document-1", expiresOn: "2027-03-31" },
+    ],
+  });
+
+  await userEvent.press(screen.getByRole("checkbox"));
+
+  expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
+});
+
 it("names a declared qualification that the approval would omit", async () => {
   await renderReview({ pendingQualifications: ["inspection_authorization"] });
 

@@ -3,7 +3,7 @@ import { useDispatchMechanic } from "../../../api/dispatch-mechanics";
 import { QueryFallbackScreen, ScreenHeader } from "../../../components/screen";
 import { SkeletonBlock, SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
-import { DOCUMENT_HEIGHT } from "./IdentityDocuments";
+import { DOCUMENT_HEIGHT } from "./DocumentTile";
 import { ApplicationReview } from "./ApplicationReview";
 
 /** The dispatcher's page for a mechanic of any status. */

@@ -38,6 +38,10 @@ function getApprovalHint(
       : "Loading the ID images…";
   }
 
+  if (review.hasUnseenDocument) {
+    return "A document must load before you approve it.";
+  }
+
   if (!review.isComplete) {
     return mechanic.status === "pending"
       ? "Complete the three checks to approve."

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { DispatchMechanic } from "../../../api/generated";
-import { QUALIFICATION_TEXTS } from "../../../components/mechanic/mechanic-labels";
 import {
   Card,
   CheckboxRow,
@@ -12,6 +11,7 @@ import {
 } from "../../../components/ui";
 import { spacing } from "../../../theme";
 import { AirmenInquiryLink } from "./AirmenInquiryLink";
+import { QualificationCheck } from "./QualificationCheck";
 import { IDENTITY_CHECKS, type ReviewProgress } from "./useReviewProgress";
 
 interface ReviewChecklistProps {
@@ -41,17 +41,17 @@ export function ReviewChecklist({
         )}
 
         {mechanic.pendingQualifications.length > 0 && (
-          <Column gap="xxs">
+          <Column gap="sm">
             <SectionLabel>Qualifications to approve</SectionLabel>
             <Text variant="small" color="secondary">
-              Any that you leave unchecked are removed.
+              Any that you leave unchecked are not approved.
             </Text>
             {mechanic.pendingQualifications.map((qualification) => (
-              <CheckboxRow
+              <QualificationCheck
                 key={qualification}
-                label={QUALIFICATION_TEXTS[qualification].label}
-                isChecked={review.isConfirmed(qualification)}
-                onChange={() => review.toggleCheck(qualification)}
+                mechanic={mechanic}
+                qualification={qualification}
+                review={review}
               />
             ))}
           </Column>

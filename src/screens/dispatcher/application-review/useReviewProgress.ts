@@ -16,6 +16,8 @@ export interface ReviewProgress {
   /** True when the mechanic has changed the application since the review started. */
   isOutdated: boolean;
   isComplete: boolean;
+  /** A checked qualification's document is still loading, or failed to load. */
+  hasUnseenDocument: boolean;
   documentLoads: DocumentLoads;
   confirmedQualifications: Qualification[];
   isConfirmed: (check: ReviewCheck) => boolean;
@@ -49,15 +51,22 @@ export function useReviewProgress(mechanic: DispatchMechanic): ReviewProgress {
 
   const confirmedQualifications =
     mechanic.pendingQualifications.filter(isConfirmed);
+  const hasUnseenDocument = mechanic.pendingDocuments.some(
+    ({ qualification, photoKey }) =>
+      isConfirmed(qualification) &&
+      documentLoads.getLoadState(photoKey) !== "loaded",
+  );
+  const areChecksDone =
+    mechanic.status === "pending"
+      ? documentLoads.overallState === "loaded" &&
+        IDENTITY_CHECKS.every(({ check }) => isConfirmed(check))
+      : confirmedQualifications.length > 0;
 
   return {
     applicationVersion,
     isOutdated: applicationVersion !== mechanic.applicationVersion,
-    isComplete:
-      mechanic.status === "pending"
-        ? documentLoads.overallState === "loaded" &&
-          IDENTITY_CHECKS.every(({ check }) => isConfirmed(check))
-        : confirmedQualifications.length > 0,
+    isComplete: areChecksDone && !hasUnseenDocument,
+    hasUnseenDocument,
     documentLoads,
     confirmedQualifications,
     isConfirmed,

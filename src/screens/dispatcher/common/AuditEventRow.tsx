@@ -40,7 +40,7 @@ const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
     tone: "danger",
   },
   view_id_image: {
-    title: "ID image viewed",
+    title: "ID or document viewed",
     icon: "eye-outline",
     tone: "secondary",
   },

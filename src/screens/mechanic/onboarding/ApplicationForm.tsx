@@ -21,7 +21,11 @@ import { useSheet } from "../../../hooks/useSheet";
 import { ApplicationStatusBanner } from "./ApplicationStatusBanner";
 import { CoverageFields } from "./CoverageFields";
 import { IdentityFields } from "./IdentityFields";
-import { getApplicationEdits } from "./application-schema";
+import { QualificationFields } from "./QualificationFields";
+import {
+  DOCUMENT_FIELDS_BY_API_NAME,
+  getApplicationEdits,
+} from "./application-schema";
 import { useApplicationForm } from "./useApplicationForm";
 
 function getSubmitLabel(profile: MechanicProfile | null): string {
@@ -73,6 +77,7 @@ export function ApplicationForm({
       legalName: "legalName",
       certNumber: "certNumber",
       baseAirport: "baseAirport",
+      ...DOCUMENT_FIELDS_BY_API_NAME,
     },
   );
 
@@ -82,7 +87,10 @@ export function ApplicationForm({
 
   // These fields cannot take the focus, so their message can be scrolled out of view.
   const unfocusableFieldError =
-    errors.idDocKey ?? errors.selfieKey ?? errors.baseAirport;
+    errors.idDocKey ??
+    errors.selfieKey ??
+    errors.baseAirport ??
+    errors.qualificationDocuments;
 
   function confirmReturnToReview(): void {
     reviewWarning.sheetProps.onClose();
@@ -115,6 +123,10 @@ export function ApplicationForm({
           {profile && <ApplicationStatusBanner profile={profile} />}
           <IdentityFields control={form.control} onFocusField={form.setFocus} />
           <CoverageFields control={form.control} />
+          <QualificationFields
+            form={form}
+            declaredQualifications={initialValues.qualifications}
+          />
         </Column>
       </ScrollContent>
       <ConfirmSheet

@@ -7,20 +7,17 @@ import type {
 } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import { pickEditedFields } from "../../../components/form/edited-fields";
+import { documentSchema } from "../../../components/mechanic/document-schema";
 import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
 import { radiusSchema } from "../../../components/mechanic/RadiusField";
-import { getQualificationEdits } from "../../../components/mechanic/qualification-edits";
 import type { ApplicationValues } from "../../../store/application-draft";
-import { createTextSchema } from "../../../components/form/field-schemas";
+import {
+  createPickedValueSchema,
+  createTextSchema,
+} from "../../../components/form/field-schemas";
+import { getQualificationEdits } from "./qualification-edits";
 
 const DEFAULT_RADIUS_NM = 50;
-
-/** For a field that holds null until the user has picked a value. */
-function createPickedValueSchema<Value>(
-  missingMessage: string,
-): z.ZodType<Value, Value | null> {
-  return z.custom<Value>((value) => value !== null, missingMessage);
-}
 
 export const applicationSchema = z.object({
   idDocKey: createPickedValueSchema<string>(
@@ -38,7 +35,15 @@ export const applicationSchema = z.object({
   ).transform((airport) => airport.icao),
   radiusNm: radiusSchema,
   qualifications: z.array(z.enum(QUALIFICATIONS)),
+  qualificationDocuments: z.array(documentSchema).optional(),
 });
+
+export const DOCUMENT_FIELDS_BY_API_NAME = Object.fromEntries(
+  QUALIFICATIONS.flatMap((_qualification, index) => [
+    `qualificationDocuments.${index}.photoKey` as const,
+    `qualificationDocuments.${index}.expiresOn` as const,
+  ]).map((name) => [name, name]),
+);
 
 export type ApplicationFormMethods = UseFormReturn<
   ApplicationValues,
@@ -76,7 +81,11 @@ export function createApplicationValues(
 
 export function getApplicationEdits(
   initialValues: ApplicationValues,
-  { qualifications, ...fields }: z.output<typeof applicationSchema>,
+  {
+    qualifications,
+    qualificationDocuments,
+    ...fields
+  }: z.output<typeof applicationSchema>,
 ): EditApplicationRequest {
   // The values are blank when the form opened before another phone applied.
   const initialFields = applicationSchema.safeParse(initialValues).data;
@@ -86,5 +95,6 @@ export function getApplicationEdits(
       ? pickEditedFields<typeof fields>(initialFields, fields)
       : fields),
     ...getQualificationEdits(initialValues.qualifications, qualifications),
+    qualificationDocuments,
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useAircraft, useAircraftJobs } from "../../../api/aircraft";
 import type { Aircraft } from "../../../api/generated";
+import { formatQualifications } from "../../../components/mechanic/mechanic-labels";
 import {
   PagedList,
   QueryFallbackScreen,
@@ -11,6 +12,8 @@ import {
   Button,
   Column,
   HighlightedCard,
+  ListRow,
+  RowGroup,
   SectionLabel,
   SkeletonCard,
   StateMessage,
@@ -96,7 +99,23 @@ export function AircraftDetailScreen({
         query={jobList}
         items={jobList.data}
         layout="cards"
-        header={aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
+        header={
+          <>
+            {aircraft.requiredQualifications.length > 0 && (
+              <RowGroup>
+                <ListRow
+                  icon="ribbon-outline"
+                  tone="emphasis"
+                  title="Its jobs require"
+                  subtitle={formatQualifications(
+                    aircraft.requiredQualifications,
+                  )}
+                />
+              </RowGroup>
+            )}
+            {aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
+          </>
+        }
         renderItem={({ item }) => <AircraftJobCard job={item} />}
         keyExtractor={(job) => job.id}
         onRefresh={() =>

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
 import type { AddAircraftRequest, Aircraft } from "../../../api/generated";
 import {
@@ -11,12 +11,21 @@ import {
 } from "../../../components/aircraft/aircraft-fields";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
+import { QUALIFICATIONS } from "../../../components/mechanic/mechanic-labels";
+import { QualificationCheckboxes } from "../../../components/mechanic/QualificationCheckboxes";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Button, Sheet, type SheetProps } from "../../../components/ui";
+import {
+  Button,
+  Column,
+  SectionLabel,
+  Sheet,
+  type SheetProps,
+} from "../../../components/ui";
 
 const aircraftFormSchema = z.object({
   tailNumber: tailNumberSchema,
   aircraftType: aircraftTypeSchema,
+  requiredQualifications: z.array(z.enum(QUALIFICATIONS)),
 });
 
 interface AircraftFormSheetProps extends Pick<
@@ -39,6 +48,7 @@ export function AircraftFormSheet({
     values: {
       tailNumber: aircraft?.tailNumber ?? "",
       aircraftType: aircraft?.aircraftType ?? "",
+      requiredQualifications: aircraft?.requiredQualifications ?? [],
     },
   });
 
@@ -49,6 +59,7 @@ export function AircraftFormSheet({
       sheetProps.onClose();
       form.resetField("tailNumber");
       form.resetField("aircraftType");
+      form.resetField("requiredQualifications");
     },
     { tailNumber: "tailNumber", aircraftType: "aircraftType" },
   );
@@ -72,6 +83,19 @@ export function AircraftFormSheet({
         name="aircraftType"
         onSubmitEditing={submitForm}
       />
+      <Column gap="xs">
+        <SectionLabel>Its jobs require (optional)</SectionLabel>
+        <Controller
+          control={form.control}
+          name="requiredQualifications"
+          render={({ field }) => (
+            <QualificationCheckboxes
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Column>
       <RequestErrorBanner error={submitError} onRetry={submitForm} />
       <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
     </Sheet>

@@ -23,11 +23,17 @@ export function AircraftMenu({
   function saveEditedFields({
     tailNumber,
     aircraftType,
+    requiredQualifications,
   }: AddAircraftRequest): Promise<Aircraft> {
     return updateAircraft.mutateAsync({
       tailNumber: tailNumber === aircraft.tailNumber ? undefined : tailNumber,
       aircraftType:
         aircraftType === aircraft.aircraftType ? undefined : aircraftType,
+      requiredQualifications:
+        String(requiredQualifications) ===
+        String(aircraft.requiredQualifications)
+          ? undefined
+          : requiredQualifications,
     });
   }
 

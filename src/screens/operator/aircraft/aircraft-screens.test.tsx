@@ -19,6 +19,7 @@ const KING_AIR = {
   id: "aircraft-1",
   tailNumber: "N412KA",
   aircraftType: "King Air B200",
+  requiredQualifications: [],
   lastUsedAt: "2027-01-09T16:00:00.000Z",
   jobCount: 2,
   spentCents: 124_000,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useAircraftList } from "../../../api/aircraft";
-import type { Job } from "../../../api/generated";
+import type { Aircraft, Job } from "../../../api/generated";
 import { useJob } from "../../../api/jobs";
 import { SuspensionBanner } from "../../../components/account/SuspensionBanner";
 import {
@@ -29,10 +29,26 @@ const FALLBACK_PROPS = {
   ),
 };
 
-/**
- * A saved aircraft's current type replaces the template's, which can be an old job's. The type is
- * optional, so the form also opens when the list cannot load.
- */
+/** The template can be an old job's, so the aircraft's current type replaces its type. */
+function applySavedAircraft(
+  template: DraftTemplate,
+  aircraft: Aircraft,
+): DraftTemplate {
+  const { requiredQualifications = [] } = template;
+
+  return {
+    ...template,
+    aircraftType: aircraft.aircraftType ?? "",
+    requiredQualifications: [
+      ...new Set([
+        ...requiredQualifications,
+        ...aircraft.requiredQualifications,
+      ]),
+    ],
+  };
+}
+
+/** The form also opens when the saved aircraft cannot load. */
 function PostJobFromTemplate({
   template,
 }: {
@@ -51,9 +67,7 @@ function PostJobFromTemplate({
   return (
     <DraftSelector
       template={
-        savedAircraft
-          ? { ...template, aircraftType: savedAircraft.aircraftType ?? "" }
-          : template
+        savedAircraft ? applySavedAircraft(template, savedAircraft) : template
       }
     />
   );

@@ -11,7 +11,12 @@ it("reposts a job with its aircraft's current type", async () => {
   );
   mockRoute("GET /aircraft", {
     items: [
-      { id: "aircraft-1", tailNumber: "N412KA", aircraftType: "King Air 350i" },
+      {
+        id: "aircraft-1",
+        tailNumber: "N412KA",
+        aircraftType: "King Air 350i",
+        requiredQualifications: [],
+      },
     ],
     nextCursor: null,
   });

@@ -11,7 +11,12 @@ import {
   isDecisionAllowed,
   type StoredDecision,
 } from "../../../domain/mechanics/decision-rules.ts";
-import { getPendingQualifications } from "../../../domain/mechanics/qualifications.ts";
+import { isExpired } from "../../../domain/mechanics/document-expiry.ts";
+import {
+  formatQualifications,
+  getPendingQualifications,
+  settlePendingQualifications,
+} from "../../../domain/mechanics/qualifications.ts";
 import { createFieldError } from "../../../errors.ts";
 import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
 import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
@@ -42,10 +47,28 @@ function isSameApproval(
   );
 }
 
-/** The pending qualifications outside `selection` are refused, and are no longer declared. */
+function assertDocumentsCurrent(
+  profile: MechanicProfileRow,
+  approved: Qualification[],
+  now: Date,
+): void {
+  const expiredDocument = profile.pendingDocuments.find(
+    (document) =>
+      approved.includes(document.qualification) && isExpired(document, now),
+  );
+  if (expiredDocument) {
+    throw createFieldError(
+      "qualifications",
+      `${formatQualifications([expiredDocument.qualification])} has expired since it was sent, so it cannot be approved`,
+    );
+  }
+}
+
+/** The pending qualifications outside `selection` are refused. */
 function createApproval(
   profile: MechanicProfileRow,
   selection: Qualification[] | undefined,
+  now: Date,
 ): Decision {
   const pending = getPendingQualifications(profile);
   const approved = pending.filter((item) => isSelected(item, selection));
@@ -56,10 +79,8 @@ function createApproval(
       "Pick a qualification to approve, or reject the request",
     );
   }
+  assertDocumentsCurrent(profile, approved, now);
 
-  const qualifications = profile.declaredQualifications.filter(
-    (item) => !refused.includes(item),
-  );
   return {
     action:
       profile.status === "approved"
@@ -67,8 +88,8 @@ function createApproval(
         : "approve_mechanic",
     changes: {
       status: "approved",
-      declaredQualifications: qualifications,
-      approvedQualifications: qualifications,
+      ...settlePendingQualifications(profile, approved),
+      areDocumentsRequested: false,
     },
     approvedQualifications: approved,
     refusedQualifications: refused,
@@ -98,7 +119,7 @@ export async function approveMechanic(
       transaction,
       dispatcher,
       profile,
-      createApproval(profile, qualifications),
+      createApproval(profile, qualifications, transaction.now),
     );
   });
 

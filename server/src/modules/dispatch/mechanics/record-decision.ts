@@ -43,6 +43,9 @@ const NOTIFICATION_TEXTS: Record<
   },
 };
 
+const RENEWAL_REFUSAL_TEXT =
+  "Your earlier approval is unchanged. You can send the document again.";
+
 export interface Decision {
   action: DecisionAction;
   changes: ProfileChanges;
@@ -60,7 +63,10 @@ function describeQualifications(
     : `${outcome}: ${formatQualifications(qualifications)}.`;
 }
 
-function createNoticeBody(decision: Omit<Decision, "changes">): string {
+function createNoticeBody(
+  profile: MechanicProfileRow,
+  decision: Omit<Decision, "changes">,
+): string {
   const { body } = NOTIFICATION_TEXTS[decision.action];
   const approval = describeQualifications(
     "Approved",
@@ -70,9 +76,16 @@ function createNoticeBody(decision: Omit<Decision, "changes">): string {
     "Not approved",
     decision.refusedQualifications,
   );
+  const isRenewalRefused = decision.refusedQualifications?.some((item) =>
+    profile.approvedQualifications.includes(item),
+  );
   const lines =
     decision.action === "reject_qualifications"
-      ? [refusal, decision.reason, body]
+      ? [
+          refusal,
+          decision.reason,
+          isRenewalRefused ? RENEWAL_REFUSAL_TEXT : body,
+        ]
       : [decision.reason, approval, body, refusal];
 
   return lines.filter((line) => line !== undefined).join("\n");
@@ -96,6 +109,6 @@ export async function recordDecision(
     type: "verification_result",
     jobId: null,
     title: NOTIFICATION_TEXTS[decision.action].title,
-    body: createNoticeBody(decision),
+    body: createNoticeBody(profile, decision),
   });
 }

@@ -8,7 +8,10 @@ import {
   isDecisionAllowed,
   type StoredDecision,
 } from "../../../domain/mechanics/decision-rules.ts";
-import { getPendingQualifications } from "../../../domain/mechanics/qualifications.ts";
+import {
+  getPendingQualifications,
+  settlePendingQualifications,
+} from "../../../domain/mechanics/qualifications.ts";
 import { findLatestDecision } from "../../../services/audit/mechanic-decisions.ts";
 import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
 import { getDispatchMechanic } from "../../../views/dispatch/mechanics/get-dispatch-mechanic.ts";
@@ -35,7 +38,7 @@ function createRejection(
   return profile.status === "approved"
     ? {
         action: "reject_qualifications",
-        changes: { declaredQualifications: profile.approvedQualifications },
+        changes: settlePendingQualifications(profile, []),
         refusedQualifications: getPendingQualifications(profile),
         reason,
       }

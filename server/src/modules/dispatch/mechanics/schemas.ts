@@ -15,7 +15,7 @@ export const approveMechanicSchema = z
     qualifications: qualificationListSchema
       .optional()
       .describe(
-        "The pending qualifications to approve. The others are removed. Defaults to all",
+        "The pending qualifications to approve. The others are refused; a refused renewal keeps its current approval. Defaults to all",
       ),
   })
   .meta({ id: "ApproveMechanicRequest" });

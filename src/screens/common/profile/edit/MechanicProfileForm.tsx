@@ -12,12 +12,10 @@ import { useUpdateMechanicProfile } from "../../../../api/mechanic-profile";
 import { AirportField } from "../../../../components/airport/AirportField";
 import { pickEditedFields } from "../../../../components/form/edited-fields";
 import { useFormSubmission } from "../../../../components/form/useFormSubmission";
-import { QUALIFICATIONS } from "../../../../components/mechanic/mechanic-labels";
 import {
   RadiusField,
   radiusSchema,
 } from "../../../../components/mechanic/RadiusField";
-import { getQualificationEdits } from "../../../../components/mechanic/qualification-edits";
 import { PhotoField } from "../../../../components/photo/PhotoField";
 import { useCurrentUser } from "../../../../session/current-user";
 import {
@@ -28,14 +26,12 @@ import {
 } from "./AccountFields";
 import { CertificateLink } from "./CertificateLink";
 import { ProfileFormLayout } from "./ProfileFormLayout";
-import { QualificationsField } from "./QualificationsField";
 import { useSaveAccountFields } from "./useSaveAccountFields";
 
 const mechanicFormSchema = accountFormSchema.extend({
   profilePhotoKey: z.string().nullable(),
   airport: z.custom<Airport>(),
   radiusNm: radiusSchema,
-  qualifications: z.array(z.enum(QUALIFICATIONS)),
 });
 
 function getProfileFields({
@@ -68,7 +64,6 @@ export function MechanicProfileForm({
       profilePhotoKey: profile.profilePhotoKey,
       airport: profile.airport,
       radiusNm: String(profile.radiusNm),
-      qualifications: profile.qualifications,
     },
   });
   const { isDirty } = form.formState;
@@ -77,16 +72,12 @@ export function MechanicProfileForm({
     values: z.output<typeof mechanicFormSchema>,
   ): Promise<void> {
     await saveAccountFields(values);
-    await updateProfile.mutateAsync({
-      ...pickEditedFields(
+    await updateProfile.mutateAsync(
+      pickEditedFields(
         getProfileFields(initialProfile),
         getProfileFields(values),
       ),
-      ...getQualificationEdits(
-        initialProfile.qualifications,
-        values.qualifications,
-      ),
-    });
+    );
     navigation.goBack();
   }
 
@@ -134,18 +125,6 @@ export function MechanicProfileForm({
           )}
         />
         <RadiusField control={form.control} name="radiusNm" />
-        <Controller
-          control={form.control}
-          name="qualifications"
-          render={({ field }) => (
-            <QualificationsField
-              profile={profile}
-              initialValue={initialProfile.qualifications}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
         <CertificateLink profile={profile} />
       </ProfileFormLayout>
     </FormProvider>

@@ -13,6 +13,7 @@ import {
   Card,
   Column,
   Row,
+  StatusBadge,
   Text,
 } from "../../../../components/ui";
 import { formatCents } from "../../../../utils/money";
@@ -49,6 +50,15 @@ export function QuoteCard({
         isSoonest={quote.isSoonest && !isOverdue}
         isLowest={quote.isLowest}
       />
+      {quote.matchedAircraftType && (
+        <Row>
+          <StatusBadge
+            label={`Works on ${quote.matchedAircraftType}`}
+            tone="info"
+            icon="construct-outline"
+          />
+        </Row>
+      )}
       <Row gap="sm" justify="space-between" wrap>
         <Column gap="none">
           <Text

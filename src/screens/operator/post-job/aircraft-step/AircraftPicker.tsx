@@ -16,6 +16,7 @@ import {
 } from "../../../../components/ui";
 import type { FormSectionProps } from "../post-job-schema";
 import { SavedAircraftOptions } from "./SavedAircraftOptions";
+import { useSavedRequirements } from "./useSavedRequirements";
 
 const TYPE_HINT = "It tells mechanics which tools and parts to bring.";
 
@@ -25,6 +26,7 @@ export function AircraftPicker({
   values,
 }: FormSectionProps): ReactElement {
   const aircraftList = useAircraftList();
+  useSavedRequirements({ form, values }, aircraftList.data);
   const { errors } = useFormState({
     control: form.control,
     name: "tailNumber",

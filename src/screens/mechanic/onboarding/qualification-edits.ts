@@ -1,4 +1,4 @@
-import type { Qualification } from "../../api/generated";
+import type { Qualification } from "../../../api/generated";
 
 interface QualificationEdits {
   addQualifications: Qualification[];
