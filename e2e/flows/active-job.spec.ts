@@ -4,6 +4,7 @@ import {
   createMatchedBudgetJob,
   WORK_SUMMARY,
 } from "../factories/jobs";
+import { addBillLine } from "../support/change-request-actions";
 import { expect, test } from "../support/fixtures";
 import { markJobDone } from "../support/mechanic-actions";
 import {
@@ -47,11 +48,12 @@ test("the operator sees the outcome that the mechanic chose", async ({
   await findTimelineStep(operatorPage, "Working").waitFor();
 
   await fillField(mechanicPage, "Work Summary", WORK_SUMMARY);
-  await mechanicPage.getByRole("radio", { name: "Needs parts" }).click();
-  await markJobDone(mechanicPage);
+  await markJobDone(mechanicPage, "Needs parts");
 
   await expect(findTimelineStep(operatorPage, "Done")).toBeVisible();
-  await expect(findText(operatorPage, "Needs parts")).toBeVisible();
+  await expect(
+    operatorPage.getByRole("heading", { name: "Needs parts" }),
+  ).toBeVisible();
 });
 
 test("Done is blocked without a work summary", async ({ server, openApp }) => {
@@ -111,11 +113,11 @@ test("a change request is sent with the total that its preview showed", async ({
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await tapButton(page, /^New Change Request/);
 
-  await fillField(page, "Added hours", "2,5");
-  await fillField(page, "Added parts", "$85");
+  await fillField(page, "Hours", "2,5");
+  await addBillLine(page, "Coupling", "$85");
   await fillField(page, "Reason", "The drive coupling is sheared too");
   await expect(
-    page.getByRole("group", { name: "New total: $985.00" }),
+    page.getByRole("group", { name: /^New total, if approved.*: \$985\.00$/ }),
   ).toBeVisible();
   await tapButton(page, "Send for approval");
 

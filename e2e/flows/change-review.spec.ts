@@ -61,9 +61,9 @@ test("added hours cost nothing on a budget job", async ({
 
   const page = await openApp(operator, `/jobs/${job.id}/change-requests`);
 
-  await expect(findValueRow(page, "Added labour · 2 h")).toContainText(
-    "No charge",
-  );
+  await expect(
+    findValueRow(page, "Labor · 2 h, within the budget"),
+  ).toContainText("No charge");
   await expect(findText(page, "The same as now")).toBeVisible();
 });
 
@@ -75,7 +75,7 @@ test("the mechanic sees what a change adds after the fee", async ({
 
   const page = await openApp(mechanic, `/jobs/${job.id}/change-requests`);
 
-  await expect(findValueRow(page, "Net earnings if approved")).toContainText(
-    "+$170.00",
-  );
+  await expect(
+    findValueRow(page, "Effect on your pay · If approved"),
+  ).toContainText("+$170.00");
 });

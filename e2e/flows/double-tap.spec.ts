@@ -86,8 +86,9 @@ test("Send for approval does not also mark the job Done", async ({
   const { job, mechanic } = await createHiredJobInStatus(server, "working");
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await fillField(page, "Work Summary", "Removed the cowling and");
+  await page.getByRole("radio", { name: "Repaired" }).click();
   await tapButton(page, /^New Change Request/);
-  await fillField(page, "Added hours", "2");
+  await fillField(page, "Hours", "2");
   await fillField(page, "Reason", "The drive coupling is sheared too");
 
   await doubleTap(

@@ -6,6 +6,7 @@ import {
   WORK_SUMMARY,
 } from "../factories/jobs";
 import { captureScreen } from "../support/capture-screen";
+import { addBillLine } from "../support/change-request-actions";
 import { expect, test } from "../support/fixtures";
 import {
   disconnectNetwork,
@@ -46,6 +47,7 @@ test("from matched to done", async ({ server, openApp }) => {
   await captureScreen(page, "active-job/summary-required");
 
   await fillField(page, "Work Summary", WORK_SUMMARY);
+  await page.getByRole("radio", { name: "Repaired" }).click();
   await captureScreen(page, "active-job/working");
 
   await tapButton(page, "Done");
@@ -82,7 +84,7 @@ test("queued, then refused", async ({ server, openApp }) => {
   const page = await openApp(mechanic, `/jobs/${job.id}`);
   await tapButton(page, /^New Change Request/);
   await disconnectNetwork(page);
-  await fillField(page, "Added hours", "2");
+  await fillField(page, "Another call-out", "150");
   await fillField(page, "Reason", CHANGE_REASON);
   await captureScreen(page, "new-change-request/budget-offline");
 
@@ -144,11 +146,11 @@ test("new change request", async ({ server, openApp }) => {
   const { job, mechanic } = await createHiredJob(server);
   const page = await openApp(mechanic, `/jobs/${job.id}/change-requests/new`);
   await tapButton(page, "Send for approval");
-  await expect(findText(page, "Add hours or parts")).toBeVisible();
+  await expect(findText(page, "Enter an amount or add a line")).toBeVisible();
   await captureScreen(page, "new-change-request/invalid");
 
-  await fillField(page, "Added hours", "2");
-  await fillField(page, "Added parts", "85");
+  await fillField(page, "Hours", "2");
+  await addBillLine(page, "Drive coupling", "85");
   await fillField(page, "Reason", CHANGE_REASON);
   await expect(findText(page, "$935.00")).toBeVisible();
   await captureScreen(page, "new-change-request/preview");

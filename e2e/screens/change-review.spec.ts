@@ -40,7 +40,7 @@ test("the operator's review, and both parties' history", async ({
   await captureScreen(page, "change-review/confirm");
 
   await tapButton(page, "Approve $275.00");
-  await tapButton(page, /^Change Requests 2 requests decided/);
+  await tapButton(page, /^Change Requests 2 requests so far/);
   await expect(findText(page, "Approved")).toBeVisible();
   await captureScreen(page, "change-review/operator-history");
 

@@ -54,7 +54,8 @@ export async function fillPayoutAccount(page, values = {}) {
 }
 
 /** The work summary must be filled in. */
-export async function markJobDone(page) {
+export async function markJobDone(page, outcome = "Repaired") {
+  await page.getByRole("radio", { name: outcome }).click();
   await tapButton(page, "Done");
   await tapButton(page, /^Finish as /);
 }

@@ -62,7 +62,7 @@ it("catches up on an unopened chat after a reconnect", async () => {
 
 it("caches a job's change requests", async () => {
   mockRoute("GET /notifications", { items: [], nextCursor: null });
-  const page = { items: [{ id: "change-1" }], nextCursor: null };
+  const page = { items: [{ id: "change-1", photoKeys: [] }], nextCursor: null };
   mockRoute("GET /jobs/job-1/change-requests", page);
 
   renderSync({ job: createActiveJob({ changeRequestCount: 1 }) });

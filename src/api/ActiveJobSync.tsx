@@ -26,12 +26,16 @@ const JobSync = memo(function JobSync({ job }: { job: Job }): ReactElement[] {
   const { data: conversations = [] } = useJobConversations(job.id, {
     enabled: job.allowedActions.includes("send_question"),
   });
-  useChangeRequests(job.id, {
+  const { data: changeRequests = [] } = useChangeRequests(job.id, {
     enabled: job.changeRequestCount > 0 || job.pendingChangeRequestId !== null,
   });
   useUnreadJobNotifications(job.id, { enabled: job.changeRequestCount > 0 });
   useJobQuotes(job.id, { enabled: Boolean(job.quoteCount) });
-  usePrefetchedPhotos(job.photoKeys);
+  usePrefetchedPhotos([
+    ...job.photoKeys,
+    ...changeRequests.flatMap(({ photoKeys }) => photoKeys),
+    ...(job.logbookPhotoKey === null ? [] : [job.logbookPhotoKey]),
+  ]);
 
   const mechanicIds =
     job.mechanicId !== null && job.allowedActions.includes("open_chat")

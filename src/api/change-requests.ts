@@ -46,3 +46,13 @@ export function useDecideChange(
     onSettled: () => refreshJob(jobId),
   });
 }
+
+export function useWithdrawChange({
+  id,
+  jobId,
+}: ChangeRequest): UseMutationResult<ChangeRequest, Error, void> {
+  return useMutation({
+    mutationFn: () => api.withdrawChange({ path: { id } }).then(getBody),
+    onSettled: () => refreshJob(jobId),
+  });
+}

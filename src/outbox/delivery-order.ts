@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { isAwaitingUpload, isQueued, type OutboxEntry } from "./outbox-entry";
+import { isAwaitingUpload } from "./entry-photos";
+import { isQueued, type OutboxEntry } from "./outbox-entry";
 
 export interface DeliveryFailure {
   cause: "no_response" | "server_error";
@@ -12,7 +13,7 @@ export type FailuresByClientId = Record<string, DeliveryFailure | undefined>;
 /** The queued entries whose latest attempt failed. A launch starts with none. */
 export const useDeliveryFailureStore = create<FailuresByClientId>(() => ({}));
 
-/** A job has two queues: its messages, and its statuses and change requests. */
+/** A job has two queues: its messages, and everything else. */
 function isSameQueue(left: OutboxEntry, right: OutboxEntry): boolean {
   return (
     left.jobId === right.jobId &&
@@ -20,7 +21,7 @@ function isSameQueue(left: OutboxEntry, right: OutboxEntry): boolean {
   );
 }
 
-/** The earlier entry that must be sent before `entry`. A photo whose upload has failed lets the others pass. */
+/** The earlier entry that must be sent before `entry`. A chat photo whose upload has failed lets the others pass. */
 export function findBlockingEntry(
   entry: OutboxEntry,
   entries: OutboxEntry[],
@@ -31,7 +32,11 @@ export function findBlockingEntry(
       other.clientId === entry.clientId ||
       (isQueued(other) &&
         isSameQueue(other, entry) &&
-        !(isAwaitingUpload(other) && failures[other.clientId])),
+        !(
+          other.type === "message" &&
+          isAwaitingUpload(other) &&
+          failures[other.clientId]
+        )),
   );
 
   return first?.clientId === entry.clientId ? undefined : first;

@@ -17,6 +17,7 @@ import { isQueued, type OutboxEntry } from "./outbox-entry";
 import {
   flushOutbox,
   removeEntry,
+  savePhotoKey,
   updateEntry,
   useOutboxStore,
 } from "./outbox-store";
@@ -39,7 +40,7 @@ async function processEntry(
       await removeEntry(deviceAdapters.photos, entry);
       return null;
     case "photo_uploaded":
-      await updateEntry(entry.clientId, { photoKey: result.photoKey });
+      await savePhotoKey(entry.clientId, result.photo);
       return null;
     case "refused":
       await updateEntry(entry.clientId, {

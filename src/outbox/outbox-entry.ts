@@ -1,7 +1,7 @@
 import { isChatWritable } from "../api/chat-key";
-import type { Job, JobAction, RepairOutcome } from "../api/generated";
+import type { BillLine, Job, JobAction, RepairOutcome } from "../api/generated";
 
-// These types are the saved format. Changing one needs a new version and a `migrate` step in outbox-store.ts.
+// These types are the saved format. Changing one, other than by an optional field, needs a new version and a `migrate` step in outbox-store.ts.
 
 export interface MessageContent {
   type: "message";
@@ -13,16 +13,44 @@ export interface MessageContent {
   photoKey: string | null;
 }
 
+export interface EntryPhoto {
+  fileName: string;
+  /** Saved after the upload, so that every attempt sends the same request. */
+  photoKey: string | null;
+}
+
 export interface ChangeRequestContent {
   type: "change_request";
   addHours: number;
+  /** An amount with no lines. */
   addPartsCents: number;
+  addCalloutCents?: number;
+  partsLines?: BillLine[];
+  photos?: EntryPhoto[];
   reason: string;
+}
+
+export interface PauseContent {
+  type: "pause";
+  returnAt: string;
+  note: string | null;
+  trackingNumber: string | null;
+}
+
+export interface LogbookPhotoContent {
+  type: "logbook_photo";
+  photoFileName: string;
+  photoKey: string | null;
 }
 
 export type StatusChange =
   | { status: "en_route" | "working" }
-  | { status: "done"; workSummary: string; repairOutcome: RepairOutcome };
+  | {
+      status: "done";
+      workSummary: string;
+      repairOutcome: RepairOutcome;
+      calloutCents?: number;
+    };
 
 export interface StatusContent {
   type: "status";
@@ -30,7 +58,12 @@ export interface StatusContent {
 }
 
 export type EntryContent =
-  MessageContent | ChangeRequestContent | StatusContent;
+  | MessageContent
+  | ChangeRequestContent
+  | StatusContent
+  | PauseContent
+  | { type: "resume" }
+  | LogbookPhotoContent;
 
 interface EntryMetadata {
   clientId: string;
@@ -46,20 +79,10 @@ interface EntryMetadata {
 export type MessageEntry = EntryMetadata & MessageContent;
 export type ChangeRequestEntry = EntryMetadata & ChangeRequestContent;
 export type StatusEntry = EntryMetadata & StatusContent;
-export type OutboxEntry = MessageEntry | ChangeRequestEntry | StatusEntry;
+export type OutboxEntry = EntryMetadata & EntryContent;
 
 export function isQueued(entry: OutboxEntry): boolean {
   return entry.refusalMessage === null;
-}
-
-export function isAwaitingUpload(
-  entry: OutboxEntry,
-): entry is MessageEntry & { photoFileName: string } {
-  return (
-    entry.type === "message" &&
-    entry.photoFileName !== null &&
-    entry.photoKey === null
-  );
 }
 
 /** Whether `job` allows the action that the server requires before it accepts `entry`. */
@@ -75,6 +98,11 @@ function getRequiredAction(
   switch (entry.type) {
     case "change_request":
       return "request_change";
+    case "pause":
+    case "resume":
+      return entry.type;
+    case "logbook_photo":
+      return "attach_logbook_photo";
     case "status":
       return `mark_${entry.change.status}`;
   }

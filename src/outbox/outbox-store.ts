@@ -6,7 +6,13 @@ import { findCachedJob } from "../api/job-cache";
 import type { PhotoAdapter } from "../device/interfaces";
 import { createPersistedStore } from "../utils/create-persisted-store";
 import { joinDetails } from "../utils/text";
-import type { EntryContent, MessageEntry, OutboxEntry } from "./outbox-entry";
+import { applyPhotoKey, listEntryPhotos } from "./entry-photos";
+import type {
+  EntryContent,
+  EntryPhoto,
+  MessageEntry,
+  OutboxEntry,
+} from "./outbox-entry";
 
 const savedOutboxSchema = z.object({ entries: z.array(z.looseObject({})) });
 
@@ -90,7 +96,7 @@ export async function enqueueEntry(
 
 export function updateEntry(
   clientId: string,
-  changes: { refusalMessage: string } | { photoKey: string },
+  changes: { refusalMessage: string },
 ): Promise<void> {
   return saveEntries((entries) =>
     entries.map((entry) =>
@@ -99,11 +105,22 @@ export function updateEntry(
   );
 }
 
-/** A photo is uploaded again, because the server purges one that no message uses. */
+export function savePhotoKey(
+  clientId: string,
+  photo: EntryPhoto,
+): Promise<void> {
+  return saveEntries((entries) =>
+    entries.map((entry) =>
+      entry.clientId === clientId ? applyPhotoKey(entry, photo) : entry,
+    ),
+  );
+}
+
+/** Its photos are uploaded again, because the server purges those that nothing uses. */
 function clearRefusal(entry: OutboxEntry): OutboxEntry {
-  return entry.type === "message"
-    ? { ...entry, refusalMessage: null, photoKey: null }
-    : { ...entry, refusalMessage: null };
+  return listEntryPhotos(entry)
+    .map(({ fileName }) => ({ fileName, photoKey: null }))
+    .reduce(applyPhotoKey, { ...entry, refusalMessage: null });
 }
 
 /** Queues refused entries again, in their original order. */
@@ -115,7 +132,7 @@ export function requeueEntries(refusedEntries: OutboxEntry[]): Promise<void> {
   );
 }
 
-/** Also deletes the entry's stored photo. */
+/** Also deletes the entry's stored photos. */
 export async function removeEntry(
   photos: PhotoAdapter,
   entry: OutboxEntry,
@@ -124,7 +141,7 @@ export async function removeEntry(
     entries.filter(({ clientId }) => clientId !== entry.clientId),
   );
 
-  if (entry.type === "message" && entry.photoFileName !== null) {
-    photos.deletePhoto(entry.photoFileName);
-  }
+  listEntryPhotos(entry).forEach(({ fileName }) =>
+    photos.deletePhoto(fileName),
+  );
 }

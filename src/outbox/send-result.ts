@@ -1,11 +1,12 @@
 import { isRefusalProblem } from "../api/errors";
 import type { Problem } from "../api/generated";
 import type { DeliveryFailure } from "./delivery-order";
+import type { EntryPhoto } from "./outbox-entry";
 
 /** After "retryable" the server may or may not have the entry. It ignores a repeat. */
 export type SendResult =
   | { type: "delivered" }
-  | { type: "photo_uploaded"; photoKey: string }
+  | { type: "photo_uploaded"; photo: EntryPhoto }
   | { type: "refused"; refusalMessage: string }
   | { type: "retryable"; cause: DeliveryFailure["cause"] };
 

@@ -11,9 +11,12 @@ it.each([
   [["en_route"], ["open_chat", "mark_working", "share_location"]],
   [
     ["en_route", "working"],
-    ["open_chat", "mark_done"],
+    ["open_chat", "pause", "mark_done"],
   ],
-  [["en_route", "working", "done"], ["open_chat"]],
+  [
+    ["en_route", "working", "done"],
+    ["open_chat", "attach_logbook_photo"],
+  ],
 ])("after %j allows %j", async (statuses, expectedActions) => {
   await Promise.all(statuses.map((status) => enqueueStatus(status)));
 

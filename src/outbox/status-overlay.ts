@@ -8,6 +8,7 @@ import {
   type StatusEntry,
 } from "./outbox-entry";
 import { useOutboxStore } from "./outbox-store";
+import { applyPause, applyResume } from "./pause-overlay";
 
 /** How each status change alters `allowedActions`, until the server's answer replaces them. */
 const ACTION_CHANGES: Record<
@@ -20,9 +21,12 @@ const ACTION_CHANGES: Record<
   },
   working: {
     removed: ["mark_working", "share_location"],
-    added: ["mark_done"],
+    added: ["pause", "mark_done"],
   },
-  done: { removed: ["mark_done"], added: [] },
+  done: {
+    removed: ["pause", "resume", "mark_done"],
+    added: ["attach_logbook_photo"],
+  },
 };
 
 function getChangedFields({ change, createdAt }: StatusEntry): Partial<Job> {
@@ -37,7 +41,7 @@ function getChangedFields({ change, createdAt }: StatusEntry): Partial<Job> {
         location: null,
       };
     case "done":
-      return { ...change, doneAt: createdAt };
+      return { ...change, doneAt: createdAt, pause: null };
   }
 }
 
@@ -59,21 +63,32 @@ function applyStatusEntry(job: Job, entry: StatusEntry): Job {
   };
 }
 
-function selectQueuedStatusEntries(
-  entries: OutboxEntry[],
-  jobId: string,
-): StatusEntry[] {
-  return entries
-    .filter((entry) => entry.type === "status")
-    .filter((entry) => entry.jobId === jobId && isQueued(entry));
+function applyEntry(job: Job, entry: OutboxEntry): Job {
+  switch (entry.type) {
+    case "status":
+      return applyStatusEntry(job, entry);
+    case "pause":
+      return applyPause(job, entry);
+    case "resume":
+      return applyResume(job);
+    default:
+      return job;
+  }
 }
 
-/** The job as it will be once its queued status changes are sent. Returns `job` itself if there are none. */
-export function overlayUnsentStatus(job: Job, entries: OutboxEntry[]): Job {
-  return selectQueuedStatusEntries(entries, job.id).reduce(
-    applyStatusEntry,
-    job,
+function selectQueuedEntries(
+  entries: OutboxEntry[],
+  jobId: string,
+): OutboxEntry[] {
+  return entries.filter(
+    (entry) =>
+      entry.jobId === jobId && entry.type !== "message" && isQueued(entry),
   );
+}
+
+/** The job as it will be once its queued status changes and pauses are sent. Returns `job` itself if there are none. */
+export function overlayUnsentStatus(job: Job, entries: OutboxEntry[]): Job {
+  return selectQueuedEntries(entries, job.id).reduce(applyEntry, job);
 }
 
 export interface OverlaidJob {
@@ -83,14 +98,12 @@ export interface OverlaidJob {
 }
 
 export function useOverlaidJob(serverJob: Job): OverlaidJob {
-  const statusEntries = useOutboxStore(
-    useShallow(({ entries }) =>
-      selectQueuedStatusEntries(entries, serverJob.id),
-    ),
+  const queuedEntries = useOutboxStore(
+    useShallow(({ entries }) => selectQueuedEntries(entries, serverJob.id)),
   );
   const job = useMemo(
-    () => overlayUnsentStatus(serverJob, statusEntries),
-    [serverJob, statusEntries],
+    () => overlayUnsentStatus(serverJob, queuedEntries),
+    [serverJob, queuedEntries],
   );
 
   return { job, isStatusUnsent: job.status !== serverJob.status };

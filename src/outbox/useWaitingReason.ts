@@ -4,7 +4,8 @@ import {
   useDeliveryFailureStore,
   type DeliveryFailure,
 } from "./delivery-order";
-import { isAwaitingUpload, type OutboxEntry } from "./outbox-entry";
+import { isAwaitingUpload } from "./entry-photos";
+import type { OutboxEntry } from "./outbox-entry";
 import { useOutboxStore } from "./outbox-store";
 
 function describeFailure(

@@ -3,7 +3,7 @@ import { createPersistedStore } from "../utils/create-persisted-store";
 
 export interface WorkSummaryDraft {
   workSummary: string;
-  repairOutcome: RepairOutcome;
+  repairOutcome?: RepairOutcome;
 }
 
 interface WorkSummaryDraftState {

@@ -27,3 +27,8 @@ export function formatDeduction(cents: number): string {
 export function formatAddition(cents: number): string {
   return `+${formatCents(cents)}`;
 }
+
+/** 8500 → "+$85.00", and -8500 → "−$85.00" */
+export function formatSignedCents(cents: number): string {
+  return cents < 0 ? formatCents(cents) : formatAddition(cents);
+}

@@ -75,7 +75,14 @@ async function seedWorkingJob(
   const change = {
     clientId: randomUUID(),
     addHours: 2,
-    addPartsCents: 385_00,
+    partsLines: [
+      {
+        description: "Flex drive shaft",
+        partNumber: "945.02.02.205",
+        amountCents: 385_00,
+      },
+    ],
+    photoKeys: [await uploadSamplePhoto(context, mechanic, "engine")],
     reason:
       "The left flex drive shaft is worn through. Two panels have to come off to replace it.",
   };

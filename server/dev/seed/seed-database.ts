@@ -12,6 +12,7 @@ import { seedModeration } from "./seed-moderation.ts";
 import { seedPastJobs } from "./seed-past-jobs.ts";
 import { seedReplacements } from "./seed-replacements.ts";
 import { seedSavedCard } from "./seed-saved-card.ts";
+import { seedSecondVisit } from "./seed-second-visit.ts";
 import { seedTeam } from "./seed-team.ts";
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
@@ -41,6 +42,7 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
   await seedPastJobs(context, members);
   await seedSavedCard(context, members);
   await seedDeclinedJobs(context, members);
+  await seedSecondVisit(context, members);
   await seedCurrentJobs(context, members);
   await seedApplicants(context, members.dispatcher);
   await seedReplacements(context, members);

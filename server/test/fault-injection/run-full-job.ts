@@ -132,7 +132,7 @@ async function addParts(scenario, job, mechanic) {
     `/jobs/${job.id}/change-requests`,
     {
       clientId: randomUUID(),
-      addPartsCents: 8_500,
+      partsLines: [{ description: "Drive coupling", amountCents: 8_500 }],
       reason: "The drive coupling is sheared too.",
     },
   );

@@ -21,7 +21,7 @@ const NEXT_EARNING_STATES = {
 
 const JOBS_QUERY = `
   select id, status, mechanic_id as "mechanicId", next_job_id as "nextJobId", parts_cents as "partsCents",
-    coalesce(budget_cents, hours_tenths * rate_cents / 10 + callout_cents) as "serviceCents",
+    coalesce(budget_cents, hours_tenths * rate_cents / 10) + callout_cents as "serviceCents",
     exists (select from change_requests where job_id = jobs.id and status = 'pending') as "hasPendingChange",
     (select status from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentStatus",
     (select total_cents from payments where job_id = jobs.id order by created_at desc limit 1) as "paymentCents"

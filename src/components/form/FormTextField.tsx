@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
@@ -13,18 +14,21 @@ export interface FormTextFieldProps<
 > extends TextInputFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** `deps` names the other fields to validate when this one changes. */
+  rules?: { deps: FieldPath<Values> };
 }
 
 /** A `TextInputField` bound to react-hook-form, which focuses the first invalid field on submit. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <TextInputField

@@ -1,25 +1,41 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import type { PaidEarnings, Price, PriceRow } from "../../api/generated";
 import { formatCents, formatDeduction } from "../../utils/money";
 import { Column, Divider, Text, TotalRow, ValueRow } from "../ui";
 
-/** Omits the rows that cost nothing. */
-function PriceRows({ rows }: { rows: PriceRow[] }): ReactElement {
-  return (
-    <>
-      {rows
-        .filter((row) => row.amountCents !== 0)
-        .map(({ type, label, detail, percent, amountCents }, index) => (
-          <ValueRow
-            key={index}
-            label={percent === null ? label : `${label} · ${percent}%`}
-            detail={detail}
-            value={formatCents(amountCents)}
-            valueColor={type === "discount" ? "success" : undefined}
-          />
-        ))}
-    </>
+export function isPartsRow({ type }: PriceRow): boolean {
+  return type === "parts_line" || type === "parts";
+}
+
+export function formatRowLabel({ label, percent }: PriceRow): string {
+  return percent === null ? label : `${label} · ${percent}%`;
+}
+
+/** Omits the rows that cost nothing, and sets the parts lines apart from the rest. */
+export function PriceRows({ rows }: { rows: PriceRow[] }): ReactElement[] {
+  const visibleRows = rows.filter(
+    (row) => row.amountCents !== 0 || row.type === "parts_line",
   );
+  const hasLines = rows.some((row) => row.type === "parts_line");
+
+  return visibleRows.map((row, index) => {
+    const previousRow = visibleRows[index - 1];
+    const startsGroup =
+      hasLines && previousRow && isPartsRow(previousRow) !== isPartsRow(row);
+
+    return (
+      <Fragment key={index}>
+        {startsGroup && <Divider />}
+        <ValueRow
+          label={formatRowLabel(row)}
+          detail={row.detail}
+          isLabelLong={row.type === "parts_line"}
+          value={formatCents(row.amountCents)}
+          valueColor={row.type === "discount" ? "success" : undefined}
+        />
+      </Fragment>
+    );
+  });
 }
 
 interface PriceBreakdownProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { RepairOutcome } from "../../api/generated";
-import { ChoiceChips, Column, SectionLabel } from "../ui";
+import { ChoiceChips, Column, FieldMessage, SectionLabel } from "../ui";
 import { REPAIR_OUTCOME_APPEARANCE, REPAIR_OUTCOMES } from "./job-labels";
 
 const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((outcome) => ({
@@ -11,12 +11,14 @@ const OUTCOME_CHOICES = REPAIR_OUTCOMES.map((outcome) => ({
 interface RepairOutcomeChipsProps {
   label: string;
   selectedOutcome: RepairOutcome | undefined;
+  error?: string;
   onSelect: (outcome: RepairOutcome) => void;
 }
 
 export function RepairOutcomeChips({
   label,
   selectedOutcome,
+  error,
   onSelect,
 }: RepairOutcomeChipsProps): ReactElement {
   return (
@@ -28,6 +30,7 @@ export function RepairOutcomeChips({
         selectedValue={selectedOutcome}
         onSelect={onSelect}
       />
+      {error !== undefined && <FieldMessage error={error} />}
     </Column>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import type { Job } from "../../api/generated";
-import { Card, Row, SectionLabel, StatusBadge, Text } from "../ui";
+import { PhotoThumbnails } from "../photo/PhotoThumbnails";
+import { Card, Column, Row, SectionLabel, StatusBadge, Text } from "../ui";
 import { REPAIR_OUTCOME_APPEARANCE } from "./job-labels";
 
 interface WorkSummaryCardProps {
-  job: Pick<Job, "workSummary" | "repairOutcome">;
+  job: Pick<Job, "workSummary" | "repairOutcome" | "logbookPhotoKey">;
   /** Shown under the summary. */
   children?: ReactNode;
 }
@@ -27,6 +28,17 @@ export function WorkSummaryCard({
         )}
       </Row>
       <Text selectable>{job.workSummary}</Text>
+      {job.logbookPhotoKey !== null && (
+        <Row>
+          <PhotoThumbnails photoKeys={[job.logbookPhotoKey]} />
+          <Column gap="none" fill>
+            <Text variant="bodyStrong">Logbook entry</Text>
+            <Text variant="small" color="secondary">
+              Photo of the signed entry
+            </Text>
+          </Column>
+        </Row>
+      )}
       {children}
     </Card>
   );

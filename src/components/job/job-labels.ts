@@ -99,3 +99,12 @@ export function formatAirportTitle(
 ): string {
   return joinDetails(airport.displayCode, shortenAirportName(airport.name));
 }
+
+/** A job that a dispatcher completed can have no outcome, which says nothing about the aircraft. */
+export function formatOutcomeHeadline({
+  repairOutcome,
+}: Pick<Job, "repairOutcome">): string {
+  return repairOutcome === null
+    ? "Marked done"
+    : REPAIR_OUTCOME_APPEARANCE[repairOutcome].label;
+}

@@ -2,19 +2,35 @@ import type {
   ChangeRequestEntry,
   OutboxEntry,
 } from "../../outbox/outbox-entry";
-import { formatAddition } from "../../utils/money";
+import { formatSignedCents } from "../../utils/money";
 import { joinDetails } from "../../utils/text";
 import { JOB_STATUS_APPEARANCE } from "../job/job-labels";
 
-/** "+2 h · +$85.00 parts" */
+/** "+2 h · +$150.00 call-out · +$85.00 parts" */
 function formatAddedWork({
   addHours,
+  addCalloutCents = 0,
   addPartsCents,
 }: ChangeRequestEntry): string {
   return joinDetails(
-    addHours > 0 && `+${addHours} h`,
-    addPartsCents > 0 && `${formatAddition(addPartsCents)} parts`,
+    addHours !== 0 && `${addHours > 0 ? "+" : "−"}${Math.abs(addHours)} h`,
+    addCalloutCents !== 0 && `${formatSignedCents(addCalloutCents)} call-out`,
+    addPartsCents !== 0 && `${formatSignedCents(addPartsCents)} parts`,
   );
+}
+
+function formatChangeRequest(entry: ChangeRequestEntry): string {
+  const lineTexts = (entry.partsLines ?? []).map(
+    ({ description, partNumber, amountCents }) =>
+      joinDetails(
+        `${formatSignedCents(amountCents)} ${description}`,
+        partNumber,
+      ),
+  );
+
+  return [formatAddedWork(entry), ...lineTexts, entry.reason]
+    .filter((text) => text !== "")
+    .join("\n");
 }
 
 /** Null for any entry but a Done. */
@@ -38,8 +54,17 @@ export function describeEntry(entry: OutboxEntry): {
     case "change_request":
       return {
         label: "Change request",
-        text: `${formatAddedWork(entry)}\n${entry.reason}`,
+        text: formatChangeRequest(entry),
       };
+    case "pause":
+      return {
+        label: "Pause for parts",
+        text: joinDetails(entry.trackingNumber, entry.note) || null,
+      };
+    case "resume":
+      return { label: "Resume", text: null };
+    case "logbook_photo":
+      return { label: "Logbook photo", text: null };
     case "status":
       return {
         label: JOB_STATUS_APPEARANCE[entry.change.status].label,

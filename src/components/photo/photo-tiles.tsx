@@ -62,6 +62,25 @@ export function UploadedPhotoTile({
   );
 }
 
+/** A photo that the outbox uploads later. */
+export function StoredPhotoTile({
+  fileName,
+  ...tileProps
+}: RemovableTileProps & { fileName: string }): ReactElement {
+  return (
+    <RemovableTile {...tileProps}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Added ${tileProps.label}`}
+        style={styles.tile}
+      >
+        <StoredPhoto fileName={fileName} />
+      </View>
+    </RemovableTile>
+  );
+}
+
 function UploadOverlay({
   fileName,
   children,

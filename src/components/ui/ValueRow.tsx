@@ -8,6 +8,8 @@ interface ValueRowProps {
   label: string;
   /** A second line under the label. */
   detail?: string | null;
+  /** For a user's text, which wraps beside the value where the value would otherwise move below it. */
+  isLabelLong?: boolean;
   value: string;
   valueColor?: TextColor;
 }
@@ -15,6 +17,7 @@ interface ValueRowProps {
 function LabelledValue({
   label,
   detail,
+  isLabelLong = false,
   value,
   valueColor,
   labelColor,
@@ -32,7 +35,7 @@ function LabelledValue({
       aria-label={`${joinDetails(label, detail)}: ${value}`}
       style={styles.row}
     >
-      <View style={styles.label}>
+      <View style={isLabelLong ? styles.longLabel : styles.label}>
         <Text variant={labelVariant} color={labelColor}>
           {label}
         </Text>
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   label: { flexShrink: 1 },
+  longLabel: { flexBasis: "50%", flexGrow: 100 },
   value: { flexGrow: 1, flexShrink: 1 },
 });

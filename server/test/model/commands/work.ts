@@ -7,6 +7,7 @@ import {
   postStatus,
   WORK_SUMMARY,
 } from "../../factories/jobs.ts";
+import { deletePause, putPause } from "../../factories/visits.ts";
 import { clock } from "../../support/test-server.ts";
 import {
   expectOutcome,
@@ -30,6 +31,59 @@ const isCancellable = (job) => ["posted", "matched"].includes(job.status);
 const isOpenToChanges = (job) =>
   isInProgress(job) && !hasPendingChange(job) && !hasPendingPayment(job);
 
+/** An unitemized addition, a second visit, or a credit for all the parts if there are any. */
+function pickAddition(job, amountCents, optionIndex) {
+  const createLines = (cents) => [
+    { description: "Coupling", amountCents: cents },
+  ];
+
+  return pickItem(
+    [
+      { addHours: 2, addCalloutCents: 0, addPartsCents: amountCents },
+      {
+        addHours: 0,
+        addCalloutCents: 150_00,
+        addPartsCents: 0,
+        partsLines: createLines(amountCents),
+      },
+      {
+        addHours: 0,
+        addCalloutCents: 0,
+        addPartsCents: 0,
+        partsLines: createLines(-job.partsCents || amountCents),
+      },
+    ],
+    optionIndex,
+  );
+}
+
+async function withdrawChange(model, job) {
+  const change = job.lastChange;
+
+  const response = await postChangeDecision(job.mechanic, change, "withdraw");
+
+  expectOutcome(
+    response,
+    isActiveMechanic(model, job, job.mechanic) &&
+      ["pending", "withdrawn"].includes(change.status),
+  );
+  if (response.ok) {
+    change.status = "withdrawn";
+  }
+}
+
+async function pauseOrResume(model, job, mechanic, optionIndex) {
+  const response = await pickItem([putPause, deletePause], optionIndex)(
+    mechanic,
+    job,
+  );
+
+  expectOutcome(
+    response,
+    isActiveMechanic(model, job, mechanic) && job.status === "working",
+  );
+}
+
 export const workCommands = {
   changeStatus: {
     weight: 18,
@@ -40,6 +94,10 @@ export const workCommands = {
         ? nextStatus
         : pickItem(Object.values(NEXT_STATUSES), optionIndex);
       const isRepeat = job.statusHistory.includes(status);
+
+      if (status === "done") {
+        await pauseOrResume(model, job, mechanic, optionIndex);
+      }
 
       const response = await postStatus(mechanic, job, {
         status,
@@ -84,8 +142,10 @@ export const workCommands = {
   requestChange: {
     weight: 3,
     isTarget: isInProgress,
-    async run({ model, job, mechanic, amountCents }) {
-      const addition = { addHours: 2, addPartsCents: amountCents };
+    async run({ model, job, mechanic, amountCents, optionIndex }) {
+      const addition = pickAddition(job, amountCents, optionIndex);
+      const partsCents =
+        addition.partsLines?.[0].amountCents ?? addition.addPartsCents;
 
       const response = await postChangeRequest(mechanic, job, addition);
 
@@ -99,6 +159,7 @@ export const workCommands = {
           status: "pending",
           createdAt: clock.now(),
           ...addition,
+          partsCents,
         };
       }
     },
@@ -108,7 +169,7 @@ export const workCommands = {
     weight: 5,
     isApplicable: (job) => job.lastChange !== null,
     isTarget: hasPendingChange,
-    async run({ job, operator, optionIndex }) {
+    async run({ model, job, operator, optionIndex, amountCents }) {
       const change = job.lastChange;
       const [action, status] = pickItem(
         [
@@ -117,6 +178,14 @@ export const workCommands = {
         ],
         optionIndex,
       );
+
+      const isWithdrawnFirst =
+        action === "decline" &&
+        operator === job.operator &&
+        amountCents % 2 === 0;
+      if (isWithdrawnFirst) {
+        await withdrawChange(model, job);
+      }
 
       const response = await postChangeDecision(operator, change, action);
 
@@ -129,8 +198,9 @@ export const workCommands = {
         change.status = status;
         if (status === "approved") {
           restartBilling(job);
-          job.serviceCents += change.addHours * job.rateCents;
-          job.partsCents += change.addPartsCents;
+          job.serviceCents +=
+            change.addHours * job.rateCents + change.addCalloutCents;
+          job.partsCents += change.partsCents;
         }
       }
     },

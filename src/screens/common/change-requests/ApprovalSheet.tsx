@@ -11,30 +11,43 @@ interface ApprovalSheetProps {
   onApprove: () => void;
 }
 
+function describeApproval(
+  job: Job,
+  { priceChange }: ChangeRequest,
+): { title: string; message: string; confirmLabel: string } {
+  const { addedTotalCents, addedPartsCents, newTotalCents } = priceChange;
+  const amount = formatCents(Math.abs(addedTotalCents));
+  const newTotal = formatCents(newTotalCents);
+  const nextStep = `${job.mechanic?.displayName ?? "the mechanic"} can ${addedPartsCents > 0 ? "order the parts" : "go ahead"}`;
+  const ending = job.doneAt === null ? `, and ${nextStep}.` : ".";
+
+  if (addedTotalCents > 0) {
+    return {
+      title: `Approve ${amount} more?`,
+      message: `The total becomes ${newTotal}${ending}`,
+      confirmLabel: `Approve ${amount}`,
+    };
+  }
+
+  return addedTotalCents < 0
+    ? {
+        title: `Approve ${amount} less?`,
+        message: `The total becomes ${newTotal}.`,
+        confirmLabel: "Approve the reduction",
+      }
+    : {
+        title: "Approve this change?",
+        message: `The total stays at ${newTotal}${ending}`,
+        confirmLabel: "Approve at no charge",
+      };
+}
+
 export function ApprovalSheet({
   job,
   request,
   onApprove,
   ...sheetProps
 }: ApprovalSheetProps): ReactElement {
-  const { addedTotalCents, newTotalCents } = request.priceChange;
-  const addedAmount = formatCents(addedTotalCents);
-  const newTotal = formatCents(newTotalCents);
-  const outcome = `${job.mechanic?.displayName ?? "the mechanic"} can go ahead`;
-
-  const texts =
-    addedTotalCents > 0
-      ? {
-          title: `Approve ${addedAmount} more?`,
-          message: `The total becomes ${newTotal}, and ${outcome}.`,
-          confirmLabel: `Approve ${addedAmount}`,
-        }
-      : {
-          title: "Approve this change?",
-          message: `The total stays at ${newTotal}, and ${outcome}.`,
-          confirmLabel: "Approve at no charge",
-        };
-
   function confirmApproval(): void {
     sheetProps.onClose();
     onApprove();
@@ -43,7 +56,7 @@ export function ApprovalSheet({
   return (
     <ConfirmSheet
       {...sheetProps}
-      {...texts}
+      {...describeApproval(job, request)}
       dismissLabel="Not yet"
       onConfirm={confirmApproval}
     />

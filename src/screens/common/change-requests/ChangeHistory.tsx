@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import type { ChangeRequest, Job, Price } from "../../../api/generated";
-import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import {
   Card,
   SectionLabel,
@@ -54,7 +53,7 @@ export function ChangeHistory({
         message={
           role === "operator"
             ? "If the work grows, the mechanic asks here first. The price never changes without your approval."
-            : "If the work grows, ask for the added hours or parts before you go on."
+            : "If the work grows, ask for the addition before you go on. You can also reduce the bill."
         }
       />
     );
@@ -65,7 +64,6 @@ export function ChangeHistory({
       {job.price && job.status !== "cancelled" && (
         <AgreedPriceCard price={job.price} earnings={job.earnings} />
       )}
-      {job.mode === "budget" && <BudgetHoursNote />}
       <SectionLabel>Newest first</SectionLabel>
       {requests.map((request) => (
         <ChangeRequestCard

@@ -3,6 +3,7 @@ import type {
   ChangeRequest,
   ChangeRequestStatus,
 } from "../../../api/generated";
+import { PhotoThumbnails } from "../../../components/photo/PhotoThumbnails";
 import {
   Card,
   CardInset,
@@ -13,9 +14,9 @@ import {
   ValueRow,
   type StatusBadgeProps,
 } from "../../../components/ui";
-import { formatAddition } from "../../../utils/money";
+import { formatSignedCents } from "../../../utils/money";
 import { formatAirportDateTime } from "../../../utils/time";
-import { AddedAmountRows } from "./AddedAmountRows";
+import { ChangeRows } from "./ChangeRows";
 
 const STATUS_BADGES: Record<ChangeRequestStatus, StatusBadgeProps> = {
   pending: { label: "Pending", tone: "emphasis", icon: "hourglass-outline" },
@@ -32,16 +33,20 @@ const STATUS_BADGES: Record<ChangeRequestStatus, StatusBadgeProps> = {
 /** Shows an operator the effect on the total, and a mechanic the effect on their net. */
 function PriceEffectRow({ request }: { request: ChangeRequest }): ReactElement {
   const { addedTotalCents, addedNetCents } = request.priceChange;
-  const subject = addedNetCents === undefined ? "Job total" : "Net earnings";
+  const subject =
+    addedNetCents === undefined ? "Effect on the total" : "Effect on your pay";
+  const canAffectPrice =
+    request.status === "pending" || request.status === "approved";
 
-  if (request.status === "declined" || addedTotalCents === 0) {
-    return <ValueRow label={subject} value="Unchanged" />;
+  if (!canAffectPrice || addedTotalCents === 0) {
+    return <ValueRow label={subject} value="None" />;
   }
 
   return (
     <ValueRow
-      label={request.status === "pending" ? `${subject} if approved` : subject}
-      value={formatAddition(addedNetCents ?? addedTotalCents)}
+      label={subject}
+      detail={request.status === "pending" ? "If approved" : null}
+      value={formatSignedCents(addedNetCents ?? addedTotalCents)}
       valueColor="emphasis"
     />
   );
@@ -65,7 +70,8 @@ export function ChangeRequestCard({
       <CardInset>
         <Text>{request.reason}</Text>
       </CardInset>
-      <AddedAmountRows request={request} />
+      <PhotoThumbnails photoKeys={request.photoKeys} />
+      <ChangeRows priceChange={request.priceChange} />
       <Divider />
       <PriceEffectRow request={request} />
     </Card>

@@ -18,7 +18,17 @@ const pendingRequest = {
   addPartsCents: 8_500,
   reason: "The drive coupling is sheared too.",
   createdAt: "2027-01-09T17:00:00.000Z",
+  photoKeys: [],
   priceChange: {
+    rows: [
+      {
+        type: "parts",
+        label: "Parts",
+        detail: null,
+        percent: null,
+        amountCents: 8_500,
+      },
+    ],
     rateCents: null,
     discountPercent: 0,
     addedLabourCents: 0,
@@ -84,4 +94,23 @@ it("shows the mechanic a pending request with no way to decide it", async () => 
 
   expect(screen.getByText("Pending")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Approve" })).toBeNull();
+});
+
+it("withdraws the mechanic's request after asking", async () => {
+  const withdrawRoute = mockRoute("POST /change-requests/change-1/withdraw", {
+    ...pendingRequest,
+    status: "withdrawn",
+  });
+  await renderChangeRequests({
+    allowedActions: ["withdraw_change"],
+    requests: [pendingRequest],
+    user: createMechanicUser(),
+  });
+  await userEvent.press(
+    screen.getByRole("button", { name: "Withdraw request" }),
+  );
+
+  await userEvent.press(screen.getByRole("button", { name: "Withdraw" }));
+
+  expect(withdrawRoute).toHaveBeenCalledTimes(1);
 });

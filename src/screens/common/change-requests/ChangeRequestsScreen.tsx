@@ -17,6 +17,7 @@ import { ChangeHistory } from "./ChangeHistory";
 import { ChangeReview } from "./ChangeReview";
 import { DecisionButtons } from "./DecisionButtons";
 import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
+import { WithdrawButton } from "./WithdrawButton";
 
 export function ChangeRequestsScreen({
   route,
@@ -88,17 +89,21 @@ export function ChangeRequestsScreen({
     <Screen
       header={<ScreenHeader title="Change Requests" subtitle={subtitle} />}
       footer={
-        job.allowedActions.includes("request_change") && (
-          <Button
-            label={
-              hasQueuedRequest
-                ? "A request is waiting to send"
-                : "New Change Request"
-            }
-            icon={hasQueuedRequest ? "time-outline" : "add"}
-            disabled={hasQueuedRequest}
-            onPress={() => navigation.navigate("NewChangeRequest", { jobId })}
-          />
+        pendingRequest && job.allowedActions.includes("withdraw_change") ? (
+          <WithdrawButton key={pendingRequest.id} request={pendingRequest} />
+        ) : (
+          job.allowedActions.includes("request_change") && (
+            <Button
+              label={
+                hasQueuedRequest
+                  ? "A request is waiting to send"
+                  : "New Change Request"
+              }
+              icon={hasQueuedRequest ? "time-outline" : "add"}
+              disabled={hasQueuedRequest}
+              onPress={() => navigation.navigate("NewChangeRequest", { jobId })}
+            />
+          )
         )
       }
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { ChangeRequest, Job } from "../../../api/generated";
-import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import { MechanicIdentity } from "../../../components/mechanic/MechanicIdentity";
+import { PhotoThumbnails } from "../../../components/photo/PhotoThumbnails";
 import {
   Banner,
   Card,
@@ -14,8 +14,8 @@ import {
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { formatCents } from "../../../utils/money";
 import { formatTimeAgo } from "../../../utils/time";
-import { AddedAmountRows } from "./AddedAmountRows";
 import { ChangeRequestCard } from "./ChangeRequestCard";
+import { ChangeRows } from "./ChangeRows";
 
 interface ChangeReviewProps {
   job: Job;
@@ -41,12 +41,16 @@ export function ChangeReview({
             {formatCents(newTotalCents)}
           </Text>
           <Text variant="small" color="secondary">
-            {addedTotalCents > 0
-              ? `Up ${formatCents(addedTotalCents)} from ${formatCents(oldTotalCents)}`
+            {addedTotalCents !== 0
+              ? `${addedTotalCents > 0 ? "Up" : "Down"} ${formatCents(Math.abs(addedTotalCents))} from ${formatCents(oldTotalCents)}`
               : "The same as now"}
           </Text>
         </Column>
       </HighlightedCard>
+
+      <Card>
+        <ChangeRows priceChange={request.priceChange} />
+      </Card>
 
       <Card>
         {job.mechanic && (
@@ -62,12 +66,9 @@ export function ChangeReview({
         <CardInset>
           <Text>{request.reason}</Text>
         </CardInset>
+        <PhotoThumbnails photoKeys={request.photoKeys} />
       </Card>
 
-      <Card>
-        <AddedAmountRows request={request} />
-      </Card>
-      {job.mode === "budget" && request.addHours > 0 && <BudgetHoursNote />}
       <Banner tone="info" icon="lock-closed-outline">
         If you decline, the total stays at {formatCents(oldTotalCents)}.
       </Banner>

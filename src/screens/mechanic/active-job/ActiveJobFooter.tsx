@@ -5,16 +5,23 @@ import { useWatch } from "react-hook-form";
 import type { Job } from "../../../api/generated";
 import { REPAIR_OUTCOME_APPEARANCE } from "../../../components/job/job-labels";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Button, Text, type IconName } from "../../../components/ui";
+import {
+  Button,
+  Text,
+  TextButton,
+  type IconName,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
-import type { StatusChange } from "../../../outbox/outbox-entry";
+import type { EntryContent, StatusChange } from "../../../outbox/outbox-entry";
 import { enqueueEntry } from "../../../outbox/outbox-store";
 import { DoneSheet } from "./DoneSheet";
+import { UnreachedDoneSheet } from "./UnreachedDoneSheet";
 import type { WorkSummaryForm } from "./useWorkSummaryForm";
 
 const MAIN_ACTIONS = [
   "mark_en_route",
   "mark_working",
+  "resume",
   "mark_done",
   "view_summary",
 ] as const;
@@ -29,7 +36,7 @@ interface FooterContent {
 }
 
 interface ActiveJobFooterProps {
-  jobId: string;
+  job: Job;
   action: MainAction;
   workSummaryForm: WorkSummaryForm;
 }
@@ -39,10 +46,11 @@ export function findMainAction(job: Job): MainAction | undefined {
 }
 
 export function ActiveJobFooter({
-  jobId,
+  job,
   action,
   workSummaryForm,
 }: ActiveJobFooterProps): ReactElement {
+  const jobId = job.id;
   const navigation = useNavigation();
   const repairOutcome = useWatch({
     control: workSummaryForm.control,
@@ -50,17 +58,24 @@ export function ActiveJobFooter({
   });
   const doneSheet = useSheet();
   const {
-    mutate: changeStatus,
+    mutate: sendEntry,
     isPending,
     error,
   } = useMutation({
-    mutationFn: (change: StatusChange) =>
-      enqueueEntry(jobId, { type: "status", change }),
+    mutationFn: (content: EntryContent) => enqueueEntry(jobId, content),
   });
 
-  const markDone = workSummaryForm.handleSubmit((values) =>
-    changeStatus({ status: "done", ...values }),
-  );
+  const openDoneSheet = workSummaryForm.handleSubmit(doneSheet.openSheet);
+
+  function changeStatus(change: StatusChange): void {
+    sendEntry({ type: "status", change });
+  }
+
+  function markDone(calloutCents?: number): void {
+    void workSummaryForm.handleSubmit((values) =>
+      changeStatus({ status: "done", ...values, calloutCents }),
+    )();
+  }
 
   const contentByAction: Record<MainAction, FooterContent> = {
     mark_en_route: {
@@ -75,11 +90,18 @@ export function ActiveJobFooter({
       icon: "construct",
       onPress: () => changeStatus({ status: "working" }),
     },
+    resume: {
+      label: "Resume work",
+      icon: "play",
+      onPress: () => sendEntry({ type: "resume" }),
+    },
     mark_done: {
-      prompt: `Finished? Outcome: ${REPAIR_OUTCOME_APPEARANCE[repairOutcome].label}`,
+      prompt: repairOutcome
+        ? `Finished? Outcome: ${REPAIR_OUTCOME_APPEARANCE[repairOutcome].label}`
+        : "Finished?",
       label: "Done",
       icon: "checkmark-circle",
-      onPress: workSummaryForm.handleSubmit(doneSheet.openSheet),
+      onPress: openDoneSheet,
     },
     view_summary: {
       label: "Job Summary",
@@ -98,12 +120,27 @@ export function ActiveJobFooter({
         </Text>
       )}
       <Button {...buttonProps} isBusy={isPending} />
-      {action === "mark_done" && (
-        <DoneSheet
+      {action === "resume" && (
+        <TextButton
+          label="Finish without another visit"
+          size="small"
+          onPress={openDoneSheet}
+        />
+      )}
+      {repairOutcome === "could_not_reach" && job.price ? (
+        <UnreachedDoneSheet
           {...doneSheet.sheetProps}
-          repairOutcome={repairOutcome}
+          price={job.price}
           onDone={markDone}
         />
+      ) : (
+        repairOutcome && (
+          <DoneSheet
+            {...doneSheet.sheetProps}
+            repairOutcome={repairOutcome}
+            onDone={markDone}
+          />
+        )
       )}
     </>
   );

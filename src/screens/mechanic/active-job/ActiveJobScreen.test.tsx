@@ -48,6 +48,38 @@ it("asks before Done, naming the outcome", async () => {
   expect(listEntries()).toEqual([]);
 });
 
+it("preselects no outcome", async () => {
+  await renderActiveJob({ status: "working", allowedActions: ["mark_done"] });
+  await userEvent.paste(screen.getByLabelText("Work Summary"), "Brushes worn.");
+
+  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+
+  expect(await screen.findByText("Pick an outcome")).toBeOnTheScreen();
+});
+
+it("queues the call-out for an aircraft that could not be reached", async () => {
+  await renderActiveJob({ status: "working", allowedActions: ["mark_done"] });
+  await userEvent.paste(
+    screen.getByLabelText("Work Summary"),
+    "Hangar locked.",
+  );
+  await userEvent.press(
+    screen.getByRole("radio", { name: "Could not reach the aircraft" }),
+  );
+  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await userEvent.paste(await screen.findByLabelText("Call-out"), "120");
+
+  await userEvent.press(
+    screen.getByRole("button", { name: "Finish and propose it" }),
+  );
+
+  await waitFor(() =>
+    expect(listEntries()).toMatchObject([
+      { change: { repairOutcome: "could_not_reach", calloutCents: 120_00 } },
+    ]),
+  );
+});
+
 it("refuses a work summary of only spaces", async () => {
   await renderActiveJob({ status: "working", allowedActions: ["mark_done"] });
 

@@ -69,7 +69,7 @@ export function ActiveJobScreen({
         ) : (
           mainAction && (
             <ActiveJobFooter
-              jobId={job.id}
+              job={job}
               action={mainAction}
               workSummaryForm={workSummaryForm}
             />
@@ -82,17 +82,17 @@ export function ActiveJobScreen({
         <CancellationNotice job={job} />
         <RefusedEntryList entries={entries} />
         <StatusCard job={job} isStatusUnsent={isStatusUnsent} />
+        <WaitingEntryList
+          entries={entries.filter(({ type }) => type !== "status")}
+        />
         <LocationSharingCard job={job} />
-        {mainAction === "mark_done" ? (
+        {job.allowedActions.includes("mark_done") ? (
           <WorkSummaryFields form={workSummaryForm} />
         ) : (
           <UnsentWorkSummaryCard jobId={job.id} />
         )}
         <LogbookCard job={job} profile={profile} />
         <OperatorCard job={job} />
-        <WaitingEntryList
-          entries={entries.filter(({ type }) => type === "change_request")}
-        />
         <ChangeRequestRows job={job} entries={entries} />
         <IncidentReportList jobId={job.id} />
         <ProblemCard job={job} />

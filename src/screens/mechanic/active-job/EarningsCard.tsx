@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { EarningsBreakdown } from "../../../components/job/PriceBreakdown";
+import { QuoteNote } from "../../../components/job/QuoteNote";
 import { Button, Card, SectionLabel } from "../../../components/ui";
 
 export function EarningsCard({ job }: { job: Job }): ReactElement | null {
@@ -15,6 +16,7 @@ export function EarningsCard({ job }: { job: Job }): ReactElement | null {
     <Card>
       <SectionLabel>Your pay</SectionLabel>
       <EarningsBreakdown price={job.price} earnings={job.earnings} />
+      <QuoteNote note={job.quoteNote} />
       {job.status === "paid" && (
         <Button
           label="View earnings"

@@ -11,13 +11,14 @@ import {
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { createLogbookDraft } from "./logbook-draft";
+import { LogbookPhotoButton } from "./LogbookPhotoButton";
 
 interface LogbookCardProps {
   job: Job;
   profile: MechanicProfile | null | undefined;
 }
 
-/** Renders nothing until the job is done. */
+/** Renders nothing until the job is done, or if no work was done on the aircraft. */
 export function LogbookCard({
   job,
   profile,
@@ -25,7 +26,7 @@ export function LogbookCard({
   const draftSheet = useSheet();
   const draft = createLogbookDraft(job, profile);
 
-  if (draft === undefined) {
+  if (draft === undefined || job.repairOutcome === "could_not_reach") {
     return null;
   }
 
@@ -43,6 +44,9 @@ export function LogbookCard({
         variant="secondary"
         onPress={draftSheet.openSheet}
       />
+      {job.allowedActions.includes("attach_logbook_photo") && (
+        <LogbookPhotoButton job={job} />
+      )}
       <Sheet title="Logbook draft" {...draftSheet.sheetProps}>
         <Text color="secondary">
           Check it, complete it and sign it yourself. Rampside never signs for

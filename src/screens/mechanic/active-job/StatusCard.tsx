@@ -6,12 +6,14 @@ import { useChangeArrival } from "../../../api/jobs";
 import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { JobTimeline } from "../../../components/job/JobTimeline";
+import { PauseDetails } from "../../../components/job/PauseDetails";
 import { Button, FieldMessage, HighlightedCard } from "../../../components/ui";
 import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { ArrivalRow } from "../common/ArrivalRow";
 import { describeStatus, describeUnpaidJob } from "./describe-status";
 import { InsetNote } from "./InsetNote";
+import { PauseButton } from "./PauseButton";
 import { UnsentStatusNote } from "./UnsentStatusNote";
 
 function DirectionsButton({ job }: { job: Job }): ReactElement {
@@ -77,6 +79,8 @@ export function StatusCard({
           <DirectionsButton job={job} />
         </>
       )}
+      {job.pause && <PauseDetails pause={job.pause} />}
+      {job.allowedActions.includes("pause") && <PauseButton job={job} />}
       {isStatusUnsent && <UnsentStatusNote jobId={job.id} />}
       {job.status === "done" && !isStatusUnsent && (
         <InsetNote icon="card-outline">{describeUnpaidJob(job)}</InsetNote>

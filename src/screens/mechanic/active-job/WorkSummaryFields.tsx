@@ -12,6 +12,7 @@ export function WorkSummaryFields({
 }): ReactElement {
   const {
     field: { value, onChange },
+    fieldState,
   } = useController({ control: form.control, name: "repairOutcome" });
 
   return (
@@ -27,6 +28,7 @@ export function WorkSummaryFields({
       <RepairOutcomeChips
         label="Outcome"
         selectedOutcome={value}
+        error={fieldState.error?.message}
         onSelect={onChange}
       />
     </Card>

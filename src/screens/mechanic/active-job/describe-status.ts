@@ -1,5 +1,9 @@
 import type { Job } from "../../../api/generated";
-import { formatJobEventTime } from "../../../components/job/job-labels";
+import {
+  formatJobEventTime,
+  formatOutcomeHeadline,
+} from "../../../components/job/job-labels";
+import { hasReturnPassed } from "../../../components/job/return-time";
 import {
   formatDriveTime,
   formatMiles,
@@ -39,6 +43,16 @@ export function describeStatus(
     );
   }
 
+  if (job.pause) {
+    return {
+      title: "Waiting for parts",
+      subtitle: describeTime(
+        hasReturnPassed(job.pause, nowMs) ? "Was due back" : "Back",
+        job.pause.returnAt,
+      ),
+    };
+  }
+
   switch (job.status) {
     case "matched":
       return {
@@ -57,7 +71,7 @@ export function describeStatus(
       };
     case "done":
       return {
-        title: "Work finished",
+        title: formatOutcomeHeadline(job),
         subtitle: describeTime("Done", job.doneAt),
       };
     case "paid":
@@ -77,6 +91,10 @@ export function describeStatus(
 }
 
 export function describeUnpaidJob(job: Job): string {
+  if (job.pendingChangeRequestId !== null) {
+    return "The operator decides on the change request, then pays.";
+  }
+
   if (job.isPaidDirectly) {
     return "The operator pays you directly. Confirm it here once you have the money.";
   }

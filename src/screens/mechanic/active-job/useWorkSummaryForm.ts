@@ -14,18 +14,18 @@ import { createTextSchema } from "../../../components/form/field-schemas";
 
 const workSummarySchema = z.object({
   workSummary: createTextSchema(LIMITS.workSummaryLength, "Summary required"),
-  repairOutcome: z.enum(REPAIR_OUTCOMES),
+  repairOutcome: z
+    .enum(REPAIR_OUTCOMES)
+    .optional()
+    .pipe(z.enum(REPAIR_OUTCOMES, "Pick an outcome")),
 });
 
-const EMPTY_DRAFT: WorkSummaryDraft = {
-  workSummary: "",
-  repairOutcome: "repaired",
-};
+const EMPTY_DRAFT: WorkSummaryDraft = { workSummary: "" };
 
 export type WorkSummaryForm = UseFormReturn<
   WorkSummaryDraft,
   unknown,
-  WorkSummaryDraft
+  Required<WorkSummaryDraft>
 >;
 
 /** Saves the draft on every change. The outbox deletes it once the server has accepted Done. */

@@ -22,7 +22,9 @@ function describeNextStep(job: Job): string {
     case "done":
       return "Awaiting payment";
     case "working":
-      return "At the aircraft";
+      return job.pause
+        ? `Back ${formatAirportDateTime(job.pause.returnAt, job.airport.timeZone)}`
+        : "At the aircraft";
     default:
       return job.etaAt === null
         ? `Expected at ${job.airport.displayCode}`

@@ -1,13 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import type { Job } from "../../../api/generated";
+import type { Job, Price } from "../../../api/generated";
 import { DiscardChangesSheet } from "../../../components/form/DiscardChangesSheet";
-import { FieldPair } from "../../../components/form/FieldPair";
 import { FormTextField } from "../../../components/form/FormTextField";
-import { INPUT_PRESETS } from "../../../components/form/input-presets";
 import { useFormSubmission } from "../../../components/form/useFormSubmission";
-import { BudgetHoursNote } from "../../../components/job/BudgetHoursNote";
 import {
   RequestErrorBanner,
   Screen,
@@ -15,50 +12,58 @@ import {
 } from "../../../components/screen";
 import { Banner, Button, Column } from "../../../components/ui";
 import { enqueueEntry } from "../../../outbox/outbox-store";
+import { AmountFields } from "./AmountFields";
 import {
-  changeAmountsSchema,
-  changeRequestSchema,
+  createAmountsSchema,
+  createChangeRequestSchema,
+  type ChangeRequestValues,
 } from "./change-request-schema";
-import { ChangePreviewCard } from "./ChangePreviewCard";
+import { ChangePhotosField } from "./ChangePhotosField";
+import { NewTotalRow } from "./NewTotalRow";
+
+const EMPTY_VALUES: ChangeRequestValues = {
+  amounts: { direction: "add", hours: "", calloutCents: "", lines: [] },
+  reason: "",
+  photoFileNames: [],
+};
 
 interface ChangeRequestFormProps {
   job: Job;
+  price: Price;
   header: ReactElement;
   onQueued: () => void;
 }
 
 export function ChangeRequestForm({
   job,
+  price,
   header,
   onQueued,
 }: ChangeRequestFormProps): ReactElement {
   const form = useForm({
-    resolver: zodResolver(changeRequestSchema),
-    defaultValues: { amounts: { addHours: "", addPartsCents: "" }, reason: "" },
+    resolver: zodResolver(createChangeRequestSchema(price)),
+    defaultValues: EMPTY_VALUES,
   });
   const { control, formState } = form;
-  const amountTexts = useWatch({ control, name: "amounts" });
+  const amountValues = useWatch({ control, name: "amounts" });
   const isAllowed = job.allowedActions.includes("request_change");
 
   const { submitForm, isSubmitting, submitError } = useFormSubmission(
     form,
-    async ({ amounts, reason }) => {
+    async ({ amounts, reason, photoFileNames }) => {
       await enqueueEntry(job.id, {
         type: "change_request",
         ...amounts,
+        addPartsCents: 0,
         reason,
+        photos: photoFileNames.map((fileName) => ({
+          fileName,
+          photoKey: null,
+        })),
       });
       onQueued();
     },
   );
-
-  /** "Add hours or parts" is shown under the hours, and typing parts also resolves it. */
-  function setPartsText(text: string): void {
-    form.setValue("amounts.addPartsCents", text, { shouldDirty: true });
-    if (formState.isSubmitted) {
-      void form.trigger("amounts");
-    }
-  }
 
   return (
     <Screen
@@ -66,6 +71,13 @@ export function ChangeRequestForm({
       footer={
         <>
           <RequestErrorBanner error={submitError} onRetry={submitForm} />
+          <NewTotalRow
+            job={job}
+            currentTotalCents={price.totalCents}
+            amounts={
+              createAmountsSchema(price).safeParse(amountValues).data ?? null
+            }
+          />
           <Button
             label="Send for approval"
             disabled={!isAllowed}
@@ -84,42 +96,15 @@ export function ChangeRequestForm({
                 : "The operator has not answered your last change request yet."}
             </Banner>
           )}
-          <FieldPair>
-            <FormTextField
-              control={control}
-              name="amounts.addHours"
-              label="Added hours"
-              placeholder="0"
-              {...INPUT_PRESETS.hours}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus("amounts.addPartsCents")}
-            />
-            <FormTextField
-              control={control}
-              name="amounts.addPartsCents"
-              label="Added parts"
-              placeholder="0"
-              {...INPUT_PRESETS.money}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onChangeText={setPartsText}
-              onSubmitEditing={() => form.setFocus("reason")}
-            />
-          </FieldPair>
-          {job.mode === "budget" && <BudgetHoursNote />}
+          <AmountFields form={form} isBudget={job.mode === "budget"} />
           <FormTextField
             control={control}
             name="reason"
             label="Reason"
-            placeholder="What you found, and why it takes more time or parts"
-            hint="The price changes only if the operator approves."
+            placeholder="What you found, and why the price changes"
             multiline
           />
-          <ChangePreviewCard
-            job={job}
-            amounts={changeAmountsSchema.safeParse(amountTexts).data ?? null}
-          />
+          <ChangePhotosField form={form} />
         </Column>
       </ScrollContent>
       <DiscardChangesSheet

@@ -31,22 +31,29 @@ function renderForm(values = {}) {
   return screen.findByRole("button", { name: "Send for approval" });
 }
 
-it("says that added hours cost nothing on a budget job", async () => {
+async function addLine(description, amount) {
+  await userEvent.press(screen.getByRole("button", { name: "Add a line" }));
+  await userEvent.paste(screen.getByLabelText("Description"), description);
+  await userEvent.paste(screen.getByLabelText("Amount"), amount);
+  await userEvent.press(screen.getByRole("button", { name: "Save line" }));
+}
+
+it("has no hours on a budget job", async () => {
   await renderForm({ mode: "budget" });
 
-  expect(
-    screen.getByText(/added hours are recorded and cost nothing/),
-  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Hours")).not.toBeOnTheScreen();
 });
 
-it("asks for hours or parts until either is entered", async () => {
+it("asks for an amount until a line is added", async () => {
   await userEvent.press(await renderForm());
-  await screen.findByText("Add hours or parts");
+  await screen.findByText("Enter an amount or add a line");
 
-  await userEvent.paste(screen.getByLabelText("Added parts"), "85");
+  await addLine("Coupling", "85");
 
   await waitFor(() =>
-    expect(screen.queryByText("Add hours or parts")).not.toBeOnTheScreen(),
+    expect(
+      screen.queryByText("Enter an amount or add a line"),
+    ).not.toBeOnTheScreen(),
   );
 });
 

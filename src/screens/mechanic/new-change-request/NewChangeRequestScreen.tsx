@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
 import { useJob } from "../../../api/jobs";
 import { formatJobTitle } from "../../../components/job/job-labels";
-import { QueryFallbackScreen, ScreenHeader } from "../../../components/screen";
-import { SkeletonCard } from "../../../components/ui";
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+} from "../../../components/screen";
+import { SkeletonCard, StateMessage } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { ChangeRequestForm } from "./ChangeRequestForm";
 
@@ -30,9 +34,22 @@ export function NewChangeRequestScreen({
     );
   }
 
+  if (!job.price) {
+    return (
+      <Screen header={header}>
+        <StateMessage
+          icon="swap-horizontal"
+          title="No price to change"
+          message="You can ask for a change once you are hired."
+        />
+      </Screen>
+    );
+  }
+
   return (
     <ChangeRequestForm
       job={job}
+      price={job.price}
       header={header}
       onQueued={() => navigation.popTo("Job", { jobId: job.id })}
     />

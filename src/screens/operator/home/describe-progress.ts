@@ -1,5 +1,7 @@
 import type { Job } from "../../../api/generated";
 import { formatArrivalHeadline } from "../../../components/job/arrival-time";
+import { formatOutcomeHeadline } from "../../../components/job/job-labels";
+import { formatReturnTime } from "../../../components/job/return-time";
 import { isLocationStale } from "../../../location/location-age";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
@@ -68,6 +70,13 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
     };
   }
 
+  if (job.pause) {
+    return {
+      detail: "Waiting for parts",
+      headline: formatReturnTime(job.pause, job.airport, nowMs),
+    };
+  }
+
   switch (job.status) {
     case "matched":
       return {
@@ -88,7 +97,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
       return { detail: `${name} is at the aircraft`, headline: "Work started" };
     default:
       return {
-        detail: `${name} has finished`,
+        detail: joinDetails(formatOutcomeHeadline(job), name),
         headline:
           job.paymentStatus === "pending" && job.confirmationUrl === null
             ? "Confirming payment"

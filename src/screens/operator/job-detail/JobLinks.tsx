@@ -16,7 +16,7 @@ function describeChangeRequests(job: Job): string {
 
   return job.changeRequestCount === 0
     ? "None so far"
-    : `${formatCount(job.changeRequestCount, "request")} decided`;
+    : `${formatCount(job.changeRequestCount, "request")} so far`;
 }
 
 function describePayment(job: Job): string {

@@ -18,6 +18,7 @@ import { FollowUpOffer } from "./FollowUpOffer";
 import { JobLinks } from "./JobLinks";
 import { MechanicProfileLink } from "./MechanicProfileLink";
 import { QuestionList } from "./QuestionList";
+import { PartsCard } from "./PartsCard";
 import { StatusCard } from "./status/StatusCard";
 import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
 import { OnSiteMemberCard } from "./OnSiteMemberCard";
@@ -51,6 +52,7 @@ export function JobOverview({
             <ContactButtons job={job} />
           </Card>
           <JobLinks job={job} />
+          <PartsCard job={job} />
         </>
       )}
       <OnSiteMemberCard job={job} />

@@ -4,6 +4,7 @@ import { EarlierRequestError } from "../../../api/errors";
 import { useJob } from "../../../api/jobs";
 import { usePayJob } from "../../../api/payments";
 import { formatJobTitle } from "../../../components/job/job-labels";
+import { OutcomeBanner } from "../../../components/job/OutcomeBanner";
 import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import {
@@ -126,6 +127,7 @@ export function PaymentScreen({
     >
       <ScrollContent onRefresh={jobQuery.refetch}>
         <PaymentNotice job={job} />
+        <OutcomeBanner job={job} />
         <Card>
           <PriceBreakdown price={job.price} />
         </Card>

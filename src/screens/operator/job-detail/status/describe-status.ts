@@ -3,7 +3,10 @@ import {
   describeDeparture,
   formatArrivalHeadline,
 } from "../../../../components/job/arrival-time";
-import { formatJobEventTime } from "../../../../components/job/job-labels";
+import {
+  formatJobEventTime,
+  formatOutcomeHeadline,
+} from "../../../../components/job/job-labels";
 import { formatDriveTime } from "../../../../location/location-age";
 import { formatCents } from "../../../../utils/money";
 import { joinDetails } from "../../../../utils/text";
@@ -23,6 +26,10 @@ function describeTravel(job: Job, nowMs: number): string | null {
     job.travelFromBase &&
     `Based ${formatDriveTime(job.travelFromBase.driveMinutes)} away`
   );
+}
+
+function isUnrepaired({ repairOutcome }: Job): boolean {
+  return repairOutcome !== null && repairOutcome !== "repaired";
 }
 
 /** For a job from matched to paid that has no position to show. */
@@ -83,12 +90,16 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
       };
     case "done":
       return {
-        headline: "Work finished",
-        detail: formatJobEventTime("Completed", job.doneAt, job),
+        headline: formatOutcomeHeadline(job),
+        detail: formatJobEventTime(
+          isUnrepaired(job) ? "Not repaired. Visit ended" : "Completed",
+          job.doneAt,
+          job,
+        ),
       };
     default:
       return {
-        headline: "Paid",
+        headline: isUnrepaired(job) ? formatOutcomeHeadline(job) : "Paid",
         detail:
           job.price &&
           formatJobEventTime(
