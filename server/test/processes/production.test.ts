@@ -149,7 +149,7 @@ describe("npm start", () => {
       status: "paid",
       reviewStars: 5,
       earnings: { earnedCents: 80_000 },
-      mechanic: { completedJobs: 1, ratingAvg: 5 },
+      mechanic: { profile: { completedJobs: 1, ratingAvg: 5 } },
     });
   });
 

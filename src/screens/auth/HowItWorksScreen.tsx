@@ -45,7 +45,7 @@ const STEPS: Record<Audience, ListRowContent[]> = {
       tone: "success",
       title: "Pay when it is done",
       subtitle:
-        "Pay by card in the app. After your first job, labour and call-out are 5% off.",
+        "Nothing is due until then. On card payments after your first job, labor and call-out are 5% off.",
     },
   ],
   mechanic: [

@@ -109,7 +109,9 @@ export async function postJob(
     const job = await insertJob(transaction, operator, input, {
       ...requestKey,
       isPaidDirectly: isPaymentDirect(context),
-      isBackedByCard: await retainSavedCard(db, getAccountId(operator)),
+      isBackedByCard:
+        !isPaymentDirect(context) &&
+        (await retainSavedCard(db, getAccountId(operator))),
     });
     await attachPhotos(db, {
       uploaderId: operator.id,

@@ -45,7 +45,6 @@ export function countBackedJobs(
       hasActiveStatus,
       or(isJobPosted(now), inArray(jobs.status, IN_PROGRESS_STATUSES)),
       eq(jobs.isBackedByCard, true),
-      eq(jobs.isPaidDirectly, false),
     ),
   );
 }

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { getProblem } from "../../../api/errors";
+import { useHasPermission } from "../../../api/permissions";
 import { RequestErrorBanner } from "../../../components/screen";
 import { Banner } from "../../../components/ui";
-import { useCurrentUser } from "../../../session/current-user";
 
 interface BillErrorBannerProps {
   error: Error | null;
@@ -40,7 +40,7 @@ function BlockingBillBanner({
   message: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const canPay = useCurrentUser().permissions.includes("pay");
+  const canPay = useHasPermission("pay");
 
   function openBill(): void {
     onOpenBill?.();

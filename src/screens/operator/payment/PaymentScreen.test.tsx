@@ -15,6 +15,7 @@ async function pressButton(name) {
 }
 
 async function renderFilledCardSheet() {
+  mockRoute("GET /jobs/job-1/summary", { purchaseOrder: null });
   mockRoute("GET /account/card", { card: null, backedJobCount: 0 });
   mockRoute(
     "GET /jobs/job-1",

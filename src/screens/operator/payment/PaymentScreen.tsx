@@ -3,9 +3,11 @@ import { useCardOnFile } from "../../../api/card-on-file";
 import { EarlierRequestError } from "../../../api/errors";
 import { useJob } from "../../../api/jobs";
 import { usePayJob } from "../../../api/payments";
+import { useHasPermission } from "../../../api/permissions";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { OutcomeBanner } from "../../../components/job/OutcomeBanner";
 import { PriceBreakdown } from "../../../components/job/PriceBreakdown";
+import { PurchaseOrderField } from "../../../components/job/PurchaseOrderField";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
 import {
   QueryFallbackScreen,
@@ -22,7 +24,6 @@ import {
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import type { ScreenProps } from "../../../navigation/routes";
-import { useCurrentUser } from "../../../session/current-user";
 import { CardSheet } from "./CardSheet";
 import { ConfirmChargeFooter } from "./ConfirmChargeFooter";
 import { PayFooter } from "./PayFooter";
@@ -39,9 +40,7 @@ export function PaymentScreen({
   const payJob = usePayJob(jobId);
   const cardSheet = useSheet();
   const job = jobQuery.data;
-  const canUseCard =
-    useCurrentUser().permissions.includes("pay") &&
-    job?.isPaidDirectly === false;
+  const canUseCard = useHasPermission("pay") && job?.isPaidDirectly === false;
   const savedCard = useCardOnFile(canUseCard).data?.card;
 
   if (!job) {
@@ -134,6 +133,7 @@ export function PaymentScreen({
         {canUseCard && savedCard && job.paymentStatus === null && (
           <SavedCardRow job={job} card={savedCard} />
         )}
+        {job.status === "done" && <PurchaseOrderField jobId={jobId} />}
         <WorkSummaryCard job={job} />
       </ScrollContent>
       <CardSheet

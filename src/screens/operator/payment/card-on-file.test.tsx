@@ -13,6 +13,7 @@ const CARD = {
 };
 
 function renderPayment(jobValues) {
+  mockRoute("GET /jobs/job-1/summary", { purchaseOrder: null });
   mockRoute("GET /account/card", { card: CARD, backedJobCount: 1 });
   mockRoute(
     "GET /jobs/job-1",
