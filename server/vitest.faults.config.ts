@@ -1,9 +1,10 @@
 import { defineConfig } from "vitest/config";
-import baseConfig from "./vitest.config.ts";
+import { GLOBAL_SETUP_PATH, PROJECT_OPTIONS } from "./vitest.config.ts";
 
 export default defineConfig({
   test: {
-    ...baseConfig.test,
+    ...PROJECT_OPTIONS,
+    globalSetup: GLOBAL_SETUP_PATH,
     include: ["test/fault-injection/*.faults.ts"],
     reporters: "verbose",
     disableConsoleIntercept: true,

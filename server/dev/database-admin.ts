@@ -9,11 +9,11 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(
+export function replaceDatabaseName(
   databaseUrl: string,
   databaseName: string,
 ): string {

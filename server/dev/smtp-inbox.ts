@@ -11,6 +11,7 @@ export interface SmtpInbox {
   url: string;
   /** Newest first. */
   listEmails(to: string): Email[];
+  deleteEmails(): void;
   close(): Promise<void>;
 }
 
@@ -46,6 +47,7 @@ export async function startSmtpInbox(
   return {
     url: `smtp://127.0.0.1:${getListeningPort(tcpServer)}`,
     listEmails: (to) => emails.filter((email) => email.to === to).reverse(),
+    deleteEmails: () => void emails.splice(0),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -1,14 +1,33 @@
+import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import {
   createTemporaryDatabase,
   dropDatabase,
+  replaceDatabaseName,
 } from "../../dev/database-admin.ts";
 import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 
-/** Migrates one template database. Each test file works on its own copy. */
-export default async function createTemplateDatabase(project) {
+/**
+ * Migrates one template database, which each test server copies. Vitest has no hook for a worker's end,
+ * so each server names its photo directory after its database, and both are removed here.
+ */
+export default async function createTestResources(project) {
   const templateDatabaseUrl = await createTemporaryDatabase();
   await migrateDatabase(templateDatabaseUrl);
   project.provide("templateDatabaseUrl", templateDatabaseUrl);
 
-  return () => dropDatabase(templateDatabaseUrl);
+  const photoRootDirectory = await mkdtemp(join(tmpdir(), "rampside-photos-"));
+  project.provide("photoRootDirectory", photoRootDirectory);
+
+  return async () => {
+    const databaseNames = await readdir(photoRootDirectory);
+    await Promise.all(
+      databaseNames.map((name) =>
+        dropDatabase(replaceDatabaseName(templateDatabaseUrl, name)),
+      ),
+    );
+    await dropDatabase(templateDatabaseUrl);
+    await rm(photoRootDirectory, { recursive: true });
+  };
 }

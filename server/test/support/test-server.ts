@@ -1,12 +1,11 @@
-/** Importing this module starts a server on its own database for the importing test file. */
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+/** Importing this module starts a server on its own database, once for each Vitest worker. */
+import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { afterAll, afterEach, inject, vi } from "vitest";
+import { inject, vi } from "vitest";
 import { createAdjustableClock } from "../../dev/adjustable-clock.ts";
 import {
   createTemporaryDatabase,
-  dropDatabase,
+  getDatabaseName,
 } from "../../dev/database-admin.ts";
 import { createFakePushSender } from "../../dev/fake-push-sender.ts";
 import { RELAXED_RATE_LIMITS } from "../../dev/rate-limits.ts";
@@ -25,14 +24,23 @@ export const inbox = await startSmtpInbox();
 /** The server's log output during the current test. */
 export const logLines = [];
 
+const databaseUrl = await createTemporaryDatabase(
+  inject("templateDatabaseUrl"),
+);
+const photoDirectory = join(
+  inject("photoRootDirectory"),
+  getDatabaseName(databaseUrl),
+);
+await mkdir(photoDirectory);
+
 export const config = {
-  databaseUrl: await createTemporaryDatabase(inject("templateDatabaseUrl")),
+  databaseUrl,
   databaseTimeoutMs: DATABASE_TIMEOUT_MS,
   host: "127.0.0.1",
   port: 0,
   smtpUrl: inbox.url,
   mailFrom: "Rampside <no-reply@rampside.example>",
-  photoDirectory: await mkdtemp(join(tmpdir(), "rampside-photos-")),
+  photoDirectory,
   logLevel: "debug",
   rateLimits: { ...RELAXED_RATE_LIMITS },
   // Tests call periodic commands directly, so that none starts in the middle of a test.
@@ -60,27 +68,24 @@ export function waitForIdleQueue() {
   return waitUntilQueueIdle(context.pool);
 }
 
-afterEach(async ({ task }) => {
-  if (task.result?.state === "fail") {
-    console.error(
-      logLines
-        .filter((line) => JSON.parse(line).level >= logger.levels.values.warn)
-        .join(""),
-    );
-  }
+export function printServerWarnings() {
+  console.error(
+    logLines
+      .filter((line) => JSON.parse(line).level >= logger.levels.values.warn)
+      .join(""),
+  );
+}
 
+export async function resetTestServer() {
   vi.restoreAllMocks();
   await deleteAllData(context.pool);
+  await rm(photoDirectory, { recursive: true });
+  await mkdir(photoDirectory);
 
   clock.resetTime();
+  inbox.deleteEmails();
   paymentProcessor.ledger.clear();
+  context.paymentProcessor = paymentProcessor;
   logLines.length = 0;
   Object.assign(config.rateLimits, RELAXED_RATE_LIMITS);
-});
-
-afterAll(async () => {
-  await server.stop();
-  await inbox.close();
-  await dropDatabase(config.databaseUrl);
-  await rm(config.photoDirectory, { recursive: true });
-});
+}

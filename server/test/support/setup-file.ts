@@ -1,0 +1,10 @@
+import { afterEach } from "vitest";
+import { printServerWarnings, resetTestServer } from "./test-server.ts";
+
+afterEach(async ({ task }) => {
+  if (task.result?.state === "fail") {
+    printServerWarnings();
+  }
+
+  await resetTestServer();
+});
