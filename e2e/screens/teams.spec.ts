@@ -5,6 +5,7 @@ import {
 } from "../factories/accounts";
 import {
   advanceJob,
+  createMatchedBudgetJob,
   createPostedOpenJob,
   offerQuote,
   requestChange,
@@ -97,6 +98,9 @@ test("crew post, and wait for a manager", async ({ server, openApp }) => {
   await expect(findText(page, "At the aircraft: Alex Reed")).toBeVisible();
 
   await manager.api.post(`/quotes/${quote.id}/hire`);
+  await expect(findText(page, "Alex Reed hired Dana Ortiz").first()).toBeVisible();
+  await captureScreen(page, "teams/hired");
+
   await advanceJob({ job, operator: manager, mechanic }, "working");
   await requestChange(mechanic, job);
   await expect(findText(page, /was told about the change/)).toBeVisible();
@@ -127,4 +131,26 @@ test("a member's role changes, and they are removed", async ({
 
   await tapButton(page, "Continue");
   await expect(findText(page, "No jobs yet")).toBeVisible();
+});
+
+test("a team chats with its mechanic", async ({ server, openApp }) => {
+  const { manager, crew } = await createTeam(server);
+  const { job, mechanic } = await createMatchedBudgetJob(server, {
+    operator: manager,
+  });
+  for (const [sender, text] of [
+    [mechanic, "Which hangar?"],
+    [crew, "Hangar 4. I am at the side door."],
+    [manager, "Call me before you order any part."],
+  ]) {
+    await sender.api.post(`/jobs/${job.id}/messages`, {
+      clientId: sender.id,
+      text,
+    });
+  }
+
+  const page = await openApp(manager, `/jobs/${job.id}/chat`);
+
+  await expect(findText(page, "Kim Osei")).toBeVisible();
+  await captureScreen(page, "chat/team");
 });

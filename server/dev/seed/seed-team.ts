@@ -83,6 +83,7 @@ export async function seedTeam(
     teamRole: "billing",
     phone: "3035550162",
   });
+  await createNewUser(context, TEST_ACCOUNTS.teamInvitee, "3035550163");
   await inviteMember(context, manager, {
     email: TEST_ACCOUNTS.teamInvitee.email,
     teamRole: "crew",

@@ -87,6 +87,15 @@ hireQuote                ok      403   403     404     404
 approveChange            ok      403   403     404     404
 declineChange            ok      403   403     404     404
 reviewJob                ok      403   403     404     404
+checkChargeConfirmation  ok      403   ok      404     404
+cancelChargeConfirmation ok      403   ok      404     404
+setPurchaseOrder         ok      403   ok      404     404
+getCardOnFile            ok      403   ok      ok      ok
+saveCard                 ok      403   ok      ok      ok
+removeCard               ok      403   ok      ok      ok
+getStatement             ok      403   ok      ok      ok
+downloadStatement        ok      403   ok      ok      ok
+listStatementEntries     ok      403   ok      empty   empty
 payJob                   ok      403   ok      404     404
 
 OPERATION                manager crew  billing removed otherManager

@@ -3,8 +3,8 @@ import {
   createJobWithPendingChange,
   postChangeDecision,
 } from "../factories/change-requests.ts";
-import { postCancellation } from "../factories/jobs.ts";
-import { createPaidJob } from "../factories/payments.ts";
+import { createDoneJob, postCancellation } from "../factories/jobs.ts";
+import { createPaidJob, submitPayment } from "../factories/payments.ts";
 import {
   createCompetingQuote,
   createQuotedJob,
@@ -61,6 +61,16 @@ it("names the manager who decided a change first", async () => {
   expect(problem.title).toMatch(
     new RegExp(`^${winnerName} already (approved|declined) this change$`),
   );
+});
+
+it("names the manager who paid first", async () => {
+  const team = await createTeam();
+  const { job } = await createDoneJob({ operator: team.manager });
+  const sendPayment = (operator) => submitPayment({ job, operator });
+
+  const { winnerName, problem } = await raceManagers(team, sendPayment, sendPayment);
+
+  expect(problem.title).toBe(`${winnerName} already submitted the payment for this job`);
 });
 
 it("names the manager who reviewed first", async () => {

@@ -10,7 +10,7 @@ import {
   postCancellation,
   postJob,
 } from "../factories/jobs.ts";
-import { createPaidJob, refundJob } from "../factories/payments.ts";
+import { createPaidJob, payJob, refundJob } from "../factories/payments.ts";
 import { uploadPhoto } from "../factories/photos.ts";
 import { createQuotedJob, hireQuote } from "../factories/quotes.ts";
 import {
@@ -19,7 +19,7 @@ import {
   putOnSiteMember,
 } from "../factories/teams.ts";
 import { createOperator, listNotifications } from "../factories/users.ts";
-import { waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, waitForIdleQueue } from "../support/test-server.ts";
 
 /** The keys of the `members` who have a notification of `type`. */
 async function listRecipientNames(members, type) {
@@ -226,4 +226,39 @@ it("names in Activity who posted and who hired", async () => {
     "Alex Reed hired Dana Ortiz",
     "Kim Osei posted the job",
   ]);
+});
+
+describe("a payment by billing", () => {
+  async function createTeamWithPaidJob() {
+    const team = await createTeam();
+    const { job } = await createDoneJob({ operator: team.manager });
+    await payJob({ job, operator: team.billing });
+    await waitForIdleQueue();
+
+    return { team, job };
+  }
+
+  it("is recorded in Activity with the payer's name", async () => {
+    const { team, job } = await createTeamWithPaidJob();
+
+    const [latestItem] = await fetchActivity(team.crew, job);
+
+    expect(latestItem.text).toBe("Max Vidal paid $800.00");
+  });
+
+  it("is notified to the managers", async () => {
+    const { team } = await createTeamWithPaidJob();
+
+    expect(await listRecipientNames(team, "job_paid")).toEqual(["founder", "manager"]);
+  });
+
+  it("has its receipt emailed to managers and billing", async () => {
+    const { team } = await createTeamWithPaidJob();
+
+    const recipientNames = Object.keys(team).filter((name) =>
+      inbox.listEmails(team[name].email).some(({ subject }) => subject.includes("receipt")),
+    );
+
+    expect(recipientNames).toEqual(["founder", "manager", "billing"]);
+  });
 });

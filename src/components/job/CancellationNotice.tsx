@@ -27,7 +27,7 @@ export function CancellationNotice({ job }: { job: Job }): ReactElement | null {
         tone="danger"
         title={
           isOwnCancellation
-            ? "You cancelled this job"
+            ? `${job.team ? "Your team" : "You"} cancelled this job`
             : TITLES_BY_CANCELLING_ROLE[job.cancelledBy]
         }
         subtitle={formatAirportDateTime(job.cancelledAt, job.airport.timeZone)}

@@ -41,7 +41,7 @@ export function findManagerWait(job: Job, toldAt?: string): ManagerWait | null {
       describe: (name) => `${name} was told, and can find another mechanic`,
     };
   }
-  if (isActionRestricted(job, "charge_card")) {
+  if (isActionRestricted(job, "charge_card") && !job.automaticCharge) {
     return {
       title: "Waiting for payment",
       describe: (name) =>

@@ -15,6 +15,10 @@ import { creditPaymentNet } from "../../services/payouts/record-earnings.ts";
 import { scheduleHeldEarnings } from "../../services/payouts/schedule-earnings.ts";
 import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
 import { formatCents } from "../../utils/format.ts";
+import { users } from "../../db/schema/users.ts";
+import { listMemberIds } from "../../services/accounts/account-members.ts";
+import { selectPayerId } from "../../services/job-events/select-payer-id.ts";
+import { notifyTeammates } from "../../services/jobs/notify-teammates.ts";
 
 async function markJobPaid(
   transaction: Transaction,
@@ -79,6 +83,37 @@ function notifyPayer(
   });
 }
 
+async function notifyPayersTeammates(
+  transaction: Transaction,
+  job: JobRow,
+  payment: PaymentRow,
+): Promise<void> {
+  const [payer] = await transaction.db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, selectPayerId(job.id, payment.id)));
+
+  if (payer) {
+    await notifyTeammates(transaction, payer, job, {
+      type: "job_paid",
+      heading: "Paid",
+      action: `paid ${formatCents(payment.totalCents)}`,
+    });
+  }
+}
+
+async function enqueueReceipts(
+  { db }: Transaction,
+  payment: PaymentRow,
+): Promise<void> {
+  const userIds = await listMemberIds(db, payment.operatorId, "pay");
+  await enqueueTasks(
+    db,
+    "send_receipt",
+    userIds.map((userId) => ({ paymentId: payment.id, userId })),
+  );
+}
+
 /** Everything that follows a captured payment. The caller has locked the account, the mechanic's profile and the job. */
 export async function completePayment(
   transaction: Transaction,
@@ -88,12 +123,12 @@ export async function completePayment(
   await markJobPaid(transaction, job, payment);
   await recalculateLevel(transaction, payment.mechanicId);
   await creditMechanic(transaction, job, payment);
-  await enqueueTasks(transaction.db, "send_receipt", [
-    { paymentId: payment.id },
-  ]);
+  await enqueueReceipts(transaction, payment);
 
   const isPayerAbsent = payment.isAutomatic || payment.method === "direct";
   if (isPayerAbsent) {
     await notifyPayer(transaction, job, payment);
+  } else {
+    await notifyPayersTeammates(transaction, job, payment);
   }
 }

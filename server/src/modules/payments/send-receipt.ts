@@ -20,7 +20,7 @@ import { formatReceipt } from "./format-receipt.ts";
 /** A receipt is a record of the charge, so the notification settings do not turn it off. */
 export async function sendReceipt(
   { db, mailer }: ServerContext,
-  { paymentId }: TaskPayloads["send_receipt"],
+  { paymentId, userId }: TaskPayloads["send_receipt"],
 ): Promise<void> {
   const { payment, job, airport, account, operator } = getFirstRow(
     await db
@@ -37,7 +37,7 @@ export async function sendReceipt(
       .innerJoin(operatorAccounts, eq(operatorAccounts.id, payments.operatorId))
       .innerJoin(
         users,
-        eq(users.id, selectPrimaryMemberId(payments.operatorId)),
+        eq(users.id, userId ?? selectPrimaryMemberId(payments.operatorId)),
       )
       .where(eq(payments.id, paymentId)),
   );

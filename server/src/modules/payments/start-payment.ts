@@ -18,6 +18,7 @@ import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { markNotificationsRead } from "../../services/notifications/mark-notifications-read.ts";
 import { getPayment } from "../../services/payments/payment-rows.ts";
 import { findSavedCard } from "../../services/payments/saved-cards.ts";
+import { assertNoTeammateEvent } from "../../services/teams/assert-no-teammate-event.ts";
 import { formatCents } from "../../utils/format.ts";
 import {
   calculateAmountsDue,
@@ -111,6 +112,9 @@ export async function startPayment(
     return getPayment(db, repeatedPaymentId);
   }
 
+  if (job.paymentStatus !== null) {
+    await assertNoTeammateEvent(db, actor, jobId, [{ type: "payment_started" }]);
+  }
   assertActionAllowed("charge_card", job, actor, now);
   await assertAccountHasNoPendingPayment(db, job);
   const amounts = calculateAmountsDue(job, account);

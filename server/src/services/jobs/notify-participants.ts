@@ -11,7 +11,7 @@ type JobNotification = NotificationContent & { jobId: string };
 export async function notifyOperator(
   transaction: Transaction,
   content: JobNotification,
-  actor?: Actor,
+  actor?: Pick<Actor, "id">,
 ): Promise<void> {
   const userIds = await listNoticeRecipientIds(
     transaction.db,
@@ -29,7 +29,7 @@ export async function notifyOperator(
 export async function notifyMechanic(
   transaction: Transaction,
   content: JobNotification,
-  actor?: Actor,
+  actor?: Pick<Actor, "id">,
 ): Promise<void> {
   const { mechanicIds } = await getParticipantIds(
     transaction.db,

@@ -18,7 +18,7 @@ interface TeammateNotice {
 /** Tells the other members whom the notice concerns what `actor` did. */
 export async function notifyTeammates(
   transaction: Transaction,
-  actor: Actor,
+  actor: Pick<Actor, "id">,
   job: JobRow,
   { type, heading, action }: TeammateNotice,
 ): Promise<void> {

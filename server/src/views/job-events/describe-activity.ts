@@ -51,6 +51,14 @@ function formatChange(
     : "the change";
 }
 
+function describePayment({ payer }: EventRow, total: string, viewer: Actor): string {
+  if (!payer) {
+    return `${total} was paid`;
+  }
+
+  return `${payer.id === viewer.id ? "You" : payer.displayName} paid ${total}`;
+}
+
 /** Words one event for `viewer`, or returns null if `viewer` may not see it. */
 export function describeActivity(
   event: EventRow,
@@ -152,7 +160,7 @@ export function describeActivity(
         };
       }
       return payment && !isMechanic
-        ? { text: `${formatCents(payment.totalCents)} was paid` }
+        ? { text: describePayment(event, formatCents(payment.totalCents), viewer) }
         : { text: "The job was paid" };
     case "refunded":
       return (

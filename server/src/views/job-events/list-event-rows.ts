@@ -7,8 +7,10 @@ import { jobEvents } from "../../db/schema/job-events.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { payments, refunds } from "../../db/schema/payments.ts";
 import { users } from "../../db/schema/users.ts";
+import { selectPayerId } from "../../services/job-events/select-payer-id.ts";
 
 const mechanics = alias(users, "mechanics");
+const payers = alias(users, "payers");
 const invitedMechanics = alias(users, "invited_mechanics");
 
 function selectPayloadId(key: string): SQL {
@@ -28,6 +30,7 @@ function selectEventRows(db: Database) {
       invitedMechanicName: invitedMechanics.displayName,
       changeRequest: changeRequests,
       payment: payments,
+      payer: { id: payers.id, displayName: payers.displayName },
       refund: refunds,
       report: incidentReports,
     })
@@ -44,6 +47,7 @@ function selectEventRows(db: Database) {
       eq(changeRequests.id, selectPayloadId("changeRequestId")),
     )
     .leftJoin(payments, eq(payments.id, selectPayloadId("paymentId")))
+    .leftJoin(payers, eq(payers.id, selectPayerId(jobs.id, payments.id)))
     .leftJoin(refunds, eq(refunds.id, selectPayloadId("refundId")))
     .leftJoin(
       incidentReports,

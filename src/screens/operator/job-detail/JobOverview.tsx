@@ -22,6 +22,7 @@ import { PartsCard } from "./PartsCard";
 import { StatusCard } from "./status/StatusCard";
 import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
 import { OnSiteMemberCard } from "./OnSiteMemberCard";
+import { TeamDecisionBanner } from "./TeamDecisionBanner";
 
 interface JobOverviewProps {
   job: Job;
@@ -36,6 +37,7 @@ export function JobOverview({
     <ScrollContent onRefresh={onRefresh}>
       <StatusCard job={job} />
       <QuestionList job={job} />
+      <TeamDecisionBanner job={job} />
       <ManagerWaitCard job={job} />
       <DeclinesCard job={job} />
       <NextJobLink job={job} />

@@ -30,6 +30,8 @@ import { PayFooter } from "./PayFooter";
 import { PaymentConfirmation } from "./PaymentConfirmation";
 import { PaymentNotice } from "./PaymentNotice";
 import { SavedCardRow } from "./SavedCardRow";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
+import { ManagerWaitCard } from "../../../components/team/ManagerWaitCard";
 
 export function PaymentScreen({
   route,
@@ -77,7 +79,7 @@ export function PaymentScreen({
   }
 
   if (job.paymentStatus === "captured" || job.paymentStatus === "refunded") {
-    const nextScreen = job.reviewStars === null ? "Review" : "JobSummary";
+    const nextScreen = job.reviewStars === null && !isActionRestricted(job, "review") ? "Review" : "JobSummary";
 
     return (
       <Screen
@@ -110,6 +112,7 @@ export function PaymentScreen({
       footer={
         job.confirmationUrl === null ? (
           job.paymentStatus !== "pending" &&
+          !isActionRestricted(job, "pay") &&
           !job.isPaidDirectly && (
             <PayFooter
               job={job}
@@ -127,6 +130,7 @@ export function PaymentScreen({
       <ScrollContent onRefresh={jobQuery.refetch}>
         <PaymentNotice job={job} />
         <OutcomeBanner job={job} />
+        <ManagerWaitCard job={job} />
         <Card>
           <PriceBreakdown price={job.price} />
         </Card>

@@ -11,6 +11,7 @@ import { Button, SkeletonCard, StateMessage } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { formatCount } from "../../../utils/text";
 import { ReviewForm } from "./ReviewForm";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
 
 export function ReviewScreen({
   route,
@@ -63,14 +64,14 @@ export function ReviewScreen({
             icon="star-outline"
             tone="secondary"
             title="Not ready for a review"
-            message="You can review a job once its payment is confirmed."
+            message={isActionRestricted(job, "review") ? "A manager writes your team's review." : "You can review a job once its payment is confirmed."}
           />
         ) : (
           <StateMessage
             icon="star"
             tone="emphasis"
             title="Review sent"
-            message={`You gave this job ${formatCount(job.reviewStars, "star")}. Thank you.`}
+            message={`${job.team ? "Your team" : "You"} gave this job ${formatCount(job.reviewStars, "star")}. Thank you.`}
           />
         )}
       </ScrollContent>
