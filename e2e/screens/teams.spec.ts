@@ -98,7 +98,9 @@ test("crew post, and wait for a manager", async ({ server, openApp }) => {
   await expect(findText(page, "At the aircraft: Alex Reed")).toBeVisible();
 
   await manager.api.post(`/quotes/${quote.id}/hire`);
-  await expect(findText(page, "Alex Reed hired Dana Ortiz").first()).toBeVisible();
+  await expect(
+    findText(page, "Alex Reed hired Dana Ortiz").first(),
+  ).toBeVisible();
   await captureScreen(page, "teams/hired");
 
   await advanceJob({ job, operator: manager, mechanic }, "working");

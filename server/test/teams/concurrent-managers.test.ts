@@ -68,9 +68,15 @@ it("names the manager who paid first", async () => {
   const { job } = await createDoneJob({ operator: team.manager });
   const sendPayment = (operator) => submitPayment({ job, operator });
 
-  const { winnerName, problem } = await raceManagers(team, sendPayment, sendPayment);
+  const { winnerName, problem } = await raceManagers(
+    team,
+    sendPayment,
+    sendPayment,
+  );
 
-  expect(problem.title).toBe(`${winnerName} already submitted the payment for this job`);
+  expect(problem.title).toBe(
+    `${winnerName} already submitted the payment for this job`,
+  );
 });
 
 it("names the manager who reviewed first", async () => {

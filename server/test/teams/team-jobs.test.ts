@@ -249,14 +249,19 @@ describe("a payment by billing", () => {
   it("is notified to the managers", async () => {
     const { team } = await createTeamWithPaidJob();
 
-    expect(await listRecipientNames(team, "job_paid")).toEqual(["founder", "manager"]);
+    expect(await listRecipientNames(team, "job_paid")).toEqual([
+      "founder",
+      "manager",
+    ]);
   });
 
   it("has its receipt emailed to managers and billing", async () => {
     const { team } = await createTeamWithPaidJob();
 
     const recipientNames = Object.keys(team).filter((name) =>
-      inbox.listEmails(team[name].email).some(({ subject }) => subject.includes("receipt")),
+      inbox
+        .listEmails(team[name].email)
+        .some(({ subject }) => subject.includes("receipt")),
     );
 
     expect(recipientNames).toEqual(["founder", "manager", "billing"]);

@@ -23,7 +23,9 @@ export function InvitationCard({
         leading={<Avatar name={accountName} />}
         title={accountName}
         subtitle={joinDetails(
-          `From ${invitedByName}`,
+          invitedByName === accountName
+            ? "Invitation"
+            : `From ${invitedByName}`,
           describeExpiry(expiresAt, nowMs),
         )}
       />

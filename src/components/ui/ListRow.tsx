@@ -17,6 +17,8 @@ export interface ListRowContent {
 
 interface ListRowProps extends ListRowContent {
   titleColor?: TextColor;
+  /** Truncates a subtitle that cannot wrap between words, such as an email address. */
+  isSubtitleOneLine?: boolean;
   /** Shown before the title, for rows with no `icon`. */
   leading?: ReactNode;
   /** An amount, badge or link. With large text it moves below the subtitle, unlike `trailing`. */
@@ -33,6 +35,7 @@ export function ListRow({
   icon,
   tone,
   titleColor,
+  isSubtitleOneLine,
   leading,
   detail,
   trailing,
@@ -48,7 +51,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" color="secondary">
+          <Text
+            variant="small"
+            color="secondary"
+            numberOfLines={isSubtitleOneLine ? 1 : undefined}
+          >
             {subtitle}
           </Text>
         )}

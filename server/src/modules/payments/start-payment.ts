@@ -113,7 +113,9 @@ export async function startPayment(
   }
 
   if (job.paymentStatus !== null) {
-    await assertNoTeammateEvent(db, actor, jobId, [{ type: "payment_started" }]);
+    await assertNoTeammateEvent(db, actor, jobId, [
+      { type: "payment_started" },
+    ]);
   }
   assertActionAllowed("charge_card", job, actor, now);
   await assertAccountHasNoPendingPayment(db, job);

@@ -11,7 +11,10 @@ const payloadSchemas = {
   retry_push: z.object({ notificationId: z.string(), sessionId: z.string() }),
   send_notification_email: z.object({ notificationId: z.string() }),
   // A task that release 1.0 queued has no `userId`, and goes to the account's primary member.
-  send_receipt: z.object({ paymentId: z.string(), userId: z.string().optional() }),
+  send_receipt: z.object({
+    paymentId: z.string(),
+    userId: z.string().optional(),
+  }),
   send_invitation_email: z.object({ invitationId: z.string() }),
   delete_photo_files: z.object({ photoKeys: z.array(z.string()) }),
 };

@@ -51,7 +51,11 @@ function formatChange(
     : "the change";
 }
 
-function describePayment({ payer }: EventRow, total: string, viewer: Actor): string {
+function describePayment(
+  { payer }: EventRow,
+  total: string,
+  viewer: Actor,
+): string {
   if (!payer) {
     return `${total} was paid`;
   }
@@ -160,7 +164,13 @@ export function describeActivity(
         };
       }
       return payment && !isMechanic
-        ? { text: describePayment(event, formatCents(payment.totalCents), viewer) }
+        ? {
+            text: describePayment(
+              event,
+              formatCents(payment.totalCents),
+              viewer,
+            ),
+          }
         : { text: "The job was paid" };
     case "refunded":
       return (

@@ -79,7 +79,10 @@ export function PaymentScreen({
   }
 
   if (job.paymentStatus === "captured" || job.paymentStatus === "refunded") {
-    const nextScreen = job.reviewStars === null && !isActionRestricted(job, "review") ? "Review" : "JobSummary";
+    const nextScreen =
+      job.reviewStars === null && !isActionRestricted(job, "review")
+        ? "Review"
+        : "JobSummary";
 
     return (
       <Screen

@@ -64,7 +64,11 @@ export function ReviewScreen({
             icon="star-outline"
             tone="secondary"
             title="Not ready for a review"
-            message={isActionRestricted(job, "review") ? "A manager writes your team's review." : "You can review a job once its payment is confirmed."}
+            message={
+              isActionRestricted(job, "review")
+                ? "A manager writes your team's review."
+                : "You can review a job once its payment is confirmed."
+            }
           />
         ) : (
           <StateMessage

@@ -21,6 +21,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       leading={<Avatar name={member.displayName} />}
       title={formatMemberName(member, viewerId)}
       subtitle={member.email ?? undefined}
+      isSubtitleOneLine
       detail={<StatusBadge label={label} tone={tone} />}
       onPress={onPress}
     />

@@ -49,6 +49,7 @@ function RoleForm({ member, onClose }: MemberSheetProps): ReactElement {
 
   return (
     <>
+      <Text color="secondary">{member.email}</Text>
       <TeamRolePicker selectedRole={selectedRole} onSelect={setSelectedRole} />
       <RequestErrorBanner error={changeRole.error} onRetry={submitRole} />
       <Button

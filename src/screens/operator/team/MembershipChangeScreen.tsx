@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, type ReactElement } from "react";
 import type { User } from "../../../api/generated";
+import { hasPermission } from "../../../api/permissions";
 import { confirmMembership, type Membership } from "../../../api/session-store";
 import {
   RequestErrorBanner,
@@ -20,7 +21,9 @@ function describeChange(
   if (user.accountId === formerMembership.accountId) {
     return {
       title: "Your role changed",
-      message: "You still see all of your team's jobs and aircraft.",
+      message: hasPermission(user, "request_work")
+        ? "You still see all of your team's jobs and aircraft."
+        : "You still see your team's jobs and aircraft. Chats, drafts and anything unsent were removed from this phone.",
     };
   }
 

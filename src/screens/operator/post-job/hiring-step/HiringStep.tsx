@@ -48,7 +48,7 @@ export function HiringStep({ form, values }: FormSectionProps): ReactElement {
           subtitle={
             canSetBudget
               ? "Compare arrival times and prices"
-              : "Your managers are told of each one, and hire"
+              : "A manager picks one and hires"
           }
           isSelected={mode === "open"}
           onSelect={() => onChange("open")}
