@@ -49,6 +49,19 @@ describe("an invoice", () => {
     expect(text).toContain("PO-2291");
   });
 
+  it("fits an address of 100 lines on one page", async () => {
+    const { job, operator } = await createPaidJob();
+    await updateOperatorAccount(operator, {
+      billingAddress: "A\n".repeat(100),
+    });
+
+    const pdf = await getSuccessBody(
+      operator.client.get(`/jobs/${job.id}/summary.pdf`),
+    );
+
+    expect(extractPageTexts(pdf)).toHaveLength(1);
+  });
+
   it("keeps the billing address from the mechanic", async () => {
     const { job, mechanic } = await createInvoicedJob();
 

@@ -5,6 +5,9 @@ import { REPAIR_OUTCOME_LABELS } from "../../../domain/jobs/repair-outcomes.ts";
 import { MAX_STARS } from "../../../domain/reviews/stars.ts";
 import type { JobSummary } from "../../../views/job-summaries/schemas.ts";
 import { describePaymentMethod } from "../../../domain/payments/payment-method.ts";
+import { splitLines } from "./draw-text.ts";
+
+const MAX_ADDRESS_LINE_COUNT = 6;
 
 export interface LabelledValue {
   label: string;
@@ -32,17 +35,26 @@ export function formatDocumentTitle({ payment }: JobSummary): string {
     : "Job Summary";
 }
 
+/** An address with too many lines for its column is wrapped as one. */
+function formatRecipient({ operatorName, billingAddress }: JobSummary): string {
+  const lines = splitLines(billingAddress ?? "").filter(
+    (line) => line.trim() !== "",
+  );
+  const address = lines.join(
+    lines.length > MAX_ADDRESS_LINE_COUNT ? ", " : "\n",
+  );
+
+  return `${operatorName}\n${address}`.trimEnd();
+}
+
 function listOperatorRows(summary: JobSummary): LabelledValue[] {
-  const { operatorName, billingAddress, purchaseOrder, paidAt } = summary;
+  const { operatorName, purchaseOrder, paidAt } = summary;
   if (paidAt === null) {
     return createRows({ Operator: operatorName, "PO number": purchaseOrder });
   }
 
   return createRows({
-    "Bill to":
-      billingAddress === null
-        ? operatorName
-        : `${operatorName}\n${billingAddress}`,
+    "Bill to": formatRecipient(summary),
     "Invoice date": formatAirportTime(paidAt, summary.airport, "date"),
     "PO number": purchaseOrder,
   });
