@@ -42,15 +42,22 @@ describe("a value just past its limit", () => {
   it.each([
     ["offerQuote", "rateCents", 99, "$1 to $1,000"],
     ["offerQuote", "calloutCents", 10_000_01, "$0 to $10,000"],
-    ["requestChange", "addPartsCents", 250_000_01, "$0 to $250,000"],
+    [
+      "requestChange",
+      "addPartsCents",
+      250_000_01,
+      "−$250,000 to $250,000",
+      { partsLines: [] },
+    ],
   ])(
     "is refused by %s for %s %i",
-    async (operationName, field, value, expectedRange) => {
+    async (operationName, field, value, expectedRange, otherFields = {}) => {
       const response = await sendWithField(
         operationName,
         "mechanic",
         field,
         value,
+        otherFields,
       );
 
       expect(response.body.errors).toEqual([

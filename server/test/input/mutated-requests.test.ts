@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { createApprovedMechanic } from "../factories/users.ts";
 import {
   createScenario,
   createValidRequest,
@@ -32,7 +33,8 @@ function getAllowedCaller({ name }, scenario) {
     (role) => ACCESS_MATRIX[name][role] === "ok",
   );
 
-  return scenario[role];
+  // No party to a replacement's original job may accept it.
+  return role ? scenario[role] : createApprovedMechanic();
 }
 
 async function sendMutatedRequests(operation) {
@@ -49,7 +51,7 @@ async function sendMutatedRequests(operation) {
       mutation,
     );
     const { ok, status } = await sendOperation(
-      getAllowedCaller(operation, scenario),
+      await getAllowedCaller(operation, scenario),
       operation,
       request,
     );

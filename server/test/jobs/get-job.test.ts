@@ -189,8 +189,16 @@ describe("allowedActions", () => {
         "share_location",
       ],
     ],
-    ["working", [...PARTY_ACTIONS, "request_change", "mark_done"]],
-    ["done", [...PARTY_ACTIONS, "request_change", "view_summary"]],
+    ["working", [...PARTY_ACTIONS, "request_change", "pause", "mark_done"]],
+    [
+      "done",
+      [
+        ...PARTY_ACTIONS,
+        "request_change",
+        "attach_logbook_photo",
+        "view_summary",
+      ],
+    ],
   ])(
     "lists the assigned mechanic's actions on a %s job",
     async (status, expectedActions) => {

@@ -46,6 +46,7 @@ describe("GET /notifications", () => {
       {
         ...content,
         id: expect.any(String),
+        mechanicId: null,
         createdAt: expect.any(String),
         readAt: null,
       },

@@ -22,9 +22,11 @@ import { createWrongCode, requestSignInCode } from "../support/sign-in.ts";
 import { context } from "../support/test-server.ts";
 import { routeUser, startServerProcess } from "./support/server-process.ts";
 
+const SERVER_CONFIG = { rateLimits: DEFAULT_RATE_LIMITS, trustProxyHops: 0 };
+
 const servers = await Promise.all([
-  startServerProcess({ rateLimits: DEFAULT_RATE_LIMITS }),
-  startServerProcess({ rateLimits: DEFAULT_RATE_LIMITS }),
+  startServerProcess(SERVER_CONFIG),
+  startServerProcess(SERVER_CONFIG),
 ]);
 const [firstServer, secondServer] = servers;
 

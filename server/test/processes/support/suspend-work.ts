@@ -52,7 +52,8 @@ export async function interruptBlockedStatements() {
 export async function enqueuePushTask() {
   const operator = await createOperator();
   const pushToken = await registerPushToken(operator);
-  await commitNotification([operator]);
+  // An urgent type would also enqueue its fallback email.
+  await commitNotification([operator], { type: "refund" });
   return pushToken;
 }
 
