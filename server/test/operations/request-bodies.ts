@@ -4,6 +4,7 @@ import { KAPA_POSITION } from "../factories/locations.ts";
 import { createMessagePacket } from "../factories/messages.ts";
 import { createBankAccount, createCard } from "../factories/payment-methods.ts";
 import { createPaymentRequest } from "../factories/payments.ts";
+import { getBaseTime } from "../factories/qualifications.ts";
 import { createArrivalTime, createQuoteRequest } from "../factories/quotes.ts";
 import { createEmailAddress } from "../factories/users.ts";
 import { clock } from "../support/test-server.ts";
@@ -48,11 +49,22 @@ export const BODY_FACTORIES = {
   setPushToken: () => ({ token: randomUUID() }),
 
   addAircraft: () => ({ tailNumber: "N412KA", aircraftType: "King Air" }),
-  updateAircraft: () => ({ tailNumber: "N412KA", aircraftType: "King Air" }),
+  updateAircraft: () => ({
+    tailNumber: "N412KA",
+    aircraftType: "King Air",
+    requiredQualifications: qualifications,
+  }),
 
   submitApplication: ({ mechanic }) => ({
     ...mechanic.application,
     qualifications,
+    qualificationDocuments: [
+      {
+        qualification: "liability_insurance",
+        photoKey: mechanic.application.idDocKey,
+        expiresOn: getBaseTime().plus({ years: 1 }).toISODate(),
+      },
+    ],
   }),
   editApplication: () => ({
     radiusNm: 60,
@@ -63,6 +75,10 @@ export const BODY_FACTORIES = {
     baseAirport: "KAPA",
     radiusNm: 60,
     profilePhotoKey: null,
+    certificatedYear: 2009,
+    description: "Twelve years on a charter floor.",
+    aircraftTypes: ["King Air"],
+    engineTypes: ["PT6A"],
     qualifications,
   }),
   connectPayoutAccount: () => createBankAccount(),

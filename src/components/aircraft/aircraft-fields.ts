@@ -16,6 +16,11 @@ function normalizeTailNumber(text: string): string {
     .toUpperCase();
 }
 
+/** Equal for C-GABC and cgabc, as on the server. */
+export function createTailNumberKey(text: string): string {
+  return normalizeTailNumber(text).replaceAll("-", "");
+}
+
 export const tailNumberSchema: FieldSchema<string> = z
   .string()
   .transform(normalizeTailNumber)

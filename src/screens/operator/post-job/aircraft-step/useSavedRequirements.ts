@@ -1,10 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { Aircraft } from "../../../../api/generated";
+import { createTailNumberKey } from "../../../../components/aircraft/aircraft-fields";
 import type { FormSectionProps } from "../post-job-schema";
-
-function createTailNumberKey(tailNumber: string): string {
-  return tailNumber.toUpperCase().replace(/[^A-Z0-9]/g, "");
-}
 
 /** When another saved aircraft is picked or typed, its requirements replace those that the previous one brought. */
 export function useSavedRequirements(
