@@ -9,7 +9,7 @@ const NOTIFICATION_ICON = "./assets/notification-icon.png";
 const STATIC_CONFIG: ExpoConfig = {
   name: "Rampside",
   slug: "rampside",
-  version: "1.0.0",
+  version: "2.0.0",
   scheme: "rampside",
   platforms: ["ios", "android"],
   orientation: "portrait",

@@ -90,7 +90,7 @@ export function createOpenApiDocument(
 
   return generator.generateDocument({
     openapi: "3.1.0",
-    info: { title: "Rampside API", version: "1.0.0" },
+    info: { title: "Rampside API", version: "2.0.0" },
     "x-limits": LIMITS,
   });
 }
