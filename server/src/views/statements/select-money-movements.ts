@@ -85,6 +85,7 @@ function selectPaymentsAndRefunds(
  * A subquery with one row for each of the viewer's captured payments and succeeded refunds in `range`.
  * A row's date is the one at the job's airport, as on its invoice.
  */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers the type from the selection.
 export function selectMoneyMovements(
   db: Database,
   viewer: Actor,

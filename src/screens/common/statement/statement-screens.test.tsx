@@ -43,6 +43,7 @@ function mockStatement(values) {
 
 beforeEach(() => {
   mockStatement();
+  mockRoute("GET /account", { companyName: "Front Range Charter" });
   mockRoute("GET /statements/entries", { items: [ENTRY], nextCursor: null });
 });
 

@@ -1,12 +1,17 @@
 import type { ReactElement } from "react";
+import { useAccount } from "../../../api/team";
 import { DrawerHeader, ScreenHeader } from "../../../components/screen";
 import { StatementLayout } from "./StatementLayout";
 
 export function BillingScreen(): ReactElement {
+  const companyName = useAccount().data?.companyName;
+
   return (
     <StatementLayout
       userRole="operator"
-      header={<DrawerHeader title="Billing" />}
+      header={
+        <DrawerHeader title="Billing" subtitle={companyName ?? undefined} />
+      }
     />
   );
 }
