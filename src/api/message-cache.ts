@@ -12,7 +12,7 @@ type ReadPositions = Pick<
   "readSequence" | "otherPartyReadSequence"
 >;
 
-/** A chat's latest page and every message since. Earlier pages are a query of their own. */
+/** A chat's latest page, its unread messages and every message since. Earlier pages are a query of their own. */
 export interface RecentMessages extends ReadPositions {
   isTeamChat: boolean;
   /** In order of `sequence`. */
@@ -89,8 +89,25 @@ function mergeReadPositions(
   };
 }
 
+/** Newest first, back to the read position: it would pass an unread message that is not loaded. */
+async function fetchUnreadPages(
+  chat: ChatKey,
+  cursor?: string,
+): Promise<MessagePage> {
+  const page = await fetchMessagePage(chat, { cursor });
+  const isAfterReadPosition = page.items.every(
+    ({ sequence }) => sequence > page.readSequence,
+  );
+  if (page.nextCursor === null || !isAfterReadPosition) {
+    return page;
+  }
+
+  const earlierPage = await fetchUnreadPages(chat, page.nextCursor);
+  return { ...earlierPage, items: [...page.items, ...earlierPage.items] };
+}
+
 async function fetchLatestMessages(chat: ChatKey): Promise<RecentMessages> {
-  const { items, nextCursor, ...chatState } = await fetchMessagePage(chat);
+  const { items, nextCursor, ...chatState } = await fetchUnreadPages(chat);
 
   return {
     ...chatState,

@@ -62,7 +62,7 @@ it("keeps a message that arrives during a catch-up", async () => {
 
 it("does not fetch earlier pages again on a catch-up", async () => {
   const { result, messagesRoute } = await renderHistory(
-    createMessagePage([4, 3], "3"),
+    { ...createMessagePage([4, 3], "3"), readSequence: 4 },
   );
   messagesRoute
     .mockResolvedValueOnce(createMessagePage([2, 1]))
@@ -74,6 +74,16 @@ it("does not fetch earlier pages again on a catch-up", async () => {
 
   await waitForSequences(result, [1, 2, 3, 4, 5]);
   expect(messagesRoute).toHaveBeenCalledTimes(3);
+});
+
+it("loads earlier pages until it has every unread message", async () => {
+  mockRoute("GET /jobs/job-1/messages")
+    .mockResolvedValueOnce({ ...createMessagePage([6, 5], "5"), readSequence: 3 })
+    .mockResolvedValueOnce({ ...createMessagePage([4, 3], "3"), readSequence: 3 });
+
+  const { result } = renderHookWithProviders(() => useChatHistory(CHAT));
+
+  await waitForSequences(result, [3, 4, 5, 6]);
 });
 
 it("drops erased messages when the chat is opened again", async () => {

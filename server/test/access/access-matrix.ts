@@ -131,8 +131,8 @@ getCardOnFile            ok       403      403        ok            403     403 
 saveCard                 ok       403      403        ok            403     403        403     403      403       403    401     401       401
 removeCard               ok       403      403        ok            403     403        403     403      403       403    401     401       401
 reviewJob                ok       403      403        404           403     403        403     403      403       403    401     401       401
-getJobSummary            ok       ok       ok         404           404     404        404     404      404       403    401     401       401
-downloadJobSummary       ok       ok       ok         404           404     404        404     404      404       403    401     401       401
+getJobSummary            ok       ok       ok         404           404     404        ok      ok       ok        403    401     401       401
+downloadJobSummary       ok       ok       ok         404           404     404        ok      ok       ok        403    401     401       401
 setPurchaseOrder         ok       403      403        404           403     403        403     403      403       403    401     401       401
 getStatement             ok       ok       ok         ok            ok      ok         ok      ok       ok        403    401     401       401
 listStatementEntries     ok       ok       ok         empty         empty   empty      ok      ok       ok        403    401     401       401

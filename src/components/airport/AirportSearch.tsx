@@ -116,9 +116,10 @@ export function AirportSearch({
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
 
-  // Building the index while the keyboard opens keeps that cost off the first keystroke.
+  // The index is built while the keyboard opens. The effects of a tap run before its paint, so the timer lets the screen appear first.
   useEffect(() => {
-    loadSearchIndex();
+    const timer = setTimeout(loadSearchIndex);
+    return () => clearTimeout(timer);
   }, []);
 
   return (

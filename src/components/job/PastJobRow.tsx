@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Job } from "../../api/generated";
+import { useCurrentUser } from "../../session/current-user";
 import { formatCents } from "../../utils/money";
 import { joinDetails } from "../../utils/text";
 import { formatDate } from "../../utils/time";
@@ -26,10 +27,15 @@ export const PastJobRow = memo(function PastJobRow({
   const { label, icon, tone } = getJobAppearance(job);
   const paidPrice = job.status === "paid" ? job.price : null;
 
+  // A mechanic who has lost job access can open only the summary.
+  const user = useCurrentUser();
+  const routeName =
+    job.mechanicId === user.id && job.isMechanicUnavailable ? "JobSummary" : "Job";
+
   return (
     <Row>
       <Touchable
-        onPress={() => navigation.navigate("Job", { jobId: job.id })}
+        onPress={() => navigation.navigate(routeName, { jobId: job.id })}
         style={styles.job}
       >
         <ListRow

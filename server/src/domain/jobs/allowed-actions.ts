@@ -42,6 +42,10 @@ function listPossibleActions(
   actor: Actor,
   now: Date,
 ): JobAction[] {
+  if (actor.id === job.mechanicId && !job.hasMechanicAccess) {
+    return [];
+  }
+
   const attempt = createAttempt(job, actor, now);
 
   return jobActionSchema.options.filter(

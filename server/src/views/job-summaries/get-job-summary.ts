@@ -3,12 +3,14 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { refunds } from "../../db/schema/payments.ts";
-import { getAgreedPriceTerms } from "../../domain/jobs/job-price.ts";
-import { createConflictError } from "../../errors.ts";
+import { getAgreedPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
+import type { JobState } from "../../domain/jobs/job-state.ts";
+import { isJobParticipant } from "../../domain/jobs/participants.ts";
+import { createConflictError, createNotFoundError } from "../../errors.ts";
 import { getOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { findJobPayment } from "../../services/payments/payment-rows.ts";
-import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
-import { getJob } from "../jobs/get-job.ts";
+import { createJobView } from "../jobs/create-job-view.ts";
+import { getJobViewRow } from "../jobs/get-job.ts";
 import { listRefundViews } from "../payments/refund-views.ts";
 import { createPriceView } from "../pricing/price-view.ts";
 import { findReview } from "../reviews/list-reviews.ts";
@@ -38,19 +40,34 @@ async function getPaymentWithRefunds(
   return { payment, refunds: refundViews, refund: fullRefund ?? null };
 }
 
+/** A mechanic who has lost job access keeps the summaries of the work that they finished. */
+function canViewSummary(job: JobState, viewer: Actor): boolean {
+  return (
+    viewer.role === "dispatcher" ||
+    isJobParticipant(job, viewer) ||
+    (job.mechanicId === viewer.id && job.doneAt !== null)
+  );
+}
+
 export async function getJobSummary(
   context: ServerContext,
   viewer: Actor,
   jobId: string,
 ): Promise<JobSummary> {
-  const { job, rates } = await getJobWithRates(context.db, jobId, viewer);
-  const [jobView, account, paymentWithRefunds, review = null] =
-    await Promise.all([
-      getJob(context, viewer, jobId),
-      getOperatorAccount(context.db, job.operatorId),
-      getPaymentWithRefunds(context.db, viewer, jobId),
-      findReview(context.db, jobId),
-    ]);
+  const { db, clock } = context;
+  const row = await getJobViewRow(db, viewer, jobId);
+  const { job } = row;
+  if (!canViewSummary(job, viewer)) {
+    throw createNotFoundError("Job");
+  }
+
+  const jobView = createJobView(row, viewer, clock.now());
+  const [account, paymentWithRefunds, review = null] = await Promise.all([
+    getOperatorAccount(db, job.operatorId),
+    getPaymentWithRefunds(db, viewer, jobId),
+    findReview(db, jobId),
+  ]);
+  const rates = getPriceRates(job, account);
 
   const { doneAt, workSummary } = job;
   if (doneAt === null || workSummary === null || jobView.mechanic === null) {

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import {
   definePreparedQuery,
   type PlaceholderFactory,
@@ -15,6 +16,7 @@ import type { Job } from "./job-schema.ts";
 import {
   prepareJobViewQuery,
   type JobViewParameters,
+  type JobViewRow,
 } from "./select-job-views.ts";
 
 const jobViewQuery = definePreparedQuery(
@@ -24,13 +26,12 @@ const jobViewQuery = definePreparedQuery(
   ) => prepareJobViewQuery(db, "get_job", eq(jobs.id, placeholder("jobId"))),
 );
 
-/** Visible to its parties, to dispatchers and, while it is posted, to eligible mechanics. */
-export async function getJob(
-  { db, clock }: ServerContext,
+/** Checks no access. */
+export async function getJobViewRow(
+  db: Database,
   viewer: Actor,
   jobId: string,
-): Promise<Job> {
-  const now = clock.now();
+): Promise<JobViewRow> {
   const [row] = await jobViewQuery(db).execute({
     jobId,
     viewerId: viewer.id,
@@ -39,6 +40,18 @@ export async function getJob(
   if (!row) {
     throw createNotFoundError("Job");
   }
+
+  return row;
+}
+
+/** Visible to its parties, to dispatchers and, while it is posted, to eligible mechanics. */
+export async function getJob(
+  { db, clock }: ServerContext,
+  viewer: Actor,
+  jobId: string,
+): Promise<Job> {
+  const now = clock.now();
+  const row = await getJobViewRow(db, viewer, jobId);
 
   if (viewer.role !== "dispatcher" && !isJobParticipant(row.job, viewer)) {
     await assertEligible(db, jobId, viewer.id);

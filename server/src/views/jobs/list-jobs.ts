@@ -1,4 +1,4 @@
-import { and, eq, gt, not, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, eq, gt, not, or, sql, type Placeholder, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
@@ -41,7 +41,8 @@ function defineMechanicQuery(group: JobListQuery["group"]) {
   return defineJobListQuery(`list_${group}_mechanic_jobs`, (placeholder) =>
     and(
       eq(jobs.mechanicId, placeholder("viewerId")),
-      hasJobAccess(placeholder("viewerId")),
+      // A mechanic who has lost job access keeps their paid jobs, for the summaries.
+      or(eq(jobs.status, "paid"), hasJobAccess(placeholder("viewerId"))),
       isInGroup(group, placeholder("now")),
     ),
   );
