@@ -61,9 +61,10 @@ it("keeps a message that arrives during a catch-up", async () => {
 });
 
 it("does not fetch earlier pages again on a catch-up", async () => {
-  const { result, messagesRoute } = await renderHistory(
-    { ...createMessagePage([4, 3], "3"), readSequence: 4 },
-  );
+  const { result, messagesRoute } = await renderHistory({
+    ...createMessagePage([4, 3], "3"),
+    readSequence: 4,
+  });
   messagesRoute
     .mockResolvedValueOnce(createMessagePage([2, 1]))
     .mockResolvedValueOnce(createMessagePage([5]));
@@ -78,8 +79,14 @@ it("does not fetch earlier pages again on a catch-up", async () => {
 
 it("loads earlier pages until it has every unread message", async () => {
   mockRoute("GET /jobs/job-1/messages")
-    .mockResolvedValueOnce({ ...createMessagePage([6, 5], "5"), readSequence: 3 })
-    .mockResolvedValueOnce({ ...createMessagePage([4, 3], "3"), readSequence: 3 });
+    .mockResolvedValueOnce({
+      ...createMessagePage([6, 5], "5"),
+      readSequence: 3,
+    })
+    .mockResolvedValueOnce({
+      ...createMessagePage([4, 3], "3"),
+      readSequence: 3,
+    });
 
   const { result } = renderHookWithProviders(() => useChatHistory(CHAT));
 

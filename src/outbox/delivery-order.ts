@@ -3,14 +3,14 @@ import { isAwaitingUpload } from "./entry-photos";
 import { isQueued, type OutboxEntry } from "./outbox-entry";
 
 export interface DeliveryFailure {
-  cause: "no_response" | "server_error";
+  cause: "no_response" | "server_error" | "slow_upload";
   /** Consecutive failed attempts. */
   count: number;
 }
 
 export type FailuresByClientId = Record<string, DeliveryFailure | undefined>;
 
-/** The queued entries whose latest attempt failed. A launch starts with none. */
+/** The queued entries whose latest attempt failed, or is a slow upload. A launch starts with none. */
 export const useDeliveryFailureStore = create<FailuresByClientId>(() => ({}));
 
 /** A job has two queues: its messages, and everything else. */
@@ -21,7 +21,16 @@ function isSameQueue(left: OutboxEntry, right: OutboxEntry): boolean {
   );
 }
 
-/** The earlier entry that must be sent before `entry`. A chat photo whose upload has failed lets the others pass. */
+/** Whether `entry` may be sent before `stalledEntry`, whose photo upload has failed or is slow. */
+function canPass(entry: OutboxEntry, stalledEntry: OutboxEntry): boolean {
+  // The server refuses a change request after Done.
+  return (
+    stalledEntry.type === "message" ||
+    (entry.type === "status" && entry.change.status !== "done")
+  );
+}
+
+/** The earlier entry that must be sent before `entry`. */
 export function findBlockingEntry(
   entry: OutboxEntry,
   entries: OutboxEntry[],
@@ -33,9 +42,9 @@ export function findBlockingEntry(
       (isQueued(other) &&
         isSameQueue(other, entry) &&
         !(
-          other.type === "message" &&
           isAwaitingUpload(other) &&
-          failures[other.clientId]
+          failures[other.clientId] &&
+          canPass(entry, other)
         )),
   );
 

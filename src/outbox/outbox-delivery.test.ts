@@ -82,6 +82,22 @@ describe("order", () => {
     expect(listSentTexts()).toEqual(["Next"]);
   });
 
+  it.each([
+    [9_000, []],
+    [10_000, ["Next"]],
+  ])(
+    "has sent, %i ms into a photo's upload, the later texts %j",
+    async (durationMs, expectedTexts) => {
+      mockRoute("POST /photos").mockReturnValue(new Promise(() => {}));
+      await enqueueMessage({ text: null, photoFileName: "brushes.jpg" });
+      await enqueueMessage({ text: "Next" });
+
+      await runDelivery({ durationMs });
+
+      expect(listSentTexts()).toEqual(expectedTexts);
+    },
+  );
+
   it("holds Done until Working is sent", async () => {
     const statusRoute = mockRoute("POST /jobs/job-1/status").mockRejectedValue(
       createServerError(),

@@ -13,6 +13,7 @@ import {
   useDeliveryFailureStore,
   type DeliveryFailure,
 } from "./delivery-order";
+import { isAwaitingUpload } from "./entry-photos";
 import { isQueued, type OutboxEntry } from "./outbox-entry";
 import {
   flushOutbox,
@@ -25,6 +26,9 @@ import { sendEntry } from "./send-entry";
 
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+/** After this time, later entries no longer wait for a photo upload. */
+const SLOW_UPLOAD_AFTER_MS = 10 * SECOND_MS;
 
 /** Sends `entry` and saves the result. Resolves to the cause if the attempt must be repeated later. */
 async function processEntry(
@@ -100,9 +104,21 @@ export function startOutboxDelivery(
     }
   }
 
+  function recordSlowUpload(clientId: string): void {
+    if (!isStopped && !useDeliveryFailureStore.getState()[clientId]) {
+      useDeliveryFailureStore.setState({
+        [clientId]: { cause: "slow_upload", count: 0 },
+      });
+      sendReadyEntries();
+    }
+  }
+
   async function attemptDelivery(entry: OutboxEntry): Promise<void> {
     const { clientId } = entry;
     sendingClientIds.add(clientId);
+    const slowUploadTimer = isAwaitingUpload(entry)
+      ? setTimeout(() => recordSlowUpload(clientId), SLOW_UPLOAD_AFTER_MS)
+      : undefined;
 
     try {
       await flushOutbox();
@@ -121,6 +137,7 @@ export function startOutboxDelivery(
       scheduleRetry(clientId, MAX_RETRY_DELAY_MS);
     }
 
+    clearTimeout(slowUploadTimer);
     sendingClientIds.delete(clientId);
     sendReadyEntries();
   }

@@ -12,6 +12,10 @@ function describeFailure(
   entry: OutboxEntry,
   { cause }: DeliveryFailure,
 ): string {
+  if (cause === "slow_upload") {
+    return "Still uploading the photo…";
+  }
+
   if (isAwaitingUpload(entry)) {
     return "The photo did not upload. Trying again";
   }

@@ -83,6 +83,17 @@ describe("a change request", () => {
     expect(statusRoute).not.toHaveBeenCalled();
   });
 
+  it("lets a later Working pass while its photo does not upload", async () => {
+    mockRoute("POST /photos").mockRejectedValue(createNetworkError());
+    mockRoute("POST /jobs/job-1/status", workingJob);
+    await enqueueChange({ photos: createPhotos("a.jpg") });
+    await enqueueStatus("working");
+
+    await runDelivery({ durationMs: 100 });
+
+    expect(listEntries()).toMatchObject([{ type: "change_request" }]);
+  });
+
   it("is sent with only the fields that it was saved with", async () => {
     const changeRoute = mockChangeRoute();
     await enqueueChange({ addPartsCents: 85_00 });

@@ -30,7 +30,9 @@ export const PastJobRow = memo(function PastJobRow({
   // A mechanic who has lost job access can open only the summary.
   const user = useCurrentUser();
   const routeName =
-    job.mechanicId === user.id && job.isMechanicUnavailable ? "JobSummary" : "Job";
+    job.mechanicId === user.id && job.isMechanicUnavailable
+      ? "JobSummary"
+      : "Job";
 
   return (
     <Row>

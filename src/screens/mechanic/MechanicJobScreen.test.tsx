@@ -32,6 +32,8 @@ it("shows a budget job's net although the weather and view requests fail", async
     createNetworkError(),
   );
   mockRoute("POST /jobs/job-1/view").mockRejectedValue(createNetworkError());
+  // Any response would show that the server is reachable again.
+  mockRoute("GET /me/unread-counts").mockRejectedValue(createNetworkError());
 
   renderJob();
 

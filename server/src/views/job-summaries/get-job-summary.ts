@@ -3,7 +3,10 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { refunds } from "../../db/schema/payments.ts";
-import { getAgreedPriceTerms, getPriceRates } from "../../domain/jobs/job-price.ts";
+import {
+  getAgreedPriceTerms,
+  getPriceRates,
+} from "../../domain/jobs/job-price.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
 import { isJobParticipant } from "../../domain/jobs/participants.ts";
 import { createConflictError, createNotFoundError } from "../../errors.ts";

@@ -1,4 +1,13 @@
-import { and, eq, gt, not, or, sql, type Placeholder, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gt,
+  not,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from "drizzle-orm";
 import { z } from "zod";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";

@@ -30,7 +30,7 @@ export function SuspendedHome({
           icon="pause-circle-outline"
           tone="danger"
           title="Account suspended"
-          message="You cannot see or take jobs until dispatch reinstates you. What you have earned is still paid."
+          message="You cannot see or take jobs until dispatch reinstates you. What you have earned is still paid, and your paid jobs stay in My jobs."
         />
         <DispatchReasonCard reason={profile.suspendReason} />
         <RefusedWorkList />
