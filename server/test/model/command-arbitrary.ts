@@ -5,6 +5,7 @@ import { billingCommands } from "./commands/billing.ts";
 import { dispatchCommands } from "./commands/dispatch.ts";
 import { hiringCommands } from "./commands/hiring.ts";
 import { messageCommands } from "./commands/messages.ts";
+import { moderationCommands } from "./commands/moderation.ts";
 import { moneyCommands } from "./commands/money.ts";
 import { refundCommands } from "./commands/refunds.ts";
 import { replacementCommands } from "./commands/replacements.ts";
@@ -27,6 +28,16 @@ const COMMAND_DEFINITIONS = {
   ...replacementCommands,
 };
 
+/** Blocks and suspensions keep most jobs from reaching payment, so they run without the money commands. */
+export const MODERATION_DEFINITIONS = {
+  ...hiringCommands,
+  ...workCommands,
+  ...messageCommands,
+  ...dispatchCommands,
+  ...replacementCommands,
+  ...moderationCommands,
+};
+
 function createWeightedArbitrary(weightedValues) {
   return fc.oneof(
     ...weightedValues.map(([value, weight]) => ({
@@ -36,28 +47,27 @@ function createWeightedArbitrary(weightedValues) {
   );
 }
 
-const parametersArbitrary = fc.record({
-  name: createWeightedArbitrary(
-    Object.entries(COMMAND_DEFINITIONS).map(([name, { weight }]) => [
-      name,
-      weight,
+function createParametersArbitrary(definitions) {
+  return fc.record({
+    name: createWeightedArbitrary(
+      Object.entries(definitions).map(([name, { weight }]) => [name, weight]),
+    ),
+    // A guided command takes a target job and its parties, so that jobs progress. Any other takes any job and user.
+    isGuided: createWeightedArbitrary([
+      [true, 4],
+      [false, 1],
     ]),
-  ),
-  // A guided command takes a target job and its parties, so that jobs progress. Any other takes any job and user.
-  isGuided: createWeightedArbitrary([
-    [true, 4],
-    [false, 1],
-  ]),
-  faultName: createWeightedArbitrary([
-    ["none", 4],
-    ["request_lost", 1],
-    ["reply_lost", 1],
-  ]),
-  jobIndex: fc.nat(999),
-  userIndex: fc.nat(999),
-  optionIndex: fc.nat(999),
-  amountCents: fc.integer({ min: 100_00, max: 999_99 }),
-});
+    faultName: createWeightedArbitrary([
+      ["none", 4],
+      ["request_lost", 1],
+      ["reply_lost", 1],
+    ]),
+    jobIndex: fc.nat(999),
+    userIndex: fc.nat(999),
+    optionIndex: fc.nat(999),
+    amountCents: fc.integer({ min: 100_00, max: 999_99 }),
+  });
+}
 
 function listCandidateJobs(
   model,
@@ -83,9 +93,12 @@ function selectSubjects(model, definition, { isGuided, jobIndex, userIndex }) {
 }
 
 /** Generates fast-check commands, each of which awaits `checkState(model)` after it has run. */
-export function createCommandArbitrary(checkState) {
-  return parametersArbitrary.map((parameters) => {
-    const definition = COMMAND_DEFINITIONS[parameters.name];
+export function createCommandArbitrary(
+  checkState,
+  definitions = COMMAND_DEFINITIONS,
+) {
+  return createParametersArbitrary(definitions).map((parameters) => {
+    const definition = definitions[parameters.name];
 
     return {
       check: (model) =>

@@ -4,7 +4,10 @@ import { MONDAY_NOON } from "../factories/payouts.ts";
 import { deleteAllData } from "../support/database-state.ts";
 import { clock, context, paymentProcessor } from "../support/test-server.ts";
 import { hasOverdueJob } from "./billing.ts";
-import { createCommandArbitrary } from "./command-arbitrary.ts";
+import {
+  createCommandArbitrary,
+  MODERATION_DEFINITIONS,
+} from "./command-arbitrary.ts";
 import {
   compareJobs,
   compareListedEarnings,
@@ -73,6 +76,21 @@ async function runSequence(commands) {
   }
 }
 
+async function runSequences(commandArbitrary, sequenceCount) {
+  const sequenceArbitrary = fc.commands([commandArbitrary], {
+    maxCommands: MAX_COMMAND_COUNT,
+    size: "max",
+  });
+
+  // Shrinking would replay hundreds of sequences, so a failure reports its sequence as generated.
+  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), {
+    seed: SEED,
+    numRuns: sequenceCount,
+    unbiased: true,
+    endOnFailure: true,
+  });
+}
+
 it(
   "matches the model after every step of random command sequences",
   { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
@@ -98,19 +116,30 @@ it(
         unreachedStates.delete(state);
       }
     });
-    const sequenceArbitrary = fc.commands([commandArbitrary], {
-      maxCommands: MAX_COMMAND_COUNT,
-      size: "max",
-    });
 
-    // Shrinking would replay hundreds of sequences, so a failure reports its sequence as generated.
-    await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), {
-      seed: SEED,
-      numRuns: SEQUENCE_COUNT,
-      unbiased: true,
-      endOnFailure: true,
-    });
+    await runSequences(commandArbitrary, SEQUENCE_COUNT);
 
     expect([...unreachedStates]).toEqual([]);
+  },
+);
+
+it(
+  "matches the model under invitations, blocks and operator suspensions",
+  { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
+  async () => {
+    let hasReachedRestrictions = false;
+    const commandArbitrary = createCommandArbitrary(async (model) => {
+      expect(await findInvariantViolations()).toEqual([]);
+      await compareJobs(model);
+
+      hasReachedRestrictions ||=
+        model.jobs.length > 0 &&
+        model.blocks.length > 0 &&
+        model.suspendedOperators.size > 0;
+    }, MODERATION_DEFINITIONS);
+
+    await runSequences(commandArbitrary, Math.ceil(SEQUENCE_COUNT / 3));
+
+    expect(hasReachedRestrictions).toBe(true);
   },
 );

@@ -112,6 +112,9 @@ const INVARIANTS = {
     select user_id from mechanic_profiles where completed_jobs <> (
       select count(*) from payments
       where mechanic_id = user_id and status = 'captured' and labour_cents + callout_cents >= 10000)`,
+  "a suspended account has no job that is still posted": `
+    select jobs.id from jobs join operator_accounts on operator_accounts.id = operator_id
+    where status = 'posted' and suspend_reason is not null`,
 };
 
 const VIOLATIONS_QUERY = `with ${COMMON_TABLES} ${Object.entries(INVARIANTS)

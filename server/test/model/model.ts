@@ -22,6 +22,9 @@ export async function createModel() {
     // The number of each operator's card on file.
     savedCards: new Map(),
     suspendedMechanics: new Set(),
+    suspendedOperators: new Set(),
+    // Each is `{ operator, mechanic, blocker }`.
+    blocks: [],
     jobs: [],
   };
 }
@@ -86,10 +89,20 @@ export function isActiveMechanic(model, job, mechanic) {
   return job.mechanic === mechanic && !model.suspendedMechanics.has(mechanic);
 }
 
-export function isEligible(model, job, mechanic) {
+/** Eligible, except perhaps for a decline. */
+export function isCandidate(model, job, mechanic) {
   return (
     !model.suspendedMechanics.has(mechanic) &&
     !job.formerMechanics.includes(mechanic) &&
+    !model.blocks.some(
+      (block) => block.operator === job.operator && block.mechanic === mechanic,
+    )
+  );
+}
+
+export function isEligible(model, job, mechanic) {
+  return (
+    isCandidate(model, job, mechanic) &&
     !job.decliningMechanics.includes(mechanic)
   );
 }

@@ -27,7 +27,10 @@ async function addJob(model, operator, values) {
 
   const response = await postJob(operator, values);
 
-  expectOutcome(response, !hasOverdueJob(model, operator));
+  expectOutcome(
+    response,
+    !hasOverdueJob(model, operator) && !model.suspendedOperators.has(operator),
+  );
   if (response.ok) {
     model.jobs.push({
       ...createModelJob(response.body, operator),

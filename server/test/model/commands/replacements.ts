@@ -5,9 +5,9 @@ import { createModelJob, expectOutcome, isActiveMechanic } from "../model.ts";
 
 const isBeforeArrival = (job) => ["matched", "en_route"].includes(job.status);
 
-/** Adds the replacement that the server must have posted for `job`, unless the model has it. */
+/** Adds the replacement that the server must have posted for `job`, unless the model has it or the account is suspended. */
 export async function addReplacement(model, job) {
-  if (job.replacement) {
+  if (job.replacement || model.suspendedOperators.has(job.operator)) {
     return;
   }
 
@@ -31,7 +31,9 @@ export const replacementCommands = {
     isTarget: (job) => job.status === "working",
     async run({ model, job, operator }) {
       const isReplaceable =
-        job.status === "working" && model.suspendedMechanics.has(job.mechanic);
+        job.status === "working" &&
+        model.suspendedMechanics.has(job.mechanic) &&
+        !model.suspendedOperators.has(job.operator);
 
       const response = await postReplacement(operator, job);
 

@@ -1,4 +1,3 @@
-import { and, eq, notExists, sql } from "drizzle-orm";
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../db/database.ts";
 import { attentionNotices } from "../../../db/schema/attention.ts";
@@ -6,7 +5,10 @@ import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { formatJobLabel } from "../../../domain/jobs/job-label.ts";
 import { getJobState } from "../../../services/jobs/get-job-state.ts";
 import { notifyDispatchers } from "../../../services/users/notify-dispatchers.ts";
-import { selectAttentionItems } from "../../../views/dispatch/jobs/attention.ts";
+import {
+  listUnnotifiedJobs,
+  type UnnotifiedJob,
+} from "../../../views/dispatch/jobs/attention.ts";
 import type { AttentionReason } from "../../../views/dispatch/jobs/schemas.ts";
 
 const MAX_JOBS_PER_RUN = 100;
@@ -24,38 +26,6 @@ const REASON_SENTENCES: Record<AttentionReason, string | null> = {
   unpaid: "The work is done, and the job is still unpaid.",
   review_reported: "Someone reported this job's review.",
 };
-
-interface UnnotifiedJob {
-  jobId: string;
-  /** Worst first. */
-  reasons: AttentionReason[];
-}
-
-function listUnnotifiedJobs(db: Database, now: Date): Promise<UnnotifiedJob[]> {
-  const items = selectAttentionItems(db, now);
-  const notices = db
-    .select()
-    .from(attentionNotices)
-    .where(
-      and(
-        eq(attentionNotices.jobId, sql`attention_items.job_id`),
-        eq(attentionNotices.reason, sql`attention_items.reason`),
-      ),
-    );
-
-  return db
-    .select({
-      jobId: items.jobId,
-      reasons: sql<
-        AttentionReason[]
-      >`array_agg(${items.reason} order by ${items.rank})`,
-    })
-    .from(items)
-    .where(notExists(notices))
-    .groupBy(items.jobId)
-    .orderBy(sql`min(${items.rank})`)
-    .limit(MAX_JOBS_PER_RUN);
-}
 
 /** Returns false if a concurrent run has recorded the same reasons. */
 async function recordNotice(
@@ -100,7 +70,11 @@ async function sendNotice(
 export async function sendAttentionNotices(
   context: ServerContext,
 ): Promise<void> {
-  for (const job of await listUnnotifiedJobs(context.db, context.clock.now())) {
+  for (const job of await listUnnotifiedJobs(
+    context.db,
+    context.clock.now(),
+    MAX_JOBS_PER_RUN,
+  )) {
     await runInTransaction(context, (transaction) =>
       sendNotice(transaction, job),
     );

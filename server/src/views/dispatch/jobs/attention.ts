@@ -7,12 +7,14 @@ import {
   isNull,
   lte,
   min,
+  notExists,
   sql,
   type SQLWrapper,
 } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { getFirstRow, type Database } from "../../../db/database.ts";
 import { createPage, type Page } from "../../../db/pagination.ts";
+import { attentionNotices } from "../../../db/schema/attention.ts";
 import { incidentReports } from "../../../db/schema/incident-reports.ts";
 import { jobs } from "../../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../../db/schema/mechanics.ts";
@@ -55,7 +57,7 @@ function createSelection(
 }
 
 /** One row for each job and reason. A lower rank is worse. */
-export function selectAttentionItems(db: Database, now: Date) {
+function selectAttentionItems(db: Database, now: Date) {
   const isOlderThan = (timestamp: SQLWrapper, ageMs: number) =>
     lte(timestamp, addMilliseconds(now, -ageMs));
   const isPostedAogJob = and(isJobPosted(now), eq(jobs.urgency, "aog_now"));
@@ -212,4 +214,41 @@ export async function addAttentionItems(
     ...job,
     attentionItems: rows.filter((row) => row.jobId === job.id),
   }));
+}
+
+export interface UnnotifiedJob {
+  jobId: string;
+  /** Worst first. */
+  reasons: AttentionReason[];
+}
+
+/** The jobs with reasons that dispatchers have not been notified of, worst first. */
+export function listUnnotifiedJobs(
+  db: Database,
+  now: Date,
+  limit: number,
+): Promise<UnnotifiedJob[]> {
+  const items = selectAttentionItems(db, now);
+  const notices = db
+    .select()
+    .from(attentionNotices)
+    .where(
+      and(
+        eq(attentionNotices.jobId, sql`attention_items.job_id`),
+        eq(attentionNotices.reason, sql`attention_items.reason`),
+      ),
+    );
+
+  return db
+    .select({
+      jobId: items.jobId,
+      reasons: sql<
+        AttentionReason[]
+      >`array_agg(${items.reason} order by ${items.rank})`,
+    })
+    .from(items)
+    .where(notExists(notices))
+    .groupBy(items.jobId)
+    .orderBy(sql`min(${items.rank})`)
+    .limit(limit);
 }
