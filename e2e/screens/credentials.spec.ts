@@ -39,7 +39,7 @@ test("a mechanic renews a qualification, and a dispatcher checks it", async ({
   const mechanic = await createQualifiedMechanic(server, dispatcher);
 
   const page = await openApp(mechanic);
-  await expect(findText(page, /^Valid through/)).toBeVisible();
+  await expect(findText(page, /^Renew by/)).toBeVisible();
   await captureScreen(page, "credentials/home-reminders");
 
   await page.goto(new URL("/profile/qualifications", page.url()).href);
@@ -55,7 +55,6 @@ test("a mechanic renews a qualification, and a dispatcher checks it", async ({
   const reviewPage = await openApp(dispatcher, `/applications/${mechanic.id}`);
   await reviewPage.getByRole("checkbox", { name: /renewal/ }).click();
   await expect(findButton(reviewPage, "Approve")).toBeEnabled();
-  await findText(reviewPage, /no document on file/).scrollIntoViewIfNeeded();
   await captureScreen(reviewPage, "credentials/review-renewal");
 });
 

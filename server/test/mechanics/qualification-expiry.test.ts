@@ -22,7 +22,11 @@ import {
   submitDocument,
 } from "../factories/qualifications.ts";
 import { createQuotedJob, postQuote } from "../factories/quotes.ts";
-import { createOperator, listNotifications } from "../factories/users.ts";
+import {
+  createDispatcher,
+  createOperator,
+  listNotifications,
+} from "../factories/users.ts";
 import { clock, context, waitForIdleQueue } from "../support/test-server.ts";
 
 const requiredQualifications = [INSURANCE];
@@ -121,6 +125,22 @@ describe("an expired qualification", () => {
       .query({ requiredQualifications });
 
     expect(response.body.mechanicCount).toBe(0);
+  });
+
+  it("is no candidate for a dispatcher's invitation", async () => {
+    await createInsuredMechanic(0);
+    const validMechanic = await createInsuredMechanic(1);
+    await expireTodaysDocuments();
+    const { job } = await createPostedBudgetJob({ requiredQualifications });
+    const dispatcher = await createDispatcher();
+
+    const response = await dispatcher.client.get(
+      `/dispatch/jobs/${job.id}/candidates`,
+    );
+
+    expect(response.body.items).toMatchObject([
+      { mechanicId: validMechanic.id },
+    ]);
   });
 
   it("does not interrupt a job under way", async () => {

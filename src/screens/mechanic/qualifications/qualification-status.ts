@@ -53,18 +53,22 @@ export function getQualificationStatus(
     };
   }
 
-  if (document) {
-    const needsDocument = isExpiring(
-      document.expiresOn,
-      profile.airport.timeZone,
-      nowMs,
-    );
+  if (
+    document &&
+    isExpiring(document.expiresOn, profile.airport.timeZone, nowMs)
+  ) {
     return {
-      badge: needsDocument
-        ? { label: "Expires soon", tone: "emphasis" }
-        : { label: "Approved", tone: "success" },
+      badge: { label: "Expires soon", tone: "emphasis" },
+      detail: `Renew by ${formatExpiryDate(document.expiresOn)}`,
+      needsDocument: true,
+    };
+  }
+
+  if (document) {
+    return {
+      badge: { label: "Approved", tone: "success" },
       detail: formatValidity(document.expiresOn),
-      needsDocument,
+      needsDocument: false,
     };
   }
 
