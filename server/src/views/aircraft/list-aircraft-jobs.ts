@@ -1,13 +1,15 @@
 import { and, eq, not } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
 import type { Page, PageQuery } from "../../db/pagination.ts";
+import { aircraft } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { createTailNumberKey } from "../../db/tail-number-key.ts";
+import { createNotFoundError } from "../../errors.ts";
 import { isJobSuperseded } from "../../services/jobs/job-conditions.ts";
 import { defineJobListQuery, fetchJobPage } from "../jobs/fetch-job-page.ts";
 import type { Job } from "../jobs/job-schema.ts";
-import { getAircraft } from "./get-aircraft.ts";
 
 const aircraftJobsQuery = defineJobListQuery<{
   accountId: string;
@@ -20,6 +22,18 @@ const aircraftJobsQuery = defineJobListQuery<{
   ),
 );
 
+async function getTailNumber(db: Database, accountId: string, aircraftId: string): Promise<string> {
+  const [row] = await db
+    .select({ tailNumber: aircraft.tailNumber })
+    .from(aircraft)
+    .where(and(eq(aircraft.operatorId, accountId), eq(aircraft.id, aircraftId)));
+  if (!row) {
+    throw createNotFoundError("Aircraft");
+  }
+
+  return row.tailNumber;
+}
+
 export async function listAircraftJobs(
   context: ServerContext,
   operator: Actor,
@@ -27,7 +41,7 @@ export async function listAircraftJobs(
   pageQuery: PageQuery,
 ): Promise<Page<Job>> {
   const accountId = getAccountId(operator);
-  const { tailNumber } = await getAircraft(context.db, accountId, aircraftId);
+  const tailNumber = await getTailNumber(context.db, accountId, aircraftId);
 
   return fetchJobPage(context, operator, aircraftJobsQuery, pageQuery, {
     accountId,
