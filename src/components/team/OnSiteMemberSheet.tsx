@@ -33,7 +33,7 @@ export function OnSiteMemberSheet({
   return (
     <Sheet {...sheetProps} title="Who is at the aircraft?">
       <Text color="secondary">
-        The mechanic gets this person's number, and they get the job's updates.
+        The mechanic gets this person’s number, and they get the job’s updates.
       </Text>
       {children}
       {members ? (

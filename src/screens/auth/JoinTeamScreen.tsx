@@ -61,7 +61,7 @@ export function JoinTeamScreen({
     >
       <ScrollContent>
         <AuthIntro icon="people-outline" title="You are invited">
-          Join to see your team's jobs and aircraft.
+          Join to see your team’s jobs and aircraft.
         </AuthIntro>
         <InvitationCard invitation={invitation} />
         <FormTextField

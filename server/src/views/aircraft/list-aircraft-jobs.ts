@@ -22,11 +22,17 @@ const aircraftJobsQuery = defineJobListQuery<{
   ),
 );
 
-async function getTailNumber(db: Database, accountId: string, aircraftId: string): Promise<string> {
+async function getTailNumber(
+  db: Database,
+  accountId: string,
+  aircraftId: string,
+): Promise<string> {
   const [row] = await db
     .select({ tailNumber: aircraft.tailNumber })
     .from(aircraft)
-    .where(and(eq(aircraft.operatorId, accountId), eq(aircraft.id, aircraftId)));
+    .where(
+      and(eq(aircraft.operatorId, accountId), eq(aircraft.id, aircraftId)),
+    );
   if (!row) {
     throw createNotFoundError("Aircraft");
   }
