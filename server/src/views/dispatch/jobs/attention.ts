@@ -29,32 +29,13 @@ import {
 import { isPaymentPending } from "../../../services/payments/payment-rows.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../../utils/time.ts";
 import type { Job } from "../../jobs/job-schema.ts";
-import {
-  ATTENTION_REASONS_WORST_FIRST,
-  type AttentionReason,
-  type BoardJob,
-  type BoardQuery,
-} from "./schemas.ts";
+import { createSelection } from "./attention-selection.ts";
+import type { AttentionReason, BoardJob, BoardQuery } from "./schemas.ts";
 
 const UNFILLED_AFTER_MS = 15 * MINUTE_MS;
 const UNPAID_AFTER_MS = DAY_MS;
 // Every payment is pending while its card is charged.
 const UNCONFIRMED_AFTER_MS = MINUTE_MS;
-
-function createSelection(
-  reason: AttentionReason,
-  jobId: SQLWrapper,
-  since: SQLWrapper,
-) {
-  const rank = ATTENTION_REASONS_WORST_FIRST.indexOf(reason);
-
-  return {
-    jobId: sql<string>`${jobId}`.as("job_id"),
-    reason: sql<AttentionReason>`${reason}::text`.as("reason"),
-    rank: sql<number>`${rank}::integer`.as("rank"),
-    since: sql`${since}`.mapWith(jobs.createdAt).as("since"),
-  };
-}
 
 /** One row for each job and reason. A lower rank is worse. */
 function selectAttentionItems(db: Database, now: Date) {
