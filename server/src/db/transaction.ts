@@ -17,9 +17,9 @@ export interface Transaction {
 const databasesByClient = new WeakMap<pg.PoolClient, Database>();
 
 /**
- * Runs `callback` in one transaction. To avoid deadlocks, lock rows in this order: user, mechanic
- * profile, job, any other row. Do not use `context.db` inside `callback`, or the rate limiter without
- * `client`: both wait for a second connection.
+ * Runs `callback` in one transaction. To avoid deadlocks, lock rows in this order: user, operator
+ * account, mechanic profile, job, any other row. Do not use `context.db` inside `callback`, or the rate
+ * limiter without `client`: both wait for a second connection.
  */
 export async function runInTransaction<Result>(
   context: { pool: pg.Pool; clock: Clock; emitter: Emitter },

@@ -1,11 +1,14 @@
 import { expect, it } from "vitest";
 import { applyDecision } from "../factories/applications.ts";
+import { applyChange } from "../factories/change-requests.ts";
 import {
   createJobWithStatus,
   createWorkingJob,
+  fetchActivity,
   fetchJob,
   WORK_SUMMARY,
 } from "../factories/jobs.ts";
+import { payJob } from "../factories/payments.ts";
 import {
   createJobWithUnavailableMechanic,
   fetchReplacement,
@@ -26,6 +29,14 @@ async function createReplacedWorkingJob() {
   );
 
   return { ...scenario, replacement, dispatcher: await createDispatcher() };
+}
+
+function completeJob(dispatcher, job) {
+  return getSuccessBody(
+    dispatcher.client
+      .post(`/dispatch/jobs/${job.id}/complete`)
+      .send({ reason: "Half done.", workSummary: WORK_SUMMARY }),
+  );
 }
 
 it.each(["matched", "en_route"])(
@@ -85,11 +96,7 @@ it("lists only the replacement for the operator", async () => {
 it("lists the replaced job again once it must be paid", async () => {
   const { job, operator, dispatcher } = await createReplacedWorkingJob();
 
-  await getSuccessBody(
-    dispatcher.client
-      .post(`/dispatch/jobs/${job.id}/complete`)
-      .send({ reason: "Half done.", workSummary: WORK_SUMMARY }),
-  );
+  await completeJob(dispatcher, job);
 
   expect(await listJobIds(operator, "/jobs")).toContain(job.id);
 });
@@ -127,4 +134,35 @@ it("keeps the replacement hidden from the reinstated mechanic", async () => {
   expect((await mechanic.client.get(`/jobs/${replacement.id}`)).status).toBe(
     404,
   );
+});
+
+it("names the replacement only to the operator when the replaced job is closed", async () => {
+  const { job, operator, mechanic, dispatcher } =
+    await createReplacedWorkingJob();
+  await applyDecision(mechanic, "reinstate");
+
+  await getSuccessBody(
+    dispatcher.client
+      .post(`/dispatch/jobs/${job.id}/close`)
+      .send({ reason: "No work was done." }),
+  );
+
+  const [operatorNotice] = await listNotifications(operator, "job_cancelled");
+  const [mechanicNotice] = await listNotifications(mechanic, "job_cancelled");
+  expect(operatorNotice.title).toMatch(/^Earlier job closed/);
+  expect(mechanicNotice.title).toMatch(/^Cancelled/);
+});
+
+it("prices the replaced job's change without the replacement's repeat discount", async () => {
+  const workingJob = await createWorkingJob();
+  const { job, operator, mechanic } = workingJob;
+  await applyChange(workingJob, { addCalloutCents: 10_000 });
+  await applyDecision(mechanic, "suspend");
+  const replacement = await getSuccessBody(postReplacement(operator, job));
+  await completeJob(await createDispatcher(), job);
+  await payJob(workingJob);
+
+  const activity = await fetchActivity(operator, replacement);
+
+  expect(activity.map((item) => item.text)).toContain("You approved +$100.00");
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createMatchedBudgetJob } from "../factories/jobs.ts";
+import { createJobWithQuestion } from "../factories/messages.ts";
 import { createQuotedJob } from "../factories/quotes.ts";
 import { createReviewedJob } from "../factories/reviews.ts";
 import {
@@ -70,6 +71,14 @@ describe("GET /mechanics/{userId}", () => {
       expect(response.status).toBe(expectedStatus);
     },
   );
+
+  it("shows an operator a mechanic who has only asked a question", async () => {
+    const { operator, mechanic } = await createJobWithQuestion();
+
+    const response = await operator.client.get(`/mechanics/${mechanic.id}`);
+
+    expect(response.status).toBe(200);
+  });
 });
 
 describe("GET /mechanics/{userId}/reviews", () => {

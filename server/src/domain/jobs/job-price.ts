@@ -39,6 +39,14 @@ export function getAgreedPriceTerms(job: JobRow): PriceTerms {
   return terms;
 }
 
+/** The fee that a match with a mechanic of `level` fixes. */
+export function getMatchFeePercent(
+  job: Pick<JobRow, "isPaidDirectly">,
+  level: MechanicLevel,
+): number {
+  return job.isPaidDirectly ? 0 : LEVEL_TERMS[level].feePercent;
+}
+
 /** `candidateLevel` sets the fee before the match has fixed it. */
 export function getPriceRates(
   job: Pick<JobRow, "feePercent" | "discountPercent" | "isPaidDirectly">,
@@ -50,7 +58,7 @@ export function getPriceRates(
   }
 
   return {
-    feePercent: job.feePercent ?? LEVEL_TERMS[candidateLevel].feePercent,
+    feePercent: job.feePercent ?? getMatchFeePercent(job, candidateLevel),
     discountPercent: job.discountPercent ?? getDiscountPercent(operator),
   };
 }

@@ -17,7 +17,6 @@ export function createCancellationNotice(
   actor: Actor,
   reason: string | null,
 ): JobNotice {
-  const heading = job.nextJobId === null ? "Cancelled" : "Earlier job closed";
   const sentence =
     actor.role === "dispatcher"
       ? "Rampside dispatch closed this job"
@@ -27,9 +26,22 @@ export function createCancellationNotice(
     type: "job_cancelled",
     jobId: job.id,
     sourceUserId: actor.id,
-    title: `${heading}: ${formatJobLabel(job)}`,
+    title: `Cancelled: ${formatJobLabel(job)}`,
     body: appendReason(sentence, reason),
   };
+}
+
+/** Distinguishes a replaced job from its replacement, which has the same label and continues. */
+export function createOperatorCancellationNotice(
+  job: JobRow,
+  actor: Actor,
+  reason: string | null,
+): JobNotice {
+  const notice = createCancellationNotice(job, actor, reason);
+
+  return job.nextJobId === null
+    ? notice
+    : { ...notice, title: `Earlier job closed: ${formatJobLabel(job)}` };
 }
 
 export function createReplacementNotice(

@@ -5,6 +5,7 @@ import type { Database } from "../../db/database.ts";
 import {
   accountMembers,
   teamInvitations,
+  type AccountMemberRow,
   type TeamInvitationRow,
 } from "../../db/schema/accounts.ts";
 import { users } from "../../db/schema/users.ts";
@@ -38,8 +39,19 @@ function createInvitationNotFoundError(): ApiError {
   });
 }
 
-/** Locks its account and the invitee's own, in the order of their ids, and deletes the invitation. */
-async function takeInvitation(
+async function findMembership(
+  db: Database,
+  userId: string,
+): Promise<AccountMemberRow | undefined> {
+  const [membership] = await db
+    .select()
+    .from(accountMembers)
+    .where(eq(accountMembers.userId, userId));
+  return membership;
+}
+
+/** Locks its account and the invitee's own, in the order of their ids. */
+async function lockInvitation(
   { db, now }: Transaction,
   invitationId: string,
   email: string,
@@ -62,9 +74,10 @@ async function takeInvitation(
 
   // It can be revoked, or given another role, until its account is locked.
   const [invitation] = await db
-    .delete(teamInvitations)
+    .select()
+    .from(teamInvitations)
     .where(isInvitation)
-    .returning();
+    .for("update");
   if (!invitation) {
     throw createInvitationNotFoundError();
   }
@@ -76,6 +89,14 @@ async function assertUserCanJoin(db: Database, userId: string): Promise<void> {
   const refusal = getJoinRefusal(await getInviteeState(db, userId));
   if (refusal) {
     throw createConflictError(refusal.code, refusal.title);
+  }
+}
+
+async function eraseOwnAccount(db: Database, userId: string): Promise<void> {
+  const membership = await findMembership(db, userId);
+  if (membership) {
+    await db.delete(accountMembers).where(eq(accountMembers.userId, userId));
+    await eraseOperatorAccount(db, membership.accountId);
   }
 }
 
@@ -115,17 +136,13 @@ export async function acceptInvitation(
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     const user = await lockActiveUser(db, userId);
-    const isOwnMembership = eq(accountMembers.userId, userId);
-    const [membership] = await db
-      .select()
-      .from(accountMembers)
-      .where(isOwnMembership);
+    const membership = await findMembership(db, userId);
     const isRepeatedRequest = membership?.invitationId === invitationId;
     if (isRepeatedRequest) {
       return;
     }
 
-    const invitation = await takeInvitation(
+    const invitation = await lockInvitation(
       transaction,
       invitationId,
       user.email,
@@ -138,13 +155,10 @@ export async function acceptInvitation(
       throw createFieldError("displayName", "Enter a name");
     }
 
-    const [formerMembership] = await db
-      .delete(accountMembers)
-      .where(isOwnMembership)
-      .returning();
-    if (formerMembership) {
-      await eraseOperatorAccount(db, formerMembership.accountId);
-    }
+    await db
+      .delete(teamInvitations)
+      .where(eq(teamInvitations.id, invitation.id));
+    await eraseOwnAccount(db, userId);
     await addMember(transaction, userId, displayName, invitation);
   });
 

@@ -1,27 +1,12 @@
-import { eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import type { Database } from "../../db/database.ts";
-import { operatorAccounts } from "../../db/schema/accounts.ts";
 import { blocks } from "../../db/schema/blocks.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { createNotFoundError } from "../../errors.ts";
+import { lockExistingAccount } from "../../services/accounts/operator-account.ts";
 import { lockExistingProfile } from "../../services/mechanics/lock-profile.ts";
 import { withdrawOfferedQuotes } from "../../services/quotes/withdraw-offered-quotes.ts";
 import { lockActiveUser } from "../../services/users/lock-user.ts";
 import { createBlockKey } from "./block-key.ts";
-
-async function assertAccountExists(
-  db: Database,
-  accountId: string,
-): Promise<void> {
-  if (
-    (await db.$count(operatorAccounts, eq(operatorAccounts.id, accountId))) ===
-    0
-  ) {
-    throw createNotFoundError("Operator");
-  }
-}
 
 /** A job that the two already share continues. The blocked party is not told. */
 export async function addBlock(
@@ -34,7 +19,7 @@ export async function addBlock(
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     await lockActiveUser(db, actor.id);
-    await assertAccountExists(db, key.operatorId);
+    await lockExistingAccount(db, key.operatorId);
     await lockExistingProfile(db, key.mechanicId);
 
     await db

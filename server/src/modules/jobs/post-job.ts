@@ -87,7 +87,7 @@ export async function postJob(
     const repeatedJobId = await findRepeatedRowId(
       db,
       jobs,
-      eq(jobs.operatorId, getAccountId(operator)),
+      eq(jobs.operatorId, account.id),
       requestKey,
     );
     if (repeatedJobId) {
@@ -96,9 +96,9 @@ export async function postJob(
 
     assertAccountNotSuspended(account);
     assertDueInFuture(input.dueAt, now);
-    await assertNoOverdueJob(transaction, getAccountId(operator));
+    await assertNoOverdueJob(transaction, account.id);
     if (input.onSiteUserId) {
-      await assertOnSiteMember(db, getAccountId(operator), input.onSiteUserId);
+      await assertOnSiteMember(db, account.id, input.onSiteUserId);
     }
     await context.rateLimiter.consumeQuota(
       "jobPostsPerUser",
@@ -106,16 +106,17 @@ export async function postJob(
       client,
     );
 
+    const isPaidDirectly = isPaymentDirect(context);
+    const isBackedByCard =
+      !isPaidDirectly && (await retainSavedCard(db, account.id));
     const job = await insertJob(transaction, operator, input, {
       ...requestKey,
-      isPaidDirectly: isPaymentDirect(context),
-      isBackedByCard:
-        !isPaymentDirect(context) &&
-        (await retainSavedCard(db, getAccountId(operator))),
+      isPaidDirectly,
+      isBackedByCard,
     });
     await attachPhotos(db, {
       uploaderId: operator.id,
-      accountId: getAccountId(operator),
+      accountId: account.id,
       photoKeys: input.photoKeys,
       purpose: "job",
       field: "photoKeys",

@@ -4,6 +4,7 @@ import {
   operatorAccounts,
   type OperatorAccountRow,
 } from "../../db/schema/accounts.ts";
+import { createNotFoundError } from "../../errors.ts";
 
 function selectOperatorAccount(db: Database, accountId: string) {
   return db
@@ -19,7 +20,7 @@ export async function getOperatorAccount(
   return getFirstRow(await selectOperatorAccount(db, accountId));
 }
 
-/** Serializes an account's payments. Lock it after a user, and before a mechanic profile or a job. */
+/** Serializes an account's payments, posts and team changes. Lock it after a user, and before a mechanic profile or a job. */
 export async function lockOperatorAccount(
   db: Database,
   accountId: string,
@@ -27,4 +28,19 @@ export async function lockOperatorAccount(
   return getFirstRow(
     await selectOperatorAccount(db, accountId).for("no key update"),
   );
+}
+
+/** `lockOperatorAccount` for an `accountId` from a request, with a 404 for an unknown one. */
+export async function lockExistingAccount(
+  db: Database,
+  accountId: string,
+): Promise<OperatorAccountRow> {
+  const [account] = await selectOperatorAccount(db, accountId).for(
+    "no key update",
+  );
+  if (!account) {
+    throw createNotFoundError("Operator");
+  }
+
+  return account;
 }

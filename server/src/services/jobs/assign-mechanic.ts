@@ -2,9 +2,10 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import type { MechanicProfileRow } from "../../db/schema/mechanics.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { LEVEL_TERMS } from "../../domain/mechanics/levels.ts";
+import { getMatchFeePercent } from "../../domain/jobs/job-price.ts";
 import { endExpiredQualifications } from "../mechanics/end-expired-qualifications.ts";
 import { checkEligibility } from "./check-eligibility.ts";
+import { getJobState } from "./get-job-state.ts";
 import { getProposedArrival } from "./get-proposed-arrival.ts";
 import { isJobPosted } from "./job-conditions.ts";
 import { publishJobChange } from "./publish-job-change.ts";
@@ -37,6 +38,10 @@ export async function assignMechanic(
     return undefined;
   }
 
+  const feePercent = getMatchFeePercent(
+    await getJobState(db, jobId),
+    profile.level,
+  );
   const promisedEtaAt =
     etaAt ?? (await getProposedArrival(transaction, jobId, profile.userId));
   const nextVersion = sql`${jobs.version} + 1`;
@@ -57,7 +62,7 @@ export async function assignMechanic(
       mechanicId: profile.userId,
       mechanicLegalName: profile.legalName,
       mechanicCertNumber: profile.certNumber,
-      feePercent: sql`case when ${jobs.isPaidDirectly} then 0 else ${LEVEL_TERMS[profile.level].feePercent}::smallint end`,
+      feePercent,
     })
     .where(
       and(

@@ -1,7 +1,10 @@
 import type { Actor } from "../../actor.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import { createCancellationNotice } from "../../domain/notifications/cancellation-content.ts";
+import {
+  createCancellationNotice,
+  createOperatorCancellationNotice,
+} from "../../domain/notifications/cancellation-content.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
 import { closePendingChange } from "./close-pending-change.ts";
 import { markOfferedQuotesLost } from "./mark-offered-quotes-lost.ts";
@@ -40,8 +43,11 @@ export async function markJobCancelled(
 ): Promise<void> {
   await recordCancellation(transaction, job, actor, reason);
 
-  const notice = createCancellationNotice(job, actor, reason);
-  await notifyMechanic(transaction, notice, actor);
+  await notifyMechanic(
+    transaction,
+    createCancellationNotice(job, actor, reason),
+    actor,
+  );
   if (actor.role === "operator") {
     await notifyTeammates(transaction, actor, job, {
       type: "job_cancelled",
@@ -49,6 +55,9 @@ export async function markJobCancelled(
       action: "cancelled this job",
     });
   } else {
-    await notifyOperator(transaction, notice);
+    await notifyOperator(
+      transaction,
+      createOperatorCancellationNotice(job, actor, reason),
+    );
   }
 }

@@ -32,6 +32,7 @@ function getPostedDetails(job: JobRow) {
     requiredQualifications: job.requiredQualifications,
     accessNote: job.accessNote,
     contactPhone: job.contactPhone,
+    purchaseOrder: job.purchaseOrder,
     mode: job.mode,
     budgetCents: job.budgetCents,
     isPaidDirectly: job.isPaidDirectly,

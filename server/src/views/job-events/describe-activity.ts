@@ -12,7 +12,7 @@ import { isDeclinedAutomaticCharge } from "../../domain/payments/payment-failure
 import { formatCents } from "../../utils/format.ts";
 import type { EventRow } from "./list-event-rows.ts";
 
-export interface ActivityScope {
+interface ActivityScope {
   job: JobRow;
   rates: PriceRates;
   airport: { timeZone: string };

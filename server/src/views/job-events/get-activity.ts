@@ -1,21 +1,28 @@
 import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import { getAirport } from "../../services/airports/find-airport.ts";
-import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { getJobWithRates } from "../../services/pricing/get-job-with-rates.ts";
-import { describeActivity, type ActivityScope } from "./describe-activity.ts";
+import { describeActivity } from "./describe-activity.ts";
 import { listEventRows } from "./list-event-rows.ts";
 import type { Activity, ActivityItem } from "./schemas.ts";
 
 /** Oldest first. Only the mechanic's list stops at the start of this job in its replacement chain. */
 async function listActivityItems(
   db: Database,
-  scope: ActivityScope,
+  viewer: Actor,
+  jobId: string,
 ): Promise<ActivityItem[]> {
-  const { job, viewer } = scope;
+  const { job, rates } = await getJobWithRates(db, jobId, viewer);
+  const airport = await getAirport(db, job.airportIcao);
+
   const events = await listEventRows(db, job.id);
   const items = events.flatMap((event): ActivityItem[] => {
-    const description = describeActivity(event, scope);
+    const description = describeActivity(event, {
+      job,
+      rates,
+      airport,
+      viewer,
+    });
     if (!description) {
       return [];
     }
@@ -29,11 +36,7 @@ async function listActivityItems(
     return items;
   }
 
-  const previousJob = await getJobState(db, job.previousJobId);
-  const previousItems = await listActivityItems(db, {
-    ...scope,
-    job: previousJob,
-  });
+  const previousItems = await listActivityItems(db, viewer, job.previousJobId);
   return [...previousItems, ...items];
 }
 
@@ -42,10 +45,7 @@ export async function getActivity(
   viewer: Actor,
   jobId: string,
 ): Promise<Activity> {
-  const { job, rates } = await getJobWithRates(db, jobId, viewer);
-  const airport = await getAirport(db, job.airportIcao);
-
-  const items = await listActivityItems(db, { job, rates, airport, viewer });
+  const items = await listActivityItems(db, viewer, jobId);
   items.sort(
     (first, second) =>
       second.occurredAt.getTime() - first.occurredAt.getTime() ||

@@ -9,6 +9,7 @@ import type { Actor } from "../../actor.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { createMechanicSummary } from "../mechanics/mechanic-summary.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
+import { conversations } from "../../db/schema/messages.ts";
 import { quotes } from "../../db/schema/quotes.ts";
 import { users } from "../../db/schema/users.ts";
 import { auditEvents } from "../../db/schema/audit.ts";
@@ -17,7 +18,7 @@ import { getOnTimeRecord } from "./get-on-time-record.ts";
 import { fetchReviewPage } from "./list-reviews.ts";
 import type { PublicProfile, Review } from "./schemas.ts";
 
-/** An operator sees a mechanic who has had a job with their account or has quoted on one. */
+/** An operator sees a mechanic who has had a job with their account, or has quoted on or asked about one. */
 function isVisibleTo(
   db: Database,
   viewer: Actor,
@@ -40,8 +41,21 @@ function isVisibleTo(
     .from(quotes)
     .innerJoin(jobs, eq(jobs.id, quotes.jobId))
     .where(and(isAccountJob, eq(quotes.mechanicId, mechanicId)));
+  const sharedConversations = db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(
+      and(
+        eq(conversations.operatorId, viewer.accountId),
+        eq(conversations.mechanicId, mechanicId),
+      ),
+    );
 
-  return or(exists(sharedJobs), exists(receivedQuotes));
+  return or(
+    exists(sharedJobs),
+    exists(receivedQuotes),
+    exists(sharedConversations),
+  );
 }
 
 export async function canViewMechanic(

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useConversation } from "../../../api/conversations";
 import type { Job } from "../../../api/generated";
@@ -32,6 +33,18 @@ function useOtherPartyName(job: Job, mechanicId: string): string {
   return mechanic?.displayName ?? "Mechanic";
 }
 
+function ProfileButton({ mechanicId }: { mechanicId: string }): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      icon="person-circle-outline"
+      label="View profile"
+      onPress={() => navigation.navigate("MechanicProfile", { mechanicId })}
+    />
+  );
+}
+
 interface JobChatProps {
   job: Job;
   mechanicId: string;
@@ -45,6 +58,9 @@ export function JobChat({
 }: JobChatProps): ReactElement {
   const { job } = useOverlaidJob(serverJob);
   const otherPartyName = useOtherPartyName(job, mechanicId);
+  // The job screen links only to the profiles of the assigned mechanic and of those who quoted.
+  const hasProfileButton =
+    useCurrentUser().role === "operator" && job.mechanicId !== mechanicId;
 
   return (
     <ChatView
@@ -66,11 +82,14 @@ export function JobChat({
         )
       }
       headerAction={
-        <IconButton
-          icon="information-circle-outline"
-          label="Open job"
-          onPress={onOpenJob}
-        />
+        <>
+          {hasProfileButton && <ProfileButton mechanicId={mechanicId} />}
+          <IconButton
+            icon="information-circle-outline"
+            label="Open job"
+            onPress={onOpenJob}
+          />
+        </>
       }
     />
   );

@@ -58,6 +58,14 @@ describe("on a posted job", () => {
     expect(listEntries()).toMatchObject([{ mechanicId: SAM.id }]);
   });
 
+  it("offers the operator the profile of the mechanic who asked", async () => {
+    await renderChat(SAM.id);
+
+    expect(
+      screen.getByRole("button", { name: "View profile" }),
+    ).toBeOnTheScreen();
+  });
+
   it("omits a message from another mechanic's chat", async () => {
     await renderChat(SAM.id);
 

@@ -38,23 +38,31 @@ async function assertCandidate(
   }
 }
 
-/** Also deletes the mechanic's decline. Returns false if neither row changed. */
-async function storeInvitation(
+/** Returns false if the mechanic was already invited. */
+async function insertInvitation(
   db: Database,
   jobId: string,
   mechanicId: string,
 ): Promise<boolean> {
-  const insertion = await db
+  const { rowCount } = await db
     .insert(jobInvitations)
     .values({ jobId, mechanicId })
     .onConflictDoNothing();
-  const deletion = await db
+  return rowCount === 1;
+}
+
+/** Returns false if the mechanic had not declined. */
+async function deleteDecline(
+  db: Database,
+  jobId: string,
+  mechanicId: string,
+): Promise<boolean> {
+  const { rowCount } = await db
     .delete(jobDeclines)
     .where(
       and(eq(jobDeclines.jobId, jobId), eq(jobDeclines.mechanicId, mechanicId)),
     );
-
-  return insertion.rowCount === 1 || deletion.rowCount === 1;
+  return rowCount === 1;
 }
 
 async function alertInvitedMechanic(
@@ -82,8 +90,10 @@ export async function inviteMechanic(
     assertJobUnchanged(job, expectedVersion);
     await assertCandidate(db, jobId, mechanicId);
 
-    const isNewInvitation = await storeInvitation(db, jobId, mechanicId);
-    if (!isNewInvitation) {
+    const isNewInvitation = await insertInvitation(db, jobId, mechanicId);
+    const hadDeclined = await deleteDecline(db, jobId, mechanicId);
+    const isRepeatedRequest = !isNewInvitation && !hadDeclined;
+    if (isRepeatedRequest) {
       return;
     }
 

@@ -1,14 +1,8 @@
 import { eq } from "drizzle-orm";
 import type { Actor } from "../../../actor.ts";
-import type { Database } from "../../../db/database.ts";
-import {
-  operatorAccounts,
-  type OperatorAccountRow,
-} from "../../../db/schema/accounts.ts";
+import { operatorAccounts } from "../../../db/schema/accounts.ts";
 import type { Transaction } from "../../../db/transaction.ts";
-import { createNotFoundError } from "../../../errors.ts";
 import { listMemberIds } from "../../../services/accounts/account-members.ts";
-import { lockOperatorAccount } from "../../../services/accounts/operator-account.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import { notifyUsers } from "../../../services/notifications/notify-users.ts";
 
@@ -22,20 +16,6 @@ const NOTIFICATION_TEXTS = {
     body: "You can post jobs again.",
   },
 };
-
-export async function lockExistingAccount(
-  db: Database,
-  accountId: string,
-): Promise<OperatorAccountRow> {
-  if (
-    (await db.$count(operatorAccounts, eq(operatorAccounts.id, accountId))) ===
-    0
-  ) {
-    throw createNotFoundError("Operator");
-  }
-
-  return lockOperatorAccount(db, accountId);
-}
 
 /** Updates a locked account, adds the audit event and notifies its members. */
 export async function recordAccountDecision(

@@ -1,12 +1,10 @@
 import type { Actor } from "../../../actor.ts";
 import type { ServerContext } from "../../../context.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
+import { lockExistingAccount } from "../../../services/accounts/operator-account.ts";
 import { getDispatchOperator } from "../../../views/dispatch/operators/get-dispatch-operator.ts";
 import type { DispatchOperator } from "../../../views/dispatch/operators/schemas.ts";
-import {
-  lockExistingAccount,
-  recordAccountDecision,
-} from "./record-account-decision.ts";
+import { recordAccountDecision } from "./record-account-decision.ts";
 
 export async function reinstateOperator(
   context: ServerContext,

@@ -3,15 +3,13 @@ import type { ServerContext } from "../../../context.ts";
 import { runInTransaction, type Transaction } from "../../../db/transaction.ts";
 import { getEffectiveStatus } from "../../../domain/jobs/lifecycle.ts";
 import { createConflictError } from "../../../errors.ts";
+import { lockExistingAccount } from "../../../services/accounts/operator-account.ts";
 import { lockActiveAccountJobs } from "../../../services/jobs/jobs-in-progress.ts";
 import { recordCancellation } from "../../../services/jobs/mark-job-cancelled.ts";
 import { createExcerpt } from "../../../utils/format.ts";
 import { getDispatchOperator } from "../../../views/dispatch/operators/get-dispatch-operator.ts";
 import type { DispatchOperator } from "../../../views/dispatch/operators/schemas.ts";
-import {
-  lockExistingAccount,
-  recordAccountDecision,
-} from "./record-account-decision.ts";
+import { recordAccountDecision } from "./record-account-decision.ts";
 
 /** The account's notice of its suspension covers these jobs. */
 async function cancelPostedJobs(
