@@ -30,11 +30,25 @@ function describeNextPayout({
     : `${formatCents(nextPayoutCents)} goes to ${account} on ${formatPayoutDate(nextPayoutDate)}.`;
 }
 
+/** Follows an account through its identity checks. Undefined once they have failed. */
+function findAccountState(
+  response: Earnings,
+  current: Earnings = response,
+): Earnings | undefined {
+  if (response.pendingAccount === null) {
+    return response;
+  }
+
+  const isVerified =
+    current.payoutAccountLast4 === response.pendingAccount.accountLast4;
+  return isVerified || current.pendingAccount ? current : undefined;
+}
+
 export function PayoutAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useMechanicProfile().data;
-  const earnings = useEarnings().data;
-  const [sentLast4, setSentLast4] = useState<string | null>(null);
+  const currentEarnings = useEarnings().data;
+  const [response, setResponse] = useState<Earnings>();
 
   const header = (
     <ScreenHeader title="Payout account" subtitle="A US bank account" />
@@ -44,9 +58,8 @@ export function PayoutAccountScreen(): ReactElement {
     return <ApplicationRequiredScreen header={header} />;
   }
 
-  const isActive =
-    sentLast4 !== null && earnings?.payoutAccountLast4 === sentLast4;
-  const pendingAccount = sentLast4 !== null && earnings?.pendingAccount;
+  const earnings = response && findAccountState(response, currentEarnings);
+  const pendingAccount = earnings?.pendingAccount;
 
   if (pendingAccount) {
     return (
@@ -71,17 +84,8 @@ export function PayoutAccountScreen(): ReactElement {
     );
   }
 
-  if (!isActive) {
-    return (
-      <PayoutAccountForm
-        header={header}
-        onConnected={(updated) =>
-          setSentLast4(
-            updated.pendingAccount?.accountLast4 ?? updated.payoutAccountLast4,
-          )
-        }
-      />
-    );
+  if (!earnings) {
+    return <PayoutAccountForm header={header} onConnected={setResponse} />;
   }
 
   return (

@@ -18,9 +18,9 @@ export function SaveCardSheet({
 }: SaveCardSheetProps): ReactElement {
   const saveCard = useSaveCard();
   const { form, submitForm, isSubmitting, submitError } = useCardForm(
-    async (card) => {
+    async (card, clearForm) => {
       await saveCard.mutateAsync(card);
-      form.reset();
+      clearForm();
       onClose();
     },
   );
