@@ -1,9 +1,6 @@
 import type { Actor, TeamPermission } from "../../actor.ts";
 import type { UserRole } from "../../db/schema/users.ts";
-import { LIMITS } from "../../limits.ts";
-import { ACCOUNT_SUSPENDED } from "../accounts/suspension.ts";
 import {
-  requireCondition,
   requireMechanic,
   requireMode,
   requireNoPayment,
@@ -13,7 +10,29 @@ import {
   requireTransition,
   type ActionCheck,
 } from "./action-checks.ts";
-import { isChatWritable } from "./chat-window.ts";
+import {
+  requireActiveAccount,
+  requireCapturedPayment,
+  requireCardPayment,
+  requireChangeDecided,
+  requireChangeRequestQuota,
+  requireDirectPayment,
+  requireDoneWork,
+  requireNoReplacement,
+  requireNoReview,
+  requireOpenMode,
+  requireOpenQuestions,
+  requirePaidJob,
+  requirePause,
+  requirePendingChange,
+  requireRefundableMethod,
+  requireReportableJob,
+  requireTeam,
+  requireUnavailableMechanic,
+  requireUnconfirmedCharge,
+  requireUnrepairedAircraft,
+  requireWritableChat,
+} from "./action-conditions.ts";
 import type { JobAction } from "./job-action.ts";
 import type { JobState } from "./job-state.ts";
 import {
@@ -21,8 +40,6 @@ import {
   IN_PROGRESS_STATUSES,
   UNDER_WAY_STATUSES,
 } from "./lifecycle.ts";
-import { findPause } from "./pause.ts";
-import { isUnrepaired } from "./repair-outcomes.ts";
 
 interface ActionRule {
   roles: UserRole[];
@@ -34,24 +51,6 @@ interface ActionRule {
 }
 
 const PARTY_ROLES: UserRole[] = ["operator", "mechanic"];
-
-const CHAT_READ_ONLY = {
-  code: "chat_read_only",
-  title: "This chat is closed to new messages",
-};
-
-const requireChangeDecided = requireNoPendingChange(
-  "Approve or decline the change request before you pay",
-);
-
-const requirePendingChange = requireCondition(
-  ({ job }) => job.pendingChangeRequestId !== null,
-);
-
-const requireNoReplacement = requireCondition(
-  ({ job }) => job.nextJobId === null,
-  { code: "job_replaced", title: "This job already has a replacement" },
-);
 
 /** Crew may cancel only a job that they posted, and only until it has a mechanic. */
 function getCancelPermission(job: JobState, actor: Actor): TeamPermission {
@@ -65,11 +64,6 @@ function getPostPermission(job: JobState): TeamPermission {
   return job.mode === "budget" ? "approve_work" : "request_work";
 }
 
-const requireActiveAccount = requireCondition(
-  ({ job }) => !job.isOperatorSuspended,
-  ACCOUNT_SUSPENDED,
-);
-
 /** Who may do what to a job, and when. It assumes that the actor may see the job. */
 export const ACTION_RULES: Record<JobAction, ActionRule> = {
   accept: {
@@ -78,10 +72,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   quote: {
     roles: ["mechanic"],
-    checks: [
-      requirePosted,
-      requireMode("open", "This job has a set budget and takes no quotes"),
-    ],
+    checks: [requirePosted, requireOpenMode],
   },
   decline: { roles: ["mechanic"], checks: [requirePosted] },
   edit: {
@@ -92,10 +83,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   hire: {
     roles: ["operator"],
     permission: "approve_work",
-    checks: [
-      requireTransition("matched"),
-      requireMode("open", "This job has a set budget and takes no quotes"),
-    ],
+    checks: [requireTransition("matched"), requireOpenMode],
   },
   raise_budget: {
     roles: ["operator"],
@@ -125,10 +113,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     checks: [
       requireActiveAccount,
       requireStatus(UNDER_WAY_STATUSES),
-      requireCondition(({ job }) => !job.hasMechanicAccess, {
-        code: "mechanic_available",
-        title: "Your mechanic is available and can finish this job",
-      }),
+      requireUnavailableMechanic,
       requireNoReplacement,
     ],
   },
@@ -137,10 +122,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     permission: "request_work",
     checks: [
       requireStatus(["posted", "matched", ...UNDER_WAY_STATUSES]),
-      requireCondition(({ job }) => job.hasTeam, {
-        code: "no_team",
-        title: "Invite someone to your team first",
-      }),
+      requireTeam,
     ],
   },
 
@@ -154,10 +136,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   mark_working: { roles: ["mechanic"], checks: [requireTransition("working")] },
   pause: { roles: ["mechanic"], checks: [requireStatus(["working"])] },
-  resume: {
-    roles: ["mechanic"],
-    checks: [requireCondition(({ job }) => findPause(job) !== null)],
-  },
+  resume: { roles: ["mechanic"], checks: [requirePause] },
   mark_done: { roles: ["mechanic"], checks: [requireTransition("done")] },
   attach_logbook_photo: {
     roles: ["mechanic"],
@@ -176,18 +155,12 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   send_message: {
     roles: PARTY_ROLES,
     permission: "chat",
-    checks: [
-      requireMechanic,
-      requireCondition(
-        ({ job, now }) => isChatWritable(job, job.hasDeletedParty, now),
-        CHAT_READ_ONLY,
-      ),
-    ],
+    checks: [requireMechanic, requireWritableChat],
   },
   send_question: {
     roles: PARTY_ROLES,
     permission: "chat",
-    checks: [requireStatus(["posted"], CHAT_READ_ONLY)],
+    checks: [requireOpenQuestions],
   },
 
   request_change: {
@@ -197,13 +170,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
       requireNoPendingChange(
         "The operator has not answered your last change request yet",
       ),
-      requireCondition(
-        ({ job }) => job.changeRequestCount < LIMITS.maxChangeRequestsPerJob,
-        {
-          code: "too_many_change_requests",
-          title: `A job can have at most ${LIMITS.maxChangeRequestsPerJob} change requests`,
-        },
-      ),
+      requireChangeRequestQuota,
       requireNoPayment("The operator has already started paying for this job"),
     ],
   },
@@ -224,10 +191,7 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
     permission: "pay",
     checks: [
       requireTransition("paid"),
-      requireCondition(({ job }) => !job.isPaidDirectly, {
-        code: "paid_directly",
-        title: "Pay your mechanic directly for this job",
-      }),
+      requireCardPayment,
       requireChangeDecided,
       requireNoPayment("Your payment for this job is still being confirmed"),
     ],
@@ -235,15 +199,12 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   confirm_charge: {
     roles: ["operator"],
     permission: "pay",
-    checks: [requireCondition(({ job }) => job.confirmationUrl !== null)],
+    checks: [requireUnconfirmedCharge],
   },
   confirm_direct_payment: {
     roles: ["mechanic", "dispatcher"],
     checks: [
-      requireCondition(({ job }) => job.isPaidDirectly, {
-        code: "paid_by_card",
-        title: "The operator pays for this job by card",
-      }),
+      requireDirectPayment,
       requireTransition("paid"),
       requireNoPendingChange(
         "The operator has not answered the change request yet",
@@ -253,44 +214,21 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   review: {
     roles: ["operator"],
     permission: "approve_work",
-    checks: [
-      requireStatus(["paid"], {
-        code: "job_not_paid",
-        title: "You can review a job once it is paid",
-      }),
-      requireCondition(({ job }) => job.reviewStars === null, {
-        code: "already_reviewed",
-        title: "You have already reviewed this job",
-      }),
-    ],
+    checks: [requirePaidJob, requireNoReview],
   },
   view_summary: {
     roles: PARTY_ROLES,
-    checks: [
-      requireCondition(({ job }) => job.doneAt !== null, {
-        code: "job_not_done",
-        title: "The summary is ready once the work is done",
-      }),
-    ],
+    checks: [requireDoneWork],
   },
   post_follow_up: {
     roles: ["operator"],
     permission: "request_work",
-    checks: [
-      requireActiveAccount,
-      requireCondition(({ job }) => isUnrepaired(job.repairOutcome)),
-    ],
+    checks: [requireActiveAccount, requireUnrepairedAircraft],
   },
   report_incident: {
     roles: PARTY_ROLES,
     permission: "request_work",
-    checks: [
-      requireCondition(
-        ({ job, status, role }) =>
-          job.mechanicId !== null ||
-          (role === "operator" && status === "posted"),
-      ),
-    ],
+    checks: [requireReportableJob],
   },
 
   alert_again: { roles: ["dispatcher"], checks: [requirePosted] },
@@ -305,16 +243,6 @@ export const ACTION_RULES: Record<JobAction, ActionRule> = {
   },
   refund: {
     roles: ["dispatcher"],
-    checks: [
-      requireCondition(({ job }) => job.paymentStatus === "captured", {
-        code: "payment_not_captured",
-        title: "This job has no completed payment to refund",
-      }),
-      requireCondition(({ job }) => !job.isPaidDirectly, {
-        code: "paid_directly",
-        title:
-          "The mechanic was paid directly, so Rampside has nothing to refund",
-      }),
-    ],
+    checks: [requireCapturedPayment, requireRefundableMethod],
   },
 };

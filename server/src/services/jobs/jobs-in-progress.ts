@@ -9,31 +9,31 @@ export function getPartyId({ id, role, accountId }: Actor): string | null {
   return role === "operator" ? accountId : id;
 }
 
-export function hasJobParty(userId: string): SQL | undefined {
-  return or(eq(jobs.operatorId, userId), eq(jobs.mechanicId, userId));
+export function hasJobParty(partyId: string): SQL | undefined {
+  return or(eq(jobs.operatorId, partyId), eq(jobs.mechanicId, partyId));
 }
 
-function selectJobsInProgress(db: Database, userId: string) {
+function selectJobsInProgress(db: Database, partyId: string) {
   return db
     .select()
     .from(jobs)
-    .where(and(hasJobParty(userId), isJobInProgress))
+    .where(and(hasJobParty(partyId), isJobInProgress))
     .orderBy(jobs.createdAt, jobs.id);
 }
 
-/** The jobs from matched to done whose operator or mechanic is `userId`, oldest first. */
+/** The jobs from matched to done whose operator or mechanic is `partyId`, oldest first. */
 export function listJobsInProgress(
   db: Database,
-  userId: string,
+  partyId: string,
 ): Promise<JobRow[]> {
-  return selectJobsInProgress(db, userId);
+  return selectJobsInProgress(db, partyId);
 }
 
 export function lockJobsInProgress(
   db: Database,
-  userId: string,
+  partyId: string,
 ): Promise<JobRow[]> {
-  return selectJobsInProgress(db, userId).for("no key update");
+  return selectJobsInProgress(db, partyId).for("no key update");
 }
 
 /** Also locks the account's posted jobs. */
