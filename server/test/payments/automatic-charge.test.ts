@@ -224,6 +224,20 @@ describe("a charge that needs the cardholder's confirmation", () => {
     expect(await listNotifications(operator, "charge_notice")).toHaveLength(1);
   });
 
+  it("is made again with a card that was saved before it timed out", async () => {
+    const { job, operator } = await createDueCharge({
+      number: CONFIRMATION_CARD_NUMBER,
+    });
+    await chargeDueJobs(context);
+    await getSuccessBody(submitCard(operator));
+    clock.advanceTime(CONFIRMATION_TIMEOUT_MS);
+    await reconcilePayments(context);
+
+    await chargeDueJobs(context);
+
+    expect((await fetchJob(operator, job)).status).toBe("paid");
+  });
+
   it("counts as declined when it times out", async () => {
     const { job, operator } = await createDueCharge({
       number: CONFIRMATION_CARD_NUMBER,

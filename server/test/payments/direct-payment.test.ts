@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { alignPaymentMethods } from "../../src/modules/payments/align-payment-methods.ts";
+import { chargeDueJobs } from "../../src/modules/payments/charge-due-jobs.ts";
 import { requestChange } from "../factories/change-requests.ts";
 import {
   createDirectlyPaidJob,
@@ -13,8 +14,10 @@ import {
   fetchPayouts,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
+import { createDueCharge } from "../factories/saved-cards.ts";
 import { createDispatcher } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
+import { listLedgerAmounts } from "../support/processor.ts";
 import { context } from "../support/test-server.ts";
 
 const contextWithoutProcessor = { ...context, paymentProcessor: undefined };
@@ -153,6 +156,16 @@ describe("start-up", () => {
     await alignPaymentMethods(context);
 
     expect((await fetchJob(mechanic, job)).price.feePercent).toBe(15);
+  });
+
+  it("with a processor does not charge at once a job that was to be paid directly", async () => {
+    await createDueCharge();
+    await alignPaymentMethods(contextWithoutProcessor);
+
+    await alignPaymentMethods(context);
+    await chargeDueJobs(context);
+
+    expect(listLedgerAmounts("charge")).toEqual([]);
   });
 
   it("with a processor keeps a job direct that was matched with no fee", async () => {

@@ -1,8 +1,10 @@
 import { expect, it } from "vitest";
+import { formatAirportTime } from "../../src/domain/airports/airport-time.ts";
 import {
   CONFIRMATION_TIMEOUT_MS,
   reconcilePayments,
 } from "../../src/modules/payments/reconcile-payments.ts";
+import { DAY_MS } from "../../src/utils/time.ts";
 import { createDoneJob, fetchJob } from "../factories/jobs.ts";
 import {
   createUnconfirmedPayment,
@@ -12,7 +14,13 @@ import { PENDING_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { listNotifications } from "../factories/users.ts";
 import { listLedgerAmounts, runReconciliation } from "../support/processor.ts";
-import { clock, context, paymentProcessor } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  paymentProcessor,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 /** `action` is "check" or "cancel". */
 function sendConfirmationAction({ job, operator }, action) {
@@ -31,6 +39,25 @@ it("captures a charge that the processor first reported as pending", async () =>
 
   expect(response.body.status).toBe("pending");
   expect((await fetchJob(doneJob.operator, doneJob.job)).status).toBe("paid");
+});
+
+it("dates the receipt of a pending charge at its capture", async () => {
+  const doneJob = await createDoneJob();
+  await getSuccessBody(
+    submitPayment(doneJob, { card: { number: PENDING_CARD_NUMBER } }),
+  );
+  clock.advanceTime(2 * DAY_MS);
+
+  await reconcilePayments(context);
+  await waitForIdleQueue();
+
+  const { paidAt, airport } = await fetchJob(doneJob.operator, doneJob.job);
+  const receipt = inbox
+    .listEmails(doneJob.operator.email)
+    .find(({ subject }) => subject.includes("receipt"));
+  expect(receipt.text).toContain(
+    `Paid ${formatAirportTime(new Date(paidAt), airport, "dateTime")}`,
+  );
 });
 
 it("gives the confirmation URL to the operator only", async () => {

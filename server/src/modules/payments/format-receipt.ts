@@ -41,7 +41,15 @@ export function formatReceipt({
   payment,
   airport,
 }: Receipt): string {
-  const paymentTime = formatAirportTime(payment.createdAt, airport, "dateTime");
+  if (payment.capturedAt === null) {
+    throw new Error(`payment ${payment.id} has no capturedAt for its receipt`);
+  }
+
+  const paymentTime = formatAirportTime(
+    payment.capturedAt,
+    airport,
+    "dateTime",
+  );
 
   return [
     `Thank you for your payment for ${jobLabel}.`,

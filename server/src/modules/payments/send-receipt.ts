@@ -14,7 +14,10 @@ import {
 import { listPriceRows } from "../../domain/pricing/price-rows.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
 import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
-import { selectPrimaryMemberId } from "../../services/accounts/account-members.ts";
+import {
+  listMemberIds,
+  selectPrimaryMemberId,
+} from "../../services/accounts/account-members.ts";
 import { formatReceipt } from "./format-receipt.ts";
 
 /** A receipt is a record of the charge, so the notification settings do not turn it off. */
@@ -41,7 +44,10 @@ export async function sendReceipt(
       )
       .where(eq(payments.id, paymentId)),
   );
-  if (operator.email === null) {
+
+  // The recipient can be removed, or given another team role, while the task is queued.
+  const payerIds = await listMemberIds(db, account.id, "pay");
+  if (operator.email === null || !payerIds.includes(operator.id)) {
     return;
   }
 

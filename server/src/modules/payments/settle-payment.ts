@@ -19,6 +19,7 @@ import type {
   ChargeResult,
   ProcessorResult,
 } from "../../vendors/payment-processor.ts";
+import { findSavedCard } from "../../services/payments/saved-cards.ts";
 import { completePayment } from "./complete-payment.ts";
 import {
   notifyChargeDeclined,
@@ -84,12 +85,17 @@ async function storeConfirmationUrl(
   }
 }
 
+/** A card that was saved while the charge was pending has not been tried, so the next run charges it. */
 async function applyFailure(
   transaction: Transaction,
   job: JobRow,
   payment: PaymentRow,
+  chargedCardToken: string | null,
 ): Promise<void> {
-  if (isDeclinedAutomaticCharge(payment)) {
+  const savedCard = await findSavedCard(transaction.db, job.operatorId);
+  const isCardUnchanged = savedCard?.cardToken === chargedCardToken;
+
+  if (isDeclinedAutomaticCharge(payment) && isCardUnchanged) {
     await updateJob(transaction, job, { chargeDeclinedAt: transaction.now });
     await notifyChargeDeclined(transaction, job, payment);
   } else {
@@ -131,7 +137,7 @@ export async function settlePayment(
   if (payment.status === "captured") {
     await completePayment(transaction, job, payment);
   } else {
-    await applyFailure(transaction, job, payment);
+    await applyFailure(transaction, job, payment, pendingPayment.cardToken);
   }
   return payment;
 }

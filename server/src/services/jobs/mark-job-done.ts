@@ -1,18 +1,9 @@
 import type { Actor } from "../../actor.ts";
 import type { JobRow, RepairOutcome } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
-import {
-  describePaymentStep,
-  restartBilling,
-} from "../../domain/jobs/billing.ts";
-import { formatJobLabel } from "../../domain/jobs/job-label.ts";
-import {
-  isUnrepaired,
-  REPAIR_OUTCOME_LABELS,
-} from "../../domain/jobs/repair-outcomes.ts";
+import { restartBilling } from "../../domain/jobs/billing.ts";
 import { recordJobEvent } from "../job-events/record-job-event.ts";
-import { notifyOperator } from "./notify-participants.ts";
-import { notifyBillingOfDoneJob } from "./notify-teammates.ts";
+import { notifyJobDone } from "./notify-job-done.ts";
 import { updateJob } from "./update-job.ts";
 
 interface Completion {
@@ -23,10 +14,6 @@ interface Completion {
   dispatcherReason?: string;
 }
 
-function formatDoneHeading(outcome: RepairOutcome | null): string {
-  return isUnrepaired(outcome) ? REPAIR_OUTCOME_LABELS[outcome] : "Work done";
-}
-
 /** The caller has locked the job and checked that the action is allowed. */
 export async function markJobDone(
   transaction: Transaction,
@@ -34,7 +21,7 @@ export async function markJobDone(
   actor: Actor,
   { dispatcherReason, ...completion }: Completion,
 ): Promise<void> {
-  await updateJob(transaction, job, {
+  const doneJob = await updateJob(transaction, job, {
     status: "done",
     isCompletedByDispatch: actor.role === "dispatcher",
     ...completion,
@@ -46,11 +33,5 @@ export async function markJobDone(
     occurredAt: completion.doneAt,
     dispatcherReason,
   });
-  await notifyOperator(transaction, {
-    type: "job_status",
-    jobId: job.id,
-    title: `${formatDoneHeading(completion.repairOutcome)}: ${formatJobLabel(job)}`,
-    body: describePaymentStep(job),
-  });
-  await notifyBillingOfDoneJob(transaction, job);
+  await notifyJobDone(transaction, doneJob);
 }

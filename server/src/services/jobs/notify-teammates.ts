@@ -6,7 +6,6 @@ import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { notifyOperator } from "./notify-participants.ts";
 import { notifyUsers } from "../notifications/notify-users.ts";
 import { getUser } from "../users/get-user.ts";
-import { listNoticeRecipientIds } from "./list-notice-recipient-ids.ts";
 
 interface TeammateNotice {
   type: NotificationType;
@@ -50,25 +49,4 @@ export async function notifyOnSiteMember(
       body: "You are named as the person at the aircraft, so the mechanic will call you.",
     });
   }
-}
-
-/** For the members who may pay but get no job notices. */
-export async function notifyBillingOfDoneJob(
-  transaction: Transaction,
-  job: JobRow,
-): Promise<void> {
-  const { db } = transaction;
-  const payerIds = await listNoticeRecipientIds(db, job.id, "payment_reminder");
-  const informedIds = await listNoticeRecipientIds(db, job.id, "job_status");
-
-  await notifyUsers(
-    transaction,
-    payerIds.filter((userId) => !informedIds.includes(userId)),
-    {
-      type: "payment_reminder",
-      jobId: job.id,
-      title: `Work done: ${formatJobLabel(job)}`,
-      body: "The bill is ready.",
-    },
-  );
 }

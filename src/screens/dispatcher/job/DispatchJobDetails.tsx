@@ -49,7 +49,7 @@ export function DispatchJobDetails({
         <ResolvableReport
           key={report.id}
           report={report}
-          isFromOperator={report.reporterId === job.operatorId}
+          isFromOperator={report.reporterId !== job.mechanicId}
         />
       ))}
 

@@ -30,6 +30,26 @@ async function submitRefund() {
   await userEvent.press(screen.getByText("Refund $800.00"));
 }
 
+it("labels a team member's report as the operator's", async () => {
+  renderPaidJob({
+    incidentReports: [
+      {
+        id: "report-1",
+        jobId: "job-1",
+        reporterId: "crew-1",
+        reporterName: "Kim Osei",
+        description: "The fault came back.",
+        replies: [],
+        resolutionNote: null,
+        createdAt: "2030-01-10T15:00:00Z",
+        resolvedAt: null,
+      },
+    ],
+  });
+
+  expect(await screen.findByText("Operator's report")).toBeOnTheScreen();
+});
+
 it("shows a pending refund as unconfirmed", async () => {
   renderPaidJob({ isRefundPending: true });
 
