@@ -116,6 +116,16 @@ describe("a suspended account", () => {
     });
   });
 
+  it("is marked on a dispatcher's view of its job", async () => {
+    const { job, operator } = await createMatchedBudgetJob();
+    const dispatcher = await createDispatcher();
+    await applyOperatorDecision(operator, "suspend");
+
+    const response = await dispatcher.client.get(`/dispatch/jobs/${job.id}`);
+
+    expect(response.body.isOperatorSuspended).toBe(true);
+  });
+
   it("has no posted job after a post and a cancellation race the suspension", async () => {
     const { job, operator, mechanic } = await createMatchedBudgetJob();
     const dispatcher = await createDispatcher();

@@ -13,7 +13,11 @@ const CHANGE_TITLE = "This job has changed: the mechanic is on the way.";
 function mockJob(values) {
   mockRoute(
     "GET /dispatch/jobs/job-1",
-    createDispatchJob({ allowedActions: ["close"], ...values }),
+    createDispatchJob({
+      status: "matched",
+      allowedActions: ["close"],
+      ...values,
+    }),
   );
 }
 
@@ -92,3 +96,26 @@ it("sends the kept reason with the new version after a review", async () => {
     expectedVersion: 5,
   });
 });
+
+it.each([
+  [false, 1],
+  [true, 0],
+])(
+  "with isOperatorSuspended %s offers another mechanic %i times",
+  async (isOperatorSuspended, expectedCount) => {
+    mockJob({
+      mechanicId: "mechanic-1",
+      nextJobId: null,
+      isOperatorSuspended,
+    });
+    renderDispatcherScreen(
+      <DispatchJobScreen route={{ params: { jobId: "job-1" } }} />,
+    );
+
+    await userEvent.press(await screen.findByText("Close job"));
+
+    expect(screen.queryAllByText("Find another mechanic")).toHaveLength(
+      expectedCount,
+    );
+  },
+);

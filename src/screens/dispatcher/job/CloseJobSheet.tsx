@@ -21,9 +21,13 @@ export function CloseJobSheet({
     sheetProps.isOpen,
     "You did not close this job",
   );
-  const [repost, setRepost] = useState(false);
+  const [isRepostChosen, setIsRepostChosen] = useState(false);
 
-  const isReplaceable = job.mechanicId !== null && job.nextJobId === null;
+  const isReplaceable =
+    job.mechanicId !== null &&
+    job.nextJobId === null &&
+    !job.isOperatorSuspended;
+  const repost = isReplaceable && isRepostChosen;
 
   return (
     <ReasonSheet
@@ -40,7 +44,9 @@ export function CloseJobSheet({
         )
       }
     >
-      {isReplaceable && <RepostToggle isOn={repost} onChange={setRepost} />}
+      {isReplaceable && (
+        <RepostToggle isOn={repost} onChange={setIsRepostChosen} />
+      )}
     </ReasonSheet>
   );
 }

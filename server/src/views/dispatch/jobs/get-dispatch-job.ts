@@ -2,6 +2,7 @@ import type { ServerContext } from "../../../context.ts";
 import { getFirstRow } from "../../../db/database.ts";
 import type { Actor } from "../../../actor.ts";
 import { getPrimaryMember } from "../../../services/accounts/account-members.ts";
+import { getOperatorAccount } from "../../../services/accounts/operator-account.ts";
 import { listJobIncidentReports } from "../../incident-reports/list-incident-reports.ts";
 import { getJob } from "../../jobs/get-job.ts";
 import { listJobRefunds } from "../../../services/payments/refund-rows.ts";
@@ -19,6 +20,7 @@ export async function getDispatchJob(
 ): Promise<DispatchJob> {
   const { db, clock } = context;
   const job = await getJob(context, dispatcher, jobId);
+  const account = await getOperatorAccount(db, job.operatorId);
   const incidentReports = await listJobIncidentReports(db, jobId);
   const refunds = await listJobRefunds(db, jobId);
 
@@ -27,6 +29,7 @@ export async function getDispatchJob(
     operatorContact: await getPrimaryMember(db, job.operatorId),
     mechanicContact:
       job.mechanicId === null ? null : await getUser(db, job.mechanicId),
+    isOperatorSuspended: account.suspendReason !== null,
     isRefundPending: refunds.some((refund) => refund.status === "pending"),
     hasUnsentEarnings: (await findUnsentCredit(db, jobId)) !== undefined,
     history: await getJobHistory(db, job),

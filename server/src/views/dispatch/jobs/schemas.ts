@@ -147,6 +147,9 @@ export const dispatchJobSchema = z
     ...boardJobSchema.shape,
     operatorContact: contactSchema,
     mechanicContact: contactSchema.or(z.null()),
+    isOperatorSuspended: z
+      .boolean()
+      .describe("Closing such a job posts no replacement, even with repost"),
     isRefundPending: z.boolean(),
     hasUnsentEarnings: z
       .boolean()
