@@ -70,7 +70,7 @@ export function createRetryingClient(cluster) {
         return {
           ok: response.ok,
           status: response.status,
-          body: await response.json(),
+          body: response.status === 204 ? null : await response.json(),
         };
       }),
 

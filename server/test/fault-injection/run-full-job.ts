@@ -10,6 +10,7 @@ import {
   refundInParts,
   refundUntilConfirmed,
 } from "./move-money.ts";
+import { prepareHire } from "./prepare-hire.ts";
 
 function waitForAlerts(scenario, job) {
   return waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
@@ -157,6 +158,9 @@ export async function runFullJob(scenario) {
   const job = scenario.leavingMechanic
     ? await acceptAndReplace(scenario, postedJob)
     : postedJob;
+  if (scenario.decliningMechanic) {
+    await prepareHire(scenario, job);
+  }
 
   const matchJob = mode === "open" ? quoteAndHire : raceToAccept;
   const mechanic = await matchJob(scenario, job);

@@ -68,6 +68,8 @@ export async function runWorkload(cluster, jobCount) {
         mode: jobIndex % 2 === 0 ? "budget" : "open",
         leavingMechanic:
           jobIndex % 6 === 0 && mechanics[(jobIndex + 2) % MECHANIC_COUNT],
+        decliningMechanic:
+          jobIndex % 5 === 0 && mechanics[(jobIndex + 3) % MECHANIC_COUNT],
         isPartlyRefunded: jobIndex % 12 === 6,
         isRefunded: jobIndex % 9 === 0,
         recordWrite: (tableName, columnValues) =>
