@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useSheet } from "../../hooks/useSheet";
-import { IconButton, MenuSheet } from "../ui";
+import { HeaderMenu } from "../ui";
 import type { BlockTarget } from "./BlockSheet";
 import { useBlockMenuItem } from "./useBlockMenuItem";
 
@@ -22,16 +22,7 @@ export function BlockMenu({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
-        title={target.name}
-        items={blockItems}
-      />
+      <HeaderMenu sheet={menuSheet} title={target.name} items={blockItems} />
       {blockSheet}
     </>
   );

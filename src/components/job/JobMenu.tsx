@@ -5,7 +5,7 @@ import { useCurrentUser } from "../../session/current-user";
 import type { BlockTarget } from "../blocks/BlockSheet";
 import { useBlockMenuItem } from "../blocks/useBlockMenuItem";
 import { ReportIncidentSheet } from "./ReportIncidentSheet";
-import { IconButton, MenuSheet, type MenuItem } from "../ui";
+import { HeaderMenu, type MenuItem } from "../ui";
 import { formatJobTitle } from "./job-labels";
 
 interface JobMenuItem extends MenuItem {
@@ -68,13 +68,8 @@ export function JobMenu({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
+      <HeaderMenu
+        sheet={menuSheet}
         title={formatJobTitle(job)}
         items={[
           ...items.filter(({ action }) => job.allowedActions.includes(action)),

@@ -9,6 +9,7 @@ export * from "./CountBadge";
 export * from "./Divider";
 export * from "./DoubleTapGuard";
 export * from "./FieldMessage";
+export * from "./HeaderMenu";
 export * from "./HighlightedCard";
 export * from "./Icon";
 export * from "./IconButton";

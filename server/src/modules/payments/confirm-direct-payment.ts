@@ -1,18 +1,15 @@
-import { eq } from "drizzle-orm";
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
-import { createRequestKey, findRepeatedRowId } from "../../db/idempotency.ts";
+import { createRequestKey } from "../../db/idempotency.ts";
 import type { OperatorAccountRow } from "../../db/schema/accounts.ts";
 import {
   nextInvoiceNumber,
-  payments,
   type PaymentRow,
 } from "../../db/schema/payments.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
-import { createConflictError } from "../../errors.ts";
 import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { recordAuditEvent } from "../../services/audit/record-audit-event.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
@@ -22,10 +19,9 @@ import {
 } from "../../services/jobs/get-job-state.ts";
 import { lockJob, lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { lockMechanicProfile } from "../../services/mechanics/lock-profile.ts";
-import { getPayment } from "../../services/payments/payment-rows.ts";
-import { formatCents } from "../../utils/format.ts";
 import { completePayment } from "./complete-payment.ts";
 import { calculateAmountsDue, insertPayment } from "./insert-payment.ts";
+import { assertExpectedTotal, findRepeatedPayment } from "./payment-request.ts";
 import type { DirectPaymentRequest } from "./schemas.ts";
 
 /** Locks the account, the mechanic's profile and the job, in that order. */
@@ -49,19 +45,6 @@ async function lockJobWithParties(
   return { job, account };
 }
 
-function assertExpectedTotal(
-  totalCents: number,
-  expectedTotalCents: number,
-): void {
-  if (totalCents !== expectedTotalCents) {
-    throw createConflictError(
-      "total_changed",
-      `The total is now ${formatCents(totalCents)}. Check that all of it was paid.`,
-      `totalCents is ${totalCents}, expectedTotalCents is ${expectedTotalCents}`,
-    );
-  }
-}
-
 export function confirmDirectPayment(
   context: ServerContext,
   actor: Actor,
@@ -76,19 +59,18 @@ export function confirmDirectPayment(
   return runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     const { job, account } = await lockJobWithParties(db, actor, jobId);
-    const repeatedPaymentId = await findRepeatedRowId(
-      db,
-      payments,
-      eq(payments.jobId, jobId),
-      requestKey,
-    );
-    if (repeatedPaymentId) {
-      return getPayment(db, repeatedPaymentId);
+    const repeatedPayment = await findRepeatedPayment(db, jobId, requestKey);
+    if (repeatedPayment) {
+      return repeatedPayment;
     }
 
     assertActionAllowed("confirm_direct_payment", job, actor, now);
     const amounts = calculateAmountsDue(job, account);
-    assertExpectedTotal(amounts.totalCents, expectedTotalCents);
+    assertExpectedTotal(
+      amounts.totalCents,
+      expectedTotalCents,
+      "Check that all of it was paid.",
+    );
 
     const payment = await insertPayment(transaction, job, {
       ...requestKey,

@@ -1,30 +1,25 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
-import { createRequestKey, findRepeatedRowId } from "../../db/idempotency.ts";
+import { createRequestKey } from "../../db/idempotency.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
-import { payments, type PaymentRow } from "../../db/schema/payments.ts";
+import type { PaymentRow } from "../../db/schema/payments.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
 import { summarizeCard, type CardSummary } from "../../domain/payments/card.ts";
-import {
-  ApiError,
-  createConflictError,
-  createFieldError,
-} from "../../errors.ts";
+import { ApiError, createFieldError } from "../../errors.ts";
 import { lockOperatorAccount } from "../../services/accounts/operator-account.ts";
 import { lockJobAsParty } from "../../services/jobs/lock-job.ts";
 import { markNotificationsRead } from "../../services/notifications/mark-notifications-read.ts";
-import { getPayment } from "../../services/payments/payment-rows.ts";
 import { findSavedCard } from "../../services/payments/saved-cards.ts";
 import { assertNoTeammateEvent } from "../../services/teams/assert-no-teammate-event.ts";
-import { formatCents } from "../../utils/format.ts";
 import {
   calculateAmountsDue,
   findPendingPayment,
   insertPendingCharge,
 } from "./insert-payment.ts";
+import { assertExpectedTotal, findRepeatedPayment } from "./payment-request.ts";
 import type { PayJobRequest } from "./schemas.ts";
 
 async function assertAccountHasNoPendingPayment(
@@ -41,19 +36,6 @@ async function assertAccountHasNoPendingPayment(
       message: `account ${job.operatorId} has pending payment ${pendingPayment.id}`,
       jobId: pendingPayment.jobId,
     });
-  }
-}
-
-function assertExpectedTotal(
-  totalCents: number,
-  expectedTotalCents: number,
-): void {
-  if (totalCents !== expectedTotalCents) {
-    throw createConflictError(
-      "total_changed",
-      `The total is now ${formatCents(totalCents)}. Your card was not charged.`,
-      `totalCents is ${totalCents}, expectedTotalCents is ${expectedTotalCents}`,
-    );
   }
 }
 
@@ -102,14 +84,9 @@ export async function startPayment(
     expectedTotalCents,
     ...enteredCard,
   });
-  const repeatedPaymentId = await findRepeatedRowId(
-    db,
-    payments,
-    eq(payments.jobId, jobId),
-    requestKey,
-  );
-  if (repeatedPaymentId) {
-    return getPayment(db, repeatedPaymentId);
+  const repeatedPayment = await findRepeatedPayment(db, jobId, requestKey);
+  if (repeatedPayment) {
+    return repeatedPayment;
   }
 
   if (job.paymentStatus !== null) {
@@ -120,7 +97,11 @@ export async function startPayment(
   assertActionAllowed("charge_card", job, actor, now);
   await assertAccountHasNoPendingPayment(db, job);
   const amounts = calculateAmountsDue(job, account);
-  assertExpectedTotal(amounts.totalCents, expectedTotalCents);
+  assertExpectedTotal(
+    amounts.totalCents,
+    expectedTotalCents,
+    "Your card was not charged.",
+  );
 
   await dismissPaymentFailures(transaction, actor, jobId);
   return insertPendingCharge(transaction, job, actor.id, {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { DispatchJob } from "../../../api/generated";
 import { formatJobTitle } from "../../../components/job/job-labels";
-import { IconButton, MenuSheet } from "../../../components/ui";
+import { HeaderMenu } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 
 interface PostedJobMenuProps {
@@ -16,25 +16,18 @@ export function PostedJobMenu({
   const menuSheet = useSheet();
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
-        title={formatJobTitle(job)}
-        items={[
-          {
-            icon: "close-circle-outline",
-            tone: "danger",
-            title: "Close job",
-            subtitle: "The operator sees your reason",
-            onSelect: onCloseSelect,
-          },
-        ]}
-      />
-    </>
+    <HeaderMenu
+      sheet={menuSheet}
+      title={formatJobTitle(job)}
+      items={[
+        {
+          icon: "close-circle-outline",
+          tone: "danger",
+          title: "Close job",
+          subtitle: "The operator sees your reason",
+          onSelect: onCloseSelect,
+        },
+      ]}
+    />
   );
 }

@@ -1,18 +1,16 @@
 import { DateTime } from "luxon";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { Airport } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import {
   ChoiceChips,
   Column,
   FieldMessage,
-  ListRow,
-  RowGroup,
   SectionLabel,
 } from "../../../components/ui";
-import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { DAY_MS, formatAirportDateTime } from "../../../utils/time";
+import { DAY_MS } from "../../../utils/time";
+import { AirportTimeRow } from "../common/AirportTimeRow";
 
 const TOMORROW_CHOICES = [
   { hour: 8, label: "8 AM" },
@@ -47,16 +45,7 @@ export function ReturnTimeField({
   error,
   onChange,
 }: ReturnTimeFieldProps): ReactElement {
-  const { DateTimePicker } = useDeviceAdapters();
   const nowMs = useCurrentTime();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasTime = value !== "";
-  const title = `Return time at ${airport.displayCode}`;
-
-  function selectDate(date: Date): void {
-    setIsPickerOpen(false);
-    onChange(date.toISOString());
-  }
 
   return (
     <Column gap="sm">
@@ -70,36 +59,16 @@ export function ReturnTimeField({
         selectedValue={value}
         onSelect={onChange}
       />
-      <RowGroup>
-        <ListRow
-          icon="time-outline"
-          tone={hasTime ? "accent" : "secondary"}
-          title={
-            hasTime
-              ? formatAirportDateTime(value, airport.timeZone)
-              : "Pick another date and time"
-          }
-          subtitle={title}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </RowGroup>
+      <AirportTimeRow
+        label={`Return time at ${airport.displayCode}`}
+        placeholder="Pick another date and time"
+        timeZone={airport.timeZone}
+        value={value}
+        defaultDelayMs={DAY_MS}
+        maximumDate={new Date(nowMs + LIMITS.maxPauseDays * DAY_MS)}
+        onChange={onChange}
+      />
       {error !== undefined && <FieldMessage error={error} />}
-
-      {isPickerOpen && (
-        <DateTimePicker
-          title={title}
-          initialDate={
-            new Date(
-              hasTime ? Math.max(Date.parse(value), nowMs) : nowMs + DAY_MS,
-            )
-          }
-          minimumDate={new Date(nowMs)}
-          maximumDate={new Date(nowMs + LIMITS.maxPauseDays * DAY_MS)}
-          timeZone={airport.timeZone}
-          onConfirm={selectDate}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
     </Column>
   );
 }

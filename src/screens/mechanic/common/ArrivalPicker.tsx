@@ -5,19 +5,16 @@ import {
   ChoiceChips,
   Column,
   FieldMessage,
-  ListRow,
-  RowGroup,
   SectionLabel,
 } from "../../../components/ui";
-import { useDeviceAdapters } from "../../../device/device-adapters";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import {
   DAY_MS,
-  formatAirportDateTime,
   formatDuration,
   HOUR_MS,
   MINUTE_MS,
 } from "../../../utils/time";
+import { AirportTimeRow } from "./AirportTimeRow";
 import { describeTravel } from "./travel-labels";
 
 const DELAY_CHOICES = [30 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS].map(
@@ -42,12 +39,9 @@ export function ArrivalPicker({
   error,
   onChange,
 }: ArrivalPickerProps): ReactElement {
-  const { DateTimePicker } = useDeviceAdapters();
   const nowMs = useCurrentTime();
   const [selectedDelayMs, setSelectedDelayMs] = useState<number>();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const hasTime = value !== "";
   const baseTimeMs = dueAt ? Math.max(Date.parse(dueAt), nowMs) : nowMs;
 
   function selectDelay(delayMs: number): void {
@@ -55,10 +49,9 @@ export function ArrivalPicker({
     onChange(getDateFromNow(delayMs).toISOString());
   }
 
-  function selectDate(date: Date): void {
-    setIsPickerOpen(false);
+  function selectTime(etaAt: string): void {
     setSelectedDelayMs(undefined);
-    onChange(date.toISOString());
+    onChange(etaAt);
   }
 
   return (
@@ -70,39 +63,19 @@ export function ArrivalPicker({
         selectedValue={selectedDelayMs}
         onSelect={selectDelay}
       />
-      <RowGroup>
-        <ListRow
-          icon="time-outline"
-          tone={hasTime ? "accent" : "secondary"}
-          title={
-            hasTime
-              ? formatAirportDateTime(value, airport.timeZone)
-              : "Pick a date and time"
-          }
-          subtitle={`Arrival time at ${airport.displayCode}`}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </RowGroup>
+      <AirportTimeRow
+        label={`Arrival time at ${airport.displayCode}`}
+        placeholder="Pick a date and time"
+        timeZone={airport.timeZone}
+        value={value}
+        defaultDelayMs={HOUR_MS}
+        maximumDate={new Date(baseTimeMs + LIMITS.maxArrivalDays * DAY_MS)}
+        onChange={selectTime}
+      />
       <FieldMessage
         error={error}
         hint={travelFromBase ? describeTravel(travelFromBase) : undefined}
       />
-
-      {isPickerOpen && (
-        <DateTimePicker
-          title={`Arrival time at ${airport.displayCode}`}
-          initialDate={
-            new Date(
-              hasTime ? Math.max(Date.parse(value), nowMs) : nowMs + HOUR_MS,
-            )
-          }
-          minimumDate={new Date(nowMs)}
-          maximumDate={new Date(baseTimeMs + LIMITS.maxArrivalDays * DAY_MS)}
-          timeZone={airport.timeZone}
-          onConfirm={selectDate}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
     </Column>
   );
 }

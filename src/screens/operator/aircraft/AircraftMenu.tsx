@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useRemoveAircraft, useUpdateAircraft } from "../../../api/aircraft";
 import type { AddAircraftRequest, Aircraft } from "../../../api/generated";
 import { RequestErrorBanner } from "../../../components/screen";
-import { ConfirmSheet, IconButton, MenuSheet } from "../../../components/ui";
+import { ConfirmSheet, HeaderMenu } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { AircraftFormSheet } from "./AircraftFormSheet";
 
@@ -48,13 +48,8 @@ export function AircraftMenu({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={menuSheet.openSheet}
-      />
-      <MenuSheet
-        {...menuSheet.sheetProps}
+      <HeaderMenu
+        sheet={menuSheet}
         title={aircraft.tailNumber}
         items={[
           {

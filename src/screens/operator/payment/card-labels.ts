@@ -1,4 +1,5 @@
 import type { Job, SavedCard } from "../../../api/generated";
+import { isActionRestricted } from "../../../components/team/describe-manager-wait";
 import { formatDate } from "../../../utils/time";
 
 /** "Visa ending 1881" */
@@ -15,16 +16,16 @@ export function formatCardExpiry({
 }
 
 /** What will happen to the card on file for this job. */
-export function describeAutomaticCharge({
-  automaticCharge,
-  hasCardOnFile,
-  airport,
-}: Job): string {
+export function describeAutomaticCharge(job: Job): string {
+  const { automaticCharge, hasCardOnFile, airport } = job;
+
   switch (automaticCharge?.status) {
     case "scheduled":
       return `Charged on ${formatDate(automaticCharge.dueAt, airport.timeZone)} unless you pay or report a problem first`;
     case "held_by_change":
-      return "The charge waits for your answer to the change request";
+      return isActionRestricted(job, "decide_change")
+        ? "The charge waits for a manager to answer the change request"
+        : "The charge waits for your answer to the change request";
     case "held_by_report":
       return "The charge is on hold while your report is open";
     case "declined":

@@ -12,7 +12,7 @@ import { createInvitationContent } from "../../../domain/notifications/alert-con
 import { createConflictError } from "../../../errors.ts";
 import { recordAuditEvent } from "../../../services/audit/record-audit-event.ts";
 import { recordJobEvent } from "../../../services/job-events/record-job-event.ts";
-import { checkCandidate } from "../../../services/jobs/candidate-conditions.ts";
+import { checkCandidate } from "../../../services/jobs/check-eligibility.ts";
 import { lockJob } from "../../../services/jobs/lock-job.ts";
 import { updateJob } from "../../../services/jobs/update-job.ts";
 import { lockExistingProfile } from "../../../services/mechanics/lock-profile.ts";
