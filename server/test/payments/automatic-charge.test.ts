@@ -22,13 +22,12 @@ import {
   createDueCharge,
   submitCard,
 } from "../factories/saved-cards.ts";
-import { createDispatcher } from "../factories/users.ts";
+import { createDispatcher, listNotifications } from "../factories/users.ts";
 import {
   CONFIRMATION_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
 } from "../fakes/fake-payment-processor.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { listNotifications } from "../factories/users.ts";
 import {
   dropNextReply,
   dropNextRequest,
