@@ -1,5 +1,6 @@
 /** The direction of imports in src/, as zones for ESLint's no-restricted-paths rule. */
 import { readdirSync } from "node:fs";
+import { join } from "node:path";
 
 // In each of these four lists, an entry imports only from those before it.
 const INFRASTRUCTURE_ORDER = [
@@ -102,7 +103,7 @@ const ENTRY_POINTS = [
 ];
 
 function listPaths(directory) {
-  return readdirSync(new URL(`src/${directory}`, import.meta.url)).map(
+  return readdirSync(join(import.meta.dirname, "src", directory)).map(
     (name) => `${directory}/${name}`,
   );
 }

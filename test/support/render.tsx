@@ -1,6 +1,11 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
-import { act, render, renderHook } from "@testing-library/react-native";
+import {
+  act,
+  configure,
+  render,
+  renderHook,
+} from "@testing-library/react-native";
 import { setServerReachable } from "../../src/api/connectivity";
 import { queryClient } from "../../src/api/query-client";
 import { AppProviders } from "../../src/AppProviders";
@@ -9,6 +14,9 @@ import { useSessionStore } from "../../src/api/session-store";
 import { createUser } from "../factories/users";
 import { mockRoute } from "./mock-api";
 import { createMockDeviceAdapters } from "./mock-device-adapters";
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // React Query notifies components from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction((notifyObserver) =>

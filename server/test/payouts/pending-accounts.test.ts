@@ -6,10 +6,12 @@ import {
   fetchEarnings,
   submitPayoutAccount,
 } from "../factories/payouts.ts";
-import { createApprovedMechanic } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  listNotifications,
+} from "../factories/users.ts";
 import { UNVERIFIED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { listNotifications } from "../factories/users.ts";
 import { context, paymentProcessor } from "../support/test-server.ts";
 
 /** Returns the processor's id for the account. */

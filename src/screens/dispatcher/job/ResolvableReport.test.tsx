@@ -11,6 +11,7 @@ const report = {
   jobId: "job-1",
   reporterName: "Front Range Charter",
   description: "The mechanic never arrived.",
+  replies: [],
   resolutionNote: null,
   createdAt: "2030-01-10T15:00:00Z",
   resolvedAt: null,
