@@ -31,8 +31,9 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: true,
-  // Each worker runs its own server, and PostgreSQL's default max_connections is 100.
-  workers: Math.min(availableParallelism(), 4),
+  // Tests spend part of their time waiting on the app's timers, so one extra worker fills the cores.
+  // Each worker's server opens up to 17 connections, and PostgreSQL's default max_connections is 100.
+  workers: Math.min(availableParallelism() + 1, 5),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "dot",

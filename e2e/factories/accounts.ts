@@ -1,4 +1,4 @@
-/** Each factory signs a new user up through the API, and returns `{ id, email, token, user, api }`. */
+/** Each factory creates a signed-in user, and returns `{ id, email, token, user, api }`. */
 import { randomInt, randomUUID } from "node:crypto";
 import { uploadPhoto } from "./photos";
 
@@ -12,12 +12,7 @@ export async function readSignInCode(server, email) {
 }
 
 export async function createAccount(server, email = createEmailAddress()) {
-  const anonymousApi = server.createApiClient();
-  await anonymousApi.post("/auth/request-code", { email });
-  const { token, user } = await anonymousApi.post("/auth/verify", {
-    email,
-    code: await readSignInCode(server, email),
-  });
+  const { token, user } = await server.createSession(email);
 
   return {
     id: user.id,

@@ -7,22 +7,12 @@ import { createPostedOpenJob, offerQuote } from "../factories/jobs";
 import { expect, test } from "../support/fixtures";
 import {
   disconnectNetwork,
-  fillField,
   findButton,
   findSheet,
   findText,
   reconnectNetwork,
   tapButton,
 } from "../support/page-actions";
-
-async function submitQuoteForm(page, hourlyRate) {
-  await page.getByRole("radio", { name: "1 h", exact: true }).click();
-  await fillField(page, "Hours", "3");
-  await fillField(page, "Hourly rate", hourlyRate);
-  await fillField(page, "Call-out", "150");
-  await tapButton(page, "Send quote");
-  await findButton(page, "Revise").waitFor();
-}
 
 test("hiring one of two quotes matches the job and marks the other lost", async ({
   server,
@@ -33,12 +23,12 @@ test("hiring one of two quotes matches the job and marks the other lost", async 
     displayName: "Sam Becker",
   });
   const { job, operator } = await createPostedOpenJob(server);
-  await submitQuoteForm(await openApp(dana, `/jobs/${job.id}/quote`), "100");
-  await submitQuoteForm(await openApp(sam, `/jobs/${job.id}/quote`), "120");
+  await offerQuote(dana, job);
+  await offerQuote(sam, job, { rateCents: 12_000 });
   const page = await openApp(operator, `/jobs/${job.id}`);
 
   await tapButton(page, "Hire Dana Ortiz");
-  await tapButton(page, "Hire for $450.00");
+  await tapButton(page, "Hire for $650.00");
 
   await expect(
     page.getByRole("progressbar", { name: "Matched" }),

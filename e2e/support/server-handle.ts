@@ -58,6 +58,7 @@ export function createServerHandle({ apiPort, appPort }) {
     advanceTime: (durationMs) => runControl("advanceTime", { durationMs }),
     waitForIdleQueue: () => runControl("waitForIdleQueue"),
     runPeriodicTask: (name) => runControl("runPeriodicTask", { name }),
+    createSession: (email) => runControl("createSession", { email }),
     createDispatcher: (dispatcher) =>
       runControl("createDispatcher", dispatcher),
     importWeather: (text) => runControl("importWeather", { text }),

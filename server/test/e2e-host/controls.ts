@@ -1,7 +1,10 @@
+import { users } from "../../src/db/schema/users.ts";
 import { createDispatcher } from "../../src/modules/users/dispatcher-accounts.ts";
 import { tasks } from "../../src/registry.ts";
 import { importWeather } from "../../src/modules/weather/import-weather.ts";
+import { insertSession } from "../../src/services/auth/insert-session.ts";
 import { startServer } from "../../src/start-server.ts";
+import { getUserView } from "../../src/views/users/get-user-view.ts";
 import {
   deleteAllData,
   waitUntilQueueIdle,
@@ -41,6 +44,21 @@ export function createControls(host) {
         { ...context.config, port },
         host.dependencies,
       );
+    },
+
+    /** Returns what POST /auth/verify does, without sending a sign-in code over SMTP. */
+    async createSession({ email }) {
+      const { context } = host.server;
+      const [user] = await context.db
+        .insert(users)
+        .values({ email, createdAt: clock.now() })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning();
+
+      return {
+        token: await insertSession(context.db, user, clock.now()),
+        user: await getUserView(context, user.id),
+      };
     },
 
     setPaymentProcessorMode({ mode }) {
