@@ -38,10 +38,9 @@ export const jobPosition: SqlPosition = {
 const isNotFormerMechanic = sql`${mechanicProfiles.userId} <> all(${jobs.formerMechanicIds})`;
 
 /** False for a joined `mechanicProfiles` row whose mechanic declined the job at its current budget and mode. */
-const hasNotDeclined = sql`(
-  select true from ${jobDeclines}
-  where ${jobDeclines.jobId} = ${jobs.id} and ${jobDeclines.mechanicId} = ${mechanicProfiles.userId}
-) is null`;
+const hasNotDeclined = sql`${mechanicProfiles.userId} <> all(array(
+  select ${jobDeclines.mechanicId} from ${jobDeclines} where ${jobDeclines.jobId} = ${jobs.id}
+))`;
 
 /** In this form a list of one mechanic's jobs reads the invitations once. */
 export const isInvitedToJob = sql<boolean>`${jobs.id} = any(array(

@@ -28,10 +28,10 @@ export function isWithinRadius(airportPosition: SqlPosition): SQL<boolean> {
 
 /** False if either the account or the mechanic of the `mechanicProfiles` row has blocked the other. */
 export function isNotBlocked(accountId: SQLWrapper | string): SQL<boolean> {
-  return sql<boolean>`(
-    select true from ${blocks}
-    where ${blocks.operatorId} = ${accountId} and ${blocks.mechanicId} = ${mechanicProfiles.userId} limit 1
-  ) is null`;
+  // In this form a list of one job's mechanics reads the blocks once.
+  return sql<boolean>`${mechanicProfiles.userId} <> all(array(
+    select ${blocks.mechanicId} from ${blocks} where ${blocks.operatorId} = ${accountId}
+  ))`;
 }
 
 /** The qualified, on-duty mechanics within their radius: those who receive an alert and count as coverage. */

@@ -8,14 +8,20 @@ import {
 import { quotes } from "../../db/schema/quotes.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
 import { getEffectiveStatus } from "../../domain/jobs/lifecycle.ts";
-import { isJobParticipant } from "../../domain/jobs/participants.ts";
+import {
+  isJobParticipant,
+  type ParticipationFields,
+} from "../../domain/jobs/participants.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { checkEligibility } from "../jobs/check-eligibility.ts";
 import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { isInConversation } from "./conversation-conditions.ts";
 
+export type ConversationJob = ParticipationFields &
+  Pick<JobState, "id" | "status" | "expiresAt">;
+
 export interface ConversationRequest {
-  job: JobState;
+  job: ConversationJob;
   actor: Actor;
   /** Defaults to the caller for a mechanic, and to the assigned mechanic for an operator. */
   mechanicId: string | undefined;
@@ -51,7 +57,7 @@ async function canMechanicAccess(
 /** An operator reaches only the mechanics who took the job, asked about it or quoted on it. */
 async function canOperatorAccess(
   db: Database,
-  job: JobState,
+  job: ConversationJob,
   key: ConversationKey,
 ): Promise<boolean> {
   return (

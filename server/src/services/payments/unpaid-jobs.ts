@@ -73,7 +73,11 @@ export async function assertNoOverdueJob(
   accountId: string,
 ): Promise<void> {
   const [job] = await db
-    .select()
+    .select({
+      id: jobs.id,
+      tailNumber: jobs.tailNumber,
+      airportCode: jobs.airportCode,
+    })
     .from(jobs)
     .where(and(eq(jobs.operatorId, accountId), isOverdue(now)))
     .orderBy(jobs.billedAt)

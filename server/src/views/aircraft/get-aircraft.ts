@@ -18,7 +18,7 @@ import { jobs } from "../../db/schema/jobs.ts";
 import { payments } from "../../db/schema/payments.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { isJobSuperseded } from "../../services/jobs/job-conditions.ts";
-import { settlementSelection } from "../pricing/settlement-view.ts";
+import { jobRefundedCents } from "../pricing/settlement-view.ts";
 import type { Aircraft } from "./schemas.ts";
 
 function selectAircraftWithTotals(db: Database) {
@@ -26,7 +26,7 @@ function selectAircraftWithTotals(db: Database) {
     .select({
       jobCount: sql<number>`count(*)::integer`.as("job_count"),
       spentCents:
-        sql`coalesce(sum(${payments.totalCents} - ${settlementSelection.refundedCents}), 0)`
+        sql`coalesce(sum(${payments.totalCents} - ${jobRefundedCents}), 0)`
           .mapWith(Number)
           .as("spent_cents"),
     })

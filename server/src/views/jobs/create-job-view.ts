@@ -96,7 +96,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
     repeatDiscount: rates.discountPercent > 0,
     price,
     refundedCents: computedValues.refundedCents,
-    earnings: createPaidEarnings(price, computedValues),
+    earnings: createPaidEarnings(price, computedValues.settlement),
     changeRequestCount: job.changeRequestCount,
     pendingChangeRequestId: job.pendingChangeRequestId,
     paymentStatus: job.paymentStatus,

@@ -21,6 +21,7 @@ import { jobs } from "../../db/schema/jobs.ts";
 import { createJobView } from "./create-job-view.ts";
 import type { Job } from "./job-schema.ts";
 import {
+  getViewerParameters,
   newestJobFirst,
   prepareJobViewQuery,
   type JobViewParameters,
@@ -75,7 +76,7 @@ export async function fetchJobPage<Filter>(
   const rows = await query(db).execute({
     ...filter,
     ...getPageParameters(pageQuery),
-    viewerId: viewer.id,
+    ...getViewerParameters(viewer),
     now,
   });
 

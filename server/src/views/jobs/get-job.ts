@@ -14,6 +14,7 @@ import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { createJobView } from "./create-job-view.ts";
 import type { Job } from "./job-schema.ts";
 import {
+  getViewerParameters,
   prepareJobViewQuery,
   type JobViewParameters,
   type JobViewRow,
@@ -34,7 +35,7 @@ export async function getJobViewRow(
 ): Promise<JobViewRow> {
   const [row] = await jobViewQuery(db).execute({
     jobId,
-    viewerId: viewer.id,
+    ...getViewerParameters(viewer),
     rowLimit: 1,
   });
   if (!row) {

@@ -13,11 +13,13 @@ type DeclineCount = z.output<typeof declineCountSchema>;
 
 /** For a query on `jobs`. Neither is counted once the job has left "posted". */
 export const postedJobCountSelection = {
-  declineCounts: sql<DeclineCount[]>`to_json(array(
+  declineCounts: sql<
+    DeclineCount[]
+  >`case when ${jobs.status} = 'posted' then to_json(array(
     select json_build_object('reason', ${jobDeclines.reason}, 'count', count(*)) from ${jobDeclines}
-    where ${jobs.status} = 'posted' and ${jobDeclines.jobId} = ${jobs.id}
+    where ${jobDeclines.jobId} = ${jobs.id}
     group by ${jobDeclines.reason} order by count(*) desc, ${jobDeclines.reason}
-  ))`,
+  )) else '[]' end`,
   operatorPaidJobCount: sql<
     number | null
   >`case when ${jobs.status} = 'posted' then (

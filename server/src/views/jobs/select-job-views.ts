@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import { calculateDistanceNm } from "../../db/geography.ts";
 import { packColumns, packJoinedColumns } from "./packed-columns.ts";
@@ -25,7 +26,11 @@ import {
 import { basePosition } from "../../services/mechanics/eligibility.ts";
 import { airportSelection } from "../airports/airport-view.ts";
 import { profileSummarySelection } from "../mechanics/mechanic-summary.ts";
-import { settlementSelection } from "../pricing/settlement-view.ts";
+import { canViewFeeAndNet } from "../pricing/price-view.ts";
+import {
+  jobRefundedCents,
+  selectSettlement,
+} from "../pricing/settlement-view.ts";
 import {
   formerMechanics,
   formerMechanicSelection,
@@ -33,7 +38,13 @@ import {
 } from "./replacement-view.ts";
 import { postedJobCountSelection } from "./posted-job-counts.ts";
 
-export type JobViewParameters = { viewerId: string; rowLimit: number };
+type ViewerParameters = { viewerId: string; canViewNet: boolean };
+
+export type JobViewParameters = ViewerParameters & { rowLimit: number };
+
+export function getViewerParameters(viewer: Actor): ViewerParameters {
+  return { viewerId: viewer.id, canViewNet: canViewFeeAndNet(viewer.role) };
+}
 
 const viewerIdPlaceholder = sql.placeholder("viewerId");
 export const newestJobFirst = sql`${jobs.createdAt} desc, ${jobs.id} desc`;
@@ -44,8 +55,15 @@ const mechanics = alias(users, "mechanics");
 
 const offeredQuotes = sql`${quotes} where ${quotes.jobId} = ${jobs.id} and ${quotes.status} = 'offered'`;
 
+/** These replace the subqueries of `jobStateSelection` that would read a joined row again. */
+const joinedJobFacts = {
+  hasMechanicAccess: sql<boolean>`${jobs.mechanicId} is null or (${mechanicProfiles.status} = 'approved') is not false`,
+  isOperatorSuspended: sql<boolean>`${operatorAccounts.suspendReason} is not null`,
+  hasDeletedParty: sql<boolean>`${operators.deletedAt} is not null or ${mechanics.deletedAt} is not null`,
+};
+
 const jobViewSelection = {
-  job: packColumns(jobStateSelection),
+  job: packColumns({ ...jobStateSelection, ...joinedJobFacts }),
   airport: packColumns(airportSelection),
   operator: packColumns({
     displayName: selectAccountName(operators),
@@ -65,7 +83,8 @@ const jobViewSelection = {
     getTableColumns(jobLocations),
   ),
   computedValues: packColumns({
-    ...settlementSelection,
+    refundedCents: jobRefundedCents,
+    settlement: selectSettlement(sql.placeholder("canViewNet")),
     quoteNote: sql<
       string | null
     >`(select ${quotes.note} from ${quotes} where ${quotes.id} = ${jobs.acceptedQuoteId})`,

@@ -20,10 +20,9 @@ import {
   type ConversationKey,
 } from "../../db/schema/messages.ts";
 import { users } from "../../db/schema/users.ts";
-import { listMemberIds } from "../../services/accounts/account-members.ts";
-import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 import { findConversationKey } from "../../services/messages/find-conversation-key.ts";
+import { getConversationJob } from "./get-conversation-job.ts";
 import { messageSelection } from "./get-message.ts";
 import { getReadPositions } from "./get-read-positions.ts";
 import type { MessagePage } from "./schemas.ts";
@@ -94,7 +93,7 @@ export async function listMessages(
   { mechanicId, cursor, afterSequence, limit }: MessageListQuery,
 ): Promise<MessagePage> {
   const now = clock.now();
-  const job = await getJobState(db, jobId);
+  const job = await getConversationJob(db, jobId);
   const key = await findConversationKey(db, { job, actor, mechanicId, now });
   if (key === null) {
     return EMPTY_PAGE;
@@ -108,7 +107,6 @@ export async function listMessages(
     rowLimit: limit + 1,
   });
   const positions = await getReadPositions(db, actor, key);
-  const memberIds = await listMemberIds(db, job.operatorId);
 
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
@@ -117,6 +115,6 @@ export async function listMessages(
     nextCursor:
       lastItem && rows.length > limit ? String(lastItem.sequence) : null,
     ...positions,
-    isTeamChat: memberIds.length > 1,
+    isTeamChat: job.hasTeam,
   };
 }

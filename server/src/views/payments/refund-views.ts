@@ -28,16 +28,18 @@ export async function listRefundViews(
     .select({
       refund: refunds,
       job: { jobId: jobs.id, tailNumber: jobs.tailNumber },
-      debitId: earningEntries.id,
+      debitCount: db.$count(
+        earningEntries,
+        eq(earningEntries.refundId, refunds.id),
+      ),
     })
     .from(refunds)
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
     .innerJoin(jobs, eq(jobs.id, payments.jobId))
-    .leftJoin(earningEntries, eq(earningEntries.refundId, refunds.id))
     .where(condition)
     .orderBy(refunds.createdAt, refunds.id);
 
-  return rows.map(({ refund, job, debitId }) => ({
+  return rows.map(({ refund, job, debitCount }) => ({
     ...job,
     id: refund.id,
     status: refund.status,
@@ -45,7 +47,7 @@ export async function listRefundViews(
     createdAt: refund.createdAt,
     ...(canViewFeeAndNet(viewer.role) && {
       mechanicShareCents: refund.mechanicShareCents,
-      shareBorneBy: getShareBearer(refund, debitId !== null),
+      shareBorneBy: getShareBearer(refund, debitCount > 0),
     }),
   }));
 }

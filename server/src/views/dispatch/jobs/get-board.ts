@@ -23,8 +23,11 @@ import {
 import type { Board, BoardQuery } from "./schemas.ts";
 
 const groupQueries = {
-  unfilled: defineJobListQuery("list_unfilled_jobs", (placeholder) =>
-    isJobPosted(placeholder("now")),
+  // The planner underestimates the posted jobs, and would join them all before it applies the limit.
+  unfilled: defineJobListQuery(
+    "list_unfilled_jobs",
+    (placeholder) =>
+      sql`${jobs.id} = any(array${selectJobPageIds(isJobPosted(placeholder("now")))})`,
   ),
   in_progress: defineJobListQuery(
     "list_jobs_in_progress",
