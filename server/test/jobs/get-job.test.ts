@@ -211,7 +211,7 @@ describe("allowedActions", () => {
   );
 
   it.each([
-    ["posted", ["alert_again", "close"]],
+    ["posted", ["alert_again", "invite", "close"]],
     ["working", ["complete", "close"]],
     ["done", ["close"]],
     ["cancelled", []],

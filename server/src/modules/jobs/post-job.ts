@@ -106,6 +106,14 @@ export async function postJob(
       client,
     );
 
+    await attachPhotos(db, {
+      uploaderId: operator.id,
+      accountId: account.id,
+      photoKeys: input.photoKeys,
+      purpose: "job",
+      field: "photoKeys",
+    });
+
     const isPaidDirectly = isPaymentDirect(context);
     const isBackedByCard =
       !isPaidDirectly && (await retainSavedCard(db, account.id));
@@ -113,13 +121,6 @@ export async function postJob(
       ...requestKey,
       isPaidDirectly,
       isBackedByCard,
-    });
-    await attachPhotos(db, {
-      uploaderId: operator.id,
-      accountId: account.id,
-      photoKeys: input.photoKeys,
-      purpose: "job",
-      field: "photoKeys",
     });
     await saveJobAircraft(transaction, job);
     await recordJobEvent(transaction, job.id, {

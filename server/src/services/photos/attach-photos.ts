@@ -6,7 +6,10 @@ import { photos, type PhotoPurpose } from "../../db/schema/photos.ts";
 
 interface PhotoAttachment {
   uploaderId: string;
-  /** Also allows the photos of this account's jobs, so that a member can repost a teammate's job. */
+  /**
+   * Also allows the photos of this account's jobs, so that a member can repost a teammate's job.
+   * Attach before storing the keys on a job, which would make every key pass.
+   */
   accountId?: string;
   photoKeys: string[];
   purpose: PhotoPurpose;
