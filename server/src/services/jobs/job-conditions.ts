@@ -68,20 +68,20 @@ export function isJobPosted(now: Date | Placeholder): SQL {
   return sql`(${jobs.status} = 'posted' and ${gt(jobs.expiresAt, now)})`;
 }
 
+/** True for every job within the radius of the joined `mechanicProfiles` row. An index can evaluate it. */
+export const isJobInLatitudeBand = isWithinLatitudeBand(
+  jobPosition,
+  basePosition,
+  mechanicProfiles.radiusNm,
+);
+
 /** The posted jobs for which the joined `mechanicProfiles` row is eligible. */
 export function isAvailableToMechanic(
   now: Date | Placeholder,
 ): SQL | undefined {
   return and(
     isJobPosted(now),
-    or(
-      isWithinLatitudeBand(
-        jobPosition,
-        basePosition,
-        mechanicProfiles.radiusNm,
-      ),
-      isInvitedToJob,
-    ),
+    or(isJobInLatitudeBand, isInvitedToJob),
     isEligibleForJob,
   );
 }

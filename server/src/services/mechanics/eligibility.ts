@@ -16,9 +16,10 @@ export const basePosition: SqlPosition = {
 export function isMechanicQualified(
   requiredQualifications: SQLWrapper,
 ): SQL<boolean> {
+  // The planner expects a bare @> to match 0.5% of the rows, and then sorts a table scan instead of reading an index in order.
   return sql<boolean>`(
     ${mechanicProfiles.status} = 'approved'
-    and ${mechanicProfiles.approvedQualifications} @> ${requiredQualifications}
+    and coalesce(${mechanicProfiles.approvedQualifications} @> ${requiredQualifications}, false)
   )`;
 }
 
