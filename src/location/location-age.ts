@@ -1,5 +1,5 @@
 import type { JobLocation } from "../api/generated";
-import { MINUTE_MS } from "../utils/time";
+import { formatDuration, MINUTE_MS } from "../utils/time";
 
 const LOCATION_STALE_AFTER_MS = 2 * MINUTE_MS;
 
@@ -11,7 +11,7 @@ export function isLocationStale(
 }
 
 export function formatDriveTime(minutes: number): string {
-  return `about ${Math.max(minutes, 1)} min`;
+  return `about ${formatDuration(Math.max(minutes, 1) * MINUTE_MS)}`;
 }
 
 /** "12 mi", or "0.4 mi" under one mile */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useIsCompactWidth } from "../../hooks/useIsCompactWidth";
-import { StackingRow, Text } from "../ui";
+import { Column, StackingRow, Text } from "../ui";
 
 interface CardHeadingProps {
   title: string;
@@ -16,16 +16,28 @@ export function CardHeading({
   badge,
   size = "regular",
 }: CardHeadingProps): ReactElement {
-  const isCompact = useIsCompactWidth();
+  const subtitleText = (
+    <Text variant="small" color="secondary" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  );
+
+  // On a small screen the subtitle needs the full width, so it goes under the badge.
+  if (useIsCompactWidth()) {
+    return (
+      <Column gap="xxs">
+        <StackingRow gap="sm" trailing={badge}>
+          <Text variant="subheading">{title}</Text>
+        </StackingRow>
+        {subtitleText}
+      </Column>
+    );
+  }
 
   return (
     <StackingRow gap="sm" trailing={badge}>
-      <Text variant={size === "large" && !isCompact ? "title" : "subheading"}>
-        {title}
-      </Text>
-      <Text variant="small" color="secondary" numberOfLines={2}>
-        {subtitle}
-      </Text>
+      <Text variant={size === "large" ? "title" : "subheading"}>{title}</Text>
+      {subtitleText}
     </StackingRow>
   );
 }

@@ -25,7 +25,7 @@ export function QualificationCheck({
   const isRenewal = mechanic.approvedQualifications.includes(qualification);
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <CheckboxRow
         label={isRenewal ? `${label} (renewal)` : label}
         description={

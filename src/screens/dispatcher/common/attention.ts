@@ -66,7 +66,7 @@ export const ATTENTION_APPEARANCE: Record<
   review_reported: {
     label: "Review",
     tone: "info",
-    durationPrefix: "Review reported for",
+    durationPrefix: "Reported review open for",
   },
 };
 

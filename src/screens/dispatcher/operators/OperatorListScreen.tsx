@@ -46,6 +46,7 @@ function OperatorCard({
         leading={<Avatar name={operator.name} />}
         title={operator.name}
         subtitle={operator.email ?? undefined}
+        isSubtitleOneLine
         trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
       />
       {operator.suspendReason !== null && (

@@ -11,7 +11,7 @@ import {
 } from "../../../location/location-age";
 import { formatCents } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
-import { describeTravel } from "../common/travel-labels";
+import { describeDrive } from "../common/travel-labels";
 
 function describeRemainingTravel(
   { location, travelFromBase, airport }: Job,
@@ -25,7 +25,7 @@ function describeRemainingTravel(
   }
 
   return travelFromBase
-    ? describeTravel(travelFromBase, "base")
+    ? describeDrive(travelFromBase)
     : shortenAirportName(airport.name);
 }
 

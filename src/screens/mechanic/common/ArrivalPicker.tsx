@@ -15,7 +15,7 @@ import {
   MINUTE_MS,
 } from "../../../utils/time";
 import { AirportTimeRow } from "./AirportTimeRow";
-import { describeTravel } from "./travel-labels";
+import { describeDriveFromBase } from "./travel-labels";
 
 const DELAY_CHOICES = [30 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS].map(
   (delayMs) => ({ value: delayMs, label: formatDuration(delayMs) }),
@@ -74,7 +74,9 @@ export function ArrivalPicker({
       />
       <FieldMessage
         error={error}
-        hint={travelFromBase ? describeTravel(travelFromBase) : undefined}
+        hint={
+          travelFromBase ? describeDriveFromBase(travelFromBase) : undefined
+        }
       />
     </Column>
   );

@@ -15,7 +15,7 @@ import {
   StateMessage,
   TextButton,
 } from "../../../components/ui";
-import { DocumentBanners } from "../qualifications/DocumentBanners";
+import { DocumentReminders } from "../qualifications/DocumentReminders";
 import { ActiveJobsSection } from "./ActiveJobsSection";
 import { DutyCard } from "./DutyCard";
 import { HomeHeader } from "./HomeHeader";
@@ -63,7 +63,7 @@ export function ApprovedHome({
             )}
             <DutyCard profile={profile} isHighlighted={!hasActiveJobs} />
             <NotificationPermissionBanner />
-            <DocumentBanners profile={profile} />
+            <DocumentReminders profile={profile} />
             {!profile.hasPayoutAccount && !isPaymentDirect && (
               <Banner
                 tone="emphasis"

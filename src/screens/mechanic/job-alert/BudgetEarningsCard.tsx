@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import type { Price } from "../../../api/generated";
-import { Card, Divider, StackingRow, Text } from "../../../components/ui";
+import {
+  Card,
+  Column,
+  Divider,
+  StackingRow,
+  Text,
+} from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
 
 export function BudgetEarningsCard({
@@ -18,23 +24,25 @@ export function BudgetEarningsCard({
 
   return (
     <Card>
-      <StackingRow
-        accessible
-        aria-label={`You earn: ${net}`}
-        trailing={
-          <Text variant="title" color="emphasis">
-            {net}
-          </Text>
-        }
-      >
-        <Text variant="bodyStrong">You earn</Text>
+      <Column gap="xxs">
+        <StackingRow
+          accessible
+          aria-label={`You earn: ${net}`}
+          trailing={
+            <Text variant="title" color="emphasis">
+              {net}
+            </Text>
+          }
+        >
+          <Text variant="bodyStrong">You earn</Text>
+        </StackingRow>
         <Text variant="small" color="secondary">
           {feePercent === 0
             ? "Paid to you directly"
             : `After the ${feePercent}% fee`}
           , plus approved parts. Extra hours add nothing.
         </Text>
-      </StackingRow>
+      </Column>
       <Divider />
       {children}
     </Card>

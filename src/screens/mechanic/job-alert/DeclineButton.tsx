@@ -67,7 +67,7 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
         title="Why pass on this job?"
         message={`The operator sees the reason, never your name. ${hasBudget ? "The job comes back only if its budget changes or it opens for quotes." : "You will not see this job again."}`}
         confirmLabel="Decline job"
-        dismissLabel="Keep job"
+        dismissLabel="Not now"
         isDestructive
         isBusy={decline.isPending}
         refusal={refusal}

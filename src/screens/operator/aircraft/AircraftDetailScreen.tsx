@@ -35,22 +35,19 @@ const SKELETON = (
 
 function SpendSummary({ aircraft }: { aircraft: Aircraft }): ReactElement {
   return (
-    <>
-      <HighlightedCard>
-        <Column gap="xs">
-          <Text variant="label" color="secondary">
-            Total spent
-          </Text>
-          <Text variant="display" color="emphasis">
-            {formatCents(aircraft.spentCents)}
-          </Text>
-          <Text variant="small" color="secondary">
-            Paid through Rampside, after refunds
-          </Text>
-        </Column>
-      </HighlightedCard>
-      <SectionLabel>{formatCount(aircraft.jobCount, "job")}</SectionLabel>
-    </>
+    <HighlightedCard>
+      <Column gap="xs">
+        <Text variant="label" color="secondary">
+          Total spent
+        </Text>
+        <Text variant="display" color="emphasis">
+          {formatCents(aircraft.spentCents)}
+        </Text>
+        <Text variant="small" color="secondary">
+          Paid through Rampside, after refunds
+        </Text>
+      </Column>
+    </HighlightedCard>
   );
 }
 
@@ -101,6 +98,7 @@ export function AircraftDetailScreen({
         layout="cards"
         header={
           <>
+            {aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
             {aircraft.requiredQualifications.length > 0 && (
               <RowGroup>
                 <ListRow
@@ -113,7 +111,11 @@ export function AircraftDetailScreen({
                 />
               </RowGroup>
             )}
-            {aircraft.jobCount > 0 && <SpendSummary aircraft={aircraft} />}
+            {aircraft.jobCount > 0 && (
+              <SectionLabel>
+                {formatCount(aircraft.jobCount, "job")}
+              </SectionLabel>
+            )}
           </>
         }
         renderItem={({ item }) => <AircraftJobCard job={item} />}

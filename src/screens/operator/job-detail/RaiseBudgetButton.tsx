@@ -76,7 +76,7 @@ function RaiseBudgetSheet({
         control={form.control}
         name="budgetCents"
         label="New budget"
-        hint="Covers labour and call-out. Parts need your approval."
+        hint="Covers labor and call-out. Parts need your approval."
         {...INPUT_PRESETS.money}
         textVariant="title"
         autoFocus

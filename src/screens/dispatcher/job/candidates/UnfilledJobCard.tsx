@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import type { Candidate, DispatchJob } from "../../../../api/generated";
 import { UrgencyBadge } from "../../../../components/job/badges";
 import { RangeChart } from "../../../../components/range-chart/RangeChart";
-import { HighlightedCard, StackingRow, Text } from "../../../../components/ui";
+import {
+  Column,
+  HighlightedCard,
+  StackingRow,
+  Text,
+} from "../../../../components/ui";
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { formatCount, getInitials } from "../../../../utils/text";
 import {
@@ -38,17 +43,19 @@ export function UnfilledJobCard({
         markers={markers}
         accessibilityLabel={`Chart of ${formatCount(markers.length, "mechanic")} around ${job.airport.displayCode}`}
       />
-      <StackingRow trailing={<UrgencyBadge urgency={job.urgency} />}>
-        <Text variant="small" color="secondary">
-          No mechanic for
-        </Text>
+      <Column gap="none">
+        <StackingRow trailing={<UrgencyBadge urgency={job.urgency} />}>
+          <Text variant="small" color="secondary">
+            No mechanic for
+          </Text>
+        </StackingRow>
         <Text variant="display" color={tone}>
           {formatAttentionDuration({ since: job.createdAt }, nowMs)}
         </Text>
         <Text variant="small" color="secondary">
           {describeAlertReach(job)}
         </Text>
-      </StackingRow>
+      </Column>
     </HighlightedCard>
   );
 }

@@ -19,7 +19,7 @@ export function BudgetField({ form, values }: FormSectionProps): ReactElement {
         label="Budget"
         isLabelHidden
         textVariant="title"
-        hint="Covers labour and call-out. Parts need your approval."
+        hint="Covers labor and call-out. Parts need your approval."
       />
       {price && <DiscountedTotalNote price={price} />}
     </>
