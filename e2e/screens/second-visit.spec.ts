@@ -104,7 +104,7 @@ test("a reduction, and an aircraft that could not be reached", async ({
   await fillField(page, "Work Summary", "The hangar was locked.");
   await page.getByRole("radio", { name: /^Could not reach/ }).click();
   await tapButton(page, "Done");
-  await expect(findText(page, "Charge only the call-out?")).toBeVisible();
+  await expect(findText(page, "Bill the call-out only?")).toBeVisible();
   await captureScreen(page, "second-visit/could-not-reach");
 
   await tapButton(page, "Finish and propose it");

@@ -50,7 +50,7 @@ export function UnreachedDoneSheet({
   return (
     <ConfirmSheet
       {...sheetProps}
-      title="Charge only the call-out?"
+      title="Bill the call-out only?"
       message="The job ends as “Could not reach the aircraft”. The operator is asked to approve a bill with no labor or parts."
       confirmLabel="Finish and propose it"
       dismissLabel="Not yet"
