@@ -11,6 +11,7 @@ import { createDevConfig } from "../../dev/dev-config.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { startServer } from "../../src/start-server.ts";
+import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
 import manifest from "../fixtures/initial-schema/manifest.json" with { type: "json" };
 import {
   countRows,
@@ -55,7 +56,11 @@ describe("a server on the migrated database", () => {
 
     server = await startServer(
       { ...config, workerMode: "paused" },
-      { clock: { now: () => new Date(manifest.recordedAt) } },
+      {
+        clock: { now: () => new Date(manifest.recordedAt) },
+        // The responses were recorded with a processor. Without one, unpaid jobs have no fee or discount.
+        paymentProcessor: createFakePaymentProcessor(),
+      },
     );
   });
 
