@@ -76,6 +76,6 @@ test("the mechanic sees what a change adds after the fee", async ({
   const page = await openApp(mechanic, `/jobs/${job.id}/change-requests`);
 
   await expect(
-    findValueRow(page, "Effect on your pay · If approved"),
+    findValueRow(page, "Your pay, after any fee · If approved"),
   ).toContainText("+$170.00");
 });

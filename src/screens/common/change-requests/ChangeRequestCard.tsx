@@ -34,7 +34,9 @@ const STATUS_BADGES: Record<ChangeRequestStatus, StatusBadgeProps> = {
 function PriceEffectRow({ request }: { request: ChangeRequest }): ReactElement {
   const { addedTotalCents, addedNetCents } = request.priceChange;
   const subject =
-    addedNetCents === undefined ? "Effect on the total" : "Effect on your pay";
+    addedNetCents === undefined
+      ? "Effect on the total"
+      : "Your pay, after any fee";
   const canAffectPrice =
     request.status === "pending" || request.status === "approved";
 

@@ -42,7 +42,8 @@ export const operatorSelection = {
 export const isPrimaryMember = eq(users.id, selectPrimaryMemberId(id));
 
 function createSearchCondition(db: Database, searchText: string): SQL {
-  const terms = splitSearchWords(searchText).map((word) => [word]);
+  const words = splitSearchWords(searchText);
+  const terms = words.map((word) => [word]);
 
   const matchingIds = union(
     db
@@ -63,10 +64,7 @@ function createSearchCondition(db: Database, searchText: string): SQL {
       .select({ id: jobs.operatorId })
       .from(jobs)
       .where(
-        eq(
-          createTailNumberKey(jobs.tailNumber),
-          createTailNumberKey(sql`${searchText.toUpperCase()}`),
-        ),
+        eq(createTailNumberKey(jobs.tailNumber), words.join("").toUpperCase()),
       ),
   );
   return sql`${id} = any(array${matchingIds})`;
