@@ -7,6 +7,7 @@ import {
   postAcceptance,
   postDecline,
 } from "../factories/jobs.ts";
+import { createJobWithQuestion } from "../factories/messages.ts";
 import { createQuotedJob, listQuotes } from "../factories/quotes.ts";
 import {
   createApprovedMechanic,
@@ -81,6 +82,17 @@ describe("POST /jobs/{id}/decline", () => {
       { reason: "too_far", count: 2 },
       { reason: "budget_too_low", count: 1 },
     ]);
+  });
+
+  it.each([
+    ["quoted", createQuotedJob],
+    ["asked a question", createJobWithQuestion],
+  ])("does not count the reason of a mechanic who %s", async (_, createJob) => {
+    const { job, operator, mechanic } = await createJob();
+
+    await getSuccessBody(postDecline(mechanic, job, "busy"));
+
+    expect((await fetchJob(operator, job)).declineCounts).toEqual([]);
   });
 
   it("gives another mechanic no counts", async () => {

@@ -1,5 +1,5 @@
 /** The expected rules of payments, the automatic charge and the overdue block. */
-import { HOUR_MS } from "../../src/utils/time.ts";
+import { addMilliseconds, HOUR_MS } from "../../src/utils/time.ts";
 import { clock, context, paymentProcessor } from "../support/test-server.ts";
 import {
   calculateTotalCents,
@@ -37,6 +37,13 @@ export function awaitsAutomaticCharge(job) {
     !hasPendingChange(job) &&
     !hasPendingPayment(job)
   );
+}
+
+/** For a change that has ended unapproved: the charge follows no sooner than 24 hours later. */
+export function postponeCharge(job) {
+  if (awaitsAutomaticCharge(job) && isOlderThan(job.billedAt, 24)) {
+    job.billedAt = addMilliseconds(clock.now(), -24 * HOUR_MS);
+  }
 }
 
 export function listDueJobs(model, operator) {

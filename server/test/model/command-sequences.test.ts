@@ -33,6 +33,7 @@ const REQUIRED_STATES = [
     (state) => `earnings:${state}`,
   ),
   "jobs:replaced",
+  "jobs:reduced_to_callout",
   "payments:automatic",
   "payments:raced",
   "payments:needs_confirmation",
@@ -58,6 +59,9 @@ function listBillingStates(model, job) {
     job.lastPayment?.isAutomatic && "payments:automatic",
     job.lastPayment?.wasRaced && "payments:raced",
     job.lastPayment?.needsConfirmation && "payments:needs_confirmation",
+    job.lastChange?.isCalloutReduction &&
+      job.lastChange.status === "approved" &&
+      "jobs:reduced_to_callout",
     job.isChargeDeclined && "jobs:charge_declined",
     hasOverdueJob(model, job.operator) && "accounts:overdue",
   ].filter(Boolean);

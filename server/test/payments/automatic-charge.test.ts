@@ -131,7 +131,7 @@ describe("a hold", () => {
     );
 
     await declineChange(operator, change);
-    await chargeDueJobs(context);
+    await chargeAfterHours(24);
     expect(listLedgerAmounts("charge")).toEqual([80_000]);
   });
 

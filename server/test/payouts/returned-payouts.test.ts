@@ -4,7 +4,7 @@ import { sendDuePayouts } from "../../src/modules/payouts/send-due-payouts.ts";
 import { refundPart } from "../factories/payments.ts";
 import { createDuePayout, fetchEarnings } from "../factories/payouts.ts";
 import { RETURNING_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
-import { listNotifications } from "../factories/users.ts";
+import { createDispatcher, listNotifications } from "../factories/users.ts";
 import { context } from "../support/test-server.ts";
 
 async function createSentPayout(
@@ -60,4 +60,19 @@ it("leaves a payout that was not returned", async () => {
     failedPayout: null,
     nextPayoutCents: 0,
   });
+});
+
+it("tells dispatchers of a return after the mechanic deleted their account", async () => {
+  const { mechanic } = await createSentPayout();
+  const dispatcher = await createDispatcher();
+  await mechanic.client.delete("/me").expect(204);
+
+  await recordReturnedPayouts(context);
+
+  expect(await listNotifications(dispatcher, "job_attention")).toMatchObject([
+    {
+      title: "Payout failed: $680.00",
+      body: expect.stringContaining("still owed $680.00"),
+    },
+  ]);
 });

@@ -139,7 +139,7 @@ export const jobs = pgTable(
     isPaidDirectly: boolean().notNull().default(false),
     /** The account had a card on file when the job was posted. */
     isBackedByCard: boolean().notNull().default(false),
-    /** When the server received Done, or a later change was approved. The payment deadlines count from it. */
+    /** When the server received Done, or a later change was approved; see also `postponeAutomaticCharge`. The payment deadlines count from it. */
     billedAt: createTimestampColumn(),
     /** Set while a declined automatic charge awaits another card. */
     chargeDeclinedAt: createTimestampColumn(),

@@ -54,6 +54,22 @@ export function findAutomaticCharge(job: JobState): AutomaticCharge | null {
   };
 }
 
+/**
+ * The columns for a change that ends unapproved. If the automatic charge would follow with less than
+ * the usual notice, they move the deadlines so that the notice is due at `now`.
+ */
+export function postponeAutomaticCharge(
+  job: JobState,
+  now: Date,
+): Partial<JobRow> {
+  const charge = findAutomaticCharge(job);
+  const earliestDueAt = addMilliseconds(now, CHARGE_AFTER_MS - REMIND_AFTER_MS);
+
+  return charge?.status === "held_by_change" && charge.dueAt < earliestDueAt
+    ? restartBilling(addMilliseconds(now, -REMIND_AFTER_MS))
+    : {};
+}
+
 /** What the operator is told when the work is done. */
 export function describePaymentStep(job: JobRow): string {
   if (job.isPaidDirectly) {

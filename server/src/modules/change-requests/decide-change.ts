@@ -5,7 +5,10 @@ import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { getTermsAfterChange } from "../../domain/change-requests/change-amounts.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
-import { restartBilling } from "../../domain/jobs/billing.ts";
+import {
+  postponeAutomaticCharge,
+  restartBilling,
+} from "../../domain/jobs/billing.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import {
   assertChangePending,
@@ -69,7 +72,7 @@ export function decideChange(
             ...getApprovedTerms(job, change),
             ...(job.status === "done" && restartBilling(now)),
           }
-        : {},
+        : postponeAutomaticCharge(job, now),
     );
 
     const changeRequest = await getChangeRequest(db, operator, change.id);

@@ -2,6 +2,7 @@ import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { assertActionAllowed } from "../../domain/jobs/allowed-actions.ts";
+import { postponeAutomaticCharge } from "../../domain/jobs/billing.ts";
 import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import {
   assertChangePending,
@@ -35,7 +36,7 @@ export function withdrawChange(
     assertActionAllowed("withdraw_change", job, mechanic, now);
 
     await closePendingChange(transaction, job.id, "withdrawn", mechanic.id);
-    await updateJob(transaction, job);
+    await updateJob(transaction, job, postponeAutomaticCharge(job, now));
 
     const changeRequest = await getChangeRequest(db, mechanic, change.id);
     await notifyOperator(transaction, {

@@ -16,6 +16,8 @@ import {
   releasePayoutEntries,
   scheduleHeldEarnings,
 } from "../../services/payouts/schedule-earnings.ts";
+import { getUser } from "../../services/users/get-user.ts";
+import { notifyDispatchers } from "../../services/users/notify-dispatchers.ts";
 import { formatCents } from "../../utils/format.ts";
 
 const FAILURE_TEXTS: Record<PayoutFailureReason, string> = {
@@ -46,8 +48,22 @@ function listUndeductedRefunds(
     );
 }
 
+function notifyPayoutUndeliverable(
+  transaction: Transaction,
+  payout: PayoutRow,
+  owedCents: number,
+): Promise<void> {
+  return notifyDispatchers(transaction, {
+    type: "job_attention",
+    jobId: null,
+    title: `Payout failed: ${formatCents(payout.amountCents)}`,
+    body: `Its mechanic has deleted their account and is still owed ${formatCents(owedCents)}. Settle it with the payment processor, under reference ${payout.processorOrderId ?? payout.id}.`,
+  });
+}
+
 /**
  * Moves a failed payout's earnings to the next payout, less the shares of the refunds made meanwhile.
+ * If the mechanic has deleted their account, they stay held and dispatchers are told.
  * The caller has locked the mechanic's profile.
  */
 export async function rescheduleFailedPayout(
@@ -61,6 +77,15 @@ export async function rescheduleFailedPayout(
   let deductedCents = 0;
   for (const { jobId, refund } of lateRefunds) {
     deductedCents += await deductRefundShare(transaction, jobId, refund);
+  }
+
+  const mechanic = await getUser(transaction.db, payout.mechanicId);
+  if (mechanic.deletedAt !== null) {
+    return notifyPayoutUndeliverable(
+      transaction,
+      payout,
+      payout.amountCents - deductedCents,
+    );
   }
 
   const nextDate = await scheduleHeldEarnings(transaction, payout.mechanicId);

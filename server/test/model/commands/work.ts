@@ -9,7 +9,9 @@ import {
 } from "../../factories/jobs.ts";
 import { deletePause, putPause } from "../../factories/visits.ts";
 import { clock } from "../../support/test-server.ts";
+import { postponeCharge } from "../billing.ts";
 import {
+  calculateTotalCents,
   expectOutcome,
   hasPendingChange,
   hasPendingPayment,
@@ -26,6 +28,8 @@ const NEXT_STATUSES = {
   en_route: "working",
   working: "done",
 };
+
+const UNREACHABLE_CALLOUT_CENTS = 100_00;
 
 const isCancellable = (job) => ["posted", "matched"].includes(job.status);
 const isOpenToChanges = (job) =>
@@ -67,8 +71,32 @@ async function withdrawChange(model, job) {
     isActiveMechanic(model, job, job.mechanic) &&
       ["pending", "withdrawn"].includes(change.status),
   );
-  if (response.ok) {
+  if (response.ok && hasPendingChange(job)) {
     change.status = "withdrawn";
+    postponeCharge(job);
+  }
+}
+
+/** "Could not reach the aircraft" replaces any pending change with one that leaves the call-out, if that lowers the total. */
+function proposeCalloutReduction(model, job, changeRequestId) {
+  const reducedJob = {
+    ...job,
+    serviceCents: UNREACHABLE_CALLOUT_CENTS,
+    partsCents: 0,
+  };
+
+  if (
+    calculateTotalCents(model, reducedJob) < calculateTotalCents(model, job)
+  ) {
+    job.lastChange = {
+      id: changeRequestId,
+      status: "pending",
+      createdAt: clock.now(),
+      isCalloutReduction: true,
+      addHours: 0,
+      addCalloutCents: UNREACHABLE_CALLOUT_CENTS - job.serviceCents,
+      partsCents: -job.partsCents,
+    };
   }
 }
 
@@ -88,12 +116,13 @@ export const workCommands = {
   changeStatus: {
     weight: 18,
     isTarget: (job) => job.status in NEXT_STATUSES,
-    async run({ model, job, mechanic, isGuided, optionIndex }) {
+    async run({ model, job, mechanic, isGuided, optionIndex, amountCents }) {
       const nextStatus = NEXT_STATUSES[job.status];
       const status = isGuided
         ? nextStatus
         : pickItem(Object.values(NEXT_STATUSES), optionIndex);
       const isRepeat = job.statusHistory.includes(status);
+      const isUnreachable = status === "done" && amountCents % 9 === 0;
 
       if (status === "done") {
         await pauseOrResume(model, job, mechanic, optionIndex);
@@ -102,6 +131,10 @@ export const workCommands = {
       const response = await postStatus(mechanic, job, {
         status,
         workSummary: WORK_SUMMARY,
+        ...(isUnreachable && {
+          repairOutcome: "could_not_reach",
+          calloutCents: UNREACHABLE_CALLOUT_CENTS,
+        }),
       });
 
       expectOutcome(
@@ -111,6 +144,13 @@ export const workCommands = {
       );
       if (response.ok && !isRepeat) {
         setJobStatus(job, status);
+        if (isUnreachable) {
+          proposeCalloutReduction(
+            model,
+            job,
+            response.body.pendingChangeRequestId,
+          );
+        }
       }
     },
   },
@@ -201,6 +241,8 @@ export const workCommands = {
           job.serviceCents +=
             change.addHours * job.rateCents + change.addCalloutCents;
           job.partsCents += change.partsCents;
+        } else {
+          postponeCharge(job);
         }
       }
     },

@@ -65,7 +65,7 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
       <ConfirmSheet
         {...sheetProps}
         title="Why pass on this job?"
-        message={`The operator sees the reason, never your name. ${hasBudget ? "The job comes back only if its budget changes or it opens for quotes." : "You will not see this job again."}`}
+        message={`The operator never learns which reason was yours. ${hasBudget ? "The job comes back only if its budget changes or it opens for quotes." : "You will not see this job again."}`}
         confirmLabel="Decline job"
         dismissLabel="Not now"
         isDestructive
