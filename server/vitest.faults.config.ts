@@ -6,6 +6,7 @@ export default defineConfig({
     ...PROJECT_OPTIONS,
     globalSetup: GLOBAL_SETUP_PATH,
     include: ["test/fault-injection/*.faults.ts"],
+    fileParallelism: false,
     reporters: "verbose",
     disableConsoleIntercept: true,
   },

@@ -8,7 +8,7 @@ import { startSmtpProxy } from "./smtp-proxy.ts";
 const START_TIMEOUT_MS = 120_000;
 
 /** Two server processes, with the roles of their load balancer and process manager. */
-export async function startCluster() {
+export async function startCluster({ hasProcessor }) {
   const faultSchedules = {
     smtp: createFaultSchedule({
       periodLength: 40,
@@ -40,10 +40,12 @@ export async function startCluster() {
       pushSender,
       faultSchedules.push.getFaultName,
     ),
-    paymentProcessor: createFaultyService(
-      paymentProcessor,
-      faultSchedules.processor.getFaultName,
-    ),
+    ...(hasProcessor && {
+      paymentProcessor: createFaultyService(
+        paymentProcessor,
+        faultSchedules.processor.getFaultName,
+      ),
+    }),
   };
 
   const runningServers = new Set();
@@ -78,6 +80,7 @@ export async function startCluster() {
   await Promise.all([addServer(), addServer()]);
 
   return {
+    hasProcessor,
     faultSchedules,
     unexpectedExits,
 

@@ -1,4 +1,4 @@
-/** Run with `npm run test:faults`. It takes several minutes; FAULT_JOB_COUNT sets a smaller run, of 100 jobs or more. */
+/** Run with `npm run test:faults`. It takes several minutes; FAULT_JOB_COUNT sets a smaller run, of 60 jobs or more. */
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "../../src/utils/time.ts";
 import { auditRun } from "./audit-run.ts";
@@ -8,7 +8,7 @@ import { runWorkload } from "./run-workload.ts";
 const JOB_COUNT = Number(process.env.FAULT_JOB_COUNT ?? 500);
 const RUN_TIMEOUT_MS = 30 * MINUTE_MS;
 
-const cluster = await startCluster();
+const cluster = await startCluster({ hasProcessor: true });
 let run;
 let audit;
 
@@ -33,8 +33,10 @@ function printFigures() {
     "Missing alerts": audit.missingAlerts.length,
     Charges: audit.chargeCount,
     "Automatic charges": audit.automaticChargeCount,
+    "Charges confirmed at a URL": run.confirmedPaymentIds.length,
     Refunds: audit.refundCount,
     Payouts: audit.payoutCount,
+    "Payouts returned": audit.returnedPayoutCount,
     "Cents paid out minus cents owed": audit.paidOutCents - audit.owedCents,
     "Receipts emailed": audit.receiptCount,
     "Receipts emailed again": audit.repeatedReceiptCount,
@@ -67,7 +69,7 @@ it("loses no acknowledged write", () => {
   expect(audit.lostWrites).toEqual([]);
 });
 
-it("stores no job, quote, change request or message twice", () => {
+it("stores no write or job event twice", () => {
   expect(audit.duplicateRows).toEqual([]);
 });
 
@@ -89,6 +91,14 @@ it("makes one charge per job", () => {
 
 it("lets the automatic charge win some of its races", () => {
   expect(audit.automaticChargeCount).toBeGreaterThan(0);
+});
+
+it("has charges that the cardholder confirmed at a URL", () => {
+  expect(run.confirmedPaymentIds.length).toBeGreaterThan(0);
+});
+
+it("has payouts that the bank returned", () => {
+  expect(audit.returnedPayoutCount).toBeGreaterThan(0);
 });
 
 it("refunds exactly what the dispatcher was told", () => {

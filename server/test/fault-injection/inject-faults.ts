@@ -7,6 +7,7 @@ import { POLL_OPTIONS } from "./retrying-client.ts";
 const WRITES_PER_KILL = 600;
 const WRITES_PER_CONNECTION_DROP = 230;
 const WRITES_PER_PAYOUT_RUN = 170;
+const WRITES_PER_RETURN_CHECK = 110;
 
 /** Stands in for the arrival of the payout date: makes every open payout due and starts a payout run. */
 export async function startPayoutRun() {
@@ -14,6 +15,12 @@ export async function startPayoutRun() {
     update payouts set due_at = now()
     where sending_started_at is null and due_at > now();
     select graphile_worker.add_job('send_due_payouts')`);
+}
+
+export async function startReturnedPayoutCheck() {
+  await context.pool.query(
+    "select graphile_worker.add_job('record_returned_payouts')",
+  );
 }
 
 /** Injects every kind of fault until `stopCondition` resolves. Returns the counts and the time at which it did. */
@@ -58,6 +65,7 @@ export async function injectFaults(cluster, getWriteCount, stopCondition) {
     repeatAction(WRITES_PER_KILL, killProcesses),
     repeatAction(WRITES_PER_CONNECTION_DROP, dropAllConnections),
     repeatAction(WRITES_PER_PAYOUT_RUN, startPayoutRun),
+    repeatAction(WRITES_PER_RETURN_CHECK, startReturnedPayoutCheck),
   ]);
 
   return faults;

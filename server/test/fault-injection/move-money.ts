@@ -1,8 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { vi } from "vitest";
+import { expect, vi } from "vitest";
 import { createPaymentRequest } from "../factories/payments.ts";
-import { context } from "../support/test-server.ts";
-import { fetchCurrentJob, getBody, waitForJob } from "./job-requests.ts";
+import { CONFIRMATION_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
+import { context, paymentProcessor } from "../support/test-server.ts";
+import {
+  fetchCurrentJob,
+  getBody,
+  sendPost,
+  waitForJob,
+} from "./job-requests.ts";
 import { POLL_OPTIONS } from "./retrying-client.ts";
 
 /** The attempt failed, or the automatic charge came first. */
@@ -19,12 +25,50 @@ async function startAutomaticCharge(job) {
   await context.pool.query("select graphile_worker.add_job('charge_due_jobs')");
 }
 
+/** Approves the charge at the processor, as the cardholder does at the job's `confirmationUrl`. */
+async function confirmCharge(scenario, job) {
+  const paymentId = job.confirmationUrl.split("/").at(-1);
+  paymentProcessor.answerConfirmation(paymentId, true);
+
+  await sendPost(
+    scenario,
+    scenario.operator,
+    `/jobs/${job.id}/charge-confirmation/check`,
+  );
+  scenario.recordWrite("job_events", {
+    job_id: job.id,
+    payload: { type: "paid", paymentId },
+  });
+  scenario.confirmedPaymentIds.push(paymentId);
+}
+
+/** Returns the job once its payment is no longer pending. */
+async function waitForPaymentResult(scenario, job) {
+  const hasResult = ({ paymentStatus }) => paymentStatus !== "pending";
+
+  const currentJob = await waitForJob(
+    scenario,
+    job,
+    (candidate) => hasResult(candidate) || candidate.confirmationUrl !== null,
+  );
+  if (hasResult(currentJob)) {
+    return currentJob;
+  }
+
+  await confirmCharge(scenario, currentJob);
+  return waitForJob(scenario, job, hasResult);
+}
+
 /**
  * Leaves a pending payment to the server's reconciliation, and pays again only after a failure. On a
  * job with a card on file, the payment races the automatic charge.
  */
 export async function payUntilCaptured(scenario, job) {
   const { client, operator, recordWrite } = scenario;
+
+  const card = scenario.isConfirmationNeeded
+    ? { number: CONFIRMATION_CARD_NUMBER }
+    : {};
 
   let currentJob = await fetchCurrentJob(scenario, job);
   if (currentJob.hasCardOnFile) {
@@ -37,7 +81,7 @@ export async function payUntilCaptured(scenario, job) {
       operator,
       "POST",
       `/jobs/${job.id}/payments`,
-      createPaymentRequest({ expectedTotalCents: totalCents }),
+      createPaymentRequest({ expectedTotalCents: totalCents, card }),
     );
 
     if (!LOST_ATTEMPT_CODES.includes(response.body.code)) {
@@ -47,12 +91,30 @@ export async function payUntilCaptured(scenario, job) {
       };
       recordWrite("payments", { id, total_cents: totalCents, ...capture });
     }
-    currentJob = await waitForJob(
-      scenario,
-      job,
-      ({ paymentStatus }) => paymentStatus !== "pending",
-    );
+    currentJob = await waitForPaymentResult(scenario, job);
   }
+}
+
+/** The mechanic and the dispatcher confirm receipt at once, and one of them is refused. */
+export async function confirmDirectPayment(scenario, job, mechanic) {
+  const { client, dispatcher, recordWrite } = scenario;
+  const { totalCents } = (await fetchCurrentJob(scenario, job)).price;
+
+  const responses = await Promise.all(
+    [mechanic, dispatcher].map((user) =>
+      client.sendRequest(user, "POST", `/jobs/${job.id}/direct-payment`, {
+        clientId: randomUUID(),
+        expectedTotalCents: totalCents,
+      }),
+    ),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+  recordWrite("payments", {
+    job_id: job.id,
+    method: "direct",
+    total_cents: totalCents,
+  });
 }
 
 /** Refunds `amountCents`, or the remainder. It repeats a pending request, and sends a new one after a failure. */

@@ -1,33 +1,28 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { createJobRequest, WORK_SUMMARY } from "../factories/jobs.ts";
+import { WORK_SUMMARY } from "../factories/jobs.ts";
 import { KAPA_POSITION } from "../factories/locations.ts";
 import { createMessagePacket } from "../factories/messages.ts";
 import { createQuoteRequest } from "../factories/quotes.ts";
-import { getBody, sendPost, waitForJob } from "./job-requests.ts";
 import {
+  approveCalloutReduction,
+  changeArrival,
+  discussReport,
+  pauseAndResume,
+} from "./interrupt-work.ts";
+import {
+  getBody,
+  postAndAwaitAlerts,
+  sendPost,
+  waitForAlerts,
+} from "./job-requests.ts";
+import {
+  confirmDirectPayment,
   payUntilCaptured,
   refundInParts,
   refundUntilConfirmed,
 } from "./move-money.ts";
 import { prepareHire } from "./prepare-hire.ts";
-
-function waitForAlerts(scenario, job) {
-  return waitForJob(scenario, job, ({ isAlertPending }) => !isAlertPending);
-}
-
-async function postAndAwaitAlerts(scenario) {
-  const { operator, mode, recordWrite } = scenario;
-  // Each mechanic has more concurrent jobs than the limit on AOG jobs.
-  const request = createJobRequest({
-    urgency: "today",
-    ...(mode === "open" && { mode, budgetCents: null }),
-  });
-
-  const job = await sendPost(scenario, operator, "/jobs", request);
-  recordWrite("jobs", { id: job.id, client_id: request.clientId });
-  return waitForAlerts(scenario, job);
-}
 
 /** `leavingMechanic` accepts, then both parties cancel at once. Returns the replacement. */
 async function acceptAndReplace(scenario, job) {
@@ -90,7 +85,7 @@ async function exchangeMessages(
   }
 }
 
-async function changeStatus(scenario, job, mechanic, status) {
+async function changeStatus(scenario, job, mechanic, status, values) {
   const updatedJob = await sendPost(
     scenario,
     mechanic,
@@ -98,6 +93,7 @@ async function changeStatus(scenario, job, mechanic, status) {
     {
       status,
       workSummary: WORK_SUMMARY,
+      ...values,
     },
   );
 
@@ -140,10 +136,22 @@ async function addParts(scenario, job, mechanic) {
   await sendPost(scenario, scenario.operator, `/change-requests/${id}/approve`);
 
   scenario.recordWrite("change_requests", { id, status: "approved" });
-  scenario.recordWrite("jobs", {
-    id: job.id,
-    parts_cents: job.mode === "budget" ? 8_500 : 28_500,
-  });
+}
+
+async function finishWork(scenario, job, mechanic) {
+  if (scenario.isUnreachable) {
+    await changeStatus(scenario, job, mechanic, "done", {
+      repairOutcome: "could_not_reach",
+      calloutCents: 15_000,
+    });
+    await approveCalloutReduction(scenario, job, 15_000);
+  } else {
+    await changeStatus(scenario, job, mechanic, "done");
+    scenario.recordWrite("jobs", {
+      id: job.id,
+      parts_cents: job.mode === "budget" ? 8_500 : 28_500,
+    });
+  }
 }
 
 /**
@@ -154,7 +162,7 @@ export async function runFullJob(scenario) {
   const { operator, mode, isRefunded, isPartlyRefunded, recordWrite } =
     scenario;
 
-  const postedJob = await postAndAwaitAlerts(scenario);
+  const postedJob = await postAndAwaitAlerts(scenario, mode);
   const job = scenario.leavingMechanic
     ? await acceptAndReplace(scenario, postedJob)
     : postedJob;
@@ -167,14 +175,27 @@ export async function runFullJob(scenario) {
   recordWrite("jobs", { id: job.id, mechanic_id: mechanic.id });
 
   await exchangeMessages(scenario, job, mechanic);
+  if (scenario.isArrivalChanged) {
+    await changeArrival(scenario, job, mechanic);
+  }
   await changeStatus(scenario, job, mechanic, "en_route");
   await shareLocation(scenario, job, mechanic);
   await changeStatus(scenario, job, mechanic, "working");
   await addParts(scenario, job, mechanic);
+  if (scenario.isPaused) {
+    await pauseAndResume(scenario, job, mechanic);
+  }
   await exchangeMessages(scenario, job, mechanic);
-  await changeStatus(scenario, job, mechanic, "done");
+  await finishWork(scenario, job, mechanic);
+  if (scenario.isReported) {
+    await discussReport(scenario, job);
+  }
 
-  await payUntilCaptured(scenario, job);
+  if (scenario.isPaidDirectly) {
+    await confirmDirectPayment(scenario, job, mechanic);
+  } else {
+    await payUntilCaptured(scenario, job);
+  }
   await sendPost(scenario, operator, `/jobs/${job.id}/review`, { stars: 5 });
   recordWrite("reviews", { job_id: job.id, stars: 5 });
 

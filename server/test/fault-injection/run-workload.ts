@@ -1,16 +1,31 @@
 import { vi } from "vitest";
 import { registerPushToken } from "../factories/notifications.ts";
-import { createMechanicWithPayoutAccount } from "../factories/payouts.ts";
+import {
+  createMechanicWithPayoutAccount,
+  submitPayoutAccount,
+} from "../factories/payouts.ts";
 import { createOperatorWithCard } from "../factories/saved-cards.ts";
-import { createDispatcher, createOperator } from "../factories/users.ts";
+import {
+  createApprovedMechanic,
+  createDispatcher,
+  createOperator,
+} from "../factories/users.ts";
+import { RETURNING_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
+import { getSuccessBody } from "../support/clients.ts";
 import { context } from "../support/test-server.ts";
-import { injectFaults, startPayoutRun } from "./inject-faults.ts";
+import {
+  injectFaults,
+  startPayoutRun,
+  startReturnedPayoutCheck,
+} from "./inject-faults.ts";
+import { restrictAccounts } from "./restrict-accounts.ts";
 import { createRetryingClient, POLL_OPTIONS } from "./retrying-client.ts";
 import { runFullJob } from "./run-full-job.ts";
 
 /** Each operator runs one job at a time. */
-const OPERATOR_COUNT = 40;
+const MAX_OPERATOR_COUNT = 40;
 const MECHANIC_COUNT = 10;
+const JOBS_PER_RESTRICTION = 20;
 
 const UNFINISHED_WORK_QUERY = `
   select from graphile_worker.jobs where locked_at is not null or attempts < max_attempts
@@ -38,43 +53,92 @@ function createUsers(userCount, createUser) {
   );
 }
 
+/** With a processor, every second operator has a card on file, and the first mechanic's bank returns its payouts. */
+async function createParties(jobCount, hasProcessor) {
+  const operatorCount = Math.min(MAX_OPERATOR_COUNT, Math.ceil(jobCount / 2));
+
+  return {
+    dispatcher: await createDispatcher(),
+    operators: await createUsers(operatorCount, (index) =>
+      hasProcessor && index % 2 === 1
+        ? createOperatorWithCard()
+        : createOperator(),
+    ),
+    mechanics: await createUsers(MECHANIC_COUNT, (index) =>
+      hasProcessor
+        ? createMechanicWithPayoutAccount(
+            index === 0 ? { accountNumber: RETURNING_ACCOUNT_NUMBER } : {},
+          )
+        : createApprovedMechanic(),
+    ),
+  };
+}
+
+/** The mechanics and the optional steps of one job. */
+function planJob(jobIndex, mechanics, hasProcessor) {
+  const getMechanic = (offset) =>
+    mechanics[(jobIndex + offset) % MECHANIC_COUNT];
+
+  return {
+    mechanics: [getMechanic(0), getMechanic(1)],
+    mode: jobIndex % 2 === 0 ? "budget" : "open",
+    leavingMechanic: jobIndex % 6 === 0 && getMechanic(2),
+    decliningMechanic: jobIndex % 5 === 0 && getMechanic(3),
+    isArrivalChanged: jobIndex % 3 === 1,
+    isPaused: jobIndex % 5 === 2,
+    isUnreachable: jobIndex % 9 === 4,
+    isReported: jobIndex % 7 === 3,
+    isPaidDirectly: !hasProcessor,
+    isConfirmationNeeded: jobIndex % 3 === 2,
+    isPartlyRefunded: hasProcessor && jobIndex % 12 === 6,
+    isRefunded: hasProcessor && jobIndex % 9 === 0,
+  };
+}
+
+/** Replaces the account whose payouts are returned, and sends all remaining funds, so that every net is in the ledger. */
+async function payOutRemainingFunds(returningMechanic) {
+  await startPayoutRun();
+  await waitUntilSettled();
+  await getSuccessBody(submitPayoutAccount(returningMechanic));
+  await startReturnedPayoutCheck();
+  await waitUntilSettled();
+  await startPayoutRun();
+  await waitUntilSettled();
+}
+
 /**
  * Runs `jobCount` jobs, and injects faults until no job is left to start. Recovery lasts from then
  * until every job is finished, no money is unconfirmed, and the task queue is empty.
  */
 export async function runWorkload(cluster, jobCount) {
-  const dispatcher = await createDispatcher();
-  const operators = await createUsers(
-    Math.min(OPERATOR_COUNT, jobCount),
-    (index) => (index % 2 === 0 ? createOperator() : createOperatorWithCard()),
-  );
-  const mechanics = await createUsers(MECHANIC_COUNT, () =>
-    createMechanicWithPayoutAccount(),
+  const { hasProcessor } = cluster;
+  const { dispatcher, operators, mechanics } = await createParties(
+    jobCount,
+    hasProcessor,
   );
   const client = createRetryingClient(cluster);
   const writes = [];
+  const confirmedPaymentIds = [];
+  const recordWrite = (tableName, columnValues) =>
+    writes.push({ tableName, columnValues });
 
   let startedJobCount = 0;
   async function runOperatorJobs(operator) {
     while (startedJobCount < jobCount) {
       const jobIndex = startedJobCount++;
-      await runFullJob({
+      const scenario = {
         client,
         dispatcher,
         operator,
-        mechanics: [jobIndex, jobIndex + 1].map(
-          (index) => mechanics[index % MECHANIC_COUNT],
-        ),
-        mode: jobIndex % 2 === 0 ? "budget" : "open",
-        leavingMechanic:
-          jobIndex % 6 === 0 && mechanics[(jobIndex + 2) % MECHANIC_COUNT],
-        decliningMechanic:
-          jobIndex % 5 === 0 && mechanics[(jobIndex + 3) % MECHANIC_COUNT],
-        isPartlyRefunded: jobIndex % 12 === 6,
-        isRefunded: jobIndex % 9 === 0,
-        recordWrite: (tableName, columnValues) =>
-          writes.push({ tableName, columnValues }),
-      });
+        confirmedPaymentIds,
+        recordWrite,
+        ...planJob(jobIndex, mechanics, hasProcessor),
+      };
+
+      await Promise.all([
+        runFullJob(scenario),
+        jobIndex % JOBS_PER_RESTRICTION === 0 && restrictAccounts(scenario),
+      ]);
     }
   }
 
@@ -87,10 +151,19 @@ export async function runWorkload(cluster, jobCount) {
   await waitUntilSettled();
   const recoveryMs = Date.now() - faults.endTimeMs;
 
-  // One more payout date sends the remaining funds, so that every net can be found in the ledger.
-  await startPayoutRun();
-  await waitUntilSettled();
+  if (hasProcessor) {
+    await payOutRemainingFunds(mechanics[0]);
+  }
 
   const faultDurationMs = faults.endTimeMs - startTimeMs;
-  return { client, operators, writes, faults, faultDurationMs, recoveryMs };
+  return {
+    client,
+    operators,
+    mechanics,
+    writes,
+    confirmedPaymentIds,
+    faults,
+    faultDurationMs,
+    recoveryMs,
+  };
 }

@@ -5,9 +5,13 @@ import { createRemoteService } from "./remote-services.ts";
 
 process.once("disconnect", () => process.exit(1));
 
+const services = Object.fromEntries(
+  process.env.SERVICE_NAMES.split(",").map((name) => [
+    name,
+    createRemoteService(name),
+  ]),
+);
+
 await runCommand(() =>
-  runServer(JSON.parse(process.env.SERVER_CONFIG), {
-    pushSender: createRemoteService("pushSender"),
-    paymentProcessor: createRemoteService("paymentProcessor"),
-  }),
+  runServer(JSON.parse(process.env.SERVER_CONFIG), services),
 );

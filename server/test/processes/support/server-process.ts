@@ -27,6 +27,7 @@ export async function startServerProcess(
     env: {
       ...process.env,
       PGAPPNAME: APPLICATION_NAME,
+      SERVICE_NAMES: Object.keys(services).join(),
       SERVER_CONFIG: JSON.stringify({
         ...config,
         logLevel: "info",
