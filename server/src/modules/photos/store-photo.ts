@@ -39,14 +39,12 @@ export async function storePhoto(
   const key = randomUUID();
 
   // The row is inserted first, so that the purge of unattached photos finds the files of an interrupted write.
-  await db
-    .insert(photos)
-    .values({
-      key,
-      uploaderId,
-      bytes: photo.full.length,
-      createdAt: clock.now(),
-    });
+  await db.insert(photos).values({
+    key,
+    uploaderId,
+    bytes: photo.full.length,
+    createdAt: clock.now(),
+  });
 
   try {
     await writePhotoFiles(context, key, photo);

@@ -8,12 +8,10 @@ export const changeRequestSchema = z
     id: z.string(),
     jobId: z.string(),
     clientId: z.string(),
-    status: z
-      .enum(changeRequestStatus.enumValues)
-      .meta({
-        id: "ChangeRequestStatus",
-        description: "A request lapses if its job is cancelled or closed first",
-      }),
+    status: z.enum(changeRequestStatus.enumValues).meta({
+      id: "ChangeRequestStatus",
+      description: "A request lapses if its job is cancelled or closed first",
+    }),
     addHours: z.number(),
     addCalloutCents: z.int(),
     addPartsCents: z.int().describe("Includes partsLines"),
