@@ -25,7 +25,11 @@ async function runUntilStopped(
   stopRequest: Promise<unknown>,
 ): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
+  let listenCompletion: Promise<void> | undefined;
   events.on("pool:listen:success", ({ client }) => {
+    listenCompletion = new Promise((resolve) =>
+      client.once("drain", resolve).once("end", resolve),
+    );
     events.once(
       "pool:listen:release",
       startHeartbeat(client, config.databaseTimeoutMs),
@@ -39,6 +43,10 @@ async function runUntilStopped(
 
   const runner = await run({ ...options, events, preset: WORKER_PRESET });
   await Promise.race([failure, stopRequest]);
+
+  // If its LISTEN statement fails during stop(), the runner releases that client twice, and the second
+  // release is an unhandled rejection.
+  await listenCompletion;
 
   // A failed runner stops taking tasks, but the promise of its stop() may never settle.
   const failureEvent = await Promise.race([failure, runner.stop()]);
