@@ -13,6 +13,7 @@ import {
   createProcessorPages,
   PROCESSOR_PAGES_PATH,
 } from "./processor-pages.ts";
+import { startSampleDrive } from "./sample-drive.ts";
 import { TEST_ACCOUNTS } from "./seed/accounts.ts";
 import { seedDatabaseIfEmpty } from "./seed/seed-database.ts";
 import { importSampleWeather } from "./seed/weather.ts";
@@ -49,11 +50,13 @@ await runCommand(async () => {
     ],
   });
   await importSampleWeather(server.context);
+  const stopSampleDrive = await startSampleDrive(server.context);
   console.log(
     `The API is at http://${config.host}:${server.port}. Sign-in codes are printed here.`,
   );
 
   await termination;
+  stopSampleDrive();
   await server.stop();
   await inbox.close();
 });

@@ -5,7 +5,6 @@ import { reportIncident } from "../../src/modules/incident-reports/report-incide
 import { acceptJob } from "../../src/modules/jobs/accept-job.ts";
 import { changeJobStatus } from "../../src/modules/jobs/change-job-status.ts";
 import { setLocationSharing } from "../../src/modules/locations/set-location-sharing.ts";
-import { updateLocation } from "../../src/modules/locations/update-location.ts";
 import { hireQuote } from "../../src/modules/quotes/hire-quote.ts";
 import { HOUR_MS, MINUTE_MS } from "../../src/utils/time.ts";
 import {
@@ -125,7 +124,7 @@ async function seedEnRouteJob(
   context: SeedContext,
   { charterOperator: operator, certifiedMechanic: mechanic }: Members,
 ): Promise<void> {
-  setClockBack(context, 20 * MINUTE_MS);
+  setClockBack(context, 9 * MINUTE_MS);
   const jobId = await postSampleJob(context, operator, {
     ...AIRCRAFT.kingAir,
     airportIcao: "KDEN",
@@ -137,7 +136,7 @@ async function seedEnRouteJob(
 
   const partsLines = [{ description: "Brush set", amountCents: 200_00 }];
   const quoteId = await offerSampleQuote(context, mechanic, jobId, {
-    arrivalMinutes: 45,
+    arrivalMinutes: 33,
     hours: 3,
     rateCents: 100_00,
     calloutCents: 150_00,
@@ -156,11 +155,6 @@ async function seedEnRouteJob(
 
   setClockBack(context, 0);
   await setLocationSharing(context, mechanic, jobId, true);
-  await updateLocation(context, mechanic, {
-    jobId,
-    lat: 39.7102,
-    lng: -104.7826,
-  });
 }
 
 async function seedQuotedJob(

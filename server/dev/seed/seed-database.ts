@@ -1,7 +1,10 @@
+import { and, isNull, lt } from "drizzle-orm";
 import type { ServerConfig } from "../../src/config.ts";
-import { runWithDatabase } from "../../src/db/database.ts";
+import { runWithDatabase, type Database } from "../../src/db/database.ts";
+import { notifications } from "../../src/db/schema/notifications.ts";
 import { users } from "../../src/db/schema/users.ts";
 import { startServer } from "../../src/start-server.ts";
+import { addMilliseconds, MINUTE_MS } from "../../src/utils/time.ts";
 import { createFakePaymentProcessor } from "../../test/fakes/fake-payment-processor.ts";
 import { createAdjustableClock } from "../adjustable-clock.ts";
 import { startSmtpInbox } from "../smtp-inbox.ts";
@@ -14,6 +17,17 @@ import { seedReplacements } from "./seed-replacements.ts";
 import { seedSavedCard } from "./seed-saved-card.ts";
 import { seedSecondVisit } from "./seed-second-visit.ts";
 import { seedTeam } from "./seed-team.ts";
+
+export const MAX_UNREAD_AGE_MS = 30 * MINUTE_MS;
+
+async function markOldNotificationsRead(db: Database): Promise<void> {
+  const cutoff = addMilliseconds(new Date(), -MAX_UNREAD_AGE_MS);
+
+  await db
+    .update(notifications)
+    .set({ readAt: notifications.createdAt })
+    .where(and(isNull(notifications.readAt), lt(notifications.createdAt, cutoff)));
+}
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */
 export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
@@ -51,4 +65,5 @@ export async function seedDatabaseIfEmpty(config: ServerConfig): Promise<void> {
 
   await server.stop();
   await inbox.close();
+  await runWithDatabase(config.databaseUrl, markOldNotificationsRead);
 }
