@@ -36,7 +36,10 @@ async function findDrive({
       and(
         eq(users.email, TEST_ACCOUNTS.certifiedMechanic.email),
         notExists(
-          db.select().from(knownDevices).where(eq(knownDevices.userId, users.id)),
+          db
+            .select()
+            .from(knownDevices)
+            .where(eq(knownDevices.userId, users.id)),
         ),
       ),
     );
@@ -44,7 +47,12 @@ async function findDrive({
   return (
     row && {
       job: row.job,
-      mechanic: { id: row.mechanicId, role: "mechanic", accountId: null, teamRole: null },
+      mechanic: {
+        id: row.mechanicId,
+        role: "mechanic",
+        accountId: null,
+        teamRole: null,
+      },
     }
   );
 }
@@ -78,7 +86,9 @@ function calculatePosition(remainingMs: number): typeof ORIGIN {
 }
 
 /** Sends the position from which she arrives as promised. Just short of the airport, the drive starts again. */
-export async function advanceSampleDrive(context: ServerContext): Promise<void> {
+export async function advanceSampleDrive(
+  context: ServerContext,
+): Promise<void> {
   const drive = await findDrive(context);
   if (!drive?.job.etaAt) {
     return;
@@ -98,7 +108,9 @@ export async function advanceSampleDrive(context: ServerContext): Promise<void> 
 }
 
 /** Resolves to a function that stops the drive. */
-export async function startSampleDrive(context: ServerContext): Promise<() => void> {
+export async function startSampleDrive(
+  context: ServerContext,
+): Promise<() => void> {
   await advanceSampleDrive(context);
 
   const timer = setInterval(() => {

@@ -20,6 +20,7 @@ it.each([
   [45 * MINUTE_MS, "45 min"],
   [HOUR_MS, "1 h"],
   [90 * MINUTE_MS, "1 h 30 min"],
+  [298 * MINUTE_MS, "4 h 58 min"],
   [50 * HOUR_MS, "2 days"],
 ])("formats a duration of %i ms as %j", (durationMs, expectedText) => {
   expect(formatDuration(durationMs)).toBe(expectedText);

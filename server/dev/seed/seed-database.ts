@@ -26,7 +26,9 @@ async function markOldNotificationsRead(db: Database): Promise<void> {
   await db
     .update(notifications)
     .set({ readAt: notifications.createdAt })
-    .where(and(isNull(notifications.readAt), lt(notifications.createdAt, cutoff)));
+    .where(
+      and(isNull(notifications.readAt), lt(notifications.createdAt, cutoff)),
+    );
 }
 
 /** Creates a Denver-area marketplace through the server's commands, on a clock that starts in the past. */

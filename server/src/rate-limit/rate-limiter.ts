@@ -1,10 +1,9 @@
-import { Duration } from "luxon";
 import type pg from "pg";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import type { RateLimit, RateLimitName } from "../config.ts";
 import { ApiError } from "../errors.ts";
 import { hashText } from "../utils/hash.ts";
-import { MINUTE_MS, SECOND_MS } from "../utils/time.ts";
+import { formatDuration, MINUTE_MS, SECOND_MS } from "../utils/time.ts";
 
 /** Counters are stored in PostgreSQL, so a limit holds across processes. */
 export interface RateLimiter {
@@ -27,10 +26,7 @@ export function createRateLimitKey(name: string, subject: string): string {
 }
 
 function createRateLimitError(retryAfterMs: number): ApiError {
-  const minutes = Math.max(1, Math.ceil(retryAfterMs / MINUTE_MS));
-  const delay = Duration.fromObject({ minutes }, { locale: "en-US" })
-    .rescale()
-    .toHuman();
+  const delay = formatDuration(Math.max(retryAfterMs, MINUTE_MS));
 
   return new ApiError({
     status: 429,

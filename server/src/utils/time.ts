@@ -12,3 +12,16 @@ export function clampDate(date: Date, earliest: Date, latest: Date): Date {
     Math.min(Math.max(date.getTime(), earliest.getTime()), latest.getTime()),
   );
 }
+
+/** "45 min", "2 h" or "4 h 58 min", rounded up to a whole minute. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

@@ -18,7 +18,10 @@ const DEVICE_ID = "0b0e7c52-6f5e-4c7b-9d55-3f1f0c9a7e11";
 /** The sample mechanic's job, with her arrival promised in 20 minutes. */
 async function createSampleDrive() {
   const { job, operator, mechanic } = await createJobWithLocationSharing();
-  await context.db.update(users).set({ email }).where(eq(users.id, mechanic.id));
+  await context.db
+    .update(users)
+    .set({ email })
+    .where(eq(users.id, mechanic.id));
   await putArrival(mechanic, job, createArrivalTime(20));
 
   return { job, operator };
@@ -52,7 +55,9 @@ it("does not notify the operator when the drive starts again", async () => {
 
   await advanceSampleDrive(context);
 
-  expect(await listNotifications(operator, "arrival_changed")).toEqual(expectedRows);
+  expect(await listNotifications(operator, "arrival_changed")).toEqual(
+    expectedRows,
+  );
 });
 
 it("sends no position once a device has signed in as her", async () => {

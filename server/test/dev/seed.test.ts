@@ -1,7 +1,10 @@
 import { isNull } from "drizzle-orm";
 import { expect, it } from "vitest";
 import { TEST_ACCOUNTS } from "../../dev/seed/accounts.ts";
-import { MAX_UNREAD_AGE_MS, seedDatabaseIfEmpty } from "../../dev/seed/seed-database.ts";
+import {
+  MAX_UNREAD_AGE_MS,
+  seedDatabaseIfEmpty,
+} from "../../dev/seed/seed-database.ts";
 import { jobs, jobStatus } from "../../src/db/schema/jobs.ts";
 import { notifications } from "../../src/db/schema/notifications.ts";
 import { users } from "../../src/db/schema/users.ts";

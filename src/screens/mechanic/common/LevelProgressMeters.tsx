@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import type { MechanicProfile } from "../../../api/generated";
 import { Column, Icon, ProgressBar, Row, Text } from "../../../components/ui";
 import { formatCount, joinDetails } from "../../../utils/text";
-import { describeLevelProgress } from "./level-labels";
+import { describeLevelProgress, formatJobProgress } from "./level-labels";
 import { useCurrentUser } from "../../../session/current-user";
 
 interface MeterProps {
@@ -50,7 +50,10 @@ export function LevelProgressMeters({
     <Column>
       <Row align="flex-end">
         <Meter
-          label={`${completedJobs} of ${levelProgress.nextLevel.minCompletedJobs} jobs`}
+          label={formatJobProgress(
+            completedJobs,
+            levelProgress.nextLevel.minCompletedJobs,
+          )}
           fraction={levelProgress.jobProgress}
           isMet={levelProgress.remainingJobCount === 0}
         />

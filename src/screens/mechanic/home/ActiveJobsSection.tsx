@@ -5,7 +5,7 @@ import { TextButton } from "../../../components/ui";
 import { AssignedJobCard } from "../common/AssignedJobCard";
 import { sortAssignedJobs } from "../common/sort-assigned-jobs";
 
-/** More would push the duty toggle and the nearby jobs out of view. */
+/** More would push the nearby jobs out of view. */
 const MAX_DISPLAYED_JOB_COUNT = 2;
 
 export function ActiveJobsSection({ jobs }: { jobs: Job[] }): ReactElement {

@@ -17,8 +17,9 @@ import {
 } from "../../../components/ui";
 import { DocumentReminders } from "../qualifications/DocumentReminders";
 import { ActiveJobsSection } from "./ActiveJobsSection";
-import { DutyCard } from "./DutyCard";
+import { DutyToggle } from "./DutyToggle";
 import { HomeHeader } from "./HomeHeader";
+import { LevelSummaryCard } from "./LevelSummaryCard";
 import { NearbyJobCard } from "./NearbyJobCard";
 import { RefusedWorkList } from "./RefusedWorkList";
 import type { StatusHomeProps } from "./status-home-props";
@@ -37,11 +38,11 @@ export function ApprovedHome({
   const activeJobs = useJobList("active");
   const nearbyJobs = useNearbyJobs();
 
-  const hasActiveJobs =
-    activeJobs.data !== undefined && activeJobs.data.length > 0;
-
   return (
-    <Screen header={<HomeHeader profile={profile} />}>
+    <Screen
+      header={<HomeHeader profile={profile} />}
+      footer={<DutyToggle profile={profile} />}
+    >
       <PagedList
         query={nearbyJobs}
         items={nearbyJobs.data}
@@ -54,14 +55,13 @@ export function ApprovedHome({
         header={
           <>
             <RefusedWorkList />
-            {hasActiveJobs && <ActiveJobsSection jobs={activeJobs.data} />}
+            {activeJobs.data && <ActiveJobsSection jobs={activeJobs.data} />}
             {activeJobs.isLoadingError && (
               <RequestErrorBanner
                 error={activeJobs.error}
                 onRetry={activeJobs.refetch}
               />
             )}
-            <DutyCard profile={profile} isHighlighted={!hasActiveJobs} />
             <NotificationPermissionBanner />
             <DocumentReminders profile={profile} />
             {!profile.hasPayoutAccount && !isPaymentDirect && (
@@ -79,6 +79,7 @@ export function ApprovedHome({
             <SectionLabel>Nearby jobs</SectionLabel>
           </>
         }
+        footer={<LevelSummaryCard profile={profile} />}
         skeleton={
           <>
             <SkeletonCard lineCount={3} />
