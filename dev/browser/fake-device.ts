@@ -10,6 +10,8 @@ export type PermissionName =
 
 interface FakeDeviceState {
   isOnline: boolean;
+  /** The system text size: 2 stands for 200%. */
+  fontScale: number;
   /** Null stands for no GPS signal. */
   position: Coordinates | null;
   isTracking: boolean;
@@ -30,6 +32,7 @@ export const fakeDevice = createStore<FakeDeviceState>()(
   persist(
     (): FakeDeviceState => ({
       isOnline: true,
+      fontScale: 1,
       position: CENTENNIAL_AIRPORT,
       isTracking: false,
       deniedPermissions: [],

@@ -5,6 +5,9 @@ export function findLayoutViolations() {
   const MIN_CONTRAST_RATIO = 4.5;
   const CONTROL_SELECTOR =
     'button, input, textarea, [tabindex="0"], [role="radio"], [role="checkbox"], [role="switch"], [role="menuitem"]';
+  // A word or an amount. An email address or a URL may be longer than any line, so it may break.
+  const WORD_PATTERN =
+    /(?<![@/]\S*)\$?[\p{L}\d]+([.,:'’][\p{L}\d]+)*(?!\S*[@/])/gu;
 
   function parseColor(cssColor) {
     const [red, green, blue, alpha = 1] = cssColor.match(/[\d.]+/g).map(Number);
@@ -64,13 +67,55 @@ export function findLayoutViolations() {
     );
   }
 
-  function checkElement(element) {
-    const { left, right, width, height } = element.getBoundingClientRect();
-    const isControl = element.matches(CONTROL_SELECTOR);
-    const hasText = [...element.childNodes].some(
+  function getTextNodes(element) {
+    return [...element.childNodes].filter(
       (node) =>
         node.nodeType === Node.TEXT_NODE && node.textContent.trim() !== "",
     );
+  }
+
+  function findBrokenWords(textNode) {
+    return [...textNode.textContent.matchAll(WORD_PATTERN)]
+      .filter(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(textNode, index);
+        range.setEnd(textNode, index + word.length);
+        const lineTops = [...range.getClientRects()].map(({ top }) => top);
+        return new Set(lineTops).size > 1;
+      })
+      .map(([word]) => word);
+  }
+
+  /** A scroller's content and an absolutely positioned element may extend beyond their parent. */
+  function isOutsideAncestor(textBounds, element) {
+    const parent = element.parentElement;
+    const { overflowX, overflowY } = getComputedStyle(parent);
+    if (
+      ["absolute", "fixed"].includes(getComputedStyle(element).position) ||
+      [overflowX, overflowY].includes("auto") ||
+      parent === document.body
+    ) {
+      return false;
+    }
+
+    const { left, top, right, bottom } = parent.getBoundingClientRect();
+    const overflow = Math.max(
+      left - textBounds.left,
+      top - textBounds.top,
+      textBounds.right - right,
+      textBounds.bottom - bottom,
+    );
+    const isClipping =
+      overflowX === "hidden" || parent.matches(CONTROL_SELECTOR);
+    return (
+      (isClipping && overflow > 1) || isOutsideAncestor(textBounds, parent)
+    );
+  }
+
+  function checkElement(element) {
+    const { left, right, width, height } = element.getBoundingClientRect();
+    const isControl = element.matches(CONTROL_SELECTOR);
+    const hasText = getTextNodes(element).length > 0;
     const hasRole =
       element.hasAttribute("role") ||
       element.matches("button, input, textarea");
@@ -93,6 +138,13 @@ export function findLayoutViolations() {
         isOutsideViewport &&
         !isInHorizontalScroller(element) &&
         "overflows horizontally",
+      hasText &&
+        getComputedStyle(element).display !== "inline" &&
+        isOutsideAncestor(element.getBoundingClientRect(), element) &&
+        "text is clipped",
+      ...getTextNodes(element)
+        .flatMap(findBrokenWords)
+        .map((word) => `line breaks inside "${word}"`),
     ];
 
     return violations
