@@ -45,7 +45,10 @@ function createFakeNotificationAdapter(): NotificationAdapter {
   return {
     getPermission: () => getFakePermission("notifications"),
     requestPermission: () => requestFakePermission("notifications"),
-    getPushToken: async () => fakeDevice.getState().pushToken,
+    getPushToken: async () => ({
+      token: fakeDevice.getState().pushToken,
+      platform: "ios",
+    }),
     subscribeToTaps(listener) {
       function deliverTap(): void {
         const { tappedPush } = fakeDevice.getState();

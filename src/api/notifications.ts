@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { api, getBody } from "./client";
-import type { InboxNotification } from "./generated";
+import type { InboxNotification, PushTokenRequest } from "./generated";
 import { queryClient, refreshQueries } from "./query-client";
 import { queryKeys } from "./query-keys";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
@@ -77,6 +77,6 @@ export function useMarkAllNotificationsRead(): UseMutationResult<
 }
 
 /** With a null `token`, the server emails urgent notifications instead. */
-export function putPushToken(token: string | null): Promise<void> {
-  return api.setPushToken({ body: { token } }).then(getBody);
+export function putPushToken(body: PushTokenRequest): Promise<void> {
+  return api.setPushToken({ body }).then(getBody);
 }

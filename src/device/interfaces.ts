@@ -35,11 +35,16 @@ export interface LocationAdapter {
   stopTracking(): Promise<void>;
 }
 
+export interface PushToken {
+  token: string;
+  platform: "ios" | "android";
+}
+
 export interface NotificationAdapter {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Resolves to null when the build has no push vendor. */
-  getPushToken(): Promise<string | null>;
+  /** Resolves to null when the vendor cannot be reached, or the build has none. */
+  getPushToken(): Promise<PushToken | null>;
   /** `listener` receives the push's data once per tap, including the tap that launched the app. */
   subscribeToTaps(listener: (data: unknown) => void): Unsubscribe;
 }

@@ -70,18 +70,21 @@ it("creates the channels before the prompt, on Android only", async () => {
   );
 });
 
-it("returns the device's push token", async () => {
+it("returns the device's push token and platform", async () => {
   Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({
     type: Platform.OS,
     data: "push-token",
   });
 
-  expect(await notificationAdapter.getPushToken()).toBe("push-token");
+  expect(await notificationAdapter.getPushToken()).toEqual({
+    token: "push-token",
+    platform: Platform.OS,
+  });
 });
 
-it("returns no token when the build has no push vendor", async () => {
+it("returns null when the token cannot be fetched", async () => {
   Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(
-    new Error("FirebaseApp is not initialized"),
+    new Error("SERVICE_NOT_AVAILABLE"),
   );
 
   expect(await notificationAdapter.getPushToken()).toBeNull();

@@ -49,7 +49,10 @@ export const notificationAdapter: NotificationAdapter = {
     await createAndroidChannels();
 
     return Notifications.getDevicePushTokenAsync().then(
-      (token) => token.data,
+      ({ type, data }) => ({
+        token: data,
+        platform: type === "ios" ? "ios" : "android",
+      }),
       () => null,
     );
   },

@@ -2,26 +2,37 @@ import { waitFor } from "@testing-library/react-native";
 import { mockRoute } from "../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../test/support/mock-device-adapters";
 import { renderHookWithProviders } from "../../test/support/render";
+import { queryClient } from "../api/query-client";
 import { usePushRegistration } from "./usePushRegistration";
 
 it.each([
-  ["push-token", "granted"],
-  [null, "denied"],
-  [null, "undetermined"],
+  [{ token: "push-token", platform: "ios" }, "granted"],
+  [{ token: null }, "denied"],
+  [{ token: null }, "undetermined"],
 ])(
-  "registers %p when the permission is %s",
-  async (expectedToken, permission) => {
+  "registers %j when the permission is %s",
+  async (expectedBody, permission) => {
     const putPushToken = mockRoute("PUT /me/push-token");
     const deviceAdapters = createMockDeviceAdapters();
     deviceAdapters.notifications.getPermission.mockResolvedValue(permission);
-    deviceAdapters.notifications.getPushToken.mockResolvedValue("push-token");
 
     renderHookWithProviders(usePushRegistration, { deviceAdapters });
 
     await waitFor(() =>
-      expect(putPushToken.mock.calls).toEqual([
-        [{ body: { token: expectedToken } }],
-      ]),
+      expect(putPushToken.mock.calls).toEqual([[{ body: expectedBody }]]),
     );
   },
 );
+
+it("keeps the registered token when fetching one fails", async () => {
+  const putPushToken = mockRoute("PUT /me/push-token");
+  const deviceAdapters = createMockDeviceAdapters();
+  const { getPushToken } = deviceAdapters.notifications;
+  getPushToken.mockResolvedValue(null);
+
+  renderHookWithProviders(usePushRegistration, { deviceAdapters });
+  await waitFor(() => expect(getPushToken).toHaveBeenCalled());
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(putPushToken).not.toHaveBeenCalled();
+});

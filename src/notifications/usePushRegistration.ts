@@ -12,10 +12,16 @@ export function usePushRegistration(): void {
   useQuery({
     queryKey: [...queryKeys.device, "pushToken", status],
     async queryFn() {
-      const token =
-        status === "granted" ? await notifications.getPushToken() : null;
-      await putPushToken(token);
-      return token;
+      const request =
+        status === "granted"
+          ? await notifications.getPushToken()
+          : { token: null };
+
+      // When no token could be fetched, the server keeps the one that it has.
+      if (request !== null) {
+        await putPushToken(request);
+      }
+      return request;
     },
     enabled: status !== undefined,
     staleTime: 0,

@@ -24,7 +24,10 @@ export function createMockDeviceAdapters() {
     },
     notifications: {
       ...createPermissionMethods(),
-      getPushToken: jest.fn(async () => null),
+      getPushToken: jest.fn(async () => ({
+        token: "push-token",
+        platform: "ios",
+      })),
       subscribeToTaps: jest.fn(() => jest.fn()),
     },
     photos: {

@@ -1,11 +1,13 @@
 import {
   index,
   integer,
+  pgEnum,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from "drizzle-orm/pg-core";
+import { PUSH_PLATFORMS } from "../../vendors/push-sender.ts";
 import { createTimestampColumn } from "../columns.ts";
 import { users } from "./users.ts";
 
@@ -36,6 +38,8 @@ export const knownDevices = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.deviceHash] })],
 );
 
+export const pushPlatform = pgEnum("push_platform", PUSH_PLATFORMS);
+
 export const sessions = pgTable(
   "sessions",
   {
@@ -45,6 +49,8 @@ export const sessions = pgTable(
       .references(() => users.id),
     tokenHash: text().notNull().unique("sessions_token_hash_key"),
     pushToken: text().unique("sessions_push_token_key"),
+    /** Null if the app that registered `pushToken` sent none. */
+    pushPlatform: pushPlatform(),
     expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [

@@ -6,11 +6,13 @@ import {
   getFallbackAddress,
   isTypeEnabled,
 } from "../../domain/notifications/notification-types.ts";
+import type { PushPlatform } from "../../vendors/push-sender.ts";
 import { findCurrentNotifications } from "./find-current-notifications.ts";
 
-interface PushTarget {
+export interface PushTarget {
   sessionId: string;
   pushToken: string;
+  pushPlatform: PushPlatform | null;
 }
 
 /** A notification and the channels through which it may be sent now. */
@@ -36,6 +38,7 @@ async function findPushTargetsByUser(
       userId: sessions.userId,
       sessionId: sessions.id,
       pushToken: sessions.pushToken,
+      pushPlatform: sessions.pushPlatform,
     })
     .from(sessions)
     .where(
@@ -45,10 +48,10 @@ async function findPushTargetsByUser(
       ),
     );
 
-  for (const { userId, sessionId, pushToken } of rows) {
+  for (const { userId, pushToken, ...target } of rows) {
     if (pushToken !== null) {
       const targets = targetsByUser.get(userId) ?? [];
-      targetsByUser.set(userId, [...targets, { sessionId, pushToken }]);
+      targetsByUser.set(userId, [...targets, { ...target, pushToken }]);
     }
   }
   return targetsByUser;

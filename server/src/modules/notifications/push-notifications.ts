@@ -18,10 +18,13 @@ function pushToDevices(
   context: ServerContext,
   { notification, pushTargets }: Delivery,
 ): Promise<PushResult>[] {
-  return pushTargets.map(async ({ sessionId, pushToken }) => {
-    const push = { notificationId: notification.id, sessionId };
+  return pushTargets.map(async (target) => {
+    const push = {
+      notificationId: notification.id,
+      sessionId: target.sessionId,
+    };
     try {
-      await sendPush(context, pushToken, notification);
+      await sendPush(context, target, notification);
       return { ...push, isAccepted: true };
     } catch (error) {
       context.logger.warn({ error, ...push }, "push failed");

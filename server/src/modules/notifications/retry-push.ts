@@ -30,6 +30,6 @@ export async function retryPush(
     return releaseDeferredEmails(context, { notificationIds });
   }
 
-  await sendPush(context, target.pushToken, delivery.notification);
+  await sendPush(context, target, delivery.notification);
   await clearDeferredEmails(context.db, notificationIds);
 }

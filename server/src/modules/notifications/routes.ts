@@ -67,7 +67,6 @@ export const notificationRoutes = [
     path: "/me/push-token",
     roles: "any",
     request: { body: pushTokenSchema },
-    handle: ({ context, user, body }) =>
-      setPushToken(context, user, body.token),
+    handle: ({ context, user, body }) => setPushToken(context, user, body),
   }),
 ];

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../db/pagination.ts";
 import { idSchema } from "../../http/field-schemas.ts";
 import { LIMITS } from "../../limits.ts";
+import { PUSH_PLATFORMS } from "../../vendors/push-sender.ts";
 
 export const notificationListQuerySchema = pageQuerySchema.extend({
   jobId: idSchema.optional().describe("Lists only this job's notifications"),
@@ -30,5 +31,11 @@ export const pushTokenSchema = z
       .describe(
         "Send null when the permission is revoked, so that urgent notifications are emailed",
       ),
+    platform: z
+      .enum(PUSH_PLATFORMS)
+      .optional()
+      .describe("Without it, the platform is inferred from the token's format"),
   })
   .meta({ id: "PushTokenRequest" });
+
+export type PushTokenRequest = z.output<typeof pushTokenSchema>;
