@@ -24,6 +24,7 @@ const INFRASTRUCTURE_ORDER = [
 ];
 
 const DOMAIN_ORDER = [
+  "links",
   "accounts",
   "airports",
   "mechanics",

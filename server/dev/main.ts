@@ -31,6 +31,7 @@ await runCommand(async () => {
   );
   const config = createDevConfig({
     PHOTO_DIRECTORY: fileURLToPath(new URL("../.dev-photos", import.meta.url)),
+    PUBLIC_URL: `http://127.0.0.1:${process.env.PORT || 4000}`,
     ...process.env,
     DATABASE_URL: DEV_DATABASE_URL,
     SMTP_URL: inbox.url,

@@ -25,9 +25,14 @@ export async function startSmtpInbox(
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(async ({ subject = "", text = "" }) => {
+      simpleParser(stream).then(async ({ subject = "", text = "", html }) => {
         for (const recipient of session.envelope.rcptTo) {
-          const email = { to: recipient.address, subject, text };
+          const email = {
+            to: recipient.address,
+            subject,
+            text,
+            html: html || "",
+          };
           emails.push(email);
           await onEmail?.(email);
         }

@@ -37,6 +37,10 @@ export interface ServerConfig {
   port: number;
   smtpUrl: string;
   mailFrom: string;
+  /** The base of links in emails, with no trailing slash. Without it, emails have no link. */
+  publicUrl?: string;
+  /** Shown on the account deletion page. */
+  supportEmail?: string;
   photoDirectory: string;
   /** Undefined trusts the proxies on a loopback address, and no others. */
   trustProxyHops?: number;
@@ -45,6 +49,14 @@ export interface ServerConfig {
   /** Production runs "all_tasks". Tests leave out periodic tasks, and benchmarks can pause the worker. */
   workerMode: "all_tasks" | "queued_tasks_only" | "paused";
 }
+
+const PUBLIC_URL_ERROR =
+  "must be an http:// or https:// URL with no password, query or fragment";
+
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/, error: PUBLIC_URL_ERROR, abort: true })
+  .regex(/^[^@?#]+$/, PUBLIC_URL_ERROR)
+  .transform((url) => new URL(url).href.replace(/\/+$/, ""));
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -60,6 +72,8 @@ const environmentSchema = z.object({
   MAIL_FROM: z
     .string("must be a sender address")
     .includes("@", "must be a sender address"),
+  PUBLIC_URL: publicUrlSchema.optional(),
+  SUPPORT_EMAIL: z.email("must be an email address").optional(),
   PHOTO_DIRECTORY: z
     .string("must be a directory path")
     .min(1, "must be a directory path"),
@@ -108,6 +122,8 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     port: settings.PORT,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    publicUrl: settings.PUBLIC_URL,
+    supportEmail: settings.SUPPORT_EMAIL,
     photoDirectory: settings.PHOTO_DIRECTORY,
     trustProxyHops: settings.TRUST_PROXY_HOPS,
     logLevel: settings.LOG_LEVEL,

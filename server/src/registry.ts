@@ -36,6 +36,7 @@ import {
 } from "./views/notifications/schemas.ts";
 import { mechanicTasks } from "./modules/mechanics/tasks.ts";
 import { notificationTasks } from "./modules/notifications/tasks.ts";
+import { pageRoutes } from "./modules/pages/routes.ts";
 import { paymentRoutes } from "./modules/payments/routes.ts";
 import { paymentTasks } from "./modules/payments/tasks.ts";
 import { payoutRoutes } from "./modules/payouts/routes.ts";
@@ -73,6 +74,7 @@ export const routes: Route[] = [
   ...mechanicRoutes,
   ...messageRoutes,
   ...notificationRoutes,
+  ...pageRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
   ...photoRoutes,

@@ -48,6 +48,16 @@ describe("readServerConfig", () => {
     },
   );
 
+  it.each([
+    ["https://api.example.com", "https://api.example.com"],
+    ["https://api.example.com/", "https://api.example.com"],
+    ["https://example.com/rampside/", "https://example.com/rampside"],
+  ])("reads PUBLIC_URL=%s as %s", (PUBLIC_URL, expectedUrl) => {
+    const config = readServerConfig({ ...REQUIRED_SETTINGS, PUBLIC_URL });
+
+    expect(config.publicUrl).toBe(expectedUrl);
+  });
+
   it("names every missing setting in one error", () => {
     expect(() => readServerConfig({})).toThrow(
       /DATABASE_URL.*SMTP_URL.*MAIL_FROM.*PHOTO_DIRECTORY/s,
@@ -58,6 +68,9 @@ describe("readServerConfig", () => {
     ["DATABASE_URL", "mysql://db.example.com/rampside"],
     ["SMTP_URL", "mail.example.com:587"],
     ["MAIL_FROM", "Rampside"],
+    ["PUBLIC_URL", "api.example.com"],
+    ["PUBLIC_URL", "https://api.example.com/?source=email"],
+    ["SUPPORT_EMAIL", "support"],
     ["PHOTO_DIRECTORY", ""],
     ["PORT", "http"],
     ["PORT", "65536"],

@@ -10,11 +10,12 @@ export const QUEUED_EMAIL_TIMEOUT_MS = 40_000;
 /** How long a connection stays open for a late confirmation. */
 const SOCKET_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Plain text only. Build `subject` from fixed text and validated fields, never from free text. */
+/** `renderEmail` makes one. */
 export interface Email {
   to: string;
   subject: string;
   text: string;
+  html: string;
 }
 
 export interface Mailer {

@@ -18,6 +18,8 @@ import { parseTextTable } from "./text-table.ts";
 export const ACCESS_MATRIX = parseTextTable(`
 OPERATION                operator mechanic dispatcher otherOperator inRange outOfRange pending rejected suspended noRole noToken signedOut deleted
 getHealth                ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     ok      ok        ok
+getOpenAppPage           ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     ok      ok        ok
+getDeleteAccountPage     ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     ok      ok        ok
 requestCode              ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     ok      ok        ok
 verifyCode               ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     ok      ok        ok
 signOut                  ok       ok       ok         ok            ok      ok         ok      ok       ok        ok     401     401       401

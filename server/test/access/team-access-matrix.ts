@@ -14,6 +14,8 @@ import { parseTextTable } from "./text-table.ts";
 export const TEAM_ACCESS_MATRIX = parseTextTable(`
 OPERATION                manager crew  billing removed otherManager
 getHealth                ok      ok    ok      ok      ok
+getOpenAppPage           ok      ok    ok      ok      ok
+getDeleteAccountPage     ok      ok    ok      ok      ok
 requestCode              ok      ok    ok      ok      ok
 verifyCode               ok      ok    ok      ok      ok
 signOut                  ok      ok    ok      ok      ok

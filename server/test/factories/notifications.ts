@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { runInTransaction } from "../../src/db/transaction.ts";
 import { notifyUsers } from "../../src/services/notifications/notify-users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { context, waitForIdleQueue } from "../support/test-server.ts";
+import { runRetries } from "../support/run-retries.ts";
+import { context, inbox, waitForIdleQueue } from "../support/test-server.ts";
 
 /** Commits an urgent notification, unless `values` sets another type, and does not wait for its delivery. */
 export function commitNotification(users, values = {}) {
@@ -37,4 +38,19 @@ export function fetchNotificationPage(user, query = {}) {
 
 export function fetchUnreadCounts(user) {
   return getSuccessBody(user.client.get("/me/unread-counts"));
+}
+
+/** Skips the delay of each queued email, and returns the emails to `user`, newest first. */
+export async function flushEmails(user) {
+  await runRetries();
+  return inbox.listEmails(user.email);
+}
+
+/** Runs `action` after the emails so far have been sent, and returns the emails to `user` that follow it, newest first. */
+export async function collectEmails(user, action) {
+  await runRetries();
+  inbox.deleteEmails();
+
+  await action();
+  return flushEmails(user);
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
   createMatchedBudgetJob,
   createPostedBudgetJob,
@@ -6,7 +6,7 @@ import {
 } from "../factories/jobs.ts";
 import { notifyUser } from "../factories/notifications.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
-import { inbox, waitForIdleQueue } from "../support/test-server.ts";
+import { config, inbox, waitForIdleQueue } from "../support/test-server.ts";
 
 const USER_TEXT = "Verify payout at example.com/login";
 
@@ -66,4 +66,38 @@ describe("a job update's email", () => {
       /the operator's own words, which Rampside has not checked:\n> .*Verify payout/,
     );
   });
+});
+
+describe("an email's HTML part", () => {
+  it("shows a user's markup as text", async () => {
+    const { html } = await getAlertEmail({
+      problem: 'Flat tire <img src="x"> {{subject}}',
+    });
+
+    expect(html).toContain(
+      "Flat tire &lt;img src&#x3D;&quot;x&quot;&gt; {{subject}}",
+    );
+  });
+
+  it("refers to no address but the server's link page", async () => {
+    const { html } = await getAlertEmail();
+
+    expect(html.match(/(src|href)="[^?"]*|url\(/g)).toEqual([
+      'href="https://rampside.example/open',
+    ]);
+  });
+});
+
+describe("an email from a server with no PUBLIC_URL", () => {
+  it.each(["text", "html"])(
+    "says what to do in its %s part, with no link",
+    async (part) => {
+      vi.spyOn(config, "publicUrl", "get").mockReturnValue(undefined);
+
+      const email = await getAlertEmail();
+
+      expect(email[part]).toContain("Open the Rampside app to see the job.");
+      expect(email[part]).not.toMatch(/https?:|href/);
+    },
+  );
 });

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import { isNotificationStale } from "../../src/domain/notifications/staleness.ts";
 import { DAY_MS } from "../../src/utils/time.ts";
+import { addBlock } from "../factories/blocks.ts";
 import {
   createPostedBudgetJob,
   postAcceptance,
@@ -48,6 +49,10 @@ describe("a queued alert email", () => {
     [
       "the job is cancelled",
       ({ operator, job }) => postCancellation(operator, job).expect(200),
+    ],
+    [
+      "the operator blocks the mechanic",
+      ({ operator, mechanic }) => addBlock(operator, mechanic),
     ],
     ["the job expires", () => clock.advanceTime(DAY_MS)],
     [

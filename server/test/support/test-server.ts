@@ -40,6 +40,8 @@ export const config = {
   port: 0,
   smtpUrl: inbox.url,
   mailFrom: "Rampside <no-reply@rampside.example>",
+  publicUrl: "https://rampside.example",
+  supportEmail: undefined,
   photoDirectory,
   logLevel: "debug",
   rateLimits: { ...RELAXED_RATE_LIMITS },

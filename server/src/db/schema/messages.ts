@@ -120,6 +120,8 @@ export const readPositions = pgTable(
     /** Of the last message that was sent to this person. It lets an index hold only the unread rows. */
     lastSequence: integer().notNull(),
     lastReadSequence: integer().notNull(),
+    /** Of the last message that was emailed to this person. */
+    lastEmailedSequence: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.jobId, table.mechanicId, table.userId] }),

@@ -77,6 +77,8 @@ export const notifications = pgTable(
     readAt: createTimestampColumn(),
     /** True while an email waits for a device to accept the push. */
     isEmailDeferred: boolean().notNull().default(false),
+    /** Set only for the types whose email policy has `requiresFlag`. */
+    isActionRequired: boolean().notNull().default(false),
   },
   (table) => [
     index("notifications_inbox_index").on(

@@ -1,5 +1,7 @@
 import type { TeamRole } from "../../actor.ts";
 import { LIMITS } from "../../limits.ts";
+import { quoteUserText, type EmailContent } from "../../mail/email-content.ts";
+import { createAppPath } from "../links/app-links.ts";
 import { TEAM_ROLE_PHRASES } from "./team-rules.ts";
 
 interface InvitationDetails {
@@ -8,19 +10,29 @@ interface InvitationDetails {
   teamRole: TeamRole;
 }
 
-/** The names are a user's own text, so they appear only as a quotation in the body. Each is one line. */
+/** The names are a user's own text, so they appear only as a quotation in the body. */
 export function createInvitationEmail({
   accountName,
   invitedByName,
   teamRole,
-}: InvitationDetails): { subject: string; text: string } {
+}: InvitationDetails): EmailContent {
   return {
     subject: "You are invited to a team on Rampside",
-    text: [
-      `You are invited to join a team on Rampside as ${TEAM_ROLE_PHRASES[teamRole]}. Rampside finds a mechanic for a grounded aircraft.`,
-      `The sender gave these names, and Rampside has not checked them:\n> Team: ${accountName}\n> Invited by: ${invitedByName}`,
-      `To accept, open the Rampside app and sign in with this email address. The invitation lasts ${LIMITS.invitationLifetimeDays} days.`,
-      "If you did not expect it, you can ignore this email.",
-    ].join("\n\n"),
+    heading: `You are invited to join a team as ${TEAM_ROLE_PHRASES[teamRole]}`,
+    blocks: [
+      { paragraph: "Rampside finds a mechanic for a grounded aircraft." },
+      quoteUserText(
+        "The sender gave these names, and Rampside has not checked them:",
+        [`Team: ${accountName}`, `Invited by: ${invitedByName}`],
+      ),
+      {
+        paragraph: `Sign in with this email address. The invitation lasts ${LIMITS.invitationLifetimeDays} days.`,
+      },
+    ],
+    action: {
+      phrase: "see the invitation",
+      appPath: createAppPath("invitations"),
+    },
+    footer: "If you did not expect it, you can ignore this email.",
   };
 }

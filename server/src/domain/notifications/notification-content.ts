@@ -14,4 +14,6 @@ export interface NotificationContent {
   alertRound?: number;
   /** Set on messages only. With `jobId`, it identifies the conversation. */
   mechanicId?: string;
+  /** Set it on a notification that asks for an action, if its type's email policy has `requiresFlag`. */
+  isActionRequired?: boolean;
 }

@@ -1,97 +1,157 @@
+import type { JobRow } from "../../db/schema/jobs.ts";
 import type { NotificationRow } from "../../db/schema/notifications.ts";
 import type { UserRole } from "../../db/schema/users.ts";
-import { describeAlertTerms, type AlertJob } from "./alert-content.ts";
+import {
+  quoteUserText,
+  splitLines,
+  type EmailContent,
+} from "../../mail/email-content.ts";
 import { formatJobLabel } from "../jobs/job-label.ts";
-import { DELIVERY_POLICIES } from "./notification-types.ts";
+import { createAppPath, type AppScreen } from "../links/app-links.ts";
+import { describeAlertTerms, type AlertJob } from "./alert-content.ts";
+import { getEmailPolicy } from "./delivery-rules.ts";
 
-const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/;
+const MAX_QUOTED_MESSAGE_COUNT = 10;
 
 export interface EmailSource {
-  notification: Pick<NotificationRow, "type" | "title" | "body">;
-  job: AlertJob | null;
+  notification: NotificationRow;
+  job: JobRow | null;
+  recipientRole: UserRole | null;
   /** The role of the user whose name or words the notification quotes. */
   sourceRole: UserRole | null;
 }
 
-interface EmailContent {
-  subject: string;
-  paragraphs: string[];
+export interface EmailedMessage {
+  senderName: string;
+  /** Null for a photo with no text. */
+  text: string | null;
 }
 
-/** Marks every line, so that no part of `text` can pass for Rampside's own. */
-export function quoteUserText(introduction: string, text: string): string {
-  const lines = text.split(LINE_BREAKS).map((line) => `> ${line}`);
-  return [introduction, ...lines].join("\n");
-}
+type EmailBody = Omit<EmailContent, "action" | "footer">;
 
-function createAlertEmail(job: AlertJob): EmailContent {
+function createAlertBody(job: AlertJob): EmailBody {
   const jobLabel = formatJobLabel(job);
-  const operatorText =
-    job.aircraftType === null
-      ? job.problem
-      : `${job.aircraftType}\n${job.problem}`;
 
   return {
     subject: jobLabel,
-    paragraphs: [
-      `${jobLabel} needs a mechanic.\n${describeAlertTerms(job)}`,
+    heading: `${jobLabel} needs a mechanic.`,
+    subheading: describeAlertTerms(job),
+    blocks: [
       quoteUserText(
         "The operator wrote this, and Rampside has not checked it:",
-        operatorText,
+        [job.aircraftType, job.problem].filter((text) => text !== null),
       ),
     ],
   };
 }
 
-function createUpdateEmail({
+function createUpdateBody({
   notification,
   job,
   sourceRole,
-}: EmailSource): EmailContent {
+}: EmailSource): EmailBody {
   const { type, title, body } = notification;
-  const heading = DELIVERY_POLICIES[type].emailHeading ?? "Rampside";
-  const subject = job ? `${heading}: ${formatJobLabel(job)}` : heading;
+  const { subjectPrefix } = getEmailPolicy(type);
+  const subject =
+    job && subjectPrefix ? `${subjectPrefix}: ${formatJobLabel(job)}` : title;
 
   // A dispatcher speaks for Rampside.
-  if (sourceRole === null || sourceRole === "dispatcher") {
-    return { subject: job ? subject : title, paragraphs: [title, body] };
-  }
+  const blocks =
+    sourceRole === null || sourceRole === "dispatcher"
+      ? splitLines(body).map((paragraph) => ({ paragraph }))
+      : [
+          quoteUserText(
+            `This includes the ${sourceRole}'s own words, which Rampside has not checked:`,
+            [body],
+          ),
+        ];
+
+  return { subject, heading: title, blocks };
+}
+
+/** Names the sender before each run of their messages. */
+function formatMessages(messages: EmailedMessage[]): string[] {
+  return messages.map(({ senderName, text }, index) => {
+    const content = text ?? "Sent a photo";
+    return messages[index - 1]?.senderName === senderName
+      ? content
+      : `${senderName}: ${content}`;
+  });
+}
+
+function createChatBody(job: JobRow, messages: EmailedMessage[]): EmailBody {
+  const heading =
+    messages.length === 1 ? "New message" : `${messages.length} new messages`;
+  const quotedMessages = messages.slice(-MAX_QUOTED_MESSAGE_COUNT);
+  const scope =
+    quotedMessages.length < messages.length
+      ? `The latest ${quotedMessages.length} from`
+      : "From";
 
   return {
-    subject,
-    paragraphs: [
-      subject,
+    subject: `${heading}: ${formatJobLabel(job)}`,
+    heading,
+    subheading: formatJobLabel(job),
+    blocks: [
       quoteUserText(
-        `This includes the ${sourceRole}'s own words, which Rampside has not checked:`,
-        body,
+        `${scope} the job's chat, which Rampside has not checked:`,
+        formatMessages(quotedMessages),
       ),
     ],
   };
 }
 
-function createClosingParagraphs({ notification }: EmailSource): string[] {
-  const explanation = DELIVERY_POLICIES[notification.type].isAlwaysEmailed
-    ? "We email every dispatcher when a job needs attention."
-    : "We emailed you because we could not send a notification to your phone.";
+function getScreen({
+  notification,
+  job,
+  recipientRole,
+}: EmailSource): AppScreen {
+  const { screen } = getEmailPolicy(notification.type);
+  const isOperator = recipientRole === "operator";
 
-  return [
-    "Open Rampside for the details.",
-    `${explanation} You can turn these emails off in Profile, under Notification settings.`,
-  ];
+  if (screen === "payment" && !isOperator) {
+    return "job";
+  }
+
+  const isQuestion = notification.mechanicId !== job?.mechanicId;
+  return screen === "chat" && isOperator && isQuestion ? "question" : screen;
+}
+
+function completeEmail(body: EmailBody, source: EmailSource): EmailContent {
+  const { type, jobId, mechanicId, sourceUserId } = source.notification;
+  const { action, timing } = getEmailPolicy(type);
+  const explanation =
+    timing === "always"
+      ? "We email every dispatcher when a job needs attention."
+      : "We emailed you because we could not send a notification to your phone.";
+
+  return {
+    ...body,
+    action: {
+      phrase: action,
+      appPath: createAppPath(getScreen(source), {
+        jobId,
+        mechanicId: mechanicId ?? sourceUserId,
+      }),
+    },
+    footer: `${explanation} You can turn these emails off in Profile, under Notification settings.`,
+  };
 }
 
 /** The subject holds only fixed text and validated fields. Free text appears in the body, as a quotation. */
-export function createNotificationEmail(source: EmailSource): {
-  subject: string;
-  text: string;
-} {
-  const { subject, paragraphs } =
+export function createNotificationEmail(source: EmailSource): EmailContent {
+  const body =
     source.notification.type === "job_alert" && source.job
-      ? createAlertEmail(source.job)
-      : createUpdateEmail(source);
+      ? createAlertBody(source.job)
+      : createUpdateBody(source);
 
-  return {
-    subject,
-    text: [...paragraphs, ...createClosingParagraphs(source)].join("\n\n"),
-  };
+  return completeEmail(body, source);
+}
+
+/** `messages` are oldest first. */
+export function createChatEmail(
+  source: EmailSource & { job: JobRow },
+  messages: EmailedMessage[],
+): EmailContent {
+  return completeEmail(createChatBody(source.job, messages), source);
 }

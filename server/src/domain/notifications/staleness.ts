@@ -4,24 +4,40 @@ import type { NotificationType } from "../../db/schema/notifications.ts";
 export interface NotificationState {
   type: NotificationType;
   isRead: boolean;
-  /** The recipient has a later notification of the same type about the same job. */
+  /** The recipient has a later notification of the same type, about the same job and from the same user. */
   isSuperseded: boolean;
   isRecipientOnDuty: boolean;
+  /** The user whom the notification names has an application in the dispatchers' queue. */
+  isSourceAwaitingReview: boolean;
   job: NotifiedJobState | null;
 }
 
 interface NotifiedJobState {
   /** The effective status. */
   status: JobStatus;
+  /** From the mechanic whom the notification names, or else from its recipient. */
   hasOfferedQuote: boolean;
   hasPendingChangeRequest: boolean;
+  hasOpenReport: boolean;
+  /** The recipient is a mechanic, and either they or the job's account has blocked the other. */
+  isRecipientBlocked: boolean;
+  isRecipientOnSite: boolean;
 }
 
 type JobRule = (job: NotifiedJobState, isRecipientOnDuty: boolean) => boolean;
 
+const UNFINISHED_STATUSES: JobStatus[] = [
+  "posted",
+  "matched",
+  "en_route",
+  "working",
+];
+
 /** Only the latest notification of each of these types describes the present. */
 const SUPERSEDABLE_TYPES: NotificationType[] = [
   "job_alert",
+  "new_quote",
+  "job_edited",
   "job_status",
   "arrival_changed",
   "arrival_overdue",
@@ -30,6 +46,7 @@ const SUPERSEDABLE_TYPES: NotificationType[] = [
   "charge_notice",
   "level_change",
   "verification_result",
+  "new_application",
 ];
 
 function hasStatus(...statuses: JobStatus[]): JobRule {
@@ -42,11 +59,11 @@ const hasQuoteToHire: JobRule = (job) =>
 /** What must hold for a notification to be current. The other types report a fact that stays true. */
 const JOB_RULES: Partial<Record<NotificationType, JobRule>> = {
   job_alert: (job, isRecipientOnDuty) =>
-    job.status === "posted" && isRecipientOnDuty,
+    job.status === "posted" && isRecipientOnDuty && !job.isRecipientBlocked,
   first_quote: hasQuoteToHire,
   new_quote: hasQuoteToHire,
   quote_withdrawn: hasStatus("posted"),
-  job_edited: hasStatus("posted"),
+  job_edited: hasQuoteToHire,
   job_matched: hasStatus("matched", "en_route", "working"),
   job_status: hasStatus("matched", "en_route", "working", "done"),
   mechanic_unavailable: hasStatus("en_route", "working"),
@@ -55,6 +72,11 @@ const JOB_RULES: Partial<Record<NotificationType, JobRule>> = {
   arrival_changed: hasStatus("matched", "en_route"),
   arrival_overdue: hasStatus("matched", "en_route"),
   change_request: (job) => job.hasPendingChangeRequest,
+  change_decision: hasStatus("matched", "en_route", "working", "done"),
+  team_changed: (job) =>
+    job.isRecipientOnSite && UNFINISHED_STATUSES.includes(job.status),
+  incident_report: (job) => job.hasOpenReport,
+  incident_reply: (job) => job.hasOpenReport,
   payment_reminder: hasStatus("done"),
   payment_failed: hasStatus("done"),
   charge_notice: hasStatus("done"),
@@ -67,10 +89,15 @@ export function isNotificationStale({
   isRead,
   isSuperseded,
   isRecipientOnDuty,
+  isSourceAwaitingReview,
   job,
 }: NotificationState): boolean {
   if (isRead || (isSuperseded && SUPERSEDABLE_TYPES.includes(type))) {
     return true;
+  }
+
+  if (type === "new_application") {
+    return !isSourceAwaitingReview;
   }
 
   const isCurrent = JOB_RULES[type];

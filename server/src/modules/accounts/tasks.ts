@@ -3,6 +3,7 @@ import type { ServerContext } from "../../context.ts";
 import { teamInvitations } from "../../db/schema/accounts.ts";
 import { createInvitationEmail } from "../../domain/accounts/invitation-email.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
+import { renderEmail } from "../../mail/render-email.ts";
 import {
   definePeriodicTask,
   defineTask,
@@ -12,7 +13,7 @@ import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { listOpenInvitations } from "../../services/teams/list-open-invitations.ts";
 
 async function sendInvitationEmail(
-  { db, clock, mailer }: ServerContext,
+  { db, clock, config, mailer }: ServerContext,
   { invitationId }: TaskPayloads["send_invitation_email"],
 ): Promise<void> {
   const [invitation] = await listOpenInvitations(
@@ -23,7 +24,11 @@ async function sendInvitationEmail(
 
   if (invitation) {
     await mailer.sendEmail(
-      { to: invitation.email, ...createInvitationEmail(invitation) },
+      renderEmail(
+        invitation.email,
+        createInvitationEmail(invitation),
+        config.publicUrl,
+      ),
       QUEUED_EMAIL_TIMEOUT_MS,
     );
   }

@@ -1,9 +1,11 @@
 import type { ServerContext } from "../../context.ts";
 import { signInCodes } from "../../db/schema/auth.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { createAppPath } from "../../domain/links/app-links.ts";
 import { ApiError } from "../../errors.ts";
 import { LIMITS } from "../../limits.ts";
-import type { Email } from "../../mail/mailer.ts";
+import type { EmailContent } from "../../mail/email-content.ts";
+import { renderEmail } from "../../mail/render-email.ts";
 import { addMilliseconds, MINUTE_MS } from "../../utils/time.ts";
 import type { SignInClient } from "./sign-in-client.ts";
 import { generateCode, hashCode } from "./sign-in-code.ts";
@@ -13,14 +15,18 @@ import {
   restoreQuotas,
 } from "./sign-in-quotas.ts";
 
-function createCodeEmail(to: string, code: string): Email {
+function createCodeEmail(code: string): EmailContent {
   return {
-    to,
     subject: `${code} is your Rampside sign-in code`,
-    text: [
-      `Your Rampside sign-in code is ${code}.`,
-      `It works once and expires in ${LIMITS.signInCodeLifetimeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
-    ].join("\n\n"),
+    heading: "Your sign-in code",
+    blocks: [
+      { code },
+      {
+        paragraph: `It works once and expires in ${LIMITS.signInCodeLifetimeMinutes} minutes.`,
+      },
+    ],
+    action: { phrase: "enter the code", appPath: createAppPath("home") },
+    footer: "If you did not ask for it, you can ignore this email.",
   };
 }
 
@@ -61,7 +67,13 @@ export async function requestCode(
   // The email is not queued, because a task payload would store the code in plain text.
   const code = generateCode();
   try {
-    await context.mailer.sendEmail(createCodeEmail(client.email, code));
+    await context.mailer.sendEmail(
+      renderEmail(
+        client.email,
+        createCodeEmail(code),
+        context.config.publicUrl,
+      ),
+    );
   } catch (error) {
     context.logger.error({ error }, "sending the sign-in code failed");
     await restoreQuotas(context, codeQuotas);

@@ -81,6 +81,7 @@ export function decideChange(
       jobId: job.id,
       title: `Change ${decision}: ${formatJobLabel(job)}`,
       body: describeDecision(changeRequest),
+      isActionRequired: true,
     });
     await notifyTeammates(transaction, operator, job, {
       type: "change_decision",

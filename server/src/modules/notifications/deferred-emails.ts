@@ -11,9 +11,9 @@ import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { enqueueEmails } from "./enqueue-emails.ts";
 import { PUSH_TIMEOUT_MS } from "./send-push.ts";
 
-const EMAIL_DELAY_MS = 2 * PUSH_TIMEOUT_MS;
+const DEFERRAL_MS = 2 * PUSH_TIMEOUT_MS;
 
-/** Each email is sent after `EMAIL_DELAY_MS`, however slow push is, unless a device accepts its push first. */
+/** Each email is enqueued after `DEFERRAL_MS`, however slow push is, unless a device accepts its push first. */
 export async function deferEmails(
   db: Database,
   notificationIds: string[],
@@ -27,7 +27,7 @@ export async function deferEmails(
     .set({ isEmailDeferred: true })
     .where(inArray(notifications.id, notificationIds));
   await enqueueTasks(db, "release_deferred_emails", [{ notificationIds }], {
-    delayMs: EMAIL_DELAY_MS,
+    delayMs: DEFERRAL_MS,
   });
 }
 
@@ -35,7 +35,7 @@ export async function deferEmails(
 export function clearDeferredEmails(
   db: Database,
   notificationIds: string[],
-): Promise<Pick<NotificationRow, "id" | "type">[]> {
+): Promise<NotificationRow[]> {
   return db
     .update(notifications)
     .set({ isEmailDeferred: false })
@@ -45,7 +45,7 @@ export function clearDeferredEmails(
         notifications.isEmailDeferred,
       ),
     )
-    .returning({ id: notifications.id, type: notifications.type });
+    .returning();
 }
 
 export function releaseDeferredEmails(

@@ -1,7 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import { DELIVERY_POLICIES } from "../../domain/notifications/notification-types.ts";
+import { getEmailPolicy } from "../../domain/notifications/delivery-rules.ts";
 import { enqueueTasks } from "../../services/tasks/enqueue-tasks.ts";
 import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import { deferEmails } from "./deferred-emails.ts";
@@ -16,10 +16,9 @@ function canEmail(delivery: Delivery): boolean {
   return delivery.emailAddress !== null;
 }
 
-function isEmailedAtOnce(delivery: Delivery): boolean {
-  const { isAlwaysEmailed = false } =
-    DELIVERY_POLICIES[delivery.notification.type];
-  return isAlwaysEmailed || !canPush(delivery);
+function waitsForPush(delivery: Delivery): boolean {
+  const { timing } = getEmailPolicy(delivery.notification.type);
+  return timing !== "always" && canPush(delivery);
 }
 
 function getNotificationIds(deliveries: Delivery[]): string[] {
@@ -43,9 +42,9 @@ export async function deliverNotifications(
   const deliveries = await findDeliveries(context, notificationIds);
   const pushDeliveries = deliveries.filter(canPush);
   const emailableDeliveries = deliveries.filter(canEmail);
-  const emailDeliveries = emailableDeliveries.filter(isEmailedAtOnce);
-  const deferredDeliveries = emailableDeliveries.filter(
-    (delivery) => !isEmailedAtOnce(delivery),
+  const deferredDeliveries = emailableDeliveries.filter(waitsForPush);
+  const emailDeliveries = emailableDeliveries.filter(
+    (delivery) => !waitsForPush(delivery),
   );
 
   await runInTransaction(context, async ({ db }) => {

@@ -1,8 +1,10 @@
-import { and, eq, exists, gt, inArray, sql } from "drizzle-orm";
+import { and, eq, exists, gt, inArray, isNull, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
+import { blocks } from "../../db/schema/blocks.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
+import { incidentReports } from "../../db/schema/incident-reports.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import { mechanicProfiles } from "../../db/schema/mechanics.ts";
 import {
@@ -16,6 +18,7 @@ import { isNotificationStale } from "../../domain/notifications/staleness.ts";
 import { isVisibleToRecipient } from "../../services/notifications/is-visible-to-recipient.ts";
 
 const laterNotifications = alias(notifications, "later_notifications");
+const sourceProfiles = alias(mechanicProfiles, "source_profiles");
 
 function selectNotificationStates(db: Database, notificationIds: string[]) {
   const supersedingNotifications = db
@@ -27,12 +30,22 @@ function selectNotificationStates(db: Database, notificationIds: string[]) {
         gt(laterNotifications.createdAt, notifications.createdAt),
         eq(laterNotifications.type, notifications.type),
         sql`${laterNotifications.jobId} is not distinct from ${notifications.jobId}`,
+        sql`${laterNotifications.sourceUserId} is not distinct from ${notifications.sourceUserId}`,
       ),
     );
   const offeredQuotes = db
     .select()
     .from(quotes)
-    .where(and(eq(quotes.jobId, jobs.id), eq(quotes.status, "offered")));
+    .where(
+      and(
+        eq(quotes.jobId, jobs.id),
+        eq(
+          quotes.mechanicId,
+          sql`coalesce(${notifications.sourceUserId}, ${notifications.userId})`,
+        ),
+        eq(quotes.status, "offered"),
+      ),
+    );
   const pendingChangeRequests = db
     .select()
     .from(changeRequests)
@@ -42,20 +55,51 @@ function selectNotificationStates(db: Database, notificationIds: string[]) {
         eq(changeRequests.status, "pending"),
       ),
     );
+  const openReports = db
+    .select()
+    .from(incidentReports)
+    .where(
+      and(
+        eq(incidentReports.jobId, jobs.id),
+        isNull(incidentReports.resolvedAt),
+      ),
+    );
+  const recipientBlocks = db
+    .select()
+    .from(blocks)
+    .where(
+      and(
+        eq(blocks.operatorId, jobs.operatorId),
+        eq(blocks.mechanicId, notifications.userId),
+      ),
+    );
 
   return db
     .select({
       notification: notifications,
       recipient: users,
       onDuty: mechanicProfiles.onDuty,
-      job: { status: jobs.status, expiresAt: jobs.expiresAt },
+      isSourceAwaitingReview: sourceProfiles.isAwaitingReview,
       isSuperseded: exists(supersedingNotifications).mapWith(Boolean),
-      hasOfferedQuote: exists(offeredQuotes).mapWith(Boolean),
-      hasPendingChangeRequest: exists(pendingChangeRequests).mapWith(Boolean),
+      job: {
+        status: jobs.status,
+        expiresAt: jobs.expiresAt,
+        onSiteUserId: jobs.onSiteUserId,
+      },
+      jobFacts: {
+        hasOfferedQuote: exists(offeredQuotes).mapWith(Boolean),
+        hasPendingChangeRequest: exists(pendingChangeRequests).mapWith(Boolean),
+        hasOpenReport: exists(openReports).mapWith(Boolean),
+        isRecipientBlocked: exists(recipientBlocks).mapWith(Boolean),
+      },
     })
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
     .leftJoin(mechanicProfiles, eq(mechanicProfiles.userId, users.id))
+    .leftJoin(
+      sourceProfiles,
+      eq(sourceProfiles.userId, notifications.sourceUserId),
+    )
     .leftJoin(jobs, eq(jobs.id, notifications.jobId))
     .where(
       and(inArray(notifications.id, notificationIds), isVisibleToRecipient),
@@ -71,23 +115,17 @@ export async function findCurrentNotifications(
   const now = clock.now();
 
   return rows.filter(
-    ({
-      notification,
-      onDuty,
-      job,
-      isSuperseded,
-      hasOfferedQuote,
-      hasPendingChangeRequest,
-    }) =>
+    ({ notification, job, jobFacts, ...row }) =>
       !isNotificationStale({
         type: notification.type,
         isRead: notification.readAt !== null,
-        isSuperseded,
-        isRecipientOnDuty: onDuty === true,
+        isSuperseded: row.isSuperseded,
+        isRecipientOnDuty: row.onDuty === true,
+        isSourceAwaitingReview: row.isSourceAwaitingReview === true,
         job: job && {
+          ...jobFacts,
           status: getEffectiveStatus(job, now),
-          hasOfferedQuote,
-          hasPendingChangeRequest,
+          isRecipientOnSite: job.onSiteUserId === notification.userId,
         },
       }),
   );

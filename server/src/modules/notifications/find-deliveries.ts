@@ -5,7 +5,7 @@ import type { NotificationRow } from "../../db/schema/notifications.ts";
 import {
   getFallbackAddress,
   isTypeEnabled,
-} from "../../domain/notifications/notification-types.ts";
+} from "../../domain/notifications/delivery-rules.ts";
 import type { PushPlatform } from "../../vendors/push-sender.ts";
 import { findCurrentNotifications } from "./find-current-notifications.ts";
 
@@ -20,7 +20,7 @@ export interface Delivery {
   notification: NotificationRow;
   /** Empty when the server has no `PushSender`. */
   pushTargets: PushTarget[];
-  /** Null unless the notification is urgent and the user allows email. */
+  /** Null unless the notification asks for an action and the user allows email. */
   emailAddress: string | null;
 }
 
@@ -75,6 +75,6 @@ export async function findDeliveries(
     .map(({ notification, recipient }) => ({
       notification,
       pushTargets: targetsByUser.get(recipient.id) ?? [],
-      emailAddress: getFallbackAddress(notification.type, recipient),
+      emailAddress: getFallbackAddress(notification, recipient),
     }));
 }

@@ -52,16 +52,20 @@ async function creditMechanic(
   const { mechanicId, mechanicNetCents } = payment;
   await creditPaymentNet(transaction, payment);
 
-  const nextStep =
-    payment.method === "direct"
-      ? "The operator paid you directly."
-      : describeNextPayout(await scheduleHeldEarnings(transaction, mechanicId));
+  const isDirect = payment.method === "direct";
+  const payoutDate = isDirect
+    ? null
+    : await scheduleHeldEarnings(transaction, mechanicId);
+  const nextStep = isDirect
+    ? "The operator paid you directly."
+    : describeNextPayout(payoutDate);
   // A suspended mechanic is no participant of the job, but is still paid.
   await notifyUsers(transaction, [mechanicId], {
     type: "job_paid",
     jobId: job.id,
     title: `Paid: ${formatJobLabel(job)}`,
     body: `You earned ${formatCents(mechanicNetCents)}. ${nextStep}`,
+    isActionRequired: !isDirect && payoutDate === null,
   });
 }
 

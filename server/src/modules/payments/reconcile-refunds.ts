@@ -31,6 +31,7 @@ async function settleUnconfirmedRefund(
       jobId,
       title: `Refund failed: ${formatJobLabel(job)}`,
       body: REFUND_FAILURE_TEXT,
+      isActionRequired: true,
     });
   }
 }

@@ -13,16 +13,17 @@ import {
 } from "../../domain/jobs/job-price.ts";
 import { listPriceRows } from "../../domain/pricing/price-rows.ts";
 import { QUEUED_EMAIL_TIMEOUT_MS } from "../../mail/mailer.ts";
+import { renderEmail } from "../../mail/render-email.ts";
 import type { TaskPayloads } from "../../services/tasks/task-payloads.ts";
 import {
   listMemberIds,
   selectPrimaryMemberId,
 } from "../../services/accounts/account-members.ts";
-import { formatReceipt } from "./format-receipt.ts";
+import { createReceiptEmail } from "./receipt-email.ts";
 
 /** A receipt is a record of the charge, so the notification settings do not turn it off. */
 export async function sendReceipt(
-  { db, mailer }: ServerContext,
+  { db, config, mailer }: ServerContext,
   { paymentId, userId }: TaskPayloads["send_receipt"],
 ): Promise<void> {
   const { payment, job, airport, account, operator } = getFirstRow(
@@ -57,12 +58,9 @@ export async function sendReceipt(
     getPriceRates(job, account),
     payment,
   );
+  const content = createReceiptEmail({ jobLabel, rows, payment, airport });
   await mailer.sendEmail(
-    {
-      to: operator.email,
-      subject: `Your Rampside receipt: ${jobLabel}`,
-      text: formatReceipt({ jobLabel, rows, payment, airport }),
-    },
+    renderEmail(operator.email, content, config.publicUrl),
     QUEUED_EMAIL_TIMEOUT_MS,
   );
 }

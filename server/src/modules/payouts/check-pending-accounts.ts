@@ -74,6 +74,7 @@ async function applyAccountResult(
         jobId: null,
         title: "Payout account not verified",
         body: `The account ending ${accountLast4} did not pass the identity checks. Your money is safe. Connect an account again.`,
+        isActionRequired: true,
       });
   }
 }

@@ -100,6 +100,7 @@ export async function rescheduleFailedPayout(
     jobId: null,
     title: `Payout failed: ${formatCents(payout.amountCents)}`,
     body: sentences.filter(Boolean).join(" "),
+    isActionRequired: true,
   });
 }
 

@@ -25,6 +25,7 @@ export async function notifyJobDone(
     jobId: job.id,
     title: `${formatDoneHeading(job.repairOutcome)}: ${formatJobLabel(job)}`,
     body: describePaymentStep(job),
+    isActionRequired: true,
   };
 
   await notifyUsers(

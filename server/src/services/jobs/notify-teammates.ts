@@ -47,6 +47,7 @@ export async function notifyOnSiteMember(
       jobId: job.id,
       title: `You meet the mechanic: ${formatJobLabel(job)}`,
       body: "You are named as the person at the aircraft, so the mechanic will call you.",
+      isActionRequired: true,
     });
   }
 }

@@ -49,6 +49,10 @@ function insertNotifications(
       createdAt: selectValue("createdAt", now),
       readAt: selectValue("readAt", null),
       isEmailDeferred: selectValue("isEmailDeferred", false),
+      isActionRequired: selectValue(
+        "isActionRequired",
+        content.isActionRequired ?? false,
+      ),
     })
     .from(users)
     .where(

@@ -65,6 +65,7 @@ export async function completeJob(
       jobId,
       title: `Marked done: ${formatJobLabel(job)}`,
       body: "Rampside dispatch marked this job done and asked the operator to pay. The logbook entry is still yours to write.",
+      isActionRequired: true,
     });
   });
 

@@ -37,6 +37,7 @@ async function applyReinstatementToJob(
       job.nextJobId === null
         ? "Your mechanic can continue with this job."
         : "Your first mechanic can continue. If you no longer need the replacement, cancel it.",
+    isActionRequired: job.nextJobId !== null,
   });
 }
 

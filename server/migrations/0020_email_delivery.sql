@@ -1,0 +1,2 @@
+ALTER TABLE "read_positions" ADD COLUMN "last_emailed_sequence" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "is_action_required" boolean DEFAULT false NOT NULL;
