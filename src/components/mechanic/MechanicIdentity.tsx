@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { MechanicSummary } from "../../api/generated";
 import { formatCount, joinDetails } from "../../utils/text";
 import { ProfileAvatar } from "../photo/ProfileAvatar";
-import { Column, Icon, Row, Text } from "../ui";
+import { Column, Icon, NameText, Row, Text } from "../ui";
 import { LEVEL_LABELS } from "./mechanic-labels";
 
 /** A mechanic's photo, name, verified badge, rating and level. */
@@ -21,13 +21,13 @@ export function MechanicIdentity({
       <ProfileAvatar name={displayName} photoKey={profile?.profilePhotoKey} />
       <Column gap="none" fill>
         <Row gap="xs">
-          <Text
+          <NameText
             variant="bodyStrong"
             numberOfLines={2}
             style={styles.shrinkableText}
           >
             {displayName}
-          </Text>
+          </NameText>
           {profile?.isVerified && (
             <View accessible role="img" aria-label="Verified">
               <Icon name="shield-checkmark" size={16} color="success" />

@@ -25,7 +25,7 @@ export function FieldMessage({
 
   if (error !== undefined) {
     return (
-      <Row ref={viewRef} role="alert" gap="xs" align="flex-start">
+      <Row ref={viewRef} role="alert" gap="xs">
         <Icon name="alert-circle" size={17} color="danger" />
         <Text variant="smallStrong" color="danger" style={styles.error}>
           {error}

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import type { TextColor, Tone } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Row } from "./layout";
+import { NameText } from "./NameText";
 import { StackingRow } from "./StackingRow";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -42,14 +44,22 @@ export function ListRow({
   onPress,
   disabled,
 }: ListRowProps): ReactElement {
+  // The icon is decorative, and large text needs its width.
+  const isLargeText = useIsLargeText();
+
   const content = (
     <Row>
       {leading}
-      {icon && <IconTile icon={icon} tone={disabled ? "secondary" : tone} />}
+      {icon && !isLargeText && (
+        <IconTile icon={icon} tone={disabled ? "secondary" : tone} />
+      )}
       <StackingRow trailing={detail} fill>
-        <Text variant="bodyStrong" color={disabled ? "secondary" : titleColor}>
+        <NameText
+          variant="bodyStrong"
+          color={disabled ? "secondary" : titleColor}
+        >
           {title}
-        </Text>
+        </NameText>
         {subtitle !== undefined && (
           <Text
             variant="small"

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { Column, Row, type LayoutProps } from "./layout";
 
@@ -15,7 +16,9 @@ export function StackingRow({
   if (useIsLargeText()) {
     return (
       <Column {...layoutProps} gap="xs" align="flex-start">
-        <Column gap="none">{children}</Column>
+        <Column gap="none" style={styles.stackedContent}>
+          {children}
+        </Column>
         {trailing}
       </Column>
     );
@@ -30,3 +33,5 @@ export function StackingRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ stackedContent: { alignSelf: "stretch" } });

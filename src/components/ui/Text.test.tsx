@@ -1,4 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { Text } from "./Text";
 
 it.each([
@@ -13,3 +14,21 @@ it.each([
     expectedScale,
   );
 });
+
+it.each([
+  ["Featherstonehaugh", 1.62],
+  ["Wolfeschlegelsteinhausenbergerdorff", 1],
+])(
+  "limits the font scale of a sentence with %s to %d",
+  (name, expectedScale) => {
+    Dimensions.set({
+      window: { width: 390, height: 844, scale: 3, fontScale: 2 },
+    });
+
+    render(<Text>We tell {name} at once.</Text>);
+
+    expect(screen.getByText(/at once/).props.maxFontSizeMultiplier).toBeCloseTo(
+      expectedScale,
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { Children, type ReactElement } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -10,8 +10,9 @@ import {
   type TextColor,
   type TextVariant,
 } from "../../theme";
+import { getFittingFontScale } from "./long-words";
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: "center" | "right";
@@ -24,9 +25,16 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const plainText = Children.toArray(textProps.children)
+    .filter((child) => typeof child === "string")
+    .join("");
+
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={Math.min(
+        getMaxFontScale(variant),
+        getFittingFontScale(plainText, textVariants[variant].fontSize),
+      )}
       style={[
         textVariants[variant],
         { color: textColors[color], textAlign: align },

@@ -18,6 +18,7 @@ export * from "./layout";
 export * from "./ListRow";
 export * from "./MenuSheet";
 export * from "./ModalWindow";
+export * from "./NameText";
 export * from "./OptionCard";
 export * from "./ProgressBar";
 export * from "./RadialGlow";

@@ -4,8 +4,8 @@ import {
   Banner,
   Button,
   Card,
-  ChoiceChips,
   ListRow,
+  SegmentedControl,
   type ListRowContent,
 } from "../../components/ui";
 import type { ScreenProps } from "../../navigation/routes";
@@ -101,7 +101,7 @@ export function HowItWorksScreen({
       }
     >
       <ScrollContent>
-        <ChoiceChips
+        <SegmentedControl
           accessibilityLabel="Audience"
           choices={AUDIENCE_CHOICES}
           selectedValue={audience}

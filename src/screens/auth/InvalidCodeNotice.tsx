@@ -3,7 +3,7 @@ import { LIMITS } from "../../api/generated/limits";
 import {
   Column,
   FieldMessage,
-  Row,
+  StackingRow,
   Text,
   TextButton,
 } from "../../components/ui";
@@ -22,16 +22,17 @@ export function InvalidCodeNotice({
 }: InvalidCodeNoticeProps): ReactElement {
   return (
     <Column gap="none">
-      <Row>
-        <Column fill>
-          <FieldMessage error={message} />
-        </Column>
-        <TextButton
-          label="Send a new code"
-          disabled={isSending}
-          onPress={onSendNewCode}
-        />
-      </Row>
+      <StackingRow
+        trailing={
+          <TextButton
+            label="Send a new code"
+            disabled={isSending}
+            onPress={onSendNewCode}
+          />
+        }
+      >
+        <FieldMessage error={message} />
+      </StackingRow>
       <Text variant="small" color="secondary">
         {`A code stops working after ${LIMITS.signInCodeLifetimeMinutes} minutes or ${LIMITS.maxSignInCodeAttempts} wrong tries.`}
       </Text>

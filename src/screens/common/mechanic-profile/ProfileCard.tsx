@@ -6,6 +6,7 @@ import {
   Column,
   Divider,
   HighlightedCard,
+  NameText,
   Row,
   Text,
 } from "../../../components/ui";
@@ -69,9 +70,9 @@ export function ProfileCard({
           size={AVATAR_SIZE}
         />
         <Column gap="xxs" fill>
-          <Text role="heading" variant="title">
+          <NameText role="heading" variant="title">
             {displayName}
-          </Text>
+          </NameText>
           <Text variant="small" color="secondary">
             {profile ? describeBackground(mechanic) : "No longer on Rampside"}
           </Text>

@@ -6,6 +6,7 @@ import {
   Button,
   Column,
   HighlightedCard,
+  NameText,
   Row,
   StatusBadge,
   Text,
@@ -40,9 +41,12 @@ export function AccountCard({
           size={AVATAR_SIZE}
         />
         <Column gap="xs" fill>
-          <Text role="heading" variant={isCompact ? "subheading" : "heading"}>
+          <NameText
+            role="heading"
+            variant={isCompact ? "subheading" : "heading"}
+          >
             {displayName}
-          </Text>
+          </NameText>
           <Row gap="sm" wrap>
             {role && <Text color="secondary">{ROLE_LABELS[role]}</Text>}
             {badge && <StatusBadge {...badge} />}
