@@ -98,6 +98,7 @@ export interface CrashReporter {
 /** The map fills its parent. */
 export interface TrackingMapProps {
   mechanicPosition: Coordinates;
+  isPositionStale: boolean;
   airportPosition: Coordinates;
   airportCode: string;
 }

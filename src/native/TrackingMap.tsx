@@ -45,6 +45,7 @@ function calculateRegion(from: Coordinates, to: Coordinates): Region {
 /** It takes no touches, so that the screen scrolls over it. */
 export function TrackingMap({
   mechanicPosition,
+  isPositionStale,
   airportPosition,
   airportCode,
 }: TrackingMapProps): ReactElement {
@@ -78,7 +79,9 @@ export function TrackingMap({
           </View>
         </Marker>
         <Marker coordinate={mechanic} anchor={CENTER_ANCHOR} zIndex={1}>
-          <View style={styles.mechanicPin} />
+          <View
+            style={[styles.mechanicPin, isPositionStale && styles.stalePin]}
+          />
         </Marker>
       </MapView>
     </View>
@@ -101,4 +104,5 @@ const styles = StyleSheet.create({
     borderColor: textColors.primary,
     backgroundColor: colors.accentFill,
   },
+  stalePin: { backgroundColor: textColors.secondary },
 });

@@ -22,3 +22,7 @@ export function UrgencyBadge({ urgency }: { urgency: Urgency }): ReactElement {
     />
   );
 }
+
+export function LocationPausedBadge(): ReactElement {
+  return <StatusBadge label="location paused" tone="emphasis" icon="pause" />;
+}

@@ -3,7 +3,11 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Job } from "../../../api/generated";
 import { useJobLocation } from "../../../api/job-location";
-import { JobStatusBadge, UrgencyBadge } from "../../../components/job/badges";
+import {
+  JobStatusBadge,
+  LocationPausedBadge,
+  UrgencyBadge,
+} from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { formatJobTitle } from "../../../components/job/job-labels";
@@ -17,6 +21,7 @@ import {
   Text,
 } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { isLocationStale } from "../../../location/location-age";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
 import { describeProgress } from "./describe-progress";
 
@@ -29,10 +34,15 @@ export const ActiveJobCard = memo(function ActiveJobCard({
 }): ReactElement {
   const navigation = useNavigation();
   const location = useJobLocation(job);
-  const { detail, headline } = describeProgress(
-    { ...job, location },
-    useCurrentTime(),
-  );
+  const nowMs = useCurrentTime();
+  const { detail, headline } = describeProgress({ ...job, location }, nowMs);
+  const pausedBadge = job.status === "en_route" &&
+    location &&
+    isLocationStale(location, nowMs) && (
+      <Row>
+        <LocationPausedBadge />
+      </Row>
+    );
 
   function openJob(): void {
     navigation.navigate("Job", { jobId: job.id });
@@ -57,6 +67,7 @@ export const ActiveJobCard = memo(function ActiveJobCard({
           </Text>
           <StatusHeadline>{headline}</StatusHeadline>
         </Column>
+        {pausedBadge}
         <JobTimeline status={job.status} />
       </HighlightedCard>
     );
@@ -78,6 +89,7 @@ export const ActiveJobCard = memo(function ActiveJobCard({
           {headline}
         </Text>
       </Row>
+      {pausedBadge}
     </Card>
   );
 });

@@ -80,3 +80,20 @@ it("shows a scheduled job's due time in the airport's time zone", async () => {
     await screen.findByText("Needed by Jan 9, 2040, 9:00 AM MST"),
   ).toBeOnTheScreen();
 });
+
+it("leads a posted budget job with the search, not the budget", async () => {
+  renderHome({ active: [createJob({ budgetCents: 80_000 })], past: [] });
+
+  expect(
+    await screen.findByRole("heading", { name: "Finding a mechanic" }),
+  ).toBeOnTheScreen();
+});
+
+it("shows a stale position as a badge", async () => {
+  const location = { recordedAt: "2020-01-09T16:00:00Z", etaMinutes: 18 };
+  const job = createMatchedJob({ status: "en_route", location });
+
+  renderHome({ active: [job], past: [] });
+
+  expect(await screen.findByText("location paused")).toBeOnTheScreen();
+});

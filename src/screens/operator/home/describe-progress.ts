@@ -2,7 +2,6 @@ import type { Job } from "../../../api/generated";
 import { formatArrivalHeadline } from "../../../components/job/arrival-time";
 import { formatOutcomeHeadline } from "../../../components/job/job-labels";
 import { formatReturnTime } from "../../../components/job/return-time";
-import { isLocationStale } from "../../../location/location-age";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
@@ -18,25 +17,26 @@ interface ProgressText {
 function describePostedJob(job: Job, nowMs: number): ProgressText {
   const alerts = job.isAlertPending
     ? "Alerting mechanics"
-    : `${formatCount(job.alertedMechanicCount, "mechanic")} alerted`;
-  const detail = joinDetails(alerts, formatTimeAgo(job.createdAt, nowMs));
+    : `${job.alertedMechanicCount} alerted`;
+  const detail = joinDetails(
+    job.budgetCents !== null && `${formatCentsCompact(job.budgetCents)} budget`,
+    alerts,
+    formatTimeAgo(job.createdAt, nowMs),
+  );
 
   if (job.previousJobId && !job.quoteCount) {
     return { detail, headline: "Finding another mechanic" };
   }
 
   if (job.budgetCents !== null) {
-    return {
-      detail,
-      headline: `${formatCentsCompact(job.budgetCents)} budget`,
-    };
+    return { detail, headline: "Finding a mechanic" };
   }
 
   return {
     detail,
     headline: job.quoteCount
       ? formatCount(job.quoteCount, "quote")
-      : "No quotes yet",
+      : "Waiting for quotes",
   };
 }
 
@@ -85,12 +85,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
       };
     case "en_route":
       return {
-        detail: joinDetails(
-          `${name} is on the way`,
-          job.location &&
-            isLocationStale(job.location, nowMs) &&
-            "location paused",
-        ),
+        detail: `${name} is on the way`,
         headline: formatArrivalHeadline(job, nowMs),
       };
     case "working":

@@ -65,6 +65,7 @@ it("passes both positions to the map", async () => {
 
   expect(TrackingMap.mock.lastCall[0]).toEqual({
     mechanicPosition: { lat: 39.78, lng: -104.873 },
+    isPositionStale: false,
     airportPosition: { lat: 39.8617, lng: -104.6732 },
     airportCode: "KDEN",
   });
@@ -94,3 +95,12 @@ it.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it("marks the map's position as stale together with the badge", async () => {
+  const TrackingMap = jest.fn(() => null);
+  await renderJobDetail(createTrackedJob(), TrackingMap);
+
+  await advanceTime(121_000);
+
+  expect(TrackingMap.mock.lastCall[0].isPositionStale).toBe(true);
+});

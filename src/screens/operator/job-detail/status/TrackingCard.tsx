@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { Job, JobLocation } from "../../../../api/generated";
 import { formatArrivalHeadline } from "../../../../components/job/arrival-time";
+import { LocationPausedBadge } from "../../../../components/job/badges";
 import { JobTimeline } from "../../../../components/job/JobTimeline";
 import { StatusHeadline } from "../../../../components/job/StatusHeadline";
 import { ChartFrame } from "../../../../components/range-chart/ChartFrame";
@@ -18,6 +19,7 @@ import {
   formatMiles,
   isLocationStale,
 } from "../../../../location/location-age";
+import { useIsLocationStale } from "../../../../location/useIsLocationStale";
 import { getInitials } from "../../../../utils/text";
 import { formatTimeAgo, MINUTE_MS, SECOND_MS } from "../../../../utils/time";
 
@@ -52,7 +54,7 @@ function ArrivalEstimate({
           {formatPositionAge(location, nowMs)}
         </Text>
         {isLocationStale(location, nowMs) ? (
-          <StatusBadge label="location paused" tone="emphasis" icon="pause" />
+          <LocationPausedBadge />
         ) : (
           <StatusBadge label="Live" tone="success" icon="radio-outline" />
         )}
@@ -70,7 +72,7 @@ export function TrackingCard({
 }): ReactElement {
   const { TrackingMap } = useDeviceAdapters();
   const position = { lat: location.lat, lng: location.lng };
-  const isStale = isLocationStale(location, useCurrentTime());
+  const isStale = useIsLocationStale(location);
 
   return (
     <HighlightedCard>
@@ -78,6 +80,7 @@ export function TrackingCard({
         <ChartFrame accessibilityLabel={MECHANIC_PIN_LABEL}>
           <TrackingMap
             mechanicPosition={position}
+            isPositionStale={isStale}
             airportPosition={{ lat: job.airportLat, lng: job.airportLng }}
             airportCode={job.airport.displayCode}
           />
