@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import { withInfoPlist } from "expo/config-plugins";
+import { z } from "zod";
 
 const APPLICATION_ID = "com.rampside.app";
 const BACKGROUND_COLOR = "#0A0E14";
@@ -105,11 +106,31 @@ function createPlugins(
   ];
 }
 
-function assertHttpsApiUrl(apiUrl: string | undefined): void {
-  if (!apiUrl?.startsWith("https://") || !URL.canParse(apiUrl)) {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but it is ${apiUrl || "not set"}`,
+const HTTPS_URL_RULE = {
+  schema: z.url({ protocol: /^https$/ }).max(300),
+  description: "an https:// URL of up to 300 characters",
+};
+
+const RELEASE_SETTING_RULES = {
+  EXPO_PUBLIC_API_URL: HTTPS_URL_RULE,
+  EXPO_PUBLIC_TERMS_URL: HTTPS_URL_RULE,
+  EXPO_PUBLIC_PRIVACY_URL: HTTPS_URL_RULE,
+  EXPO_PUBLIC_SUPPORT_EMAIL: {
+    schema: z.email(),
+    description: "an email address",
+  },
+};
+
+function assertReleaseSettings(settings: NodeJS.ProcessEnv): void {
+  const errors = Object.entries(RELEASE_SETTING_RULES)
+    .filter(([name, { schema }]) => !schema.safeParse(settings[name]).success)
+    .map(
+      ([name, { description }]) =>
+        `${name} must be ${description} in a release build, but it is ${settings[name] || "not set"}`,
     );
+
+  if (errors.length > 0) {
+    throw new Error(errors.join("\n"));
   }
 }
 
@@ -126,13 +147,12 @@ function removeBackgroundFetch(config: ExpoConfig): ExpoConfig {
 
 /** Reads the settings on each call, because Expo CLI loads this module before it loads .env and sets NODE_ENV. */
 export default function createConfig(): ExpoConfig {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
   // Expo CLI sets this for every release bundle, including those that Xcode and Gradle request.
   if (process.env.NODE_ENV === "production") {
-    assertHttpsApiUrl(apiUrl);
+    assertReleaseSettings(process.env);
   }
 
   return removeBackgroundFetch({

@@ -13,6 +13,9 @@ function createProject(platform, roots) {
 }
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.rampside.example";
+process.env.EXPO_PUBLIC_TERMS_URL = "https://rampside.example/terms";
+process.env.EXPO_PUBLIC_PRIVACY_URL = "https://rampside.example/privacy";
+process.env.EXPO_PUBLIC_SUPPORT_EMAIL = "support@rampside.example";
 process.env.TZ = "America/New_York";
 
 module.exports = {

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import createConfig from "../app.config";
 
 function runExpo(command, settings) {
   return execFileSync(
@@ -117,5 +118,29 @@ describe("API address", () => {
     expect(() =>
       runExpo("config", { EXPO_PUBLIC_API_URL: "http://192.168.1.20:4000" }),
     ).not.toThrow();
+  });
+});
+
+describe("policy and support settings", () => {
+  const RELEASE_SETTINGS = {
+    NODE_ENV: "production",
+    EXPO_PUBLIC_API_URL: "https://api.rampside.example",
+    EXPO_PUBLIC_TERMS_URL: "https://rampside.example/terms",
+    EXPO_PUBLIC_PRIVACY_URL: "https://rampside.example/privacy",
+    EXPO_PUBLIC_SUPPORT_EMAIL: "support@rampside.example",
+  };
+
+  it.each([
+    ["EXPO_PUBLIC_TERMS_URL", ""],
+    ["EXPO_PUBLIC_PRIVACY_URL", "rampside.example/privacy"],
+    ["EXPO_PUBLIC_SUPPORT_EMAIL", "support"],
+  ])("refuses %s of %j in a release build", (name, value) => {
+    const environment = jest.replaceProperty(process, "env", {
+      ...RELEASE_SETTINGS,
+      [name]: value,
+    });
+
+    expect(createConfig).toThrow(new RegExp(`^${name} must be [^\\n]*$`));
+    environment.restore();
   });
 });

@@ -88,6 +88,7 @@ function createFakeExternalAppAdapter(): ExternalAppAdapter {
     openWebPage: recordUrl,
     openDirections: ({ lat, lng }) => recordUrl(`geo:${lat},${lng}`),
     startCall: (phone) => recordUrl(`tel:${phone}`),
+    composeEmail: (address) => recordUrl(`mailto:${address}`),
   };
 }
 

@@ -89,6 +89,7 @@ export interface ExternalAppAdapter {
   openWebPage(url: string): Promise<void>;
   openDirections(destination: Coordinates): Promise<void>;
   startCall(phone: string): Promise<void>;
+  composeEmail(address: string): Promise<void>;
 }
 
 export interface CrashReporter {

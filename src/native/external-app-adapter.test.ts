@@ -19,6 +19,12 @@ it("opens the dialer with the number", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith("tel:+13035550142");
 });
 
+it("opens the mail app with the address", async () => {
+  await externalAppAdapter.composeEmail("help@example.com");
+
+  expect(Linking.openURL).toHaveBeenCalledWith("mailto:help@example.com");
+});
+
 it("opens the app's page in Settings", async () => {
   await externalAppAdapter.openSettings();
 

@@ -14,4 +14,5 @@ export const externalAppAdapter: ExternalAppAdapter = {
   openDirections: (destination) =>
     Linking.openURL(createDirectionsUrl(destination)),
   startCall: (phone) => Linking.openURL(`tel:${phone}`),
+  composeEmail: (address) => Linking.openURL(`mailto:${address}`),
 };

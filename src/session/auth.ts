@@ -16,6 +16,7 @@ import type {
   VerifyCodeRequest,
 } from "../api/generated";
 import { queryKeys } from "../api/query-keys";
+import { POLICY_URLS } from "../api/settings";
 
 export function useRequestCode(): UseMutationResult<
   void,
@@ -39,7 +40,11 @@ export function useVerifyCode(): UseMutationResult<
 
   return useMutation({
     async mutationFn(request) {
-      const body = { ...request, deviceId: await getDeviceId() };
+      const body = {
+        ...request,
+        deviceId: await getDeviceId(),
+        acceptedPolicies: POLICY_URLS,
+      };
       const { data: session } = await api.verifyCode({ body });
       await startSession(deviceAdapters, session);
     },

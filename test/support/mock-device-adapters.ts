@@ -51,6 +51,7 @@ export function createMockDeviceAdapters() {
       openWebPage: createAsyncMock(),
       openDirections: createAsyncMock(),
       startCall: createAsyncMock(),
+      composeEmail: createAsyncMock(),
     },
     crashReporter: { reportError: jest.fn() },
     TrackingMap: null,

@@ -30,6 +30,18 @@ it("sends a pasted code without its space", async () => {
   expect(verifyRoute.mock.lastCall[0].body.code).toBe("012345");
 });
 
+it("sends the URLs of the accepted terms and privacy policy", async () => {
+  const verifyRoute = renderCodeScreen();
+
+  await setInputText("012345");
+  await screen.findByText("Invalid code");
+
+  expect(verifyRoute.mock.lastCall[0].body.acceptedPolicies).toEqual({
+    termsUrl: "https://rampside.example/terms",
+    privacyUrl: "https://rampside.example/privacy",
+  });
+});
+
 it.each(["7", "654321"])(
   "replaces a refused code with the appended digits %s",
   async (digits) => {

@@ -15,6 +15,7 @@ import {
 import { Button } from "../../components/ui";
 import type { ScreenProps } from "../../navigation/routes";
 import { AuthIntro } from "./AuthIntro";
+import { PolicyNotice } from "./PolicyNotice";
 
 const emailFormSchema = z.object({
   email: z.string().trim().toLowerCase(),
@@ -60,6 +61,7 @@ export function EmailScreen({
           onSubmitEditing={submitForm}
         />
         <RequestErrorBanner error={submitError} onRetry={submitForm} />
+        <PolicyNotice />
       </ScrollContent>
     </Screen>
   );

@@ -5,9 +5,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import welcomeImage from "../../../assets/welcome.webp";
 import { useHasSessionExpired } from "../../api/session-store";
+import { HELP_LINKS } from "../../components/links/help-links";
 import { Banner, Button, Text, Wordmark } from "../../components/ui";
 import type { ScreenProps } from "../../navigation/routes";
 import { applyOpacity, colors, spacing } from "../../theme";
+import { HelpLinkBar } from "./HelpLinkBar";
 
 export function WelcomeScreen({
   navigation,
@@ -38,7 +40,7 @@ export function WelcomeScreen({
           locations={[0, 0.3]}
           style={[
             styles.introduction,
-            { paddingBottom: insets.bottom + spacing.xl },
+            { paddingBottom: insets.bottom + spacing.sm },
           ]}
         >
           <Text
@@ -79,6 +81,7 @@ export function WelcomeScreen({
             variant="secondary"
             onPress={() => navigation.navigate("HowItWorks")}
           />
+          <HelpLinkBar links={HELP_LINKS} />
         </LinearGradient>
       </ScrollView>
     </View>

@@ -40,6 +40,22 @@ export const knownDevices = pgTable(
 
 export const pushPlatform = pgEnum("push_platform", PUSH_PLATFORMS);
 
+/** The terms and privacy policy that the app linked when the user signed up or in. */
+export const policyAcceptances = pgTable(
+  "policy_acceptances",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    termsUrl: text().notNull(),
+    privacyUrl: text().notNull(),
+    acceptedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.termsUrl, table.privacyUrl] }),
+  ],
+);
+
 export const sessions = pgTable(
   "sessions",
   {

@@ -25,7 +25,7 @@ export const authRoutes = [
     request: { body: verifyCodeSchema },
     response: sessionSchema,
     handle: ({ context, request, body }) =>
-      verifyCode(context, getSignInClient(request, body), body.code),
+      verifyCode(context, getSignInClient(request, body), body),
   }),
 
   defineRoute({

@@ -19,10 +19,32 @@ const deviceIdSchema = clientIdSchema
     "A random id that the phone keeps across sign-outs. A code requested with it can be used, replaced or exhausted only with it",
   );
 
+const MAX_POLICY_URL_LENGTH = 300;
+
+// `normalize` stores the parsed form, in which control characters are percent-encoded.
+const policyUrlSchema = z
+  .url({ protocol: /^https$/, normalize: true })
+  .max(MAX_POLICY_URL_LENGTH);
+
+const acceptedPoliciesSchema = z
+  .object({ termsUrl: policyUrlSchema, privacyUrl: policyUrlSchema })
+  .meta({
+    id: "AcceptedPolicies",
+    description: "The documents that the user accepts by signing in",
+  });
+
 export const requestCodeSchema = z
   .object({ email: emailSchema, deviceId: deviceIdSchema })
   .meta({ id: "RequestCodeRequest" });
 
 export const verifyCodeSchema = z
-  .object({ email: emailSchema, code: codeSchema, deviceId: deviceIdSchema })
+  .object({
+    email: emailSchema,
+    code: codeSchema,
+    deviceId: deviceIdSchema,
+    acceptedPolicies: acceptedPoliciesSchema.optional(),
+  })
   .meta({ id: "VerifyCodeRequest" });
+
+export type AcceptedPolicies = z.output<typeof acceptedPoliciesSchema>;
+export type VerifyCodeInput = z.output<typeof verifyCodeSchema>;

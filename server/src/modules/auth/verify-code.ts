@@ -10,6 +10,8 @@ import { insertSession } from "../../services/auth/insert-session.ts";
 import { getUserView } from "../../views/users/get-user-view.ts";
 import type { Session } from "../../views/users/schemas.ts";
 import { saveKnownDevice } from "./known-devices.ts";
+import { recordPolicyAcceptance } from "./record-policy-acceptance.ts";
+import type { AcceptedPolicies, VerifyCodeInput } from "./schemas.ts";
 import type { SignInClient } from "./sign-in-client.ts";
 import { hashCode } from "./sign-in-code.ts";
 import { consumeQuotas, getSignInQuotas } from "./sign-in-quotas.ts";
@@ -68,10 +70,14 @@ async function startSession(
   context: ServerContext,
   transaction: Transaction,
   client: SignInClient,
+  acceptedPolicies: AcceptedPolicies | undefined,
 ): Promise<Session> {
   const { db, now } = transaction;
   const user = await upsertUser(transaction, client.email);
   await saveKnownDevice(transaction, user.id, client);
+  if (acceptedPolicies) {
+    await recordPolicyAcceptance(transaction, user.id, acceptedPolicies);
+  }
 
   return {
     token: await insertSession(db, user, now),
@@ -82,7 +88,7 @@ async function startSession(
 export async function verifyCode(
   context: ServerContext,
   client: SignInClient,
-  code: string,
+  { code, acceptedPolicies }: VerifyCodeInput,
 ): Promise<Session> {
   const { guessQuotas } = await getSignInQuotas(context.db, client);
 
@@ -100,7 +106,7 @@ export async function verifyCode(
     }
 
     await transaction.db.delete(signInCodes).where(isCodeOfClient(client));
-    return startSession(context, transaction, client);
+    return startSession(context, transaction, client, acceptedPolicies);
   });
 
   if (!session) {

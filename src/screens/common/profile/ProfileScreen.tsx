@@ -10,6 +10,7 @@ import { ListRow, RowGroup, SectionLabel } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { useCurrentUser } from "../../../session/current-user";
 import { AccountCard } from "./AccountCard";
+import { HelpSection } from "./HelpSection";
 import { MechanicAccountSection } from "./MechanicAccountSection";
 import { TeamRows } from "./TeamRows";
 
@@ -68,6 +69,8 @@ export function ProfileScreen(): ReactElement {
             onPress={signOutEverywhereSheet.openSheet}
           />
         </RowGroup>
+
+        <HelpSection />
 
         <RowGroup>
           <ListRow
