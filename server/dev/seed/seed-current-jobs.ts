@@ -116,7 +116,7 @@ async function seedOverdueMatchedJob(
   setClockBack(context, 10 * MINUTE_MS);
   await reportIncident(context, charterOperator, jobId, {
     clientId: randomUUID(),
-    description: "The mechanic is half an hour late and has not set off.",
+    description: "The mechanic is half an hour late and has not left yet.",
   });
 }
 

@@ -11,10 +11,10 @@ import {
 } from "../../../components/screen";
 import { Button, Card, RowGroup, SectionLabel } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { joinDetails } from "../../../utils/text";
 import { formatTimeAgo } from "../../../utils/time";
 import { AuditEventRow } from "../common/AuditEventRow";
 import { ContactDetails } from "../common/ContactDetails";
-import { HeaderBadge } from "../common/HeaderBadge";
 import { MECHANIC_STATUS_APPEARANCE } from "../common/mechanic-status";
 import { ApplicationCard } from "./ApplicationCard";
 import { DecisionFooter } from "./DecisionFooter";
@@ -57,10 +57,7 @@ export function ApplicationReview({
       header={
         <ScreenHeader
           title={mechanic.displayName}
-          subtitle={`Applied ${formatTimeAgo(mechanic.appliedAt, nowMs)}`}
-          trailing={
-            <HeaderBadge {...MECHANIC_STATUS_APPEARANCE[mechanic.status]} />
-          }
+          subtitle={joinDetails(MECHANIC_STATUS_APPEARANCE[mechanic.status].label, `applied ${formatTimeAgo(mechanic.appliedAt, nowMs)}`)}
         />
       }
       footer={

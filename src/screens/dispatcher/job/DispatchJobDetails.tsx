@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { AttentionReason, DispatchJob } from "../../../api/generated";
+import type { DispatchJob } from "../../../api/generated";
 import { CancellationNotice } from "../../../components/job/CancellationNotice";
 import { ProblemCard } from "../../../components/job/ProblemCard";
 import {
@@ -7,9 +7,6 @@ import {
   PreviousJobLink,
 } from "../../../components/job/ReplacementLinks";
 import { WorkSummaryCard } from "../../../components/job/WorkSummaryCard";
-import { Banner } from "../../../components/ui";
-import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { ATTENTION_APPEARANCE, describeAttention } from "../common/attention";
 import { CandidateSection } from "./candidates/CandidateSection";
 import { JobHistoryCard } from "./JobHistoryCard";
 import { JobPriceCard } from "./JobPriceCard";
@@ -18,31 +15,16 @@ import { MechanicContactCard, OperatorContactCard } from "./contact-cards";
 import { ReportedReviewCard } from "./ReportedReviewCard";
 import { ResolvableReport } from "./ResolvableReport";
 
-/** `CandidateSection` shows these. */
-const HEADLINE_REASONS: AttentionReason[] = ["nobody_alerted", "unfilled"];
-
 export function DispatchJobDetails({
   job,
 }: {
   job: DispatchJob;
 }): ReactElement {
-  const nowMs = useCurrentTime();
   const isPosted = job.status === "posted";
-  const bannerItems = job.attentionItems.filter(
-    ({ reason }) => !HEADLINE_REASONS.includes(reason),
-  );
 
   return (
     <>
-      {bannerItems.map((item) => (
-        <Banner
-          key={item.reason}
-          tone={ATTENTION_APPEARANCE[item.reason].tone}
-          icon="alert-circle-outline"
-        >
-          {describeAttention(item, nowMs)}
-        </Banner>
-      ))}
+      {!isPosted && <JobProgressCard job={job} />}
       <CancellationNotice job={job} />
       <NextJobLink job={job} />
       {job.incidentReports.map((report) => (
@@ -55,11 +37,7 @@ export function DispatchJobDetails({
 
       {job.reportedReview && <ReportedReviewCard review={job.reportedReview} />}
 
-      {isPosted ? (
-        <CandidateSection job={job} />
-      ) : (
-        <JobProgressCard job={job} />
-      )}
+      {isPosted && <CandidateSection job={job} />}
       <ProblemCard job={job} />
       <WorkSummaryCard job={job} />
 

@@ -4,7 +4,6 @@ import type { DispatchJob, JobAction } from "../../../api/generated";
 import { DirectPaymentSheet } from "../../../components/job/DirectPaymentSheet";
 import {
   formatJobTitle,
-  getJobAppearance,
 } from "../../../components/job/job-labels";
 import {
   QueryFallbackScreen,
@@ -16,7 +15,6 @@ import { SkeletonCard } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/routes";
 import { formatCentsCompact } from "../../../utils/money";
 import { joinDetails, shortenAirportName } from "../../../utils/text";
-import { HeaderBadge } from "../common/HeaderBadge";
 import { CloseJobSheet } from "./CloseJobSheet";
 import { CompleteJobSheet } from "./CompleteJobSheet";
 import { DispatchJobDetails } from "./DispatchJobDetails";
@@ -82,13 +80,11 @@ function LoadedJob({ job, onRefresh }: LoadedJobProps): ReactElement {
               : shortenAirportName(job.airport.name),
           )}
           trailing={
-            job.status === "posted" ? (
+            job.status === "posted" && (
               <PostedJobMenu
                 job={job}
                 onCloseSelect={() => setActionToConfirm("close")}
               />
-            ) : (
-              <HeaderBadge {...getJobAppearance(job)} />
             )
           }
         />

@@ -1,28 +1,37 @@
 import type { ReactElement } from "react";
-import type { DispatchJob, HiringMode } from "../../../api/generated";
+import type { DispatchJob } from "../../../api/generated";
 import { UrgencyBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { JobTimeline } from "../../../components/job/JobTimeline";
-import { Card } from "../../../components/ui";
+import { HighlightedCard, Row, StatusBadge } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { formatTimeAgo } from "../../../utils/time";
+import { ATTENTION_APPEARANCE, describeAttention } from "../common/attention";
+import { describeProgress } from "./describe-progress";
 
-const HIRING_MODE_TITLES: Record<HiringMode, string> = {
-  budget: "Fixed budget",
-  open: "Priced by quote",
-};
-
+/** The headline of a job that is no longer posted, with a badge for each thing that needs attention. */
 export function JobProgressCard({ job }: { job: DispatchJob }): ReactElement {
   const nowMs = useCurrentTime();
+  const needsAttention = job.attentionItems.length > 0;
 
   return (
-    <Card>
+    <HighlightedCard tone={needsAttention ? "danger" : "accent"}>
       <CardHeading
-        title={HIRING_MODE_TITLES[job.mode]}
-        subtitle={`Posted ${formatTimeAgo(job.createdAt, nowMs)}`}
-        badge={<UrgencyBadge urgency={job.urgency} />}
+        {...describeProgress(job, nowMs)}
+        size="large"
+        badge={job.doneAt === null && <UrgencyBadge urgency={job.urgency} />}
       />
+      {needsAttention && (
+        <Row gap="sm" wrap>
+          {job.attentionItems.map((item) => (
+            <StatusBadge
+              key={item.reason}
+              label={describeAttention(item, nowMs)}
+              tone={ATTENTION_APPEARANCE[item.reason].tone}
+            />
+          ))}
+        </Row>
+      )}
       <JobTimeline status={job.status} />
-    </Card>
+    </HighlightedCard>
   );
 }
