@@ -138,7 +138,7 @@ test("a report, then closed by dispatch before Done", async ({
     reason: "Certificate under review.",
   });
   await page.reload();
-  await expect(findText(page, "Job not available")).toBeVisible();
+  await expect(findText(page, "Account suspended")).toBeVisible();
   await captureScreen(page, "active-job/suspended");
 });
 
@@ -154,6 +154,11 @@ test("new change request", async ({ server, openApp }) => {
   await fillField(page, "Reason", CHANGE_REASON);
   await expect(findText(page, "$935.00")).toBeVisible();
   await captureScreen(page, "new-change-request/preview");
+
+  await tapButton(page, /^Edit Drive coupling/);
+  await expect(findText(page, "Save line")).toBeVisible();
+  await captureScreen(page, "new-change-request/line");
+  await tapButton(page, "Save line");
 
   await tapButton(page, "Send for approval");
   await findText(

@@ -73,6 +73,11 @@ test("the Board with jobs that need attention", async ({ server, openApp }) => {
   await captureScreen(page, "dispatch-jobs/job-posted");
   await tapButton(page, "Back");
 
+  await tapButton(page, /N27TB/);
+  await expect(findText(page, /^Was due/)).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/job-late");
+  await tapButton(page, "Back");
+
   await page.getByRole("checkbox", { name: "In progress" }).click();
   await expect(findText(page, "Jobs in progress")).toBeVisible();
   await expect(findButton(page, /N27TB/)).toBeVisible();
@@ -87,6 +92,15 @@ test("the Board with jobs that need attention", async ({ server, openApp }) => {
   await tapButton(page, "Alert again");
   await expect(findButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "dispatch-jobs/board-offline");
+});
+
+test("a cancelled job", async ({ server, openApp }) => {
+  const { job, operator } = await createHiredJob(server);
+  await operator.api.post(`/jobs/${job.id}/cancel`);
+
+  const page = await openApp(await createDispatcher(server), `/jobs/${job.id}`);
+  await expect(findText(page, "The operator cancelled this job")).toBeVisible();
+  await captureScreen(page, "dispatch-jobs/job-cancelled");
 });
 
 test("the empty Board", async ({ server, openApp }) => {

@@ -104,6 +104,29 @@ test("live work on Home and in My jobs", async ({ server, openApp }) => {
   await captureScreen(page, "my-jobs/past-quotes");
 });
 
+test("more jobs than the next level needs, for a long name", async ({
+  server,
+  openApp,
+}) => {
+  const operator = await createOperator(server, {
+    displayName: "Featherstonehaugh Intercontinental Aviation Management Group",
+  });
+  const mechanic = await createApprovedMechanic(server);
+  await createReviewedJobs(server, {
+    operator,
+    mechanic,
+    reviewStars: Array(11).fill(4),
+  });
+  await createHiredJob(server, { operator, mechanic });
+
+  const page = await openApp(mechanic);
+  await expect(findText(page, /^Due /)).toBeVisible();
+  await captureScreen(page, "mechanic-home/long-name");
+
+  await findText(page, "11 jobs").scrollIntoViewIfNeeded();
+  await captureScreen(page, "mechanic-home/rating-needed");
+});
+
 test("off duty with no jobs", async ({ server, openApp }) => {
   const mechanic = await createApprovedMechanic(server, { onDuty: false });
   const page = await openApp(mechanic, "/", {

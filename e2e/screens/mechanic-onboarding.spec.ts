@@ -38,7 +38,7 @@ test("from a new account to a rejection", async ({ server, openApp }) => {
     server,
     mechanic,
     "reject",
-    "Glare hides the expiry date on your ID. Take the photo again without the flash.",
+    "Glare hides the expiration date on your ID. Take the photo again without the flash.",
   );
   await page.goto("/");
   await expect(findText(page, "Not approved")).toBeVisible();

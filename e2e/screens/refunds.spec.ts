@@ -44,6 +44,8 @@ async function createPartlyRefundedJob(server, values) {
 test("a second partial refund", async ({ server, openApp }) => {
   const { job } = await createPartlyRefundedJob(server);
   const page = await openApp(await createDispatcher(server), `/jobs/${job.id}`);
+  await expect(findText(page, "Partial refund")).toBeVisible();
+  await captureScreen(page, "refunds/dispatcher-headline");
 
   await tapButton(page, "Refund");
   await fillField(page, "Amount", "600");

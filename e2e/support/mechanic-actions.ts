@@ -14,7 +14,7 @@ export async function fillDocument(page) {
   await chooseLibraryPhotos(page, ["document"]);
   await page.getByRole("img", { name: "Uploaded Document" }).waitFor();
 
-  await tapButton(page, /^Expiry date/);
+  await tapButton(page, /^Expiration date/);
   await page.getByLabel("Date", { exact: true }).fill(getDateFromToday(365));
   await tapButton(page, "Set date");
 }

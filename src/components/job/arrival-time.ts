@@ -35,7 +35,11 @@ export function formatArrivalTime(
 }
 
 /** "Due 10:26 AM" or "Was due Jan 9, 1:34 PM". It names the airport's time zone only if the phone's differs. */
-function formatDueTime(etaAt: string, timeZone: string, nowMs: number): string {
+export function formatDueTime(
+  etaAt: string,
+  timeZone: string,
+  nowMs: number,
+): string {
   const label = hasArrivalPassed(etaAt, nowMs) ? "Was due" : "Due";
   const time = formatArrivalTime(etaAt, timeZone, nowMs);
   const isPhoneTimeZone =

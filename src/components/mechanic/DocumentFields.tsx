@@ -11,7 +11,7 @@ interface DocumentFieldsProps {
   onChange: (name: "photoKey" | "expiresOn", value: string | null) => void;
 }
 
-/** The photo and the expiry date of one qualification's document. */
+/** The photo and the expiration date of one qualification's document. */
 export function DocumentFields({
   values,
   errors,

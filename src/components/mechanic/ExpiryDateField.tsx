@@ -33,7 +33,7 @@ export function ExpiryDateField({
         <ListRow
           icon="calendar-outline"
           tone={value === null ? "secondary" : "success"}
-          title="Expiry date"
+          title="Expiration date"
           subtitle={
             value === null ? "As the document shows it" : formatValidity(value)
           }

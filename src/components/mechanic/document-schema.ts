@@ -5,7 +5,7 @@ import { createPickedValueSchema } from "../form/field-schemas";
 export const documentSchema = z.object({
   qualification: z.custom<Qualification>(),
   photoKey: createPickedValueSchema<string>("Add a photo of the document"),
-  expiresOn: createPickedValueSchema<string>("Pick the expiry date"),
+  expiresOn: createPickedValueSchema<string>("Pick the expiration date"),
 });
 
 export type DocumentValues = z.input<typeof documentSchema>;

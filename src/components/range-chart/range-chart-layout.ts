@@ -13,6 +13,8 @@ const SCALE_LABEL_SIZE = { width: 100, height: 26 };
 const CHART_PADDING = { x: 56, y: 36 };
 
 const MAX_POINTS_PER_MILE = 8;
+/** With no marker to fit, a wider view brings landmarks in. */
+const EMPTY_CHART_POINTS_PER_MILE = 3;
 const MIN_RING_SPACING = 40;
 const MAX_LANDMARK_COUNT = 5;
 const ROUTE_SAMPLE_COUNT = 20;
@@ -76,7 +78,7 @@ function fitViewport(
   const pointsPerMile = Math.min(
     (chartSize.width - 2 * CHART_PADDING.x) / xRange.span,
     (chartSize.height - 2 * CHART_PADDING.y) / yRange.span,
-    MAX_POINTS_PER_MILE,
+    markers.length > 0 ? MAX_POINTS_PER_MILE : EMPTY_CHART_POINTS_PER_MILE,
   );
 
   return {

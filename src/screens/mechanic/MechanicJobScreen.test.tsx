@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createJob, createPrice } from "../../../test/factories/jobs";
+import { createMechanicProfile } from "../../../test/factories/mechanic-profiles";
 import { createMechanicUser } from "../../../test/factories/users";
 import {
   createNetworkError,
@@ -76,4 +77,18 @@ it.each([
   renderJob();
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it("tells a suspended mechanic why the job does not open", async () => {
+  mockRoute(
+    "GET /mechanic/profile",
+    createMechanicProfile({ status: "suspended" }),
+  );
+  mockRoute("GET /jobs/job-1").mockRejectedValue(
+    createProblemError({ status: 404, code: "not_found", title: "Refused" }),
+  );
+
+  renderJob();
+
+  expect(await screen.findByText("Account suspended")).toBeOnTheScreen();
 });

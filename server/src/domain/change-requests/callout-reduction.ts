@@ -14,7 +14,7 @@ export function createCalloutReduction(
     calloutCents ??
     (hasQuotedCallout ? job.calloutCents : DEFAULT_CALLOUT_CENTS);
   const credit = {
-    description: "Parts not fitted",
+    description: "Parts not installed",
     partNumber: null,
     amountCents: -job.partsCents,
   };

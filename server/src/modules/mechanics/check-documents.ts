@@ -46,7 +46,7 @@ function createReminder({
 function createDocumentRequest(qualification: Qualification): Notice {
   return {
     title: `Add your document: ${formatQualifications([qualification])}`,
-    body: "Your approval stands. Add a photo of the document and its expiry date, so operators can see that it is current.",
+    body: "Your approval stands. Add a photo of the document and its expiration date, so operators can see that it is current.",
   };
 }
 

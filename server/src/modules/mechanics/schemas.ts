@@ -41,7 +41,7 @@ const documentSchema = z
     qualification: qualificationSchema,
     photoKey: z.uuid("Add a photo of the document").toLowerCase(),
     expiresOn: z.iso
-      .date("Pick the expiry date")
+      .date("Pick the expiration date")
       .describe("The last valid day, at the mechanic's base"),
   })
   .meta({ id: "QualificationDocumentRequest" });

@@ -57,7 +57,10 @@ export function ApplicationReview({
       header={
         <ScreenHeader
           title={mechanic.displayName}
-          subtitle={joinDetails(MECHANIC_STATUS_APPEARANCE[mechanic.status].label, `applied ${formatTimeAgo(mechanic.appliedAt, nowMs)}`)}
+          subtitle={joinDetails(
+            MECHANIC_STATUS_APPEARANCE[mechanic.status].label,
+            `applied ${formatTimeAgo(mechanic.appliedAt, nowMs)}`,
+          )}
         />
       }
       footer={

@@ -41,7 +41,7 @@ export function ReviewChecklist({
         )}
 
         {mechanic.pendingQualifications.length > 0 && (
-          <Column gap="sm">
+          <Column gap="sm" style={styles.qualifications}>
             <SectionLabel>Qualifications to approve</SectionLabel>
             <Text variant="small" color="secondary">
               Any that you leave unchecked are not approved.
@@ -65,4 +65,5 @@ export function ReviewChecklist({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  qualifications: { paddingBottom: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { BoardGroup } from "../../../api/dispatch-jobs";
 import type { BoardCounts } from "../../../api/generated";
 import { Row, Text, Touchable } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import {
   colors,
   getToneStyle,
@@ -28,13 +29,19 @@ function CountTile({
   isSelected,
   onPress,
 }: CountTileProps): ReactElement {
+  const isCompact = useIsCompactWidth();
+
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-label={`${label}: ${count}`}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[
+        styles.tile,
+        !isCompact && styles.equalTile,
+        isSelected && styles.selectedTile,
+      ]}
     >
       <Text variant="subheading" color={isSelected ? "accent" : countColor}>
         {count.toLocaleString("en-US")}
@@ -97,5 +104,6 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  equalTile: { flexBasis: 0 },
   selectedTile: { ...getToneStyle("accent"), borderColor: colors.accentFill },
 });

@@ -50,14 +50,9 @@ export function MechanicCard({
         )}
         trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
       />
-      <Row gap="sm" wrap>
+      <Row gap="sm" justify="space-between" wrap>
         <StatusBadge {...badge} />
-        <Text
-          variant="small"
-          color="secondary"
-          align="right"
-          style={styles.detail}
-        >
+        <Text variant="small" color="secondary" style={styles.detail}>
           {detail}
         </Text>
       </Row>
@@ -65,4 +60,4 @@ export function MechanicCard({
   );
 }
 
-const styles = StyleSheet.create({ detail: { flex: 1, minWidth: "40%" } });
+const styles = StyleSheet.create({ detail: { flexShrink: 1 } });

@@ -2,9 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useDispatchJob } from "../../../api/dispatch-jobs";
 import type { DispatchJob, JobAction } from "../../../api/generated";
 import { DirectPaymentSheet } from "../../../components/job/DirectPaymentSheet";
-import {
-  formatJobTitle,
-} from "../../../components/job/job-labels";
+import { formatJobTitle } from "../../../components/job/job-labels";
 import {
   QueryFallbackScreen,
   Screen,

@@ -6,7 +6,7 @@ import { JobTimeline } from "../../../components/job/JobTimeline";
 import { HighlightedCard, Row, StatusBadge } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { ATTENTION_APPEARANCE, describeAttention } from "../common/attention";
-import { describeProgress } from "./describe-progress";
+import { describeProgress, isUnderWay } from "./describe-progress";
 
 /** The headline of a job that is no longer posted, with a badge for each thing that needs attention. */
 export function JobProgressCard({ job }: { job: DispatchJob }): ReactElement {
@@ -18,7 +18,7 @@ export function JobProgressCard({ job }: { job: DispatchJob }): ReactElement {
       <CardHeading
         {...describeProgress(job, nowMs)}
         size="large"
-        badge={job.doneAt === null && <UrgencyBadge urgency={job.urgency} />}
+        badge={isUnderWay(job) && <UrgencyBadge urgency={job.urgency} />}
       />
       {needsAttention && (
         <Row gap="sm" wrap>

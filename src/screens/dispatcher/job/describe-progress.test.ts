@@ -10,6 +10,10 @@ it.each([
     { status: "working", pause: { returnAt: "2030-01-11T18:00:00Z" } },
     /^Waiting for parts$/,
   ],
+  [
+    { status: "working", isMechanicUnavailable: true },
+    /^Mechanic unavailable$/,
+  ],
   [{ status: "done", repairOutcome: "needs_parts" }, /^Needs parts$/],
   [{ status: "paid", refundedCents: 10_000 }, /^Partial refund$/],
 ])("titles a job with %j as %s", (values, expectedTitle) => {

@@ -16,11 +16,22 @@ interface ProgressText {
   subtitle: string;
 }
 
-export function describeProgress(job: DispatchJob, nowMs: number): ProgressText {
+export function isUnderWay({ status }: DispatchJob): boolean {
+  return status === "matched" || status === "en_route" || status === "working";
+}
+
+export function describeProgress(
+  job: DispatchJob,
+  nowMs: number,
+): ProgressText {
   const postedText = `Posted ${formatTimeAgo(job.createdAt, nowMs)}`;
 
   function describeTime(label: string, timestamp: string | null): string {
     return formatJobEventTime(label, timestamp, job) ?? postedText;
+  }
+
+  if (job.isMechanicUnavailable && isUnderWay(job)) {
+    return { title: "Mechanic unavailable", subtitle: postedText };
   }
 
   if (job.pause) {
@@ -35,7 +46,8 @@ export function describeProgress(job: DispatchJob, nowMs: number): ProgressText 
     case "en_route":
       return {
         title: formatArrivalHeadline(job, nowMs),
-        subtitle: job.etaAt === null ? postedText : describeDeparture(job, nowMs),
+        subtitle:
+          job.etaAt === null ? postedText : describeDeparture(job, nowMs),
       };
     case "working":
       return {

@@ -11,6 +11,7 @@ import {
   TextButton,
   type IconName,
 } from "../../../components/ui";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useSheet } from "../../../hooks/useSheet";
 import type { EntryContent, StatusChange } from "../../../outbox/outbox-entry";
 import { enqueueEntry } from "../../../outbox/outbox-store";
@@ -56,6 +57,7 @@ export function ActiveJobFooter({
     control: workSummaryForm.control,
     name: "repairOutcome",
   });
+  const isLargeText = useIsLargeText();
   const doneSheet = useSheet();
   const {
     mutate: sendEntry,
@@ -114,7 +116,7 @@ export function ActiveJobFooter({
   return (
     <>
       <RequestErrorBanner error={error} onRetry={buttonProps.onPress} />
-      {prompt !== undefined && (
+      {prompt !== undefined && !isLargeText && (
         <Text variant="small" color="secondary" align="center">
           {prompt}
         </Text>

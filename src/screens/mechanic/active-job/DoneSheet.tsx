@@ -26,7 +26,7 @@ export function DoneSheet({
     <ConfirmSheet
       {...sheetProps}
       title={`${confirmLabel}?`}
-      message="The operator gets your work summary and is asked to pay. You cannot edit the summary afterwards."
+      message="The operator gets your work summary and is asked to pay. You cannot edit the summary afterward."
       confirmLabel={confirmLabel}
       dismissLabel="Not yet"
       onConfirm={confirmDone}

@@ -10,7 +10,7 @@ import {
   isLocationStale,
 } from "../../../location/location-age";
 import { formatCents } from "../../../utils/money";
-import { joinDetails, shortenAirportName } from "../../../utils/text";
+import { shortenAirportName } from "../../../utils/text";
 import { describeDrive } from "../common/travel-labels";
 
 function describeRemainingTravel(
@@ -18,10 +18,7 @@ function describeRemainingTravel(
   nowMs: number,
 ): string {
   if (location && !isLocationStale(location, nowMs)) {
-    return joinDetails(
-      formatMiles(location.distanceMiles),
-      formatDriveTime(location.etaMinutes),
-    );
+    return `${formatMiles(location.distanceMiles)}, ${formatDriveTime(location.etaMinutes)}`;
   }
 
   return travelFromBase

@@ -4,7 +4,7 @@ import {
   formatArrivalTime,
   hasArrivalPassed,
 } from "../../../components/job/arrival-time";
-import { Banner, Column, Row, Text, TextButton } from "../../../components/ui";
+import { Banner, StackingRow, Text, TextButton } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useSheet } from "../../../hooks/useSheet";
 import { ArrivalSheet } from "./ArrivalSheet";
@@ -40,20 +40,21 @@ export function ArrivalRow({
           The operator expected you by {time}.
         </Banner>
       ) : (
-        <Row>
-          <Column fill>
-            <Text color="secondary">
-              {time ? `Arrive by ${time}` : "No arrival time yet"}
-            </Text>
-          </Column>
-          <TextButton
-            label={time ? "Change" : "Add"}
-            accessibilityLabel={
-              time ? "Change arrival time" : "Add arrival time"
-            }
-            onPress={openSheet}
-          />
-        </Row>
+        <StackingRow
+          trailing={
+            <TextButton
+              label={time ? "Change" : "Add"}
+              accessibilityLabel={
+                time ? "Change arrival time" : "Add arrival time"
+              }
+              onPress={openSheet}
+            />
+          }
+        >
+          <Text color="secondary">
+            {time ? `Arrive by ${time}` : "No arrival time yet"}
+          </Text>
+        </StackingRow>
       )}
       <ArrivalSheet
         {...sheetProps}

@@ -1,35 +1,48 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import type { Job } from "../../../api/generated";
+import {
+  formatArrivalTime,
+  formatDueTime,
+} from "../../../components/job/arrival-time";
 import { JobStatusBadge } from "../../../components/job/badges";
 import { CardHeading } from "../../../components/job/CardHeading";
 import { DueTimeLine } from "../../../components/job/DueTimeLine";
 import { formatJobTitle } from "../../../components/job/job-labels";
 import { JobTimeline } from "../../../components/job/JobTimeline";
+import { StatusHeadline } from "../../../components/job/StatusHeadline";
 import { Card, HighlightedCard, Text } from "../../../components/ui";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOverlaidJob } from "../../../outbox/status-overlay";
 import { joinDetails } from "../../../utils/text";
-import { formatAirportDateTime } from "../../../utils/time";
 import { describeNet } from "./payout-labels";
 import { CardSummaryRow } from "./CardSummaryRow";
 
-function describeNextStep(job: Job): string {
-  if (job.pendingChangeRequestId !== null) {
-    return "Change request sent";
+function describeNextStep(job: Job, nowMs: number): string {
+  const { airport, etaAt, pause } = job;
+  if (job.status === "done") {
+    return "Awaiting payment";
   }
 
-  switch (job.status) {
-    case "done":
-      return "Awaiting payment";
-    case "working":
-      return job.pause
-        ? `Back ${formatAirportDateTime(job.pause.returnAt, job.airport.timeZone)}`
-        : "At the aircraft";
-    default:
-      return job.etaAt === null
-        ? `Expected at ${job.airport.displayCode}`
-        : `Due ${formatAirportDateTime(job.etaAt, job.airport.timeZone)}`;
+  if (job.status === "working") {
+    return pause
+      ? `Back ${formatArrivalTime(pause.returnAt, airport.timeZone, nowMs)}`
+      : "At the aircraft";
   }
+
+  return etaAt === null
+    ? `Head to ${airport.displayCode}`
+    : formatDueTime(etaAt, airport.timeZone, nowMs);
+}
+
+function describeWait(job: Job, isStatusUnsent: boolean): string | undefined {
+  if (isStatusUnsent) {
+    return "Waiting to send";
+  }
+
+  return job.pendingChangeRequestId === null
+    ? undefined
+    : "Change request sent";
 }
 
 interface AssignedJobCardProps {
@@ -43,21 +56,25 @@ export const AssignedJobCard = memo(function AssignedJobCard({
 }: AssignedJobCardProps): ReactElement {
   const navigation = useNavigation();
   const { job, isStatusUnsent } = useOverlaidJob(serverJob);
+  const nextStep = describeNextStep(job, useCurrentTime());
+  const wait = describeWait(job, isStatusUnsent);
   const Surface = isHighlighted ? HighlightedCard : Card;
 
   return (
     <Surface onPress={() => navigation.navigate("Job", { jobId: job.id })}>
       <CardHeading
-        size={isHighlighted ? "large" : "regular"}
         title={formatJobTitle(job)}
         subtitle={joinDetails(job.aircraftType, job.operatorName)}
         badge={<JobStatusBadge job={job} />}
       />
       <DueTimeLine job={job} />
-      {isHighlighted && <JobTimeline status={job.status} />}
-      <CardSummaryRow
-        detail={isStatusUnsent ? "Waiting to send" : describeNextStep(job)}
-      >
+      {isHighlighted && (
+        <>
+          <StatusHeadline>{nextStep}</StatusHeadline>
+          <JobTimeline status={job.status} />
+        </>
+      )}
+      <CardSummaryRow detail={isHighlighted ? wait : (wait ?? nextStep)}>
         <Text variant="smallStrong" color="emphasis">
           {describeNet(job.price)}
         </Text>

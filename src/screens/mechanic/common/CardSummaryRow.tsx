@@ -15,9 +15,11 @@ export function CardSummaryRow({
 }: CardSummaryRowProps): ReactElement {
   return (
     <Row gap="sm" justify="space-between" wrap>
-      <Text variant="small" color="secondary" style={styles.detail}>
-        {detail}
-      </Text>
+      {detail !== undefined && (
+        <Text variant="small" color="secondary" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
       {children}
     </Row>
   );

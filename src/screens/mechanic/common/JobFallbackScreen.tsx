@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { getProblem } from "../../../api/errors";
 import type { JobQuery } from "../../../api/jobs";
+import { useMechanicProfile } from "../../../api/mechanic-profile";
 import { RefusedEntryList } from "../../../components/outbox/RefusedEntryList";
 import {
   QueryFallbackScreen,
@@ -19,10 +20,19 @@ import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useJobEntries } from "../../../outbox/outbox-store";
 import { UnsentWorkSummaryCard } from "./UnsentWorkSummaryCard";
 
-const NOTICES_BY_PROBLEM_CODE: Record<
-  string,
-  { icon: IconName; title: string; message: string }
-> = {
+interface Notice {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+const SUSPENSION_NOTICE: Notice = {
+  icon: "pause-circle-outline",
+  title: "Account suspended",
+  message: "You cannot open this job until dispatch reinstates you.",
+};
+
+const NOTICES_BY_PROBLEM_CODE: Record<string, Notice> = {
   job_already_taken: {
     icon: "people-outline",
     title: "Job already taken",
@@ -60,7 +70,9 @@ export function JobFallbackScreen({
   const navigation = useNavigation();
   const entries = useJobEntries(jobId);
   const problem = getProblem(query.error);
-  const notice = problem && NOTICES_BY_PROBLEM_CODE[problem.code];
+  const isSuspended = useMechanicProfile().data?.status === "suspended";
+  const jobNotice = problem && NOTICES_BY_PROBLEM_CODE[problem.code];
+  const notice = jobNotice && isSuspended ? SUSPENSION_NOTICE : jobNotice;
   useAnnouncement(notice?.title);
 
   const header = <ScreenHeader title="Job" leading="close" />;
@@ -86,7 +98,7 @@ export function JobFallbackScreen({
       header={header}
       footer={
         <Button
-          label="See nearby jobs"
+          label={isSuspended ? "See why" : "See nearby jobs"}
           onPress={() =>
             navigation.dispatch(
               StackActions.popTo("Drawer", { screen: "Home" }),

@@ -3,8 +3,8 @@ import type { Earnings } from "../../../api/generated";
 import {
   Column,
   HighlightedCard,
-  Row,
   SectionLabel,
+  StackingRow,
   Text,
 } from "../../../components/ui";
 import { formatCents } from "../../../utils/money";
@@ -79,18 +79,20 @@ export function BalanceCard({
         >
           {formatCents(amountCents)}
         </Text>
-        <Row gap="sm">
-          <Column fill>
-            <Text variant="small" color="secondary">
-              {detail}
-            </Text>
-          </Column>
-          {onOpenAccount && (
-            <Text variant="smallStrong" color="emphasis">
-              Change
-            </Text>
-          )}
-        </Row>
+        <StackingRow
+          gap="sm"
+          trailing={
+            onOpenAccount && (
+              <Text variant="smallStrong" color="emphasis">
+                Change
+              </Text>
+            )
+          }
+        >
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        </StackingRow>
       </Column>
       <JobEarningList jobs={earnings.heldJobs} />
     </HighlightedCard>

@@ -145,7 +145,7 @@ export function EarningsScreen(): ReactElement {
               <ListRow
                 icon="document-text-outline"
                 title="Statements"
-                subtitle="Totals by month and year, and CSV export"
+                subtitle="By month or year, with CSV export"
                 onPress={() => navigation.navigate("Statements")}
               />
             </RowGroup>

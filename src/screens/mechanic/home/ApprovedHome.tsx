@@ -63,6 +63,11 @@ export function ApprovedHome({
               />
             )}
             <NotificationPermissionBanner />
+            <SectionLabel>Nearby jobs</SectionLabel>
+          </>
+        }
+        footer={
+          <>
             <DocumentReminders profile={profile} />
             {!profile.hasPayoutAccount && !isPaymentDirect && (
               <Banner
@@ -76,10 +81,9 @@ export function ApprovedHome({
                 Get paid for your jobs
               </Banner>
             )}
-            <SectionLabel>Nearby jobs</SectionLabel>
+            <LevelSummaryCard profile={profile} />
           </>
         }
-        footer={<LevelSummaryCard profile={profile} />}
         skeleton={
           <>
             <SkeletonCard lineCount={3} />

@@ -45,8 +45,6 @@ export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
         )}
         badge={<UrgencyBadge urgency={job.urgency} />}
       />
-      <Text selectable>{job.problem}</Text>
-      <PhotoThumbnails photoKeys={job.photoKeys} />
       {hasConditions && (
         <Row gap="sm" wrap>
           {job.dueAt !== null && (
@@ -66,6 +64,8 @@ export function AircraftProblemCard({ job }: { job: Job }): ReactElement {
           ))}
         </Row>
       )}
+      <Text selectable>{job.problem}</Text>
+      <PhotoThumbnails photoKeys={job.photoKeys} />
     </HighlightedCard>
   );
 }

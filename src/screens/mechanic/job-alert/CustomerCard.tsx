@@ -1,8 +1,14 @@
 import type { ReactElement } from "react";
 import type { Job } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
-import { CardOnFileBadge } from "../../../components/job/CardOnFileBadge";
-import { Avatar, Card, Column, Row, Text } from "../../../components/ui";
+import {
+  Avatar,
+  Card,
+  Column,
+  NameText,
+  Row,
+  Text,
+} from "../../../components/ui";
 import { formatCount } from "../../../utils/text";
 import { AskQuestionButton } from "./AskQuestionButton";
 
@@ -21,13 +27,20 @@ export function CustomerCard({ job }: { job: Job }): ReactElement {
     <Card>
       <Row>
         <Avatar name={job.operatorName} />
-        <Column gap="xxs" fill>
-          <Text variant="bodyStrong">{job.operatorName}</Text>
-          <Text variant="small" color="secondary">
-            {job.operatorPaidJobCount !== null &&
-              describePaidJobs(job.operatorPaidJobCount)}
-          </Text>
-          <CardOnFileBadge job={job} />
+        <Column gap="none" fill>
+          <NameText variant="bodyStrong">{job.operatorName}</NameText>
+          <Row gap="sm" wrap>
+            {job.operatorPaidJobCount !== null && (
+              <Text variant="small" color="secondary">
+                {describePaidJobs(job.operatorPaidJobCount)}
+              </Text>
+            )}
+            {job.hasCardOnFile && (
+              <Text variant="small" color="success">
+                Card on file
+              </Text>
+            )}
+          </Row>
         </Column>
       </Row>
       {job.allowedActions.includes("send_question") && (

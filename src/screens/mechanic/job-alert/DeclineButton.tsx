@@ -10,6 +10,7 @@ import {
   ConfirmSheet,
   FieldMessage,
 } from "../../../components/ui";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useSheet } from "../../../hooks/useSheet";
 
 const REASON_CHOICES: { value: DeclineReason; label: string }[] = [
@@ -32,6 +33,7 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
     "Not declined",
   );
 
+  const isLargeText = useIsLargeText();
   const hasBudget = job.mode === "budget";
 
   function declineJob(): void {
@@ -57,6 +59,7 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
       <Button
         label="Decline"
         variant="secondary"
+        fill={isLargeText}
         onPress={() => {
           decline.reset();
           openSheet();

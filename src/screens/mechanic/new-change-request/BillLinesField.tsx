@@ -9,6 +9,7 @@ import {
   FieldMessage,
   Row,
   SectionLabel,
+  StackingRow,
   Text,
   TextButton,
   Touchable,
@@ -37,17 +38,14 @@ function BillLineRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row>
-        <Column gap="none" fill>
-          <Text>{line.description}</Text>
-          {line.partNumber !== null && (
-            <Text variant="small" color="secondary">
-              P/N {line.partNumber}
-            </Text>
-          )}
-        </Column>
-        <Text variant="bodyStrong">{amount}</Text>
-      </Row>
+      <StackingRow trailing={<Text variant="bodyStrong">{amount}</Text>}>
+        <Text>{line.description}</Text>
+        {line.partNumber !== null && (
+          <Text variant="small" color="secondary">
+            P/N {line.partNumber}
+          </Text>
+        )}
+      </StackingRow>
     </Touchable>
   );
 }

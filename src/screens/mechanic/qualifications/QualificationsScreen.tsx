@@ -40,7 +40,7 @@ export function QualificationsScreen({
               </Card>
             ))}
             <FieldMessage
-              hint={`We remind you ${LIMITS.expiryReminderDays} days before one expires. An expiry never interrupts a job that you already have.`}
+              hint={`We remind you ${LIMITS.expiryReminderDays} days before one expires. An expiration never interrupts a job that you already have.`}
             />
           </ScrollContent>
         </Screen>

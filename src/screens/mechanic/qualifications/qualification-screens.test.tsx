@@ -61,7 +61,7 @@ it("sends nothing without a photo and a date", async () => {
   await userEvent.press(await screen.findByText("Send for review"));
 
   expect(screen.getByText("Add a photo of the document")).toBeOnTheScreen();
-  expect(screen.getByText("Pick the expiry date")).toBeOnTheScreen();
+  expect(screen.getByText("Pick the expiration date")).toBeOnTheScreen();
   expect(updateRoute).not.toHaveBeenCalled();
 });
 

@@ -76,8 +76,8 @@ export function getQualificationStatus(
     return {
       badge: { label: "Document needed", tone: "emphasis" },
       detail: isApproved
-        ? "Still approved. Add its document and expiry date"
-        : "Under review. Add its document and expiry date",
+        ? "Still approved. Add its document and expiration date"
+        : "Under review. Add its document and expiration date",
       needsDocument: true,
     };
   }

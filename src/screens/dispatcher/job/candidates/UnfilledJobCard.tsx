@@ -2,12 +2,7 @@ import type { ReactElement } from "react";
 import type { Candidate, DispatchJob } from "../../../../api/generated";
 import { UrgencyBadge } from "../../../../components/job/badges";
 import { RangeChart } from "../../../../components/range-chart/RangeChart";
-import {
-  Column,
-  HighlightedCard,
-  StackingRow,
-  Text,
-} from "../../../../components/ui";
+import { HighlightedCard, StackingRow, Text } from "../../../../components/ui";
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { formatCount, getInitials } from "../../../../utils/text";
 import {
@@ -43,19 +38,17 @@ export function UnfilledJobCard({
         markers={markers}
         accessibilityLabel={`Chart of ${formatCount(markers.length, "mechanic")} around ${job.airport.displayCode}`}
       />
-      <Column gap="none">
-        <StackingRow trailing={<UrgencyBadge urgency={job.urgency} />}>
-          <Text variant="small" color="secondary">
-            No mechanic for
-          </Text>
-        </StackingRow>
+      <StackingRow trailing={<UrgencyBadge urgency={job.urgency} />}>
+        <Text variant="small" color="secondary">
+          No mechanic for
+        </Text>
         <Text variant="display" color={tone}>
           {formatAttentionDuration({ since: job.createdAt }, nowMs)}
         </Text>
         <Text variant="small" color="secondary">
           {describeAlertReach(job)}
         </Text>
-      </Column>
+      </StackingRow>
     </HighlightedCard>
   );
 }
