@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 import { useDeviceAdapters } from "../device/device-adapters";
 import type { DateTimePickerProps } from "../device/interfaces";
+import { resolveTimeZone } from "../utils/time-zones";
 
 /** Android has one dialog for the date and one for the time. The second takes no bounds, so the form validates the result. */
 export function AndroidDateTimePicker({
@@ -17,7 +18,7 @@ export function AndroidDateTimePicker({
 
   const openDialogs = useEffectEvent(() => {
     const sharedOptions = {
-      timeZoneName: timeZone,
+      timeZoneName: resolveTimeZone(timeZone),
       onDismiss: onCancel,
       onError(error: Error): void {
         crashReporter.reportError(error);

@@ -2,6 +2,7 @@ import NativeDateTimePicker from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
 import { Button, Column, Sheet } from "../components/ui";
 import type { DateTimePickerProps } from "../device/interfaces";
+import { resolveTimeZone } from "../utils/time-zones";
 
 export function IosDateTimePicker({
   title,
@@ -28,7 +29,7 @@ export function IosDateTimePicker({
           value={date}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          timeZoneName={timeZone}
+          timeZoneName={resolveTimeZone(timeZone)}
           onValueChange={(_event, newDate) => setPickedDate(newDate)}
         />
       </Column>

@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { resolveTimeZone } from "./time-zones";
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -10,7 +11,14 @@ const NARROW_NO_BREAK_SPACE = "\u202f";
 
 /** With no `timeZone`, the result is in the phone's. */
 export function parseTimestamp(timestamp: string, timeZone?: string): DateTime {
-  return DateTime.fromISO(timestamp, { zone: timeZone, locale: "en-US" });
+  return DateTime.fromISO(timestamp, {
+    zone: timeZone && resolveTimeZone(timeZone),
+    locale: "en-US",
+  });
+}
+
+export function getZonedTime(timeMs: number, timeZone: string): DateTime {
+  return DateTime.fromMillis(timeMs, { zone: resolveTimeZone(timeZone) });
 }
 
 /** The instant at which clocks in `toTimeZone` show what those in `fromTimeZone` show at `timestamp`. */
@@ -20,7 +28,7 @@ export function moveToTimeZone(
   toTimeZone: string,
 ): string {
   return parseTimestamp(timestamp, fromTimeZone)
-    .setZone(toTimeZone, { keepLocalTime: true })
+    .setZone(resolveTimeZone(toTimeZone), { keepLocalTime: true })
     .toJSDate()
     .toISOString();
 }

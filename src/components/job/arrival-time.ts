@@ -1,4 +1,3 @@
-import { DateTime } from "luxon";
 import type { Job } from "../../api/generated";
 import { formatDriveTime, isLocationStale } from "../../location/location-age";
 import {
@@ -8,6 +7,7 @@ import {
   formatTimeAgo,
   MINUTE_MS,
   parseTimestamp,
+  getZonedTime,
 } from "../../utils/time";
 
 export function hasArrivalPassed(etaAt: string, nowMs: number): boolean {
@@ -27,7 +27,7 @@ export function formatArrivalTime(
   timeZone: string,
   nowMs: number,
 ): string {
-  const now = DateTime.fromMillis(nowMs, { zone: timeZone });
+  const now = getZonedTime(nowMs, timeZone);
 
   return parseTimestamp(etaAt, timeZone).hasSame(now, "day")
     ? formatAirportTime(etaAt, timeZone)

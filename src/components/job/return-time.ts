@@ -1,9 +1,9 @@
-import { DateTime } from "luxon";
 import type { Job, Pause } from "../../api/generated";
 import {
   formatAirportTime,
   formatDate,
   parseTimestamp,
+  getZonedTime,
 } from "../../utils/time";
 
 export function hasReturnPassed({ returnAt }: Pause, nowMs: number): boolean {
@@ -12,7 +12,7 @@ export function hasReturnPassed({ returnAt }: Pause, nowMs: number): boolean {
 
 function formatDay(timestamp: string, timeZone: string, nowMs: number): string {
   const time = parseTimestamp(timestamp, timeZone);
-  const now = DateTime.fromMillis(nowMs, { zone: timeZone });
+  const now = getZonedTime(nowMs, timeZone);
 
   if (time.hasSame(now, "day")) {
     return "Today";

@@ -1,4 +1,3 @@
-import { DateTime } from "luxon";
 import type { ReactElement } from "react";
 import type { Airport } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
@@ -9,7 +8,7 @@ import {
   SectionLabel,
 } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { DAY_MS } from "../../../utils/time";
+import { DAY_MS, getZonedTime } from "../../../utils/time";
 import { AirportTimeRow } from "../common/AirportTimeRow";
 
 const TOMORROW_CHOICES = [
@@ -23,7 +22,7 @@ function getTimeTomorrow(
   timeZone: string,
   nowMs: number,
 ): string {
-  return DateTime.fromMillis(nowMs, { zone: timeZone })
+  return getZonedTime(nowMs, timeZone)
     .plus({ days: 1 })
     .set({ hour })
     .startOf("hour")

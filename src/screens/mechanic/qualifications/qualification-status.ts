@@ -1,4 +1,3 @@
-import { DateTime } from "luxon";
 import type { MechanicProfile, Qualification } from "../../../api/generated";
 import { LIMITS } from "../../../api/generated/limits";
 import {
@@ -8,6 +7,7 @@ import {
 import { findDocument } from "../../../components/mechanic/document-schema";
 import { QUALIFICATION_TEXTS } from "../../../components/mechanic/mechanic-labels";
 import type { StatusBadgeProps } from "../../../components/ui";
+import { parseTimestamp } from "../../../utils/time";
 
 export interface QualificationStatus {
   /** Absent for a qualification that the mechanic has not added. */
@@ -21,7 +21,7 @@ function isExpiring(
   timeZone: string,
   nowMs: number,
 ): boolean {
-  const reminderDay = DateTime.fromISO(expiresOn, { zone: timeZone }).minus({
+  const reminderDay = parseTimestamp(expiresOn, timeZone).minus({
     days: LIMITS.expiryReminderDays,
   });
   return reminderDay.toMillis() <= nowMs;

@@ -1,4 +1,3 @@
-import { DateTime } from "luxon";
 import { useImperativeHandle, useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import type { Airport } from "../../../../api/generated";
@@ -10,15 +9,14 @@ import {
   Row,
 } from "../../../../components/ui";
 import { useDeviceAdapters } from "../../../../device/device-adapters";
-import { formatAirportDateTime } from "../../../../utils/time";
+import { formatAirportDateTime, getZonedTime } from "../../../../utils/time";
 import type { PostJobForm } from "../post-job-schema";
 
 const DEFAULT_DUE_HOUR = 9;
 
 /** Tomorrow morning at the airport. */
 function getDefaultDueDate(timeZone: string): Date {
-  return DateTime.now()
-    .setZone(timeZone)
+  return getZonedTime(Date.now(), timeZone)
     .plus({ days: 1 })
     .set({ hour: DEFAULT_DUE_HOUR })
     .startOf("hour")
