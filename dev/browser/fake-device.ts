@@ -5,8 +5,7 @@ import type {
   PermissionStatus,
 } from "../../src/device/interfaces";
 
-export type PermissionName =
-  "location" | "notifications" | "camera" | "library";
+export type PermissionName = "location" | "notifications" | "camera";
 
 interface FakeDeviceState {
   isOnline: boolean;
@@ -15,6 +14,7 @@ interface FakeDeviceState {
   /** Null stands for no GPS signal. */
   position: Coordinates | null;
   isTracking: boolean;
+  isLocationPrecise: boolean;
   deniedPermissions: PermissionName[];
   /** Requesting one of these grants it. */
   undeterminedPermissions: PermissionName[];
@@ -35,6 +35,7 @@ export const fakeDevice = createStore<FakeDeviceState>()(
       fontScale: 1,
       position: CENTENNIAL_AIRPORT,
       isTracking: false,
+      isLocationPrecise: true,
       deniedPermissions: [],
       undeterminedPermissions: ["location"],
       pushToken: `browser-${crypto.randomUUID()}`,
@@ -50,12 +51,17 @@ Object.assign(window, { fakeDevice });
 export async function getFakePermission(
   name: PermissionName,
 ): Promise<PermissionStatus> {
-  const { deniedPermissions, undeterminedPermissions } = fakeDevice.getState();
+  const { deniedPermissions, undeterminedPermissions, isLocationPrecise } =
+    fakeDevice.getState();
   if (deniedPermissions.includes(name)) {
     return "denied";
   }
 
-  return undeterminedPermissions.includes(name) ? "undetermined" : "granted";
+  if (undeterminedPermissions.includes(name)) {
+    return "undetermined";
+  }
+
+  return name === "location" && !isLocationPrecise ? "approximate" : "granted";
 }
 
 export function requestFakePermission(

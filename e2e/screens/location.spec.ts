@@ -33,6 +33,21 @@ test("sharing denied, on, and offline", async ({ server, openApp }) => {
   await captureScreen(page, "location/paused");
 });
 
+test("approximate location", async ({ server, openApp }) => {
+  const { job, mechanic } = await advanceJob(
+    await createMatchedBudgetJob(server),
+    "en_route",
+  );
+  const page = await openApp(mechanic, `/jobs/${job.id}`, {
+    device: { isLocationPrecise: false },
+  });
+
+  await page.getByRole("switch", { name: "Share my location" }).click();
+  await expect(findText(page, "Precise location is off")).toBeVisible();
+  await findText(page, "Open Settings").scrollIntoViewIfNeeded();
+  await captureScreen(page, "location/approximate");
+});
+
 test("sharing from another phone that has stopped", async ({
   server,
   openApp,

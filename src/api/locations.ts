@@ -1,5 +1,9 @@
+import { SECOND_MS } from "../utils/time";
 import { api, getBody } from "./client";
 import type { LocationPacket } from "./generated";
+
+/** Android charges the time that the background task spends waiting to the app's job quota. */
+const LOCATION_TIMEOUT_MS = 5 * SECOND_MS;
 
 // These take `token` because the background task can run before the session is restored.
 
@@ -12,6 +16,7 @@ export async function putLocationSharing(
     path: { id: jobId },
     body: { enabled },
     auth: token,
+    timeout: LOCATION_TIMEOUT_MS,
   });
 }
 
@@ -20,6 +25,11 @@ export function putLocation(
   { jobId, ...body }: LocationPacket,
 ): Promise<void> {
   return api
-    .updateLocation({ path: { id: jobId }, body, auth: token })
+    .updateLocation({
+      path: { id: jobId },
+      body,
+      auth: token,
+      timeout: LOCATION_TIMEOUT_MS,
+    })
     .then(getBody);
 }

@@ -1,6 +1,10 @@
+import { SECOND_MS } from "../utils/time";
+
 export type Unsubscribe = () => void;
 
-export type PermissionStatus = "granted" | "denied" | "undetermined";
+/** "approximate" is a location permission without precise location. Its positions are too coarse and too rare to share. */
+export type PermissionStatus =
+  "granted" | "approximate" | "denied" | "undetermined";
 
 export interface Coordinates {
   lat: number;
@@ -19,6 +23,9 @@ export interface ConnectivityAdapter {
   checkIsOnline(): Promise<boolean>;
   subscribeToChanges(listener: (isOnline: boolean) => void): Unsubscribe;
 }
+
+/** Android 16 counts each background position against the app's job quota. */
+export const POSITION_INTERVAL_MS = 10 * SECOND_MS;
 
 export interface DevicePosition extends Coordinates {
   recordedAtMs: number;

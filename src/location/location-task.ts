@@ -1,6 +1,9 @@
 import { useServerClockStore } from "../api/server-clock";
 import type { DeviceAdapters } from "../device/device-adapters";
-import type { DevicePosition } from "../device/interfaces";
+import {
+  POSITION_INTERVAL_MS,
+  type DevicePosition,
+} from "../device/interfaces";
 import { loadPersistedStore } from "../utils/create-persisted-store";
 import { SECOND_MS } from "../utils/time";
 import { sendPosition } from "./send-position";
@@ -12,7 +15,8 @@ import {
   useTrackingStore,
 } from "./tracking-store";
 
-const SEND_INTERVAL_MS = 10 * SECOND_MS;
+/** iOS delivers a position every second. Android keeps to the interval, but can be slightly early. */
+const THROTTLE_MS = POSITION_INTERVAL_MS - SECOND_MS;
 
 function isSharingActive(jobId: string): boolean {
   const { isTracked, isSynced } = getJobTracking(jobId);
@@ -58,7 +62,7 @@ export function defineLocationTask(deviceAdapters: DeviceAdapters): void {
 
   deviceAdapters.location.defineTask(async (position) => {
     // The difference is negative after the phone's clock is set back.
-    if (Math.abs(position.recordedAtMs - lastRecordedAtMs) < SEND_INTERVAL_MS) {
+    if (Math.abs(position.recordedAtMs - lastRecordedAtMs) <= THROTTLE_MS) {
       return;
     }
 

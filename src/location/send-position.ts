@@ -4,7 +4,7 @@ import { putLocation } from "../api/locations";
 import { socket } from "../realtime/socket";
 import { SECOND_MS } from "../utils/time";
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 5 * SECOND_MS;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 3 * SECOND_MS;
 
 type SendResult = "sent" | "refused" | "failed";
 

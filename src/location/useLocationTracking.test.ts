@@ -28,14 +28,17 @@ it("resumes tracking at launch", async () => {
   expect(location.startTracking).toHaveBeenCalledTimes(1);
 });
 
-it("switches sharing off at launch when the permission was revoked", async () => {
-  const putSharing = mockRoute("PUT /jobs/job-1/location-sharing");
+it.each(["denied", "approximate"])(
+  "switches sharing off at launch when the permission has become %s",
+  async (permission) => {
+    const putSharing = mockRoute("PUT /jobs/job-1/location-sharing");
 
-  const { location } = await launchWithTrackedJob({ permission: "denied" });
+    const { location } = await launchWithTrackedJob({ permission });
 
-  expect(location.startTracking).not.toHaveBeenCalled();
-  expect(putSharing).toHaveBeenCalledWith({ body: { enabled: false } });
-});
+    expect(location.startTracking).not.toHaveBeenCalled();
+    expect(putSharing).toHaveBeenCalledWith({ body: { enabled: false } });
+  },
+);
 
 it.each([
   ["working", 1],

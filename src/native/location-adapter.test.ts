@@ -21,25 +21,45 @@ function defineTask() {
   return { handlePosition, taskName, runTask };
 }
 
-it.each(["granted", "denied", "undetermined"])(
-  "reads the permission as %s",
-  async (status) => {
-    Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status });
-
-    expect(await locationAdapter.getPermission()).toBe(status);
-  },
-);
-
-it.each(["granted", "denied"])(
-  "reports a request that is %s",
-  async (status) => {
-    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({
+describe.each([
+  ["getPermission", Location.getForegroundPermissionsAsync],
+  ["requestPermission", Location.requestForegroundPermissionsAsync],
+])("%s", (methodName, nativeMethod) => {
+  it.each([
+    ["granted", { ios: { scope: "whenInUse", accuracy: "full" } }, "granted"],
+    [
+      "granted",
+      { ios: { scope: "whenInUse", accuracy: "reduced" } },
+      "approximate",
+    ],
+    ["denied", { ios: { scope: "none", accuracy: "reduced" } }, "denied"],
+    [
+      "undetermined",
+      { ios: { scope: "none", accuracy: "reduced" } },
+      "undetermined",
+    ],
+    ["granted", { android: { accuracy: "fine" } }, "granted"],
+    ["granted", { android: { accuracy: "coarse" } }, "approximate"],
+    ["denied", { android: { accuracy: "none" } }, "denied"],
+  ])("maps %s with %j to %s", async (status, details, expectedStatus) => {
+    nativeMethod.mockResolvedValueOnce({
       status,
+      granted: status === "granted",
+      canAskAgain: status !== "denied",
+      expires: "never",
+      ...details,
     });
 
-    expect(await locationAdapter.requestPermission()).toBe(status);
-  },
-);
+    expect(await locationAdapter[methodName]()).toBe(expectedStatus);
+  });
+});
+
+it("asks Android for one position every 10 seconds", async () => {
+  await locationAdapter.startTracking();
+
+  const [, options] = Location.startLocationUpdatesAsync.mock.lastCall;
+  expect(options.timeInterval).toBe(10_000);
+});
 
 it("starts its task with options that keep a stopped vehicle reporting in the background", async () => {
   const { taskName } = defineTask();

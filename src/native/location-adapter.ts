@@ -1,8 +1,11 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { colors } from "../theme";
-import { SECOND_MS } from "../utils/time";
-import type { LocationAdapter } from "../device/interfaces";
+import {
+  POSITION_INTERVAL_MS,
+  type LocationAdapter,
+  type PermissionStatus,
+} from "../device/interfaces";
 
 const TASK_NAME = "rampside.locationSharing";
 
@@ -17,7 +20,7 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   showsBackgroundLocationIndicator: true,
 
   // Android. With a foreground service, the when-in-use permission is enough.
-  timeInterval: 2 * SECOND_MS,
+  timeInterval: POSITION_INTERVAL_MS,
   foregroundService: {
     notificationTitle: "Sharing your location",
     notificationBody:
@@ -26,11 +29,22 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
+function getPermissionStatus({
+  status,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): PermissionStatus {
+  const isApproximate =
+    ios?.accuracy === "reduced" || android?.accuracy === "coarse";
+  return status === "granted" && isApproximate ? "approximate" : status;
+}
+
 export const locationAdapter: LocationAdapter = {
-  getPermission: async () =>
-    (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () =>
-    (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: () =>
+    Location.getForegroundPermissionsAsync().then(getPermissionStatus),
+  // While it is approximate, Android prompts for precise location. iOS changes it only in Settings.
+  requestPermission: () =>
+    Location.requestForegroundPermissionsAsync().then(getPermissionStatus),
 
   defineTask(handlePosition) {
     TaskManager.defineTask<{ locations: Location.LocationObject[] }>(

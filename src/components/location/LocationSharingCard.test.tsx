@@ -76,6 +76,16 @@ it("stays off and offers Settings when the permission is denied", async () => {
   expect(screen.getByRole("switch")).not.toBeChecked();
 });
 
+it("stays off and asks for precise location when it is approximate", async () => {
+  const { location } = renderCard();
+  location.requestPermission.mockResolvedValue("approximate");
+
+  await userEvent.press(screen.getByRole("switch"));
+
+  expect(await screen.findByText("Precise location is off")).toBeVisible();
+  expect(location.startTracking).not.toHaveBeenCalled();
+});
+
 it("stays off and explains when tracking cannot start", async () => {
   const { location } = renderCard();
   location.startTracking.mockRejectedValue(

@@ -14,6 +14,7 @@ import {
 } from "../../location/useSharingStatus";
 import type { Tone } from "../../theme";
 import { Banner, Button, Card, ToggleRow } from "../ui";
+import { LocationPermissionNotice } from "./LocationPermissionNotice";
 import { PausedSharingBanner } from "./PausedSharingBanner";
 
 const POSITION_LABELS: Record<SharingStatus["position"], string> = {
@@ -86,22 +87,11 @@ function SharingControls({ job }: { job: Job }): ReactElement {
           onPress={() => setSharing.mutate(true)}
         />
       )}
-      {status === "denied" && (
-        <>
-          <Banner
-            tone="emphasis"
-            icon="warning-outline"
-            title="Location access is off"
-          >
-            The operator cannot see how far out you are. Allow location for
-            Rampside in Settings.
-          </Banner>
-          <Button
-            label="Open Settings"
-            variant="secondary"
-            onPress={openSettings}
-          />
-        </>
+      {(status === "denied" || status === "approximate") && (
+        <LocationPermissionNotice
+          status={status}
+          onOpenSettings={openSettings}
+        />
       )}
       {setSharing.isError && (
         <Banner tone="danger" icon="alert-circle">
