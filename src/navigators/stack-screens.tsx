@@ -55,7 +55,12 @@ const signedOutScreens = (
 const signedInScreens = (
   <>
     <Stack.Screen name="JobSummary" component={JobSummaryScreen} />
-    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      // From iOS 26 the back swipe starts anywhere by default, and would take over panning.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen
       name="NotificationSettings"

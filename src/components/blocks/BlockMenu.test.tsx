@@ -1,17 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { createUser } from "../../../test/factories/users";
 import { mockRoute } from "../../../test/support/mock-api";
 import { renderWithProviders } from "../../../test/support/render";
-import { Sheet } from "../ui";
 import { BlockMenu } from "./BlockMenu";
 
 const target = { id: "mechanic-1", name: "Dana Ortiz" };
-
-/** On iOS a menu runs its item once the system has dismissed the sheet. */
-async function selectMenuItem(title) {
-  await userEvent.press(await screen.findByText(title));
-  act(() => screen.UNSAFE_getAllByType(Sheet)[0].props.onDismissed());
-}
 
 it.each([
   ["Block", "PUT", []],
@@ -22,7 +15,7 @@ it.each([
   renderWithProviders(<BlockMenu target={target} />, { user: createUser() });
   await userEvent.press(screen.getByLabelText("More actions"));
 
-  await selectMenuItem(`${label} Dana Ortiz`);
+  await userEvent.press(await screen.findByText(`${label} Dana Ortiz`));
   await userEvent.press(await screen.findByText(label));
 
   expect(sendRequest).toHaveBeenCalledTimes(1);

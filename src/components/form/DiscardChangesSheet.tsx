@@ -3,8 +3,8 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../ui";
+import { useEffect, useState, type ReactElement } from "react";
+import { ConfirmSheet, runAfterModalDismissal } from "../ui";
 
 /**
  * Asks before any way back leaves a form with unsaved input. Pass false while submitting, so that
@@ -26,11 +26,19 @@ export function DiscardChangesSheet({
     setBlockedAction(data.action),
   );
 
+  // On iOS, a sheet that opens during a back swipe can freeze the screen (react-native-screens#2125).
+  useEffect(() => {
+    if (hasUnsavedChanges) {
+      navigation.setOptions({ gestureEnabled: false });
+      return () => navigation.setOptions({ gestureEnabled: true });
+    }
+  }, [navigation, hasUnsavedChanges]);
+
   function discardChanges(): void {
     onDiscard?.();
     setBlockedAction(null);
     if (blockedAction) {
-      navigation.dispatch(blockedAction);
+      runAfterModalDismissal(() => navigation.dispatch(blockedAction));
     }
   }
 

@@ -1,6 +1,6 @@
-import { useRef, type ReactElement } from "react";
-import { Platform } from "react-native";
+import type { ReactElement } from "react";
 import { ListRow, type ListRowContent } from "./ListRow";
+import { runAfterModalDismissal } from "./modal-dismissal";
 import { Sheet, type SheetProps } from "./Sheet";
 
 export interface MenuItem extends ListRowContent {
@@ -12,27 +12,14 @@ export function MenuSheet({
   items,
   children,
   ...sheetProps
-}: Omit<SheetProps, "onDismissed"> & { items: MenuItem[] }): ReactElement {
-  const deferredItem = useRef<MenuItem>(null);
-
+}: SheetProps & { items: MenuItem[] }): ReactElement {
   function selectItem(item: MenuItem): void {
     sheetProps.onClose();
-
-    // iOS cannot present another sheet or a system picker until this one has been dismissed.
-    if (Platform.OS === "ios") {
-      deferredItem.current = item;
-    } else {
-      item.onSelect();
-    }
-  }
-
-  function runDeferredItem(): void {
-    deferredItem.current?.onSelect();
-    deferredItem.current = null;
+    runAfterModalDismissal(item.onSelect);
   }
 
   return (
-    <Sheet {...sheetProps} onDismissed={runDeferredItem}>
+    <Sheet {...sheetProps}>
       {children}
       {items.map((item) => (
         <ListRow

@@ -22,8 +22,6 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Called on iOS once the sheet has left the screen. */
-  onDismissed?: () => void;
   children?: ReactNode;
 }
 
@@ -56,7 +54,6 @@ export function Sheet({
   isOpen,
   title,
   onClose,
-  onDismissed,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -69,7 +66,6 @@ export function Sheet({
       transparent
       animationType="fade"
       onRequestClose={onClose}
-      onDismiss={onDismissed}
     >
       <KeyboardAvoidingView
         behavior="padding"

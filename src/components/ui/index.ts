@@ -17,6 +17,7 @@ export * from "./IconTile";
 export * from "./layout";
 export * from "./ListRow";
 export * from "./MenuSheet";
+export { runAfterModalDismissal } from "./modal-dismissal";
 export * from "./ModalWindow";
 export * from "./NameText";
 export * from "./OptionCard";

@@ -6,7 +6,11 @@ import {
 } from "../../../api/change-requests";
 import type { ChangeRequest, Job } from "../../../api/generated";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Button, ButtonRow } from "../../../components/ui";
+import {
+  Button,
+  ButtonRow,
+  runAfterModalDismissal,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { ApprovalSheet } from "./ApprovalSheet";
 
@@ -18,7 +22,9 @@ export function DecisionButtons({
   request: ChangeRequest;
 }): ReactElement {
   const navigation = useNavigation();
-  const decideChange = useDecideChange(request, returnToJob);
+  const decideChange = useDecideChange(request, () =>
+    runAfterModalDismissal(returnToJob),
+  );
   const { variables: lastDecision, isPending } = decideChange;
   const approvalSheet = useSheet();
 

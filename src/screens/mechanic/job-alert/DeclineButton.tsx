@@ -9,6 +9,7 @@ import {
   ChoiceChips,
   ConfirmSheet,
   FieldMessage,
+  runAfterModalDismissal,
 } from "../../../components/ui";
 import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useSheet } from "../../../hooks/useSheet";
@@ -47,7 +48,7 @@ export function DeclineButton({ job }: { job: Job }): ReactElement {
     ).then(
       () => {
         sheetProps.onClose();
-        navigation.goBack();
+        runAfterModalDismissal(navigation.goBack);
       },
       // The banner shows `decline.error`.
       () => undefined,

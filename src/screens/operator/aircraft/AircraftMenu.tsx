@@ -3,7 +3,11 @@ import type { ReactElement } from "react";
 import { useRemoveAircraft, useUpdateAircraft } from "../../../api/aircraft";
 import type { AddAircraftRequest, Aircraft } from "../../../api/generated";
 import { RequestErrorBanner } from "../../../components/screen";
-import { ConfirmSheet, HeaderMenu } from "../../../components/ui";
+import {
+  ConfirmSheet,
+  HeaderMenu,
+  runAfterModalDismissal,
+} from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { AircraftFormSheet } from "./AircraftFormSheet";
 
@@ -41,7 +45,7 @@ export function AircraftMenu({
     removeAircraft.mutate(undefined, {
       onSuccess() {
         removeSheet.sheetProps.onClose();
-        navigation.goBack();
+        runAfterModalDismissal(navigation.goBack);
       },
     });
   }

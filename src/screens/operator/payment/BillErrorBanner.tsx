@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { getProblem } from "../../../api/errors";
 import { useHasPermission } from "../../../api/permissions";
 import { RequestErrorBanner } from "../../../components/screen";
-import { Banner } from "../../../components/ui";
+import { Banner, runAfterModalDismissal } from "../../../components/ui";
 
 interface BillErrorBannerProps {
   error: Error | null;
@@ -44,7 +44,9 @@ function BlockingBillBanner({
 
   function openBill(): void {
     onOpenBill?.();
-    navigation.dispatch(StackActions.push("Payment", { jobId }));
+    runAfterModalDismissal(() =>
+      navigation.dispatch(StackActions.push("Payment", { jobId })),
+    );
   }
 
   return (
