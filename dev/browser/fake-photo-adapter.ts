@@ -50,11 +50,10 @@ export function createFakePhotoAdapter(): PhotoAdapter {
   return {
     async pickPhotos({ source, maxCount }) {
       if (
-        (await requestFakePermission(
-          source === "library" ? "library" : "camera",
-        )) !== "granted"
+        source !== "library" &&
+        (await requestFakePermission("camera")) !== "granted"
       ) {
-        return { status: "permission_denied" };
+        return { status: "camera_denied" };
       }
 
       const files = await pickImageFiles(maxCount > 1);
@@ -64,6 +63,7 @@ export function createFakePhotoAdapter(): PhotoAdapter {
       };
     },
 
+    recoverPhotos: async () => [],
     getPhotoUri,
     createUploadPart: async (fileName) =>
       (await fetch(getPhotoUri(fileName))).blob(),

@@ -59,11 +59,13 @@ export interface NotificationAdapter {
 export interface PhotoRequest {
   source: "camera" | "front_camera" | "library";
   maxCount: number;
+  /** A temporary photo is never backed up, but the system can purge it, so no draft or outbox entry may hold one. */
+  isTemporary: boolean;
 }
 
 /** `fileNames` is empty when the user cancels. */
 export type PhotoPickResult =
-  { status: "picked"; fileNames: string[] } | { status: "permission_denied" };
+  { status: "picked"; fileNames: string[] } | { status: "camera_denied" };
 
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
@@ -71,6 +73,8 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export interface PhotoAdapter {
   /** Each photo is compressed to JPEG and stored until it is deleted. */
   pickPhotos(request: PhotoRequest): Promise<PhotoPickResult>;
+  /** Stores the photos of a pick during which Android destroyed the activity. Empty if there are none. */
+  recoverPhotos(request: PhotoRequest): Promise<string[]>;
   getPhotoUri(fileName: string): string;
   createUploadPart(fileName: string): Promise<UploadPart>;
   /** Downloads `url` to the cache from which photos are shown. Rejects if the download fails. */

@@ -13,9 +13,12 @@ jest.mock("expo-image-picker", () => ({
   CameraType: { front: "front", back: "back" },
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
+
+const REQUEST = { source: "camera", maxCount: 1, isTemporary: false };
 
 function createCachedFile(content) {
   const file = new File(Paths.cache, randomUUID());
@@ -28,26 +31,34 @@ function mockPickedPhotos(count) {
   const files = Array.from({ length: count }, () =>
     createCachedFile("original"),
   );
-  const result = { canceled: false, assets: files.map(({ uri }) => ({ uri })) };
+  const assets = files.map(({ uri }) => ({
+    uri,
+    type: "image",
+    width: 4032,
+    height: 3024,
+  }));
+  const result = { canceled: false, assets };
+  ImagePicker.getPendingResultAsync.mockResolvedValue(result);
   ImagePicker.launchCameraAsync.mockResolvedValue(result);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(result);
   return files;
 }
 
 function pickPhotos(source = "library", maxCount = 1) {
-  return photoAdapter.pickPhotos({ source, maxCount });
+  return photoAdapter.pickPhotos({ ...REQUEST, source, maxCount });
 }
 
-async function createStoredPhoto() {
-  const [fileName] = (await pickPhotos()).fileNames;
+async function createStoredPhoto({ isTemporary = false } = {}) {
+  const { fileNames } = await photoAdapter.pickPhotos({
+    ...REQUEST,
+    isTemporary,
+  });
+  const [fileName] = fileNames;
   return { fileName, file: new File(photoAdapter.getPhotoUri(fileName)) };
 }
 
 beforeEach(() => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
-    granted: true,
-  });
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
     granted: true,
   });
   compressPhoto.mockImplementation(
@@ -63,6 +74,46 @@ it("stores the compressed photo in the document directory", async () => {
   expect(await file.text()).toBe("compressed");
 });
 
+it("stores a temporary photo in the cache directory, which is not backed up", async () => {
+  const { file } = await createStoredPhoto({ isTemporary: true });
+
+  expect(file.uri).toContain(Paths.cache.uri);
+  expect(await file.text()).toBe("compressed");
+});
+
+it("finds a photo of a 1.0.0 draft in the document directory", () => {
+  const fileName = `${randomUUID()}.jpg`;
+
+  expect(photoAdapter.getPhotoUri(fileName)).toBe(
+    new File(Paths.document, "photos", fileName).uri,
+  );
+});
+
+it("stores the photo that Android kept for a destroyed activity", async () => {
+  const [fileName] = await photoAdapter.recoverPhotos(REQUEST);
+
+  expect(await new File(photoAdapter.getPhotoUri(fileName)).text()).toBe(
+    "compressed",
+  );
+});
+
+it("recovers no photo when no result is pending", async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await photoAdapter.recoverPhotos(REQUEST)).toEqual([]);
+});
+
+it("rejects a pending result that is an error", async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue({
+    code: "ERR_FAILED_TO_READ_FILE",
+    message: "Failed to read a file",
+  });
+
+  await expect(photoAdapter.recoverPhotos(REQUEST)).rejects.toThrow(
+    "ERR_FAILED_TO_READ_FILE",
+  );
+});
+
 it("deletes the picker's full-size copy", async () => {
   const [original] = mockPickedPhotos(1);
 
@@ -71,13 +122,23 @@ it("deletes the picker's full-size copy", async () => {
   expect(original.exists).toBe(false);
 });
 
-it.each([
-  ["camera", "requestCameraPermissionsAsync"],
-  ["library", "requestMediaLibraryPermissionsAsync"],
-])("reports a denied %s permission", async (source, requestName) => {
-  ImagePicker[requestName].mockResolvedValue({ granted: false });
+it("reports a denied camera permission", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
+    status: "denied",
+    granted: false,
+    canAskAgain: false,
+    expires: "never",
+  });
 
-  expect(await pickPhotos(source)).toEqual({ status: "permission_denied" });
+  expect(await pickPhotos("camera")).toEqual({ status: "camera_denied" });
+});
+
+it("requests no permission for the library", async () => {
+  await pickPhotos("library");
+
+  expect(
+    ImagePicker.requestMediaLibraryPermissionsAsync,
+  ).not.toHaveBeenCalled();
 });
 
 it("picks from the library while the camera is denied", async () => {
@@ -143,9 +204,12 @@ it("ignores the deletion of a missing photo", () => {
 
 it("deletes every stored and downloaded photo", async () => {
   const { file } = await createStoredPhoto();
+  const { file: temporaryFile } = await createStoredPhoto({
+    isTemporary: true,
+  });
 
   await photoAdapter.deleteAllPhotos();
 
-  expect(file.exists).toBe(false);
+  expect([file.exists, temporaryFile.exists]).toEqual([false, false]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });

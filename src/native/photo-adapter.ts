@@ -5,27 +5,24 @@ import * as ImagePicker from "expo-image-picker";
 import type { PhotoAdapter, PhotoRequest } from "../device/interfaces";
 import { compressPhoto } from "./compress-photo";
 
-/** The system can purge the cache directory while a photo is still queued. */
-function getPhotoDirectory(): Directory {
-  return new Directory(Paths.document, "photos");
+const TEMPORARY_PREFIX = "temporary-";
+
+/** iOS backs up the document directory, and can purge the cache directory. Android backs up neither. */
+function getPhotoDirectory(isTemporary: boolean): Directory {
+  return new Directory(isTemporary ? Paths.cache : Paths.document, "photos");
 }
 
 function getPhotoFile(fileName: string): File {
-  return new File(getPhotoDirectory(), fileName);
+  return new File(
+    getPhotoDirectory(fileName.startsWith(TEMPORARY_PREFIX)),
+    fileName,
+  );
 }
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
   }
-}
-
-function requestPermission({
-  source,
-}: PhotoRequest): Promise<{ granted: boolean }> {
-  return source === "library"
-    ? ImagePicker.requestMediaLibraryPermissionsAsync()
-    : ImagePicker.requestCameraPermissionsAsync();
 }
 
 function launchPicker({
@@ -49,11 +46,14 @@ function launchPicker({
   });
 }
 
-async function storePhoto(pickedUri: string): Promise<string> {
+async function storePhoto(
+  pickedUri: string,
+  isTemporary: boolean,
+): Promise<string> {
   const compressedFile = new File(await compressPhoto(pickedUri));
-  const fileName = `${randomUUID()}.jpg`;
+  const fileName = `${isTemporary ? TEMPORARY_PREFIX : ""}${randomUUID()}.jpg`;
 
-  getPhotoDirectory().create({ idempotent: true });
+  getPhotoDirectory(isTemporary).create({ idempotent: true });
   await compressedFile.move(getPhotoFile(fileName));
 
   // The picker's full-size copy can show an ID, and would outlive sign-out.
@@ -64,25 +64,45 @@ async function storePhoto(pickedUri: string): Promise<string> {
   return fileName;
 }
 
+async function storePhotos(
+  result: ImagePicker.ImagePickerResult,
+  { maxCount, isTemporary }: PhotoRequest,
+): Promise<string[]> {
+  // Android's older picker ignores `selectionLimit`.
+  const assets = result.canceled ? [] : result.assets.slice(0, maxCount);
+
+  // Sequential, because one decoded photo can take 200 MB.
+  const fileNames: string[] = [];
+  for (const asset of assets) {
+    fileNames.push(await storePhoto(asset.uri, isTemporary));
+  }
+
+  return fileNames;
+}
+
 export const photoAdapter: PhotoAdapter = {
   async pickPhotos(request) {
-    if (!(await requestPermission(request)).granted) {
-      return { status: "permission_denied" };
+    // The library picker runs outside the app, and needs no permission.
+    if (request.source !== "library") {
+      const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      if (!granted) {
+        return { status: "camera_denied" };
+      }
     }
 
-    // Android's older picker ignores `selectionLimit`.
     const result = await launchPicker(request);
-    const assets = result.canceled
-      ? []
-      : result.assets.slice(0, request.maxCount);
+    return { status: "picked", fileNames: await storePhotos(result, request) };
+  },
 
-    // Sequential, because one decoded photo can take 200 MB.
-    const fileNames: string[] = [];
-    for (const asset of assets) {
-      fileNames.push(await storePhoto(asset.uri));
+  async recoverPhotos(request) {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && "code" in result) {
+      throw new Error(
+        `recovering photos failed with ${result.code}: ${result.message}`,
+      );
     }
 
-    return { status: "picked", fileNames };
+    return result ? storePhotos(result, request) : [];
   },
 
   getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
@@ -102,7 +122,8 @@ export const photoAdapter: PhotoAdapter = {
   deletePhoto: (fileName) => deleteIfExists(getPhotoFile(fileName)),
 
   async deleteAllPhotos() {
-    deleteIfExists(getPhotoDirectory());
+    deleteIfExists(getPhotoDirectory(false));
+    deleteIfExists(getPhotoDirectory(true));
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

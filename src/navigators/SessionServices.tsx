@@ -10,6 +10,7 @@ import { useCacheUpdates } from "../realtime/useCacheUpdates";
 import { useMessageUpdates } from "../realtime/useMessageUpdates";
 import { useSocketConnection } from "../realtime/useSocketConnection";
 import { useCurrentUser } from "../session/current-user";
+import { usePhotoRecovery } from "./usePhotoRecovery";
 
 /** Everything that runs for as long as a user with a role is signed in. */
 export function SessionServices(): ReactElement {
@@ -28,6 +29,7 @@ export function SessionServices(): ReactElement {
   useMessageUpdates();
   useOutboxDelivery();
   useLocationTracking();
+  usePhotoRecovery();
 
   return (
     <>

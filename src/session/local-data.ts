@@ -9,6 +9,7 @@ import {
   type PersistedStore,
 } from "../utils/create-persisted-store";
 import { useMessageDraftStore } from "../store/message-drafts";
+import { usePhotoPickStore } from "../store/photo-pick";
 import { usePostJobDraftStore } from "../store/post-job-draft";
 import { useWorkSummaryDraftStore } from "../store/work-summary-drafts";
 
@@ -20,6 +21,7 @@ async function applyToAccountStores(
     operation(useUnsentReadStore),
     operation(useApplicationDraftStore),
     operation(useMessageDraftStore),
+    operation(usePhotoPickStore),
     operation(usePostJobDraftStore),
     operation(useWorkSummaryDraftStore),
     operation(useTrackingStore),

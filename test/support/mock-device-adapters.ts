@@ -35,6 +35,7 @@ export function createMockDeviceAdapters() {
         status: "picked",
         fileNames: ["photo.jpg"],
       })),
+      recoverPhotos: jest.fn(async () => []),
       getPhotoUri: jest.fn((fileName) => `file:///photos/${fileName}`),
       createUploadPart: jest.fn(async (fileName) => ({
         uri: `file:///photos/${fileName}`,

@@ -23,6 +23,7 @@ export function DocumentFields({
     <>
       <PhotoField
         label="Document"
+        fieldId={values.qualification}
         hint={QUALIFICATION_TEXTS[values.qualification].documentHint}
         icon="document-text-outline"
         camera="camera"

@@ -7,7 +7,7 @@ import {
 } from "@testing-library/react-native";
 import { createNetworkError, mockRoute } from "../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../test/support/mock-device-adapters";
-import { renderWithProviders } from "../../../test/support/render";
+import { renderScreen } from "../../../test/support/render-screen";
 import { setServerReachable } from "../../api/connectivity";
 import { queryClient } from "../../api/query-client";
 import { PhotoField } from "./PhotoField";
@@ -17,15 +17,18 @@ function renderSelfieField(props = {}) {
   const onChange = jest.fn();
   const uploadPhoto = mockRoute("POST /photos", { key: "photo-key" });
 
-  renderWithProviders(
-    <PhotoField
-      label="Selfie"
-      hint="Face the camera"
-      camera="front_camera"
-      value={null}
-      onChange={onChange}
-      {...props}
-    />,
+  renderScreen(
+    () => (
+      <PhotoField
+        label="Selfie"
+        hint="Face the camera"
+        camera="front_camera"
+        value={null}
+        onChange={onChange}
+        {...props}
+      />
+    ),
+    undefined,
     { deviceAdapters },
   );
   return { ...deviceAdapters, onChange, uploadPhoto };
@@ -50,6 +53,7 @@ it("opens the requested camera for one photo", async () => {
   expect(photos.pickPhotos).toHaveBeenCalledWith({
     source: "front_camera",
     maxCount: 1,
+    isTemporary: true,
   });
 });
 
@@ -119,17 +123,14 @@ it("ignores an upload that finishes after its photo was removed", async () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
-it.each([
-  ["Take a photo", "Camera access is off"],
-  ["Choose from library", "Photo access is off"],
-])("offers Settings when %j is denied", async (source, expectedTitle) => {
+it("offers Settings when the camera is denied", async () => {
   const { photos, externalApps } = renderSelfieField();
-  photos.pickPhotos.mockResolvedValue({ status: "permission_denied" });
-  await pickPhoto(source);
+  photos.pickPhotos.mockResolvedValue({ status: "camera_denied" });
+  await pickPhoto();
 
   await pressButton("Open Settings");
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText("Camera access is off")).toBeOnTheScreen();
   expect(externalApps.openSettings).toHaveBeenCalled();
 });
 

@@ -18,7 +18,7 @@ import { usePhotoUploads, type PhotoUploads } from "./usePhotoUploads";
 
 interface PhotoFieldProps extends Pick<
   PhotoSourceSheetProps,
-  "camera" | "onBeforePick"
+  "camera" | "fieldId" | "onBeforePick"
 > {
   label: string;
   hint: string;
@@ -53,7 +53,7 @@ function describeStatus(
     : { text: "Added", color: "success" };
 }
 
-/** A form field for one photo, which it uploads as soon as it is picked. */
+/** A form field for one photo, which it uploads as soon as it is picked. The photo can show an ID, so it stays out of backups. */
 export function PhotoField({
   label,
   hint,
@@ -123,6 +123,7 @@ export function PhotoField({
         {...sheetProps}
         {...sourceProps}
         title={label}
+        isTemporary
         onPicked={setPendingFiles}
       />
     </Column>

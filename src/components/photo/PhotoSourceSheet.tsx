@@ -5,6 +5,7 @@ import { useDeviceAdapters } from "../../device/device-adapters";
 import type { PhotoRequest } from "../../device/interfaces";
 import { textColors } from "../../theme";
 import { Banner, Button, ListRow, Sheet } from "../ui";
+import { usePhotoPicker } from "./usePhotoPicker";
 
 type PhotoSource = PhotoRequest["source"];
 
@@ -12,7 +13,10 @@ export interface PhotoSourceSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
+  /** Distinguishes the photo fields of one screen. Defaults to `title`. */
+  fieldId?: string;
   maxCount?: number;
+  isTemporary?: PhotoRequest["isTemporary"];
   camera?: Exclude<PhotoSource, "library">;
   /** Android can end the app behind the camera or the library, so save any draft here. */
   onBeforePick?: () => Promise<void>;
@@ -20,33 +24,19 @@ export interface PhotoSourceSheetProps {
   onPicked: (fileNames: string[]) => void;
 }
 
-function PermissionDeniedNotice({
-  source,
-}: {
-  source: PhotoSource;
-}): ReactElement {
+function CameraDeniedNotice(): ReactElement {
   const { externalApps, crashReporter } = useDeviceAdapters();
 
   return (
     <>
-      {source === "library" ? (
-        <Banner
-          tone="emphasis"
-          icon="lock-closed-outline"
-          title="Photo access is off"
-        >
-          Allow it in Settings to choose a photo. You can still take a new one.
-        </Banner>
-      ) : (
-        <Banner
-          tone="emphasis"
-          icon="lock-closed-outline"
-          title="Camera access is off"
-        >
-          Allow it in Settings to take a photo. You can still choose one from
-          your library.
-        </Banner>
-      )}
+      <Banner
+        tone="emphasis"
+        icon="lock-closed-outline"
+        title="Camera access is off"
+      >
+        Allow it in Settings to take a photo. You can still choose one from your
+        library.
+      </Banner>
       <Button
         label="Open Settings"
         variant="secondary"
@@ -63,17 +53,20 @@ export function PhotoSourceSheet({
   isOpen,
   onClose,
   title = "Add a photo",
+  fieldId = title,
   maxCount = 1,
+  isTemporary = false,
   camera = "camera",
   onBeforePick,
   onPicked,
 }: PhotoSourceSheetProps): ReactElement {
-  const { photos, crashReporter } = useDeviceAdapters();
+  const { crashReporter } = useDeviceAdapters();
+  const pickPhotos = usePhotoPicker(fieldId, onPicked);
 
   const photoPick = useMutation({
     async mutationFn(source: PhotoSource) {
       await onBeforePick?.();
-      return photos.pickPhotos({ source, maxCount });
+      return pickPhotos({ source, maxCount, isTemporary });
     },
     onSuccess(result) {
       if (result.status === "picked" && result.fileNames.length > 0) {
@@ -111,9 +104,7 @@ export function PhotoSourceSheet({
           onPress={() => photoPick.mutate(source)}
         />
       ))}
-      {photoPick.isSuccess && photoPick.data.status === "permission_denied" && (
-        <PermissionDeniedNotice source={photoPick.variables} />
-      )}
+      {photoPick.data?.status === "camera_denied" && <CameraDeniedNotice />}
       {photoPick.isError && (
         <Banner tone="danger" icon="alert-circle">
           That photo could not be added. Try again, or use another one.

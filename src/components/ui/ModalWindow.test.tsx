@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, cleanup, render, screen } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { runAfterModalDismissal } from "./modal-dismissal";
 import { ModalWindow } from "./ModalWindow";
@@ -22,8 +22,9 @@ function closeModal() {
 
 beforeEach(() => jest.useFakeTimers());
 
+// A modal that a test leaves presented would defer the next test's action.
 afterEach(() => {
-  screen.unmount();
+  cleanup();
   jest.runOnlyPendingTimers();
 });
 
