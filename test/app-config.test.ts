@@ -35,7 +35,7 @@ describe("native projects", () => {
     androidManifest = config._internal.modResults.android.manifest.manifest;
   });
 
-  it("explains exactly the camera, photo library, when-in-use location and motion permissions on iOS", () => {
+  it("explains exactly the camera, photo library, when-in-use location, motion and development-only local network permissions on iOS", () => {
     const usageTexts = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith("UsageDescription"),
     );
@@ -45,6 +45,9 @@ describe("native projects", () => {
       NSPhotoLibraryUsageDescription: expect.stringContaining("Rampside"),
       NSLocationWhenInUseUsageDescription: expect.stringContaining("Rampside"),
       NSMotionUsageDescription: expect.stringContaining("Rampside"),
+      // expo-dev-client removes it from a release build, but only while it has this text.
+      NSLocalNetworkUsageDescription:
+        expect.stringContaining("Expo Dev Launcher"),
     });
   });
 
@@ -87,6 +90,14 @@ describe("native projects", () => {
       "VIBRATE",
       "WRITE_EXTERNAL_STORAGE",
     ]);
+  });
+
+  it("keeps the app's files out of backups and device transfers on Android", () => {
+    // The rules of expo-secure-store include only shared preferences.
+    expect(androidManifest.application[0].$).toMatchObject({
+      "android:allowBackup": "false",
+      "android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
+    });
   });
 
   it("passes the Google Maps key to Android", () => {

@@ -7,12 +7,13 @@ import {
   createProblemError,
   mockRoute,
 } from "../../../test/support/mock-api";
-import { renderWithProviders } from "../../../test/support/render";
+import { renderScreen } from "../../../test/support/render-screen";
 import { MechanicJobScreen } from "./MechanicJobScreen";
 
 function renderJob() {
-  renderWithProviders(
-    <MechanicJobScreen route={{ params: { jobId: "job-1" } }} />,
+  renderScreen(
+    MechanicJobScreen,
+    { jobId: "job-1" },
     { user: createMechanicUser() },
   );
 }

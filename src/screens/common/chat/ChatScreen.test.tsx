@@ -9,7 +9,7 @@ import {
 import { mockRoute } from "../../../../test/support/mock-api";
 import { mockListLayout } from "../../../../test/support/mock-list-layout";
 import { enqueueMessage, listEntries } from "../../../../test/support/outbox";
-import { renderWithProviders } from "../../../../test/support/render";
+import { renderScreen } from "../../../../test/support/render-screen";
 import { storeMessage } from "../../../api/message-cache";
 import { useUnsentReadStore } from "../../../outbox/unsent-reads";
 import { updateMessageDraft } from "../../../store/message-drafts";
@@ -42,7 +42,7 @@ async function renderChat(messages, jobValues = {}, pageValues = {}) {
     ...pageValues,
   });
 
-  renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
+  renderScreen(ChatScreen, { jobId: "job-1" });
   await screen.findByText(messages.at(-1)?.text ?? /^No messages/);
   await act(() => jest.advanceTimersByTimeAsync(1_000));
 }
@@ -131,7 +131,7 @@ it("shows a queued message while the history is still loading", async () => {
   mockRoute("GET /jobs/job-1/messages").mockReturnValue(new Promise(() => {}));
   await enqueueMessage({ text: "Hangar 3" });
 
-  renderWithProviders(<ChatScreen route={{ params: { jobId: "job-1" } }} />);
+  renderScreen(ChatScreen, { jobId: "job-1" });
 
   expect(await screen.findByText("Hangar 3")).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ import {
 } from "../../../../test/support/mock-api";
 import { mockListLayout } from "../../../../test/support/mock-list-layout";
 import { enqueueMessage, listEntries } from "../../../../test/support/outbox";
-import { renderWithProviders } from "../../../../test/support/render";
+import { renderScreen } from "../../../../test/support/render-screen";
 import { storeMessage } from "../../../api/message-cache";
 import { useMessageDraftStore } from "../../../store/message-drafts";
 import { ChatScreen } from "./ChatScreen";
@@ -33,10 +33,7 @@ beforeEach(() => {
 });
 
 async function renderChat(mechanicId, options) {
-  renderWithProviders(
-    <ChatScreen route={{ params: { jobId: "job-1", mechanicId } }} />,
-    options,
-  );
+  renderScreen(ChatScreen, { jobId: "job-1", mechanicId }, options);
   await screen.findByText(/^N412KA/);
   await act(() => jest.advanceTimersByTimeAsync(1_000));
 }

@@ -4,7 +4,7 @@ import { createMechanicUser } from "../../../../test/factories/users";
 import { mockRoute } from "../../../../test/support/mock-api";
 import { createMockDeviceAdapters } from "../../../../test/support/mock-device-adapters";
 import { listEntries } from "../../../../test/support/outbox";
-import { renderWithProviders } from "../../../../test/support/render";
+import { renderScreen } from "../../../../test/support/render-screen";
 import { queryClient } from "../../../api/query-client";
 import { ActiveJobScreen } from "./ActiveJobScreen";
 
@@ -18,8 +18,11 @@ async function renderActiveJob(values, deviceAdapters) {
     nextCursor: null,
   });
 
-  renderWithProviders(
-    <ActiveJobScreen job={createMatchedJob(values)} onRefresh={jest.fn()} />,
+  renderScreen(
+    () => (
+      <ActiveJobScreen job={createMatchedJob(values)} onRefresh={jest.fn()} />
+    ),
+    undefined,
     {
       user: createMechanicUser(),
       deviceAdapters,

@@ -16,6 +16,7 @@ import {
   Column,
   ConfirmSheet,
   FieldMessage,
+  runAfterModalDismissal,
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
 import { ApplicationStatusBanner } from "./ApplicationStatusBanner";
@@ -94,7 +95,7 @@ export function ApplicationForm({
 
   function confirmReturnToReview(): void {
     reviewWarning.sheetProps.onClose();
-    void submitForm();
+    runAfterModalDismissal(submitForm);
   }
 
   return (
