@@ -20,65 +20,67 @@ function closeModal() {
   screen.rerender(<ModalWindow visible={false} animationType="fade" />);
 }
 
-beforeEach(() => jest.useFakeTimers());
+describe("ModalWindow", () => {
+  beforeEach(() => jest.useFakeTimers());
 
-// A modal that a test leaves presented would defer the next test's action.
-afterEach(() => {
-  cleanup();
-  jest.runOnlyPendingTimers();
-});
+  // A modal that a test leaves presented would defer the next test's action.
+  afterEach(() => {
+    cleanup();
+    jest.runOnlyPendingTimers();
+  });
 
-it("runs an action at once while no modal is presented", () => {
-  render(<ModalWindow visible={false} />);
-  const action = jest.fn();
+  it("runs an action at once while no modal is presented", () => {
+    render(<ModalWindow visible={false} />);
+    const action = jest.fn();
 
-  runAfterModalDismissal(action);
+    runAfterModalDismissal(action);
 
-  expect(action).toHaveBeenCalledTimes(1);
-});
+    expect(action).toHaveBeenCalledTimes(1);
+  });
 
-it("defers an action while a modal closes, on iOS only", () => {
-  presentModal();
-  const action = jest.fn();
+  it("defers an action while a modal closes, on iOS only", () => {
+    presentModal();
+    const action = jest.fn();
 
-  closeModal();
-  runAfterModalDismissal(action);
+    closeModal();
+    runAfterModalDismissal(action);
 
-  expect(action).toHaveBeenCalledTimes(isIos ? 0 : 1);
-});
+    expect(action).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  });
 
-it("has run the action once the modal is dismissed", () => {
-  presentModal();
-  const action = jest.fn();
-  closeModal();
-  runAfterModalDismissal(action);
+  it("has run the action once the modal is dismissed", () => {
+    presentModal();
+    const action = jest.fn();
+    closeModal();
+    runAfterModalDismissal(action);
 
-  act(() => getModalProps().onDismiss?.());
+    act(() => getModalProps().onDismiss?.());
 
-  expect(action).toHaveBeenCalledTimes(1);
-});
+    expect(action).toHaveBeenCalledTimes(1);
+  });
 
-it("runs the action although the modal unmounts before its dismissal", () => {
-  presentModal();
-  const action = jest.fn();
-  runAfterModalDismissal(action);
+  it("runs the action although the modal unmounts before its dismissal", () => {
+    presentModal();
+    const action = jest.fn();
+    runAfterModalDismissal(action);
 
-  screen.rerender(<></>);
-  jest.runOnlyPendingTimers();
+    screen.rerender(<></>);
+    jest.runOnlyPendingTimers();
 
-  expect(action).toHaveBeenCalledTimes(1);
-});
+    expect(action).toHaveBeenCalledTimes(1);
+  });
 
-it("leaves an open modal with no dismissal animation, on iOS only", () => {
-  presentModal();
+  it("leaves an open modal with no dismissal animation, on iOS only", () => {
+    presentModal();
 
-  expect(getModalProps().animationType).toBe(isIos ? "none" : "fade");
-});
+    expect(getModalProps().animationType).toBe(isIos ? "none" : "fade");
+  });
 
-it("animates a modal that its owner closes", () => {
-  presentModal();
+  it("animates a modal that its owner closes", () => {
+    presentModal();
 
-  closeModal();
+    closeModal();
 
-  expect(getModalProps().animationType).toBe("fade");
+    expect(getModalProps().animationType).toBe("fade");
+  });
 });
