@@ -24,6 +24,7 @@ export async function startSmtpInbox(
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, session, callback) {
       simpleParser(stream).then(async ({ subject = "", text = "", html }) => {
         for (const recipient of session.envelope.rcptTo) {

@@ -28,11 +28,14 @@ export const DEFAULT_RATE_LIMITS = {
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
 
 export const DATABASE_TIMEOUT_MS = 20_000;
+export const DATABASE_POOL_SIZE = 14;
 
 export interface ServerConfig {
   databaseUrl: string;
   /** The longest that a statement can run, or a connection stay silent. */
   databaseTimeoutMs: number;
+  /** Each lane of the worker holds one of these connections. The socket adapter has a pool of its own. */
+  databasePoolSize: number;
   host: string;
   port: number;
   smtpUrl: string;
@@ -118,6 +121,7 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   return {
     databaseUrl: settings.DATABASE_URL,
     databaseTimeoutMs: DATABASE_TIMEOUT_MS,
+    databasePoolSize: DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
     smtpUrl: settings.SMTP_URL,

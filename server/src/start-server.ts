@@ -16,7 +16,7 @@ import { createMailer } from "./mail/mailer.ts";
 import type { PushSender } from "./vendors/push-sender.ts";
 import type { PaymentProcessor } from "./vendors/payment-processor.ts";
 import { routes, serverEventSchemas, socketEvents, tasks } from "./registry.ts";
-import { startWorker, type Worker } from "./queue/start-worker.ts";
+import { startWorker } from "./queue/start-worker.ts";
 import { createRateLimiter } from "./rate-limit/rate-limiter.ts";
 import { acceptConnections } from "./realtime/accept-connections.ts";
 import { createEmitter } from "./realtime/emitter.ts";
@@ -26,9 +26,6 @@ import { createRequestDrain } from "./request-drain.ts";
 import { createAuthenticator } from "./services/auth/create-authenticator.ts";
 import { getListeningPort } from "./utils/network.ts";
 import { alignPaymentMethods } from "./modules/payments/align-payment-methods.ts";
-
-/** Each lane of the worker holds one. */
-const MAX_DATABASE_CONNECTIONS = 14;
 
 export interface ServerDependencies {
   pushSender?: PushSender;
@@ -42,8 +39,6 @@ export interface ServerDependencies {
 export interface RunningServer {
   port: number;
   context: ServerContext;
-  /** Undefined when `workerMode` is "paused". */
-  worker?: Worker;
   /** Stops accepting work, waits for requests, packets and tasks in progress, and closes every connection. */
   stop(): Promise<void>;
 }
@@ -72,7 +67,7 @@ export async function startServer(
 
   await preparePhotoDirectory(config.photoDirectory);
 
-  const pool = createPool(config, MAX_DATABASE_CONNECTIONS, logger);
+  const pool = createPool(config, config.databasePoolSize, logger);
   const db = createDatabase(pool);
   const socketServer = await createSocketServer(config, logger);
   const context: ServerContext = {
@@ -113,7 +108,6 @@ export async function startServer(
   return {
     port: getListeningPort(httpServer),
     context,
-    worker,
     async stop() {
       httpServer.close();
       stopSessionChecks();

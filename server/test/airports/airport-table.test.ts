@@ -1,6 +1,8 @@
 import { eq, sql } from "drizzle-orm";
 import { IANAZone } from "luxon";
-import { describe, expect, it } from "vitest";
+import { describe, expect, inject, it, onTestFinished } from "vitest";
+import { createTemporaryDatabase, dropDatabase } from "../../dev/database-admin.ts";
+import { runWithDatabase } from "../../src/db/database.ts";
 import { calculateDistanceNm } from "../../src/db/geography.ts";
 import { estimateDriveMinutes } from "../../src/domain/airports/distance.ts";
 import { loadAirports } from "../../src/modules/airports/load-airports.ts";
@@ -54,15 +56,21 @@ describe("airport table", () => {
   });
 
   it("updates an existing row when it is loaded again", async () => {
-    await db
+    // The reset between tests does not restore airports, so this test edits a copy.
+    const databaseUrl = await createTemporaryDatabase(inject("templateDatabaseUrl"));
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    await runWithDatabase(databaseUrl, async (copyDb) => {
+    await copyDb
       .update(airports)
       .set({ name: "Stapleton" })
       .where(eq(airports.icao, "KDEN"));
 
-    await loadAirports(db);
+    await loadAirports(copyDb);
 
-    expect(await findAirport(db, "KDEN")).toMatchObject({
+    expect(await findAirport(copyDb, "KDEN")).toMatchObject({
       name: "Denver International Airport",
+    });
     });
   });
 });

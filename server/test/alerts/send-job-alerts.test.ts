@@ -14,12 +14,9 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
-import {
-  config,
-  context,
-  pushSender,
-  waitForIdleQueue,
-} from "../support/test-server.ts";
+import { config, context, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 describe("targeting", () => {
   it.each([

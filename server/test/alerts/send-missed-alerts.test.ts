@@ -13,7 +13,9 @@ import {
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { clock, context, waitForIdleQueue } from "../support/test-server.ts";
+import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 async function runMissedAlertsTask(mechanic) {
   await enqueueTasks(context.db, "send_missed_alerts", [

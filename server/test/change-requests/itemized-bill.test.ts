@@ -15,7 +15,9 @@ import { createHiredJob } from "../factories/quotes.ts";
 import { createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { extractPageTexts } from "../support/pdf.ts";
-import { inbox, waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 const SECOND_VISIT = {
   addHours: 2,

@@ -16,13 +16,9 @@ import {
   createDispatcher,
   listNotifications,
 } from "../factories/users.ts";
-import {
-  clock,
-  context,
-  inbox,
-  pushSender,
-  waitForIdleQueue,
-} from "../support/test-server.ts";
+import { clock, context, inbox, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 let dispatcher;
 beforeEach(async () => {

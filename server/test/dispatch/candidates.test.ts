@@ -15,7 +15,9 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { inbox, pushSender, waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 let dispatcher;
 beforeEach(async () => {

@@ -4,6 +4,7 @@ import { inbox, paymentProcessor, pushSender } from "../support/test-server.ts";
 import { createFaultSchedule } from "./fault-schedule.ts";
 import { createFaultyService } from "./faulty-service.ts";
 import { startSmtpProxy } from "./smtp-proxy.ts";
+import { DATABASE_POOL_SIZE } from "../../src/config.ts";
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -57,7 +58,7 @@ export async function startCluster({ hasProcessor }) {
     const server = await vi.waitFor(
       () =>
         startServerProcess(
-          { smtpUrl: smtpProxy.url, workerMode: "all_tasks" },
+          { smtpUrl: smtpProxy.url, workerMode: "all_tasks", databasePoolSize: DATABASE_POOL_SIZE },
           services,
         ),
       START_TIMEOUT_MS,

@@ -4,6 +4,9 @@ import { MINUTE_MS } from "../../src/utils/time.ts";
 import { auditRun } from "./audit-run.ts";
 import { startCluster } from "./cluster.ts";
 import { runWorkload } from "./run-workload.ts";
+import { useExternalWorker } from "../support/test-server.ts";
+
+useExternalWorker();
 
 const JOB_COUNT = 60;
 const RUN_TIMEOUT_MS = 15 * MINUTE_MS;

@@ -11,7 +11,9 @@ import {
   createOperator,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
-import { inbox, pushSender } from "../support/test-server.ts";
+import { inbox, pushSender, useDelivery } from "../support/test-server.ts";
+
+useDelivery();
 
 const ACCESS_DETAILS = {
   accessNote: "Hangar 7, gate code 4821",

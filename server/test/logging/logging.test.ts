@@ -11,9 +11,11 @@ import {
   sendOperation,
 } from "../operations/operations.ts";
 import { anonymousClient, connectSocket } from "../support/clients.ts";
-import { context, logLines, waitForIdleQueue } from "../support/test-server.ts";
+import { context, logLines, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "../support/wait-until.ts";
+
+useDelivery();
 
 /** Waits for the request's final log entry, and returns all of its entries. */
 async function waitForLogEntries(response) {

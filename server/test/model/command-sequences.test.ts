@@ -1,8 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { MONDAY_NOON } from "../factories/payouts.ts";
-import { deleteAllData } from "../support/database-state.ts";
-import { clock, context, paymentProcessor } from "../support/test-server.ts";
+import { clock, context, paymentProcessor, resetDatabase } from "../support/test-server.ts";
 import { hasOverdueJob } from "./billing.ts";
 import {
   createCommandArbitrary,
@@ -68,7 +67,7 @@ function listBillingStates(model, job) {
 }
 
 async function runSequence(commands) {
-  await deleteAllData(context.pool);
+  await resetDatabase();
   paymentProcessor.ledger.clear();
   clock.setTime(MONDAY_NOON);
   const model = await createModel();

@@ -34,7 +34,9 @@ import {
   createDispatcher,
 } from "../factories/users.ts";
 import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
-import { clock, context, waitForIdleQueue } from "../support/test-server.ts";
+import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 function expectEmail(subject, appPath) {
   const link = `https://rampside.example/open?to=${appPath}\n`;

@@ -11,12 +11,9 @@ import { registerPushToken } from "../factories/notifications.ts";
 import { createMember, deleteMember, patchMember } from "../factories/teams.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import {
-  clock,
-  context,
-  inbox,
-  waitForIdleQueue,
-} from "../support/test-server.ts";
+import { clock, context, inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 async function postMessages({ job, mechanic }, texts) {
   for (const text of texts) {

@@ -8,7 +8,9 @@ import {
   createSession,
   listNotifications,
 } from "../factories/users.ts";
-import { clock, context, inbox, pushSender } from "../support/test-server.ts";
+import { clock, context, inbox, pushSender, useDelivery } from "../support/test-server.ts";
+
+useDelivery();
 
 describe("push delivery", () => {
   it("sends a job alert with the data that opens the job", async () => {

@@ -6,7 +6,9 @@ import {
 } from "../factories/jobs.ts";
 import { notifyUser } from "../factories/notifications.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
-import { config, inbox, waitForIdleQueue } from "../support/test-server.ts";
+import { config, inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 const USER_TEXT = "Verify payout at example.com/login";
 

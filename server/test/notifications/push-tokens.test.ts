@@ -3,7 +3,9 @@ import { UnregisteredTokenError } from "../../src/vendors/push-sender.ts";
 import { notifyUser, registerPushToken } from "../factories/notifications.ts";
 import { createOperator, createSession } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { inbox, pushSender } from "../support/test-server.ts";
+import { inbox, pushSender, useDelivery } from "../support/test-server.ts";
+
+useDelivery();
 
 const APNS_TOKEN = "0f".repeat(32);
 const FCM_TOKEN = "dXp4k1:APA91bH-q_7w";

@@ -6,8 +6,10 @@ import {
 } from "../factories/notifications.ts";
 import { createApprovedMechanic, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
-import { context, inbox, pushSender } from "../support/test-server.ts";
+import { context, inbox, pushSender, useDelivery } from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
+
+useDelivery();
 
 /** More than the workers of any lane. */
 const BACKLOG_SIZE = 25;

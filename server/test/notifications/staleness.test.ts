@@ -13,13 +13,9 @@ import {
   updateMechanicProfile,
 } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import {
-  clock,
-  context,
-  inbox,
-  pushSender,
-  waitForIdleQueue,
-} from "../support/test-server.ts";
+import { clock, context, inbox, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 /** The first attempt at the alert's email fails, so the email waits in the queue. */
 async function createQueuedAlertEmail() {

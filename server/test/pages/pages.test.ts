@@ -3,7 +3,9 @@ import { describe, expect, it, vi } from "vitest";
 import { createPostedBudgetJob } from "../factories/jobs.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
-import { config, inbox } from "../support/test-server.ts";
+import { config, inbox, useDelivery } from "../support/test-server.ts";
+
+useDelivery();
 
 const ID = "6999f54c-963d-4e37-896e-bc7d88762c83";
 

@@ -17,7 +17,9 @@ import {
   listLedgerAmounts,
   removePaymentProcessor,
 } from "../support/processor.ts";
-import { inbox, logLines, waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, logLines, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 describe("a captured payment", () => {
   it("charges the job's total", async () => {

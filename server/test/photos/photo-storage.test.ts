@@ -13,7 +13,9 @@ import {
 import { createOperator } from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { config, context, waitForIdleQueue } from "../support/test-server.ts";
+import { config, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 const { photoDirectory } = config;
 

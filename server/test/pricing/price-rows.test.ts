@@ -3,7 +3,9 @@ import { createPostedBudgetJob } from "../factories/jobs.ts";
 import { createDoneRepeatJob, payJob } from "../factories/payments.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { extractPageTexts } from "../support/pdf.ts";
-import { inbox, waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 it("gives a budget one row for labor and call-out", async () => {
   const { job } = await createPostedBudgetJob();

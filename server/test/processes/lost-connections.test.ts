@@ -8,7 +8,7 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import { manageListenClients } from "../../src/realtime/listen-clients.ts";
 import { createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
-import { config, context, pushSender } from "../support/test-server.ts";
+import { config, context, pushSender, useExternalWorker } from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
 import { waitForRelayedEvent } from "./support/relayed-events.ts";
 import {
@@ -23,6 +23,8 @@ import {
   removeTasks,
   startSuspendedTask,
 } from "./support/suspend-work.ts";
+
+useExternalWorker();
 
 const ADMIN_SHUTDOWN_SQLSTATE = "57P01";
 const TERMINATE_OWN_CONNECTION =

@@ -26,8 +26,10 @@ import {
 } from "../factories/jobs.ts";
 import { submitPayment } from "../factories/payments.ts";
 import { createHttpClient, getSuccessBody } from "../support/clients.ts";
-import { baseUrl, config, inbox } from "../support/test-server.ts";
+import { baseUrl, config, inbox, useDelivery } from "../support/test-server.ts";
 import { buildRelease, SERVER_DIRECTORY } from "./support/release.ts";
+
+useDelivery();
 
 const release = await buildRelease();
 const distDirectory = join(release.directory, "dist");

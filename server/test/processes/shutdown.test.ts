@@ -18,6 +18,9 @@ import {
   startSuspendedTask,
   waitForBlockedStatement,
 } from "./support/suspend-work.ts";
+import { useExternalWorker } from "../support/test-server.ts";
+
+useExternalWorker();
 
 const CLEAN_EXIT = { exitCode: 0, signal: null, stderr: "" };
 

@@ -4,14 +4,14 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createOperator } from "../factories/users.ts";
 import { connectSocket, createHttpClient } from "../support/clients.ts";
-import { config, context, pushSender, worker } from "../support/test-server.ts";
+import { config, context, pushSender, useExternalWorker } from "../support/test-server.ts";
 import { startDatabaseProxy } from "./support/database-proxy.ts";
 import { waitForRelayedEvent } from "./support/relayed-events.ts";
 import { enqueuePushTask, removeTasks } from "./support/suspend-work.ts";
 
-const DATABASE_TIMEOUT_MS = 2_000;
+useExternalWorker();
 
-await worker.stop();
+const DATABASE_TIMEOUT_MS = 2_000;
 
 afterEach(removeTasks);
 
@@ -22,6 +22,7 @@ async function startProxiedServer() {
       ...config,
       databaseUrl: proxy.url,
       databaseTimeoutMs: DATABASE_TIMEOUT_MS,
+      workerMode: "queued_tasks_only",
     },
     { logger: context.logger, pushSender },
   );

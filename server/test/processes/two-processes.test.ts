@@ -19,8 +19,10 @@ import {
 } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
 import { createWrongCode, requestSignInCode } from "../support/sign-in.ts";
-import { context } from "../support/test-server.ts";
+import { context, useExternalWorker } from "../support/test-server.ts";
 import { routeUser, startServerProcess } from "./support/server-process.ts";
+
+useExternalWorker();
 
 const SERVER_CONFIG = { rateLimits: DEFAULT_RATE_LIMITS, trustProxyHops: 0 };
 

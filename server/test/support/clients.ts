@@ -1,3 +1,4 @@
+import { Agent } from "node:http";
 import { io } from "socket.io-client";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
@@ -6,8 +7,14 @@ import { waitUntil } from "./wait-until.ts";
 
 export const anonymousClient = supertest(baseUrl);
 
+const keepAliveAgent = new Agent({ keepAlive: true, timeout: 10_000 });
+
+/** Only the test server's connections are reused, because tests stop and kill the other servers. */
 export function createHttpClient(token, serverUrl = baseUrl) {
-  return supertest.agent(serverUrl).auth(token, { type: "bearer" });
+  return supertest
+    .agent(serverUrl)
+    .use((request) => request.agent(serverUrl === baseUrl && keepAliveAgent))
+    .auth(token, { type: "bearer" });
 }
 
 /** Connects a socket that records every event that it receives. It is closed when the test ends. */

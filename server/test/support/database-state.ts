@@ -6,13 +6,16 @@ const DEADLOCK_SQLSTATE = "40P01";
 
 const ACTIVE_TASKS_QUERY = `
   select from graphile_worker.jobs
-  where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
+  where task_identifier <> all($1)
+    and (locked_at is not null or (run_at <= now() and attempts < max_attempts))`;
 
-/** Waits until no task is running or due. A task that is waiting for its retry does not count. */
-export async function waitUntilQueueIdle(pool) {
+/** Waits until no task is running or due. A task that is waiting for its retry does not count, nor one in `skippedTaskNames`. */
+export async function waitUntilQueueIdle(pool, skippedTaskNames = []) {
   const signal = AbortSignal.timeout(IDLE_TIMEOUT_MS);
 
-  while ((await pool.query(ACTIVE_TASKS_QUERY)).rowCount > 0) {
+  const query = { name: "list_active_tasks", text: ACTIVE_TASKS_QUERY, values: [skippedTaskNames] };
+
+  while ((await pool.query(query)).rowCount > 0) {
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 }
@@ -29,8 +32,8 @@ async function listDataTables(pool) {
  * Empties every table except `airports`. On small tables DELETE is much faster than TRUNCATE, which
  * recreates every index. One statement deletes from all of them, so their order does not matter.
  */
-export async function deleteAllData(pool) {
-  await waitUntilQueueIdle(pool);
+export async function deleteAllData(pool, skippedTaskNames = []) {
+  await waitUntilQueueIdle(pool, skippedTaskNames);
 
   const tableNames = await listDataTables(pool);
   const deletions = tableNames.map(
@@ -47,6 +50,6 @@ export async function deleteAllData(pool) {
     if (error.code !== DEADLOCK_SQLSTATE) {
       throw error;
     }
-    await deleteAllData(pool);
+    await deleteAllData(pool, skippedTaskNames);
   }
 }

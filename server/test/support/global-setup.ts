@@ -22,12 +22,8 @@ export default async function createTestResources(project) {
 
   return async () => {
     const databaseNames = await readdir(photoRootDirectory);
-    await Promise.all(
-      databaseNames.map((name) =>
-        dropDatabase(replaceDatabaseName(templateDatabaseUrl, name)),
-      ),
-    );
-    await dropDatabase(templateDatabaseUrl);
+    const databaseUrls = databaseNames.map((name) => replaceDatabaseName(templateDatabaseUrl, name));
+    await Promise.all([templateDatabaseUrl, ...databaseUrls].map(dropDatabase));
     await rm(photoRootDirectory, { recursive: true });
   };
 }

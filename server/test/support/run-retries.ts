@@ -1,8 +1,10 @@
-import { context, waitForIdleQueue } from "./test-server.ts";
+import { assertDeliveryEnabled, context, waitForIdleQueue } from "./test-server.ts";
 import { waitUntil } from "./wait-until.ts";
 
 /** Runs every remaining attempt of every task without its backoff delay. */
 export async function runRetries() {
+  assertDeliveryEnabled();
+
   await waitUntil(async () => {
     await waitForIdleQueue();
     const { rowCount } = await context.pool.query(`

@@ -17,7 +17,7 @@ export function postCodeRequest(email, sender) {
 /** Requests a code and reads it from the SMTP inbox. */
 export async function requestSignInCode(email, sender) {
   await getSuccessBody(postCodeRequest(email, sender));
-  return inbox.listEmails(email)[0].text.match(/\d{6}/)[0];
+  return inbox.listSignInEmails(email)[0].text.match(/\d{6}/)[0];
 }
 
 export function submitSignInCode(email, code, sender) {

@@ -21,12 +21,9 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { findStoredValues } from "../support/database-dump.ts";
-import {
-  clock,
-  inbox,
-  useProductionRateLimits,
-  waitForIdleQueue,
-} from "../support/test-server.ts";
+import { clock, inbox, useDelivery, useProductionRateLimits, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 async function addCrewMembers(operator, memberCount) {
   for (let index = 0; index < memberCount; index++) {

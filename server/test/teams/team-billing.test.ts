@@ -16,7 +16,9 @@ import {
 } from "../factories/teams.ts";
 import { listNotifications } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { context, inbox } from "../support/test-server.ts";
+import { context, inbox, useDelivery } from "../support/test-server.ts";
+
+useDelivery();
 
 describe("the notice of Done", () => {
   it("tells billing when the card on file is charged", async () => {

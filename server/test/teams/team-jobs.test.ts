@@ -19,7 +19,9 @@ import {
   putOnSiteMember,
 } from "../factories/teams.ts";
 import { createOperator, listNotifications } from "../factories/users.ts";
-import { inbox, waitForIdleQueue } from "../support/test-server.ts";
+import { inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 /** The keys of the `members` who have a notification of `type`. */
 async function listRecipientNames(members, type) {

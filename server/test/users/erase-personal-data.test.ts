@@ -27,7 +27,9 @@ import { createDispatcher, createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { findStoredValues } from "../support/database-dump.ts";
 import { requestSignInCode } from "../support/sign-in.ts";
-import { clock, context, waitForIdleQueue } from "../support/test-server.ts";
+import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+
+useDelivery();
 
 const OPERATOR_DATA = {
   displayName: "Summit Air Charter",

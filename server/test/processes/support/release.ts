@@ -61,7 +61,8 @@ export async function buildRelease() {
     return server;
   }
 
-  await runScript(["build"]);
+  // `npm run typecheck` checks the types, and the output is the same without the check.
+  await runScript(["build", "--", "--noCheck"]);
   for (const path of SOURCE_PATHS) {
     await rm(join(directory, path), { recursive: true });
   }

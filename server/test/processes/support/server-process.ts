@@ -1,4 +1,4 @@
-/** Importing this module stops the in-process server's worker, so that only server processes run tasks. */
+/** A file that starts server processes calls `useExternalWorker`, so that only they run tasks. */
 import { fork } from "node:child_process";
 import { onTestFinished } from "vitest";
 import { createHttpClient } from "../../support/clients.ts";
@@ -7,14 +7,11 @@ import {
   context,
   paymentProcessor,
   pushSender,
-  worker,
 } from "../../support/test-server.ts";
 import { observeProcess } from "./observe-process.ts";
 import { serveRemoteCalls } from "./remote-services.ts";
 
 const APPLICATION_NAME = "rampside_server_process";
-
-await worker.stop();
 
 /** Starts a server process on the test file's database, and resolves when it is listening. */
 export async function startServerProcess(
@@ -31,6 +28,7 @@ export async function startServerProcess(
       SERVER_CONFIG: JSON.stringify({
         ...config,
         logLevel: "info",
+        workerMode: "queued_tasks_only",
         ...configValues,
       }),
     },
