@@ -1,8 +1,12 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { MONDAY_NOON } from "../factories/payouts.ts";
-import { clock, context, paymentProcessor, resetDatabase } from "../support/test-server.ts";
-import { hasOverdueJob } from "./billing.ts";
+import {
+  clock,
+  context,
+  paymentProcessor,
+  resetDatabase,
+} from "../support/test-server.ts";
 import {
   createCommandArbitrary,
   MODERATION_DEFINITIONS,
@@ -10,61 +14,19 @@ import {
 import {
   compareJobs,
   compareListedEarnings,
-  listStoredStates,
   trackEarnings,
 } from "./compare-state.ts";
 import { findInvariantViolations } from "./invariants.ts";
 import { createModel } from "./model.ts";
+import { listCurrentStates, REQUIRED_STATES } from "./required-states.ts";
 
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 8);
+const MAX_EXTRA_SEQUENCE_COUNT = 40;
 const MAX_COMMAND_COUNT = 400;
 const SEQUENCE_TIMEOUT_MS = 40_000;
-
-/** The test fails if the sequences stop reaching one of these, since the checks would then prove little. */
-const REQUIRED_STATES = [
-  ...["paid", "cancelled", "expired"].map((status) => `jobs:${status}`),
-  ...["hired", "withdrawn", "lost"].map((status) => `quotes:${status}`),
-  ...["approved", "declined"].map((status) => `change_requests:${status}`),
-  ...["pending", "failed", "refunded"].map((status) => `payments:${status}`),
-  ...["pending", "failed"].map((status) => `refunds:${status}`),
-  ...["direct", "held", "scheduled", "sending", "sent", "reversed"].map(
-    (state) => `earnings:${state}`,
-  ),
-  "jobs:replaced",
-  "jobs:reduced_to_callout",
-  "payments:automatic",
-  "payments:raced",
-  "payments:needs_confirmation",
-  "jobs:charge_declined",
-  "accounts:overdue",
-  "refunds:partial",
-  "refunds:borne_by_platform",
-  "payouts:failed",
-  "mechanic_profiles:suspended",
-];
-
-function listRefundStates(job) {
-  return [
-    job.refundedCents > 0 &&
-      job.lastPayment.status === "captured" &&
-      "refunds:partial",
-    job.deductedCents < job.refundShareCents && "refunds:borne_by_platform",
-  ].filter(Boolean);
-}
-
-function listBillingStates(model, job) {
-  return [
-    job.lastPayment?.isAutomatic && "payments:automatic",
-    job.lastPayment?.wasRaced && "payments:raced",
-    job.lastPayment?.needsConfirmation && "payments:needs_confirmation",
-    job.lastChange?.isCalloutReduction &&
-      job.lastChange.status === "approved" &&
-      "jobs:reduced_to_callout",
-    job.isChargeDeclined && "jobs:charge_declined",
-    hasOverdueJob(model, job.operator) && "accounts:overdue",
-  ].filter(Boolean);
-}
+const TEST_TIMEOUT_MS =
+  (SEQUENCE_COUNT + MAX_EXTRA_SEQUENCE_COUNT) * SEQUENCE_TIMEOUT_MS;
 
 async function runSequence(commands) {
   await resetDatabase();
@@ -79,7 +41,7 @@ async function runSequence(commands) {
   }
 }
 
-async function runSequences(commandArbitrary, sequenceCount) {
+async function runSequences(commandArbitrary, sequenceCount, seed) {
   const sequenceArbitrary = fc.commands([commandArbitrary], {
     maxCommands: MAX_COMMAND_COUNT,
     size: "max",
@@ -87,16 +49,29 @@ async function runSequences(commandArbitrary, sequenceCount) {
 
   // Shrinking would replay hundreds of sequences, so a failure reports its sequence as generated.
   await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), {
-    seed: SEED,
+    seed,
     numRuns: sequenceCount,
     unbiased: true,
     endOnFailure: true,
   });
 }
 
+/** Another seed or command weight can miss a rare state. Sequences with the following seeds then run until `isCovered()`. */
+async function runUntilCovered(commandArbitrary, minSequenceCount, isCovered) {
+  await runSequences(commandArbitrary, minSequenceCount, SEED);
+
+  for (
+    let offset = 1;
+    offset <= MAX_EXTRA_SEQUENCE_COUNT && !isCovered();
+    offset++
+  ) {
+    await runSequences(commandArbitrary, 1, SEED + offset);
+  }
+}
+
 it(
   "matches the model after every step of random command sequences",
-  { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
+  { timeout: TEST_TIMEOUT_MS },
   async () => {
     const unreachedStates = new Set(REQUIRED_STATES);
     const commandArbitrary = createCommandArbitrary(async (model) => {
@@ -104,23 +79,16 @@ it(
       await compareJobs(model);
       await trackEarnings(model);
 
-      const earningStates = model.jobs.map(
-        (job) => `earnings:${job.earningState}`,
-      );
-      for (const state of [
-        ...earningStates,
-        ...model.jobs.flatMap((job) =>
-          job.replacement ? "jobs:replaced" : [],
-        ),
-        ...model.jobs.flatMap(listRefundStates),
-        ...model.jobs.flatMap((job) => listBillingStates(model, job)),
-        ...(await listStoredStates()),
-      ]) {
+      for (const state of await listCurrentStates(model)) {
         unreachedStates.delete(state);
       }
     });
 
-    await runSequences(commandArbitrary, SEQUENCE_COUNT);
+    await runUntilCovered(
+      commandArbitrary,
+      SEQUENCE_COUNT,
+      () => unreachedStates.size === 0,
+    );
 
     expect([...unreachedStates]).toEqual([]);
   },
@@ -128,7 +96,7 @@ it(
 
 it(
   "matches the model under invitations, blocks and operator suspensions",
-  { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
+  { timeout: TEST_TIMEOUT_MS },
   async () => {
     let hasReachedRestrictions = false;
     const commandArbitrary = createCommandArbitrary(async (model) => {
@@ -141,7 +109,11 @@ it(
         model.suspendedOperators.size > 0;
     }, MODERATION_DEFINITIONS);
 
-    await runSequences(commandArbitrary, Math.ceil(SEQUENCE_COUNT / 3));
+    await runUntilCovered(
+      commandArbitrary,
+      Math.ceil(SEQUENCE_COUNT / 3),
+      () => hasReachedRestrictions,
+    );
 
     expect(hasReachedRestrictions).toBe(true);
   },

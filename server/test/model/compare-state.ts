@@ -29,7 +29,10 @@ const JOBS_QUERY = `
 
 /** The model's price changes only by an operator's command, so this also detects an unapproved rise. */
 export async function compareJobs(model) {
-  const { rows } = await context.pool.query(JOBS_QUERY);
+  const { rows } = await context.pool.query({
+    name: "list_model_jobs",
+    text: JOBS_QUERY,
+  });
 
   expect(rows).toEqual(
     model.jobs
@@ -99,10 +102,11 @@ export async function listStoredStates() {
     "payouts",
     "mechanic_profiles",
   ];
-  const { rows } = await context.pool.query(
-    tableNames
+  const { rows } = await context.pool.query({
+    name: "list_stored_states",
+    text: tableNames
       .map((name) => `select '${name}:' || status as state from ${name}`)
       .join(" union "),
-  );
+  });
   return rows.map((row) => row.state);
 }

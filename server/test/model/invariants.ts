@@ -140,7 +140,9 @@ export async function findInvariantViolations() {
 
 /** The sum of each job's earning entries, with its state: direct, held, scheduled, sending, sent or reversed. */
 export async function listEarnings() {
-  const { rows } = await context.pool.query(`
+  const { rows } = await context.pool.query({
+    name: "list_model_earnings",
+    text: `
     select job_id as "jobId", sum(earning_entries.amount_cents)::integer as "netCents", case
         when sum(earning_entries.amount_cents) = 0 then 'reversed'
         when bool_or(is_paid_directly) then 'direct'
@@ -149,6 +151,7 @@ export async function listEarnings() {
         else status::text
       end as state
     from earning_entries left join payouts on payouts.id = payout_id
-    group by job_id, payouts.id`);
+    group by job_id, payouts.id`,
+  });
   return rows;
 }
