@@ -3,11 +3,10 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from "../../dev/database-admin.ts";
-import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
 import { createRequestKey } from "../../src/db/idempotency.ts";
 import manifest from "../fixtures/initial-schema/manifest.json" with { type: "json" };
-import { loadFixture } from "./load-fixture.ts";
+import { loadFixture, migrateFixture } from "./load-fixture.ts";
 
 /** Certified, with nine paid jobs, the last of which is alone in a scheduled payout. */
 const MECHANIC_ID = "8fd443e6-ccad-40d2-a0e0-8c8ab981a2f9";
@@ -29,7 +28,7 @@ async function selectRows(query) {
 beforeAll(async () => {
   await loadFixture(databaseUrl, "initial-schema", manifest);
   await selectRows(REFUND_SCHEDULED_JOB);
-  await migrateDatabase(databaseUrl);
+  await migrateFixture(databaseUrl);
 });
 
 afterAll(() => dropDatabase(databaseUrl));

@@ -3,11 +3,10 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from "../../dev/database-admin.ts";
-import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
 import { aircraft } from "../../src/db/schema/aircraft.ts";
 import manifest from "../fixtures/unfinished-work/manifest.json" with { type: "json" };
-import { loadFixture } from "./load-fixture.ts";
+import { loadFixture, migrateFixture } from "./load-fixture.ts";
 
 it("marks as edited only a type that differs from that of the aircraft's latest job", async () => {
   const databaseUrl = await createTemporaryDatabase();
@@ -20,7 +19,7 @@ it("marks as edited only a type that differs from that of the aircraft's latest 
       update aircraft set aircraft_type = 'King Air B200' where tail_number = 'N101FR'`),
   );
 
-  await migrateDatabase(databaseUrl);
+  await migrateFixture(databaseUrl);
 
   const rows = await runWithDatabase(databaseUrl, (db) =>
     db.select().from(aircraft),

@@ -10,6 +10,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
 import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import { runWithDatabase } from "../../src/db/database.ts";
+import { applyMigrations } from "../../src/db/migrate.ts";
 
 const MIGRATIONS_DIRECTORY = join(import.meta.dirname, "../../migrations");
 
@@ -69,6 +70,11 @@ export function loadFixture(
     await db.execute(sql.raw(dump));
     await enqueueSavedTasks(db, tasks);
   });
+}
+
+/** `migrateDatabase` without loading the airports, which takes most of its time. */
+export function migrateFixture(databaseUrl) {
+  return runWithDatabase(databaseUrl, (db) => applyMigrations(db, databaseUrl));
 }
 
 /** Where the migrations put the rows of a fixture's table. */

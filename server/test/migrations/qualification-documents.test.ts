@@ -3,12 +3,11 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from "../../dev/database-admin.ts";
-import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
 import { aircraft } from "../../src/db/schema/aircraft.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import manifest from "../fixtures/unfinished-work/manifest.json" with { type: "json" };
-import { loadFixture } from "./load-fixture.ts";
+import { loadFixture, migrateFixture } from "./load-fixture.ts";
 
 async function readMigratedRows(setupSql, table) {
   const databaseUrl = await createTemporaryDatabase();
@@ -16,7 +15,7 @@ async function readMigratedRows(setupSql, table) {
   await loadFixture(databaseUrl, "unfinished-work", manifest);
   await runWithDatabase(databaseUrl, (db) => db.execute(setupSql));
 
-  await migrateDatabase(databaseUrl);
+  await migrateFixture(databaseUrl);
   return runWithDatabase(databaseUrl, (db) => db.select().from(table));
 }
 
