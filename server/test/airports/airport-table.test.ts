@@ -1,7 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import { IANAZone } from "luxon";
 import { describe, expect, inject, it, onTestFinished } from "vitest";
-import { createTemporaryDatabase, dropDatabase } from "../../dev/database-admin.ts";
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from "../../dev/database-admin.ts";
 import { runWithDatabase } from "../../src/db/database.ts";
 import { calculateDistanceNm } from "../../src/db/geography.ts";
 import { estimateDriveMinutes } from "../../src/domain/airports/distance.ts";
@@ -57,20 +60,22 @@ describe("airport table", () => {
 
   it("updates an existing row when it is loaded again", async () => {
     // The reset between tests does not restore airports, so this test edits a copy.
-    const databaseUrl = await createTemporaryDatabase(inject("templateDatabaseUrl"));
+    const databaseUrl = await createTemporaryDatabase(
+      inject("templateDatabaseUrl"),
+    );
     onTestFinished(() => dropDatabase(databaseUrl));
 
     await runWithDatabase(databaseUrl, async (copyDb) => {
-    await copyDb
-      .update(airports)
-      .set({ name: "Stapleton" })
-      .where(eq(airports.icao, "KDEN"));
+      await copyDb
+        .update(airports)
+        .set({ name: "Stapleton" })
+        .where(eq(airports.icao, "KDEN"));
 
-    await loadAirports(copyDb);
+      await loadAirports(copyDb);
 
-    expect(await findAirport(copyDb, "KDEN")).toMatchObject({
-      name: "Denver International Airport",
-    });
+      expect(await findAirport(copyDb, "KDEN")).toMatchObject({
+        name: "Denver International Airport",
+      });
     });
   });
 });

@@ -14,7 +14,13 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { connectSocket } from "../support/clients.ts";
-import { config, context, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  config,
+  context,
+  pushSender,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -13,7 +13,12 @@ import {
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

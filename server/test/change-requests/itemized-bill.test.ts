@@ -15,7 +15,11 @@ import { createHiredJob } from "../factories/quotes.ts";
 import { createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { extractPageTexts } from "../support/pdf.ts";
-import { inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  inbox,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -16,7 +16,14 @@ import {
   createDispatcher,
   listNotifications,
 } from "../factories/users.ts";
-import { clock, context, inbox, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  pushSender,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

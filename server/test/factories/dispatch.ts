@@ -1,5 +1,6 @@
 import { getSuccessBody } from "../support/clients.ts";
 import { createOperator, createDispatcher } from "./users.ts";
+import { waitForIdleQueue } from "../support/test-server.ts";
 
 export const OPERATOR_DECISION_REASON = "Three jobs were left unpaid.";
 
@@ -39,4 +40,9 @@ export async function createSuspendedOperator() {
   await applyOperatorDecision(operator, "suspend");
 
   return { operator };
+}
+
+export async function inviteMechanic(dispatcher, job, mechanic) {
+  await getSuccessBody(postInvitation(dispatcher, job, mechanic));
+  await waitForIdleQueue();
 }

@@ -136,3 +136,12 @@ const JOB_FACTORIES = {
 export function createJobWithStatus(status, values) {
   return JOB_FACTORIES[status](values);
 }
+
+export function declineJob(mechanic, job) {
+  return getSuccessBody(postDecline(mechanic, job, "too_far"));
+}
+
+export async function listActiveJobs(operator) {
+  const page = await getSuccessBody(operator.client.get("/jobs?group=active"));
+  return page.items;
+}

@@ -7,6 +7,7 @@ import {
   fetchJob,
   postCancellation,
 } from "./jobs.ts";
+import { createDispatcher } from "./users.ts";
 
 export const CANCEL_REASON = "No tube in that size.";
 
@@ -46,4 +47,15 @@ export async function createJobWithUnavailableMechanic(values) {
   const workingJob = await createWorkingJob(values);
   await applyDecision(workingJob.mechanic, "suspend");
   return workingJob;
+}
+
+export function postRepostCancellation(operator, job) {
+  return operator.client.post(`/jobs/${job.id}/cancel`).send({ repost: true });
+}
+
+export async function postRepostClosure(job) {
+  const dispatcher = await createDispatcher();
+  return dispatcher.client
+    .post(`/dispatch/jobs/${job.id}/close`)
+    .send({ reason: "The mechanic cannot be reached.", repost: true });
 }

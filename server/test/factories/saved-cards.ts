@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { CHARGE_AFTER_MS } from "../../src/domain/jobs/billing.ts";
+import { chargeDueJobs } from "../../src/modules/payments/charge-due-jobs.ts";
+import { HOUR_MS } from "../../src/utils/time.ts";
 import { getSuccessBody } from "../support/clients.ts";
-import { clock } from "../support/test-server.ts";
+import { clock, context } from "../support/test-server.ts";
 import { createDoneJob } from "./jobs.ts";
 import { createCard } from "./payment-methods.ts";
 import { createOperator } from "./users.ts";
@@ -34,4 +36,9 @@ export function submitSavedCardPayment({ job, operator }, values) {
   return operator.client
     .post(`/jobs/${job.id}/payments`)
     .send({ clientId: randomUUID(), expectedTotalCents: 80_000, ...values });
+}
+
+export async function chargeAfterHours(hourCount) {
+  clock.advanceTime(hourCount * HOUR_MS);
+  await chargeDueJobs(context);
 }

@@ -117,3 +117,8 @@ export async function listNotifications(user, type) {
     .orderBy(notifications.createdAt);
   return rows.filter((row) => row.type === type);
 }
+
+/** A mechanic based 183 nm from KDEN, with a radius of 50 nm. */
+export function createDistantMechanic(values) {
+  return createApprovedMechanic({ baseAirport: "KGJT", ...values });
+}

@@ -58,7 +58,11 @@ export async function startCluster({ hasProcessor }) {
     const server = await vi.waitFor(
       () =>
         startServerProcess(
-          { smtpUrl: smtpProxy.url, workerMode: "all_tasks", databasePoolSize: DATABASE_POOL_SIZE },
+          {
+            smtpUrl: smtpProxy.url,
+            workerMode: "all_tasks",
+            databasePoolSize: DATABASE_POOL_SIZE,
+          },
           services,
         ),
       START_TIMEOUT_MS,

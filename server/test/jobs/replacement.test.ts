@@ -6,9 +6,7 @@ import {
   postChangeRequest,
 } from "../factories/change-requests.ts";
 import {
-  createJobWithStatus,
   createMatchedBudgetJob,
-  createPostedBudgetJob,
   fetchActivity,
   fetchJob,
   postAcceptance,
@@ -20,11 +18,11 @@ import {
   CANCEL_REASON,
   cancelAsMechanic,
   createReplacementJob,
-  fetchReplacement,
+  postRepostCancellation,
+  postRepostClosure,
 } from "../factories/replacements.ts";
 import {
   createApprovedMechanic,
-  createDispatcher,
   listNotifications,
 } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
@@ -33,17 +31,6 @@ import { clock } from "../support/test-server.ts";
 async function listIds(user, path) {
   const { items } = await getSuccessBody(user.client.get(path));
   return items.map((item) => item.id);
-}
-
-function postRepostCancellation(operator, job) {
-  return operator.client.post(`/jobs/${job.id}/cancel`).send({ repost: true });
-}
-
-async function postRepostClosure(job) {
-  const dispatcher = await createDispatcher();
-  return dispatcher.client
-    .post(`/dispatch/jobs/${job.id}/close`)
-    .send({ reason: "The mechanic cannot be reached.", repost: true });
 }
 
 describe("a mechanic's cancellation", () => {
@@ -219,36 +206,5 @@ describe("a replacement", () => {
       .send({ expectedVersion: previousJob.version });
 
     expect(response.body.code).toBe("job_changed");
-  });
-});
-
-describe("repost", () => {
-  it("replaces the mechanic of a job that the operator cancels", async () => {
-    const { job, operator, mechanic } = await createMatchedBudgetJob();
-
-    await getSuccessBody(postRepostCancellation(operator, job));
-
-    expect((await fetchReplacement(operator, job)).status).toBe("posted");
-    expect(await listNotifications(mechanic, "job_cancelled")).toHaveLength(1);
-  });
-
-  it.each(["matched", "en_route", "working", "done"])(
-    "replaces the mechanic of a %s job that a dispatcher closes",
-    async (status) => {
-      const { job, operator } = await createJobWithStatus(status);
-
-      await postRepostClosure(job);
-
-      expect((await fetchReplacement(operator, job)).status).toBe("posted");
-    },
-  );
-
-  it("is refused for a job with no mechanic, which stays posted", async () => {
-    const { job, operator } = await createPostedBudgetJob();
-
-    const response = await postRepostCancellation(operator, job);
-
-    expect(response.status).toBe(409);
-    expect((await fetchJob(operator, job)).status).toBe("posted");
   });
 });

@@ -11,7 +11,12 @@ import {
   sendOperation,
 } from "../operations/operations.ts";
 import { anonymousClient, connectSocket } from "../support/clients.ts";
-import { context, logLines, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  context,
+  logLines,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 import { CAPTURED_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { waitUntil } from "../support/wait-until.ts";
 

@@ -34,7 +34,12 @@ import {
   createDispatcher,
 } from "../factories/users.ts";
 import { CLOSED_ACCOUNT_NUMBER } from "../fakes/fake-payout-accounts.ts";
-import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -11,7 +11,13 @@ import { registerPushToken } from "../factories/notifications.ts";
 import { createMember, deleteMember, patchMember } from "../factories/teams.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { clock, context, inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -8,7 +8,13 @@ import {
   createSession,
   listNotifications,
 } from "../factories/users.ts";
-import { clock, context, inbox, pushSender, useDelivery } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  pushSender,
+  useDelivery,
+} from "../support/test-server.ts";
 
 useDelivery();
 

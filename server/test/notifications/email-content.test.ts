@@ -6,7 +6,12 @@ import {
 } from "../factories/jobs.ts";
 import { notifyUser } from "../factories/notifications.ts";
 import { createApprovedMechanic } from "../factories/users.ts";
-import { config, inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  config,
+  inbox,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -6,7 +6,14 @@ import {
 } from "../factories/notifications.ts";
 import { createOperator, createSession } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { context, inbox, logLines, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  context,
+  inbox,
+  logLines,
+  pushSender,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
 
 useDelivery();

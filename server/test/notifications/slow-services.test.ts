@@ -6,7 +6,12 @@ import {
 } from "../factories/notifications.ts";
 import { createApprovedMechanic, createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
-import { context, inbox, pushSender, useDelivery } from "../support/test-server.ts";
+import {
+  context,
+  inbox,
+  pushSender,
+  useDelivery,
+} from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
 
 useDelivery();

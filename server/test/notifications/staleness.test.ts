@@ -13,7 +13,14 @@ import {
   updateMechanicProfile,
 } from "../factories/users.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { clock, context, inbox, pushSender, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  pushSender,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -17,7 +17,12 @@ import {
   listLedgerAmounts,
   removePaymentProcessor,
 } from "../support/processor.ts";
-import { inbox, logLines, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  inbox,
+  logLines,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -14,7 +14,14 @@ import { PENDING_CARD_NUMBER } from "../fakes/fake-payment-processor.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { listNotifications } from "../factories/users.ts";
 import { listLedgerAmounts, runReconciliation } from "../support/processor.ts";
-import { clock, context, inbox, paymentProcessor, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  inbox,
+  paymentProcessor,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -13,7 +13,12 @@ import {
 import { createOperator } from "../factories/users.ts";
 import { anonymousClient } from "../support/clients.ts";
 import { runRetries } from "../support/run-retries.ts";
-import { config, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  config,
+  context,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -3,7 +3,11 @@ import { createPostedBudgetJob } from "../factories/jobs.ts";
 import { createDoneRepeatJob, payJob } from "../factories/payments.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { extractPageTexts } from "../support/pdf.ts";
-import { inbox, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  inbox,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

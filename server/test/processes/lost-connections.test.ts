@@ -8,7 +8,12 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import { manageListenClients } from "../../src/realtime/listen-clients.ts";
 import { createOperator } from "../factories/users.ts";
 import { connectSocket, getSuccessBody } from "../support/clients.ts";
-import { config, context, pushSender, useExternalWorker } from "../support/test-server.ts";
+import {
+  config,
+  context,
+  pushSender,
+  useExternalWorker,
+} from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
 import { waitForRelayedEvent } from "./support/relayed-events.ts";
 import {

@@ -4,7 +4,12 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createOperator } from "../factories/users.ts";
 import { connectSocket, createHttpClient } from "../support/clients.ts";
-import { config, context, pushSender, useExternalWorker } from "../support/test-server.ts";
+import {
+  config,
+  context,
+  pushSender,
+  useExternalWorker,
+} from "../support/test-server.ts";
 import { startDatabaseProxy } from "./support/database-proxy.ts";
 import { waitForRelayedEvent } from "./support/relayed-events.ts";
 import { enqueuePushTask, removeTasks } from "./support/suspend-work.ts";

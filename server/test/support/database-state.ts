@@ -13,7 +13,11 @@ const ACTIVE_TASKS_QUERY = `
 export async function waitUntilQueueIdle(pool, skippedTaskNames = []) {
   const signal = AbortSignal.timeout(IDLE_TIMEOUT_MS);
 
-  const query = { name: "list_active_tasks", text: ACTIVE_TASKS_QUERY, values: [skippedTaskNames] };
+  const query = {
+    name: "list_active_tasks",
+    text: ACTIVE_TASKS_QUERY,
+    values: [skippedTaskNames],
+  };
 
   while ((await pool.query(query)).rowCount > 0) {
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });

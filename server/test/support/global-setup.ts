@@ -22,7 +22,9 @@ export default async function createTestResources(project) {
 
   return async () => {
     const databaseNames = await readdir(photoRootDirectory);
-    const databaseUrls = databaseNames.map((name) => replaceDatabaseName(templateDatabaseUrl, name));
+    const databaseUrls = databaseNames.map((name) =>
+      replaceDatabaseName(templateDatabaseUrl, name),
+    );
     await Promise.all([templateDatabaseUrl, ...databaseUrls].map(dropDatabase));
     await rm(photoRootDirectory, { recursive: true });
   };

@@ -1,4 +1,8 @@
-import { assertDeliveryEnabled, context, waitForIdleQueue } from "./test-server.ts";
+import {
+  assertDeliveryEnabled,
+  context,
+  waitForIdleQueue,
+} from "./test-server.ts";
 import { waitUntil } from "./wait-until.ts";
 
 /** Runs every remaining attempt of every task without its backoff delay. */

@@ -21,7 +21,13 @@ import {
   listNotifications,
 } from "../factories/users.ts";
 import { findStoredValues } from "../support/database-dump.ts";
-import { clock, inbox, useDelivery, useProductionRateLimits, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  inbox,
+  useDelivery,
+  useProductionRateLimits,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 

@@ -27,7 +27,12 @@ import { createDispatcher, createOperator } from "../factories/users.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { findStoredValues } from "../support/database-dump.ts";
 import { requestSignInCode } from "../support/sign-in.ts";
-import { clock, context, useDelivery, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  clock,
+  context,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 
 useDelivery();
 
