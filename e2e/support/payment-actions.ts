@@ -7,7 +7,7 @@ export async function fillCardFields(page, number = TEST_CARD.number) {
   await fillField(page, "Card number", number);
   await fillField(
     page,
-    "Expiry",
+    "Expires",
     `${TEST_CARD.expiryMonth}/${TEST_CARD.expiryYear}`,
   );
   await fillField(page, "CVC", TEST_CARD.cvc);

@@ -18,6 +18,9 @@ const BRAND = "Sora_700Bold";
 
 export const MAX_FONT_SCALE = 2;
 
+/** A header does not scroll, so it leaves the room to the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const textVariants = {
   brandDisplay: { fontFamily: BRAND, fontSize: 32, lineHeight: 40 },
   brandTitle: { fontFamily: BRAND, fontSize: 26, lineHeight: 34 },

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { spacing } from "../../theme";
+import { MAX_HEADER_FONT_SCALE, spacing } from "../../theme";
 import { Column, IconButton, Row, Text } from "../ui";
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 const LEADING_BUTTONS = {
   back: { icon: "arrow-back", label: "Back" },

@@ -20,7 +20,7 @@ export function Avatar({
     <View style={[styles.avatar, { width: size, height: size }]} aria-hidden>
       {children ?? (
         <Text
-          variant={size > dimensions.avatar ? "title" : "bodyStrong"}
+          variant={size > dimensions.avatar ? "heading" : "bodyStrong"}
           allowFontScaling={false}
         >
           {getInitials(name)}

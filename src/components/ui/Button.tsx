@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type ViewStyle } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import {
   colors,
   dimensions,
@@ -68,6 +69,8 @@ export function Button({
   const { surface, color } = disabled
     ? DISABLED_APPEARANCE
     : APPEARANCES[variant];
+  // The icon is decorative, and large text needs its width.
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -80,7 +83,7 @@ export function Button({
       style={[styles.button, surface, fill && styles.fill]}
     >
       {isBusy && <ActivityIndicator color={textColors[color]} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} color={color} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} color={color} />}
       <Text variant="button" color={color} align="center" style={styles.label}>
         {label}
       </Text>

@@ -35,6 +35,7 @@ export function ChoiceChips<Value>({
             <Text
               variant={isSelected ? "smallStrong" : "small"}
               color={isSelected ? "accent" : "primary"}
+              align="center"
             >
               {label}
             </Text>
@@ -48,6 +49,7 @@ export function ChoiceChips<Value>({
 const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
+    maxWidth: "100%",
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spacing.md,

@@ -11,6 +11,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: TextColor;
   badgeCount?: number;
+  disabled?: boolean;
 }
 
 export function IconButton({
@@ -19,14 +20,16 @@ export function IconButton({
   onPress,
   color,
   badgeCount,
+  disabled,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
+      disabled={disabled}
       style={styles.button}
     >
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={24} color={disabled ? "secondary" : color} />
       <View style={styles.badge}>
         <CountBadge count={badgeCount} />
       </View>

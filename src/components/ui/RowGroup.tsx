@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   content: {
     minHeight: 64,
     justifyContent: "center",
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
 });

@@ -3,7 +3,13 @@ import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { animation, colors, radii, spacing } from "../../theme";
+import {
+  animation,
+  colors,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from "../../theme";
 import { useGuardedPress } from "./double-tap-guard";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./layout";
@@ -84,7 +90,12 @@ export function Sheet({
           style={[styles.sheet, !isMotionReduced && SLIDE_IN_ANIMATION]}
         >
           <Row style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton

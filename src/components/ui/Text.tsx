@@ -23,6 +23,7 @@ export function Text({
   color = "primary",
   align,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: TextProps): ReactElement {
   const plainText = Children.toArray(textProps.children)
@@ -32,6 +33,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ?? Infinity,
         getMaxFontScale(variant),
         getFittingFontScale(plainText, textVariants[variant].fontSize),
       )}

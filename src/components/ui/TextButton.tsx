@@ -37,6 +37,7 @@ export function TextButton({
       <Text
         variant={size === "small" ? "smallStrong" : "bodyStrong"}
         color={labelColor}
+        align="center"
         style={styles.label}
       >
         {label}

@@ -12,6 +12,8 @@ interface ValueRowProps {
   isLabelLong?: boolean;
   value: string;
   valueColor?: TextColor;
+  /** Truncates a value that cannot wrap between words, such as an email address. */
+  isValueOneLine?: boolean;
 }
 
 function LabelledValue({
@@ -20,6 +22,7 @@ function LabelledValue({
   isLabelLong = false,
   value,
   valueColor,
+  isValueOneLine,
   labelColor,
   labelVariant,
   valueVariant,
@@ -49,6 +52,7 @@ function LabelledValue({
         variant={valueVariant}
         color={valueColor}
         align="right"
+        numberOfLines={isValueOneLine ? 1 : undefined}
         style={styles.value}
       >
         {value}
@@ -90,5 +94,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   longLabel: { flexBasis: "50%", flexGrow: 100 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

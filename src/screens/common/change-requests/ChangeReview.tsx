@@ -9,6 +9,7 @@ import {
   Column,
   HighlightedCard,
   SectionLabel,
+  StackingRow,
   Text,
 } from "../../../components/ui";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -54,14 +55,15 @@ export function ChangeReview({
 
       <Card>
         {job.mechanic && (
-          <MechanicIdentity
-            mechanic={job.mechanic}
+          <StackingRow
             trailing={
               <Text variant="small" color="secondary">
                 {formatTimeAgo(request.createdAt, nowMs)}
               </Text>
             }
-          />
+          >
+            <MechanicIdentity mechanic={job.mechanic} />
+          </StackingRow>
         )}
         <CardInset>
           <Text>{request.reason}</Text>

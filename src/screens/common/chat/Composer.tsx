@@ -28,9 +28,9 @@ export function Composer({ chat }: { chat: Chat }): ReactElement {
   const photoSheet = useSheet();
 
   // The input grows with its text, and returns to one line once that is sent.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const emptyInputHeight =
-    dimensions.touchTarget *
-    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    dimensions.touchTarget + textVariants.body.lineHeight * (fontScale - 1);
 
   return (
     <>

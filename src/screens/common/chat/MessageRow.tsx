@@ -55,7 +55,11 @@ export const MessageRow = memo(function MessageRow({
           onDelete={() => onDelete([message])}
         />
       ) : (
-        <Text variant="caption" color="secondary">
+        <Text
+          variant="caption"
+          color="secondary"
+          align={isOwn ? "right" : undefined}
+        >
           {joinDetails(
             describeMessageTime(message, timeZone),
             isOwn && (isRead ? "Read" : "Sent"),

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { Screen, ScreenHeader } from "../../../components/screen";
-import { Row, TextButton } from "../../../components/ui";
+import { IconButton, Row, TextButton } from "../../../components/ui";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import type { ScreenProps } from "../../../navigation/routes";
 import { PhotoPage } from "./PhotoPage";
@@ -35,9 +35,11 @@ export function PhotoViewerScreen({
     <Screen
       header={<ScreenHeader title={title} leading="close" />}
       footer={
-        <Row justify={hasSeveralPhotos ? "space-between" : "center"} wrap>
+        <Row justify={hasSeveralPhotos ? "space-between" : "center"}>
           {hasSeveralPhotos && (
-            <TextButton
+            <IconButton
+              icon="chevron-back"
+              color="emphasis"
               label="Previous"
               disabled={currentIndex === 0}
               onPress={() => showPhoto(currentIndex - 1)}
@@ -50,7 +52,9 @@ export function PhotoViewerScreen({
             onPress={() => setIsZoomed(!isZoomed)}
           />
           {hasSeveralPhotos && (
-            <TextButton
+            <IconButton
+              icon="chevron-forward"
+              color="emphasis"
               label="Next"
               disabled={currentIndex === photoKeys.length - 1}
               onPress={() => showPhoto(currentIndex + 1)}

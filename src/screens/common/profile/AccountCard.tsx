@@ -54,7 +54,9 @@ export function AccountCard({
         </Column>
       </Row>
       <Column gap="sm">
-        {email !== null && <ValueRow label="Email" value={email} />}
+        {email !== null && (
+          <ValueRow label="Email" value={email} isValueOneLine />
+        )}
         <ValueRow
           label="Phone"
           value={phone === null ? "Not added" : formatPhoneNumber(phone)}

@@ -28,13 +28,13 @@ export function TeamRows(): ReactElement | null {
       )}
       {teamRole !== null && (
         <ListRow
-          icon="people-outline"
+          icon={hasTeam ? "people-outline" : "business-outline"}
           tone="info"
-          title="Team"
+          title={hasTeam ? "Team" : "Company"}
           subtitle={
             hasTeam
               ? `Your role: ${TEAM_ROLE_APPEARANCE[teamRole].label}`
-              : "Company details and invitations"
+              : "Billing details and invitations"
           }
           onPress={() => navigation.navigate("Drawer", { screen: "Team" })}
         />

@@ -26,10 +26,10 @@ function appendCharacters(input, text) {
 it.each([
   ["Card number", "424242424", "4242 4242 4"],
   ["Card number", "4242 4242 4", "4242 4242 4"],
-  ["Expiry", "083", "08/3"],
-  ["Expiry", "8/3", "08/3"],
-  ["Expiry", "1/3", "01/3"],
-  ["Expiry", "12", "12/"],
+  ["Expires", "083", "08/3"],
+  ["Expires", "8/3", "08/3"],
+  ["Expires", "1/3", "01/3"],
+  ["Expires", "12", "12/"],
 ])("shows %s typed as %j as %j", (label, typedText, expectedText) => {
   renderWithProviders(<CardForm />);
 
@@ -41,9 +41,9 @@ it.each([
 it("lets Backspace delete the slash of the expiry", () => {
   renderWithProviders(<CardForm values={{ expiry: "08/" }} />);
 
-  fireEvent.changeText(screen.getByLabelText("Expiry"), "08");
+  fireEvent.changeText(screen.getByLabelText("Expires"), "08");
 
-  expect(screen.getByLabelText("Expiry")).toHaveDisplayValue("08");
+  expect(screen.getByLabelText("Expires")).toHaveDisplayValue("08");
 });
 
 it("does not regroup the number during an edit in its middle", () => {

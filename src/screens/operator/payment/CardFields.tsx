@@ -12,6 +12,9 @@ import {
 } from "./card-form";
 import { FormattedCardField } from "./FormattedCardField";
 
+/** At this scale, 16 digits still fit the field. */
+const MAX_CARD_NUMBER_FONT_SCALE = 1.7;
+
 interface CardFieldsProps {
   form: UseFormReturn<CardFormValues, unknown, Card>;
   onSubmit: () => void;
@@ -58,6 +61,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("expiry")}
+        maxFontSizeMultiplier={MAX_CARD_NUMBER_FONT_SCALE}
         formatText={formatCardNumber}
       />
       <Row gap="sm" align="flex-start">
@@ -65,7 +69,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps): ReactElement {
           <FormattedCardField
             control={control}
             name="expiry"
-            label="Expiry"
+            label="Expires"
             placeholder="MM/YY"
             inputMode="numeric"
             autoComplete="cc-exp"

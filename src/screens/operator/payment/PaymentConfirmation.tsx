@@ -15,13 +15,13 @@ const REFUNDED_MESSAGE = {
   icon: "arrow-undo-outline",
   tone: "info",
   title: "Payment refunded",
-  message: "The full amount went back to your card.",
+  message: "The full amount was refunded to your card.",
 } as const;
 
 const PARTLY_REFUNDED_MESSAGE = {
   ...REFUNDED_MESSAGE,
   title: "Payment partly refunded",
-  message: "Part of the amount went back to your card.",
+  message: "Part of the amount was refunded to your card.",
 } as const;
 
 interface PaymentConfirmationProps {

@@ -32,7 +32,7 @@ async function renderFilledCardSheet() {
     "4242424242424242",
   );
   await userEvent.paste(
-    screen.getByLabelText("Expiry"),
+    screen.getByLabelText("Expires"),
     `8/${new Date().getFullYear() + 2}`,
   );
   await userEvent.paste(screen.getByLabelText("CVC"), "123");
