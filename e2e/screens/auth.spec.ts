@@ -17,6 +17,9 @@ test("Welcome and How it works", async ({ openApp }) => {
   await tapButton(page, "How it works");
   await expect(findText(page, "1. Post the problem")).toBeVisible();
   await captureScreen(page, "auth/how-it-works");
+
+  await page.getByRole("radio", { name: "For mechanics" }).click();
+  await captureScreen(page, "auth/how-it-works-mechanic");
 });
 
 test("Welcome after a session ended elsewhere", async ({ server, openApp }) => {

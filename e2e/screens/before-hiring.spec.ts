@@ -39,6 +39,10 @@ test("a declined job, its edit and its switch to quotes", async ({
     "Left main tire is flat, and the battery seems dead too.",
   );
   await captureScreen(page, "edit-job/edited");
+
+  await tapButton(page, "Close");
+  await captureScreen(page, "edit-job/discard");
+  await tapButton(page, "Keep editing");
   await tapButton(page, "Save");
 
   await expect(

@@ -49,6 +49,10 @@ test("a card on file, from saving it to its decline", async ({
   await expect(findSheet(page)).toBeHidden();
   await captureScreen(page, "card-on-file/saved");
 
+  await tapButton(page, "Remove card");
+  await captureScreen(page, "card-on-file/remove");
+  await tapButton(page, "Keep it");
+
   const { job } = await createHiredJobInStatus(server, "done", { operator });
   await server.waitForIdleQueue();
   await page.goto(`/jobs/${job.id}/payment`);

@@ -153,17 +153,24 @@ test("on the way: not shared, live and paused", async ({ server, openApp }) => {
   await page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
   await expect(findText(page, "location paused")).toBeVisible();
   await captureScreen(page, "job-detail/tracking-paused-offline");
+
+  await tapButton(page, "Back");
+  await expect(findText(page, "Your jobs")).toBeVisible();
+  await expect(findText(page, "location paused")).toBeVisible();
+  await captureScreen(page, "operator-home/location-paused");
 });
 
-test("working with a pending change", async ({ server, openApp }) => {
+test("working, then with a pending change", async ({ server, openApp }) => {
   const { job, operator, mechanic } = await advanceJob(
     await createHiredJob(server),
     "working",
   );
-  await requestChange(mechanic, job);
   await server.waitForIdleQueue();
-
   const page = await openApp(operator, `/jobs/${job.id}`);
+  await expect(findText(page, "At the aircraft")).toBeVisible();
+  await captureScreen(page, "job-detail/working");
+
+  await requestChange(mechanic, job);
   await expect(findButton(page, "Review change request")).toBeVisible();
   await captureScreen(page, "job-detail/change-pending");
 });
@@ -186,6 +193,10 @@ for (const [status, repairOutcome] of [
     const page = await openApp(operator, `/jobs/${job.id}`);
     await expect(findText(page, "Work done")).toBeVisible();
     await captureScreen(page, `job-detail/${status}`);
+
+    await tapButton(page, "Back");
+    await expect(findText(page, "N412KA · KDEN")).toBeVisible();
+    await captureScreen(page, `operator-home/${status}`);
   });
 }
 
@@ -195,7 +206,7 @@ test("a failed request for quotes", async ({ server, openApp }) => {
   const page = await openApp(operator, `/jobs/${job.id}`, {
     beforeLoad: (newPage) => failRequests(newPage, "/jobs/*/quotes*"),
   });
-  await expect(findText(page, "Could not load")).toBeVisible();
+  await expect(findText(page, "Could not load the quotes")).toBeVisible();
   await captureScreen(page, "job-detail/quotes-error");
 });
 

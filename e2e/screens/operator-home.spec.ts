@@ -96,6 +96,6 @@ test("with a draft, and past jobs that failed to load", async ({
   await findButton(page, "Discard draft").waitFor();
 
   await page.goto("/");
-  await expect(findText(page, "Could not load")).toBeVisible();
+  await expect(findText(page, "Could not load past jobs")).toBeVisible();
   await captureScreen(page, "operator-home/draft-and-past-error");
 });

@@ -80,6 +80,7 @@ test("the three steps for a returning operator", async ({
     "How to reach the aircraft",
     "Signature, hangar 4. Ask for Luis at the desk.",
   );
+  await captureScreen(page, "post-job/hiring-access");
   await tapButton(page, "Done");
   await fillField(page, "Contact phone (optional)", "555-0142");
   await tapButton(page, /^Post (Job|and alert)/);

@@ -40,6 +40,10 @@ test("a question, its answer and the match", async ({ server, openApp }) => {
   await expect(findText(mechanicPage, "The 300 A unit.")).toBeVisible();
   await captureScreen(operatorPage, "questions/reply");
 
+  await tapButton(operatorPage, "View profile");
+  await expect(findText(operatorPage, "No reviews yet")).toBeVisible();
+  await captureScreen(operatorPage, "questions/profile");
+
   await operator.api.post(`/quotes/${quote.id}/hire`);
   await expect(
     findText(mechanicPage, /so the chat is read-only/),

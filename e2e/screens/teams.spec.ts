@@ -38,10 +38,15 @@ test("a manager runs the team", async ({ server, openApp }) => {
   await expect(findText(page, "Crew · expires in 7 days")).toBeVisible();
   await captureScreen(page, "teams/team");
 
+  await tapButton(page, "Revoke the invitation to lee@example.com");
+  await captureScreen(page, "teams/revoke");
+  await tapButton(page, "Keep invitation");
+
   await tapButton(page, /Kim Osei/);
   await captureScreen(page, "teams/member");
 
   await tapButton(page, "Remove from team");
+  await captureScreen(page, "teams/remove-member");
   await tapButton(page, "Remove");
   await expect(findText(page, "Front Range Charter · 2 people")).toBeVisible();
 
@@ -54,7 +59,7 @@ test("an invitation reaches each kind of user", async ({ server, openApp }) => {
   const newUser = await createAccount(server);
   const mechanic = await createApprovedMechanic(server);
   const managerPage = await openApp(manager, "/profile");
-  await tapButton(managerPage, /^Team/);
+  await tapButton(managerPage, /^Company/);
   await expect(findText(managerPage, "Just you")).toBeVisible();
   await captureScreen(managerPage, "teams/alone");
 

@@ -59,6 +59,6 @@ export function ProblemCard({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The touch target is taller than the label beside it.
-  editButton: { marginVertical: -spacing.md },
+  // The touch target is larger than its label, which lines up with the card's content.
+  editButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

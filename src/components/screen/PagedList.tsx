@@ -8,6 +8,7 @@ import { useContentBottomPadding } from "./footer-height";
 import { ListCell } from "./ListCell";
 import { QueryFallback } from "./QueryFallback";
 import { RequestErrorBanner } from "./RequestErrorBanner";
+import { SectionFallback } from "./SectionFallback";
 import { useNextPageLoader } from "./useNextPageLoader";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -25,6 +26,8 @@ interface PagedListProps<Item> extends Pick<
   /** Scrolls with the list, after its last item. */
   footer?: ReactNode;
   skeleton: ReactNode;
+  /** Set when the items are only one section of the screen. It names them in a compact error. */
+  sectionName?: string;
   emptyState: ReactElement | null;
   /** Defaults to refetching `query`. */
   onRefresh?: () => Promise<unknown>;
@@ -64,6 +67,7 @@ export function PagedList<Item>({
   header,
   footer,
   skeleton,
+  sectionName,
   emptyState,
   onRefresh = query.refetch,
   ...listProps
@@ -71,6 +75,16 @@ export function PagedList<Item>({
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const loadNextPage = useNextPageLoader(query);
+  const fallback =
+    sectionName === undefined ? (
+      <QueryFallback query={query} skeleton={skeleton} />
+    ) : (
+      <SectionFallback
+        sectionName={sectionName}
+        query={query}
+        skeleton={skeleton}
+      />
+    );
 
   return (
     <FlashList
@@ -80,9 +94,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         header ? <Column style={styles.header}>{header}</Column> : null
       }
-      ListEmptyComponent={
-        items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
-      }
+      ListEmptyComponent={items ? emptyState : fallback}
       ListFooterComponent={
         <>
           <NextPageStatus query={query} />

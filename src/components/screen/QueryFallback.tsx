@@ -7,7 +7,7 @@ import { Button, SkeletonGroup, StateMessage } from "../ui";
 import { Screen } from "./Screen";
 import { ScrollContent } from "./ScrollContent";
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   query: Pick<UseQueryResult, "error" | "isPaused"> & {
     refetch: () => Promise<unknown>;
   };

@@ -6,3 +6,4 @@ export * from "./RequestErrorBanner";
 export * from "./Screen";
 export * from "./ScreenHeader";
 export * from "./ScrollContent";
+export * from "./SectionFallback";

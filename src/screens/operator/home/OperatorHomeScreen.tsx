@@ -8,8 +8,8 @@ import { NotificationPermissionBanner } from "../../../components/notifications/
 import {
   DrawerHeader,
   PagedList,
-  QueryFallback,
   Screen,
+  SectionFallback,
 } from "../../../components/screen";
 import {
   Button,
@@ -114,7 +114,8 @@ export function OperatorHomeScreen(): ReactElement {
           !pastJobs.data && (
             <>
               <SectionLabel>Past</SectionLabel>
-              <QueryFallback
+              <SectionFallback
+                sectionName="past jobs"
                 query={pastJobs}
                 skeleton={<SkeletonRows rowCount={2} />}
               />

@@ -89,7 +89,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
         headline: formatArrivalHeadline(job, nowMs),
       };
     case "working":
-      return { detail: `${name} is at the aircraft`, headline: "Work started" };
+      return { detail: `${name} started work`, headline: "At the aircraft" };
     default:
       return {
         detail: joinDetails(formatOutcomeHeadline(job), name),

@@ -20,7 +20,7 @@ export function GetQuotesButton({ job }: { job: Job }): ReactElement {
       <ConfirmSheet
         {...sheetProps}
         title="Get quotes instead?"
-        message="Your budget is removed and mechanics are alerted again, also those who passed. Each names a price and an arrival time, and you choose. You cannot switch back."
+        message="Your budget is removed and mechanics are alerted again, including those who passed. Each names a price and an arrival time, and you choose. You cannot switch back."
         confirmLabel="Switch to quotes"
         dismissLabel="Keep budget"
         isBusy={editJob.isPending}

@@ -104,3 +104,17 @@ it("marks the map's position as stale together with the badge", async () => {
 
   expect(TrackingMap.mock.lastCall[0].isPositionStale).toBe(true);
 });
+
+it("leads with a change request that awaits the operator's decision", async () => {
+  await renderJobDetail(
+    createMatchedJob({
+      status: "working",
+      pendingChangeRequestId: "change-1",
+      allowedActions: ["decide_change"],
+    }),
+  );
+
+  expect(
+    screen.getByRole("heading", { name: "Review change" }),
+  ).toBeOnTheScreen();
+});

@@ -49,7 +49,7 @@ function describePayment(job: Job): string {
   return job.isPaidDirectly ? "Pay your mechanic directly" : "Due now";
 }
 
-/** The rows that open a matched job's change requests, payment and summary. */
+/** The rows that open a matched job's payment, change requests and summary. */
 export function JobLinks({ job }: { job: Job }): ReactElement | null {
   const navigation = useNavigation();
   const params = { jobId: job.id };
@@ -63,15 +63,6 @@ export function JobLinks({ job }: { job: Job }): ReactElement | null {
 
   return (
     <RowGroup>
-      {hasChangeRequestsRow && (
-        <ListRow
-          icon="swap-horizontal"
-          tone={job.pendingChangeRequestId === null ? "secondary" : "accent"}
-          title="Change Requests"
-          subtitle={describeChangeRequests(job)}
-          onPress={() => navigation.navigate("ChangeRequests", params)}
-        />
-      )}
       {isInProgress && job.price && (
         <ListRow
           icon="card-outline"
@@ -85,6 +76,15 @@ export function JobLinks({ job }: { job: Job }): ReactElement | null {
           }
           disabled={!job.allowedActions.includes("pay")}
           onPress={() => navigation.navigate("Payment", params)}
+        />
+      )}
+      {hasChangeRequestsRow && (
+        <ListRow
+          icon="swap-horizontal"
+          tone={job.pendingChangeRequestId === null ? "secondary" : "accent"}
+          title="Change Requests"
+          subtitle={describeChangeRequests(job)}
+          onPress={() => navigation.navigate("ChangeRequests", params)}
         />
       )}
       {hasSummary && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { usePhotoUploads } from "../../../components/photo/usePhotoUploads";
 import {
   Screen,
@@ -18,6 +19,7 @@ import {
   saveUploadedPhoto,
   type PostJobDraft,
 } from "../../../store/post-job-draft";
+import { spacing } from "../../../theme";
 import { AircraftStep } from "./aircraft-step/AircraftStep";
 import { formatStepSubtitle } from "./draft-labels";
 import { HiringStep } from "./hiring-step/HiringStep";
@@ -84,10 +86,12 @@ export function DraftEditor({
       }
     >
       <ScrollContent key={stepIndex}>
-        <StepProgress
-          labels={STEPS.map((step) => step.label)}
-          currentIndex={stepIndex}
-        />
+        <View style={styles.progress}>
+          <StepProgress
+            labels={STEPS.map((step) => step.label)}
+            currentIndex={stepIndex}
+          />
+        </View>
         {isRestored && stepIndex === initialDraft.stepIndex && (
           <Banner
             tone="info"
@@ -124,3 +128,5 @@ export function DraftEditor({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ progress: { paddingBottom: spacing.sm } });

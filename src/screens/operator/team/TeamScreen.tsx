@@ -15,6 +15,7 @@ import {
   SkeletonRows,
 } from "../../../components/ui";
 import { useSheet } from "../../../hooks/useSheet";
+import { useCurrentUser } from "../../../session/current-user";
 import { formatCount, joinDetails } from "../../../utils/text";
 import { CompanyRow } from "./CompanyRow";
 import { InvitationRow } from "./InvitationRow";
@@ -39,11 +40,12 @@ export function TeamScreen(): ReactElement {
   const inviteSheet = useSheet();
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
   const account = accountQuery.data;
+  const title = useCurrentUser().hasTeam ? "Team" : "Company";
 
   if (!account) {
     return (
       <QueryFallbackScreen
-        header={<DrawerHeader title="Team" />}
+        header={<DrawerHeader title={title} />}
         query={accountQuery}
         skeleton={<SkeletonRows rowCount={4} />}
       />
@@ -72,7 +74,7 @@ export function TeamScreen(): ReactElement {
 
   return (
     <Screen
-      header={<DrawerHeader title="Team" subtitle={formatSubtitle(account)} />}
+      header={<DrawerHeader title={title} subtitle={formatSubtitle(account)} />}
       footer={
         isManager && (
           <Button

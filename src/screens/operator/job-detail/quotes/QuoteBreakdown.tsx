@@ -39,13 +39,15 @@ export function QuoteBreakdown({ quote }: { quote: JobQuote }): ReactElement {
     <CardInset>
       <Column gap="sm">
         <Row gap="sm" justify="space-between" wrap>
-          {price.rows.map(({ type, label, detail, amountCents }, index) => (
-            <AmountCell
-              key={index}
-              label={type === "discount" ? "Discount" : (detail ?? label)}
-              value={formatCentsCompact(amountCents)}
-            />
-          ))}
+          {price.rows
+            .filter(({ amountCents }) => amountCents !== 0)
+            .map(({ type, label, detail, amountCents }, index) => (
+              <AmountCell
+                key={index}
+                label={type === "discount" ? "Discount" : (detail ?? label)}
+                value={formatCentsCompact(amountCents)}
+              />
+            ))}
         </Row>
         {partsLines.length > 0 && <Divider />}
         {partsLines.map(({ description, amountCents }, index) => (

@@ -101,6 +101,7 @@ export function QuoteList({ job, onRefresh }: QuoteListProps): ReactElement {
             <PreviousJobLink job={job} />
           </>
         }
+        sectionName="the quotes"
         skeleton={<SkeletonCard lineCount={4} />}
         emptyState={
           <Card>

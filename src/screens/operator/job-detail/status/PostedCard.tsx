@@ -4,12 +4,14 @@ import { DiscountedTotalNote } from "../../../../components/job/DiscountedTotalN
 import { JobTimeline } from "../../../../components/job/JobTimeline";
 import {
   Banner,
+  CardInset,
   Column,
   HighlightedCard,
   Text,
+  ValueRow,
 } from "../../../../components/ui";
 import { formatCentsCompact } from "../../../../utils/money";
-import { formatCount, joinDetails } from "../../../../utils/text";
+import { formatCount } from "../../../../utils/text";
 import { formatAirportDateTime } from "../../../../utils/time";
 import { FormerMechanicNote } from "./FormerMechanicNote";
 
@@ -27,29 +29,25 @@ function formatTitle(job: Job): string {
     : "Waiting for quotes";
 }
 
-/** A replacement leads with the search, so its budget is only a detail. */
 function describeSearch(job: Job): string {
-  return joinDetails(
-    job.isAlertPending
-      ? "Alerting mechanics"
-      : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`,
-    job.previousJobId &&
-      job.budgetCents !== null &&
-      `${formatCentsCompact(job.budgetCents)} budget`,
-  );
+  return job.isAlertPending
+    ? "Alerting mechanics"
+    : `${job.alertedMechanicCount} alerted · ${job.viewedMechanicCount} viewed`;
 }
 
 function BudgetSummary({ price }: { price: Price }): ReactElement {
   return (
-    <Column gap="xxs">
-      <Text variant="display" color="accent">
-        {formatCentsCompact(price.labourCents)}
-      </Text>
+    <CardInset>
+      <ValueRow
+        label="Your budget"
+        value={formatCentsCompact(price.labourCents)}
+        valueColor="emphasis"
+      />
       <Text variant="small" color="secondary">
         The first qualified mechanic to accept takes it.
       </Text>
       <DiscountedTotalNote price={price} />
-    </Column>
+    </CardInset>
   );
 }
 
@@ -82,17 +80,17 @@ export function PostedCard({ job }: { job: Job }): ReactElement {
             {describeSearch(job)}
           </Text>
         </Column>
-        {job.price && !job.previousJobId && <BudgetSummary price={job.price} />}
         <JobTimeline status={job.status} />
         <FormerMechanicNote job={job} />
+        {job.price && <BudgetSummary price={job.price} />}
+        {!hasQuotes && (
+          <Text variant="small" color="secondary">
+            We notify you when a mechanic responds. The job stays open until{" "}
+            {formatAirportDateTime(job.expiresAt, job.airport.timeZone)}.
+          </Text>
+        )}
       </HighlightedCard>
       {!hasQuotes && isNobodyAlerted && <NoAlertsBanner job={job} />}
-      {!hasQuotes && (
-        <Banner tone="info" icon="notifications-outline">
-          We notify you when a mechanic responds. The job stays open until{" "}
-          {formatAirportDateTime(job.expiresAt, job.airport.timeZone)}.
-        </Banner>
-      )}
     </>
   );
 }

@@ -51,14 +51,14 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
   if (job.paymentStatus === "refunded") {
     return {
       headline: "Refunded",
-      detail: "The full amount went back to your card.",
+      detail: "The full amount was refunded to your card.",
     };
   }
 
   if (job.price && job.refundedCents > 0) {
     return {
       headline: "Partly refunded",
-      detail: `${formatCents(job.refundedCents)} of ${formatCents(job.price.totalCents)} went back to your card.`,
+      detail: `${formatCents(job.refundedCents)} of ${formatCents(job.price.totalCents)} was refunded to your card.`,
     };
   }
 
@@ -66,6 +66,17 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
     return {
       headline: "Mechanic unavailable",
       detail: `${job.mechanic.displayName} cannot continue on Rampside. Dispatch settles the work done so far.`,
+    };
+  }
+
+  if (
+    job.mechanic &&
+    job.pendingChangeRequestId !== null &&
+    job.allowedActions.includes("decide_change")
+  ) {
+    return {
+      headline: "Review change",
+      detail: `${job.mechanic.displayName} is waiting for your decision.`,
     };
   }
 
