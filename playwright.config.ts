@@ -29,6 +29,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: "e2e",
+  globalSetup: require.resolve("./e2e/support/global-setup"),
   fullyParallel: true,
   forbidOnly: true,
   // Tests spend part of their time waiting on the app's timers, so one extra worker fills the cores.

@@ -1,7 +1,7 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
 import { resolve } from "node:path";
 import { test as baseTest, expect } from "@playwright/test";
+import { startHostProcess } from "./host-process";
+import { createPagePool } from "./page-pool";
 import { createServerHandle } from "./server-handle";
 
 /** The address that dev/browser/.env builds into the app. */
@@ -11,7 +11,7 @@ export const API_ORIGIN = "http://localhost:4000";
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
-function createStorageState(appOrigin, account, device) {
+function createStorageEntries(account, device) {
   const entries = { fakeDevice: JSON.stringify({ state: device, version: 0 }) };
 
   if (account) {
@@ -28,35 +28,18 @@ function createStorageState(appOrigin, account, device) {
     entries["fakeDevice.token"] = account.token;
   }
 
-  const localStorage = Object.entries(entries).map(([name, value]) => ({
-    name,
-    value,
-  }));
-  return { cookies: [], origins: [{ origin: appOrigin, localStorage }] };
+  return entries;
 }
 
 export const test = baseTest.extend({
   hostPorts: [
     async ({}, provide) => {
-      const hostProcess = fork(
-        "test/e2e-host/main.ts",
-        [resolve("dev/browser/dist")],
-        { cwd: resolve("server"), execArgv: ["--import", "tsx"] },
-      );
-      const hostExit = once(hostProcess, "exit");
-
-      const [ports] = await Promise.race([
-        once(hostProcess, "message"),
-        hostExit,
+      const { message: ports, stop } = await startHostProcess("main.ts", [
+        resolve("dev/browser/dist"),
+        process.env.TEMPLATE_DATABASE_URL,
       ]);
-      expect(
-        hostProcess.exitCode,
-        "exit code of the server process",
-      ).toBeNull();
       await provide(ports);
-
-      hostProcess.disconnect();
-      await hostExit;
+      await stop();
     },
     { scope: "worker" },
   ],
@@ -77,6 +60,19 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
+  isPageReuseEnabled: [true, { scope: "worker", option: true }],
+
+  pagePool: [
+    ({ browser, hostPorts, isPageReuseEnabled }, provide) =>
+      provide(
+        createPagePool(browser, {
+          appOrigin: `http://localhost:${hostPorts.appPort}`,
+          isPageReuseEnabled,
+        }),
+      ),
+    { scope: "worker" },
+  ],
+
   /** The real server, with an empty database. */
   server: async ({ hostPorts }, provide) => {
     const server = createServerHandle(hostPorts);
@@ -85,23 +81,22 @@ export const test = baseTest.extend({
   },
 
   /**
-   * Opens the app on a new simulated phone, signed in as `account` or signed out with null.
+   * Opens the app on a simulated phone with no saved data, signed in as `account` or signed out with null.
    * `device` sets the initial state of dev/browser/fake-device.ts. A console error fails the test.
    */
-  openApp: async ({ browser, hostPorts, server: _server }, provide) => {
-    const appOrigin = `http://localhost:${hostPorts.appPort}`;
-    const contexts = [];
+  openApp: async ({ pagePool, viewport, server: _server }, provide) => {
+    const pages = [];
     const errors = [];
 
     await provide(
       async (account, path = "/", { device = {}, beforeLoad } = {}) => {
-        const context = await browser.newContext({
-          baseURL: appOrigin,
-          storageState: createStorageState(appOrigin, account, device),
-        });
-        contexts.push(context);
+        const page = await pagePool.acquirePage(viewport);
+        pages.push(page);
 
-        const page = await context.newPage();
+        await page.evaluate(
+          (entries) => void Object.assign(localStorage, entries),
+          createStorageEntries(account, device),
+        );
         page.on("pageerror", (error) => errors.push(error.stack));
         page.on("console", (message) => {
           if (
@@ -118,7 +113,7 @@ export const test = baseTest.extend({
       },
     );
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pages.map(pagePool.releasePage));
     expect(errors, "console errors").toEqual([]);
   },
 });

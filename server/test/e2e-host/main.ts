@@ -1,6 +1,6 @@
 /**
- * Runs one server for one Playwright worker, on a temporary database. A second HTTP server serves the
- * app's build from the directory in argv[2] and the control routes. Both ports are sent over IPC.
+ * Runs one server for one Playwright worker, on a copy of the database in argv[3]. A second HTTP server
+ * serves the app's build from the directory in argv[2] and the control routes. Both ports are sent over IPC.
  */
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
@@ -16,19 +16,18 @@ import { createDevConfig } from "../../dev/dev-config.ts";
 import { createDevRouter } from "../../dev/dev-routes.ts";
 import { createFakePushSender } from "../../dev/fake-push-sender.ts";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
-import { migrateDatabase } from "../../src/cli/migrate-database.ts";
 import { startServer } from "../../src/start-server.ts";
 import { createFakePaymentProcessor } from "../fakes/fake-payment-processor.ts";
 import { createControls } from "./controls.ts";
 
-const appDirectory = process.argv[2];
+const [appDirectory, templateDatabaseUrl] = process.argv.slice(2);
 const parentExit = once(process, "disconnect");
 
 const inbox = await startSmtpInbox();
 const pushSender = createFakePushSender();
 const config = {
   ...createDevConfig({
-    DATABASE_URL: await createTemporaryDatabase(),
+    DATABASE_URL: await createTemporaryDatabase(templateDatabaseUrl),
     PORT: "0",
     SMTP_URL: inbox.url,
     PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), "rampside-photos-")),
@@ -43,7 +42,6 @@ const dependencies = {
   middleware: [createDevRouter(inbox, pushSender, [])],
 };
 
-await migrateDatabase(config.databaseUrl);
 const host = { server: await startServer(config, dependencies), dependencies };
 const controls = createControls(host);
 
@@ -51,7 +49,15 @@ const appServer = express()
   .post("/controls/:name", express.json(), async (request, response) => {
     response.json((await controls[request.params.name](request.body)) ?? null);
   })
-  .use(express.static(appDirectory))
+  .get("/blank", (_request, response) => response.send("<!doctype html>"))
+  // The name of each bundle and asset holds a hash of its content.
+  .use(
+    express.static(appDirectory, {
+      index: false,
+      maxAge: "1d",
+      immutable: true,
+    }),
+  )
   .use((_request, response) =>
     response.sendFile("index.html", { root: appDirectory }),
   )
