@@ -35,7 +35,7 @@ const PERMISSION_RULES: Record<TeamPermission, PermissionRule> = {
   },
 };
 
-export function listPermittedRoles(permission: TeamPermission): TeamRole[] {
+function listPermittedRoles(permission: TeamPermission): TeamRole[] {
   return PERMISSION_RULES[permission].teamRoles;
 }
 

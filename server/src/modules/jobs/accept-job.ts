@@ -1,6 +1,5 @@
 import type { Actor } from "../../actor.ts";
 import type { ServerContext } from "../../context.ts";
-import type { JobRow } from "../../db/schema/jobs.ts";
 import { runInTransaction, type Transaction } from "../../db/transaction.ts";
 import {
   assertActionAllowed,
@@ -12,7 +11,10 @@ import { formatJobLabel } from "../../domain/jobs/job-label.ts";
 import { LIMITS } from "../../limits.ts";
 import { recordJobEvent } from "../../services/job-events/record-job-event.ts";
 import { assertWithinAogLimit } from "../../services/jobs/aog-limit.ts";
-import { assignMechanic } from "../../services/jobs/assign-mechanic.ts";
+import {
+  assignMechanic,
+  type MatchedJob,
+} from "../../services/jobs/assign-mechanic.ts";
 import { assertEligible } from "../../services/jobs/check-eligibility.ts";
 import { getJobState } from "../../services/jobs/get-job-state.ts";
 import { notifyOperator } from "../../services/jobs/notify-participants.ts";
@@ -45,7 +47,7 @@ async function assertAlreadyAssigned(
 
 async function notifyJobAccepted(
   transaction: Transaction,
-  job: JobRow,
+  job: MatchedJob,
   mechanic: Actor,
 ): Promise<void> {
   const { displayName } = await getUser(transaction.db, mechanic.id);

@@ -36,12 +36,24 @@ function assertDueInFuture(dueAt: Date | null, now: Date): void {
   }
 }
 
+const postedJobSelection = {
+  id: jobs.id,
+  operatorId: jobs.operatorId,
+  onSiteUserId: jobs.onSiteUserId,
+  tailNumber: jobs.tailNumber,
+  aircraftKey: jobs.aircraftKey,
+  aircraftType: jobs.aircraftType,
+  requiredQualifications: jobs.requiredQualifications,
+  airportCode: jobs.airportCode,
+  alertRound: jobs.alertRound,
+};
+
 async function insertJob(
   { db, now }: Transaction,
   operator: Actor,
   input: PostJobInput,
   values: RequestKey & Pick<JobRow, "isPaidDirectly" | "isBackedByCard">,
-): Promise<JobRow> {
+): Promise<Pick<JobRow, keyof typeof postedJobSelection>> {
   const airport = await resolveAirportField(
     db,
     "airportIcao",
@@ -64,7 +76,7 @@ async function insertJob(
       createdAt: now,
       expiresAt: addMilliseconds(now, POSTED_JOB_LIFETIME_MS),
     })
-    .returning();
+    .returning(postedJobSelection);
   return getFirstRow(rows);
 }
 

@@ -40,7 +40,7 @@ async function allocateSequence(
         lastMessageAt: now,
       },
     })
-    .returning();
+    .returning({ lastSequence: conversations.lastSequence });
 
   return getFirstRow(rows).lastSequence;
 }

@@ -1,8 +1,23 @@
 import type { Database } from "../../db/database.ts";
-import { messages, type MessageRow } from "../../db/schema/messages.ts";
+import {
+  messages,
+  type ConversationKey,
+  type MessageRow,
+} from "../../db/schema/messages.ts";
 import { listNoticeRecipientIds } from "../../services/jobs/list-notice-recipient-ids.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 import type { ConversationMembers } from "../../services/messages/get-conversation-members.ts";
+
+async function listSenderIds(
+  db: Database,
+  key: ConversationKey,
+): Promise<string[]> {
+  const senders = await db
+    .selectDistinct({ id: messages.senderId })
+    .from(messages)
+    .where(isInConversation(messages, key));
+  return senders.map(({ id }) => id);
+}
 
 /** The mechanic, and the members who get the job's notices or have written in the conversation. Never the sender. */
 export async function listNotifiedIds(
@@ -15,11 +30,11 @@ export async function listNotifiedIds(
     message.jobId,
     "message",
   );
-  const senders = await db
-    .selectDistinct({ id: messages.senderId })
-    .from(messages)
-    .where(isInConversation(messages, message));
-  const involvedIds = [...noticeRecipientIds, ...senders.map(({ id }) => id)];
+  const involvedIds = operatorIds.every((userId) =>
+    noticeRecipientIds.includes(userId),
+  )
+    ? noticeRecipientIds
+    : [...noticeRecipientIds, ...(await listSenderIds(db, message))];
 
   return [
     ...mechanicIds,

@@ -1,9 +1,13 @@
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { TeamPermission } from "../../actor.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { accountMembers, operatorAccounts } from "../../db/schema/accounts.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
-import { listPermittedRoles } from "../../domain/accounts/team-permissions.ts";
+import { hasPermission } from "../../domain/accounts/team-permissions.ts";
 
 /** A subquery for the account's longest-standing manager, whose name and contact details stand for it. */
 export function selectPrimaryMemberId(
@@ -35,22 +39,27 @@ export function selectAccountName(primaryMember: {
   return sql`coalesce(${operatorAccounts.companyName}, ${primaryMember.displayName})`;
 }
 
+const membersQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ accountId: string }>) =>
+    db
+      .select({
+        userId: accountMembers.userId,
+        teamRole: accountMembers.teamRole,
+      })
+      .from(accountMembers)
+      .where(eq(accountMembers.accountId, placeholder("accountId")))
+      .prepare("list_account_members"),
+);
+
 /** With `permission`, only the members who have it. */
 export async function listMemberIds(
   db: Database,
   accountId: string,
   permission?: TeamPermission,
 ): Promise<string[]> {
-  const members = await db
-    .select({ userId: accountMembers.userId })
-    .from(accountMembers)
-    .where(
-      and(
-        eq(accountMembers.accountId, accountId),
-        permission &&
-          inArray(accountMembers.teamRole, listPermittedRoles(permission)),
-      ),
-    );
+  const members = await membersQuery(db).execute({ accountId });
 
-  return members.map((member) => member.userId);
+  return members
+    .filter((member) => !permission || hasPermission(member, permission))
+    .map((member) => member.userId);
 }

@@ -2,6 +2,10 @@ import { and, eq } from "drizzle-orm";
 import { getAccountId, type Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
+import {
   accountMembers,
   type AccountMemberRow,
   type OperatorAccountRow,
@@ -9,20 +13,29 @@ import {
 import { ApiError } from "../../errors.ts";
 import { lockOperatorAccount } from "./operator-account.ts";
 
+const memberQuery = definePreparedQuery(
+  (
+    db,
+    placeholder: PlaceholderFactory<{ accountId: string; userId: string }>,
+  ) =>
+    db
+      .select()
+      .from(accountMembers)
+      .where(
+        and(
+          eq(accountMembers.accountId, placeholder("accountId")),
+          eq(accountMembers.userId, placeholder("userId")),
+        ),
+      )
+      .prepare("find_account_member"),
+);
+
 export async function findMember(
   db: Database,
   accountId: string,
   userId: string,
 ): Promise<AccountMemberRow | undefined> {
-  const [member] = await db
-    .select()
-    .from(accountMembers)
-    .where(
-      and(
-        eq(accountMembers.accountId, accountId),
-        eq(accountMembers.userId, userId),
-      ),
-    );
+  const [member] = await memberQuery(db).execute({ accountId, userId });
   return member;
 }
 

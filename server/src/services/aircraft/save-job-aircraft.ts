@@ -5,9 +5,19 @@ import { jobs, type JobRow } from "../../db/schema/jobs.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { lockSavedAircraft } from "./lock-aircraft.ts";
 
+type AircraftJob = Pick<
+  JobRow,
+  | "id"
+  | "operatorId"
+  | "tailNumber"
+  | "aircraftKey"
+  | "aircraftType"
+  | "requiredQualifications"
+>;
+
 async function isFirstJobOfAircraft(
   db: Database,
-  job: JobRow,
+  job: AircraftJob,
 ): Promise<boolean> {
   const otherJobs = await db
     .select({ id: jobs.id })
@@ -29,7 +39,7 @@ async function isFirstJobOfAircraft(
  */
 export async function saveJobAircraft(
   { db, now }: Transaction,
-  job: JobRow,
+  job: AircraftJob,
 ): Promise<void> {
   const { operatorId, tailNumber, aircraftType, requiredQualifications } = job;
   const savedAircraft = await lockSavedAircraft(db, operatorId, tailNumber);

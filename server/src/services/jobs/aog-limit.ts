@@ -11,7 +11,7 @@ import { LIMITS } from "../../limits.ts";
  */
 export async function assertWithinAogLimit(
   db: Database,
-  job: JobRow,
+  job: Pick<JobRow, "urgency">,
   mechanicId: string,
   refusalTitle: string,
 ): Promise<void> {

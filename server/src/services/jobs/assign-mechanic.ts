@@ -23,6 +23,19 @@ interface Assignment {
   etaAt?: Date;
 }
 
+const matchedJobSelection = {
+  id: jobs.id,
+  status: jobs.status,
+  version: jobs.version,
+  tailNumber: jobs.tailNumber,
+  airportCode: jobs.airportCode,
+  urgency: jobs.urgency,
+  dueAt: jobs.dueAt,
+  expiresAt: jobs.expiresAt,
+};
+
+export type MatchedJob = Pick<JobRow, keyof typeof matchedJobSelection>;
+
 /**
  * Matches a posted job with an eligible mechanic and writes `terms`, or returns undefined. One
  * conditional update decides a race: only the first mechanic finds the job still posted.
@@ -31,7 +44,7 @@ export async function assignMechanic(
   transaction: Transaction,
   { jobId, mode, profile, expectedVersion, etaAt }: Assignment,
   terms: JobChanges = {},
-): Promise<JobRow | undefined> {
+): Promise<MatchedJob | undefined> {
   const { db, now } = transaction;
   await endExpiredQualifications(transaction, profile);
   if (!(await checkEligibility(db, jobId, profile.userId))) {
@@ -72,7 +85,7 @@ export async function assignMechanic(
         hasExpectedTerms,
       ),
     )
-    .returning();
+    .returning(matchedJobSelection);
 
   if (job) {
     await publishJobChange(transaction, job, { includeCandidates: true });

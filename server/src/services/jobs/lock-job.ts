@@ -1,22 +1,28 @@
 import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobs } from "../../db/schema/jobs.ts";
 import type { JobState } from "../../domain/jobs/job-state.ts";
 import type { Actor } from "../../actor.ts";
 import { getJobAsParty, getJobState } from "./get-job-state.ts";
 
 /** A statement of its own, because one that waits for a lock reads other tables as they were before the wait. */
-async function acquireJobLock(db: Database, jobId: string): Promise<void> {
-  await db
-    .select({ id: jobs.id })
-    .from(jobs)
-    .where(eq(jobs.id, jobId))
-    .for("no key update");
-}
+const lockJobQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ jobId: string }>) =>
+    db
+      .select({ id: jobs.id })
+      .from(jobs)
+      .where(eq(jobs.id, placeholder("jobId")))
+      .for("no key update")
+      .prepare("lock_job"),
+);
 
 /** Locks the job with no access check. For dispatchers, tasks and candidate mechanics. */
 export async function lockJob(db: Database, jobId: string): Promise<JobState> {
-  await acquireJobLock(db, jobId);
+  await lockJobQuery(db).execute({ jobId });
   return getJobState(db, jobId);
 }
 
@@ -26,6 +32,6 @@ export async function lockJobAsParty(
   jobId: string,
   actor: Actor,
 ): Promise<JobState> {
-  await acquireJobLock(db, jobId);
+  await lockJobQuery(db).execute({ jobId });
   return getJobAsParty(db, jobId, actor);
 }

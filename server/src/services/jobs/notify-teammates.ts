@@ -39,7 +39,7 @@ export async function notifyTeammates(
 export async function notifyOnSiteMember(
   transaction: Transaction,
   actor: Actor,
-  job: JobRow,
+  job: Pick<JobRow, "id" | "onSiteUserId" | "tailNumber" | "airportCode">,
 ): Promise<void> {
   if (job.onSiteUserId !== actor.id) {
     await notifyUsers(transaction, [job.onSiteUserId], {

@@ -1,5 +1,8 @@
 import { and, eq } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { jobViewers } from "../../db/schema/alerts.ts";
 import type { JobRow } from "../../db/schema/jobs.ts";
 import { notifications } from "../../db/schema/notifications.ts";
@@ -9,30 +12,33 @@ import { hasJobAccess } from "../mechanic-access/has-job-access.ts";
 import { listParticipantIds } from "./get-participant-ids.ts";
 
 /** The mechanics who were alerted to the job or opened it. */
-async function listCandidateIds(
-  db: Database,
-  jobId: string,
-): Promise<string[]> {
-  const alertedMechanics = db
-    .select({ id: notifications.userId })
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.jobId, jobId),
-        eq(notifications.type, "job_alert"),
-        hasJobAccess(notifications.userId),
-      ),
-    );
-  const viewingMechanics = db
-    .select({ id: jobViewers.mechanicId })
-    .from(jobViewers)
-    .where(
-      and(eq(jobViewers.jobId, jobId), hasJobAccess(jobViewers.mechanicId)),
-    );
+const candidatesQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ jobId: string }>) => {
+    const alertedMechanics = db
+      .select({ id: notifications.userId })
+      .from(notifications)
+      .where(
+        and(
+          eq(notifications.jobId, placeholder("jobId")),
+          eq(notifications.type, "job_alert").inlineParams(),
+          hasJobAccess(notifications.userId),
+        ),
+      );
+    const viewingMechanics = db
+      .select({ id: jobViewers.mechanicId })
+      .from(jobViewers)
+      .where(
+        and(
+          eq(jobViewers.jobId, placeholder("jobId")),
+          hasJobAccess(jobViewers.mechanicId),
+        ),
+      );
 
-  const candidates = await alertedMechanics.union(viewingMechanics);
-  return candidates.map((candidate) => candidate.id);
-}
+    return alertedMechanics
+      .union(viewingMechanics)
+      .prepare("list_job_candidates");
+  },
+);
 
 /**
  * Emits `job:status` to the job's participants after commit. With `includeCandidates`, it also goes to the
@@ -40,13 +46,14 @@ async function listCandidateIds(
  */
 export async function publishJobChange(
   { db, now, emitAfterCommit }: Transaction,
-  job: JobRow,
+  job: Pick<JobRow, "id" | "status" | "expiresAt" | "version">,
   { includeCandidates }: { includeCandidates: boolean },
 ): Promise<void> {
   const participantIds = await listParticipantIds(db, job.id);
-  const candidateIds = includeCandidates
-    ? await listCandidateIds(db, job.id)
+  const candidates = includeCandidates
+    ? await candidatesQuery(db).execute({ jobId: job.id })
     : [];
+  const candidateIds = candidates.map((candidate) => candidate.id);
 
   emitAfterCommit([...participantIds, ...candidateIds], "job:status", {
     jobId: job.id,

@@ -1,21 +1,31 @@
 import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { createNotFoundError } from "../../errors.ts";
 import {
   mechanicProfiles,
   type MechanicProfileRow,
 } from "../../db/schema/mechanics.ts";
 
+const lockProfileQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ userId: string }>) =>
+    db
+      .select()
+      .from(mechanicProfiles)
+      .where(eq(mechanicProfiles.userId, placeholder("userId")))
+      .for("no key update")
+      .prepare("lock_mechanic_profile"),
+);
+
 /** Serializes a command with suspension and deletion. Undefined before the mechanic has applied. */
 export async function lockMechanicProfile(
   db: Database,
   userId: string,
 ): Promise<MechanicProfileRow | undefined> {
-  const [profile] = await db
-    .select()
-    .from(mechanicProfiles)
-    .where(eq(mechanicProfiles.userId, userId))
-    .for("no key update");
+  const [profile] = await lockProfileQuery(db).execute({ userId });
   return profile;
 }
 

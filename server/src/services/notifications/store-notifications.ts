@@ -1,4 +1,4 @@
-import { and, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import { and, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { accountMembers } from "../../db/schema/accounts.ts";
 import { jobs } from "../../db/schema/jobs.ts";
@@ -57,7 +57,8 @@ function insertNotifications(
     .from(users)
     .where(
       and(
-        inArray(users.id, userIds),
+        // One array parameter, because an alert can have thousands of recipients.
+        sql`${users.id} = any(${sql.param(userIds)})`,
         isNull(users.deletedAt),
         content.jobId === null ? undefined : isNotFormerMember(content.jobId),
         requiresJobAccess(content) ? hasJobAccess(users.id) : undefined,

@@ -1,4 +1,19 @@
-import { and, eq, gt, isNull, lte, ne, not, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gt,
+  isNull,
+  lte,
+  ne,
+  not,
+  sql,
+  type Placeholder,
+  type SQL,
+} from "drizzle-orm";
+import {
+  definePreparedQuery,
+  type PlaceholderFactory,
+} from "../../db/prepared-query.ts";
 import { changeRequests } from "../../db/schema/change-requests.ts";
 import { incidentReports } from "../../db/schema/incident-reports.ts";
 import { jobs } from "../../db/schema/jobs.ts";
@@ -37,7 +52,7 @@ export function hasPendingPayment(condition?: SQL): SQL {
   )})`;
 }
 
-export function isBilledBy(time: Date): SQL | undefined {
+export function isBilledBy(time: Date | Placeholder): SQL | undefined {
   return and(eq(jobs.status, "done"), lte(jobs.billedAt, time));
 }
 
@@ -55,33 +70,46 @@ export function isChargeDue(now: Date): SQL | undefined {
 }
 
 /** A change or a charge that the operator leaves unanswered does not keep the job from becoming overdue. */
-function isOverdue(now: Date): SQL | undefined {
-  const cutoff = addMilliseconds(now, -OVERDUE_AFTER_MS);
-
-  return and(
+function isOverdue(cutoff: Placeholder): SQL {
+  // Literal statuses let the prepared statement use the partial indexes on them.
+  return sql`${and(
     isBilledBy(cutoff),
     eq(jobs.isPaidDirectly, false),
     not(hasOpenOperatorReport),
     not(hasPendingChange(gt(changeRequests.createdAt, cutoff))),
     not(hasPendingPayment(isNull(payments.confirmationUrl))),
-  );
+  )}`.inlineParams();
 }
+
+const overdueJobQuery = definePreparedQuery(
+  (db, placeholder: PlaceholderFactory<{ accountId: string; cutoff: Date }>) =>
+    db
+      .select({
+        id: jobs.id,
+        tailNumber: jobs.tailNumber,
+        airportCode: jobs.airportCode,
+      })
+      .from(jobs)
+      .where(
+        and(
+          eq(jobs.operatorId, placeholder("accountId")),
+          isOverdue(placeholder("cutoff")),
+        ),
+      )
+      .orderBy(jobs.billedAt)
+      .limit(1)
+      .prepare("find_overdue_job"),
+);
 
 /** Throws a 409 whose `jobId` is the account's oldest overdue job. */
 export async function assertNoOverdueJob(
   { db, now }: Transaction,
   accountId: string,
 ): Promise<void> {
-  const [job] = await db
-    .select({
-      id: jobs.id,
-      tailNumber: jobs.tailNumber,
-      airportCode: jobs.airportCode,
-    })
-    .from(jobs)
-    .where(and(eq(jobs.operatorId, accountId), isOverdue(now)))
-    .orderBy(jobs.billedAt)
-    .limit(1);
+  const [job] = await overdueJobQuery(db).execute({
+    accountId,
+    cutoff: addMilliseconds(now, -OVERDUE_AFTER_MS),
+  });
 
   if (job) {
     throw new ApiError({
