@@ -69,6 +69,7 @@ const SERVICE_ORDER = [
 ];
 
 const VIEW_ORDER = [
+  "packed-columns.ts",
   "accounts",
   "airports",
   "blocks",

@@ -1,9 +1,10 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import { expect, it } from "vitest";
 import {
   packColumns,
   packJoinedColumns,
-} from "../../src/views/jobs/packed-columns.ts";
+  packRows,
+} from "../../src/views/packed-columns.ts";
 import { jobs } from "../../src/db/schema/jobs.ts";
 import { mechanicProfiles } from "../../src/db/schema/mechanics.ts";
 import { createDoneJob, createPostedBudgetJob } from "../factories/jobs.ts";
@@ -51,4 +52,18 @@ it("returns null for a missing joined row", async () => {
   const [row] = await selectJoinedProfiles();
 
   expect(row.packed).toBeNull();
+});
+
+it("decodes the rows of a subquery in their order", async () => {
+  await createPostedBudgetJob();
+  await createDoneJob();
+  const expectedRows = await context.db.select().from(jobs).orderBy(jobs.id);
+
+  const [row] = await context.db
+    .select({
+      packed: packRows(getTableColumns(jobs), sql`${jobs} order by ${jobs.id}`),
+    })
+    .from(sql`(select) as single_row`);
+
+  expect(row.packed).toEqual(expectedRows);
 });

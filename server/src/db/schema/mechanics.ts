@@ -163,8 +163,16 @@ export const mechanicProfiles = pgTable(
 );
 
 /** The certificate numbers of mechanics who deleted their account while suspended. */
-export const retainedCertificates = pgTable("retained_certificates", {
-  certNumber: text().primaryKey(),
-});
+export const retainedCertificates = pgTable(
+  "retained_certificates",
+  {
+    certNumber: text().primaryKey(),
+  },
+  (table) => [
+    index("retained_certificates_key_index").on(
+      createCertificateKey(table.certNumber),
+    ),
+  ],
+);
 
 export type MechanicProfileRow = typeof mechanicProfiles.$inferSelect;

@@ -15,18 +15,22 @@ import {
 } from "../../db/prepared-query.ts";
 import { aircraft } from "../../db/schema/aircraft.ts";
 import { jobs } from "../../db/schema/jobs.ts";
-import { payments } from "../../db/schema/payments.ts";
+import { payments, refunds } from "../../db/schema/payments.ts";
 import { createNotFoundError } from "../../errors.ts";
 import { isJobSuperseded } from "../../services/jobs/job-conditions.ts";
-import { jobRefundedCents } from "../pricing/settlement-view.ts";
 import type { Aircraft } from "./schemas.ts";
+
+const paymentRefundedCents = sql`(
+  select coalesce(sum(${refunds.amountCents}), 0) from ${refunds}
+  where ${refunds.paymentId} = ${payments.id} and ${refunds.status} = 'refunded'
+)`;
 
 function selectAircraftWithTotals(db: Database) {
   const totals = db
     .select({
       jobCount: sql<number>`count(*)::integer`.as("job_count"),
       spentCents:
-        sql`coalesce(sum(${payments.totalCents} - ${jobRefundedCents}), 0)`
+        sql`coalesce(sum(${payments.totalCents} - ${paymentRefundedCents}), 0)`
           .mapWith(Number)
           .as("spent_cents"),
     })

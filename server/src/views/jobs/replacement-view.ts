@@ -3,7 +3,7 @@ import { z } from "zod";
 import { jobs } from "../../db/schema/jobs.ts";
 import { users } from "../../db/schema/users.ts";
 import { userRoleSchema } from "../../domain/users/schemas.ts";
-import { packJoinedColumns } from "./packed-columns.ts";
+import { packJoinedColumns } from "../packed-columns.ts";
 
 export const previousJobs = alias(jobs, "previous_jobs");
 export const formerMechanics = alias(users, "former_mechanics");

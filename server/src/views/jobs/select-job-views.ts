@@ -3,7 +3,7 @@ import { alias } from "drizzle-orm/pg-core";
 import type { Actor } from "../../actor.ts";
 import type { Database } from "../../db/database.ts";
 import { calculateDistanceNm } from "../../db/geography.ts";
-import { packColumns, packJoinedColumns } from "./packed-columns.ts";
+import { packColumns, packJoinedColumns } from "../packed-columns.ts";
 import { rowLimitPlaceholder } from "../../db/pagination.ts";
 import type { PreparedQuery } from "../../db/prepared-query.ts";
 import { operatorAccounts } from "../../db/schema/accounts.ts";

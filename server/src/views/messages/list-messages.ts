@@ -1,10 +1,11 @@
 import {
-  and,
   asc,
   desc,
   eq,
+  getTableColumns,
   gt,
   lt,
+  sql,
   type BinaryOperator,
   type SQL,
 } from "drizzle-orm";
@@ -15,16 +16,19 @@ import {
   type PlaceholderFactory,
 } from "../../db/prepared-query.ts";
 import {
+  conversations,
   MAX_SEQUENCE,
   messages,
+  readPositions,
   type ConversationKey,
 } from "../../db/schema/messages.ts";
 import { users } from "../../db/schema/users.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 import { findConversationKey } from "../../services/messages/find-conversation-key.ts";
+import { packRows } from "../packed-columns.ts";
 import { getConversationJob } from "./get-conversation-job.ts";
 import { messageSelection } from "./get-message.ts";
-import { getReadPositions } from "./get-read-positions.ts";
+import { getReadSequences } from "./read-sequences.ts";
 import type { MessagePage } from "./schemas.ts";
 
 interface MessageListQuery {
@@ -34,12 +38,11 @@ interface MessageListQuery {
   limit: number;
 }
 
-const EMPTY_PAGE: MessagePage = {
+const EMPTY_PAGE: Omit<MessagePage, "isTeamChat"> = {
   items: [],
   nextCursor: null,
   readSequence: 0,
   otherPartyReadSequence: 0,
-  isTeamChat: false,
 };
 
 function defineMessageListQuery(
@@ -55,20 +58,26 @@ function defineMessageListQuery(
       >,
     ) =>
       db
-        .select(messageSelection)
-        .from(messages)
-        .innerJoin(users, eq(users.id, messages.senderId))
-        .where(
-          and(
-            isInConversation(messages, {
-              jobId: placeholder("jobId"),
-              mechanicId: placeholder("mechanicId"),
-            }),
-            compareSequence(messages.sequence, placeholder("sequence")),
+        .select({
+          rows: packRows(
+            messageSelection,
+            sql`${messages} join ${users} on ${eq(users.id, messages.senderId)}
+              where ${isInConversation(messages, conversations)}
+                and ${compareSequence(messages.sequence, placeholder("sequence"))}
+              order by ${order} limit ${placeholder("rowLimit")}`,
           ),
+          positions: packRows(
+            getTableColumns(readPositions),
+            sql`${readPositions} where ${isInConversation(readPositions, conversations)}`,
+          ),
+        })
+        .from(conversations)
+        .where(
+          isInConversation(conversations, {
+            jobId: placeholder("jobId"),
+            mechanicId: placeholder("mechanicId"),
+          }),
         )
-        .orderBy(order)
-        .limit(placeholder("rowLimit"))
         .prepare(statementName),
   );
 }
@@ -96,25 +105,28 @@ export async function listMessages(
   const job = await getConversationJob(db, jobId);
   const key = await findConversationKey(db, { job, actor, mechanicId, now });
   if (key === null) {
-    return EMPTY_PAGE;
+    return { ...EMPTY_PAGE, isTeamChat: false };
   }
 
   const query =
     afterSequence === undefined ? earlierMessagesQuery : laterMessagesQuery;
-  const rows = await query(db).execute({
+  const [conversation] = await query(db).execute({
     ...key,
     sequence: cursor ?? afterSequence ?? MAX_SEQUENCE,
     rowLimit: limit + 1,
   });
-  const positions = await getReadPositions(db, actor, key);
+  if (!conversation) {
+    return { ...EMPTY_PAGE, isTeamChat: job.hasTeam };
+  }
 
+  const { rows, positions } = conversation;
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return {
     items,
     nextCursor:
       lastItem && rows.length > limit ? String(lastItem.sequence) : null,
-    ...positions,
+    ...getReadSequences(positions, actor),
     isTeamChat: job.hasTeam,
   };
 }

@@ -14,7 +14,7 @@ import {
   selectAccountName,
   selectPrimaryMemberId,
 } from "../../services/accounts/account-members.ts";
-import { packColumns } from "../jobs/packed-columns.ts";
+import { packColumns } from "../packed-columns.ts";
 import type { StatementEntry } from "./schemas.ts";
 import {
   selectMoneyMovements,

@@ -49,3 +49,14 @@ export function packJoinedColumns<Columns extends Selection>(
     createDecoder(columns),
   );
 }
+
+/** A subquery that selects `columns` from each row of `source`, which is the text that follows FROM. */
+export function packRows<Columns extends Selection>(
+  columns: Columns,
+  source: SQL,
+): SQL<SelectResultFields<Columns>[]> {
+  const decodeRow = createDecoder(columns);
+  return sql`to_json(array(select ${packColumns(columns)} from ${source}))`.mapWith(
+    (rows: unknown[][]) => rows.map(decodeRow),
+  );
+}

@@ -1,0 +1,1 @@
+CREATE INDEX "retained_certificates_key_index" ON "retained_certificates" USING btree (regexp_replace("cert_number", '^[A-Z]*0*([0-9]{4,})[A-Z]*$', '\1'));
