@@ -12,15 +12,15 @@ import {
   isJobPosted,
   jobPosition,
 } from "../jobs/job-conditions.ts";
-import { isMechanicAlertable } from "../mechanics/eligibility.ts";
+import { isOnDutyNear } from "../mechanics/eligibility.ts";
 
 type RoundParameters = { jobId: string; alertRound: number; now: Date };
 
-// Each half of the union has its own index.
+// Each half of the union has its own index. An invited mechanic can be in both.
 const alertableMechanicIds = sql`array(
   select ${mechanicProfiles.userId} from ${mechanicProfiles}
-  where ${isMechanicAlertable(jobPosition, jobs.requiredQualifications)} and ${isEligibleForJob}
-  union
+  where ${isOnDutyNear(jobPosition)} and ${isEligibleForJob}
+  union all
   select ${mechanicProfiles.userId} from ${jobInvitations}
   join ${mechanicProfiles} on ${mechanicProfiles.userId} = ${jobInvitations.mechanicId}
   where ${jobInvitations.jobId} = ${jobs.id} and ${mechanicProfiles.onDuty} and ${isEligibleForJob}
@@ -50,5 +50,5 @@ export async function findCurrentRound(
   parameters: RoundParameters,
 ): Promise<{ job: JobRow; mechanicIds: string[] } | undefined> {
   const [round] = await currentRoundQuery(db).execute(parameters);
-  return round;
+  return round && { ...round, mechanicIds: [...new Set(round.mechanicIds)] };
 }

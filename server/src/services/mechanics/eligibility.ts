@@ -35,11 +35,8 @@ export function isNotBlocked(accountId: SQLWrapper | string): SQL<boolean> {
   ))`;
 }
 
-/** The qualified, on-duty mechanics within their radius: those who receive an alert and count as coverage. */
-export function isMechanicAlertable(
-  airportPosition: SqlPosition,
-  requiredQualifications: SQLWrapper,
-): SQL<boolean> {
+/** True for every on-duty mechanic within their radius of `airportPosition`. An index can evaluate it. */
+export function isOnDutyNear(airportPosition: SqlPosition): SQL<boolean> {
   const coverageArea = createProjectedCircle(
     basePosition,
     mechanicProfiles.radiusNm,
@@ -48,6 +45,16 @@ export function isMechanicAlertable(
   return sql<boolean>`(
     ${coverageArea} && ${createProjectedCircle(airportPosition, sql`0`)}
     and ${mechanicProfiles.onDuty}
+  )`;
+}
+
+/** The qualified, on-duty mechanics within their radius: those who receive an alert and count as coverage. */
+export function isMechanicAlertable(
+  airportPosition: SqlPosition,
+  requiredQualifications: SQLWrapper,
+): SQL<boolean> {
+  return sql<boolean>`(
+    ${isOnDutyNear(airportPosition)}
     and ${isMechanicQualified(requiredQualifications)}
     and ${isWithinRadius(airportPosition)}
   )`;
