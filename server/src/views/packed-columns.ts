@@ -12,16 +12,13 @@ function createDecoder(columns: Selection): (values: unknown[]) => object {
     name,
     column: source instanceof Column ? source : undefined,
   }));
-  const nullRecord = Object.fromEntries(fields.map(({ name }) => [name, null]));
 
   return (values) => {
-    // V8 keeps a copy's fixed layout, but turns a wide object that is built key by key into a hash table.
-    const record: Record<string, unknown> = { ...nullRecord };
+    const record: Record<string, unknown> = {};
     fields.forEach(({ name, column }, index) => {
       const value = values[index];
-      if (value !== null) {
-        record[name] = column ? column.mapFromDriverValue(value) : value;
-      }
+      record[name] =
+        column && value !== null ? column.mapFromDriverValue(value) : value;
     });
 
     return record;

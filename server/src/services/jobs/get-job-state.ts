@@ -24,6 +24,13 @@ function selectScalar<Value>(query: SQL): SQL<Value> {
   return sql<Value>`(${query})`;
 }
 
+/** `selectScalar` for a row that only a matched job can have. A posted job costs no lookup. */
+function selectAfterMatch<Value>(query: SQL): SQL<Value | null> {
+  return selectScalar(
+    sql`case when ${jobs.status} <> 'posted' then (${query}) end`,
+  );
+}
+
 /** The columns of `JobState`, for a query on `jobs`. */
 export const jobStateSelection = {
   ...getTableColumns(jobs),
@@ -34,7 +41,7 @@ export const jobStateSelection = {
   hasDeletedParty: selectScalar<boolean>(
     sql`exists (select from ${users} where ${users.id} in (${selectPrimaryMemberId(jobs.operatorId)}, ${jobs.mechanicId}) and ${users.deletedAt} is not null)`,
   ),
-  paymentStatus: selectScalar<PaymentStatus | null>(
+  paymentStatus: selectAfterMatch<PaymentStatus>(
     sql`select ${payments.status} from ${payments} where ${payments.jobId} = ${jobs.id} and ${payments.status} <> 'failed'`,
   ),
   confirmationUrl: selectScalar<string | null>(
@@ -43,14 +50,14 @@ export const jobStateSelection = {
   isDisputed: selectScalar<boolean>(
     sql`case when ${jobs.status} = 'done' then ${hasOpenOperatorReport} else false end`,
   ),
-  pendingChangeRequestId: selectScalar<string | null>(
+  pendingChangeRequestId: selectAfterMatch<string>(
     sql`select ${changeRequests.id} from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id} and ${changeRequests.status} = 'pending'`,
   ),
   changeRequestCount: selectScalar<number>(
     sql`select count(*)::integer from ${changeRequests} where ${changeRequests.jobId} = ${jobs.id}`,
   ),
   hasTeam: selectScalar<boolean>(hasOtherMembers(jobs.operatorId)),
-  reviewStars: selectScalar<number | null>(
+  reviewStars: selectAfterMatch<number>(
     sql`select ${reviews.stars} from ${reviews} where ${reviews.jobId} = ${jobs.id}`,
   ),
 };

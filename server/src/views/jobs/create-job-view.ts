@@ -65,8 +65,7 @@ export function createJobView(row: JobViewRow, viewer: Actor, now: Date): Job {
       job.alertedMechanicCount === null ? 0 : job.alertedMechanicCount,
     isAlertPending: job.alertedMechanicCount === null && status === "posted",
     viewedMechanicCount: computedValues.viewedMechanicCount,
-    declineCounts:
-      viewer.role === "mechanic" ? [] : computedValues.declineCounts,
+    declineCounts: computedValues.declineCounts,
     operatorPaidJobCount: computedValues.operatorPaidJobCount,
     quoteCount: viewer.role === "mechanic" ? null : computedValues.quoteCount,
     ownQuoteId: computedValues.ownQuoteId,

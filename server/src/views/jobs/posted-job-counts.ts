@@ -20,11 +20,11 @@ const isDeclineAnonymous = sql`not exists (
   select from ${conversations} where ${conversations.jobId} = ${jobDeclines.jobId} and ${conversations.mechanicId} = ${jobDeclines.mechanicId}
 )`;
 
-/** For a query on `jobs`. Neither is counted once the job has left "posted". */
+/** For a query on `jobs` with the parameter `canViewDeclines`. Neither is counted once the job has left "posted". */
 export const postedJobCountSelection = {
   declineCounts: sql<
     DeclineCount[]
-  >`case when ${jobs.status} = 'posted' then to_json(array(
+  >`case when ${jobs.status} = 'posted' and ${sql.placeholder("canViewDeclines")} then to_json(array(
     select json_build_object('reason', ${jobDeclines.reason}, 'count', count(*)) from ${jobDeclines}
     where ${jobDeclines.jobId} = ${jobs.id} and ${isDeclineAnonymous}
     group by ${jobDeclines.reason} order by count(*) desc, ${jobDeclines.reason}

@@ -38,12 +38,20 @@ import {
 } from "./replacement-view.ts";
 import { postedJobCountSelection } from "./posted-job-counts.ts";
 
-type ViewerParameters = { viewerId: string; canViewNet: boolean };
+type ViewerParameters = {
+  viewerId: string;
+  canViewNet: boolean;
+  canViewDeclines: boolean;
+};
 
 export type JobViewParameters = ViewerParameters & { rowLimit: number };
 
 export function getViewerParameters(viewer: Actor): ViewerParameters {
-  return { viewerId: viewer.id, canViewNet: canViewFeeAndNet(viewer.role) };
+  return {
+    viewerId: viewer.id,
+    canViewNet: canViewFeeAndNet(viewer.role),
+    canViewDeclines: viewer.role !== "mechanic",
+  };
 }
 
 const viewerIdPlaceholder = sql.placeholder("viewerId");

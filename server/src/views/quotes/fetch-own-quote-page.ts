@@ -20,7 +20,11 @@ import {
 import { quotes } from "../../db/schema/quotes.ts";
 import { createQuoteView } from "./create-quote-view.ts";
 import type { OpenQuote } from "./schemas.ts";
-import { isQuotedBy, selectQuoteViews, type QuoteViewRow } from "./select-quote-views.ts";
+import {
+  isQuotedBy,
+  selectQuoteViews,
+  type QuoteViewRow,
+} from "./select-quote-views.ts";
 
 type OwnQuoteParameters = PageParameters & { mechanicId: string; now: Date };
 
@@ -38,7 +42,7 @@ export function defineOwnQuoteQuery(
       selectQuoteViews(db)
         .where(
           and(
-isQuotedBy(placeholder("mechanicId")),
+            isQuotedBy(placeholder("mechanicId")),
             createCondition(placeholder("now")),
             isBeforeCursor(quotes.createdAt, quotes.id),
           ),
