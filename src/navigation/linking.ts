@@ -1,5 +1,8 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import type { StackParamList } from "./routes";
+
+/** The app's scheme, or the origin of a web address. */
+const LINK_PREFIX = /^(rampside:\/\/|https?:\/\/[^/]+)\/?/;
 
 /** An id from a link becomes part of a request path, so it must not carry separators. */
 const parse = {
@@ -14,6 +17,8 @@ const parse = {
 /** Links for a signed-in user, such as rampside://jobs/{id}. The drawer is placed under the linked screen. */
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: ["rampside://"],
+  // The default listener would reuse another job's open screen, with its typed text. `useAppLinks` replaces it.
+  subscribe: () => undefined,
   config: {
     initialRouteName: "Drawer",
     screens: {
@@ -64,3 +69,20 @@ export const linking: LinkingOptions<StackParamList> = {
     },
   },
 };
+
+export function isHomeLink(url: string): boolean {
+  return url.replace(LINK_PREFIX, "") === "";
+}
+
+/** The stack route that `url` names, if any. */
+export function getLinkRoute(
+  url: string,
+): { name: string; params?: object } | undefined {
+  const state = getStateFromPath(url.replace(LINK_PREFIX, ""), linking.config);
+  const route = state?.routes.at(-1);
+  const drawerScreen = route?.state?.routes.at(-1)?.name;
+
+  return drawerScreen === undefined
+    ? route
+    : { name: "Drawer", params: { screen: drawerScreen } };
+}

@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -12,8 +13,10 @@ import { useSessionRevocation } from "../session/useSessionRevocation";
 import { useSessionStore } from "../api/session-store";
 import { colors } from "../theme";
 import { linking } from "../navigation/linking";
+import type { StackParamList } from "../navigation/routes";
 import { renderScreenLayout } from "../notifications/JobScreenLayout";
 import { getStackScreens, Stack } from "./stack-screens";
+import { useAppLinks } from "./useAppLinks";
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -30,11 +33,14 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const formerMembership = useFormerMembership();
   const isSessionActive = Boolean(user?.role) && formerMembership === null;
+  const navigation = useNavigationContainerRef<StackParamList>();
   useSessionRevocation();
+  useAppLinks(navigation, { isSignedIn: user !== null, isSessionActive });
 
   return (
     <CurrentUserContext value={user}>
       <NavigationContainer
+        ref={navigation}
         theme={navigationTheme}
         linking={{ ...linking, enabled: isSessionActive }}
       >

@@ -1,3 +1,4 @@
+import { StackActions, type StackActionType } from "@react-navigation/native";
 import type { NotificationEvent, UserRole } from "../api/generated";
 import type { DrawerParamList, StackParamList } from "../navigation/routes";
 
@@ -115,10 +116,25 @@ export function isRouteForMechanic(
   return routeMechanicId === undefined || routeMechanicId === mechanicId;
 }
 
-export function isSameRoute(route: OpenRoute, openRoute: OpenRoute): boolean {
+function isSameRoute(route: OpenRoute, openRoute: OpenRoute): boolean {
   return (
     route.name === openRoute.name &&
     getRouteJobId(route) === getRouteJobId(openRoute) &&
     isRouteForMechanic(openRoute, getRouteMechanicId(route))
   );
+}
+
+/** Null when `openRoute`, the top of the stack, already shows `route`. */
+export function createOpenAction(
+  route: OpenRoute,
+  openRoute: OpenRoute | undefined,
+): StackActionType | null {
+  if (route.name === "Drawer") {
+    return StackActions.popTo(route.name, route.params);
+  }
+
+  // `navigate` would reuse another job's open screen, with its typed text.
+  return openRoute && isSameRoute(route, openRoute)
+    ? null
+    : StackActions.push(route.name, route.params);
 }

@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { NotificationEvent } from "../api/generated";
 import { useMarkNotificationsRead } from "../api/notifications";
 import { useCurrentUser } from "../session/current-user";
-import { getNotificationRoute, isSameRoute } from "./notification-routes";
+import { createOpenAction, getNotificationRoute } from "./notification-routes";
 import { isJobScreen } from "./notification-visibility";
 
 type NotificationReference = Pick<
@@ -20,13 +20,9 @@ export function useOpenNotification(): (
 
   return (notification) => {
     const route = getNotificationRoute(notification, role);
-    const openRoute = navigation.getState()?.routes.at(-1);
-
-    if (route.name === "Drawer") {
-      navigation.dispatch(StackActions.popTo(route.name, route.params));
-    } else if (!openRoute || !isSameRoute(route, openRoute)) {
-      // `navigate` would reuse another job's open screen, with its typed text.
-      navigation.dispatch(StackActions.push(route.name, route.params));
+    const action = createOpenAction(route, navigation.getState()?.routes.at(-1));
+    if (action) {
+      navigation.dispatch(action);
     }
 
     // A job's screen marks its notifications itself, once it has shown them.

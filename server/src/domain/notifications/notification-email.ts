@@ -45,6 +45,22 @@ function createAlertBody(job: AlertJob): EmailBody {
   };
 }
 
+/** "Work done: N123AB at KDEN" becomes a heading with the job's label under it. */
+function splitTitle(
+  title: string,
+  job: JobRow | null,
+): Pick<EmailBody, "heading" | "subheading"> {
+  const jobLabel = job && formatJobLabel(job);
+  if (jobLabel === null || !title.endsWith(jobLabel)) {
+    return { heading: title };
+  }
+
+  return {
+    heading: title.slice(0, -jobLabel.length).replace(/:? $/, ""),
+    subheading: jobLabel,
+  };
+}
+
 function createUpdateBody({
   notification,
   job,
@@ -66,7 +82,7 @@ function createUpdateBody({
           ),
         ];
 
-  return { subject, heading: title, blocks };
+  return { subject, ...splitTitle(title, job), blocks };
 }
 
 /** Names the sender before each run of their messages. */
