@@ -42,6 +42,19 @@ test("an address typed in capitals opens the existing account", async ({
   await expect(findText(page, "N412KA · KDEN")).toBeVisible();
 });
 
+test("a link that is opened while signed out leads to its job after sign-in", async ({
+  server,
+  openApp,
+}) => {
+  const { job, operator } = await createPostedBudgetJob(server);
+  const page = await openApp(null, `/jobs/${job.id}`);
+
+  await signIn(server, page, operator.email);
+
+  await expect(findButton(page, "Back")).toBeVisible();
+  await expect(page).toHaveURL(`/jobs/${job.id}`);
+});
+
 test("requesting a code with no connection offers a retry", async ({
   openApp,
 }) => {
