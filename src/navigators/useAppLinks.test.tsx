@@ -3,7 +3,7 @@ import {
   NavigationContainer,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render } from "@testing-library/react-native";
+import { act, render, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { linking } from "../navigation/linking";
 import { useAppLinks } from "./useAppLinks";
@@ -42,25 +42,42 @@ function Navigator({ stage }) {
   );
 }
 
-async function launchApp(stage, initialUrl = null) {
+function renderApp(stage, initialUrl = null) {
   const listeners = new Set();
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(initialUrl);
-  jest.spyOn(Linking, "addEventListener").mockImplementation((_name, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  const { rerender } = await render(<Navigator stage={stage} />);
+  jest
+    .spyOn(Linking, "addEventListener")
+    .mockImplementation((_name, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  const { rerender } = render(<Navigator stage={stage} />);
 
   return {
     setStage: (nextStage) => rerender(<Navigator stage={nextStage} />),
-    openUrl: (url) => act(() => listeners.forEach((listener) => listener({ url }))),
+    openUrl: (url) =>
+      act(() => listeners.forEach((listener) => listener({ url }))),
   };
+}
+
+function waitUntilReady() {
+  return waitFor(() => expect(navigation.isReady()).toBe(true), {
+    timeout: 10_000,
+  });
+}
+
+async function launchApp(stage, initialUrl) {
+  const app = renderApp(stage, initialUrl);
+  await waitUntilReady();
+  return app;
 }
 
 function listRoutes() {
   return navigation
     .getRootState()
-    .routes.map(({ name, params = {} }) => [name, ...Object.values(params)].join(" "));
+    .routes.map(({ name, params = {} }) =>
+      [name, ...Object.values(params)].join(" "),
+    );
 }
 
 it("opens the link that launched the app, once", async () => {
@@ -69,10 +86,19 @@ it("opens the link that launched the app, once", async () => {
   expect(listRoutes()).toEqual(["Drawer", "Chat job-1 mechanic-1"]);
 });
 
+it("opens a link that arrives before the navigator is ready", async () => {
+  const app = renderApp("active");
+
+  app.openUrl("rampside://jobs/job-1");
+  await waitUntilReady();
+
+  expect(listRoutes()).toEqual(["Drawer", "Job job-1"]);
+});
+
 it("opens another job above the open one", async () => {
   const app = await launchApp("active", "rampside://jobs/job-1");
 
-  await app.openUrl("rampside://jobs/job-2");
+  app.openUrl("rampside://jobs/job-2");
 
   expect(listRoutes()).toEqual(["Drawer", "Job job-1", "Job job-2"]);
 });
@@ -80,7 +106,7 @@ it("opens another job above the open one", async () => {
 it("returns to the drawer for one of its screens", async () => {
   const app = await launchApp("active", "rampside://jobs/job-1");
 
-  await app.openUrl("rampside://earnings");
+  app.openUrl("rampside://earnings");
 
   expect(listRoutes()).toEqual(["Drawer Earnings"]);
 });
@@ -88,7 +114,7 @@ it("returns to the drawer for one of its screens", async () => {
 it("ignores a link to another role's screen", async () => {
   const app = await launchApp("active");
 
-  await app.openUrl("rampside://applications/mechanic-1");
+  app.openUrl("rampside://applications/mechanic-1");
 
   expect(listRoutes()).toEqual(["Drawer"]);
 });
@@ -96,17 +122,17 @@ it("ignores a link to another role's screen", async () => {
 it("opens the link that launched the app after sign-in", async () => {
   const app = await launchApp("signedOut", "rampside://jobs/job-1");
 
-  await app.setStage("active");
+  app.setStage("active");
 
   expect(listRoutes()).toEqual(["Drawer", "Job job-1"]);
 });
 
 it("keeps a waiting link when the sign-in code's link arrives", async () => {
   const app = await launchApp("signedOut");
-  await app.openUrl("rampside://jobs/job-1");
+  app.openUrl("rampside://jobs/job-1");
 
-  await app.openUrl("rampside://");
-  await app.setStage("active");
+  app.openUrl("rampside://");
+  app.setStage("active");
 
   expect(listRoutes()).toEqual(["Drawer", "Job job-1"]);
 });
@@ -114,8 +140,8 @@ it("keeps a waiting link when the sign-in code's link arrives", async () => {
 it("drops a waiting link for a new account", async () => {
   const app = await launchApp("signedOut", "rampside://jobs/job-1");
 
-  await app.setStage("noRole");
-  await app.setStage("active");
+  app.setStage("noRole");
+  app.setStage("active");
 
   expect(listRoutes()).toEqual(["Drawer"]);
 });

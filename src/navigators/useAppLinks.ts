@@ -64,12 +64,21 @@ export function useAppLinks(
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => {
+  const consumePendingUrl = useEffectEvent(() => {
     const url = pendingUrl.current;
     pendingUrl.current = null;
 
     if (isSessionActive) {
       handleUrl(url);
     }
-  }, [isSignedIn, isSessionActive]);
+  });
+
+  useEffect(() => {
+    if (!isSignedIn) {
+      return;
+    }
+
+    consumePendingUrl();
+    return navigation.addListener("ready", () => consumePendingUrl());
+  }, [navigation, isSignedIn, isSessionActive]);
 }
