@@ -1,4 +1,7 @@
-import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from "@react-navigation/native";
 import type { StackParamList } from "./routes";
 
 /** The app's scheme, or the origin of a web address. */

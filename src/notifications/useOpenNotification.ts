@@ -20,7 +20,10 @@ export function useOpenNotification(): (
 
   return (notification) => {
     const route = getNotificationRoute(notification, role);
-    const action = createOpenAction(route, navigation.getState()?.routes.at(-1));
+    const action = createOpenAction(
+      route,
+      navigation.getState()?.routes.at(-1),
+    );
     if (action) {
       navigation.dispatch(action);
     }

@@ -4,12 +4,17 @@ import {
   messages,
   readPositions,
   type ConversationKey,
+  type MessageRow,
 } from "../../db/schema/messages.ts";
 import type { NotificationRow } from "../../db/schema/notifications.ts";
 import { users } from "../../db/schema/users.ts";
 import { isInConversation } from "../../services/messages/conversation-conditions.ts";
 
 export type ConversationReader = ConversationKey & { userId: string };
+
+type UnemailedMessage = Pick<MessageRow, "sequence" | "sentAt" | "text"> & {
+  senderName: string;
+};
 
 /** Null unless the notification is about a chat message. */
 export function getConversationReader({
@@ -33,7 +38,7 @@ function isPositionOf(reader: ConversationReader): SQL | undefined {
 export function listUnemailedMessages(
   db: Database,
   reader: ConversationReader,
-) {
+): Promise<UnemailedMessage[]> {
   return db
     .select({
       sequence: messages.sequence,
