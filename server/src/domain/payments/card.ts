@@ -4,7 +4,7 @@ import { createLineSchema } from "../../http/field-schemas.ts";
 import type { Card } from "../../vendors/payment-processor.ts";
 
 const POSTAL_CODE_LENGTH = { min: 3, max: 12 };
-const EXPIRY_MESSAGE = "Enter the expiry date as MM/YY";
+const EXPIRY_MESSAGE = "Enter the expiration date as MM/YY";
 
 /** A card or bank number, without the spaces and dashes that people type or paste. */
 export function createDigitsSchema(emptyMessage: string): z.ZodString {
@@ -45,7 +45,7 @@ export const cardSchema = z
   )
   .refine(hasValidExpiry, {
     path: ["expiryMonth"],
-    error: "Check the expiry date. The card may have expired.",
+    error: "Check the expiration date. The card may have expired.",
   })
   .refine(hasValidCvc, { path: ["cvc"], error: "Check the security code" })
   .meta({ id: "Card" });

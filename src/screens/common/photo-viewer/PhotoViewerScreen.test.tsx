@@ -34,7 +34,7 @@ it("follows a swipe to the next photo", () => {
 it("pages with the Next button", async () => {
   renderViewer();
 
-  await userEvent.press(screen.getByText("Next"));
+  await userEvent.press(screen.getByLabelText("Next"));
 
   expect(screen.getByText("Photo 2 of 2")).toBeOnTheScreen();
 });
