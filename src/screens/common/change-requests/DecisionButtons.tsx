@@ -22,17 +22,18 @@ export function DecisionButtons({
   request: ChangeRequest;
 }): ReactElement {
   const navigation = useNavigation();
-  const decideChange = useDecideChange(request, () =>
-    runAfterModalDismissal(returnToJob),
-  );
-  const { variables: lastDecision, isPending } = decideChange;
-  const approvalSheet = useSheet();
 
   function returnToJob(): void {
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo("Job", { jobId: request.jobId }));
     }
   }
+
+  const decideChange = useDecideChange(request, () =>
+    runAfterModalDismissal(returnToJob),
+  );
+  const { variables: lastDecision, isPending } = decideChange;
+  const approvalSheet = useSheet();
 
   function isSending(decision: ChangeDecision): boolean {
     return isPending && lastDecision === decision;
