@@ -133,7 +133,7 @@ test("a member's role changes, and they are removed", async ({
   await expect(findButton(page, "Post Job")).toBeHidden();
 
   await manager.api.delete(memberPath);
-  await expect(findText(page, "You are no longer in the team")).toBeVisible();
+  await expect(findText(page, "You are no longer on the team")).toBeVisible();
   await captureScreen(page, "teams/removed");
 
   await tapButton(page, "Continue");

@@ -26,6 +26,7 @@ export const textVariants = {
   brandTitle: { fontFamily: BRAND, fontSize: 26, lineHeight: 34 },
   wordmark: { fontFamily: BRAND, fontSize: 20, lineHeight: 26 },
   display: { fontFamily: BOLD, fontSize: 34, lineHeight: 40 },
+  largeTitle: { fontFamily: BOLD, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: BOLD, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: SEMIBOLD, fontSize: 20, lineHeight: 26 },
   subheading: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 22 },

@@ -30,6 +30,7 @@ export function ProblemCard({ job }: { job: Job }): ReactElement {
             <View style={styles.editButton}>
               <TextButton
                 label="Edit"
+                justify="flex-end"
                 accessibilityLabel="Edit job"
                 onPress={() =>
                   navigation.navigate("EditJob", { jobId: job.id })
@@ -59,6 +60,6 @@ export function ProblemCard({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The touch target is larger than its label, which lines up with the card's content.
-  editButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  // The touch target is taller than the label beside it.
+  editButton: { marginVertical: -spacing.md },
 });

@@ -108,3 +108,10 @@ export function formatOutcomeHeadline({
     ? "Marked done"
     : REPAIR_OUTCOME_APPEARANCE[repairOutcome].label;
 }
+
+/** For a job whose mechanic cannot continue: the next step, if the operator has one. */
+export function formatUnavailableHeadline(job: Job): string {
+  return job.allowedActions.includes("replace_mechanic")
+    ? "Find a replacement"
+    : "Mechanic unavailable";
+}

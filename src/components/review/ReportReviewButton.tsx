@@ -22,6 +22,7 @@ export function ReportReviewButton({
       ) : (
         <IconButton
           icon="flag-outline"
+          color="secondary"
           label={`Report the review by ${review.operatorName}`}
           onPress={reportSheet.openSheet}
         />

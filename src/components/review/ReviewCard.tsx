@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import type { Review } from "../../api/generated";
 import { useHasPermission } from "../../api/permissions";
 import { useCurrentUser } from "../../session/current-user";
+import { spacing } from "../../theme";
 import { joinDetails } from "../../utils/text";
 import { formatDate } from "../../utils/time";
 import { Card, Column, Row, Text } from "../ui";
@@ -21,7 +23,9 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
           </Column>
           {/* The key resets the button when a list recycles this card. */}
           {canReport && (
-            <ReportReviewButton key={review.jobId} review={review} />
+            <View style={styles.reportButton}>
+              <ReportReviewButton key={review.jobId} review={review} />
+            </View>
           )}
         </Row>
         {review.text !== null && <Text>{review.text}</Text>}
@@ -32,3 +36,8 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target is taller than the stars beside it.
+  reportButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+});

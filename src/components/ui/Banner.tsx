@@ -45,7 +45,7 @@ export function Banner({
           <Text variant="small">{children}</Text>
         </Column>
       </Row>
-      {action && <TextButton size="small" {...action} />}
+      {action && <TextButton size="small" justify="flex-end" {...action} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { NameText } from "./NameText";
 it.each([
   ["Front Range Charter and Flight School", undefined],
   ["Maximiliana Wolfeschlegelsteinhausen", 1],
+  ["lee@example.com", 1],
 ])("gives %s a line limit of %s", (name, expectedLineCount) => {
   render(<NameText>{name}</NameText>);
 

@@ -29,13 +29,18 @@ export function Text({
   const plainText = Children.toArray(textProps.children)
     .filter((child) => typeof child === "string")
     .join("");
+  // A single line is truncated, so it cannot break inside a word.
+  const fittingScale =
+    textProps.numberOfLines === 1
+      ? Infinity
+      : getFittingFontScale(plainText, textVariants[variant].fontSize);
 
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(
         maxFontSizeMultiplier ?? Infinity,
         getMaxFontScale(variant),
-        getFittingFontScale(plainText, textVariants[variant].fontSize),
+        fittingScale,
       )}
       style={[
         textVariants[variant],

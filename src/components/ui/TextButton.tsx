@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { spacing, type TextColor } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -11,6 +11,8 @@ interface TextButtonProps {
   icon?: IconName;
   color?: TextColor;
   size?: "regular" | "small";
+  /** Where a label that is narrower than the touch target stands in it. */
+  justify?: ViewStyle["justifyContent"];
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -21,6 +23,7 @@ export function TextButton({
   icon,
   color = "emphasis",
   size = "regular",
+  justify = "center",
   disabled,
   accessibilityLabel = label,
 }: TextButtonProps): ReactElement {
@@ -31,7 +34,7 @@ export function TextButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, { justifyContent: justify }]}
     >
       {icon && <Icon name={icon} color={labelColor} />}
       <Text
@@ -51,7 +54,6 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
     gap: spacing.sm,
   },
   label: { flexShrink: 1 },

@@ -5,9 +5,17 @@ import type { HelpLink } from "../../components/links/help-links";
 import { TextButton } from "../../components/ui";
 import { spacing } from "../../theme";
 
-export function HelpLinkBar({ links }: { links: HelpLink[] }): ReactElement {
+interface HelpLinkBarProps {
+  links: HelpLink[];
+  justify?: "center" | "flex-start";
+}
+
+export function HelpLinkBar({
+  links,
+  justify = "center",
+}: HelpLinkBarProps): ReactElement {
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { justifyContent: justify }]}>
       {links.map(({ title, shortTitle, target }) => (
         <ExternalLink
           key={title}
@@ -17,6 +25,7 @@ export function HelpLinkBar({ links }: { links: HelpLink[] }): ReactElement {
               label={shortTitle}
               accessibilityLabel={title}
               size="small"
+              justify={justify}
               onPress={openLink}
             />
           )}
@@ -30,7 +39,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "center",
     columnGap: spacing.xl,
   },
 });

@@ -12,10 +12,10 @@ export function PolicyNotice(): ReactElement | null {
 
   return (
     <View>
-      <Text variant="small" color="secondary" align="center">
+      <Text variant="small" color="secondary">
         By continuing, you accept the terms of service and the privacy policy.
       </Text>
-      <HelpLinkBar links={POLICY_LINKS} />
+      <HelpLinkBar links={POLICY_LINKS} justify="flex-start" />
     </View>
   );
 }

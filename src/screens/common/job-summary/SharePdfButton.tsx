@@ -17,7 +17,6 @@ export function SharePdfButton({
       <Button
         label="Share PDF"
         icon="share-outline"
-        variant="secondary"
         isBusy={sharePdf.isPending}
         onPress={sharePdf.mutate}
       />

@@ -29,7 +29,7 @@ const MONEY: NotificationSetting = {
 const EMAIL: NotificationSetting = {
   name: "notifyByEmail",
   title: "Email",
-  subtitle: "What needs you, if it cannot reach your phone",
+  subtitle: "What needs you and you have not seen here",
   icon: "mail-outline",
   tone: "emphasis",
 };

@@ -1,6 +1,9 @@
 import type { Job } from "../../../api/generated";
 import { formatArrivalHeadline } from "../../../components/job/arrival-time";
-import { formatOutcomeHeadline } from "../../../components/job/job-labels";
+import {
+  formatOutcomeHeadline,
+  formatUnavailableHeadline,
+} from "../../../components/job/job-labels";
 import { formatReturnTime } from "../../../components/job/return-time";
 import { formatCents, formatCentsCompact } from "../../../utils/money";
 import { formatCount, joinDetails } from "../../../utils/text";
@@ -57,7 +60,7 @@ export function describeProgress(job: Job, nowMs: number): ProgressText {
   if (job.isMechanicUnavailable && job.doneAt === null) {
     return {
       detail: `${name} cannot continue`,
-      headline: "Mechanic unavailable",
+      headline: formatUnavailableHeadline(job),
     };
   }
 

@@ -39,7 +39,9 @@ function describePayment(job: Job): string {
   }
 
   if (job.status !== "done") {
-    return "Due after the work";
+    return job.isMechanicUnavailable
+      ? "Dispatch settles the bill"
+      : "Due after the work";
   }
 
   if (job.automaticCharge) {

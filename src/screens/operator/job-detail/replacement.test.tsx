@@ -50,7 +50,7 @@ it("stays on a superseded job that the operator asked for", async () => {
   expect(await screen.findByText("Replacement job")).toBeOnTheScreen();
 });
 
-it("says that a suspended mechanic is unavailable", async () => {
+it("leads with a replacement when the mechanic is suspended", async () => {
   renderJobDetail(
     createMatchedJob({
       status: "working",
@@ -59,7 +59,7 @@ it("says that a suspended mechanic is unavailable", async () => {
     }),
   );
 
-  expect(await screen.findByText("Mechanic unavailable")).toBeOnTheScreen();
+  expect(await screen.findByText("Find a replacement")).toBeOnTheScreen();
   expect(screen.getByText("Find another mechanic")).toBeOnTheScreen();
 });
 

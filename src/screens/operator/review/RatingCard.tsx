@@ -8,6 +8,7 @@ import {
   HighlightedCard,
   Text,
 } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 
 const AVATAR_SIZE = 64;
 
@@ -34,6 +35,8 @@ export function RatingCard({
   error,
   onChange,
 }: RatingCardProps): ReactElement {
+  const isCompact = useIsCompactWidth();
+
   return (
     <Column gap="sm">
       <HighlightedCard>
@@ -43,7 +46,11 @@ export function RatingCard({
             photoKey={mechanic.profile?.profilePhotoKey}
             size={AVATAR_SIZE}
           />
-          <Text role="heading" variant="heading" align="center">
+          <Text
+            role="heading"
+            variant={isCompact ? "subheading" : "heading"}
+            align="center"
+          >
             How did {mechanic.displayName} do?
           </Text>
           <StarPicker stars={stars} onChange={onChange} />

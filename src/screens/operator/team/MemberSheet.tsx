@@ -34,7 +34,7 @@ function RemovalConfirmation({
         isBusy={removeMember.isPending}
         onPress={submitRemoval}
       />
-      <Button label="Keep in team" variant="secondary" onPress={onClose} />
+      <Button label="Keep on team" variant="secondary" onPress={onClose} />
     </>
   );
 }
@@ -49,7 +49,9 @@ function RoleForm({ member, onClose }: MemberSheetProps): ReactElement {
 
   return (
     <>
-      <Text color="secondary">{member.email}</Text>
+      <Text color="secondary" numberOfLines={1}>
+        {member.email}
+      </Text>
       <TeamRolePicker selectedRole={selectedRole} onSelect={setSelectedRole} />
       <RequestErrorBanner error={changeRole.error} onRetry={submitRole} />
       <Button

@@ -33,7 +33,7 @@ function describeChange(
         message: "You now see its jobs and aircraft.",
       }
     : {
-        title: "You are no longer in the team",
+        title: "You are no longer on the team",
         message:
           "Its jobs, chats and anything unsent were removed from this phone. You can still post jobs of your own.",
       };

@@ -7,15 +7,9 @@ const ROLE_SENTENCES = [
   ["Billing", "pays and exports statements."],
 ];
 
-export function RoleGuideCard({ hasTeam }: { hasTeam: boolean }): ReactElement {
+export function RoleGuideCard(): ReactElement {
   return (
     <Card>
-      {!hasTeam && (
-        <Text>
-          Give each pilot, manager and bookkeeper a sign-in of their own.
-          Everyone sees the same jobs and aircraft.
-        </Text>
-      )}
       {ROLE_SENTENCES.map(([subject, predicate]) => (
         <Text key={subject} variant="small" color="secondary">
           <Text variant="smallStrong">{subject}</Text> {predicate}

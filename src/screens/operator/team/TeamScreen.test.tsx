@@ -66,3 +66,14 @@ it("says why the only manager cannot take another role", async () => {
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
+
+it("shows no team wording to an operator who works alone", async () => {
+  const [manager] = createAccount().members;
+  mockRoute("GET /account", createAccount({ members: [manager] }));
+  const user = createTeamUser("manager", { hasTeam: false });
+
+  await renderScreen(TeamScreen, undefined, { user });
+  await screen.findByText(/Just you/);
+
+  expect(screen.queryByText(/team|manager|crew/i)).toBeNull();
+});

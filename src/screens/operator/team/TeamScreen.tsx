@@ -10,6 +10,8 @@ import {
 } from "../../../components/screen";
 import {
   Button,
+  Card,
+  ListRow,
   RowGroup,
   SectionLabel,
   SkeletonRows,
@@ -63,11 +65,7 @@ export function TeamScreen(): ReactElement {
       <MemberRow
         key={member.userId}
         member={member}
-        onPress={
-          isManager && hasTeam
-            ? () => setSelectedUserId(member.userId)
-            : undefined
-        }
+        onPress={isManager ? () => setSelectedUserId(member.userId) : undefined}
       />
     );
   }
@@ -86,7 +84,18 @@ export function TeamScreen(): ReactElement {
       }
     >
       <ScrollContent onRefresh={accountQuery.refetch}>
-        <RowGroup>{members.map(renderMember)}</RowGroup>
+        {hasTeam ? (
+          <RowGroup>{members.map(renderMember)}</RowGroup>
+        ) : (
+          <Card>
+            <ListRow
+              icon="people-outline"
+              tone="info"
+              title="Work with others?"
+              subtitle="Give each pilot or bookkeeper a sign-in of their own. Everyone sees the same jobs and aircraft."
+            />
+          </Card>
+        )}
 
         {invitations.length > 0 && (
           <>
@@ -99,7 +108,7 @@ export function TeamScreen(): ReactElement {
           </>
         )}
 
-        <RoleGuideCard hasTeam={hasTeam} />
+        {hasTeam && <RoleGuideCard />}
         <RowGroup>
           <CompanyRow account={account} isEditable={isManager} />
           {hasTeam && <LeaveTeamRow />}

@@ -6,6 +6,7 @@ import {
 import {
   formatJobEventTime,
   formatOutcomeHeadline,
+  formatUnavailableHeadline,
 } from "../../../../components/job/job-labels";
 import { formatDriveTime } from "../../../../location/location-age";
 import { formatCents } from "../../../../utils/money";
@@ -64,13 +65,15 @@ export function describeStatus(job: Job, nowMs: number): StatusText {
 
   if (job.mechanic && job.isMechanicUnavailable && job.doneAt === null) {
     return {
-      headline: "Mechanic unavailable",
+      headline: formatUnavailableHeadline(job),
       detail: `${job.mechanic.displayName} cannot continue on Rampside. Dispatch settles the work done so far.`,
     };
   }
 
+  // Once the work is done, its outcome leads.
   if (
     job.mechanic &&
+    job.doneAt === null &&
     job.pendingChangeRequestId !== null &&
     job.allowedActions.includes("decide_change")
   ) {
