@@ -18,6 +18,10 @@ function renderJob() {
   );
 }
 
+beforeEach(() => {
+  mockRoute("GET /mechanic/profile", createMechanicProfile());
+});
+
 it("shows a budget job's net although the weather and view requests fail", async () => {
   mockRoute(
     "GET /jobs/job-1",
@@ -36,6 +40,7 @@ it("shows a budget job's net although the weather and view requests fail", async
   mockRoute("POST /jobs/job-1/view").mockRejectedValue(createNetworkError());
   // Any response would show that the server is reachable again.
   mockRoute("GET /me/unread-counts").mockRejectedValue(createNetworkError());
+  mockRoute("GET /mechanic/profile").mockRejectedValue(createNetworkError());
 
   renderJob();
 
