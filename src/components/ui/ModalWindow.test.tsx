@@ -1,4 +1,9 @@
-import { act, cleanup, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  render,
+  screen,
+} from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { runAfterModalDismissal } from "./modal-dismissal";
 import { ModalWindow } from "./ModalWindow";
@@ -24,8 +29,8 @@ describe("ModalWindow", () => {
   beforeEach(() => jest.useFakeTimers());
 
   // A modal that a test leaves presented would defer the next test's action.
-  afterEach(() => {
-    cleanup();
+  afterEach(async () => {
+    await cleanupAsync();
     jest.runOnlyPendingTimers();
   });
 
