@@ -112,6 +112,8 @@ test("a reduction, and an aircraft that could not be reached", async ({
   await expect(findText(page, "Withdrawn")).toBeVisible();
   await captureScreen(page, "second-visit/withdraw");
 
+  const { pendingChangeRequestId } = await operator.api.get(`/jobs/${job.id}`);
+  await operator.api.post(`/change-requests/${pendingChangeRequestId}/approve`);
   const operatorPage = await openApp(operator, `/jobs/${job.id}`);
   await expect(findText(operatorPage, /^Not repaired/)).toBeVisible();
   await captureScreen(operatorPage, "second-visit/not-repaired");

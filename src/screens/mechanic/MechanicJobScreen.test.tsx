@@ -10,6 +10,10 @@ import {
 import { renderScreen } from "../../../test/support/render-screen";
 import { MechanicJobScreen } from "./MechanicJobScreen";
 
+beforeEach(() => {
+  mockRoute("GET /mechanic/profile", createMechanicProfile());
+});
+
 function renderJob() {
   renderScreen(
     MechanicJobScreen,

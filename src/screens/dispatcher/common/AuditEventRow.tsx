@@ -12,8 +12,8 @@ import {
   Text,
   type ListRowContent,
 } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import { formatCents } from "../../../utils/money";
-import { joinDetails } from "../../../utils/text";
 import { formatDate, parseTimestamp } from "../../../utils/time";
 
 const ACTION_APPEARANCE: Record<AuditAction, ListRowContent> = {
@@ -138,6 +138,7 @@ export function AuditEventRow({
 }: AuditEventRowProps): ReactElement {
   const { title, icon, tone } = getAppearance(event);
   const time = parseTimestamp(event.createdAt).toFormat("h:mm a");
+  const separator = useIsCompactWidth() ? "\n" : " · ";
   const notes = listNotes(event);
 
   return (
@@ -146,10 +147,10 @@ export function AuditEventRow({
         icon={icon}
         tone={tone}
         title={subject ? `${title}: ${subject}` : title}
-        subtitle={joinDetails(
+        subtitle={[
           event.dispatcherName,
           `${formatDate(event.createdAt)}, ${time}`,
-        )}
+        ].join(separator)}
         onPress={onPress}
       />
       {notes.length > 0 && (

@@ -24,7 +24,7 @@ export function DispatchJobDetails({
 
   return (
     <>
-      {!isPosted && <JobProgressCard job={job} />}
+      {!isPosted && job.status !== "cancelled" && <JobProgressCard job={job} />}
       <CancellationNotice job={job} />
       <NextJobLink job={job} />
       {job.incidentReports.map((report) => (

@@ -10,10 +10,11 @@ import {
 } from "../../../components/screen";
 import {
   Banner,
+  Button,
+  Card,
+  ListRow,
   SectionLabel,
   SkeletonCard,
-  StateMessage,
-  TextButton,
 } from "../../../components/ui";
 import { DocumentReminders } from "../qualifications/DocumentReminders";
 import { ActiveJobsSection } from "./ActiveJobsSection";
@@ -47,6 +48,7 @@ export function ApprovedHome({
         query={nearbyJobs}
         items={nearbyJobs.data}
         layout="cards"
+        sectionName="nearby jobs"
         renderItem={renderNearbyJob}
         keyExtractor={(job) => job.id}
         onRefresh={() =>
@@ -91,17 +93,19 @@ export function ApprovedHome({
           </>
         }
         emptyState={
-          <StateMessage
-            icon="radio-outline"
-            tone={profile.onDuty ? "accent" : "secondary"}
-            title="No open jobs nearby"
-            message={`Jobs within ${profile.radiusNm} nm of ${profile.airport.displayCode} appear here.`}
-          >
-            <TextButton
+          <Card>
+            <ListRow
+              icon="radio-outline"
+              tone={profile.onDuty ? "accent" : "secondary"}
+              title="No open jobs nearby"
+              subtitle={`Jobs within ${profile.radiusNm} nm of ${profile.airport.displayCode} appear here.`}
+            />
+            <Button
               label="Change base or radius"
+              variant="secondary"
               onPress={() => navigation.navigate("EditProfile")}
             />
-          </StateMessage>
+          </Card>
         }
       />
     </Screen>

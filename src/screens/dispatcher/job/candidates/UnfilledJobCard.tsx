@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import type { Candidate, DispatchJob } from "../../../../api/generated";
 import { UrgencyBadge } from "../../../../components/job/badges";
 import { RangeChart } from "../../../../components/range-chart/RangeChart";
-import { HighlightedCard, StackingRow, Text } from "../../../../components/ui";
+import { Column, HighlightedCard, Row, Text } from "../../../../components/ui";
 import { useCurrentTime } from "../../../../hooks/useCurrentTime";
 import { formatCount, getInitials } from "../../../../utils/text";
 import {
@@ -38,17 +39,22 @@ export function UnfilledJobCard({
         markers={markers}
         accessibilityLabel={`Chart of ${formatCount(markers.length, "mechanic")} around ${job.airport.displayCode}`}
       />
-      <StackingRow trailing={<UrgencyBadge urgency={job.urgency} />}>
-        <Text variant="small" color="secondary">
-          No mechanic for
-        </Text>
-        <Text variant="display" color={tone}>
-          {formatAttentionDuration({ since: job.createdAt }, nowMs)}
-        </Text>
-        <Text variant="small" color="secondary">
-          {describeAlertReach(job)}
-        </Text>
-      </StackingRow>
+      <Row gap="sm" justify="space-between" wrap>
+        <Column gap="none" style={styles.headline}>
+          <Text variant="small" color="secondary">
+            No mechanic for
+          </Text>
+          <Text variant="display" color={tone}>
+            {formatAttentionDuration({ since: job.createdAt }, nowMs)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {describeAlertReach(job)}
+          </Text>
+        </Column>
+        <UrgencyBadge urgency={job.urgency} />
+      </Row>
     </HighlightedCard>
   );
 }
+
+const styles = StyleSheet.create({ headline: { flexShrink: 1 } });
