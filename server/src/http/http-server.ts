@@ -1,10 +1,5 @@
 import { once } from "node:events";
-import {
-  createServer,
-  IncomingMessage,
-  ServerResponse,
-  type Server,
-} from "node:http";
+import { createServer, type Server } from "node:http";
 import type { Socket } from "node:net";
 import type { Express } from "express";
 import { ConfigError, type ServerConfig } from "../config.ts";
@@ -12,29 +7,8 @@ import { ConfigError, type ServerConfig } from "../config.ts";
 /** Above a load balancer's usual 60 s, so that it never reuses a connection that this server is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
-/**
- * Express sets the prototype of each request and response to `app.request` and `app.response`, which
- * makes V8 drop its optimized access to them. Creating them with those prototypes avoids the change,
- * and halves the CPU time that a request spends outside its handler.
- */
 export function createHttpServer(app: Express): Server {
-  class AppRequest extends IncomingMessage {}
-  class AppResponse extends ServerResponse {}
-  Object.setPrototypeOf(AppRequest.prototype, app.request);
-  Object.setPrototypeOf(AppResponse.prototype, app.response);
-  Object.assign(app, {
-    request: AppRequest.prototype,
-    response: AppResponse.prototype,
-  });
-
-  return createServer(
-    {
-      IncomingMessage: AppRequest,
-      ServerResponse: AppResponse,
-      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-    },
-    app,
-  );
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
 }
 
 export async function startListening(
