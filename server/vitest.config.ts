@@ -16,6 +16,10 @@ const SLOW_TEST_PATHS = [
   "test/access/team-access-matrix.test.ts",
   "test/processes/shutdown.test.ts",
   "test/processes/lost-connections.test.ts",
+  "test/dev/seed.test.ts",
+  "test/job-summaries/font-coverage.test.ts",
+  "test/levels/level-changes.test.ts",
+  "test/weather/import-command.test.ts",
 ];
 
 class SlowFirstSequencer extends BaseSequencer {
@@ -50,8 +54,9 @@ export const PROJECT_OPTIONS: TestUserConfig = {
 export default defineConfig({
   test: {
     globalSetup: GLOBAL_SETUP_PATH,
-    // Each worker runs a server with its own pools, and PostgreSQL's default max_connections is 100.
-    maxWorkers: 4,
+    // A worker often waits for its task queue, so five keep four cores busy. Each runs a server
+    // with its own pools, and more could exceed PostgreSQL's default max_connections of 100.
+    maxWorkers: 5,
     sequence: { sequencer: SlowFirstSequencer },
     projects: [
       {

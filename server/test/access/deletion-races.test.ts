@@ -16,8 +16,15 @@ import { sendMessage } from "../../src/modules/messages/send-message.ts";
 import { getSuccessBody } from "../support/clients.ts";
 import { findStoredValues } from "../support/database-dump.ts";
 import { requestSignInCode, submitSignInCode } from "../support/sign-in.ts";
-import { config, context, waitForIdleQueue } from "../support/test-server.ts";
+import {
+  config,
+  context,
+  useDelivery,
+  waitForIdleQueue,
+} from "../support/test-server.ts";
 import { waitUntil } from "../support/wait-until.ts";
+
+useDelivery();
 
 const PERSONAL_TEXT = "Ask for Pat at hangar 9";
 

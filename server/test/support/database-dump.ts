@@ -1,10 +1,10 @@
 import { context, waitForIdleQueue } from "./test-server.ts";
 
-/** Every row of every table, the task queue's included, as JSON text by table name. */
+/** Every row of every table, the task queue's included, as JSON text by table name. Only a migration writes `airports`. */
 async function dumpDatabase() {
   const { rows: tables } = await context.pool.query(`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`);
+    where schemaname not in ('pg_catalog', 'information_schema') and tablename <> 'airports'`);
 
   const dump = {};
   for (const { name } of tables) {

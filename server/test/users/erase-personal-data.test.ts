@@ -34,8 +34,6 @@ import {
   waitForIdleQueue,
 } from "../support/test-server.ts";
 
-useDelivery();
-
 const OPERATOR_DATA = {
   displayName: "Summit Air Charter",
   phone: "3035550101",
@@ -147,22 +145,26 @@ describe.each([
 ])(
   "after the $role deletes their account",
   ({ role, data, otherRole, otherData }) => {
-    it("no table holds their personal data", async () => {
-      const { [role]: user } = await createSettledJob();
-      const values = [
-        ...Object.values(data),
-        ...user.photoKeys,
-        user.email,
-        hashText(user.email),
-        hashText(user.id),
-      ];
-      expect(Object.keys(await findStoredValues(values)).sort()).toEqual(
-        values.toSorted(),
-      );
+    describe("with their pushes and emails sent", () => {
+      useDelivery();
 
-      await getSuccessBody(user.client.delete("/me"));
+      it("no table holds their personal data", async () => {
+        const { [role]: user } = await createSettledJob();
+        const values = [
+          ...Object.values(data),
+          ...user.photoKeys,
+          user.email,
+          hashText(user.email),
+          hashText(user.id),
+        ];
+        expect(Object.keys(await findStoredValues(values)).sort()).toEqual(
+          values.toSorted(),
+        );
 
-      expect(await findStoredValues(values)).toEqual({});
+        await getSuccessBody(user.client.delete("/me"));
+
+        expect(await findStoredValues(values)).toEqual({});
+      });
     });
 
     it("the photo directory holds none of their images", async () => {
