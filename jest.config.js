@@ -3,6 +3,21 @@ function createProject(platform, roots) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: roots.map((root) => `<rootDir>/${root}`),
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          configFile: require.resolve("./test/setup/babel.config.js"),
+          // The preset's caller, plus the phones' engine. Without it Babel also compiles classes and block scopes.
+          caller: {
+            name: "metro",
+            bundler: "jest",
+            platform,
+            engine: "hermes",
+          },
+        },
+      ],
+    },
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
