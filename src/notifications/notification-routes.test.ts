@@ -34,3 +34,16 @@ it.each([
     });
   },
 );
+
+it("routes new_application to its applicant's review", () => {
+  const subject = {
+    type: "new_application",
+    jobId: null,
+    mechanicId: "mechanic-1",
+  };
+
+  expect(getNotificationRoute(subject, "dispatcher")).toEqual({
+    name: "ApplicationReview",
+    params: { mechanicId: "mechanic-1" },
+  });
+});

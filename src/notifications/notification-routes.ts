@@ -51,7 +51,7 @@ export function getNotificationRoute(
   subject: NotificationSubject,
   role: UserRole | null,
 ): StackRoute {
-  const { type, jobId } = subject;
+  const { type, jobId, mechanicId } = subject;
 
   if (
     type === "payout" ||
@@ -77,7 +77,10 @@ export function getNotificationRoute(
   }
 
   if (type === "new_application") {
-    return createDrawerRoute("Queue");
+    // A notification stored by version 1.0.0 has no `mechanicId`.
+    return mechanicId
+      ? { name: "ApplicationReview", params: { mechanicId } }
+      : createDrawerRoute("Queue");
   }
 
   if (type === "qualification_document") {

@@ -36,6 +36,20 @@ describe("a first application", () => {
     });
   });
 
+  it("identifies the applicant in a dispatcher's notification", async () => {
+    const dispatcher = await createDispatcher();
+    const mechanic = await createApplicant();
+
+    await resubmitApplication(
+      mechanic,
+      await createApplicationRequest(mechanic),
+    );
+
+    expect(
+      await listNotifications(dispatcher, "new_application"),
+    ).toMatchObject([{ mechanicId: mechanic.id }]);
+  });
+
   it("notifies a dispatcher once when it is sent twice at the same time", async () => {
     const dispatcher = await createDispatcher();
     const mechanic = await createApplicant();

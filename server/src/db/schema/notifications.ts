@@ -69,7 +69,7 @@ export const notifications = pgTable(
     sourceUserId: uuid().references(() => users.id),
     /** Set on job alerts only. */
     alertRound: integer(),
-    /** Set on messages only. With `jobId`, it identifies the conversation. */
+    /** On a message, it identifies the conversation together with `jobId`. On an application, the applicant. */
     mechanicId: uuid(),
     title: text().notNull(),
     body: text().notNull(),

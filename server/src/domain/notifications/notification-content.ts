@@ -12,7 +12,7 @@ export interface NotificationContent {
   sourceUserId?: string;
   /** Set on job alerts only. */
   alertRound?: number;
-  /** Set on messages only. With `jobId`, it identifies the conversation. */
+  /** On a message, it identifies the conversation together with `jobId`. On an application, the applicant. */
   mechanicId?: string;
   /** Set it on a notification that asks for an action, if its type's email policy has `requiresFlag`. */
   isActionRequired?: boolean;

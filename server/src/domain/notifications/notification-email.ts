@@ -134,7 +134,7 @@ function getScreen({
 }
 
 function completeEmail(body: EmailBody, source: EmailSource): EmailContent {
-  const { type, jobId, mechanicId, sourceUserId } = source.notification;
+  const { type, jobId, mechanicId } = source.notification;
   const { action, timing } = getEmailPolicy(type);
   const explanation =
     timing === "always"
@@ -145,10 +145,7 @@ function completeEmail(body: EmailBody, source: EmailSource): EmailContent {
     ...body,
     action: {
       phrase: action,
-      appPath: createAppPath(getScreen(source), {
-        jobId,
-        mechanicId: mechanicId ?? sourceUserId,
-      }),
+      appPath: createAppPath(getScreen(source), { jobId, mechanicId }),
     },
     footer: `${explanation} You can turn these emails off in Profile, under Notification settings.`,
   };

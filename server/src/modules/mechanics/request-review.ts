@@ -17,6 +17,7 @@ export async function notifyReviewers(
   await notifyDispatchers(transaction, {
     type: "new_application",
     jobId: null,
+    mechanicId,
     sourceUserId: mechanicId,
     title,
     body: `${displayName} is waiting for review.`,

@@ -20,7 +20,9 @@ export const notificationEventSchema = z
     mechanicId: z
       .string()
       .nullish()
-      .describe("Set on a message: the mechanic whose conversation it is in"),
+      .describe(
+        "On a message, the mechanic whose conversation it is in; on an application, the applicant",
+      ),
     title: z.string(),
     body: z.string(),
     alertRound: z
