@@ -131,12 +131,14 @@ test("a quote that failed offline is sent unchanged on Retry", async ({
   const { mechanic, operator, job } = await createQuotableJob(server);
   const page = await openApp(mechanic, `/jobs/${job.id}/quote`);
   await fillQuote(page);
+  await findText(page, "You earn $582.50").waitFor();
   await disconnectNetwork(page);
   await tapButton(page, "Send quote");
   await page.getByRole("alert").waitFor();
 
   await reconnectNetwork(page);
-  await tapButton(page.getByRole("alert"), "Retry");
+  await findText(page, /^You are back online/).waitFor();
+  await tapButton(page, "Retry");
 
   await expect
     .poll(() => listQuotes(operator, job))
