@@ -7,6 +7,7 @@ import welcomeImage from "../../../assets/welcome.webp";
 import { useHasSessionExpired } from "../../api/session-store";
 import { HELP_LINKS } from "../../components/links/help-links";
 import { Banner, Button, Text, Wordmark } from "../../components/ui";
+import { useIsCompactWidth } from "../../hooks/useIsCompactWidth";
 import type { ScreenProps } from "../../navigation/routes";
 import { applyOpacity, colors, spacing } from "../../theme";
 import { HelpLinkBar } from "./HelpLinkBar";
@@ -15,6 +16,7 @@ export function WelcomeScreen({
   navigation,
 }: ScreenProps<"Welcome">): ReactElement {
   const insets = useSafeAreaInsets();
+  const headingVariant = useIsCompactWidth() ? "brandTitle" : "brandDisplay";
   const hasSessionExpired = useHasSessionExpired();
 
   return (
@@ -45,12 +47,12 @@ export function WelcomeScreen({
         >
           <Text
             role="heading"
-            variant="brandDisplay"
+            variant={headingVariant}
             maxFontSizeMultiplier={1.3}
           >
             {"Grounded?\nGet back "}
             <Text
-              variant="brandDisplay"
+              variant={headingVariant}
               color="accent"
               maxFontSizeMultiplier={1.3}
             >

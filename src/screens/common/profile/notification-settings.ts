@@ -29,7 +29,7 @@ const MONEY: NotificationSetting = {
 const EMAIL: NotificationSetting = {
   name: "notifyByEmail",
   title: "Email",
-  subtitle: "What needs you and you have not seen here",
+  subtitle: "Important updates that you miss in the app",
   icon: "mail-outline",
   tone: "emphasis",
 };

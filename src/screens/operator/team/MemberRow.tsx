@@ -5,7 +5,9 @@ import {
   TEAM_ROLE_APPEARANCE,
 } from "../../../components/team/team-roles";
 import { Avatar, ListRow, StatusBadge } from "../../../components/ui";
+import { useIsCompactWidth } from "../../../hooks/useIsCompactWidth";
 import { useCurrentUser } from "../../../session/current-user";
+import { joinDetails } from "../../../utils/text";
 
 interface MemberRowProps {
   member: Member;
@@ -15,14 +17,16 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { id: viewerId } = useCurrentUser();
   const { label, tone } = TEAM_ROLE_APPEARANCE[member.teamRole];
+  // On a small screen the name needs the badge's width.
+  const isCompact = useIsCompactWidth();
 
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={formatMemberName(member, viewerId)}
-      subtitle={member.email ?? undefined}
+      subtitle={joinDetails(isCompact && label, member.email)}
       isSubtitleOneLine
-      detail={<StatusBadge label={label} tone={tone} />}
+      detail={!isCompact && <StatusBadge label={label} tone={tone} />}
       onPress={onPress}
     />
   );
