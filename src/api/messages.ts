@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQuery,
+  type FetchQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
@@ -14,6 +15,7 @@ import {
   resetFetchedSequence,
   type RecentMessages,
 } from "./message-cache";
+import { queryClient } from "./query-client";
 import { flattenPages, type PagedQuery } from "./usePagedQuery";
 
 /** Socket events can be lost, so an open chat is also polled, as is one whose last request failed. */
@@ -27,6 +29,21 @@ export interface ChatHistory {
   loadEarlierMessages: () => void;
 }
 
+function getRecentMessagesOptions(
+  chat: ChatKey,
+): FetchQueryOptions<RecentMessages> {
+  return {
+    queryKey: getMessagesKey(chat),
+    queryFn: () => fetchRecentMessages(chat),
+    // It compares by index, so it would copy every message after one that arrives out of order.
+    structuralSharing: false,
+  };
+}
+
+export function prefetchRecentMessages(chat: ChatKey): void {
+  void queryClient.prefetchQuery(getRecentMessagesOptions(chat));
+}
+
 export function useRecentMessages(
   chat: ChatKey,
   options: { staleTime?: number; refetchInterval?: number } = {},
@@ -35,10 +52,7 @@ export function useRecentMessages(
     refetchInterval: ({ state }) =>
       state.error ? CHAT_POLL_INTERVAL_MS : false,
     ...options,
-    queryKey: getMessagesKey(chat),
-    queryFn: () => fetchRecentMessages(chat),
-    // It compares by index, so it would copy every message after one that arrives out of order.
-    structuralSharing: false,
+    ...getRecentMessagesOptions(chat),
   });
 }
 

@@ -30,6 +30,11 @@ export function mockRoute(route, responseBody) {
   return handler;
 }
 
+/** Leaves every request to `route` unanswered. */
+export function mockPendingRoute(route) {
+  return mockRoute(route).mockReturnValue(new Promise(() => {}));
+}
+
 export function createProblemError(problem) {
   return new AxiosError(
     "request failed",

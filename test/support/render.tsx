@@ -42,6 +42,7 @@ beforeEach(() => {
 
   mockRoute("GET /me/invitations", { items: [] });
   mockRoute("GET /jobs/job-1/events", { items: [] });
+  mockRoute("GET /jobs/job-1/quotes", { items: [], nextCursor: null });
   mockRoute("GET /jobs/job-1/incident-reports", {
     items: [],
     nextCursor: null,

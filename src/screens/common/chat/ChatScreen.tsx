@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useConversation } from "../../../api/conversations";
 import { isRefusal } from "../../../api/errors";
 import { useJob } from "../../../api/jobs";
+import { prefetchRecentMessages } from "../../../api/messages";
 import {
   QueryFallbackScreen,
   Screen,
@@ -26,11 +27,19 @@ export function ChatScreen({
   const jobQuery = useJob(jobId);
   const job = jobQuery.data;
 
+  // The chat is mounted once the job has loaded, so its own request would be a second round trip.
+  const knownMechanicId = isMechanic ? user.id : route.params.mechanicId;
+  useEffect(() => {
+    if (knownMechanicId !== undefined) {
+      prefetchRecentMessages({ jobId, mechanicId: knownMechanicId });
+    }
+  }, [jobId, knownMechanicId]);
+
   // A mechanic keeps their conversation after losing access to the job.
   const isJobRefused = isRefusal(jobQuery.error);
   const { conversation, isLoading } = useConversation(
     { jobId, mechanicId: user.id },
-    { enabled: isMechanic && isJobRefused },
+    { enabled: isMechanic && !job },
   );
   if (!job && conversation && (isJobRefused || conversation.isJobTaken)) {
     return (
@@ -59,9 +68,7 @@ export function ChatScreen({
     navigation.navigate("Job", { jobId }, { pop: true });
   }
 
-  const mechanicId = isMechanic
-    ? user.id
-    : (route.params.mechanicId ?? job.mechanicId);
+  const mechanicId = knownMechanicId ?? job.mechanicId;
   if (mechanicId === null) {
     return (
       <Screen header={header}>

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from "react";
+import { useJobQuotes } from "../../../api/job-quotes";
 import { useJob } from "../../../api/jobs";
 import {
   formatJobTitle,
@@ -26,6 +27,9 @@ export function JobDetailScreen({
   const jobQuery = useJob(route.params.jobId);
   const job = jobQuery.data;
   const posterLabel = usePosterLabel(job);
+
+  // `QuoteList` is mounted once the job has loaded, so its own request would be a second round trip.
+  useJobQuotes(route.params.jobId, { enabled: !job });
 
   const replacementId =
     job?.isSuperseded && !route.params.showsSupersededJob

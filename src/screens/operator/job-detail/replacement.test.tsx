@@ -29,6 +29,7 @@ function renderJobDetail(job, params = {}) {
     const route = `GET /jobs/${mockedJob.id}`;
     mockRoute(route, mockedJob);
     mockRoute(`${route}/events`, { items: [] });
+    mockRoute(`${route}/quotes`, { items: [], nextCursor: null });
     mockRoute(`${route}/incident-reports`, { items: [], nextCursor: null });
   }
 

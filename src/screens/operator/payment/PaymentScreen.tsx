@@ -42,7 +42,7 @@ export function PaymentScreen({
   const payJob = usePayJob(jobId);
   const cardSheet = useSheet();
   const job = jobQuery.data;
-  const canUseCard = useHasPermission("pay") && job?.isPaidDirectly === false;
+  const canUseCard = useHasPermission("pay") && !job?.isPaidDirectly;
   const savedCard = useCardOnFile(canUseCard).data?.card;
 
   if (!job) {

@@ -81,6 +81,8 @@ function PostJobFromJob({
   createTemplate: (job: Job) => DraftTemplate;
 }): ReactElement {
   const jobQuery = useJob(jobId);
+  // `PostJobFromTemplate` is mounted once the job has loaded, so its own request would be a second round trip.
+  useAircraftList();
 
   if (!jobQuery.data) {
     return <QueryFallbackScreen {...FALLBACK_PROPS} query={jobQuery} />;
