@@ -37,19 +37,26 @@ describe("while the job is still loading", () => {
       component: PostJobScreen,
       params: { repostJobId: "job-1" },
     },
-  ])("an operator's $name sends $route", async ({ route, component, params }) => {
-    const handler = mockPendingRoute(route);
+  ])(
+    "an operator's $name sends $route",
+    async ({ route, component, params }) => {
+      const handler = mockPendingRoute(route);
 
-    renderScreen(component, params);
+      renderScreen(component, params);
 
-    await waitFor(() => expect(handler).toHaveBeenCalledTimes(1));
-  });
+      await waitFor(() => expect(handler).toHaveBeenCalledTimes(1));
+    },
+  );
 
   it("a mechanic's Chat requests its messages and its conversation", async () => {
     const listMessages = mockPendingRoute("GET /jobs/job-1/messages");
     const listConversations = mockPendingRoute("GET /conversations");
 
-    renderScreen(ChatScreen, { jobId: "job-1" }, { user: createMechanicUser() });
+    renderScreen(
+      ChatScreen,
+      { jobId: "job-1" },
+      { user: createMechanicUser() },
+    );
 
     await waitFor(() => expect(listMessages).toHaveBeenCalledTimes(1));
     expect(listConversations).toHaveBeenCalledTimes(1);

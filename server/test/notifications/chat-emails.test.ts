@@ -152,6 +152,18 @@ describe("a chat's email", () => {
   );
 });
 
+it("links the operator to the assigned mechanic's chat by mechanicId", async () => {
+  const matchedJob = await createMatchedBudgetJob();
+  const { job, operator, mechanic } = matchedJob;
+  await postMessages(matchedJob, ["At the gate"]);
+
+  const [{ text }] = await flushChatEmails(operator);
+
+  expect(decodeURIComponent(text)).toContain(
+    `/open?to=jobs/${job.id}/chat?mechanicId=${mechanic.id}`,
+  );
+});
+
 describe("a question's email", () => {
   it("links the operator to that mechanic's thread", async () => {
     const { job, operator, mechanic } = await createJobWithQuestion();

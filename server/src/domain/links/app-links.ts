@@ -7,7 +7,7 @@ const APP_PATHS = {
   application: "applications/{mechanicId}",
   job: "jobs/{jobId}",
   chat: "jobs/{jobId}/chat",
-  question: "jobs/{jobId}/chat?mechanicId={mechanicId}",
+  operatorChat: "jobs/{jobId}/chat?mechanicId={mechanicId}",
   changes: "jobs/{jobId}/change-requests",
   payment: "jobs/{jobId}/payment",
 };

@@ -117,11 +117,7 @@ function createChatBody(job: JobRow, messages: EmailedMessage[]): EmailBody {
   };
 }
 
-function getScreen({
-  notification,
-  job,
-  recipientRole,
-}: EmailSource): AppScreen {
+function getScreen({ notification, recipientRole }: EmailSource): AppScreen {
   const { screen } = getEmailPolicy(notification.type);
   const isOperator = recipientRole === "operator";
 
@@ -129,8 +125,7 @@ function getScreen({
     return "job";
   }
 
-  const isQuestion = notification.mechanicId !== job?.mechanicId;
-  return screen === "chat" && isOperator && isQuestion ? "question" : screen;
+  return screen === "chat" && isOperator ? "operatorChat" : screen;
 }
 
 function completeEmail(body: EmailBody, source: EmailSource): EmailContent {
