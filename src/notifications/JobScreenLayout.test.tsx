@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { mockRoute } from "../../test/support/mock-api";
 import { renderWithProviders } from "../../test/support/render";
+import { refreshInbox } from "../api/notifications";
 import { Screen } from "../components/screen";
 import { Button } from "../components/ui";
 import { renderScreenLayout } from "./JobScreenLayout";
@@ -102,6 +103,30 @@ it("shows an earlier decision once the latest is dismissed", async () => {
   await pressButton("Dismiss notice");
 
   expect(await screen.findByText("Change declined")).toBeOnTheScreen();
+});
+
+it("marks a decision read on leaving, after a later notice replaced it", async () => {
+  const refund = createNotification("refund", "Refund");
+  const notifications = [DECLINE];
+  const readIds = openJob(notifications);
+  await screen.findByText("Change declined");
+  notifications.unshift(refund);
+  act(() => refreshInbox());
+  await screen.findByText("Refund");
+
+  await pressButton("Leave");
+
+  await waitFor(() => expect(readIds).toEqual([refund.id, DECLINE.id]));
+});
+
+it("leaves a decision unread if it was never displayed", async () => {
+  const refund = createNotification("refund", "Refund");
+  const readIds = openJob([refund, DECLINE]);
+  await screen.findByText("Refund");
+
+  await pressButton("Leave");
+
+  await waitFor(() => expect(readIds).toEqual([refund.id]));
 });
 
 it("sends an offline dismissal on reconnect", async () => {

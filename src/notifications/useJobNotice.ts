@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import type { InboxNotification } from "../api/generated";
 import {
   useMarkNotificationsRead,
@@ -31,13 +31,28 @@ export function useJobNotice(jobId: string): {
     }
   }, [isOnScreen, unreadNotifications, markRead]);
 
+  // A later notice can replace one that was displayed, which must not return on the next visit.
+  const displayedIdsRef = useRef(new Set<string>());
+  useEffect(() => {
+    if (isOnScreen && notice) {
+      displayedIdsRef.current.add(notice.id);
+    }
+  }, [isOnScreen, notice]);
+
   function dismissNotice(): void {
     if (notice) {
       markRead([notice.id]);
     }
   }
 
-  const handleBlur = useEffectEvent(dismissNotice);
+  const handleBlur = useEffectEvent(() => {
+    const displayedIds = unreadNotifications
+      ?.map(({ id }) => id)
+      .filter((id) => displayedIdsRef.current.has(id));
+    if (displayedIds?.length) {
+      markRead(displayedIds);
+    }
+  });
   useEffect(() => (isFocused ? () => handleBlur() : undefined), [isFocused]);
 
   return { notice, dismissNotice };
