@@ -8,6 +8,7 @@ import { postJob } from "../../src/modules/jobs/post-job.ts";
 import { postJobSchema } from "../../src/modules/jobs/schemas.ts";
 import { getJob } from "../../src/views/jobs/get-job.ts";
 import { sendMessageSchema } from "../../src/modules/messages/schemas.ts";
+import { markChatRead } from "../../src/modules/messages/mark-chat-read.ts";
 import { sendMessage } from "../../src/modules/messages/send-message.ts";
 import { offerQuote } from "../../src/modules/quotes/offer-quote.ts";
 import { offerQuoteSchema } from "../../src/modules/quotes/schemas.ts";
@@ -97,6 +98,7 @@ export async function offerSampleQuote(
   ).id;
 }
 
+/** The sender reads the chat first, as opening it in the app does. */
 export async function sendSampleMessage(
   context: SeedContext,
   sender: Actor,
@@ -107,7 +109,10 @@ export async function sendSampleMessage(
     photoKey?: string;
   },
 ): Promise<void> {
+  const { jobId, mechanicId } = message;
+
   context.clock.advanceTime(MINUTE_MS);
+  await markChatRead(context, sender, jobId, { mechanicId });
   await sendMessage(
     context,
     sender,

@@ -45,6 +45,14 @@ describe("on an empty database", () => {
     );
   });
 
+  it("leaves no question unread once it has been answered", () => {
+    const question = rows.notifications.find(
+      ({ body }) => body === "Is the wheel fairing damaged too?",
+    );
+
+    expect(question.readAt).not.toBeNull();
+  });
+
   it("leaves only recent notifications unread", () => {
     const [oldestUnreadMs] = rows.notifications
       .filter(({ readAt }) => readAt === null)
