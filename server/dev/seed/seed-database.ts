@@ -18,7 +18,7 @@ import { seedSavedCard } from "./seed-saved-card.ts";
 import { seedSecondVisit } from "./seed-second-visit.ts";
 import { seedTeam } from "./seed-team.ts";
 
-export const MAX_UNREAD_AGE_MS = 30 * MINUTE_MS;
+export const MAX_UNREAD_AGE_MS = 15 * MINUTE_MS;
 
 async function markOldNotificationsRead(db: Database): Promise<void> {
   const cutoff = addMilliseconds(new Date(), -MAX_UNREAD_AGE_MS);

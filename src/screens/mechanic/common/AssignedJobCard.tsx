@@ -40,9 +40,11 @@ function describeWait(job: Job, isStatusUnsent: boolean): string | undefined {
     return "Waiting to send";
   }
 
-  return job.pendingChangeRequestId === null
-    ? undefined
-    : "Change request sent";
+  if (job.pendingChangeRequestId !== null) {
+    return "Change request sent";
+  }
+
+  return job.status === "working" && job.pause ? "Waiting for parts" : undefined;
 }
 
 interface AssignedJobCardProps {

@@ -37,6 +37,18 @@ it("offers the application when the profile is not found", async () => {
   expect(await screen.findByText("Start application")).toBeOnTheScreen();
 });
 
+it("says that a paused job is waiting for parts", async () => {
+  const pause = { returnAt: "2030-01-02T16:00:00.000Z" };
+  mockRoute("GET /jobs", {
+    items: [createMatchedJob({ status: "working", pause })],
+    nextCursor: null,
+  });
+
+  renderHome();
+
+  expect(await screen.findByText("Waiting for parts")).toBeOnTheScreen();
+});
+
 it("titles a nearby job by its tail number when it has no aircraft type", async () => {
   mockRoute("GET /mechanic/nearby-jobs", {
     items: [createJob({ aircraftType: null })],
