@@ -44,7 +44,9 @@ function describeWait(job: Job, isStatusUnsent: boolean): string | undefined {
     return "Change request sent";
   }
 
-  return job.status === "working" && job.pause ? "Waiting for parts" : undefined;
+  return job.status === "working" && job.pause
+    ? "Waiting for parts"
+    : undefined;
 }
 
 interface AssignedJobCardProps {
